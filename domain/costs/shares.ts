@@ -1,0 +1,42 @@
+import type { Cost } from '../entities/cost';
+import type { LifeEvent } from '../entities/event';
+import { basisPoints, shareOut } from '../money/shareOut';
+
+/** What one person owes of a cost. A null `userId` is someone without an account. */
+export type Share = { userId: string | null; amount: number };
+
+type Shared = Pick<Cost, 'amount' | 'ownerId' | 'splits'>;
+type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
+
+/** By percent rows; else equally on a shared event, its owner first; else all the cost's owner's. */
+export const sharesOf = (cost: Shared, event: Party | undefined): Share[] => {
+  const rows = cost.splits.filter(row => row.mode === 'percent');
+  let people: (string | null)[] = [cost.ownerId];
+  if (rows.length > 0) {
+    people = rows.map(row => row.userId);
+  } else if (event?.sharedWith.length) {
+    people = [event.ownerId, ...event.sharedWith];
+  }
+  const weights = people.map((_, index) =>
+    rows.length > 0 ? basisPoints(rows[index].percent ?? 0) : 1,
+  );
+  return shareOut(cost.amount, weights).map((amount, index) => ({
+    userId: people[index],
+    amount,
+  }));
+};
+
+/** "My share" of a cost. */
+export const owedBy = (
+  userId: string,
+  cost: Shared,
+  event: Party | undefined,
+): number => {
+  if (cost.splits.length === 0 && !event) {
+    return cost.ownerId === userId ? cost.amount : 0;
+  }
+  return sharesOf(cost, event).reduce(
+    (sum, share) => (share.userId === userId ? sum + share.amount : sum),
+    0,
+  );
+};

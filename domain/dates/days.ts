@@ -1,0 +1,102 @@
+import { format } from 'date-fns/format';
+
+/** A calendar day, `2027-01-31`. It never shifts with the time zone, and sorts as text. */
+export type Day = string;
+/** A calendar month, `2027-01`. */
+export type Month = string;
+/** An ISO datetime with its offset, `2027-01-31T08:00:00+09:00`. */
+export type DateTime = string;
+/** Both ends are included. */
+export type DayRange = { from: Day; to: Day };
+/** 0 is Sunday. */
+export type Weekday = number;
+
+const DAY_MS = 86_400_000;
+
+// Days are counted in UTC: date-fns works in local time, which is slower and has gaps.
+/** Days since 1970-01-01. */
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+
+export const dayFromNumber = (days: number): Day =>
+  new Date(days * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (day: Day, count: number): Day =>
+  dayFromNumber(dayNumber(day) + count);
+
+/** Positive when `to` is later. */
+export const daysBetween = (from: Day, to: Day): number =>
+  dayNumber(to) - dayNumber(from);
+
+export const lengthOf = ({ from, to }: DayRange): number =>
+  daysBetween(from, to) + 1;
+
+export const isWithin = (day: Day, { from, to }: DayRange): boolean =>
+  day >= from && day <= to;
+
+export const weekdayOf = (day: Day): Weekday => new Date(day).getUTCDay();
+
+export const startOfWeek = (day: Day, weekStart: Weekday): Day =>
+  addDays(day, -((weekdayOf(day) - weekStart + 7) % 7));
+
+/** The day on which a datetime was written, whatever zone it is read in. */
+export const dayOf = (moment: DateTime | Day): Day => moment.slice(0, 10);
+
+/** The wall-clock time, `HH:mm`, at which a datetime was written. */
+export const timeOf = (moment: DateTime): string => moment.slice(11, 16);
+
+export const monthOf = (moment: DateTime | Day): Month => moment.slice(0, 7);
+
+const monthNumber = (month: Month): number =>
+  Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
+
+export const addMonths = (month: Month, count: number): Month => {
+  const index = monthNumber(month) + count;
+  const number = (index % 12) + 1;
+  return `${Math.floor(index / 12)}-${number < 10 ? '0' : ''}${number}`;
+};
+
+export const daysInMonth = (month: Month): number =>
+  new Date(
+    Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0),
+  ).getUTCDate();
+
+export const monthRange = (month: Month): DayRange => ({
+  from: `${month}-01`,
+  to: `${month}-${daysInMonth(month)}`,
+});
+
+export const yearRange = (year: number | string): DayRange => ({
+  from: `${year}-01-01`,
+  to: `${year}-12-31`,
+});
+
+/** Every month that a range touches, oldest first. */
+export const monthsOf = ({ from, to }: DayRange): Month[] =>
+  Array.from({ length: monthNumber(to) - monthNumber(from) + 1 }, (_, index) =>
+    addMonths(from, index),
+  );
+
+/** The days that two ranges have in common. */
+export const overlap = (a: DayRange, b: DayRange): DayRange | null => {
+  const from = a.from > b.from ? a.from : b.from;
+  const to = a.to < b.to ? a.to : b.to;
+  return from <= to ? { from, to } : null;
+};
+
+/** The day that the device's calendar shows at an instant. */
+export const localDay = (instant: Date | number): Day =>
+  format(instant, 'yyyy-MM-dd');
+
+/** An instant as the device's clock shows it, with its offset. */
+export const localDateTime = (instant: Date | number): DateTime =>
+  format(instant, "yyyy-MM-dd'T'HH:mm:ssxxx");
+
+/** A wall-clock time on a day, as an instant in the device's zone. */
+export const localInstant = (day: Day, time: string = '00:00'): Date => {
+  const [year, month, date] = day.split('-').map(Number);
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(year, month - 1, date, hours, minutes);
+};
+
+export const dateTimeAt = (day: Day, time: string): DateTime =>
+  localDateTime(localInstant(day, time));

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { basisPoints } from '../money/shareOut';
+import {
+  amount,
+  currency,
+  day,
+  fails,
+  id,
+  link,
+  linkFields,
+  optionalText,
+  recordFields,
+} from './fields';
+
+const isPercent = (percent: number | null): boolean =>
+  percent !== null &&
+  percent >= 0 &&
+  percent <= 100 &&
+  basisPoints(percent) / 100 === percent;
+
+const isWithinYears = (from: string, to: string): boolean =>
+  to < `${Number(from.slice(0, 4)) + LIMITS.periodYears}${from.slice(4)}`;
+
+const splitSchema = z
+  .object({
+    mode: z.enum(['percent', 'period']),
+    userId: link,
+    percent: z.number().nullable().default(null),
+    periodStart: day.nullable().default(null),
+    periodEnd: day.nullable().default(null),
+  })
+  .refine(
+    row => row.mode !== 'percent' || isPercent(row.percent),
+    fails('percentInvalid', 'percent'),
+  )
+  .refine(
+    row => row.mode !== 'period' || Boolean(row.periodStart && row.periodEnd),
+    fails('periodIncomplete', 'periodEnd'),
+  )
+  .refine(
+    ({ periodStart: from, periodEnd: to }) => !from || !to || from <= to,
+    fails('endBeforeStart', 'periodEnd'),
+  )
+  .refine(
+    ({ periodStart: from, periodEnd: to }) =>
+      !from || !to || isWithinYears(from, to),
+    fails('periodTooLong', 'periodEnd'),
+  );
+
+export type Split = z.infer<typeof splitSchema>;
+
+const totalsHundred = (splits: Split[]): boolean => {
+  const rows = splits.filter(row => row.mode === 'percent');
+  return (
+    rows.length === 0 ||
+    rows.reduce((sum, row) => sum + basisPoints(row.percent ?? 0), 0) === 10_000
+  );
+};
+
+export const costSchema = z.object({
+  ...recordFields,
+  amount,
+  currency,
+  date: day,
+  category: optionalText(LIMITS.name),
+  note: optionalText(LIMITS.note),
+  payerId: id,
+  ...linkFields,
+  splits: z
+    .array(splitSchema)
+    .max(LIMITS.splitRows)
+    .refine(totalsHundred, fails('splitsNot100'))
+    .refine(
+      splits => splits.filter(row => row.mode === 'period').length <= 1,
+      fails('severalPeriods'),
+    )
+    .default([]),
+  source: z.enum(['manual', 'photo']).default('manual'),
+  imagePath: z.string().max(LIMITS.label).nullable().default(null),
+  /** Follows from the event's `settled`; the app asks the event. */
+  locked: z.boolean().default(false),
+});
+
+export type Cost = z.infer<typeof costSchema>;

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import {
+  currency,
+  dateTime,
+  fails,
+  id,
+  link,
+  optionalText,
+  recordFields,
+  requiredText,
+} from './fields';
+
+export const EVENT_KINDS = ['date', 'trip', 'other'] as const;
+
+/** One whole unit of `from` is worth `rate` whole units of `to`. */
+const rateSchema = z.object({
+  from: currency,
+  to: currency,
+  rate: z.number().positive().max(1_000_000),
+});
+
+export const eventSchema = z
+  .object({
+    ...recordFields,
+    sharedWith: z.array(id).max(1).default([]),
+    title: requiredText(LIMITS.title),
+    kind: z.enum(EVENT_KINDS).default('other'),
+    startAt: dateTime,
+    endAt: dateTime,
+    place: optionalText(LIMITS.label),
+    rating: z.number().int().min(1).max(5).nullable().default(null),
+    tags: z.array(requiredText(LIMITS.name)).max(LIMITS.tags).default([]),
+    dimensions: z
+      .array(
+        z.object({
+          key: requiredText(LIMITS.name),
+          value: z.string().max(LIMITS.label),
+        }),
+      )
+      .max(LIMITS.dimensions)
+      .default([]),
+    projectId: link,
+    settled: z.boolean().default(false),
+    rates: z.array(rateSchema).max(20).default([]),
+  })
+  .refine(
+    event => !(Date.parse(event.endAt) < Date.parse(event.startAt)),
+    fails('endBeforeStart', 'endAt'),
+  );
+
+export type LifeEvent = z.infer<typeof eventSchema>;
+export type EventKind = LifeEvent['kind'];

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { EVENT_KINDS } from './event';
+import {
+  currency,
+  day,
+  fails,
+  id,
+  optionalText,
+  recordFields,
+  requiredText,
+} from './fields';
+
+export const goalSchema = z
+  .object({
+    ...recordFields,
+    title: requiredText(LIMITS.title),
+    kind: z.enum(['spend', 'events', 'tasks', 'checkIn']),
+    period: z.enum(['day', 'week', 'month', 'year', 'once']),
+    startsOn: day,
+    endsOn: day.nullable().default(null),
+    filter: z
+      .object({
+        category: z.string().max(LIMITS.name).nullish(),
+        tag: z.string().max(LIMITS.name).nullish(),
+        eventKind: z.enum(EVENT_KINDS).nullish(),
+        projectId: id.nullish(),
+        seriesId: id.nullish(),
+      })
+      .default({}),
+    /** With a currency, targets and check-ins are in its minor units. */
+    currency: currency.nullable().default(null),
+    unit: z.string().max(LIMITS.name).nullable().default(null),
+    targets: z
+      .array(
+        z.object({ from: day, value: z.number().min(0).max(LIMITS.amount) }),
+      )
+      .min(1)
+      .max(1_000),
+    archived: z.boolean().default(false),
+  })
+  .refine(
+    goal => !goal.endsOn || goal.endsOn >= goal.startsOn,
+    fails('endBeforeStart', 'endsOn'),
+  );
+
+export const goalEntrySchema = z.object({
+  ...recordFields,
+  goalId: id,
+  date: day,
+  value: z.number().min(-LIMITS.amount).max(LIMITS.amount),
+  note: optionalText(LIMITS.note),
+});
+
+export type Goal = z.infer<typeof goalSchema>;
+export type GoalEntry = z.infer<typeof goalEntrySchema>;

@@ -1,0 +1,107 @@
+import type { z } from 'zod';
+
+import { costSchema } from './cost';
+import { eventSchema } from './event';
+import { goalEntrySchema, goalSchema } from './goal';
+import { insightSchema } from './insight';
+import { expiryItemSchema, productSchema, shoppingItemSchema } from './pantry';
+import { preferencesSchema } from './preferences';
+import { type Problem, problemsOf } from './problems';
+import { projectSchema } from './project';
+import { isOpen, taskSchema } from './task';
+import { wishSchema } from './wish';
+
+/** Sets some of a month's records apart, so that they are found without reading the rest. */
+export type Mark = '' | 'event' | 'spread' | 'open';
+
+type Declaration<Schema extends z.ZodObject> = {
+  schema: Schema;
+  /** The field that files a record under a month and bounds an export. */
+  dateField: (keyof z.output<Schema> & string) | null;
+  markOf?: (record: z.output<Schema>) => Mark;
+  /** Has several writers, so each field is judged by its own stamp. */
+  byField?: true;
+};
+
+const declare = <Schema extends z.ZodObject>(
+  declaration: Declaration<Schema>,
+): Declaration<Schema> => declaration;
+
+/** Every entity, by its path. The store, sync, REST routes and export work from this table. */
+export const ENTITIES = {
+  projects: declare({ schema: projectSchema, dateField: null }),
+  events: declare({ schema: eventSchema, dateField: 'startAt', byField: true }),
+  costs: declare({
+    schema: costSchema,
+    dateField: 'date',
+    markOf: cost => {
+      if (cost.splits.some(row => row.mode === 'period')) {
+        return 'spread';
+      }
+      return cost.eventId ? 'event' : '';
+    },
+  }),
+  tasks: declare({
+    schema: taskSchema,
+    dateField: 'dueAt',
+    markOf: task => (isOpen(task) ? 'open' : ''),
+  }),
+  goals: declare({ schema: goalSchema, dateField: 'startsOn' }),
+  'goal-entries': declare({ schema: goalEntrySchema, dateField: 'date' }),
+  wishes: declare({ schema: wishSchema, dateField: null, byField: true }),
+  products: declare({ schema: productSchema, dateField: null }),
+  'expiry-items': declare({
+    schema: expiryItemSchema,
+    dateField: 'expiresOn',
+    markOf: item => (item.status === 'active' ? 'open' : ''),
+  }),
+  'shopping-items': declare({
+    schema: shoppingItemSchema,
+    dateField: 'boughtAt',
+    markOf: item => (item.status === 'archived' ? '' : 'open'),
+  }),
+  insights: declare({ schema: insightSchema, dateField: 'createdAt' }),
+  preferences: declare({
+    schema: preferencesSchema,
+    dateField: null,
+    byField: true,
+  }),
+};
+
+export type Entity = keyof typeof ENTITIES;
+export type RecordOf<E extends Entity> = z.output<
+  (typeof ENTITIES)[E]['schema']
+>;
+export type AnyRecord = RecordOf<Entity>;
+
+/** A record as a form hands it over: the store adds the owner, the stamp and a missing id. */
+export type Draft<E extends Entity> = Omit<
+  z.input<(typeof ENTITIES)[E]['schema']>,
+  'id' | 'ownerId' | 'updatedAt'
+> & { id?: string };
+
+export const ENTITY_PATHS = Object.keys(ENTITIES) as Entity[];
+
+export type Checked<T> =
+  { ok: true; record: T } | { ok: false; problems: Problem[] };
+
+/** Validates a record and fills in its defaults. */
+export const checkRecord = <E extends Entity>(
+  entity: E,
+  input: unknown,
+): Checked<RecordOf<E>> => {
+  const result = ENTITIES[entity].schema.safeParse(input);
+  return result.success
+    ? { ok: true, record: result.data as RecordOf<E> }
+    : { ok: false, problems: problemsOf(result.error) };
+};
+
+/** The day that a record is filed under, if it has one. */
+export const dayOfRecord = (
+  entity: Entity,
+  record: AnyRecord,
+): string | null => {
+  const { dateField } = ENTITIES[entity];
+  const value = dateField && (record as Record<string, unknown>)[dateField];
+  return typeof value === 'string' ? value.slice(0, 10) : null;
+};

@@ -1,0 +1,43 @@
+import type { Cost } from '../entities/cost';
+import type { LifeEvent } from '../entities/event';
+import type { Project } from '../entities/project';
+import { type Ledger, markedRows, remember, rowsById } from './table';
+
+export type Linked = { eventId?: string | null; projectId: string | null };
+
+/** A link to a deleted or unseen event reads as no link. */
+export const eventOf = (
+  ledger: Pick<Ledger, 'events'>,
+  { eventId }: Pick<Linked, 'eventId'>,
+): LifeEvent | undefined =>
+  eventId ? rowsById(ledger.events).get(eventId) : undefined;
+
+/** A record with no project of its own counts toward its event's. */
+export const projectOf = (
+  ledger: Pick<Ledger, 'events' | 'projects'>,
+  record: Linked,
+): Project | undefined => {
+  const projects = rowsById(ledger.projects);
+  return (
+    projects.get(record.projectId ?? '') ??
+    projects.get(eventOf(ledger, record)?.projectId ?? '')
+  );
+};
+
+/** Each event's costs, by the event's id. */
+export const costsByEvent = remember(
+  (costs: Ledger['costs']): ReadonlyMap<string, readonly Cost[]> => {
+    const groups = new Map<string, Cost[]>();
+    for (const cost of markedRows(costs, 'event', 'spread')) {
+      if (cost.eventId) {
+        const group = groups.get(cost.eventId) ?? [];
+        groups.set(cost.eventId, group);
+        group.push(cost);
+      }
+    }
+    return groups;
+  },
+);
+
+export const isLocked = (ledger: Pick<Ledger, 'events'>, cost: Cost): boolean =>
+  eventOf(ledger, cost)?.settled ?? false;

@@ -1,0 +1,19 @@
+import { data } from 'currency-codes';
+
+const DIGITS = new Map(data.map(({ code, digits }) => [code, digits]));
+
+/** An amount in a currency's ISO 4217 minor units. */
+export type Money = { amount: number; currency: string };
+
+export const CURRENCIES: readonly string[] = [...DIGITS.keys()];
+
+export const isCurrency = (code: string): boolean => DIGITS.has(code);
+
+/** How many decimals a currency has. */
+export const digitsOf = (currency: string): number => DIGITS.get(currency) ?? 2;
+
+/** An amount as plain decimal text: 1999 USD is `19.99`. */
+export const toDecimal = (amount: number, currency: string): string => {
+  const digits = digitsOf(currency);
+  return (amount / 10 ** digits).toFixed(digits);
+};

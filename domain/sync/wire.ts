@@ -1,0 +1,78 @@
+import type { DateTime } from '../dates/days';
+import type { AnyRecord, Entity } from '../entities';
+import type { Problem } from '../entities/problems';
+
+export type User = {
+  id: string;
+  email: string;
+  displayName: string;
+  partnerId: string | null;
+  /** The partner's display name. */
+  partnerName: string | null;
+  pushToken: string | null;
+  subscriptionActive: boolean;
+  subscriptionExpiresAt: DateTime | null;
+  createdAt: DateTime;
+};
+
+/** The answer to registering, signing in and refreshing. */
+export type Grant = {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+  serverTime: DateTime;
+};
+
+/** One person's net in one currency, as the app showed it when settling. */
+export type Balance = { currency: string; userId: string | null; net: number };
+
+export type Change = {
+  entity: Entity;
+  id: string;
+  updatedAt: DateTime;
+  /** Null for a deletion. */
+  record: AnyRecord | null;
+  /** For an entity judged by field: the ones that changed. All, when left out. */
+  fields?: string[];
+  /** Sent along with settling an event. */
+  balances?: Balance[];
+};
+
+export type RejectionReason =
+  | 'invalid'
+  | 'forbidden'
+  | 'settled'
+  | 'balancesChanged'
+  | 'notPartner'
+  | 'partnerApproves';
+
+export type ChangeResult = {
+  entity: Entity;
+  id: string;
+  status: 'applied' | 'superseded' | 'rejected';
+  reason?: RejectionReason;
+  /** What was wrong, when the reason is `invalid`. */
+  problem?: Problem;
+};
+
+export type SyncRequest = { cursor: string | null; changes: Change[] };
+
+export type SyncAnswer = {
+  results: ChangeResult[];
+  /**
+   * What changed since the cursor, and the server's copy of whatever was superseded
+   * or rejected. A change of the caller's that was stored just as sent may be left out.
+   */
+  changes: Change[];
+  cursor: string;
+  more: boolean;
+  /**
+   * The cursor was from before a restore, so `changes` starts from the beginning.
+   * The phone sends again what it holds, and erases nothing.
+   */
+  restored?: true;
+  user: User;
+  serverTime: DateTime;
+};
+
+export type ErrorAnswer = { error: string; message: string };
