@@ -1,0 +1,37 @@
+import { account } from './account';
+import { common } from './common';
+import { costs } from './costs';
+import { dataExport } from './dataExport';
+import { events } from './events';
+import { goals } from './goals';
+import { insights } from './insights';
+import { log } from './log';
+import { pantry } from './pantry';
+import { partner } from './partner';
+import { problems } from './problems';
+import { projects } from './projects';
+import { receipts } from './receipts';
+import { review } from './review';
+import { tasks } from './tasks';
+import { timeline } from './timeline';
+import { wishes } from './wishes';
+
+export const en = {
+  account,
+  common,
+  costs,
+  dataExport,
+  events,
+  goals,
+  insights,
+  log,
+  pantry,
+  partner,
+  problems,
+  projects,
+  receipts,
+  review,
+  tasks,
+  timeline,
+  wishes,
+};

@@ -1,0 +1,36 @@
+import type { ProblemCode } from '@domain/entities/problems';
+import { LIMITS } from '@domain/limits';
+import type { RejectionReason } from '@domain/sync/wire';
+
+/** Why a field or a write was refused. The server's messages use these too. */
+export const problems = {
+  required: 'This cannot be empty',
+  invalid: 'This value is not allowed here',
+  tooLong: 'Use {{limit}} characters at most',
+  tooMany: 'Use {{limit}} at most',
+  tooSmall: 'Enter at least {{limit}}',
+  tooLarge: 'Enter {{limit}} at most',
+  badId: 'This must be a UUID',
+  badDate: 'Enter a real date, such as 2027-01-31',
+  badDateTime:
+    'Enter a date and time with its offset, such as 2027-01-31T08:00:00+09:00',
+  badTime: 'Enter a time, such as 08:30',
+  dateOutOfRange: `Dates run from ${LIMITS.firstYear} to ${LIMITS.lastYear}`,
+  badCurrency: 'Use a three-letter ISO 4217 currency code',
+  amountNotWhole: 'An amount is a whole number of minor units',
+  amountNotPositive: 'The amount must be more than 0',
+  amountTooLarge: 'The amount can be 99,999,999 minor units at most',
+  percentInvalid: 'Enter a percentage from 0 to 100, with two decimals at most',
+  splitsNot100: 'Splits must total 100%',
+  periodIncomplete: 'Choose the first and the last day of the period',
+  periodTooLong: `A period can be ${LIMITS.periodYears} years at most`,
+  severalPeriods: 'A cost can be spread over one period only',
+  endBeforeStart: 'The end cannot be before the start',
+  weekdaysRequired: 'Choose at least one weekday',
+  monthDayRequired: 'Choose a day of the month, from 1 to 31',
+  forbidden: 'Only its owner can change this',
+  settled: 'The event is settled, so it and its costs are locked',
+  balancesChanged: 'The balances changed after you saw them',
+  notPartner: 'This can involve only you and your partner',
+  partnerApproves: 'Only the partner can approve or reject a proposed wish',
+} satisfies Record<ProblemCode | RejectionReason, string>;

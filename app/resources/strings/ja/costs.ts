@@ -1,0 +1,3 @@
+import type { costs as english } from '../en/costs';
+
+export const costs: typeof english = {};

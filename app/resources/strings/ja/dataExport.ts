@@ -1,0 +1,3 @@
+import type { dataExport as english } from '../en/dataExport';
+
+export const dataExport: typeof english = {};

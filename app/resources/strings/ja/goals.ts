@@ -1,0 +1,3 @@
+import type { goals as english } from '../en/goals';
+
+export const goals: typeof english = {};

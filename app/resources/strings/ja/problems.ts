@@ -1,0 +1,34 @@
+import { LIMITS } from '@domain/limits';
+
+import type { problems as english } from '../en/problems';
+
+export const problems: typeof english = {
+  required: '入力してください',
+  invalid: 'この値は使えません',
+  tooLong: '{{limit}}文字以内で入力してください',
+  tooMany: '{{limit}}件までです',
+  tooSmall: '{{limit}}以上で入力してください',
+  tooLarge: '{{limit}}以下で入力してください',
+  badId: 'UUIDを指定してください',
+  badDate: '2027-01-31 のように、実在する日付を入力してください',
+  badDateTime: '日付と時刻を正しく入力してください',
+  badTime: '08:30 のように時刻を入力してください',
+  dateOutOfRange: `日付は${LIMITS.firstYear}年から${LIMITS.lastYear}年までです`,
+  badCurrency: '3文字の通貨コード（ISO 4217）を指定してください',
+  amountNotWhole: '金額は最小単位の整数で指定してください',
+  amountNotPositive: '金額は0より大きくしてください',
+  amountTooLarge: '金額は最小単位で99,999,999までです',
+  percentInvalid: '割合は0〜100、小数点以下2桁までで入力してください',
+  splitsNot100: '割合の合計を100%にしてください',
+  periodIncomplete: '期間の開始日と終了日を選んでください',
+  periodTooLong: `期間は${LIMITS.periodYears}年までです`,
+  severalPeriods: '按分できる期間は1つだけです',
+  endBeforeStart: '終了は開始より前にできません',
+  weekdaysRequired: '曜日を1つ以上選んでください',
+  monthDayRequired: '1〜31の日を選んでください',
+  forbidden: '変更できるのは作成した人だけです',
+  settled: 'イベントが精算済みのため、イベントと支出はロックされています',
+  balancesChanged: '確認した後に残高が変わりました',
+  notPartner: '指定できるのは自分とパートナーだけです',
+  partnerApproves: '提案を承認・却下できるのはパートナーだけです',
+};

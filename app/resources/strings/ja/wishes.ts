@@ -1,0 +1,3 @@
+import type { wishes as english } from '../en/wishes';
+
+export const wishes: typeof english = {};

@@ -1,0 +1,5 @@
+import type { Query } from '@domain/reports/query';
+
+export type InsightsParams = {
+  Records: { title: string; query: Query };
+};

@@ -1,0 +1,4 @@
+export type ReceiptsParams = {
+  Paywall: undefined;
+  Export: undefined;
+};

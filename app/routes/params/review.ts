@@ -1,0 +1,3 @@
+export type ReviewParams = {
+  Analyse: undefined;
+};

@@ -1,0 +1,3 @@
+import type { Screens } from '../types';
+
+export const receiptsScreens: Partial<Screens> = {};

@@ -1,0 +1,5 @@
+import type { ReactNode, ReactElement } from 'react';
+
+type TimelinePartProps = { header: ReactElement };
+
+export const TimelinePart = (_: TimelinePartProps): ReactNode => null;
