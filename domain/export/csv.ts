@@ -1,0 +1,113 @@
+import Papa from 'papaparse';
+
+import type { Day } from '../dates/days';
+import {
+  type AnyRecord,
+  dayOfRecord,
+  ENTITIES,
+  type Entity,
+} from '../entities';
+import type { Cost } from '../entities/cost';
+import { isLocked } from '../ledger/links';
+import {
+  allRows,
+  type Ledger,
+  rowsById,
+  rowsWithin,
+  type Table,
+} from '../ledger/table';
+import { LIMITS } from '../limits';
+import { toDecimal } from '../money/currency';
+
+/** Both ends are included, and either may be left open. */
+export type ExportRange = { from: Day | null; to: Day | null };
+
+const BOM = '\ufeff';
+
+/** Papa's own pattern misses text that has a line break in it. */
+const FORMULA_START = /^[=+\-@\t\r]/;
+
+const LAST_COLUMNS: Partial<Record<Entity, string[]>> = {
+  costs: ['amountDecimal'],
+  wishes: ['updatedAt', 'currency'],
+};
+
+const LINKS: Record<string, Entity | undefined> = {
+  eventId: 'events',
+  projectId: 'projects',
+  productId: 'products',
+};
+
+const columnsOf = (entity: Entity): string[] => {
+  const last = LAST_COLUMNS[entity] ?? [];
+  const fields = Object.keys(ENTITIES[entity].schema.shape).filter(
+    field => field !== 'updatedAt' && !last.includes(field),
+  );
+  return [...fields, ...last];
+};
+
+const derivedFields = (ledger: Ledger, cost: Cost): object => ({
+  locked: isLocked(ledger, cost),
+  amountDecimal: toDecimal(cost.amount, cost.currency),
+});
+
+const cellOf = (ledger: Ledger, column: string, value: unknown): unknown => {
+  const target = LINKS[column];
+  if (target && typeof value === 'string') {
+    const table = ledger[target] as Table<AnyRecord>;
+    return rowsById(table).has(value) ? value : null;
+  }
+  return value && typeof value === 'object' ? JSON.stringify(value) : value;
+};
+
+export const hasDates = (entity: Entity): boolean =>
+  ENTITIES[entity].dateField !== null;
+
+/** What an export holds, in no set order. A range does not bound an entity without dates. */
+export const recordsToExport = (
+  ledger: Ledger,
+  entity: Entity,
+  { from, to }: ExportRange,
+): readonly AnyRecord[] =>
+  hasDates(entity) && (from || to)
+    ? rowsWithin(ledger, entity, {
+        from: from ?? `${LIMITS.firstYear}-01-01`,
+        to: to ?? `${LIMITS.lastYear}-12-31`,
+      })
+    : allRows(ledger[entity] as Table<AnyRecord>);
+
+/** One entity as RFC 4180 text with a BOM, oldest record first. */
+export const toCsv = (
+  ledger: Ledger,
+  entity: Entity,
+  range: ExportRange,
+): string => {
+  const columns = columnsOf(entity);
+  const rows = recordsToExport(ledger, entity, range)
+    .map(record => ({
+      record,
+      key: `${dayOfRecord(entity, record)} ${record.updatedAt} ${record.id}`,
+    }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ record }) => {
+      const fields: Record<string, unknown> = {
+        ...record,
+        ...(entity === 'costs' && derivedFields(ledger, record as Cost)),
+      };
+      return columns.map(column => cellOf(ledger, column, fields[column]));
+    });
+  return (
+    BOM + Papa.unparse([columns, ...rows], { escapeFormulae: FORMULA_START })
+  );
+};
+
+/** `costs.csv`, or `costs_from-2027-01-01_to-2027-01-31.csv`. */
+export const fileNameOf = (
+  entity: Entity,
+  { from, to }: ExportRange,
+): string => {
+  const bounds = hasDates(entity)
+    ? [from && `from-${from}`, to && `to-${to}`]
+    : [];
+  return `${[entity, ...bounds].filter(Boolean).join('_')}.csv`;
+};
