@@ -1,1 +1,3 @@
-export const tasks = {};
+export const tasks = {
+  channels: { reminders: 'Task reminders', partner: 'From your partner' },
+};

@@ -1,3 +1,5 @@
 import type { tasks as english } from '../en/tasks';
 
-export const tasks: typeof english = {};
+export const tasks: typeof english = {
+  channels: { reminders: 'タスクのリマインダー', partner: 'パートナーから' },
+};
