@@ -1,5 +1,6 @@
 import type { DayRange, Weekday } from '../dates/days';
 import type { EventKind } from '../entities/event';
+import type { Outcome } from '../tasks/outcome';
 
 /** Whether a cost counts by what the viewer owes of it, or whole. */
 export type Basis = 'mine' | 'total';
@@ -12,14 +13,17 @@ export type Query = {
   of: 'costs' | 'events' | 'tasks' | 'goal-entries';
   range?: DayRange;
   ids?: string[];
-  /** Costs: the currency that they are counted in, converted where their event has a rate. */
+  /** Costs: counted in this currency (default: the viewer's), by their event's rate if need be. */
   currency?: string;
+  /** Costs: `mine` unless given. */
   basis?: Basis;
   /** Costs: count each once, on its date, rather than by prorated shares. */
   onDate?: true;
   category?: string;
   weekday?: Weekday;
   eventId?: string;
+  /** Any of these events. */
+  eventIds?: string[];
   projectId?: string;
   /** These describe an event; a cost or task matches through its event. */
   eventKind?: EventKind;
@@ -29,5 +33,9 @@ export type Query = {
   seriesId?: string;
   /** Tasks: only finished ones, by the day on which they were done. */
   done?: true;
+  outcomes?: Outcome[];
   goalId?: string;
 };
+
+/** The conditions of a query, for a function that knows what it counts. */
+export type Conditions = Omit<Query, 'of'>;

@@ -1,0 +1,69 @@
+import { categoryKey } from '../costs/categories';
+import type { LifeEvent } from '../entities/event';
+import { type Linked, projectOf } from '../ledger/links';
+import { type Ledger, remember } from '../ledger/table';
+import { foldLabel } from '../text/fold';
+import type { Conditions } from './query';
+
+export type Test<T> = (subject: T) => boolean;
+
+export const allOf = <T>(
+  tests: (Test<T> | false | undefined | '')[],
+): Test<T> | null => {
+  const given = tests.filter(test => typeof test === 'function');
+  if (given.length <= 1) {
+    return given[0] ?? null;
+  }
+  return subject => given.every(test => test(subject));
+};
+
+export const among = (ids: readonly string[]): Test<{ id: string }> => {
+  const set = new Set(ids);
+  return ({ id }) => set.has(id);
+};
+
+/** An event's labels, folded so that every spelling of one is the same. */
+export const labelsOf = remember((event: LifeEvent) => ({
+  place: foldLabel(event.place),
+  tags: event.tags.map(foldLabel),
+  dimensions: event.dimensions.map(({ key, value }) => ({
+    key: foldLabel(key),
+    value: foldLabel(value),
+  })),
+}));
+
+/** What a query asks of an event, or null if it asks nothing. */
+export const eventTest = (query: Conditions): Test<LifeEvent> | null => {
+  const { eventId, eventIds, eventKind, dimension } = query;
+  const [tag, place, key, value] = [
+    query.tag,
+    query.place,
+    dimension?.key,
+    dimension?.value,
+  ].map(label => label && foldLabel(label));
+  return allOf<LifeEvent>([
+    eventId && (event => event.id === eventId),
+    eventIds && among(eventIds),
+    eventKind && (event => event.kind === eventKind),
+    tag && (event => labelsOf(event).tags.includes(tag)),
+    place && (event => labelsOf(event).place === place),
+    key &&
+      (event =>
+        labelsOf(event).dimensions.some(
+          row => row.key === key && (!value || row.value === value),
+        )),
+  ]);
+};
+
+export const projectTest = (
+  ledger: Pick<Ledger, 'events' | 'projects'>,
+  projectId: string,
+): Test<Linked> => {
+  return record =>
+    Boolean(record.projectId || record.eventId) &&
+    projectOf(ledger, record)?.id === projectId;
+};
+
+/** The category that a query asks for, as costs are grouped. */
+export const categoryOf = ({ category }: Conditions): string | undefined =>
+  category ? categoryKey(category) : undefined;

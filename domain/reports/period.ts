@@ -1,0 +1,63 @@
+import {
+  addMonths,
+  type Day,
+  type DayRange,
+  isWithin,
+  type Month,
+  monthOf,
+  monthRange,
+  yearRange,
+} from '../dates/days';
+import { LIMITS } from '../limits';
+
+export const PERIOD_UNITS = ['month', 'year', 'all'] as const;
+
+/** What the range control shows: the month `anchor`, its year, or all time. */
+export type Period = { unit: (typeof PERIOD_UNITS)[number]; anchor: Month };
+
+export const ALL_TIME: DayRange = {
+  from: `${LIMITS.firstYear}-01-01`,
+  to: `${LIMITS.lastYear}-12-31`,
+};
+
+export const rangeOf = ({ unit, anchor }: Period): DayRange => {
+  if (unit === 'all') {
+    return ALL_TIME;
+  }
+  return unit === 'month' ? monthRange(anchor) : yearRange(anchor.slice(0, 4));
+};
+
+/** The period `steps` later, or earlier when negative. */
+export const shiftPeriod = (
+  { unit, anchor }: Period,
+  steps: number,
+): Period => ({
+  unit,
+  anchor: addMonths(anchor, unit === 'year' ? steps * 12 : steps),
+});
+
+/** "So far": a range without its days after today. One wholly ahead then holds no day. */
+export const upTo = (range: DayRange, today: Day): DayRange =>
+  range.to > today ? { from: range.from, to: today } : range;
+
+/** The period before: whole, or by the same days while this one still runs. */
+export const previousRange = (period: Period, today: Day): DayRange | null => {
+  if (period.unit === 'all') {
+    return null;
+  }
+  const before = rangeOf(shiftPeriod(period, -1));
+  if (!isWithin(today, rangeOf(period))) {
+    return before;
+  }
+  const month = addMonths(monthOf(today), period.unit === 'year' ? -12 : -1);
+  const { to } = upTo(monthRange(month), `${month}${today.slice(7)}`);
+  return { from: before.from, to };
+};
+
+/** A `ratio` of 0.1 is 10% more. A rise from zero has none. */
+export type Change = { difference: number; ratio: number | null };
+
+export const changeOf = (now: number, before: number): Change => ({
+  difference: now - before,
+  ratio: before === 0 ? null : (now - before) / before,
+});

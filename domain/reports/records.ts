@@ -1,0 +1,100 @@
+import { type Day, dayOf, isWithin, weekdayOf } from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import type { GoalEntry } from '../entities/goal';
+import type { Task } from '../entities/task';
+import { eventOf } from '../ledger/links';
+import { type Ledger, rowsWithin } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { isVisible, outcomeOf, seriesOf, visibleTasks } from '../tasks/outcome';
+import { allOf, among, eventTest, projectTest, type Test } from './match';
+import { ALL_TIME } from './period';
+import type { Conditions, Query } from './query';
+import { type CostPart, costPartsOf } from './spending';
+
+export type Found =
+  | { of: 'costs'; rows: CostPart[] }
+  | { of: 'events'; rows: LifeEvent[] }
+  | { of: 'tasks'; rows: Task[] }
+  | { of: 'goal-entries'; rows: GoalEntry[] };
+
+const newestFirst = <T extends { id: string }>(
+  rows: readonly T[],
+  { ids, weekday }: Conditions,
+  momentOf: (row: T) => Day,
+  tests: Parameters<typeof allOf<T>>[0],
+): T[] => {
+  const test = allOf<T>([
+    ids && among(ids),
+    weekday !== undefined &&
+      (row => weekdayOf(dayOf(momentOf(row))) === weekday),
+    ...tests,
+  ]);
+  return (test ? rows.filter(test) : [...rows]).sort((a, b) =>
+    momentOf(a) < momentOf(b) ? 1 : -Number(momentOf(a) > momentOf(b)),
+  );
+};
+
+/** An event counts on the day that it starts. To leave out planned ones, end the range today. */
+export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
+  newestFirst(
+    rowsWithin(ledger, 'events', query.range ?? ALL_TIME),
+    query,
+    event => event.startAt,
+    [
+      eventTest(query) ?? undefined,
+      query.projectId && projectTest(ledger, query.projectId),
+    ],
+  );
+
+/** By the day that they are due, or with `done` the day that they were done. */
+export const tasksOf = (
+  ledger: Ledger,
+  { today }: Viewer,
+  query: Conditions,
+): Task[] => {
+  const { range = ALL_TIME, done, outcomes, seriesId, projectId } = query;
+  const isEvent = eventTest(query);
+  const hasEvent: Test<Task> = task => {
+    const event = eventOf(ledger, task);
+    return Boolean(event && isEvent?.(event));
+  };
+  return newestFirst(
+    done ? visibleTasks(ledger.tasks) : rowsWithin(ledger, 'tasks', range),
+    query,
+    task => (done && task.doneAt) || task.dueAt,
+    [
+      done && (task => !!task.doneAt && isWithin(dayOf(task.doneAt), range)),
+      !done && (task => isVisible(ledger.tasks, task)),
+      outcomes && (task => outcomes.includes(outcomeOf(task, today))),
+      seriesId && (task => seriesOf(task) === seriesId),
+      projectId && projectTest(ledger, projectId),
+      isEvent !== null && hasEvent,
+    ],
+  );
+};
+
+export const entriesOf = (ledger: Ledger, query: Conditions): GoalEntry[] =>
+  newestFirst(
+    rowsWithin(ledger, 'goal-entries', query.range ?? ALL_TIME),
+    query,
+    entry => entry.date,
+    [query.goalId && (entry => entry.goalId === query.goalId)],
+  );
+
+/** The records that a query names, newest first. */
+export const recordsOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Query,
+): Found => {
+  switch (query.of) {
+    case 'costs':
+      return { of: query.of, rows: costPartsOf(ledger, viewer, query) };
+    case 'events':
+      return { of: query.of, rows: eventsOf(ledger, query) };
+    case 'tasks':
+      return { of: query.of, rows: tasksOf(ledger, viewer, query) };
+    case 'goal-entries':
+      return { of: query.of, rows: entriesOf(ledger, query) };
+  }
+};

@@ -1,0 +1,213 @@
+import { partWithin } from '../costs/prorate';
+import type { Day, Month } from '../dates/days';
+import type { Cost } from '../entities/cost';
+import type { LifeEvent } from '../entities/event';
+import { costsByEvent } from '../ledger/links';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import type { Money } from '../money/currency';
+import { type Line, lineOf, type Sum } from './lines';
+import type { Basis, Conditions } from './query';
+import { countedDays, scanCosts } from './scan';
+
+export type Total = Money & {
+  /** Part of it was converted by an event's rate. */
+  approximate: boolean;
+  /** What it leaves out, for want of a rate. */
+  leftOut: Money[];
+  /** "My share" and "Total" differ. */
+  isShared: boolean;
+};
+
+/** The maps hold only what is above zero, in no set order. Categories are by `categoryKey`. */
+export type Spending = Total & {
+  byMonth: Map<Month, number>;
+  byCategory: Map<string, number>;
+  byMonthAndCategory: Map<Month, Map<string, number>>;
+};
+
+/** What of a cost a query counts, in the query's currency. */
+export type CostPart = Money & { cost: Cost; approximate: boolean };
+
+export const addTo = <Key>(
+  sums: Map<Key, number>,
+  key: Key,
+  amount: number,
+): void => {
+  sums.set(key, (sums.get(key) ?? 0) + amount);
+};
+
+const emptyTotal = (currency: string): Total => ({
+  amount: 0,
+  currency,
+  approximate: false,
+  leftOut: [],
+  isShared: false,
+});
+
+/** Adds to a total, and answers with what its amount grew by. */
+const count = (
+  into: Total,
+  basis: Basis | undefined,
+  { currency, approximate }: Sum,
+  mine: number,
+  total: number,
+): number => {
+  const amount = basis === 'total' ? total : mine;
+  into.isShared ||= mine !== total;
+  if (amount === 0) {
+    return 0;
+  }
+  if (currency === into.currency) {
+    into.amount += amount;
+    into.approximate ||= approximate;
+    return amount;
+  }
+  const other = into.leftOut.find(money => money.currency === currency);
+  if (other) {
+    other.amount += amount;
+  } else {
+    into.leftOut.push({ amount, currency });
+  }
+  return 0;
+};
+
+/** A query's total, by month and by category. For "so far", end its range today (`upTo`). */
+export const spendingOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+): Spending => {
+  const spending: Spending = {
+    ...emptyTotal(query.currency ?? viewer.currency),
+    byMonth: new Map(),
+    byCategory: new Map(),
+    byMonthAndCategory: new Map(),
+  };
+  const visit = (sum: Sum, month: Month, mine: number, total: number): void => {
+    const amount = count(spending, query.basis, sum, mine, total);
+    if (amount > 0) {
+      let categories = spending.byMonthAndCategory.get(month);
+      if (!categories) {
+        categories = new Map();
+        spending.byMonthAndCategory.set(month, categories);
+      }
+      addTo(categories, sum.category, amount);
+    }
+  };
+  scanCosts(ledger, viewer, query, visit, visit);
+  spending.byMonthAndCategory.forEach((categories, month) =>
+    categories.forEach((amount, category) => {
+      addTo(spending.byMonth, month, amount);
+      addTo(spending.byCategory, category, amount);
+    }),
+  );
+  return spending;
+};
+
+/** Visits each line that adds to a query's total. */
+export const forEachCounted = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+  visit: (line: Line, amount: number, month: Month) => void,
+): void => {
+  const currency = query.currency ?? viewer.currency;
+  const isWhole = query.basis === 'total';
+  scanCosts(ledger, viewer, query, (line, month, mine, total) => {
+    const amount = isWhole ? total : mine;
+    if (amount > 0 && line.currency === currency) {
+      visit(line, amount, month);
+    }
+  });
+};
+
+export const spendingByDay = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+): Map<Day, number> => {
+  const byDay = new Map<Day, number>();
+  forEachCounted(ledger, viewer, query, (line, amount, month) => {
+    if (!line.days) {
+      addTo(byDay, line.cost.date, amount);
+      return;
+    }
+    const whole = {
+      month,
+      days: line.days,
+      amount: line[query.basis ?? 'mine'],
+    };
+    for (const day of countedDays(line.days, query)) {
+      const part = partWithin(whole, { from: day, to: day });
+      if (part > 0) {
+        addTo(byDay, day, part);
+      }
+    }
+  });
+  return byDay;
+};
+
+/** The costs behind a query's total, newest first. Their amounts add up to it. */
+export const costPartsOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+): CostPart[] => {
+  const byDate = new Map<Day, CostPart[]>();
+  const spread = new Map<Cost, CostPart>();
+  forEachCounted(ledger, viewer, query, (line, amount) => {
+    const { cost, currency, approximate, days } = line;
+    const earlier = days && spread.get(cost);
+    if (earlier) {
+      earlier.amount += amount;
+      return;
+    }
+    const part = { cost, amount, currency, approximate };
+    if (days) {
+      spread.set(cost, part);
+    }
+    if (!byDate.get(cost.date)?.push(part)) {
+      byDate.set(cost.date, [part]);
+    }
+  });
+  return [...byDate.keys()]
+    .sort()
+    .reverse()
+    .flatMap(date => byDate.get(date) ?? []);
+};
+
+/** All of an event's costs, whenever they were paid. */
+export const eventTotal = (
+  ledger: Ledger,
+  viewer: Viewer,
+  event: LifeEvent,
+  {
+    basis,
+    currency = viewer.currency,
+  }: Pick<Conditions, 'basis' | 'currency'> = {},
+): Total => {
+  const total = emptyTotal(currency);
+  const lens = { userId: viewer.userId, currency };
+  for (const cost of costsByEvent(ledger.costs).get(event.id) ?? []) {
+    const line = lineOf(cost, event, lens);
+    count(total, basis, line, line.mine, line.total);
+  }
+  return total;
+};
+
+/** A project's own costs and those of its events. */
+export const projectTotal = (
+  ledger: Ledger,
+  viewer: Viewer,
+  projectId: string,
+  options: Pick<Conditions, 'basis' | 'currency'> = {},
+): Total => spendingOf(ledger, viewer, { ...options, projectId, onDate: true });
+
+/** Lets the first other currency lead a total that has nothing in its own: "€340", not "¥0 and €340". */
+export const inPaidCurrency = (total: Total): Total => {
+  const [first, ...rest] = total.leftOut;
+  return total.amount === 0 && first
+    ? { ...total, ...first, leftOut: rest }
+    : total;
+};
