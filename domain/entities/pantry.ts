@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
+import { cleanCode, CODE_TYPES, codeProblem } from '../pantry/barcode';
 import {
   dateTime,
   day,
@@ -13,15 +14,22 @@ import {
 
 const quantity = z.number().int().min(1).max(9_999).default(1);
 
-export const productSchema = z.object({
-  ...recordFields,
-  code: requiredText(LIMITS.title),
-  codeType: z.enum(['ean13', 'ean8', 'upc', 'other']).default('other'),
-  name: requiredText(LIMITS.label),
-  brand: optionalText(LIMITS.label),
-  shelfLifeDays: z.number().int().min(0).max(9_999).nullable().default(null),
-  category: optionalText(LIMITS.name),
-});
+export const productSchema = z
+  .object({
+    ...recordFields,
+    code: z.string().overwrite(cleanCode).min(1).max(LIMITS.title),
+    codeType: z.enum(CODE_TYPES).default('other'),
+    name: requiredText(LIMITS.label),
+    brand: optionalText(LIMITS.label),
+    shelfLifeDays: z.number().int().min(0).max(9_999).nullable().default(null),
+    category: optionalText(LIMITS.name),
+  })
+  .superRefine(({ code, codeType }, context) => {
+    const problem = code && codeProblem(code, codeType);
+    if (problem) {
+      context.addIssue({ code: 'custom', message: problem, path: ['code'] });
+    }
+  });
 
 export const expiryItemSchema = z.object({
   ...recordFields,

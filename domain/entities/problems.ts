@@ -24,6 +24,8 @@ const PROBLEM_CODES = [
   'endBeforeStart',
   'weekdaysRequired',
   'monthDayRequired',
+  'codeLength',
+  'badCheckDigit',
 ] as const;
 
 export type ProblemCode = (typeof PROBLEM_CODES)[number];

@@ -1,0 +1,90 @@
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useSyncExternalStore,
+} from 'react';
+import { AppState, Linking, StyleSheet } from 'react-native';
+
+import { Camera, useCameraPermission } from 'react-native-vision-camera';
+import {
+  type TargetBarcodeFormat,
+  useBarcodeScannerOutput,
+} from 'react-native-vision-camera-barcode-scanner';
+
+import type { CameraViewProps, Scanner } from './types';
+
+/** A constant, since a new array would rebuild the camera session. */
+const FORMATS: TargetBarcodeFormat[] = [
+  'ean-13',
+  'ean-8',
+  'upc-a',
+  'upc-e',
+  'code-128',
+  'code-39',
+  'qr-code',
+];
+
+const watchAppState = (listener: () => void): (() => void) => {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+};
+
+const isInFront = (): boolean => AppState.currentState === 'active';
+
+/** Not the package's `CodeScanner`: that throws while it has no back camera. */
+const Preview = ({ onScan, onFailure }: CameraViewProps): ReactElement => {
+  const isActive = useSyncExternalStore(watchAppState, isInFront);
+  const onError = (): void => onFailure('unavailable');
+  const output = useBarcodeScannerOutput({
+    barcodeFormats: FORMATS,
+    onBarcodeScanned: codes => {
+      for (const { format, rawValue = '' } of codes) {
+        onScan({
+          source: format === 'qr-code' ? 'qr' : 'barcode',
+          text: rawValue,
+        });
+      }
+    },
+    onError,
+  });
+
+  return (
+    <Camera
+      isActive={isActive}
+      device="back"
+      outputs={[output]}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+};
+
+export const CameraView: Scanner['CameraView'] = props => {
+  const { hasPermission, canRequestPermission, requestPermission } =
+    useCameraPermission();
+
+  // Android may still allow asking after a refusal, so the answer decides, not the status.
+  const ask = useEffectEvent(async () => {
+    if (hasPermission) {
+      return;
+    }
+    const isAllowed =
+      canRequestPermission && (await requestPermission().catch(() => false));
+    if (!isAllowed) {
+      props.onFailure('denied');
+    }
+  });
+
+  useEffect(() => {
+    ask();
+  }, []);
+
+  return hasPermission ? <Preview {...props} /> : null;
+};
+
+export const openCameraSettings: Scanner['openCameraSettings'] = () =>
+  Linking.openSettings().then(
+    () => true,
+    () => false,
+  );

@@ -1,0 +1,47 @@
+import { addDays, type Day, daysBetween, monthOf } from '../dates/days';
+import type { ExpiryItem } from '../entities/pantry';
+import { type Ledger, markedRows, remember, shelvesOf } from '../ledger/table';
+
+const SOON_DAYS = 3;
+
+type Items = Ledger['expiry-items'];
+
+export type Urgency = 'past' | 'soon' | 'later';
+
+const byDate = (a: ExpiryItem, b: ExpiryItem): number =>
+  daysBetween(b.expiresOn, a.expiresOn) || a.name.localeCompare(b.name);
+
+/** An item is still good on its expiry day. */
+export const urgencyOf = (expiresOn: Day, today: Day): Urgency => {
+  if (expiresOn < today) {
+    return 'past';
+  }
+  return daysBetween(today, expiresOn) <= SOON_DAYS ? 'soon' : 'later';
+};
+
+/** Soonest first. */
+export const activeItems = remember((items: Items): ExpiryItem[] =>
+  markedRows(items, 'open').sort(byDate),
+);
+
+/** Used and discarded items, latest first. */
+export const finishedItems = remember((items: Items): ExpiryItem[] =>
+  markedRows(items, '').sort(byDate).reverse(),
+);
+
+/** Active items that expire within three days or already have, soonest first. */
+export const expiringSoon = (items: Items, today: Day): ExpiryItem[] => {
+  const lastMonth = monthOf(addDays(today, SOON_DAYS));
+  return shelvesOf(items)
+    .filter(({ mark, month }) => mark === 'open' && month <= lastMonth)
+    .flatMap(({ shelf }) => shelf.rows)
+    .filter(item => urgencyOf(item.expiresOn, today) !== 'later')
+    .sort(byDate);
+};
+
+/** Today plus the shelf life; without one, the date is the user's to enter. */
+export const expiryFrom = (
+  shelfLifeDays: number | null | undefined,
+  today: Day,
+): Day | undefined =>
+  typeof shelfLifeDays === 'number' ? addDays(today, shelfLifeDays) : undefined;

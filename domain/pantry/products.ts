@@ -1,0 +1,34 @@
+import type { Product } from '../entities/pantry';
+import { allRows, type Ledger, remember } from '../ledger/table';
+import { codeKey, keysOf } from './barcode';
+
+/** What the catalogue knows of a product. */
+export type CatalogueProduct = Pick<
+  Product,
+  'code' | 'codeType' | 'name' | 'brand' | 'category'
+>;
+
+type Products = Ledger['products'];
+
+export const productsByName = remember((products: Products): Product[] =>
+  [...allRows(products)].sort((a, b) => a.name.localeCompare(b.name)),
+);
+
+/** Two phones can each add a code while offline; the later edit answers for it. */
+const byKey = remember(
+  (products: Products) =>
+    new Map(
+      [...allRows(products)]
+        .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt))
+        .map(product => [codeKey(product.code), product]),
+    ),
+);
+
+/** The user's product with this code, in any of its forms. */
+export const findProduct = (
+  products: Products,
+  code: string,
+): Product | undefined =>
+  keysOf(code)
+    .map(key => byKey(products).get(key))
+    .find(Boolean);

@@ -1,0 +1,34 @@
+import type { DateTime } from '../dates/days';
+import type { Draft } from '../entities';
+import type { ShoppingItem } from '../entities/pantry';
+import { type Ledger, markedRows, remember } from '../ledger/table';
+
+/** Open and bought items by name, so that a tap never moves one from under the finger. */
+export const shoppingList = remember(
+  (items: Ledger['shopping-items']): ShoppingItem[] =>
+    markedRows(items, 'open').sort(
+      (a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id),
+    ),
+);
+
+export const toggleBought = (
+  item: ShoppingItem,
+  now: DateTime,
+): ShoppingItem =>
+  item.status === 'open'
+    ? { ...item, status: 'bought', boughtAt: now }
+    : { ...item, status: 'open', boughtAt: null };
+
+/** The bought items of a list, as "Clear bought" leaves them. */
+export const archiveBought = (items: readonly ShoppingItem[]): ShoppingItem[] =>
+  items
+    .filter(item => item.status === 'bought')
+    .map(item => ({ ...item, status: 'archived' }));
+
+/** What a bought item can tell of its cost. */
+export const costDraftOf = ({
+  name,
+  quantity,
+}: ShoppingItem): Partial<Draft<'costs'>> => ({
+  note: quantity > 1 ? `${name} × ${quantity}` : name,
+});
