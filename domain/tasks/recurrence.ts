@@ -1,0 +1,95 @@
+import {
+  addDays,
+  addMonths,
+  type DateTime,
+  type Day,
+  daysInMonth,
+  localInstant,
+  type Month,
+  monthOf,
+  startOfWeek,
+  weekdayOf,
+} from '../dates/days';
+import type { Recurrence } from '../entities/task';
+
+/** "Every two weeks" counts weeks from Monday on every device, as iCalendar does. */
+const MONDAY = 1;
+
+const pad = (number: number): string => String(number).padStart(2, '0');
+
+const clampedDay = (month: Month, monthDay: number): Day =>
+  `${month}-${pad(Math.min(monthDay, daysInMonth(month)))}`;
+
+const nextWeekly = (after: Day, { weekdays, interval }: Recurrence): Day => {
+  const monday = startOfWeek(after, MONDAY);
+  const days = weekdays
+    .map(weekday => addDays(monday, (weekday - MONDAY + 7) % 7))
+    .sort();
+  return days.find(day => day > after) ?? addDays(days[0], 7 * interval);
+};
+
+const nextMonthly = (after: Day, { monthDay, interval }: Recurrence): Day => {
+  const inMonth = (month: Month): Day => clampedDay(month, monthDay ?? 1);
+  const sameMonth = inMonth(monthOf(after));
+  return sameMonth > after
+    ? sameMonth
+    : inMonth(addMonths(monthOf(after), interval));
+};
+
+/** The due day that follows another. When the task was done plays no part. */
+export const nextDay = (after: Day, rule: Recurrence): Day => {
+  switch (rule.type) {
+    case 'weekly':
+      return nextWeekly(after, rule);
+    case 'monthly':
+      return nextMonthly(after, rule);
+    default:
+      return addDays(after, rule.interval);
+  }
+};
+
+/** The first due day after `after` that is not before `earliest`. */
+export const nextDayFrom = (
+  after: Day,
+  rule: Recurrence,
+  earliest: Day,
+): Day => {
+  let day = nextDay(after, rule);
+  while (day < earliest) {
+    day = nextDay(day, rule);
+  }
+  return day;
+};
+
+/** The first day, from `day` on, that suits a rule's weekdays or day of the month. */
+export const firstDay = (day: Day, rule: Recurrence): Day => {
+  const hasFixedDays =
+    rule.type === 'weekly'
+      ? rule.weekdays.length > 0
+      : rule.type === 'monthly' && Boolean(rule.monthDay);
+  return hasFixedDays
+    ? nextDay(addDays(day, -1), { ...rule, interval: 1 })
+    : day;
+};
+
+/** The rule of a type that repeats a task due on `day`. */
+export const ruleFor = (type: Recurrence['type'], day: Day): Recurrence => ({
+  type,
+  interval: type === 'everyNDays' ? 2 : 1,
+  weekdays: type === 'weekly' ? [weekdayOf(day)] : [],
+  monthDay: type === 'monthly' ? Number(day.slice(8)) : null,
+});
+
+/**
+ * A wall-clock time in the device's zone. A time that the clocks skip keeps its digits and
+ * takes the offset from before the change, so the next occurrence returns to it.
+ */
+export const dueAtOn = (day: Day, time: string): DateTime => {
+  const minutes = Math.round(
+    (Date.parse(`${day}T${time}:00Z`) - localInstant(day, time).getTime()) /
+      60_000,
+  );
+  const size = Math.abs(minutes);
+  const sign = minutes < 0 ? '-' : '+';
+  return `${day}T${time}:00${sign}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
+};

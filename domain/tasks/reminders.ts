@@ -1,0 +1,47 @@
+import { type Day, dayOf, localDay, localInstant } from '../dates/days';
+import type { Task } from '../entities/task';
+import type { Ledger } from '../ledger/table';
+import { openTasks } from './outcome';
+import { nextDay, nextDayFrom } from './recurrence';
+
+export type PlannedReminder = { task: Task; day: Day; at: number };
+
+/** A routine keeps reminding this many times while the app stays closed. */
+const REPEATS_AHEAD = 14;
+
+/** The task's own day, then the routine's coming days, which have no record yet. */
+const reminderDays = ({ dueAt, recurrence }: Task, today: Day): Day[] => {
+  const days = [dayOf(dueAt)];
+  if (recurrence) {
+    days.push(nextDayFrom(days[0], recurrence, today));
+    while (days.length <= REPEATS_AHEAD) {
+      days.push(nextDay(days[days.length - 1], recurrence));
+    }
+  }
+  return days;
+};
+
+/**
+ * The reminders that should exist, soonest first: the next `limit`, and those already raised
+ * for tasks still open. Times are the device's, so a reminder follows its owner abroad.
+ */
+export const planReminders = (
+  tasks: Ledger['tasks'],
+  now: number,
+  limit: number,
+): PlannedReminder[] => {
+  const today = localDay(now);
+  const all = openTasks(tasks)
+    .flatMap(task => {
+      const time = task.reminderTime;
+      return time
+        ? reminderDays(task, today).map(day => ({
+            task,
+            day,
+            at: localInstant(day, time).getTime(),
+          }))
+        : [];
+    })
+    .sort((a, b) => a.at - b.at);
+  return all.slice(0, all.filter(({ at }) => at <= now).length + limit);
+};
