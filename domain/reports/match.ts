@@ -43,6 +43,7 @@ export const eventTest = (query: Conditions): Test<LifeEvent> | null => {
   ].map(label => label && foldLabel(label));
   return allOf<LifeEvent>([
     eventId && (event => event.id === eventId),
+    query.anyEvent && (() => true),
     eventIds && among(eventIds),
     eventKind && (event => event.kind === eventKind),
     tag && (event => labelsOf(event).tags.includes(tag)),

@@ -40,6 +40,12 @@ export const shiftPeriod = (
 export const upTo = (range: DayRange, today: Day): DayRange =>
   range.to > today ? { from: range.from, to: today } : range;
 
+/** The days that a report counts: a period so far, or all of one that lies ahead. */
+export const countedRange = (period: Period, today: Day): DayRange => {
+  const range = rangeOf(period);
+  return range.from > today ? range : upTo(range, today);
+};
+
 /** The period before: whole, or by the same days while this one still runs. */
 export const previousRange = (period: Period, today: Day): DayRange | null => {
   if (period.unit === 'all') {

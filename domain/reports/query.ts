@@ -24,6 +24,8 @@ export type Query = {
   eventId?: string;
   /** Any of these events. */
   eventIds?: string[];
+  /** Linked to an event, whichever it is. */
+  anyEvent?: true;
   projectId?: string;
   /** These describe an event; a cost or task matches through its event. */
   eventKind?: EventKind;
@@ -39,3 +41,6 @@ export type Query = {
 
 /** The conditions of a query, for a function that knows what it counts. */
 export type Conditions = Omit<Query, 'of'>;
+
+/** How money is counted. */
+export type Counting = Pick<Query, 'basis' | 'currency'>;

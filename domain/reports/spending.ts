@@ -7,7 +7,7 @@ import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Money } from '../money/currency';
 import { type Line, lineOf, type Sum } from './lines';
-import type { Basis, Conditions } from './query';
+import type { Basis, Conditions, Counting } from './query';
 import { countedDays, scanCosts } from './scan';
 
 export type Total = Money & {
@@ -49,7 +49,7 @@ const emptyTotal = (currency: string): Total => ({
 const count = (
   into: Total,
   basis: Basis | undefined,
-  { currency, approximate }: Sum,
+  { currency, approximate }: Pick<Sum, 'currency' | 'approximate'>,
   mine: number,
   total: number,
 ): number => {
@@ -103,6 +103,47 @@ export const spendingOf = (
     }),
   );
   return spending;
+};
+
+/** A query's total for each key. A line with no key is left out. */
+export const totalsBy = <Key>(
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+  keyOf: (line: Line) => Key | undefined,
+): Map<Key, Total> => {
+  const totals = new Map<Key, Total>();
+  scanCosts(ledger, viewer, query, (line, _, mine, total) => {
+    const key = keyOf(line);
+    if (key !== undefined) {
+      const into =
+        totals.get(key) ?? emptyTotal(query.currency ?? viewer.currency);
+      totals.set(key, into);
+      count(into, query.basis, line, mine, total);
+    }
+  });
+  return totals;
+};
+
+export const sumTotals = (
+  totals: readonly Total[],
+  currency: string,
+): Total => {
+  const sum = emptyTotal(currency);
+  for (const total of totals) {
+    sum.isShared ||= total.isShared;
+    for (const money of [total, ...total.leftOut]) {
+      const { approximate } = total;
+      count(
+        sum,
+        'total',
+        { currency: money.currency, approximate },
+        money.amount,
+        money.amount,
+      );
+    }
+  }
+  return sum;
 };
 
 /** Visits each line that adds to a query's total. */
@@ -182,10 +223,7 @@ export const eventTotal = (
   ledger: Ledger,
   viewer: Viewer,
   event: LifeEvent,
-  {
-    basis,
-    currency = viewer.currency,
-  }: Pick<Conditions, 'basis' | 'currency'> = {},
+  { basis, currency = viewer.currency }: Counting = {},
 ): Total => {
   const total = emptyTotal(currency);
   const lens = { userId: viewer.userId, currency };
@@ -201,7 +239,7 @@ export const projectTotal = (
   ledger: Ledger,
   viewer: Viewer,
   projectId: string,
-  options: Pick<Conditions, 'basis' | 'currency'> = {},
+  options: Counting = {},
 ): Total => spendingOf(ledger, viewer, { ...options, projectId, onDate: true });
 
 /** Lets the first other currency lead a total that has nothing in its own: "€340", not "¥0 and €340". */

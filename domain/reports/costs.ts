@@ -1,0 +1,128 @@
+import { addDays, type DayRange } from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import type { Project } from '../entities/project';
+import { projectOf } from '../ledger/links';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import {
+  type Change,
+  changeOf,
+  countedRange,
+  type Period,
+  previousRange,
+  rangeOf,
+} from './period';
+import type { Conditions, Counting } from './query';
+import {
+  type CostPart,
+  costPartsOf,
+  type Spending,
+  spendingOf,
+  type Total,
+  totalsBy,
+} from './spending';
+
+export type RankedCategory = {
+  category: string;
+  amount: number;
+  /** Of the total, from 0 to 1. */
+  share: number;
+  change: Change | null;
+};
+
+export type CostSummary = {
+  /** The period so far. */
+  range: DayRange;
+  spent: Spending;
+  /** What is dated or spread on the period's days after today. */
+  ahead: number;
+  /** The same days of the period before, once something had been logged by then. */
+  previous: { range: DayRange; change: Change } | null;
+  categories: RankedCategory[];
+};
+
+export const largestFirst = <Key>(amounts: Map<Key, number>): [Key, number][] =>
+  [...amounts].sort((a, b) => b[1] - a[1]);
+
+export const costSummary = (
+  ledger: Ledger,
+  viewer: Viewer,
+  period: Period,
+  subject: Counting & Pick<Conditions, 'category'>,
+): CostSummary => {
+  const within = (range: DayRange): Spending =>
+    spendingOf(ledger, viewer, { ...subject, range });
+  const range = countedRange(period, viewer.today);
+  const spent = within(range);
+  const earlier =
+    range.from > viewer.today ? null : previousRange(period, viewer.today);
+  const before = earlier && within(earlier);
+  const compares =
+    earlier &&
+    before &&
+    (before.amount > 0 ||
+      Object.keys(ledger.costs).some(shelf => shelf < earlier.to));
+  const amounts = new Map(spent.byCategory);
+  before?.byCategory.forEach((_, category) =>
+    amounts.set(category, amounts.get(category) ?? 0),
+  );
+  return {
+    range,
+    spent,
+    ahead: within({ from: addDays(range.to, 1), to: rangeOf(period).to })
+      .amount,
+    previous: compares
+      ? { range: earlier, change: changeOf(spent.amount, before.amount) }
+      : null,
+    categories: largestFirst(amounts).map(([category, amount]) => ({
+      category,
+      amount,
+      share: amount / (spent.amount || 1),
+      change: compares
+        ? changeOf(amount, before.byCategory.get(category) ?? 0)
+        : null,
+    })),
+  };
+};
+
+const ranked = <Key>(totals: Map<Key, Total>): [Key, Total][] =>
+  [...totals]
+    .filter(([, total]) => total.amount > 0 || total.leftOut.length > 0)
+    .sort((a, b) => b[1].amount - a[1].amount);
+
+export const totalsByEvent = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+): [LifeEvent, Total][] =>
+  ranked(
+    totalsBy(ledger, viewer, { ...query, anyEvent: true }, line => line.event),
+  );
+
+export const totalsByProject = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+): [Project, Total][] =>
+  ranked(
+    totalsBy(ledger, viewer, query, ({ cost, event }) =>
+      cost.projectId || event?.projectId ? projectOf(ledger, cost) : undefined,
+    ),
+  );
+
+/** By what each puts into the query's total. */
+export const largestCosts = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+  limit: number,
+): CostPart[] => {
+  const largest: CostPart[] = [];
+  for (const part of costPartsOf(ledger, viewer, query)) {
+    if (largest.length < limit || part.amount > largest[limit - 1].amount) {
+      largest.push(part);
+      largest.sort((a, b) => b.amount - a.amount).splice(limit);
+    }
+  }
+  return largest;
+};

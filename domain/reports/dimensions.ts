@@ -1,0 +1,94 @@
+import { type Month, monthOf } from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import { labelsOf } from './match';
+import { addTo } from './spending';
+
+export type Measure = { value: number; unit: string };
+
+export type Dimension = {
+  key: string;
+  label: string;
+  count: number;
+  /** Most of its values are measures, such as "12 km". */
+  isNumeric: boolean;
+};
+
+export type MeasureSum = {
+  unit: string;
+  total: number;
+  byMonth: Map<Month, number>;
+  /** What each event adds, by its id. */
+  byEvent: Map<string, number>;
+};
+
+const GROUPED = /^([-+]?[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?) ?(\D*)$/;
+const PLAIN = /^([-+]?(?:\d+(?:[.,]\d+)?|\.\d+)) ?(\D*)$/;
+
+/** Reads folded text such as `12 km`, `12,5km` or `1,200 m`. */
+export const measureOf = (text: string): Measure | null => {
+  const grouped = GROUPED.exec(text);
+  const match = grouped ?? PLAIN.exec(text);
+  return (
+    match && {
+      value: Number(match[1].replace(/,/g, grouped ? '' : '.')),
+      unit: match[2],
+    }
+  );
+};
+
+/** The custom dimensions in use, most used first. */
+export const dimensionsOf = (events: readonly LifeEvent[]): Dimension[] => {
+  const found = new Map<
+    string,
+    { label: string; ids: Set<string>; lean: number }
+  >();
+  for (const event of events) {
+    labelsOf(event).dimensions.forEach(({ key, value }, index) => {
+      if (value) {
+        const entry = found.get(key) ?? {
+          label: event.dimensions[index].key,
+          ids: new Set(),
+          lean: 0,
+        };
+        found.set(key, entry);
+        entry.ids.add(event.id);
+        entry.lean += measureOf(value) ? 1 : -1;
+      }
+    });
+  }
+  return Array.from(found, ([key, { label, ids, lean }]) => ({
+    key,
+    label,
+    count: ids.size,
+    isNumeric: lean > 0,
+  })).sort((a, b) => b.count - a.count);
+};
+
+/** A sum for each unit, as km and miles are never added. A bare number takes the only unit in use. */
+export const measureSums = (
+  events: readonly LifeEvent[],
+  key: string,
+): MeasureSum[] => {
+  const measures = events.flatMap(event =>
+    labelsOf(event).dimensions.flatMap(row => {
+      const measure = row.key === key && measureOf(row.value);
+      return measure ? [{ event, ...measure }] : [];
+    }),
+  );
+  const units = [...new Set(measures.map(({ unit }) => unit).filter(Boolean))];
+  const sums = new Map<string, MeasureSum>();
+  for (const { event, value, ...measure } of measures) {
+    const unit = units.length === 1 ? units[0] : measure.unit;
+    const sum = sums.get(unit) ?? {
+      unit,
+      total: 0,
+      byMonth: new Map(),
+      byEvent: new Map(),
+    };
+    sums.set(unit, sum);
+    sum.total += value;
+    addTo(sum.byMonth, monthOf(event.startAt), value);
+    addTo(sum.byEvent, event.id, value);
+  }
+  return [...sums.values()].sort((a, b) => b.byEvent.size - a.byEvent.size);
+};

@@ -1,0 +1,115 @@
+import {
+  addDays,
+  type DayRange,
+  isWithin,
+  lengthOf,
+  monthRange,
+  monthsOf,
+  overlap,
+} from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import { costsByEvent } from '../ledger/links';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import {
+  type CostedEvent,
+  costedEvents,
+  eventDays,
+  isCostKnown,
+} from './events';
+import { typicalOf } from './pace';
+import { ALL_TIME } from './period';
+import type { Counting } from './query';
+import { daysOf } from './scan';
+import { eventTotal, spendingByDay } from './spending';
+
+const MOST_DAYS = 62;
+
+/** What fell on one of an event's days, or before or after them. A long event goes by months. */
+export type EventSlice = {
+  when: 'before' | 'day' | 'month' | 'after';
+  range: DayRange;
+  amount: number;
+};
+
+export type Standing = {
+  /** 1 is the dearest. */
+  rank: number;
+  /** This event and the past ones of its kind whose cost is known, dearest first. */
+  peers: CostedEvent[];
+  /** The median of the others. */
+  typical: number;
+};
+
+export const slicesOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  event: LifeEvent,
+  counting: Counting,
+): EventSlice[] => {
+  const days = eventDays(event);
+  const spent = [
+    ...spendingByDay(ledger, viewer, { ...counting, eventId: event.id }),
+  ];
+  const slice = (when: EventSlice['when'], range: DayRange): EventSlice => ({
+    when,
+    range,
+    amount: spent.reduce(
+      (sum, [day, amount]) => (isWithin(day, range) ? sum + amount : sum),
+      0,
+    ),
+  });
+  const during =
+    lengthOf(days) <= MOST_DAYS
+      ? daysOf(days).map(day => slice('day', { from: day, to: day }))
+      : monthsOf(days).map(month =>
+          slice('month', overlap(monthRange(month), days) as DayRange),
+        );
+  const before = slice('before', {
+    from: ALL_TIME.from,
+    to: addDays(days.from, -1),
+  });
+  const after = slice('after', { from: addDays(days.to, 1), to: ALL_TIME.to });
+  return [before, ...during, after].filter(
+    part => part.amount > 0 || (part !== before && part !== after),
+  );
+};
+
+export const costPerDay = (event: LifeEvent, amount: number): number =>
+  Math.round(amount / lengthOf(eventDays(event)));
+
+/** Null until its whole cost is known and there is another to compare it with. */
+export const standingOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  event: LifeEvent,
+  counting: Counting,
+): Standing | null => {
+  const own = { event, cost: eventTotal(ledger, viewer, event, counting) };
+  const others = costedEvents(ledger, viewer, {
+    ...counting,
+    eventKind: event.kind,
+  }).filter(other => other.event.id !== event.id && isCostKnown(other));
+  const typical = typicalOf(others.map(({ cost }) => cost.amount));
+  if (!isCostKnown(own) || typical === null) {
+    return null;
+  }
+  const peers = [own, ...others].sort((a, b) => b.cost.amount - a.cost.amount);
+  return { rank: peers.indexOf(own) + 1, peers, typical };
+};
+
+/** The currencies that an event was paid in, other than `home`. */
+export const foreignCurrencies = (
+  ledger: Ledger,
+  event: LifeEvent,
+  home: string,
+): string[] =>
+  [
+    ...new Set(
+      costsByEvent(ledger.costs)
+        .get(event.id)
+        ?.map(cost => cost.currency),
+    ),
+  ]
+    .filter(currency => currency !== home)
+    .sort();

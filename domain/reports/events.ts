@@ -1,0 +1,185 @@
+import { mean } from 'simple-statistics';
+
+import {
+  dayNumber,
+  dayOf,
+  type DayRange,
+  type Month,
+  monthOf,
+} from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import { type Ledger, remember } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { labelsOf } from './match';
+import { typicalOf } from './pace';
+import { ALL_TIME, upTo } from './period';
+import type { Conditions, Counting } from './query';
+import { eventsOf } from './records';
+import { sumTotals, type Total, totalsBy } from './spending';
+
+/** An event with all that it cost, whenever that was paid. */
+export type CostedEvent = { event: LifeEvent; cost: Total };
+
+export type EventFigures = {
+  count: number;
+  /** Calendar days with an event, each counted once. */
+  days: number;
+  /** The average of those that are rated. */
+  rating: number | null;
+  total: Total;
+  /** The median of those whose cost is known. */
+  typical: number | null;
+};
+
+export type Facet =
+  { by: 'kind' | 'tag' | 'place' } | { by: 'dimension'; key: string };
+
+/** One value of a facet: its folded key, a spelling of it, and what selects its events. */
+export type FacetValue = { key: string; label: string; conditions: Conditions };
+
+/** The days that an event covers. */
+export const eventDays = ({ startAt, endAt }: LifeEvent): DayRange => ({
+  from: dayOf(startAt),
+  to: dayOf(endAt) > dayOf(startAt) ? dayOf(endAt) : dayOf(startAt),
+});
+
+/** Its first and last day, as day numbers. */
+export const spanOf = remember((event: LifeEvent): [number, number] => {
+  const { from, to } = eventDays(event);
+  return [dayNumber(from), dayNumber(to)];
+});
+
+/** The events that have begun, newest first. Planned ones are in no figure. */
+export const pastEvents = (
+  ledger: Ledger,
+  { today }: Viewer,
+  query: Conditions,
+): LifeEvent[] =>
+  eventsOf(ledger, { ...query, range: upTo(query.range ?? ALL_TIME, today) });
+
+export const costedEvents = (
+  ledger: Ledger,
+  viewer: Viewer,
+  { basis, currency = viewer.currency, ...query }: Conditions,
+): CostedEvent[] => {
+  const totals = totalsBy(
+    ledger,
+    viewer,
+    { basis, currency, anyEvent: true },
+    line => line.event,
+  );
+  const nothing = sumTotals([], currency);
+  return pastEvents(ledger, viewer, query).map(event => ({
+    event,
+    cost: totals.get(event) ?? nothing,
+  }));
+};
+
+/** It has a cost, and none of it is in a currency without a rate. */
+export const isCostKnown = ({ cost }: CostedEvent): boolean =>
+  cost.amount > 0 && cost.leftOut.length === 0;
+
+const distinctDays = (newestFirst: readonly CostedEvent[]): number => {
+  let days = 0;
+  let reached = -Infinity;
+  for (let index = newestFirst.length - 1; index >= 0; index -= 1) {
+    const [first, last] = spanOf(newestFirst[index].event);
+    days += Math.max(0, last - Math.max(first - 1, reached));
+    reached = Math.max(reached, last);
+  }
+  return days;
+};
+
+export const figuresOf = (
+  newestFirst: readonly CostedEvent[],
+  currency: string,
+): EventFigures => {
+  const ratings = newestFirst
+    .map(({ event }) => event.rating)
+    .filter(rating => rating !== null);
+  return {
+    count: newestFirst.length,
+    days: distinctDays(newestFirst),
+    rating: ratings.length > 0 ? mean(ratings) : null,
+    total: sumTotals(
+      newestFirst.map(({ cost }) => cost),
+      currency,
+    ),
+    typical: typicalOf(
+      newestFirst.filter(isCostKnown).map(({ cost }) => cost.amount),
+    ),
+  };
+};
+
+const valuesOf = (event: LifeEvent, facet: Facet): FacetValue[] => {
+  const { place, tags, dimensions } = labelsOf(event);
+  switch (facet.by) {
+    case 'kind':
+      return [
+        {
+          key: event.kind,
+          label: event.kind,
+          conditions: { eventKind: event.kind },
+        },
+      ];
+    case 'place':
+      return [{ key: place, label: event.place.trim(), conditions: { place } }];
+    case 'tag':
+      return tags.map((tag, index) => ({
+        key: tag,
+        label: event.tags[index],
+        conditions: { tag },
+      }));
+    case 'dimension':
+      return dimensions.map((dimension, index) => ({
+        key: dimension.key === facet.key ? dimension.value : '',
+        label: event.dimensions[index].value.trim(),
+        conditions: { dimension },
+      }));
+  }
+};
+
+/** Groups by a facet, largest group first. An event with two tags is in two groups. */
+export const groupBy = <Row extends { event: LifeEvent }>(
+  rows: readonly Row[],
+  facet: Facet,
+): (FacetValue & { rows: Row[] })[] => {
+  const groups = new Map<string, FacetValue & { rows: Row[] }>();
+  for (const row of rows) {
+    for (const value of valuesOf(row.event, facet)) {
+      const group = groups.get(value.key);
+      if (!group && value.key) {
+        groups.set(value.key, { ...value, rows: [row] });
+      } else if (group && group.rows[group.rows.length - 1] !== row) {
+        group.rows.push(row);
+      }
+    }
+  }
+  return [...groups.values()].sort((a, b) => b.rows.length - a.rows.length);
+};
+
+export const breakdownOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  facet: Facet,
+  query: Counting & Pick<Conditions, 'range'>,
+): (FacetValue & EventFigures)[] =>
+  groupBy(costedEvents(ledger, viewer, query), facet).map(
+    ({ rows, ...value }) => ({
+      ...value,
+      ...figuresOf(rows, query.currency ?? viewer.currency),
+    }),
+  );
+
+/** Events by the month in which they start. */
+export const eventsByMonth = (
+  events: readonly LifeEvent[],
+): Map<Month, LifeEvent[]> => {
+  const months = new Map<Month, LifeEvent[]>();
+  for (const event of events) {
+    if (!months.get(monthOf(event.startAt))?.push(event)) {
+      months.set(monthOf(event.startAt), [event]);
+    }
+  }
+  return months;
+};
