@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { monthOf } from '../dates/days';
 import { costSchema } from './cost';
 import { eventSchema } from './event';
 import { goalEntrySchema, goalSchema } from './goal';
@@ -11,7 +12,10 @@ import { projectSchema } from './project';
 import { isOpen, taskSchema } from './task';
 import { wishSchema } from './wish';
 
-/** Sets some of a month's records apart, so that they are found without reading the rest. */
+/**
+ * Sets some of a month's records apart, so that they are found without reading the rest.
+ * A `spread` record also counts in months other than its own.
+ */
 export type Mark = '' | 'event' | 'spread' | 'open';
 
 type Declaration<Schema extends z.ZodObject> = {
@@ -44,7 +48,12 @@ export const ENTITIES = {
   tasks: declare({
     schema: taskSchema,
     dateField: 'dueAt',
-    markOf: task => (isOpen(task) ? 'open' : ''),
+    markOf: task => {
+      if (task.doneAt && monthOf(task.doneAt) !== monthOf(task.dueAt)) {
+        return 'spread';
+      }
+      return isOpen(task) ? 'open' : '';
+    },
   }),
   goals: declare({ schema: goalSchema, dateField: 'startsOn' }),
   'goal-entries': declare({ schema: goalEntrySchema, dateField: 'date' }),

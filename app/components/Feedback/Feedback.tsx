@@ -1,0 +1,61 @@
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
+
+import { Confirm, type Question } from './Confirm';
+import { type Notice, Toast } from './Toast';
+
+type Feedback = {
+  /** Shows a snackbar, with an action such as Undo. */
+  notify: (text: string, action?: Notice['action']) => void;
+  confirm: (question: Question) => Promise<boolean>;
+};
+
+type Asked = Question & { answer: (yes: boolean) => void };
+
+const FeedbackContext = createContext<Feedback | null>(null);
+
+export const useFeedback = (): Feedback =>
+  useContext(FeedbackContext) as Feedback;
+
+type FeedbackProviderProps = { children: ReactNode };
+
+export const FeedbackProvider = ({
+  children,
+}: FeedbackProviderProps): ReactNode => {
+  const [notice, setNotice] = useState<Notice | null>(null);
+  const [asked, setAsked] = useState<Asked | null>(null);
+  const feedback = useMemo<Feedback>(() => {
+    let count = 0;
+    return {
+      notify: (text, action) => setNotice({ text, action, key: (count += 1) }),
+      confirm: question =>
+        new Promise(answer => setAsked({ ...question, answer })),
+    };
+  }, []);
+
+  const handleAnswer = (yes: boolean): void => {
+    setAsked(null);
+    asked?.answer(yes);
+  };
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {notice && (
+        <Toast
+          key={notice.key}
+          notice={notice}
+          onDismiss={() =>
+            setNotice(shown => (shown === notice ? null : shown))
+          }
+        />
+      )}
+      {asked && <Confirm question={asked} onAnswer={handleAnswer} />}
+    </FeedbackContext>
+  );
+};

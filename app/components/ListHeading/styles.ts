@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+export const styles = StyleSheet.create({
+  heading: { paddingTop: 12, paddingHorizontal: 2 },
+});

@@ -1,0 +1,83 @@
+import { type ReactNode, useMemo, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../Banner/Banner';
+import { Button } from '../Button/Button';
+import { RevealContext } from '../form/reveal';
+import { IconButton } from '../IconButton/IconButton';
+import { Shell } from './Shell';
+import { styles } from './styles';
+
+type FormScreenProps = {
+  title: string;
+  /** What `useEditor` returns. */
+  editor: {
+    submit: () => void;
+    remove?: () => void;
+    attempts: number;
+    error?: string;
+  };
+  saveLabel?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+/** A form with Save at its foot. It scrolls to the first field that was refused. */
+export const FormScreen = ({
+  title,
+  editor,
+  saveLabel,
+  actions,
+  children,
+}: FormScreenProps): ReactNode => {
+  const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const { attempts } = editor;
+  const reveal = useMemo(() => {
+    let isRevealed = attempts === 0;
+    return (field: View | null): void => {
+      if (!isRevealed && field && content.current) {
+        isRevealed = true;
+        field.measureLayout(content.current, (_, y) =>
+          scroller.current?.scrollTo({ y: Math.max(0, y - 24) }),
+        );
+      }
+    };
+  }, [attempts]);
+
+  return (
+    <Shell
+      title={title}
+      actions={
+        <>
+          {actions}
+          {editor.remove && (
+            <IconButton
+              icon="trash-outline"
+              label={t('common.delete')}
+              onPress={editor.remove}
+            />
+          )}
+        </>
+      }
+      footer={
+        <>
+          {!!editor.error && <Banner isError text={editor.error} />}
+          <Button
+            kind="main"
+            label={saveLabel ?? t('common.save')}
+            onPress={editor.submit}
+          />
+        </>
+      }>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <View ref={content} style={styles.content(false)}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </ScrollView>
+    </Shell>
+  );
+};

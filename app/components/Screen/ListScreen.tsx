@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+
+import { Shell, type ShellProps } from './Shell';
+import { styles } from './styles';
+
+type ListScreenProps<Item> = ShellProps & {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** The tag of a mixed list's row. */
+  typeOf?: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement | null;
+  /** Scrolls away above the rows. */
+  header?: ReactNode;
+  empty?: ReactNode;
+  onEndReached?: () => void;
+  listRef?: Ref<FlashListRef<Item>>;
+};
+
+const FROM_THE_TOP = { disabled: true };
+
+/** A page that is one virtualised list. Rows are recycled, so they keep no state. */
+export const ListScreen = <Item,>({
+  items,
+  keyOf,
+  typeOf,
+  renderItem,
+  header,
+  empty,
+  onEndReached,
+  listRef,
+  ...shell
+}: ListScreenProps<Item>): ReactNode => (
+  <Shell {...shell}>
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item }) => (
+        <View style={styles.item}>{renderItem(item)}</View>
+      )}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      onEndReached={onEndReached}
+      ListHeaderComponent={<View style={styles.listHeader}>{header}</View>}
+      ListEmptyComponent={<View style={styles.item}>{empty}</View>}
+      ListFooterComponent={<View style={styles.listEnd(Boolean(shell.add))} />}
+    />
+  </Shell>
+);

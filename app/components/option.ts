@@ -1,0 +1,9 @@
+import type { IconName } from './Icon/Icon';
+
+/** One choice of a Segmented, ChipsField or SelectField. */
+export type Option<Value> = {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  hint?: string;
+};

@@ -1,0 +1,140 @@
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  type Month,
+  type Weekday,
+} from '@domain/dates/days';
+import { digitsOf } from '@domain/money/currency';
+
+import { dateLocale, language, numberLocale } from './locale';
+
+const A_SUNDAY = '2023-01-01';
+
+/** Making an `Intl` formatter is slow, so each is made once, when first used. */
+const cached = <Key, Value>(
+  make: (key: Key) => Value,
+): ((key: Key) => Value) => {
+  const made = new Map<Key, Value>();
+  return key => made.get(key) ?? (made.set(key, make(key)).get(key) as Value);
+};
+
+const moneyFormat = cached(
+  (currency: string) =>
+    new Intl.NumberFormat(numberLocale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digitsOf(currency),
+      maximumFractionDigits: digitsOf(currency),
+    }),
+);
+
+const numberFormat = cached(
+  (maximumFractionDigits: number) =>
+    new Intl.NumberFormat(numberLocale, { maximumFractionDigits }),
+);
+
+const dateFormat = cached(
+  (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(dateLocale, { ...options, timeZone: 'UTC' }),
+);
+
+const dates =
+  (options: Intl.DateTimeFormatOptions) =>
+  (iso: string): string =>
+    dateFormat(options).format(new Date(iso));
+
+const monthDay = dates({ month: 'short', day: 'numeric' });
+const date = dates({ year: 'numeric', month: 'short', day: 'numeric' });
+const month = dates({ year: 'numeric', month: 'long' });
+const monthName = dates({ month: 'long' });
+const monthShort = dates({ month: 'short' });
+const clock = dates({ hour: 'numeric', minute: '2-digit' });
+const weekdays = {
+  long: dates({ weekday: 'long' }),
+  short: dates({ weekday: 'short' }),
+  narrow: dates({ weekday: 'narrow' }),
+};
+
+const number = (value: number, decimals: number = 2): string =>
+  numberFormat(decimals).format(value);
+
+const money = (amount: number, currency: string): string =>
+  `${amount < 0 ? '−' : ''}${moneyFormat(currency).format(
+    Math.abs(amount) / 10 ** digitsOf(currency),
+  )}`;
+
+const symbol = (currency: string): string =>
+  money(0, currency).replace(/[\d\s.,]/g, '');
+
+const STEPS: [number, string][] =
+  language === 'ja'
+    ? [
+        [1e8, '億'],
+        [1e4, '万'],
+      ]
+    : [
+        [1e6, 'M'],
+        [1e3, 'k'],
+      ];
+
+const compact = (value: number): string => {
+  const [size, suffix] = STEPS.find(([step]) => Math.abs(value) >= step) ?? [
+    1,
+    '',
+  ];
+  return `${number(value / size, 1)}${suffix}`;
+};
+
+/** How figures and dates are written. Days are formatted as written, in any time zone. */
+export const format = {
+  number,
+  /** `12k`, for axes. */
+  compact,
+  /** 0.25 is `25%`. */
+  percent: (ratio: number): string => `${number(ratio * 100, 0)}%`,
+  /** From minor units: `¥2,200`. */
+  money,
+  signedMoney: (amount: number, currency: string): string =>
+    `${amount > 0 ? '+' : ''}${money(amount, currency)}`,
+  /** `¥12k`, for axes. */
+  compactMoney: (amount: number, currency: string): string =>
+    `${symbol(currency)}${compact(amount / 10 ** digitsOf(currency))}`,
+  /** `Jan 6, 2027` */
+  date,
+  /** `Jan 6` */
+  monthDay,
+  /** `Wed, Jan 6` */
+  weekdayDate: dates({ weekday: 'short', month: 'short', day: 'numeric' }),
+  /** `Wed, Jan 6, 2027` */
+  fullDate: dates({
+    weekday: 'short',
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  }),
+  /** `Dec 30, 2026 – Jan 2, 2027`; within one year it is named once. */
+  range: ({ from, to }: DayRange): string => {
+    if (from === to) {
+      return date(from);
+    }
+    if (from.slice(0, 4) !== to.slice(0, 4)) {
+      return `${date(from)} – ${date(to)}`;
+    }
+    return language === 'ja'
+      ? `${date(from)} – ${monthDay(to)}`
+      : `${monthDay(from)} – ${date(to)}`;
+  },
+  /** `January 2027` */
+  month: (value: Month | Day): string => month(`${value.slice(0, 7)}-01`),
+  /** `January` */
+  monthName: (value: Month | Day): string =>
+    monthName(`${value.slice(0, 7)}-01`),
+  /** `Jan` */
+  monthShort: (value: Month | Day): string =>
+    monthShort(`${value.slice(0, 7)}-01`),
+  /** From `HH:mm`. */
+  time: (time: string): string => clock(`${A_SUNDAY}T${time}:00Z`),
+  weekday: (weekday: Weekday, width: keyof typeof weekdays = 'long'): string =>
+    weekdays[width](addDays(A_SUNDAY, weekday)),
+};

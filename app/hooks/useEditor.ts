@@ -1,0 +1,180 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type DefaultValues,
+  type Path,
+  useForm,
+  useWatch,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '@components';
+import type { Draft, Entity, RecordOf } from '@domain/entities';
+import { tap } from '@libs/haptics';
+
+import {
+  type Refusal,
+  refusalText,
+  useRecordActions,
+} from './useRecordActions';
+import { useRecords } from './useRecords';
+
+type Errors<Values> = Partial<Record<keyof Values, string>>;
+
+type Saved<E extends Entity> = { ok: true; record: RecordOf<E> } | Refusal;
+
+type EditorOptions<E extends Entity, Values> = {
+  entity: E;
+  /** The stored record, as it is now. Fields that the form does not give are kept from it. */
+  existing: RecordOf<E> | undefined;
+  /** The form's own shape, typed text included. Read once. */
+  initial: Values;
+  /** The fields to save, or sentences for the values that cannot be read. */
+  toDraft: (values: Values) => Partial<Draft<E>> | { errors: Errors<Values> };
+  /** The form value that shows a record field's problem, where their names differ. */
+  shownAt?: Record<string, keyof Values>;
+  /** In place of the plain save, such as to write several records at once. */
+  save?: (draft: Draft<E>) => Promise<Saved<E>>;
+  /** Runs after a save. The screen closes by itself unless this returns `'navigated'`. */
+  onSaved?: (record: RecordOf<E>) => void | 'navigated';
+  /** In place of going back after a deletion. */
+  onRemoved?: () => void;
+};
+
+export type Editor<Values> = {
+  values: Values;
+  /** Spread on a form control. */
+  field: <Name extends keyof Values>(
+    name: Name,
+  ) => {
+    value: Values[Name];
+    onChange: (value: Values[Name]) => void;
+    error?: string;
+  };
+  set: (patch: Partial<Values>) => void;
+  submit: () => Promise<void>;
+  /** Deletes the stored record, with Undo. */
+  remove?: () => Promise<void>;
+  attempts: number;
+  /** A refusal that belongs to no field. */
+  error?: string;
+};
+
+/** The one form hook: validation, saving once, and the question before leaving edits. */
+export const useEditor = <E extends Entity, Values extends object>(
+  options: EditorOptions<E, Values>,
+): Editor<Values> => {
+  const { entity, existing, shownAt = {} } = options;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = useFeedback();
+  const records = useRecords();
+  const actions = useRecordActions();
+  const [initial] = useState(options.initial);
+  const form = useForm({
+    defaultValues: initial as DefaultValues<Record<string, unknown>>,
+  });
+  const values = useWatch({ control: form.control }) as Values;
+  const [errors, setErrors] = useState<Errors<Values>>({});
+  const [error, setError] = useState<string>();
+  const [attempts, setAttempts] = useState(0);
+  const [finish, setFinish] = useState<() => void>();
+  const isBusy = useRef(false);
+
+  const isEdited = JSON.stringify(values) !== JSON.stringify(initial);
+  usePreventRemove(isEdited && !finish, async ({ data }) => {
+    const isLeaving = await confirm({
+      title: t('common.leaveTitle'),
+      message: t('common.leaveHint'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      danger: true,
+    });
+    if (isLeaving) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  // Leaves a render after the guard is lifted, so that native screens know of it too.
+  useEffect(() => finish?.(), [finish]);
+
+  const set = (patch: Partial<Values>): void => {
+    Object.entries(patch).forEach(([name, value]) =>
+      form.setValue(name as Path<Record<string, unknown>>, value),
+    );
+    setError(undefined);
+    setErrors(
+      shown =>
+        Object.fromEntries(
+          Object.entries(shown).filter(([name]) => !(name in patch)),
+        ) as Errors<Values>,
+    );
+  };
+
+  const refuse = (found: Errors<Values>, other?: string): void => {
+    isBusy.current = false;
+    setErrors(found);
+    setError(other);
+    setAttempts(count => count + 1);
+  };
+
+  const showRefusal = (refusal: Refusal): void => {
+    const found: Errors<Values> = {};
+    let other =
+      refusal.problems.length === 0 ? refusalText(refusal) : undefined;
+    for (const problem of refusal.problems) {
+      const root = problem.field.split('.')[0];
+      const name = shownAt[problem.field] ?? shownAt[root] ?? root;
+      const text = refusalText({ ok: false, problems: [problem] });
+      if (name in initial) {
+        found[name as keyof Values] ??= text;
+      } else {
+        other ??= text;
+      }
+    }
+    refuse(found, other);
+  };
+
+  const submit = async (): Promise<void> => {
+    if (isBusy.current) {
+      return;
+    }
+    isBusy.current = true;
+    const fields = options.toDraft(form.getValues() as Values);
+    if ('errors' in fields) {
+      return refuse(fields.errors as Errors<Values>);
+    }
+    const draft = { ...existing, ...fields } as Draft<E>;
+    const result = await (options.save?.(draft) ?? records.save(entity, draft));
+    if (!result.ok) {
+      return showRefusal(result);
+    }
+    tap();
+    setFinish(() => () => {
+      if (options.onSaved?.(result.record) !== 'navigated') {
+        navigation.goBack();
+      }
+    });
+  };
+
+  const remove = async (record: RecordOf<E>): Promise<void> => {
+    if (await actions.remove(entity, record)) {
+      setFinish(() => () => (options.onRemoved ?? navigation.goBack)());
+    }
+  };
+
+  return {
+    values,
+    field: name => ({
+      value: values[name],
+      onChange: value => set({ [name]: value } as unknown as Partial<Values>),
+      error: errors[name],
+    }),
+    set,
+    submit,
+    remove: existing && (() => remove(existing)),
+    attempts,
+    error,
+  };
+};

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+
+import i18next from 'i18next';
+
+import { useFeedback } from '@components';
+import type { Draft, Entity, RecordOf } from '@domain/entities';
+import type { Problem } from '@domain/entities/problems';
+import type { RejectionReason } from '@domain/sync/wire';
+
+import { useRecords } from './useRecords';
+
+export type Refusal = {
+  ok: false;
+  problems: Problem[];
+  failure?: 'storage' | RejectionReason;
+};
+
+/** The sentence that says why a save was refused. */
+export const refusalText = ({
+  problems: [problem],
+  failure,
+}: Refusal): string =>
+  failure === 'storage'
+    ? i18next.t('common.storageFailed')
+    : i18next.t(`problems.${problem?.code ?? failure}`, {
+        limit: problem?.limit,
+      });
+
+type RecordActions = {
+  /** Whether a write went through; if not, a snackbar says why. */
+  report: (result: { ok: true } | Refusal) => boolean;
+  save: <E extends Entity>(entity: E, draft: Draft<E>) => Promise<boolean>;
+  /** Deletes at once, and offers Undo. */
+  remove: <E extends Entity>(
+    entity: E,
+    record: RecordOf<E>,
+  ) => Promise<boolean>;
+};
+
+/** Writes made outside a form, such as a tap on a row. A refusal is always shown. */
+export const useRecordActions = (): RecordActions => {
+  const records = useRecords();
+  const { notify } = useFeedback();
+
+  return useMemo(() => {
+    const report: RecordActions['report'] = result => {
+      if (!result.ok) {
+        notify(refusalText(result));
+      }
+      return result.ok;
+    };
+    const save: RecordActions['save'] = async (entity, draft) =>
+      report(await records.save(entity, draft));
+    return {
+      report,
+      save,
+      remove: async (entity, record) => {
+        const isRemoved = report(await records.remove(entity, record));
+        if (isRemoved) {
+          notify(i18next.t('common.deleted'), {
+            label: i18next.t('common.undo'),
+            onPress: () => save(entity, record as Draft<typeof entity>),
+          });
+        }
+        return isRemoved;
+      },
+    };
+  }, [records, notify]);
+};

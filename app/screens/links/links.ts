@@ -1,0 +1,67 @@
+import i18next from 'i18next';
+
+import type { Option } from '@components';
+import { format } from '@config/format';
+import { dayOf } from '@domain/dates/days';
+import { eventOf } from '@domain/ledger/links';
+import { allRows, type Ledger, rowsById } from '@domain/ledger/table';
+
+import { KIND_ICONS } from '../events/kinds';
+
+export type Link = { eventId: string | null; projectId: string | null };
+
+type Targets = Pick<Ledger, 'events' | 'projects'>;
+
+/** A link as one choice of a list: `event:<id>`, `project:<id>`, or null for none or a dead one. */
+export const linkKey = (ledger: Targets, link: Link): string | null => {
+  if (eventOf(ledger, link)) {
+    return `event:${link.eventId}`;
+  }
+  return rowsById(ledger.projects).has(link.projectId ?? '')
+    ? `project:${link.projectId}`
+    : null;
+};
+
+export const linkFromKey = (key: string | null): Link => {
+  const [type, id] = key?.split(':') ?? [];
+  return {
+    eventId: type === 'event' ? id : null,
+    projectId: type === 'project' ? id : null,
+  };
+};
+
+/** The title of the event, or else the name of the project, that a record links to. */
+export const linkName = (ledger: Targets, link: Link): string | undefined =>
+  eventOf(ledger, link)?.title ??
+  rowsById(ledger.projects).get(link.projectId ?? '')?.name;
+
+/** Projects in use, then events from the latest back. The chosen one, `keep`, always stays. */
+export const linkOptions = (
+  ledger: Targets,
+  { keep, unsettledOnly }: { keep: string | null; unsettledOnly?: boolean },
+): Option<string | null>[] => [
+  ...allRows(ledger.projects)
+    .filter(project => !project.archived || keep === `project:${project.id}`)
+    .sort((a, b) => a.name.localeCompare(b.name))
+    .map(project => ({
+      value: `project:${project.id}`,
+      label: project.name,
+      hint: i18next.t('common.project'),
+      icon: 'folder-outline' as const,
+    })),
+  ...allRows(ledger.events)
+    .filter(
+      event =>
+        !(unsettledOnly && event.settled) || keep === `event:${event.id}`,
+    )
+    .sort((a, b) => (a.startAt < b.startAt ? 1 : -1))
+    .map(event => ({
+      value: `event:${event.id}`,
+      label: event.title,
+      // Lazy, since a long list formats only the rows in view.
+      get hint() {
+        return format.date(dayOf(event.startAt));
+      },
+      icon: KIND_ICONS[event.kind],
+    })),
+];

@@ -1,0 +1,147 @@
+import { LIMITS } from '../limits';
+import { digitsOf, toDecimal } from './currency';
+
+export type TypedProblem =
+  | 'empty'
+  | 'notANumber'
+  | 'separators'
+  | 'decimals'
+  | 'notPositive'
+  | 'tooLarge';
+
+export type Typed =
+  { ok: true; value: number } | { ok: false; problem: TypedProblem };
+
+const MAX_LENGTH = 200;
+
+/** Currency signs and words, which may stand before or after a figure. */
+const UNIT = String.raw`(?:[a-z]{0,3}[$¢£¥₠-₿฿]|円|元|원|kr\.?|zł|kč|rm|rp|rs\.?)`;
+
+/** Groups of three, or the Indian groups of two before the last three. */
+const GROUPED = /^[1-9]\d{0,2}(?:(?:_\d{3})+|(?:_\d{2})+_\d{3})$/;
+
+const refuse = (problem: TypedProblem): Typed => ({ ok: false, problem });
+
+/** Where a figure's decimal mark is, or -1 if all its marks group thousands. */
+const decimalIndex = (figure: string, decimalMark: string): number => {
+  const index = Math.max(figure.lastIndexOf('.'), figure.lastIndexOf(','));
+  const mark = figure[index];
+  if (index < 0 || figure.indexOf(mark) !== index) {
+    return -1;
+  }
+  const groupsThousands =
+    mark !== decimalMark && /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure);
+  return groupsThousands ? -1 : index;
+};
+
+/** One figure without a sign, in units of its last allowed decimal. */
+const readFigure = (
+  figure: string,
+  digits: number,
+  decimalMark: string,
+): Typed => {
+  if (!/^[\d.,' ]*\d[\d.,' ]*$/.test(figure)) {
+    return refuse('notANumber');
+  }
+  const index = decimalIndex(figure, decimalMark);
+  const whole = (index < 0 ? figure : figure.slice(0, index)).replace(
+    /\D/g,
+    '_',
+  );
+  const fraction = index < 0 ? '' : figure.slice(index + 1);
+  if (/\D/.test(fraction) || (whole.includes('_') && !GROUPED.test(whole))) {
+    return refuse('separators');
+  }
+  // `870.00` is a whole number of yen, but `1.000` may have meant a thousand.
+  const padding = fraction.length === 3 ? /[0-9]/ : /[1-9]/;
+  if (padding.test(fraction.slice(digits))) {
+    return refuse('decimals');
+  }
+  const units =
+    whole.replace(/_/g, '') + fraction.slice(0, digits).padEnd(digits, '0');
+  return { ok: true, value: Number(units) };
+};
+
+/** A sum of products, such as `12+3.50` or `3*450`, in units of the last allowed decimal. */
+const readSum = (
+  text: string,
+  digits: number,
+  decimalMark: string,
+  code: string,
+): Typed => {
+  if (text.length > MAX_LENGTH) {
+    return refuse('tooLarge');
+  }
+  const unit = code ? `(?:${code}|${UNIT})` : UNIT;
+  const units = new RegExp(`^${unit}\\s*|\\s*${unit}$`, 'g');
+  const plain = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[−–ー]/g, '-')
+    .replace(/’/g, "'")
+    .replace(/、/g, ',')
+    .replace(/。/g, '.')
+    .trim()
+    .replace(/[+=]$/, '');
+  if (!plain) {
+    return refuse('empty');
+  }
+  const scale = 10 ** digits;
+  let total = 0;
+  for (const term of plain.split(/(?=[+-])/)) {
+    let product = term.startsWith('-') ? -scale : scale;
+    for (const factor of term.replace(/^[+-]/, '').split(/[*x×]/)) {
+      const figure = readFigure(
+        factor.trim().replace(units, ''),
+        digits,
+        decimalMark,
+      );
+      if (!figure.ok) {
+        return figure;
+      }
+      product = Math.round((product * figure.value) / scale);
+    }
+    total += product;
+  }
+  return Number.isSafeInteger(total)
+    ? { ok: true, value: total }
+    : refuse('tooLarge');
+};
+
+/** Reads a typed amount into minor units. It must be positive unless `signed`. */
+export const readAmount = (
+  text: string,
+  currency: string,
+  decimalMark: string,
+  signed: boolean = false,
+): Typed => {
+  const sum = readSum(
+    text,
+    digitsOf(currency),
+    decimalMark,
+    currency.toLowerCase(),
+  );
+  if (sum.ok && !signed && sum.value <= 0) {
+    return refuse('notPositive');
+  }
+  return sum.ok && Math.abs(sum.value) > LIMITS.amount
+    ? refuse('tooLarge')
+    : sum;
+};
+
+/** Reads a typed number, such as a percentage, a distance or a count, by the same rules. */
+export const readNumber = (
+  text: string,
+  decimals: number,
+  decimalMark: string,
+): Typed => {
+  const sum = readSum(text, decimals, decimalMark, '%');
+  return sum.ok ? { ok: true, value: sum.value / 10 ** decimals } : sum;
+};
+
+/** An amount as its field shows it, which reads back unchanged. */
+export const typedAmount = (
+  amount: number,
+  currency: string,
+  decimalMark: string,
+): string => toDecimal(amount, currency).replace('.', decimalMark);
