@@ -24,6 +24,8 @@ const PROBLEM_CODES = [
   'endBeforeStart',
   'weekdaysRequired',
   'monthDayRequired',
+  'badEmail',
+  'passwordTooShort',
   'codeLength',
   'badCheckDigit',
 ] as const;

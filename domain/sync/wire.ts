@@ -13,7 +13,31 @@ export type User = {
   subscriptionActive: boolean;
   subscriptionExpiresAt: DateTime | null;
   createdAt: DateTime;
+  /** False for an account made by platform sign-in, until it sets a password. */
+  hasPassword: boolean;
 };
+
+export type Platform = 'apple' | 'google';
+
+/** What the sign-in screen needs to know of a server. */
+export type SignInOptions = {
+  registrationOpen: boolean;
+  /** Whom to ask for a new password. */
+  contact: string | null;
+  platforms: Platform[];
+};
+
+export type Invite = { code: string; expiresAt: DateTime };
+
+/** Why an invite was not made or not accepted. */
+export type LinkError =
+  | 'ownCode'
+  | 'wrongCode'
+  | 'usedCode'
+  | 'expiredCode'
+  | 'alreadyLinked'
+  | 'inviterLinked'
+  | 'tooManyAttempts';
 
 /** The answer to registering, signing in and refreshing. */
 export type Grant = {
@@ -36,6 +60,8 @@ export type Change = {
   fields?: string[];
   /** Sent along with settling an event. */
   balances?: Balance[];
+  /** Sent again after a restore: the server had accepted this record before. */
+  resent?: true;
 };
 
 export type RejectionReason =

@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_LENGTH } from '@domain/accounts/credentials';
 import type { ProblemCode } from '@domain/entities/problems';
 import { LIMITS } from '@domain/limits';
 import type { RejectionReason } from '@domain/sync/wire';
@@ -28,6 +29,8 @@ export const problems = {
   endBeforeStart: 'The end cannot be before the start',
   weekdaysRequired: 'Choose at least one weekday',
   monthDayRequired: 'Choose a day of the month, from 1 to 31',
+  badEmail: 'Enter an e-mail address, such as you@example.com',
+  passwordTooShort: `Use at least ${MIN_PASSWORD_LENGTH} characters`,
   forbidden: 'Only its owner can change this',
   settled: 'The event is settled, so it and its costs are locked',
   balancesChanged: 'The balances changed after you saw them',

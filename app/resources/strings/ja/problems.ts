@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_LENGTH } from '@domain/accounts/credentials';
 import { LIMITS } from '@domain/limits';
 
 import type { problems as english } from '../en/problems';
@@ -26,6 +27,8 @@ export const problems: typeof english = {
   endBeforeStart: '終了は開始より前にできません',
   weekdaysRequired: '曜日を1つ以上選んでください',
   monthDayRequired: '1〜31の日を選んでください',
+  badEmail: 'you@example.com のようにメールアドレスを入力してください',
+  passwordTooShort: `${MIN_PASSWORD_LENGTH}文字以上で入力してください`,
   forbidden: '変更できるのは作成した人だけです',
   settled: 'イベントが精算済みのため、イベントと支出はロックされています',
   balancesChanged: '確認した後に残高が変わりました',

@@ -1,0 +1,39 @@
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+
+type Cost = { N: number; r: number; p: number };
+
+/** The scrypt setting of OWASP's Password Storage Cheat Sheet that needs 16 MB. */
+const COST: Cost = { N: 2 ** 14, r: 8, p: 5 };
+
+const derive = (password: string, salt: string, cost: Cost): Promise<Buffer> =>
+  new Promise((resolve, reject) => {
+    scrypt(password.normalize('NFKC'), salt, 32, cost, (error, key) =>
+      error ? reject(error) : resolve(key),
+    );
+  });
+
+export const hashPassword = async (
+  password: string,
+  cost: Cost = COST,
+): Promise<string> => {
+  const salt = randomBytes(16).toString('base64url');
+  const key = (await derive(password, salt, cost)).toString('base64url');
+  return ['scrypt', cost.N, cost.r, cost.p, salt, key].join('$');
+};
+
+/** Takes as long without a hash, so that timing does not tell which accounts exist. */
+export const matchesPassword = async (
+  password: string,
+  hash: string | null | undefined,
+): Promise<boolean> => {
+  if (!hash) {
+    await derive(password, '', COST);
+    return false;
+  }
+  const [, N, r, p, salt, key] = hash.split('$');
+  const cost = { N: Number(N), r: Number(r), p: Number(p) };
+  return timingSafeEqual(
+    await derive(password, salt, cost),
+    Buffer.from(key, 'base64url'),
+  );
+};

@@ -1,0 +1,117 @@
+import { createHash, randomBytes, randomUUID, webcrypto } from 'node:crypto';
+
+import { jwtVerify, SignJWT } from 'jose';
+
+import type { Grant } from '@domain/sync/wire';
+
+import type { Context } from '../context';
+import { readUser, unauthorized } from './users';
+
+const ACCESS_MS = 60 * 60_000;
+/** A session ends after this long without a refresh. */
+const IDLE_MS = 365 * 86_400_000;
+
+type Session = { id: string; user_id: string };
+
+const hashOf = (token: string): string =>
+  createHash('sha256').update(token).digest('base64url');
+
+/** A token always has the same successor, so a refresh whose answer was lost can be repeated. */
+const successorOf = async (context: Context, token: string): Promise<string> =>
+  Buffer.from(
+    await webcrypto.subtle.sign(
+      'HMAC',
+      context.signingKey,
+      Buffer.from(`refresh:${token}`),
+    ),
+  ).toString('base64url');
+
+const grantOf = async (
+  context: Context,
+  session: Session,
+  refreshToken: string,
+): Promise<Grant> => ({
+  accessToken: await new SignJWT({ sid: session.id })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(session.user_id)
+    .setJti(randomUUID())
+    .setExpirationTime(new Date(context.now() + ACCESS_MS))
+    .sign(context.signingKey),
+  refreshToken,
+  user: await readUser(context, session.user_id),
+  serverTime: new Date(context.now()).toISOString(),
+});
+
+export const startSession = async (
+  context: Context,
+  userId: string,
+): Promise<Grant> => {
+  const { db, now } = context;
+  const token = randomBytes(32).toString('base64url');
+  const session = { id: randomUUID(), user_id: userId };
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('expires_at', '<=', now())
+    .execute();
+  await db
+    .insertInto('sessions')
+    .values({
+      ...session,
+      token_hash: hashOf(token),
+      expires_at: now() + IDLE_MS,
+    })
+    .execute();
+  return grantOf(context, session, token);
+};
+
+/** A refresh token works until its successor has been used. */
+export const refreshSession = async (
+  context: Context,
+  token: string,
+): Promise<Grant> => {
+  const hash = hashOf(token);
+  const successor = await successorOf(context, token);
+  const session = await context.db
+    .updateTable('sessions')
+    .set({
+      token_hash: hashOf(successor),
+      previous_hash: hash,
+      expires_at: context.now() + IDLE_MS,
+    })
+    .where(eb => eb('token_hash', '=', hash).or('previous_hash', '=', hash))
+    .where('expires_at', '>', context.now())
+    .returning(['id', 'user_id'])
+    .executeTakeFirstOrThrow(unauthorized);
+  return grantOf(context, session, successor);
+};
+
+export const endSession = async (
+  { db }: Context,
+  token: string,
+): Promise<void> => {
+  const hash = hashOf(token);
+  await db
+    .deleteFrom('sessions')
+    .where(eb => eb('token_hash', '=', hash).or('previous_hash', '=', hash))
+    .execute();
+};
+
+/** Asks the database too, so that signing out takes effect at once on every server. */
+export const sessionOf = async (
+  { db, now, signingKey }: Context,
+  accessToken: string,
+): Promise<Session> => {
+  const { payload } = await jwtVerify<{ sid: string }>(
+    accessToken,
+    signingKey,
+    { algorithms: ['HS256'], currentDate: new Date(now()) },
+  ).catch(() => {
+    throw unauthorized();
+  });
+  return db
+    .selectFrom('sessions')
+    .select(['id', 'user_id'])
+    .where('id', '=', payload.sid)
+    .executeTakeFirstOrThrow(unauthorized);
+};

@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export const billingCommands = (_program: Command): void => {};

@@ -1,0 +1,53 @@
+import { webcrypto } from 'node:crypto';
+
+import { type PlatformKeys, publishedKeys } from './accounts/platformKeys';
+import { type Config, readConfig } from './config';
+import type { Database } from './database/database';
+import { migrate } from './database/migrate';
+import { openDatabase } from './database/open';
+import { ensureSettings, readSecret } from './database/settings';
+
+/** What every route and command works with. */
+export type Context = Database & {
+  config: Config;
+  /** Milliseconds since 1970. */
+  now: () => number;
+  signingKey: webcrypto.CryptoKey;
+  platformKeys: PlatformKeys;
+};
+
+export const createContext = async (
+  config: Config,
+  database: Database,
+  now: () => number = Date.now,
+): Promise<Context> => {
+  await migrate(database.db);
+  await ensureSettings(database.db);
+  const signingKey = await webcrypto.subtle.importKey(
+    'raw',
+    await readSecret(database.db),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
+  return {
+    ...database,
+    config,
+    now,
+    signingKey,
+    platformKeys: publishedKeys(),
+  };
+};
+
+/** Runs a command on the database that the environment names, and closes it after. */
+export const withContext = async (
+  work: (context: Context) => Promise<void>,
+): Promise<void> => {
+  const config = readConfig(process.env);
+  const database = await openDatabase(config);
+  try {
+    await work(await createContext(config, database));
+  } finally {
+    await database.db.destroy();
+  }
+};

@@ -1,0 +1,8 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { Context } from '../context';
+
+export const receiptRoutes = (
+  _app: FastifyInstance,
+  _context: Context,
+): void => {};

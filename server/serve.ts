@@ -1,0 +1,40 @@
+import type { AddressInfo } from 'node:net';
+
+import { buildApp } from './app';
+import type { Context } from './context';
+
+const stopSignal = (): Promise<unknown> =>
+  new Promise(resolve => {
+    process.once('SIGINT', resolve);
+    process.once('SIGTERM', resolve);
+  });
+
+const urlOf = ({ address, family, port }: AddressInfo): string => {
+  if (address === '0.0.0.0' || address === '::') {
+    return `http://127.0.0.1:${port}`;
+  }
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+};
+
+/** Serves until the process is told to stop, and lets the calls under way finish. */
+export const serve = async (
+  context: Context,
+  webRoot: string,
+): Promise<void> => {
+  const { HOST, PORT, DATA_DIR, DATABASE_URL } = context.config;
+  const app = await buildApp(context, { webRoot });
+  try {
+    await app.listen({ host: HOST, port: PORT }).catch(error => {
+      throw error.code === 'EADDRINUSE'
+        ? new Error(`Port ${PORT} is in use. Set PORT to another one.`)
+        : error;
+    });
+    const stopped = stopSignal();
+    const url = urlOf(app.server.address() as AddressInfo);
+    console.log(`Data is kept in ${DATABASE_URL ? 'PostgreSQL' : DATA_DIR}`);
+    console.log(`Life Organizer is running at ${url}/app/`);
+    await stopped;
+  } finally {
+    await app.close();
+  }
+};
