@@ -12,12 +12,15 @@ import {
   requiredText,
 } from './fields';
 
+export const GOAL_KINDS = ['spend', 'events', 'tasks', 'checkIn'] as const;
+export const GOAL_PERIODS = ['day', 'week', 'month', 'year', 'once'] as const;
+
 export const goalSchema = z
   .object({
     ...recordFields,
     title: requiredText(LIMITS.title),
-    kind: z.enum(['spend', 'events', 'tasks', 'checkIn']),
-    period: z.enum(['day', 'week', 'month', 'year', 'once']),
+    kind: z.enum(GOAL_KINDS),
+    period: z.enum(GOAL_PERIODS),
     startsOn: day,
     endsOn: day.nullable().default(null),
     filter: z
@@ -39,7 +42,16 @@ export const goalSchema = z
       .min(1)
       .max(1_000),
     archived: z.boolean().default(false),
+    /** Each time in the archive: the day it went in, and the day it came out. */
+    pauses: z
+      .array(z.object({ from: day, to: day.nullable().default(null) }))
+      .max(1_000)
+      .default([]),
   })
+  .refine(
+    goal => goal.kind === 'spend' || goal.targets.every(({ value }) => value),
+    fails('amountNotPositive', 'targets'),
+  )
   .refine(
     goal => !goal.endsOn || goal.endsOn >= goal.startsOn,
     fails('endBeforeStart', 'endsOn'),

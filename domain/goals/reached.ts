@@ -1,0 +1,22 @@
+import { type Day, type DayRange, isWithin } from '../dates/days';
+import type { Goal } from '../entities/goal';
+import { allRows, type Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { type GoalPeriod, periodsWithin } from './history';
+
+export type Reached = { goal: Goal; period: GoalPeriod; day: Day };
+
+/** Each time in a range that a goal was reached, archived goals included. */
+export const reachedWithin = (
+  ledger: Ledger,
+  viewer: Viewer,
+  range: DayRange,
+  goals: readonly Goal[] = allRows(ledger.goals),
+): Reached[] =>
+  goals.flatMap(goal =>
+    periodsWithin(ledger, goal, viewer, range).flatMap(period =>
+      period.reachedOn && isWithin(period.reachedOn, range)
+        ? [{ goal, period, day: period.reachedOn }]
+        : [],
+    ),
+  );

@@ -1,0 +1,66 @@
+import { type Day, dayOf, overlap, yearRange } from '../dates/days';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { daysOf } from '../reports/scan';
+import { addTo, type Total } from '../reports/spending';
+import type { TimelineFilter, TimelineType } from './filter';
+import { daysCovered, scanTimeline } from './matches';
+import { addCosts, nothingSpent } from './timeline';
+
+export const SHADES = ['spending', 'events', 'activity'] as const;
+
+export type Shade = (typeof SHADES)[number];
+
+export type YearCalendar = {
+  /** The viewer's share of the day's costs, its events, or all its rows in the timeline. */
+  values: Map<Day, number>;
+  spent: Total;
+  /** Each once, however many days it marks. */
+  events: number;
+};
+
+const TYPE_OF: Record<Shade, TimelineType | null> = {
+  spending: 'costs',
+  events: 'events',
+  activity: null,
+};
+
+/** A year of a filter's matches, day by day. An event marks each of its days that has come. */
+export const calendarOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  filter: TimelineFilter,
+  year: number,
+  shade: Shade,
+): YearCalendar => {
+  const type = TYPE_OF[shade];
+  const types = type ? [type] : filter.types;
+  const ofYear = { ...filter, types, range: yearRange(year) };
+  const range = daysCovered(ofYear, viewer);
+  const values = new Map<Day, number>();
+  const calendar = { values, spent: nothingSpent(viewer), events: 0 };
+  const mark = (moment: string): void => addTo(values, dayOf(moment), 1);
+
+  scanTimeline(ledger, viewer, ofYear, matches => {
+    addCosts(calendar.spent, matches.costs);
+    for (const { cost, currency, mine } of matches.costs) {
+      if (shade === 'activity') {
+        mark(cost.date);
+      } else if (currency === viewer.currency && mine > 0) {
+        addTo(values, cost.date, mine);
+      }
+    }
+    for (const { startAt, endAt } of matches.events) {
+      const from = dayOf(startAt);
+      // Flying west, an event can end on an earlier day than it began.
+      const to = endAt < from ? from : dayOf(endAt);
+      daysOf(overlap({ from, to }, range) ?? { from, to: '' }).forEach(mark);
+      calendar.events += from >= range.from ? 1 : 0;
+    }
+    matches.tasks.forEach(task => mark(task.doneAt as string));
+    matches.checkIns.forEach(entry => mark(entry.date));
+    matches.reached.forEach(({ day }) => mark(day));
+    return true;
+  });
+  return calendar;
+};

@@ -1,0 +1,152 @@
+import { categoryKey } from '../costs/categories';
+import type { DayRange } from '../dates/days';
+import type { Cost } from '../entities/cost';
+import type { LifeEvent } from '../entities/event';
+import type { Goal, GoalEntry } from '../entities/goal';
+import type { Task } from '../entities/task';
+import { eventOf } from '../ledger/links';
+import { type Ledger, remember, type Shelf } from '../ledger/table';
+import type { Line } from '../reports/lines';
+import { allOf, categoryOf, eventTest, projectTest } from '../reports/match';
+import { foldLabel, foldSearch } from '../text/fold';
+
+export const TIMELINE_TYPES = ['events', 'costs', 'tasks', 'goals'] as const;
+
+export type TimelineType = (typeof TIMELINE_TYPES)[number];
+
+/** Every condition given must hold, and every word of `text`. */
+export type TimelineFilter = {
+  text?: string;
+  /** None means all. */
+  types?: TimelineType[];
+  projectId?: string;
+  category?: string;
+  tag?: string;
+  range?: DayRange;
+  /** How the app shows a category, so that a search finds it by that name too. */
+  nameOf?: (category: string) => string;
+};
+
+/** What a filter lets through. A null leaves a whole type out. */
+export type Sieve = {
+  event: ((event: LifeEvent) => boolean) | null;
+  costs: ((shelf: Shelf<Cost>, lines: Line[]) => Line[]) | null;
+  task: ((task: Task) => boolean) | null;
+  goal: ((goal: Goal, entry?: GoalEntry) => boolean) | null;
+};
+
+const wordsOf = (text: string = ''): string[] =>
+  foldSearch(text)
+    .split(/\s+/)
+    .map(word => word.replace(/^#(?=.)/, ''))
+    .filter(Boolean);
+
+export const isNarrowed = (filter: TimelineFilter): boolean =>
+  Boolean(
+    wordsOf(filter.text).length ||
+    filter.types?.length ||
+    filter.projectId ||
+    filter.category ||
+    filter.tag ||
+    filter.range,
+  );
+
+const eventText = remember((event: LifeEvent) =>
+  foldSearch(
+    [
+      event.title,
+      event.place,
+      ...event.tags,
+      ...event.dimensions.flatMap(({ key, value }) => [key, value]),
+    ].join('\n'),
+  ),
+);
+
+const titleText = remember(({ title }: { title: string }) => foldSearch(title));
+
+const entryText = remember(({ note }: GoalEntry) => foldSearch(note));
+
+/** A shelf's notes, folded in one go and in the order of its rows. */
+const notesOn = remember((shelf: Shelf<Cost>) =>
+  foldSearch(
+    shelf.rows.map(({ note }) => note.replace(/\n/g, ' ')).join('\n'),
+  ).split('\n'),
+);
+
+/** A cost is found by its note, its category, or anything about its event. */
+const costSearch = (
+  word: string,
+  { nameOf }: TimelineFilter,
+): ((line: Line, note: string) => boolean) => {
+  const categories = new Map<string, boolean>();
+  return ({ category, event }, note) => {
+    let isNamed = categories.get(category);
+    if (isNamed === undefined) {
+      const names = `${category}\n${nameOf?.(category) ?? ''}`;
+      isNamed = foldSearch(names).includes(word);
+      categories.set(category, isNamed);
+    }
+    return (
+      isNamed ||
+      note.includes(word) ||
+      (event !== undefined && eventText(event).includes(word))
+    );
+  };
+};
+
+export const sieveOf = (ledger: Ledger, filter: TimelineFilter): Sieve => {
+  const { types = [], projectId, tag } = filter;
+  const words = wordsOf(filter.text);
+  const category = categoryOf(filter);
+  const wants = (type: TimelineType): boolean =>
+    types.length === 0 || types.includes(type);
+  const says = (text: string): boolean =>
+    words.every(word => text.includes(word));
+  const isTagged = eventTest({ tag });
+  const inProject = projectId ? projectTest(ledger, projectId) : null;
+  const hasTag = (event?: LifeEvent): boolean =>
+    !isTagged || (event !== undefined && isTagged(event));
+
+  const searches = words.map(word => costSearch(word, filter));
+  const search =
+    searches.length === 1
+      ? searches[0]
+      : (line: Line, note: string) => searches.every(test => test(line, note));
+  const costTest = allOf<Line>([
+    category && (line => line.category === category),
+    tag && (line => hasTag(line.event)),
+    inProject !== null && (line => inProject(line.cost)),
+  ]);
+
+  const costs: Sieve['costs'] = (shelf, lines) => {
+    const notes = words.length > 0 && notesOn(shelf);
+    const found = notes
+      ? lines.filter((line, index) => search(line, notes[index]))
+      : lines;
+    return costTest ? found.filter(costTest) : found;
+  };
+  const event: Sieve['event'] = row =>
+    (words.length === 0 || says(eventText(row))) &&
+    hasTag(row) &&
+    (!inProject || inProject(row));
+  const task: Sieve['task'] = row =>
+    (words.length === 0 || says(titleText(row))) &&
+    (!tag || hasTag(eventOf(ledger, row))) &&
+    (!inProject || inProject(row));
+  const goal: Sieve['goal'] = (row, entry) =>
+    (words.length === 0 ||
+      says(`${titleText(row)}\n${entry ? entryText(entry) : ''}`)) &&
+    (!projectId || row.filter.projectId === projectId) &&
+    (!tag || foldLabel(row.filter.tag ?? '') === foldLabel(tag)) &&
+    (!category ||
+      Boolean(
+        row.filter.category && categoryKey(row.filter.category) === category,
+      ));
+
+  return {
+    event: wants('events') && !category ? event : null,
+    costs: wants('costs') ? costs : null,
+    task: wants('tasks') && !category ? task : null,
+    goal: wants('goals') ? goal : null,
+  };
+};

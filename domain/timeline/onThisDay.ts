@@ -1,0 +1,78 @@
+import { type Day, dayOf, daysInMonth } from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import { allRows, type Ledger, shelvesOf, type Table } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { entriesOf, tasksOf } from '../reports/records';
+import { inPaidCurrency, spendingOf, type Total } from '../reports/spending';
+import { type TimelineDay, timelineOf } from './timeline';
+
+export type Memory = { day: Day; yearsAgo: number } & (
+  { event: LifeEvent } | { event: null; spent: Total }
+);
+
+/** Today's date in each earlier year of the log, newest first. 28 February brings the 29th along. */
+const anniversaries = (ledger: Ledger, today: Day): Day[] => {
+  const [first = today] = [
+    ledger.costs,
+    ledger.events,
+    ledger.tasks,
+    ledger['goal-entries'],
+  ]
+    .flatMap((table: Table<unknown>) => shelvesOf(table)[0]?.month ?? [])
+    .sort();
+  const isLastOfShortFebruary =
+    today.endsWith('-02-28') && daysInMonth(today.slice(0, 7)) === 28;
+  const dates = isLastOfShortFebruary ? ['02-29', '02-28'] : [today.slice(5)];
+  const days: Day[] = [];
+  const firstYear = Number(first.slice(0, 4));
+  for (let year = Number(today.slice(0, 4)) - 1; year >= firstYear; year -= 1) {
+    days.push(...dates.map(date => `${year}-${date}`));
+  }
+  return days.filter(
+    day => Number(day.slice(8)) <= daysInMonth(day.slice(0, 7)),
+  );
+};
+
+/** Everything done on today's date in earlier years. */
+export const onThisDay = (ledger: Ledger, viewer: Viewer): TimelineDay[] =>
+  anniversaries(ledger, viewer.today).flatMap(
+    day => timelineOf(ledger, viewer, { range: { from: day, to: day } }).days,
+  );
+
+/**
+ * The one thing from this date to lead with: the best-rated event of any earlier year, or
+ * else the latest year with any record. It stops there, so Log reads few old shelves.
+ */
+export const leadingMemory = (
+  ledger: Ledger,
+  viewer: Viewer,
+): Memory | null => {
+  const days = anniversaries(ledger, viewer.today).map(day => ({
+    day,
+    yearsAgo: Number(viewer.today.slice(0, 4)) - Number(day.slice(0, 4)),
+  }));
+  const [best] = days
+    .flatMap(when =>
+      allRows(ledger.events)
+        .filter(row => row.endAt >= when.day && dayOf(row.startAt) <= when.day)
+        .map(event => ({ ...when, event })),
+    )
+    .sort((a, b) => (b.event.rating ?? 3) - (a.event.rating ?? 3));
+  if (best) {
+    return best;
+  }
+  for (const when of days) {
+    const range = { from: when.day, to: when.day };
+    const spent = inPaidCurrency(
+      spendingOf(ledger, viewer, { range, onDate: true }),
+    );
+    if (
+      spent.amount > 0 ||
+      entriesOf(ledger, { range }).length > 0 ||
+      tasksOf(ledger, viewer, { range, done: true }).length > 0
+    ) {
+      return { ...when, event: null, spent };
+    }
+  }
+  return null;
+};

@@ -1,0 +1,153 @@
+import { type Day, dayOf } from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import type { GoalEntry } from '../entities/goal';
+import type { Task } from '../entities/task';
+import type { Reached } from '../goals/reached';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import type { Line } from '../reports/lines';
+import type { Total } from '../reports/spending';
+import { isNarrowed, type TimelineFilter } from './filter';
+import { daysCovered, groupBy, type Matches, scanTimeline } from './matches';
+
+export type TimelineItem = { key: string; day: Day } & (
+  | { type: 'event'; event: LifeEvent }
+  | { type: 'reached'; reached: Reached }
+  | { type: 'cost'; line: Line }
+  | { type: 'checkIn'; entry: GoalEntry }
+  | { type: 'task'; task: Task }
+);
+
+export type TimelineDay = { day: Day; items: TimelineItem[]; spent: Total };
+
+export type Timeline = {
+  /** Newest first. */
+  days: TimelineDay[];
+  hasMore: boolean;
+  /** Every match, listed or not. Null when nothing narrows the timeline. */
+  summary: { count: number; spent: Total } | null;
+};
+
+export const nothingSpent = ({ currency }: Viewer): Total => ({
+  amount: 0,
+  currency,
+  approximate: false,
+  leftOut: [],
+  isShared: false,
+});
+
+/** Adds the viewer's share of each cost to a total. */
+export const addCosts = (total: Total, lines: readonly Line[]): Total => {
+  for (const { currency, mine, total: whole, approximate } of lines) {
+    total.isShared ||= mine !== whole;
+    if (currency === total.currency) {
+      total.amount += mine;
+      total.approximate ||= approximate;
+    } else if (mine > 0) {
+      const other = total.leftOut.find(money => money.currency === currency);
+      if (other) {
+        other.amount += mine;
+      } else {
+        total.leftOut.push({ amount: mine, currency });
+      }
+    }
+  }
+  return total;
+};
+
+const countOf = ({
+  events,
+  costs,
+  tasks,
+  checkIns,
+  reached,
+}: Matches): number =>
+  events.length +
+  costs.length +
+  tasks.length +
+  checkIns.length +
+  reached.length;
+
+const latestFirst = <T>(rows: T[], momentOf: (row: T) => string): T[] =>
+  [...rows].sort(
+    (a, b) =>
+      Number(momentOf(a) < momentOf(b)) - Number(momentOf(a) > momentOf(b)),
+  );
+
+/** Within a day: events, goals reached, costs, check-ins, tasks. */
+const itemsOf = (matches: Matches, firstDay: Day): TimelineItem[] => [
+  ...latestFirst(matches.events, event => event.startAt).map(event => ({
+    type: 'event' as const,
+    key: event.id,
+    day: event.startAt < firstDay ? firstDay : dayOf(event.startAt),
+    event,
+  })),
+  ...matches.reached.map(reached => ({
+    type: 'reached' as const,
+    key: `${reached.goal.id} ${reached.day}`,
+    day: reached.day,
+    reached,
+  })),
+  ...latestFirst(matches.costs, line => line.cost.updatedAt).map(line => ({
+    type: 'cost' as const,
+    key: line.cost.id,
+    day: line.cost.date,
+    line,
+  })),
+  ...latestFirst(matches.checkIns, entry => entry.updatedAt).map(entry => ({
+    type: 'checkIn' as const,
+    key: entry.id,
+    day: entry.date,
+    entry,
+  })),
+  ...latestFirst(matches.tasks, task => task.doneAt as string).map(task => ({
+    type: 'task' as const,
+    key: task.id,
+    day: dayOf(task.doneAt as string),
+    task,
+  })),
+];
+
+const daysOf = (items: TimelineItem[], viewer: Viewer): TimelineDay[] =>
+  Array.from(
+    groupBy(items, item => item.day),
+    ([day, ofDay]) => ({
+      day,
+      items: ofDay,
+      spent: addCosts(
+        nothingSpent(viewer),
+        ofDay.flatMap(item => (item.type === 'cost' ? [item.line] : [])),
+      ),
+    }),
+  ).sort((a, b) => (a.day < b.day ? 1 : -1));
+
+/** Everything done that a filter finds, by day: whole months, until `wanted` items are listed. */
+export const timelineOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  filter: TimelineFilter,
+  wanted: number = Infinity,
+): Timeline => {
+  const { from } = daysCovered(filter, viewer);
+  const summary = isNarrowed(filter)
+    ? { count: 0, spent: nothingSpent(viewer) }
+    : null;
+  const months: TimelineDay[][] = [];
+  let listed = 0;
+  let hasMore = false;
+  scanTimeline(ledger, viewer, filter, matches => {
+    const count = countOf(matches);
+    if (summary) {
+      summary.count += count;
+      addCosts(summary.spent, matches.costs);
+    }
+    if (count > 0 && listed < wanted) {
+      months.push(daysOf(itemsOf(matches, from), viewer));
+      listed += count;
+    } else {
+      hasMore ||= count > 0;
+    }
+    return summary !== null || !hasMore;
+  });
+  return { days: months.flat(), hasMore, summary };
+};
