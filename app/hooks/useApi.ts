@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import type { Method } from '@services/api/transport';
+
+import { usePhone } from './usePhone';
+
+export type AccountApi = {
+  call<T>(method: Method, path: string, body?: unknown): Promise<T>;
+  blob(path: string): Promise<Blob>;
+  /** Sends the queue, pulls the news and refreshes the account. */
+  syncNow(): Promise<void>;
+};
+
+/** Calls the server as the signed-in account. Each call may throw an `ApiError`. */
+export const useApi = (): AccountApi => {
+  const phone = usePhone();
+
+  return useMemo(
+    () => ({
+      call: (method, path, body) => phone.call({ method, path, body }),
+      blob: path => phone.call({ method: 'GET', path, asBlob: true }),
+      syncNow: phone.sync,
+    }),
+    [phone],
+  );
+};

@@ -1,0 +1,83 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AppState } from 'react-native';
+
+import { Provider } from 'react-redux';
+
+import { localDay } from '@domain/dates/days';
+import { deviceRegion } from '@libs/device';
+import { storage } from '@libs/storage';
+import { createApi } from '@services/api/transport';
+
+import { PhoneContext, TodayContext } from './context';
+import { createPhone, type Phone } from './phone';
+import { keepSynced } from './sync/keepSynced';
+
+type StoreProviderProps = {
+  /** Stands in for this device's own store. */
+  phone?: Phone;
+  children: ReactNode;
+};
+
+const MINUTE_MS = 60_000;
+
+let thisPhone: Phone | undefined;
+
+/** One store serves the whole run, also across the error screen's Restart. */
+const openThisPhone = (): Phone =>
+  (thisPhone ??= createPhone({
+    api: createApi((input, init) => fetch(input, init)),
+    storage,
+    clock: () => Date.now(),
+    region: deviceRegion(),
+  }));
+
+/** Calls as each minute starts and on returning, since timers sleep with the app. */
+const onNewMinute = (listener: () => void): (() => void) => {
+  let timer: ReturnType<typeof setTimeout>;
+  const wait = (): void => {
+    timer = setTimeout(
+      () => {
+        listener();
+        wait();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
+  };
+  wait();
+  const appState = AppState.addEventListener('change', listener);
+  return () => {
+    clearTimeout(timer);
+    appState.remove();
+  };
+};
+
+export const StoreProvider = ({
+  phone = openThisPhone(),
+  children,
+}: StoreProviderProps): ReactElement => {
+  const [today, setToday] = useState(() => localDay(phone.now()));
+  const session = useSyncExternalStore(
+    phone.store.subscribe,
+    () => phone.store.getState().session,
+  );
+
+  useEffect(() => onNewMinute(() => setToday(localDay(phone.now()))), [phone]);
+  useEffect(
+    () => (session.userId ? keepSynced(phone) : undefined),
+    [phone, session],
+  );
+
+  return (
+    <Provider store={phone.store}>
+      <PhoneContext value={phone}>
+        <TodayContext value={today}>{children}</TodayContext>
+      </PhoneContext>
+    </Provider>
+  );
+};

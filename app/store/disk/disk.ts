@@ -1,0 +1,130 @@
+import { newId } from '@domain/ids';
+import type { Storage } from '@libs/storage/types';
+
+import { applyChanges } from '../ledger/apply';
+import { createSerial } from '../serial';
+import { NO_ACCOUNT } from '../slices/account';
+import type { Kept } from '../slices/opened';
+import { type Edit, NO_RECORDS } from '../slices/records';
+import { NO_SESSION, type SessionState } from '../slices/session';
+import {
+  diffAccount,
+  diffEdits,
+  diffShelves,
+  type Entries,
+  FORMAT_VERSION,
+  KEYS,
+  prefixOf,
+  readAccount,
+  readEdits,
+  SESSION_KEY,
+  type Stored,
+} from './format';
+
+export type Disk = {
+  /** Reads the last session and its account. */
+  load(): Promise<Kept>;
+  /** Reads another session's account, to which writes then go. */
+  open(session: SessionState): Promise<Kept>;
+  /** Writes what differs from the last successful write, all or nothing. */
+  store(state: Kept): Promise<void>;
+  /** The stored queue, which another browser tab may have added to. */
+  readQueue(): Promise<Edit[]>;
+};
+
+/** The open account as last read or written, with its checkpoint's text. */
+type Baseline = Stored & { prefix: string; fence: string | undefined };
+
+export const createDisk = (storage: Storage): Disk => {
+  const inTurn = createSerial();
+  /** Null until a load succeeds. Nothing is written before that. */
+  let storedSession: SessionState | null = null;
+  let baseline: Baseline | null = null;
+
+  const open = async (session: SessionState): Promise<Kept> => {
+    const prefix = prefixOf(session);
+    if (!prefix) {
+      baseline = null;
+      return { session, account: NO_ACCOUNT, records: NO_RECORDS };
+    }
+    const entries = await storage.list(prefix);
+    const { account, records } = readAccount(entries, prefix);
+    const waiting = records.queue.map(edit => edit.change);
+    const ledger = applyChanges(records.ledger, waiting);
+    const fence = entries.get(prefix + KEYS.checkpoint);
+    baseline = { account, records, prefix, fence };
+    return { session, account, records: { ...records, ledger } };
+  };
+
+  const load = async (): Promise<Kept> => {
+    const text = await storage.get(SESSION_KEY);
+    const session: SessionState = text ? JSON.parse(text) : NO_SESSION;
+    let kept = await open(session);
+    if (session.userId && !kept.account.user) {
+      kept = await open({ ...session, userId: null });
+    }
+    storedSession = kept.session;
+    return kept;
+  };
+
+  /** Shelves go with their cursor. If another tab wrote its own since, ours replace them all. */
+  const storeCheckpoint = async (
+    entries: Entries,
+    { prefix, fence, records: stored }: Baseline,
+    { ledger, queue, checkpoint }: Kept['records'],
+  ): Promise<string> => {
+    const key = prefix + KEYS.checkpoint;
+    const text = JSON.stringify({
+      version: FORMAT_VERSION,
+      writer: newId(),
+      ...checkpoint,
+    });
+    entries.set(key, text);
+    diffShelves(entries, prefix, stored.ledger, ledger);
+    if (!(await storage.write({ entries, fence: { key, value: fence } }))) {
+      diffShelves(entries, prefix, NO_RECORDS.ledger, ledger);
+      diffEdits(entries, prefix + KEYS.queue, [], queue);
+      await storage.write({ entries, clear: [prefix + KEYS.shelves] });
+    }
+    return text;
+  };
+
+  const store = async ({ session, account, records }: Kept): Promise<void> => {
+    if (!storedSession) {
+      throw new Error('Nothing is written until the stored data has loaded');
+    }
+    const entries: Entries = new Map();
+    if (session !== storedSession) {
+      entries.set(SESSION_KEY, JSON.stringify(session));
+    }
+    const before = baseline?.prefix === prefixOf(session) ? baseline : null;
+    if (before) {
+      diffAccount(entries, before.prefix, before, { account, records });
+    }
+    if (before && records.checkpoint !== before.records.checkpoint) {
+      const fence = await storeCheckpoint(entries, before, records);
+      baseline = { ...before, account, records, fence };
+    } else {
+      if (entries.size > 0) {
+        await storage.write({ entries });
+      }
+      if (before) {
+        const { ledger } = before.records;
+        baseline = { ...before, account, records: { ...records, ledger } };
+      }
+    }
+    storedSession = session;
+  };
+
+  const readQueue = async (): Promise<Edit[]> => {
+    const prefix = baseline && baseline.prefix + KEYS.queue;
+    return prefix ? readEdits(await storage.list(prefix), prefix) : [];
+  };
+
+  return {
+    load: () => inTurn(load),
+    open: session => inTurn(() => open(session)),
+    store: state => inTurn(() => store(state)),
+    readQueue: () => inTurn(readQueue),
+  };
+};

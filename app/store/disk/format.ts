@@ -1,0 +1,180 @@
+import { ENTITY_PATHS, type Entity } from '@domain/entities';
+import type { Ledger, Table } from '@domain/ledger/table';
+
+import { type Row, StoredShelf, textOf } from '../ledger/shelves';
+import { inQueueOrder } from '../queue';
+import type { AccountState } from '../slices/account';
+import {
+  type Checkpoint,
+  type Edit,
+  NO_RECORDS,
+  type RecordsState,
+} from '../slices/records';
+import type { SessionState } from '../slices/session';
+
+/** Raise this, and convert what older versions stored, when the format changes. */
+export const FORMAT_VERSION = 1;
+
+export const SESSION_KEY = 'session';
+
+/** One account's keys, under its prefix. docs/sync.md describes them. */
+export const KEYS = {
+  tokens: 'tokens',
+  account: 'account',
+  checkpoint: 'checkpoint',
+  queue: 'queue/',
+  rejected: 'rejected/',
+  device: 'device/',
+  shelves: 'shelves/',
+} as const;
+
+export type Entries = Map<string, string | null>;
+
+/** One account as it lies on the device: the queue is not yet laid over the ledger. */
+export type Stored = { account: AccountState; records: RecordsState };
+
+export const prefixOf = ({
+  server,
+  userId,
+}: Pick<SessionState, 'server' | 'userId'>): string | null =>
+  userId && `${encodeURIComponent(server ?? '')}/${userId}/`;
+
+const under = (
+  entries: Map<string, string>,
+  prefix: string,
+): [string, string][] =>
+  [...entries]
+    .filter(([key]) => key.startsWith(prefix))
+    .map(([key, text]) => [key.slice(prefix.length), text]);
+
+export const readEdits = <T extends Edit>(
+  entries: Map<string, string>,
+  prefix: string,
+): T[] =>
+  under(entries, prefix)
+    .map(([, text]) => JSON.parse(text) as T)
+    .sort(inQueueOrder);
+
+const readCheckpoint = (text: string | undefined): Checkpoint => {
+  if (!text) {
+    return NO_RECORDS.checkpoint;
+  }
+  const { version, cursor, isDownloaded } = JSON.parse(text);
+  if (version > FORMAT_VERSION) {
+    throw new Error(`A newer app stored this data, in format ${version}`);
+  }
+  return { cursor, isDownloaded };
+};
+
+const readLedger = (entries: Map<string, string>, prefix: string): Ledger => {
+  const tables: Record<
+    string,
+    Record<string, StoredShelf<Row>>
+  > = Object.fromEntries(ENTITY_PATHS.map(entity => [entity, {}]));
+  for (const [path, text] of under(entries, prefix)) {
+    const [entity, key] = path.split('/');
+    tables[entity][key] = new StoredShelf(text);
+  }
+  return tables as unknown as Ledger;
+};
+
+export const readAccount = (
+  entries: Map<string, string>,
+  prefix: string,
+): Stored => {
+  const { user = null, clockOffset = 0 } = JSON.parse(
+    entries.get(prefix + KEYS.account) ?? '{}',
+  );
+  const device = Object.fromEntries(
+    under(entries, prefix + KEYS.device).map(([key, text]) => [
+      key,
+      JSON.parse(text),
+    ]),
+  );
+  return {
+    account: { user, clockOffset, device },
+    records: {
+      ledger: readLedger(entries, prefix + KEYS.shelves),
+      queue: readEdits(entries, prefix + KEYS.queue),
+      rejected: readEdits(entries, prefix + KEYS.rejected),
+      checkpoint: readCheckpoint(entries.get(prefix + KEYS.checkpoint)),
+    },
+  };
+};
+
+/** Notes the values that are not the very ones stored, and the keys that are gone. */
+const diffValues = <T>(
+  entries: Entries,
+  prefix: string,
+  before: Readonly<Record<string, T>>,
+  after: Readonly<Record<string, T>>,
+  toText: (value: T) => string,
+): void => {
+  if (before === after) {
+    return;
+  }
+  Object.keys(before)
+    .filter(key => !(key in after))
+    .forEach(key => entries.set(prefix + key, null));
+  Object.keys(after)
+    .filter(key => before[key] !== after[key])
+    .forEach(key => entries.set(prefix + key, toText(after[key])));
+};
+
+export const diffEdits = (
+  entries: Entries,
+  prefix: string,
+  before: readonly Edit[],
+  after: readonly Edit[],
+): void => {
+  // A save only appends, so skip the part that the two lists start with.
+  let same = 0;
+  while (same < before.length && before[same] === after[same]) {
+    same += 1;
+  }
+  const gone = new Set(before.slice(same));
+  after
+    .slice(same)
+    .filter(edit => !gone.delete(edit))
+    .forEach(edit => entries.set(prefix + edit.key, JSON.stringify(edit)));
+  gone.forEach(edit => entries.set(prefix + edit.key, null));
+};
+
+export const diffShelves = (
+  entries: Entries,
+  prefix: string,
+  before: Ledger,
+  after: Ledger,
+): void =>
+  ENTITY_PATHS.forEach((entity: Entity) =>
+    diffValues(
+      entries,
+      `${prefix}${KEYS.shelves}${entity}/`,
+      before[entity] as Table<Row>,
+      after[entity] as Table<Row>,
+      textOf,
+    ),
+  );
+
+/** Everything that changed in an account, but for its shelves and checkpoint. */
+export const diffAccount = (
+  entries: Entries,
+  prefix: string,
+  before: Stored,
+  after: Stored,
+): void => {
+  const { user, clockOffset, device } = after.account;
+  const was = before.account;
+  if (user !== was.user || clockOffset !== was.clockOffset) {
+    entries.set(prefix + KEYS.account, JSON.stringify({ user, clockOffset }));
+  }
+  diffValues(entries, prefix + KEYS.device, was.device, device, JSON.stringify);
+  for (const list of ['queue', 'rejected'] as const) {
+    diffEdits(
+      entries,
+      prefix + KEYS[list],
+      before.records[list],
+      after.records[list],
+    );
+  }
+};

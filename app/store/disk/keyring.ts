@@ -1,0 +1,29 @@
+import type { Storage } from '@libs/storage/types';
+import type { Keyring, Tokens } from '@services/api/client';
+
+import { KEYS } from './format';
+
+/** Reads from the device on each call, so that browser tabs share one session. */
+export const createKeyring = (storage: Storage, prefix: string): Keyring => {
+  const key = prefix + KEYS.tokens;
+  /** Tokens that a full disk refused still serve until the app closes. */
+  let unstored: Tokens | null = null;
+
+  return {
+    read: async () =>
+      unstored ?? JSON.parse((await storage.get(key)) ?? 'null'),
+    keep: async tokens => {
+      try {
+        const value = await storage.get(key);
+        // Tokens that signing out has removed must not come back.
+        if (value) {
+          const entries = new Map([[key, JSON.stringify(tokens)]]);
+          await storage.write({ entries, fence: { key, value } });
+        }
+        unstored = null;
+      } catch {
+        unstored = tokens;
+      }
+    },
+  };
+};

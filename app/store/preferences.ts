@@ -1,0 +1,45 @@
+import type { Draft } from '@domain/entities';
+import type { Preferences } from '@domain/entities/preferences';
+import { findRow } from '@domain/ledger/table';
+import type { Region } from '@libs/device/region';
+
+import type { Core, State } from './core';
+import type { Records, SaveResult } from './saving/types';
+
+export type PreferencesPatch = Omit<Draft<'preferences'>, 'id'>;
+
+export type PreferenceKeeper = {
+  updatePreferences(patch: PreferencesPatch): Promise<SaveResult<Preferences>>;
+  /** Gives an account with no preferences this device's, so that its next one shows the same. */
+  storeDefaults(): Promise<unknown>;
+};
+
+const UNSET = { currency: null, weekStart: null, categories: [] };
+
+/** An account's one preferences record has the user's id. */
+export const selectPreferences = ({
+  records,
+  session,
+}: State): Preferences | undefined =>
+  findRow(records.ledger.preferences, session.userId);
+
+export const createPreferenceKeeper = (
+  { store }: Core,
+  { save }: Records,
+  region: Region,
+): PreferenceKeeper => {
+  const userId = (): string | undefined => store.getState().account.user?.id;
+
+  return {
+    // Before the first download, the base keeps a choice from unsetting the other fields.
+    updatePreferences: patch =>
+      save(
+        'preferences',
+        { ...patch, id: userId() },
+        selectPreferences(store.getState()) ? {} : { base: UNSET },
+      ),
+    storeDefaults: async () =>
+      selectPreferences(store.getState()) ??
+      save('preferences', { ...region, id: userId() }, { derived: true }),
+  };
+};

@@ -1,0 +1,21 @@
+import { newId } from '@domain/ids';
+
+import type { Edit } from './slices/records';
+
+const PLACE_DIGITS = 10;
+
+export const inQueueOrder = (a: Edit, b: Edit): number =>
+  a.key < b.key ? -1 : 1;
+
+/** Keys edits to follow a queue: by their place, which no clock can upset, then by an id. */
+export const toFollow = (
+  queue: readonly Edit[],
+  edits: Omit<Edit, 'key'>[],
+): Edit[] => {
+  const last = Number(queue[queue.length - 1]?.key.slice(0, PLACE_DIGITS) ?? 0);
+  const id = newId();
+  return edits.map((edit, index) => ({
+    key: `${String(last + index + 1).padStart(PLACE_DIGITS, '0')}-${id}`,
+    ...edit,
+  }));
+};

@@ -1,0 +1,136 @@
+import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
+
+import type { Core } from '../core';
+import { createEmitter, type Emitter } from '../emitter';
+import { findRecord } from '../ledger/apply';
+import { toFollow } from '../queue';
+import {
+  type Edit,
+  editsQueued,
+  editsStored,
+  editsWithdrawn,
+} from '../slices/records';
+import { changeFor, nextStamp, recordFor } from './changes';
+import type {
+  Records,
+  SaveAllResult,
+  SaveFailure,
+  SaveResult,
+  Saving,
+  Unsaved,
+} from './types';
+
+/** Derived stamps count up from 1970 and never reach this. */
+const FIRST_REAL_STAMP = Date.UTC(1971, 0, 1);
+
+const failed = (failure: SaveFailure): Unsaved => ({
+  ok: false,
+  problems: [],
+  failure,
+});
+
+export const createRecords = (
+  { store, inTurn, flush }: Core,
+  clock: () => number,
+): Records & { onSaved: Emitter<void>['listen'] } => {
+  const saved = createEmitter();
+  /** The stamps of this run's deletions, which an Undo has to pass. */
+  const deletedAt = new Map<string, string>();
+
+  const serverNow = (): number =>
+    clock() + store.getState().account.clockOffset;
+
+  const lastStamp = (id: string, previous: AnyRecord | undefined): number => {
+    const stamp = previous?.updatedAt ?? deletedAt.get(id);
+    return stamp ? Date.parse(stamp) : 0;
+  };
+
+  const enqueue = async (
+    unkeyed: Omit<Edit, 'key'>[],
+    areNew: boolean,
+  ): Promise<boolean> => {
+    if (unkeyed.length === 0) {
+      return true;
+    }
+    const edits = toFollow(store.getState().records.queue, unkeyed);
+    store.dispatch(editsQueued(edits));
+    if (!(await flush())) {
+      store.dispatch(editsWithdrawn(edits));
+      return false;
+    }
+    store.dispatch(editsStored({ edits, areNew }));
+    saved.emit();
+    return true;
+  };
+
+  const saveNow = async (savings: Saving[]): Promise<SaveAllResult> => {
+    const { account, records: state } = store.getState();
+    if (!account.user) {
+      return failed('storage');
+    }
+    const drafted = new Map<string, AnyRecord>();
+    const records: AnyRecord[] = [];
+    const edits: Omit<Edit, 'key'>[] = [];
+    let areNew = true;
+    for (const saving of savings) {
+      const { entity, draft, options } = saving;
+      const id = draft.id ?? '';
+      const stored = id ? findRecord(state.ledger, entity, id) : undefined;
+      const previous = drafted.get(entity + id) ?? stored;
+      const last = lastStamp(id, previous);
+      if (options?.derived && previous && last >= FIRST_REAL_STAMP) {
+        records.push(previous);
+        continue;
+      }
+      const stamp = nextStamp(options?.derived ? 0 : serverNow(), last);
+      const checked = recordFor(saving, previous, account.user.id, stamp);
+      if (!checked.ok) {
+        return checked;
+      }
+      const change = changeFor(saving, previous, checked.record);
+      if (change) {
+        edits.push({ change });
+        drafted.set(entity + change.id, checked.record);
+        areNew &&= !stored;
+      }
+      records.push(change?.record ?? (previous as AnyRecord));
+    }
+    return (await enqueue(edits, areNew))
+      ? { ok: true, records }
+      : failed('storage');
+  };
+
+  const removeNow = async <E extends Entity>(
+    entity: E,
+    record: RecordOf<E>,
+  ): Promise<SaveResult<RecordOf<E>>> => {
+    const { id } = record;
+    const removed = findRecord(store.getState().records.ledger, entity, id);
+    if (!removed) {
+      return { ok: true, record };
+    }
+    const updatedAt = nextStamp(serverNow(), lastStamp(id, removed));
+    const change = { entity, id, updatedAt, record: null };
+    if (!(await enqueue([{ change, removed }], false))) {
+      return failed('storage');
+    }
+    deletedAt.set(id, updatedAt);
+    return { ok: true, record: removed as RecordOf<E> };
+  };
+
+  const saveAll = (savings: Saving[]): Promise<SaveAllResult> =>
+    inTurn(() => saveNow(savings));
+
+  return {
+    saveAll,
+    save: async (entity, draft, options) => {
+      const result = await saveAll([{ entity, draft, options } as Saving]);
+      return result.ok
+        ? { ok: true, record: result.records[0] as RecordOf<typeof entity> }
+        : result;
+    },
+    remove: (entity, record) => inTurn(() => removeNow(entity, record)),
+    now: clock,
+    onSaved: saved.listen,
+  };
+};

@@ -1,0 +1,134 @@
+import type { Grant } from '@domain/sync/wire';
+import type { Storage } from '@libs/storage/types';
+import { type Client, createClient, type Keyring } from '@services/api/client';
+import { ApiError } from '@services/api/errors';
+import type { Api, Call } from '@services/api/transport';
+
+import type { Core } from './core';
+import { KEYS, prefixOf } from './disk/format';
+import { createKeyring } from './disk/keyring';
+import { opened } from './slices/opened';
+import type { SessionState } from './slices/session';
+
+export type Sessions = {
+  /** Calls the server as the signed-in account. */
+  call: Client;
+  /** Posts to a path that answers with a `Grant`, and opens that account. */
+  signIn(server: string, path: string, body: object): Promise<void>;
+  /** Removes the account's records from the device. Unsent edits wait for its next sign-in. */
+  signOut(): Promise<void>;
+  /** Deletes the account on the server, then all of it on the device. */
+  deleteAccount(): Promise<void>;
+  /** Tries again after a failed load. */
+  reload(): Promise<void>;
+};
+
+type SessionOptions = { api: Api; storage: Storage; clock: () => number };
+
+type Connection = { session: SessionState; keyring: Keyring; client: Client };
+
+/** What signing out removes. All of it comes back from the server. */
+const DOWNLOADED = [KEYS.tokens, KEYS.account, KEYS.checkpoint, KEYS.shelves];
+
+export const createSessions = (
+  { store, disk, ready, inTurn, flush }: Core,
+  { api, storage, clock }: SessionOptions,
+): Sessions => {
+  let connection: Connection | null = null;
+
+  const close = (
+    session: SessionState,
+    keys: string[],
+    hasExpired = false,
+  ): Promise<void> =>
+    inTurn(async () => {
+      if (store.getState().session !== session) {
+        return;
+      }
+      const clear = keys.map(key => prefixOf(session) + key);
+      await storage.write({ entries: new Map(), clear });
+      const closed = { ...session, userId: null, hasExpired };
+      store.dispatch(opened(await disk.open(closed)));
+      await flush();
+    });
+
+  const connect = (): Connection => {
+    const { session } = store.getState();
+    const prefix = prefixOf(session);
+    if (!prefix || !session.server) {
+      throw new ApiError('refused', 401, 'unauthorized');
+    }
+    if (connection?.session !== session) {
+      const keyring = createKeyring(storage, prefix);
+      const onEnded = (): Promise<void> => close(session, [], true);
+      const { server } = session;
+      const client = createClient({ api, server, keyring, onEnded });
+      connection = { session, keyring, client };
+    }
+    return connection;
+  };
+
+  const call = async <T>(request: Call): Promise<T> =>
+    connect().client<T>(request);
+
+  const enter = async (server: string, grant: Grant): Promise<void> => {
+    const { user, accessToken, refreshToken, serverTime } = grant;
+    const clockOffset = Date.parse(serverTime) - clock();
+    const { id: userId, email } = user;
+    const session = { server, email, userId, hasExpired: false };
+    const prefix = prefixOf(session);
+    await storage.write({
+      entries: new Map([
+        [prefix + KEYS.tokens, JSON.stringify({ accessToken, refreshToken })],
+        [prefix + KEYS.account, JSON.stringify({ user, clockOffset })],
+      ]),
+    });
+    store.dispatch(opened(await disk.open(session)));
+    await flush();
+  };
+
+  return {
+    call,
+
+    signIn: async (server, path, body) => {
+      await ready;
+      if (store.getState().activity.load !== 'ready') {
+        throw new Error('The stored data has not loaded');
+      }
+      const grant = await api<Grant>(server, { method: 'POST', path, body });
+      if (!grant?.accessToken) {
+        throw new ApiError('refused', 404);
+      }
+      await inTurn(() => enter(server, grant));
+    },
+
+    signOut: async () => {
+      const { session, keyring } = connect();
+      const body = { refreshToken: (await keyring.read())?.refreshToken };
+      await close(session, DOWNLOADED);
+      // Offline, the token is gone from here and left to expire on the server.
+      api(session.server as string, {
+        method: 'POST',
+        path: '/auth/logout',
+        body,
+      }).catch(() => undefined);
+    },
+
+    deleteAccount: async () => {
+      const { session, client } = connect();
+      await client({ method: 'DELETE', path: '/account' });
+      await inTurn(async () => {
+        const clear = [prefixOf(session) as string];
+        await storage.write({ entries: new Map(), clear });
+        const closed = { ...session, email: '', userId: null };
+        store.dispatch(opened(await disk.open(closed)));
+        await flush();
+      });
+    },
+
+    reload: () =>
+      inTurn(async () => {
+        store.dispatch(opened(await disk.load()));
+      }),
+  };
+};

@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { REHYDRATE, type RehydrateAction } from 'redux-persist';
+
+import { opened } from './opened';
+
+export type SyncTrouble = 'offline' | 'server';
+
+export type ActivityState = {
+  load: 'loading' | 'failed' | 'ready';
+  /** The last write to the device failed. */
+  cannotStore: boolean;
+  /** Why the last sync failed. */
+  trouble: SyncTrouble | null;
+  syncedAt: number | null;
+};
+
+const STARTING: ActivityState = {
+  load: 'loading',
+  cannotStore: false,
+  trouble: null,
+  syncedAt: null,
+};
+
+/** What is going on now. None of it is stored. */
+export const activitySlice = createSlice({
+  name: 'activity',
+  initialState: STARTING,
+  reducers: {
+    writeEnded: (state, { payload: isStored }: PayloadAction<boolean>) => {
+      state.cannotStore = !isStored;
+    },
+    syncSucceeded: (state, { payload }: PayloadAction<number>) => {
+      state.trouble = null;
+      state.syncedAt = payload;
+    },
+    syncFailed: (state, { payload }: PayloadAction<SyncTrouble>) => {
+      state.trouble = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(opened, (): ActivityState => ({ ...STARTING, load: 'ready' }))
+      .addCase(REHYDRATE, (state, action) => {
+        state.load = (action as RehydrateAction).payload ? 'ready' : 'failed';
+      }),
+});
+
+export const { writeEnded, syncSucceeded, syncFailed } = activitySlice.actions;

@@ -1,0 +1,81 @@
+import { createAction, type Reducer } from '@reduxjs/toolkit';
+
+import type { AnyRecord } from '@domain/entities';
+import type { Problem } from '@domain/entities/problems';
+import { ledgerOf } from '@domain/ledger/build';
+import type { Ledger } from '@domain/ledger/table';
+import type { Change, RejectionReason } from '@domain/sync/wire';
+
+import { applyChanges } from '../ledger/apply';
+
+/** A change that waits to be sent. */
+export type Edit = {
+  /** Unique, and sorts in the order of saving. */
+  key: string;
+  change: Change;
+  /** What a deletion removed, so that it can be named. */
+  removed?: AnyRecord;
+  /** Not the user's edit, but a record sent again to a restored server. */
+  isResent?: true;
+};
+
+export type Rejection = Edit & { reason: RejectionReason; problem?: Problem };
+
+/** How far the ledger has synced. Shelves are stored whenever this is replaced. */
+export type Checkpoint = { cursor: string | null; isDownloaded: boolean };
+
+export type RecordsState = {
+  /** The server's records, with the queue's edits laid over them. */
+  ledger: Ledger;
+  queue: readonly Edit[];
+  rejected: readonly Rejection[];
+  checkpoint: Checkpoint;
+};
+
+export const NO_RECORDS: RecordsState = {
+  ledger: ledgerOf({}),
+  queue: [],
+  rejected: [],
+  checkpoint: { cursor: null, isDownloaded: false },
+};
+
+/** Edits join the queue first, and show in the ledger only once they are stored. */
+export const editsQueued = createAction<Edit[]>('records/editsQueued');
+export const editsStored = createAction<{ edits: Edit[]; areNew: boolean }>(
+  'records/editsStored',
+);
+export const editsWithdrawn = createAction<Edit[]>('records/editsWithdrawn');
+export const rejectionDiscarded = createAction<string>(
+  'records/rejectionDiscarded',
+);
+export const recordsMerged = createAction<RecordsState>('records/merged');
+
+/** A plain reducer: Immer would walk and freeze, and so parse, every shelf. */
+export const recordsReducer: Reducer<RecordsState> = (
+  state = NO_RECORDS,
+  action,
+) => {
+  if (editsQueued.match(action)) {
+    return { ...state, queue: state.queue.concat(action.payload) };
+  }
+  if (editsStored.match(action)) {
+    const { edits, areNew } = action.payload;
+    const changes = edits.map(edit => edit.change);
+    return {
+      ...state,
+      ledger: applyChanges(state.ledger, changes, { areNew }),
+    };
+  }
+  if (editsWithdrawn.match(action)) {
+    const withdrawn = new Set(action.payload);
+    return {
+      ...state,
+      queue: state.queue.filter(edit => !withdrawn.has(edit)),
+    };
+  }
+  if (rejectionDiscarded.match(action)) {
+    const rejected = state.rejected.filter(({ key }) => key !== action.payload);
+    return { ...state, rejected };
+  }
+  return recordsMerged.match(action) ? action.payload : state;
+};

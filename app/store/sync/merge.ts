@@ -1,0 +1,84 @@
+import type { Change, SyncAnswer } from '@domain/sync/wire';
+
+import { applyChanges, type Difference } from '../ledger/apply';
+import { toFollow } from '../queue';
+import type { Edit, RecordsState, Rejection } from '../slices/records';
+import { editsToResend } from './restore';
+
+type Merged = { records: RecordsState; pulled: Difference[] };
+
+const keyOf = ({ entity, id }: Change): string => entity + id;
+
+const keysOf = (edits: readonly Edit[]): Set<string> =>
+  new Set(edits.map(edit => keyOf(edit.change)));
+
+const rejectionsOf = (
+  sent: readonly Edit[],
+  { results }: SyncAnswer,
+): Rejection[] =>
+  sent.flatMap((edit, index) => {
+    const { status, reason = 'invalid', problem } = results[index];
+    return status === 'rejected'
+      ? [{ ...edit, reason, ...(problem && { problem }) }]
+      : [];
+  });
+
+/** The state after the server's answer to `sent`. An answer with no news returns the same state. */
+export const mergeAnswer = (
+  state: RecordsState,
+  sent: readonly Edit[],
+  answer: SyncAnswer,
+): Merged => {
+  const { cursor, more, restored, user } = answer;
+  const rejections = rejectionsOf(sent, answer);
+  const refusedIds = new Set(rejections.map(({ change }) => change.id));
+
+  const answered = new Set(sent);
+  let queue =
+    sent.length > 0
+      ? state.queue.filter(edit => !answered.has(edit))
+      : state.queue;
+  if (restored) {
+    const resent = editsToResend(state.ledger, user, refusedIds);
+    queue = queue.concat(toFollow(state.queue, resent));
+  }
+
+  // The server's copy is taken unless an edit still waits. A restore erases nothing.
+  const waiting = keysOf(queue);
+  const spared = keysOf(rejections.filter(edit => edit.isResent));
+  const changes =
+    waiting.size + spared.size === 0
+      ? answer.changes
+      : answer.changes.filter(
+          change =>
+            !waiting.has(keyOf(change)) &&
+            (change.record || !spared.has(keyOf(change))),
+        );
+
+  const pulled: Difference[] = [];
+  const notePulled = (difference: Difference): void => {
+    if (!refusedIds.has((difference.after ?? difference.before)?.id ?? '')) {
+      pulled.push(difference);
+    }
+  };
+  const wasDownloaded = state.checkpoint.isDownloaded && !restored;
+  const ledger = applyChanges(state.ledger, changes, {
+    onChange: wasDownloaded ? notePulled : undefined,
+  });
+
+  const isDownloaded = wasDownloaded || !more;
+  const isSame =
+    ledger === state.ledger &&
+    queue === state.queue &&
+    cursor === state.checkpoint.cursor &&
+    isDownloaded === state.checkpoint.isDownloaded;
+  if (isSame) {
+    return { records: state, pulled };
+  }
+  const rejected =
+    rejections.length > 0 ? state.rejected.concat(rejections) : state.rejected;
+  return {
+    records: { ledger, queue, rejected, checkpoint: { cursor, isDownloaded } },
+    pulled,
+  };
+};
