@@ -7,9 +7,9 @@ import { parse } from 'csv-parse/sync';
 import { prepareZXingModule } from 'zxing-wasm/reader';
 
 import { decode } from '../app/libs/scanner/decode';
-import { productSchema } from '../domain/entities/pantry';
-import { ledgerOf } from '../domain/ledger/build';
-import { meaningOf, type Scan } from '../domain/pantry/scan';
+import { productSchema } from '@domain/entities/pantry';
+import { ledgerOf } from '@domain/ledger/build';
+import { meaningOf, type Scan } from '@domain/pantry/scan';
 
 const AT_LEAST = 20;
 

@@ -1,5 +1,8 @@
 import type { Draft } from '@domain/entities';
 
+/** The list that a scanned product is added to. */
+export type ScanTarget = 'expiry-items' | 'shopping-items';
+
 export type PantryParams = {
   Expiry: undefined;
   ExpiryEditor:
@@ -9,5 +12,11 @@ export type PantryParams = {
     { id?: string; draft?: Partial<Draft<'shopping-items'>> } | undefined;
   Products: undefined;
   ProductEditor:
-    { id?: string; draft?: Partial<Draft<'products'>> } | undefined;
+    | {
+        id?: string;
+        draft?: Partial<Draft<'products'>>;
+        continueTo?: ScanTarget;
+      }
+    | undefined;
+  Scan: { target: ScanTarget };
 };
