@@ -18,9 +18,8 @@ import {
   isCostKnown,
 } from './events';
 import { typicalOf } from './pace';
-import { ALL_TIME } from './period';
+import { daysOf, ALL_TIME } from './period';
 import type { Counting } from './query';
-import { daysOf } from './scan';
 import { eventTotal, spendingByDay } from './spending';
 
 const MOST_DAYS = 62;

@@ -9,9 +9,8 @@ import {
 } from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { ALL_TIME, type Change, changeOf } from './period';
+import { daysOf, ALL_TIME, type Change, changeOf } from './period';
 import type { Conditions, Counting } from './query';
-import { daysOf } from './scan';
 import { spendingByDay, spendingOf } from './spending';
 
 const USUAL_MONTHS = 6;

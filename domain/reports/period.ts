@@ -1,5 +1,7 @@
 import {
+  addDays,
   addMonths,
+  lengthOf,
   type Day,
   type DayRange,
   isWithin,
@@ -35,6 +37,24 @@ export const shiftPeriod = (
   unit,
   anchor: addMonths(anchor, unit === 'year' ? steps * 12 : steps),
 });
+
+export const canShift = (period: Period, steps: number): boolean =>
+  isWithin(`${shiftPeriod(period, steps).anchor}-01`, ALL_TIME);
+
+/** Zooms in or out. Coming from all time starts at the present month. */
+export const withUnit = (
+  period: Period,
+  unit: Period['unit'],
+  now: Month,
+): Period => ({
+  unit,
+  anchor: period.unit === 'all' ? now : period.anchor,
+});
+
+export const daysOf = (range: DayRange): Day[] =>
+  Array.from({ length: lengthOf(range) }, (_, index) =>
+    addDays(range.from, index),
+  );
 
 /** "So far": a range without its days after today. One wholly ahead then holds no day. */
 export const upTo = (range: DayRange, today: Day): DayRange =>

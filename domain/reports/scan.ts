@@ -1,6 +1,5 @@
 import { partWithin } from '../costs/prorate';
 import {
-  addDays,
   type Day,
   type DayRange,
   daysInMonth,
@@ -13,19 +12,11 @@ import { type Ledger, shelvesOf } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { type Line, type Page, pagesOf, type Sum } from './lines';
 import { allOf, among, categoryOf, eventTest, projectTest } from './match';
-import { ALL_TIME } from './period';
+import { ALL_TIME, daysOf } from './period';
 import type { Conditions } from './query';
 
 /** Takes a line, or a sum of lines, with what of it the query counts by each basis. */
 type Visit<T> = (item: T, month: Month, mine: number, total: number) => void;
-
-export const daysOf = ({ from, to }: DayRange): Day[] => {
-  const days: Day[] = [];
-  for (let day = from; day <= to; day = addDays(day, 1)) {
-    days.push(day);
-  }
-  return days;
-};
 
 /** The days of a spread line that a query counts. */
 export const countedDays = (

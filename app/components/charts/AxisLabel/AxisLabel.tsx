@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { Text, type Tone } from '../../Text/Text';
+import type { Box } from '../paths';
+import { styles } from './styles';
+
+type AxisLabelProps = {
+  text: string;
+  box: Omit<Box, 'height'>;
+  align?: 'left' | 'center' | 'right';
+  tone?: Tone;
+  isBold?: boolean;
+};
+
+/** Room enough for the longest of some labels. */
+export const widthOfLabels = (labels: readonly string[]): number =>
+  labels.reduce(
+    (most, label) =>
+      Math.max(most, label.replace(/[\u2e80-\uffff]/g, 'xx').length),
+    0,
+  ) *
+    7 +
+  6;
+
+/** Marks carry their own labels, so screen readers pass over the axes. */
+export const AxisLabel = ({
+  text,
+  box,
+  align = 'center',
+  tone = 'muted',
+  isBold = false,
+}: AxisLabelProps): ReactNode => (
+  <Text
+    aria-hidden
+    allowFontScaling={false}
+    numberOfLines={1}
+    tone={tone}
+    align={align}
+    style={[styles.label, isBold && styles.bold, box]}>
+    {text}
+  </Text>
+);

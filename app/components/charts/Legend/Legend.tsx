@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Stack } from '../../Stack/Stack';
+import { Text } from '../../Text/Text';
+import { styles } from './styles';
+
+export type LegendItem = {
+  label: string;
+  color: string;
+  look?: 'fill' | 'faded' | 'line' | 'dashed' | 'dotted';
+};
+
+type LegendProps = { items: readonly LegendItem[] };
+
+const STROKES = { line: [16], dashed: [7, 7], dotted: [3, 3, 3] };
+
+export const Legend = ({ items }: LegendProps): ReactNode =>
+  items.length > 0 && (
+    <View style={styles.legend}>
+      {items.map(({ label, color, look = 'fill' }) => (
+        <Stack key={label} row gap={5} style={styles.item}>
+          {look === 'fill' || look === 'faded' ? (
+            <View style={styles.swatch(color, look === 'faded')} />
+          ) : (
+            <Stack row gap={3}>
+              {STROKES[look].map((width, index) => (
+                <View key={index} style={styles.stroke(color, width)} />
+              ))}
+            </Stack>
+          )}
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+        </Stack>
+      ))}
+    </View>
+  );

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../Icon/Icon';
+import { Stack } from '../../Stack/Stack';
+import { Text } from '../../Text/Text';
+import { Touch } from '../../Touch/Touch';
+import { labelOf } from '../mark';
+import { styles } from './styles';
+
+type RankedRowProps = {
+  title: string;
+  text: string;
+  /** The bar's length, from 0 to 1. */
+  share: number;
+  color?: string;
+  /** Under the bar, at its left and right. */
+  note?: string;
+  sideNote?: string;
+  /** With a white ground of its own, for a list outside a Card. */
+  isRaised?: boolean;
+  onPress: () => void;
+};
+
+/** One row of a ranking. Its bar is a plain view, so that a long ranking needs no canvases. */
+export const RankedRow = ({
+  title,
+  text,
+  share,
+  color,
+  note,
+  sideNote,
+  isRaised = false,
+  onPress,
+}: RankedRowProps): ReactNode => (
+  <Touch
+    aria-label={[labelOf({ title, text }), note, sideNote]
+      .filter(Boolean)
+      .join(', ')}
+    onPress={onPress}
+    style={[styles.row, isRaised && styles.raised]}>
+    <Stack grow gap={5}>
+      <Stack row justify="space-between" align="flex-start">
+        <Text numberOfLines={2}>{title}</Text>
+        <Text variant="strong" align="right" style={styles.value}>
+          {text}
+        </Text>
+      </Stack>
+      <View style={styles.track}>
+        {share > 0 && <View style={styles.bar(Math.min(1, share), color)} />}
+      </View>
+      {!!(note || sideNote) && (
+        <Stack row justify="space-between" align="flex-start">
+          <Text variant="caption" tone="muted">
+            {note}
+          </Text>
+          {!!sideNote && (
+            <Text variant="caption" tone="muted" align="right">
+              {sideNote}
+            </Text>
+          )}
+        </Stack>
+      )}
+    </Stack>
+    <Icon name="chevron-forward" size={16} tone="muted" />
+  </Touch>
+);

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+export const styles = StyleSheet.create(theme => ({
+  readout: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: theme.radius.row,
+    backgroundColor: theme.colors.well,
+  },
+  body: (hasSteps: boolean) => ({
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: 54,
+    paddingVertical: 6,
+    paddingHorizontal: hasSteps ? 0 : 12,
+  }),
+  action: { flexShrink: 0, marginLeft: 6 },
+}));

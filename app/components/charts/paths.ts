@@ -1,0 +1,54 @@
+export type Point = { x: number; y: number };
+export type Box = { left: number; top: number; width: number; height: number };
+
+/** A box with rounded corners: `upper` is the radius at the top, `lower` at the foot. */
+export const boxPath = (
+  { left, top, width, height }: Box,
+  upper: number = 0,
+  lower: number = upper,
+): string => {
+  const [a, b] = [upper, lower].map(radius =>
+    Math.min(radius, width / 2, height / 2),
+  );
+  const right = left + width;
+  const foot = top + height;
+  return (
+    `M${left} ${top + a}q0 ${-a} ${a} ${-a}H${right - a}q${a} 0 ${a} ${a}` +
+    `V${foot - b}q0 ${b} ${-b} ${b}H${left + b}q${-b} 0 ${-b} ${-b}Z`
+  );
+};
+
+export const circlePath = ({ x, y }: Point, radius: number): string =>
+  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0Z`;
+
+export const linePath = (...points: Point[]): string =>
+  points.map(({ x, y }, index) => `${index ? 'L' : 'M'}${x} ${y}`).join('');
+
+/** A point on a circle, `turn` of the way clockwise from the top. */
+export const pointAround = (
+  { x, y }: Point,
+  radius: number,
+  turn: number,
+): Point => ({
+  x: x + radius * Math.sin(turn * 2 * Math.PI),
+  y: y - radius * Math.cos(turn * 2 * Math.PI),
+});
+
+/** A slice of a ring. Each edge is two arcs, as one cannot close a whole circle. */
+export const slicePath = (
+  centre: Point,
+  inner: number,
+  outer: number,
+  from: number,
+  to: number,
+): string => {
+  const at = (radius: number, turn: number): string => {
+    const { x, y } = pointAround(centre, radius, turn);
+    return `${x.toFixed(2)} ${y.toFixed(2)}`;
+  };
+  const edge = (radius: number, end: number, sweep: number): string =>
+    [(from + to) / 2, end]
+      .map(turn => `A${radius} ${radius} 0 0 ${sweep} ${at(radius, turn)}`)
+      .join('');
+  return `M${at(outer, from)}${edge(outer, to, 1)}L${at(inner, to)}${edge(inner, from, 0)}Z`;
+};

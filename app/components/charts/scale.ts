@@ -1,0 +1,53 @@
+const INTERVALS = 4;
+
+/** Round, evenly spaced values from zero or below that take in all of `values`. */
+export const linearTicks = (
+  values: readonly number[],
+  leastStep: number,
+): number[] => {
+  const low = values.reduce((a, b) => Math.min(a, b), 0);
+  const high = values.reduce((a, b) => Math.max(a, b), 0);
+  const rough = Math.max((high - low) / INTERVALS, leastStep);
+  const power = 10 ** Math.floor(Math.log10(rough));
+  const step = [1, 2, 5, 10]
+    .map(factor => factor * power)
+    .find(size => size >= rough) as number;
+  const first = Math.floor(low / step);
+  const last = Math.max(first + 1, Math.ceil(high / step));
+  return Array.from(
+    { length: last - first + 1 },
+    (_, index) => (first + index) * step,
+  );
+};
+
+/** The powers of ten that take in all of `values`, which are above zero. */
+export const logTicks = (values: readonly number[]): number[] => {
+  const first = Math.floor(Math.log10(values.reduce((a, b) => Math.min(a, b))));
+  const last = Math.max(
+    first + 1,
+    Math.ceil(Math.log10(values.reduce((a, b) => Math.max(a, b)))),
+  );
+  return Array.from(
+    { length: last - first + 1 },
+    (_, index) => 10 ** (first + index),
+  );
+};
+
+/** Sorts values into levels 1 to 4 by quartile, so that one outlier does not pale the rest. Zero is 0. */
+export const levelScale = (
+  values: readonly number[],
+): ((value: number) => number) => {
+  const sorted = values.filter(value => value > 0).sort((a, b) => a - b);
+  const bounds = [0.25, 0.5, 0.75].map(
+    share => sorted[Math.floor(share * sorted.length)],
+  );
+  const isSpread = sorted[0] < sorted[sorted.length - 1];
+  return value => {
+    if (value <= 0) {
+      return 0;
+    }
+    return isSpread && value === sorted[0]
+      ? 1
+      : 1 + bounds.filter(bound => value >= bound).length;
+  };
+};

@@ -1,0 +1,20 @@
+import type { ComponentType, ReactNode } from 'react';
+
+/** An SVG path, filled unless it has a `stroke` width. */
+export type Shape = {
+  path: string;
+  color: string;
+  opacity?: number;
+  stroke?: number;
+  dash?: [number, number];
+};
+
+export type DrawingProps = {
+  width: number;
+  height: number;
+  shapes: readonly Shape[];
+  /** Shown in a browser that could not load Skia. */
+  fallback?: ReactNode;
+};
+
+export type DrawingComponent = ComponentType<DrawingProps>;
