@@ -10,7 +10,7 @@ import {
   requiredText,
 } from './fields';
 
-const recurrenceSchema = z
+export const recurrenceSchema = z
   .object({
     type: z.enum(['daily', 'weekly', 'monthly', 'everyNDays']),
     interval: z.number().int().min(1).max(999).default(1),

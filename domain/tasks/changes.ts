@@ -11,7 +11,7 @@ import {
 import { isOpen, type Task } from '../entities/task';
 import { findRow, type Ledger } from '../ledger/table';
 import { LIMITS } from '../limits';
-import { isUntouched, outcomeOf, seriesOf } from './outcome';
+import { isUntouched, seriesOf } from './outcome';
 import { dueAtOn, nextDay, nextDayFrom } from './recurrence';
 
 type Tasks = Ledger['tasks'];
@@ -86,12 +86,7 @@ export const uncheck = (task: Task): TaskWrite[] => [
   edit(task, { doneAt: null, skipped: false }),
 ];
 
-/** Where "Skip to today" would take an overdue routine; null for any other task. */
-export const skipTarget = (task: Task, today: Day): Day | null =>
-  task.recurrence && outcomeOf(task, today) === 'overdue'
-    ? nextDayFrom(dayOf(task.dueAt), task.recurrence, today)
-    : null;
-
+/** Passes over an overdue routine's missed days, to its first from today on. */
 export const skipToToday = (
   tasks: Tasks,
   task: Task,

@@ -72,14 +72,6 @@ export const firstDay = (day: Day, rule: Recurrence): Day => {
     : day;
 };
 
-/** The rule of a type that repeats a task due on `day`. */
-export const ruleFor = (type: Recurrence['type'], day: Day): Recurrence => ({
-  type,
-  interval: type === 'everyNDays' ? 2 : 1,
-  weekdays: type === 'weekly' ? [weekdayOf(day)] : [],
-  monthDay: type === 'monthly' ? Number(day.slice(8)) : null,
-});
-
 /**
  * A wall-clock time in the device's zone. A time that the clocks skip keeps its digits and
  * takes the offset from before the change, so the next occurrence returns to it.
@@ -92,4 +84,14 @@ export const dueAtOn = (day: Day, time: string): DateTime => {
   const size = Math.abs(minutes);
   const sign = minutes < 0 ? '-' : '+';
   return `${day}T${time}:00${sign}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
+};
+
+/** The `count` due days that follow another. */
+export const nextDays = (
+  after: Day,
+  rule: Recurrence,
+  count: number,
+): Day[] => {
+  let day = after;
+  return Array.from({ length: count }, () => (day = nextDay(day, rule)));
 };

@@ -2,7 +2,7 @@ import { type Day, dayOf, localDay, localInstant } from '../dates/days';
 import type { Task } from '../entities/task';
 import type { Ledger } from '../ledger/table';
 import { openTasks } from './outcome';
-import { nextDay, nextDayFrom } from './recurrence';
+import { nextDayFrom, nextDays } from './recurrence';
 
 export type PlannedReminder = { task: Task; day: Day; at: number };
 
@@ -11,14 +11,12 @@ const REPEATS_AHEAD = 14;
 
 /** The task's own day, then the routine's coming days, which have no record yet. */
 const reminderDays = ({ dueAt, recurrence }: Task, today: Day): Day[] => {
-  const days = [dayOf(dueAt)];
-  if (recurrence) {
-    days.push(nextDayFrom(days[0], recurrence, today));
-    while (days.length <= REPEATS_AHEAD) {
-      days.push(nextDay(days[days.length - 1], recurrence));
-    }
+  const due = dayOf(dueAt);
+  if (!recurrence) {
+    return [due];
   }
-  return days;
+  const next = nextDayFrom(due, recurrence, today);
+  return [due, next, ...nextDays(next, recurrence, REPEATS_AHEAD - 1)];
 };
 
 /**

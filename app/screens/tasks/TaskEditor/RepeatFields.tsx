@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { ChipsField, Field, Stack, Text, TextField, Touch } from '@components';
+import type { Weekday } from '@domain/dates/days';
+import { nextDays } from '@domain/tasks/recurrence';
+import type { Editor } from '@hooks/useEditor';
+import { useFormat } from '@hooks/useFormat';
+import { useViewer } from '@hooks/useViewer';
+
+import { weekFrom } from '../describe';
+import { repeatValues, ruleOf, type TaskValues, withDue } from './form';
+import { styles } from './styles';
+
+type RepeatFieldsProps = { editor: Editor<TaskValues> };
+
+const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'everyNDays'] as const;
+
+/** The five ways to repeat, each with its own fields and the days that it leads to. */
+export const RepeatFields = ({ editor }: RepeatFieldsProps): ReactNode => {
+  const { t } = useTranslation();
+  const { weekStart } = useViewer();
+  const format = useFormat();
+  const { values, field } = editor;
+  const { repeat, weekdays } = values;
+  const rule = ruleOf(values);
+
+  const change = (patch: Partial<TaskValues>): void =>
+    editor.set(withDue(values, patch));
+
+  const toggle = (weekday: Weekday): void =>
+    change({
+      weekdays: weekdays.includes(weekday)
+        ? weekdays.filter(other => other !== weekday)
+        : [...weekdays, weekday],
+    });
+
+  return (
+    <Stack gap={12}>
+      <ChipsField
+        label={t('tasks.editor.repeat')}
+        options={REPEATS.map(value => ({
+          value,
+          label: t(`tasks.repeat.${value}`),
+        }))}
+        value={repeat}
+        onChange={chosen =>
+          chosen !== repeat && change(repeatValues(chosen, values.start))
+        }
+      />
+      {repeat === 'weekly' && (
+        <Field
+          label={t('tasks.editor.weekdays')}
+          error={field('weekdays').error}>
+          <Stack row wrap gap={6}>
+            {weekFrom(weekStart).map(weekday => {
+              const isOn = weekdays.includes(weekday);
+              return (
+                <Touch
+                  key={weekday}
+                  role="checkbox"
+                  aria-checked={isOn}
+                  aria-label={format.weekday(weekday)}
+                  onPress={() => toggle(weekday)}
+                  style={styles.weekday(isOn)}>
+                  <Text
+                    variant="label"
+                    tone={isOn ? 'onAccent' : 'text'}
+                    maxFontSizeMultiplier={1.1}>
+                    {format.weekday(weekday, 'short')}
+                  </Text>
+                </Touch>
+              );
+            })}
+          </Stack>
+        </Field>
+      )}
+      {repeat === 'monthly' && (
+        <TextField
+          {...field('monthDay')}
+          onChange={monthDay => change({ monthDay })}
+          label={t('tasks.editor.monthDay')}
+          hint={
+            (rule?.monthDay ?? 0) > 28
+              ? t('tasks.editor.monthDayHint')
+              : undefined
+          }
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
+      {repeat !== 'none' && repeat !== 'daily' && (
+        <TextField
+          {...field('interval')}
+          label={t(`tasks.editor.interval.${repeat}`)}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
+      {rule && (
+        <Text variant="caption" tone="muted">
+          {t('tasks.editor.then', {
+            days: nextDays(values.due, rule, 3).map(format.day).join(' · '),
+          })}
+        </Text>
+      )}
+    </Stack>
+  );
+};

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+export const styles = StyleSheet.create(theme => ({
+  weekday: (isOn: boolean) => ({
+    width: theme.touch,
+    height: theme.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: theme.radius.pill,
+    borderColor: isOn ? theme.colors.accent : theme.colors.line,
+    backgroundColor: isOn ? theme.colors.accent : theme.colors.surface,
+  }),
+}));

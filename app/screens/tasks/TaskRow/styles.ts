@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+export const styles = StyleSheet.create({
+  skip: {
+    width: 68,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 6,
+  },
+});
