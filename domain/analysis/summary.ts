@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+/** What the app sends to be analysed: sentences in its language, shown to the user as they are. */
+export const summarySchema = z.object({
+  language: z.string(),
+  range: z.object({ from: z.string(), to: z.string() }),
+  sections: z.array(
+    z.object({
+      title: z.string(),
+      lines: z.array(z.string()),
+      /** Figures for a model to reason from, rather than findings. */
+      background: z.boolean().optional(),
+    }),
+  ),
+});
+
+export type Summary = z.infer<typeof summarySchema>;

@@ -1,0 +1,255 @@
+import { categoryKey } from '../costs/categories';
+import { periodOf } from '../costs/prorate';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  daysBetween,
+  daysInMonth,
+  monthOf,
+} from '../dates/days';
+import type { Draft } from '../entities';
+import type { Cost } from '../entities/cost';
+import { type Ledger, remember, type Shelf, shelvesOf } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { foldLabel } from '../text/fold';
+import type { Pattern } from './pattern';
+
+/** `slack` is the days that a payment may stray by; `least`, the payments needed. */
+const CADENCES = {
+  month: { days: 30.4, slack: 4, least: 3, perYear: 12 },
+  week: { days: 7, slack: 1, least: 6, perYear: 52 },
+};
+
+type Cadence = keyof typeof CADENCES;
+
+/** A cost that comes back on a schedule. */
+export type Charge = {
+  /** The same for as long as its currency, category and note are. */
+  key: string;
+  cadence: Cadence;
+  /** Oldest first. */
+  costs: readonly Cost[];
+  latest: Cost;
+  /** A bill whose amount differs each time. */
+  varies: boolean;
+  /** The price; the average when it varies. */
+  amount: number;
+  yearly: number;
+  dueOn: Day;
+};
+
+const MOST_IN_A_MONTH = 6;
+const LEAST_IF_VARYING = 6;
+const LEAST_IF_UNNAMED = 4;
+const DUE_LOOKBACK_MONTHS = 4;
+const OFFERED_DAYS = 10;
+
+const groupBy = (
+  costs: readonly Cost[],
+  keyOf: (cost: Cost) => string,
+): Map<string, Cost[]> => {
+  const groups = new Map<string, Cost[]>();
+  for (const cost of costs) {
+    const key = keyOf(cost);
+    if (!groups.get(key)?.push(cost)) {
+      groups.set(key, [cost]);
+    }
+  }
+  return groups;
+};
+
+/** Costs by owner, currency, category and note. Those with no note are also filed by amount. */
+const seriesOn = remember((shelf: Shelf<Cost>) => {
+  const spellings = groupBy(
+    shelf.rows.filter(cost => !cost.eventId),
+    cost => `${cost.ownerId}${cost.currency}${cost.category}\n${cost.note}`,
+  );
+  return [...spellings.values()].flatMap(costs => {
+    const { ownerId, currency, category, note } = costs[0];
+    const key = [currency, categoryKey(category), foldLabel(note)].join('\n');
+    const byAmount = note.trim()
+      ? []
+      : groupBy(costs, cost => `${key}\n${cost.amount}`);
+    return [[key, costs] as const, ...byAmount].map(([name, rows]) => ({
+      ownerId,
+      key: name,
+      costs: rows,
+    }));
+  });
+});
+
+const nextAfter = (costs: readonly Cost[], cadence: Cadence): Day => {
+  const { date } = costs[costs.length - 1];
+  if (cadence === 'week') {
+    return addDays(date, 7);
+  }
+  // The middle of the last three, so that one late entry or a short month moves nothing.
+  const usual = costs
+    .slice(-3)
+    .map(cost => Number(cost.date.slice(8)))
+    .sort((a, b) => a - b)[1];
+  const [next] = [0, 1, 2]
+    .map(step => addMonths(monthOf(date), step))
+    .map(month =>
+      addDays(`${month}-01`, Math.min(usual, daysInMonth(month)) - 1),
+    )
+    .filter(day => daysBetween(date, day) > 15);
+  return next;
+};
+
+/** Four gaps in five fit, and one of the last two does. */
+const keeps = (gaps: readonly number[], cadence: Cadence): boolean => {
+  const { days, slack } = CADENCES[cadence];
+  const fits = (gap: number): boolean => Math.abs(gap - days) <= slack;
+  return (
+    gaps.filter(fits).length >= 0.8 * gaps.length && gaps.slice(-2).some(fits)
+  );
+};
+
+const chargeOf = (key: string, unsorted: readonly Cost[]): Charge | null => {
+  const costs = [...unsorted].sort((a, b) => (a.date < b.date ? -1 : 1));
+  const latest = costs[costs.length - 1];
+  const gaps = costs
+    .slice(1)
+    .map((cost, index) => daysBetween(costs[index].date, cost.date));
+  const changes = gaps.filter(
+    (_, index) => costs[index].amount !== costs[index + 1].amount,
+  ).length;
+  const varies = changes > gaps.length / 3;
+  const cadence = (['month', 'week'] as const).find(
+    each => costs.length >= CADENCES[each].least && keeps(gaps, each),
+  );
+  if (
+    !cadence ||
+    (varies && costs.length < LEAST_IF_VARYING) ||
+    (!latest.note.trim() && costs.length < LEAST_IF_UNNAMED)
+  ) {
+    return null;
+  }
+  const amount = varies
+    ? Math.round(
+        costs.reduce((total, cost) => total + cost.amount, 0) / costs.length,
+      )
+    : latest.amount;
+  const yearly = amount * CADENCES[cadence].perYear;
+  return {
+    key,
+    cadence,
+    costs,
+    latest,
+    varies,
+    amount,
+    yearly,
+    dueOn: nextAfter(costs, cadence),
+  };
+};
+
+/** The viewer's repeating charges from a day on, ended ones too, dearest first. */
+export const chargesSince = (
+  table: Ledger['costs'],
+  { userId, today }: Viewer,
+  from: Day,
+): Charge[] => {
+  // Null marks a series that is too frequent to be a charge.
+  const series = new Map<string, Cost[] | null>();
+  for (const { month, mark, shelf } of shelvesOf(table)) {
+    if (mark === 'event' || month < monthOf(from) || month > monthOf(today)) {
+      continue;
+    }
+    for (const { ownerId, key, costs } of seriesOn(shelf)) {
+      const earlier = series.get(key);
+      if (ownerId === userId && earlier !== null) {
+        series.set(
+          key,
+          costs.length > MOST_IN_A_MONTH ? null : (earlier ?? []).concat(costs),
+        );
+      }
+    }
+  }
+  const charges: Charge[] = [];
+  const taken = new Set<Cost>();
+  series.forEach((costs, key) => {
+    const charge =
+      costs &&
+      costs.length >= CADENCES.month.least &&
+      !taken.has(costs[0]) &&
+      chargeOf(key, costs);
+    if (charge) {
+      charges.push(charge);
+      charge.costs.forEach(cost => taken.add(cost));
+    }
+  });
+  return charges.sort((a, b) => b.yearly - a.yearly);
+};
+
+/** A charge that is still running, and its latest change of price. */
+export const chargePatterns = (charge: Charge, today: Day): Pattern[] => {
+  const { cadence, costs, latest, varies, dueOn } = charge;
+  if (daysBetween(dueOn, today) > CADENCES[cadence].days) {
+    return [];
+  }
+  const query = {
+    of: 'costs',
+    ids: costs.map(cost => cost.id),
+    range: { from: costs[0].date, to: latest.date },
+    currency: latest.currency,
+    basis: 'total',
+    onDate: true,
+  } satisfies Pattern['query'];
+  const amounts = costs.map(cost => cost.amount);
+  const first =
+    amounts.map(amount => amount === latest.amount).lastIndexOf(false) + 1;
+  // An old price was paid twice running: one odd payment is no change of price.
+  const hasChanged =
+    !varies && first >= 2 && amounts[first - 1] === amounts[first - 2];
+  return [
+    { kind: 'charge', charge, query },
+    ...(hasChanged
+      ? [
+          {
+            kind: 'price',
+            charge,
+            was: amounts[first - 1],
+            since: costs[first].date,
+            query,
+          } as const,
+        ]
+      : []),
+  ];
+};
+
+/** Charges of a fixed price that fell due lately and are not logged. Reads five months of shelves. */
+export const dueCharges = (
+  table: Ledger['costs'],
+  viewer: Viewer,
+): Charge[] => {
+  const from = `${addMonths(monthOf(viewer.today), -DUE_LOOKBACK_MONTHS)}-01`;
+  return chargesSince(table, viewer, from).filter(
+    ({ varies, latest, dueOn, cadence }) => {
+      const late = daysBetween(dueOn, viewer.today);
+      return (
+        !varies &&
+        !periodOf(latest) &&
+        late >= 0 &&
+        late < Math.min(OFFERED_DAYS, CADENCES[cadence].days)
+      );
+    },
+  );
+};
+
+/** The next payment of a charge: as the last one, on the day that it fell due. */
+export const nextPayment = ({ latest, dueOn }: Charge): Draft<'costs'> => {
+  const { amount, currency, category, note, payerId, projectId, splits } =
+    latest;
+  return {
+    amount,
+    currency,
+    category,
+    note,
+    payerId,
+    projectId,
+    splits,
+    date: dueOn,
+  };
+};

@@ -1,0 +1,173 @@
+import { addDays, addMonths } from '../dates/days';
+import { generateLife } from '../demo/generate';
+import { recordsOf } from '../reports/records';
+import { aRecord, aViewer, ledgerOf, ME, PARTNER, periodRow } from '../testing';
+import { dueCharges, nextPayment } from './charges';
+import { findPatterns } from './find';
+import { exactUpperTail } from './statistics';
+import { patternsOf, PLANTED, shareOf } from './testing/simulate';
+
+const viewer = aViewer();
+const FIRST_SEED = 100_000;
+
+describe('on simulated years', () => {
+  it('finds something in at most 5% of 200 with no pattern', () => {
+    expect(
+      shareOf(FIRST_SEED, 200, seed => patternsOf(seed).length > 0),
+    ).toBeLessThanOrEqual(0.05);
+  });
+
+  // checks/patterns.ts measures these on 200 years each.
+  it.each(PLANTED)('finds: $name', ({ plant, is }) => {
+    expect(
+      shareOf(FIRST_SEED, 10, seed => patternsOf(seed, plant).some(is)),
+    ).toBeGreaterThanOrEqual(0.8);
+  });
+});
+
+describe('on the demo', () => {
+  const ledger = ledgerOf(
+    generateLife({
+      seed: 1,
+      today: viewer.today,
+      userId: ME,
+      partnerId: PARTNER,
+    }),
+  );
+  const { patterns } = findPatterns(ledger, viewer);
+  const rowsOf = pattern => recordsOf(ledger, viewer, pattern.query).rows;
+  const first = kind => patterns.find(pattern => pattern.kind === kind);
+
+  it('finds every kind', () => {
+    expect([...new Set(patterns.map(({ kind }) => kind))].sort()).toEqual([
+      'charge',
+      'outlier',
+      'price',
+      'rating',
+      'routine',
+      'shift',
+      'weekday',
+    ]);
+  });
+
+  it('leads to the records that make up the evidence', () => {
+    const weekday = first('weekday');
+    const spent = rowsOf(weekday).reduce((sum, row) => sum + row.amount, 0);
+    expect(Math.round(spent / weekday.weeks)).toBe(weekday.average);
+    expect(rowsOf(first('rating'))).toHaveLength(first('rating').count);
+    expect(rowsOf(first('routine'))).toHaveLength(first('routine').due);
+    expect(rowsOf(first('outlier'))).toMatchObject([
+      { amount: first('outlier').amount },
+    ]);
+    expect(rowsOf(first('charge'))).toHaveLength(
+      first('charge').charge.costs.length,
+    );
+  });
+});
+
+it.each([0, 1, 10])('says that %i costs are too little', count => {
+  const costs = Array.from({ length: count }, (_, age) =>
+    aRecord('costs', { date: addDays(viewer.today, -age) }),
+  );
+  expect(findPatterns(ledgerOf({ costs }), viewer)).toEqual({
+    patterns: [],
+    hasEnoughData: false,
+  });
+});
+
+it('counts exact tails as enumeration does', () => {
+  // Of the 10 pairs from 0, 0, 1, 2, 2, three total 3 or more.
+  expect(exactUpperTail([2, 1, 2], 2, 3)).toBeCloseTo(0.3);
+});
+
+describe('repeating charges', () => {
+  /** A payment a month, the last in February 2027. */
+  const monthly = (amounts, day = '12', fields = {}) =>
+    amounts.map((amount, index) =>
+      aRecord('costs', {
+        amount,
+        note: 'Gym',
+        date: `${addMonths('2027-03', index - amounts.length)}-${day}`,
+        ...fields,
+      }),
+    );
+  const on = dates =>
+    dates.map(date => aRecord('costs', { note: 'Gym', date }));
+  const patternsIn = costs =>
+    findPatterns(ledgerOf({ costs }), viewer).patterns;
+  const due = (costs, today = viewer.today) =>
+    dueCharges(ledgerOf({ costs }).costs, aViewer({ today })).map(nextPayment);
+
+  it('gives the yearly cost at the new price, and the change', () => {
+    expect(patternsIn(monthly([900, 900, 900, 1200]))).toMatchObject([
+      { kind: 'charge', charge: { cadence: 'month', yearly: 14_400 } },
+      { kind: 'price', was: 900, since: '2027-02-12' },
+    ]);
+  });
+
+  it.each([
+    [
+      'a foreign one',
+      monthly([999, 999, 999], '12', { currency: 'USD' }),
+      ['charge'],
+    ],
+    ['one odd payment', monthly([9, 9, 9, 20, 9, 9, 9, 9]), ['charge']],
+    ['a varying bill', monthly([1, 2, 3, 4, 5, 6]), ['charge']],
+    ['two payments', monthly([900, 900]), []],
+    ['one that ended', on(['2026-08-12', '2026-09-12', '2026-10-12']), []],
+    ['the partner’s', monthly([9, 9, 9], '12', { ownerId: PARTNER }), []],
+  ])('with %s', (_, costs, kinds) => {
+    expect(patternsIn(costs).map(({ kind }) => kind)).toEqual(kinds);
+  });
+
+  it('finds one with no note among other costs, and one spelled three ways', () => {
+    const unnamed = monthly([70, 70, 70, 70], '01', { note: '' });
+    const other = aRecord('costs', { date: '2027-02-09' });
+    const spelled = monthly([5, 5, 5]).map((cost, index) => ({
+      ...cost,
+      note: ['gym', 'Gym ', 'ＧＹＭ'][index],
+    }));
+    expect(
+      patternsIn([...unnamed, other, ...spelled]).map(
+        ({ charge }) => charge.yearly,
+      ),
+    ).toEqual([840, 60]);
+  });
+
+  it.each([
+    ['2027-03-11', []],
+    ['2027-03-12', ['2027-03-12']],
+    ['2027-03-21', ['2027-03-12']],
+    ['2027-03-22', []],
+  ])('on %s offers %j', (today, dates) => {
+    expect(
+      due(monthly([900, 900, 900]), today).map(draft => draft.date),
+    ).toEqual(dates);
+  });
+
+  it('returns to the 31st after February, and follows a weekly one', () => {
+    expect(
+      due(on(['2026-12-31', '2027-01-31', '2027-02-28']), '2027-03-31'),
+    ).toMatchObject([{ date: '2027-03-31' }]);
+    const weeks = [1, 2, 3, 4, 5, 6].map(week =>
+      addDays(viewer.today, -7 * week),
+    );
+    expect(due(on(weeks))).toMatchObject([{ date: viewer.today }]);
+  });
+
+  it('stops offering once it is logged', () => {
+    const costs = monthly([900, 900, 900]);
+    expect(due([...costs, aRecord('costs', due(costs)[0])])).toEqual([]);
+  });
+
+  it('offers neither a varying nor a prorated bill', () => {
+    expect(due(monthly([1, 2, 3, 4, 5, 6]))).toEqual([]);
+    expect(
+      due(
+        monthly([9, 9, 9], '12', {
+          splits: [periodRow('2026-12-01', '2026-12-31')],
+        }),
+      ),
+    ).toEqual([]);
+  });
+});

@@ -1,0 +1,56 @@
+import type { Day, Weekday } from '../dates/days';
+import type { Query } from '../reports/query';
+import type { Charge } from './charges';
+
+/** A tag, a place, or one value of a dimension. */
+export type Label = Pick<Query, 'tag' | 'place' | 'dimension'>;
+
+type Finding =
+  | {
+      kind: 'weekday';
+      weekday: Weekday;
+      average: number;
+      others: number;
+      weeks: number;
+    }
+  /** `now` and `before` are amounts per week in which anything was logged. */
+  | { kind: 'shift'; category: string; since: Day; now: number; before: number }
+  | {
+      kind: 'outlier';
+      category: string;
+      note: string;
+      date: Day;
+      amount: number;
+      usual: number;
+      among: number;
+    }
+  | {
+      kind: 'rating';
+      label: Label;
+      average: number;
+      count: number;
+      others: number;
+      otherCount: number;
+    }
+  | {
+      kind: 'routine';
+      title: string;
+      kept: number;
+      due: number;
+      keptBefore: number;
+      dueBefore: number;
+    }
+  | { kind: 'charge'; charge: Charge }
+  | { kind: 'price'; charge: Charge; was: number; since: Day };
+
+/** `query` names the records behind it. Amounts are in the viewer's currency, a charge's in its own. */
+export type Pattern = Finding & { query: Query };
+
+/** One comparison that was tried. `confirm` answers null when the difference is too small to care about. */
+export type Trial = { p: number; confirm: () => Pattern | null };
+
+export type Search = {
+  trials: Trial[];
+  /** How many comparisons the trials were chosen from, if more than themselves. */
+  tried?: number;
+};

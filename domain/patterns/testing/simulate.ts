@@ -1,0 +1,230 @@
+import { addDays, weekdayOf } from '../../dates/days';
+import { chanceOf } from '../../demo/chance';
+import { aRecord, aViewer, ledgerOf } from '../../testing';
+import { findPatterns } from '../find';
+
+const viewer = aViewer();
+const DAYS = Array.from({ length: 365 }, (_, age) =>
+  addDays(viewer.today, -age),
+);
+const [COST, EVENT, TASK] = ['costs', 'events', 'tasks'].map(entity =>
+  aRecord(entity),
+);
+
+/** Category, costs a day, median, and the spread of the logarithm. */
+const CATEGORIES = [
+  ['groceries', 0.6, 2200, 0.6],
+  ['eating out', 0.6, 1100, 0.7],
+  ['transport', 0.45, 500, 0.6],
+  ['shopping', 0.15, 3500, 1.1],
+  ['fun', 0.15, 2000, 0.9],
+  ['health', 0.06, 1800, 0.9],
+  ['home', 0.08, 1500, 1.2],
+  ['gifts', 0.04, 3000, 0.7],
+];
+const NOTES = ['', '', '', 'a', 'b', 'c', 'd'];
+
+/** Keenness drifts by the month, one week in twelve is not logged, and days come in bursts. */
+const costsOf = (chance, { rate = () => 1, price = () => 1 }) => {
+  const keenness = Array.from({ length: 13 }, () => chance.skewed(1, 0.35));
+  const offset = chance.between(0, 6);
+  const gaps = Array.from({ length: 54 }, () => chance.happens(1 / 12));
+  return DAYS.flatMap((date, age) => {
+    if (gaps[Math.floor((age + offset) / 7)] || chance.happens(0.1)) {
+      return [];
+    }
+    const pace = chance.skewed(keenness[Math.floor(age / 30)], 0.3);
+    return CATEGORIES.flatMap(([category, perDay, median, spread]) => {
+      const place = { category, age, weekday: weekdayOf(date) };
+      return Array.from(
+        { length: chance.count(perDay * pace * rate(place)) },
+        () => ({
+          date,
+          category,
+          note: chance.pick(NOTES),
+          amount:
+            10 * Math.ceil(chance.skewed(median * price(place), spread) / 10),
+        }),
+      );
+    });
+  });
+};
+
+const eventsOf = (chance, { stars = 0 }) => {
+  // Unless a difference is planted, some people give nearly everything five stars.
+  const usual = stars ? 3.6 - stars / 3 : chance.pick([3.2, 3.7, 4.2, 4.8]);
+  return Array.from({ length: 80 }, (_, index) => {
+    const isMarked = index % 5 === 0;
+    const liking = usual + (isMarked ? stars : 0) + 0.8 * chance.normal();
+    const startAt = `${chance.pick(DAYS)}T12:00:00+09:00`;
+    return {
+      startAt,
+      endAt: startAt,
+      rating: chance.happens(0.1)
+        ? null
+        : Math.max(1, Math.min(5, Math.round(liking))),
+      tags: [isMarked ? 'marked' : `tag ${chance.between(1, 5)}`],
+      place: `place ${chance.between(1, 12)}`,
+      dimensions: [
+        { key: 'weather', value: chance.pick(['sun', 'cloud', 'rain']) },
+        { key: 'with', value: chance.pick(['partner', 'friends']) },
+      ],
+    };
+  });
+};
+
+const tasksOf = (chance, { slip }) =>
+  [1, 2, 7].flatMap(every => {
+    const slips = slip?.every === every;
+    const usual = slips ? 0.9 : chance.between(60, 95) / 100;
+    return DAYS.flatMap((day, age) => {
+      const isKept = chance.happens(slips && age <= 91 ? slip.to : usual);
+      const skipped = age > 0 && !isKept && chance.happens(0.5);
+      const doneAt =
+        age > 0 && !skipped
+          ? `${DAYS[age - Number(!isKept)]}T20:00:00+09:00`
+          : null;
+      const series = `every ${every}`;
+      return age % every
+        ? []
+        : {
+            title: series,
+            seriesId: series,
+            dueAt: `${day}T09:00:00+09:00`,
+            skipped,
+            doneAt,
+          };
+    });
+  });
+
+/** The patterns found in a simulated year. With nothing planted, there are none to find. */
+export const patternsOf = (seed, plant = {}) => {
+  const chance = chanceOf(seed);
+  const whole = (base, rows) =>
+    rows.map((row, index) => ({ ...base, ...row, id: String(index) }));
+  const ledger = ledgerOf({
+    costs: whole(COST, [
+      ...costsOf(chance, plant),
+      ...(plant.costs?.(chance) ?? []),
+    ]),
+    events: whole(EVENT, eventsOf(chance, plant)),
+    tasks: whole(TASK, tasksOf(chance, plant)),
+  });
+  return findPatterns(ledger, viewer).patterns;
+};
+
+const onSaturday =
+  times =>
+  ({ weekday }) =>
+    weekday === 6 ? times : 1;
+const lately =
+  times =>
+  ({ category, age }) =>
+    category === 'eating out' && age < 91 ? times : 1;
+
+const weekday = (name, plant) => ({
+  name,
+  plant,
+  is: found => found.kind === 'weekday' && found.weekday === 6,
+});
+const shift = (name, plant, rises = true) => ({
+  name,
+  plant,
+  is: found =>
+    found.kind === 'shift' &&
+    found.category === 'eating out' &&
+    found.now > found.before === rises,
+});
+const outlier = (times, days) => ({
+  name: `One grocery cost ${times} times the median, in the last ${days} days`,
+  plant: {
+    costs: chance => [
+      {
+        date: DAYS[chance.between(0, days - 2)],
+        category: 'groceries',
+        note: 'planted',
+        amount: 2200 * times,
+      },
+    ],
+  },
+  is: found => found.kind === 'outlier' && found.note === 'planted',
+});
+const rating = stars => ({
+  name: `A tag on 16 of 80 events rates ${Math.abs(stars)} ${stars > 0 ? 'higher' : 'lower'}`,
+  plant: { stars },
+  is: found =>
+    found.kind === 'rating' &&
+    found.label.tag === 'marked' &&
+    found.average > found.others === stars > 0,
+});
+const routine = (name, every, to) => ({
+  name: `${name} routine falls from 90% to ${to * 100}% on time`,
+  plant: { slip: { every, to } },
+  is: found => found.kind === 'routine' && found.title === `every ${every}`,
+});
+/** Logged up to two days late, with one month in twelve forgotten. */
+const subscription = rise => ({
+  costs: chance => {
+    const [offset, forgotten] = [chance.between(2, 25), chance.between(1, 11)];
+    return Array.from({ length: 12 }, (_, month) => ({
+      date: DAYS[offset + Math.round(month * 30.4) - chance.between(0, 2)],
+      category: 'fun',
+      note: 'Streaming',
+      amount: month < 4 ? 1000 + rise : 1000,
+    })).filter((_, month) => month !== forgotten);
+  },
+});
+
+/** Sizes that are found at least nine times in ten. */
+export const PLANTED = [
+  weekday('Saturday’s costs are twice as dear', { price: onSaturday(2) }),
+  weekday('Saturday has twice as many costs', { rate: onSaturday(2) }),
+  shift('Eating out is 2.25 times as dear for 13 weeks', {
+    price: lately(2.25),
+  }),
+  shift(
+    'Eating out is 0.4 times as dear for 13 weeks',
+    { price: lately(0.4) },
+    false,
+  ),
+  shift('Eating out is 2.5 times as frequent for 13 weeks', {
+    rate: lately(2.5),
+  }),
+  outlier(15, 30),
+  outlier(20, 365),
+  {
+    name: 'A monthly charge',
+    plant: subscription(0),
+    is: found => found.kind === 'charge' && found.charge.yearly === 12_000,
+  },
+  {
+    name: 'Its price rises 10%',
+    plant: subscription(100),
+    is: found => found.kind === 'price' && found.was === 1000,
+  },
+  rating(1.5),
+  rating(-1.5),
+  routine('An every-other-day', 2, 0.5),
+  routine('A weekly', 7, 0.2),
+];
+
+/** Smaller sizes, which show where finding becomes unreliable. */
+export const FAINT = [
+  weekday('Saturday’s costs are 1.5 times as dear', { price: onSaturday(1.5) }),
+  shift('Eating out is twice as dear for 13 weeks', { price: lately(2) }),
+  shift(
+    'Eating out is half as dear for 13 weeks',
+    { price: lately(0.5) },
+    false,
+  ),
+  shift('Eating out is 1.5 times as dear for 13 weeks', { price: lately(1.5) }),
+  shift('Eating out is twice as frequent for 13 weeks', { rate: lately(2) }),
+  outlier(10, 30),
+  rating(1),
+  routine('A weekly', 7, 0.5),
+];
+
+/** The share of `count` seeds, from `first` on, for which `holds` is true. */
+export const shareOf = (first, count, holds) =>
+  Array.from({ length: count }, (_, index) => first + index).filter(holds)
+    .length / count;

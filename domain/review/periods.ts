@@ -1,0 +1,53 @@
+import { addMonths, type Day, type Month, monthOf } from '../dates/days';
+import { dayOfRecord, type Entity } from '../entities';
+import { type Ledger, shelvesOf, type Table } from '../ledger/table';
+import type { AnyRecord } from '../entities';
+import { type Period, rangeOf } from '../reports/period';
+
+export type ReviewPeriod = Period & { unit: 'month' | 'year' };
+
+const LOGGED = ['costs', 'events', 'tasks', 'goal-entries'] as const;
+const OFFERED_DAYS = 7;
+
+/** The day of an entity's earliest record. Reads only the first shelves. */
+export const firstDayOf = (ledger: Ledger, entity: Entity): Day | null => {
+  const shelves = shelvesOf(ledger[entity] as Table<AnyRecord>);
+  const first = shelves.find(({ shelf }) => shelf.rows.length > 0);
+  return (
+    shelves
+      .filter(({ month }) => month === first?.month)
+      .flatMap(({ shelf }) => shelf.rows.map(row => dayOfRecord(entity, row)))
+      .sort()[0] ?? null
+  );
+};
+
+/** The months in which anything is dated, oldest first. Reads no rows. */
+export const loggedMonths = (ledger: Ledger): Month[] =>
+  LOGGED.flatMap(entity =>
+    shelvesOf<unknown>(ledger[entity])
+      .filter(({ mark }) => mark !== 'open')
+      .map(({ month }) => month),
+  ).sort();
+
+/** `2026` or `2026-12`. */
+export const keyOf = ({ unit, anchor }: ReviewPeriod): string =>
+  unit === 'year' ? anchor.slice(0, 4) : anchor;
+
+/** Last month's review in a month's first week, and last year's in January. */
+export const offeredReviews = (ledger: Ledger, today: Day): ReviewPeriod[] => {
+  const anchor = addMonths(monthOf(today), -1);
+  const months = loggedMonths(ledger);
+  const offers: ReviewPeriod[] = [];
+  if (Number(today.slice(8)) <= OFFERED_DAYS) {
+    offers.push({ unit: 'month', anchor });
+  }
+  if (anchor.endsWith('-12')) {
+    offers.push({ unit: 'year', anchor });
+  }
+  return offers.filter(period =>
+    months.some(month => month.startsWith(keyOf(period))),
+  );
+};
+
+export const isUnfinished = (period: ReviewPeriod, today: Day): boolean =>
+  rangeOf(period).to >= today;

@@ -1,0 +1,81 @@
+import type { DayRange } from '../dates/days';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { rangeOf, upTo } from '../reports/period';
+import {
+  ratesOf,
+  routineHistories,
+  sumTallies,
+  talliesByMonth,
+} from '../reports/tasks';
+import { type Best, eventBest, goalBests, spendingBest } from './bests';
+import { type EventStory, eventStory } from './events';
+import { goalPasts, goalTallies, type GoalTally } from './goals';
+import { isUnfinished, type ReviewPeriod } from './periods';
+import { type SpendingStory, spendingStory } from './spending';
+
+/** `due` includes skipped and overdue occurrences. */
+export type RoutineTally = {
+  seriesId: string;
+  title: string;
+  done: number;
+  due: number;
+};
+
+export type Review = {
+  period: ReviewPeriod;
+  /** The period's days so far. */
+  range: DayRange;
+  isUnfinished: boolean;
+  isEmpty: boolean;
+  spending: SpendingStory | null;
+  events: EventStory | null;
+  goals: GoalTally[];
+  /** Best kept first. */
+  routines: RoutineTally[];
+  tasksDone: number;
+  bests: Best[];
+};
+
+export const reviewOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  period: ReviewPeriod,
+): Review => {
+  const range = upTo(rangeOf(period), viewer.today);
+  const spending = spendingStory(ledger, viewer, period, range);
+  const events = eventStory(ledger, viewer, range);
+  const pasts = goalPasts(ledger, viewer, range);
+  const goals = goalTallies(pasts);
+  const routines = routineHistories(ledger, viewer, range)
+    .map(({ seriesId, latest, rates, occurrences }) => ({
+      seriesId,
+      title: latest.title,
+      done: rates.done,
+      due: occurrences.length,
+    }))
+    .sort((a, b) => b.done / b.due - a.done / a.due);
+  const tasksDone = ratesOf(
+    sumTallies(talliesByMonth(ledger, viewer, range).values()),
+  ).done;
+
+  return {
+    period,
+    range,
+    isUnfinished: isUnfinished(period, viewer.today),
+    isEmpty:
+      !spending && !events && goals.length + routines.length + tasksDone === 0,
+    spending,
+    events,
+    goals,
+    routines,
+    tasksDone,
+    bests: [
+      ...(spending
+        ? spendingBest(ledger, viewer, period, range, spending)
+        : []),
+      ...(events ? eventBest(ledger, period, range, events.count) : []),
+      ...pasts.flatMap(goalBests),
+    ],
+  };
+};
