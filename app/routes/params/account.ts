@@ -1,3 +1,5 @@
 export type AccountParams = {
   SyncState: undefined;
+  Password: undefined;
+  DeleteAccount: undefined;
 };

@@ -32,8 +32,8 @@ const failed = (failure: SaveFailure): Unsaved => ({
 export const createRecords = (
   { store, inTurn, flush }: Core,
   clock: () => number,
-): Records & { onSaved: Emitter<void>['listen'] } => {
-  const saved = createEmitter();
+): Records & { onSaved: Emitter<Edit[]>['listen'] } => {
+  const saved = createEmitter<Edit[]>();
   /** The stamps of this run's deletions, which an Undo has to pass. */
   const deletedAt = new Map<string, string>();
 
@@ -59,7 +59,7 @@ export const createRecords = (
       return false;
     }
     store.dispatch(editsStored({ edits, areNew }));
-    saved.emit();
+    saved.emit(edits);
     return true;
   };
 

@@ -1,0 +1,10 @@
+import type { Platform } from '@domain/sync/wire';
+
+export type Identity = { idToken: string; displayName: string | null };
+
+export type PlatformSignIn = {
+  /** The platforms that this build and device can use. */
+  available(): Platform[];
+  /** Shows the platform's own sheet. Null when the user closes it. */
+  identify(platform: Platform): Promise<Identity | null>;
+};

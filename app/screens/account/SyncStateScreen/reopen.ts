@@ -1,0 +1,46 @@
+import type { Entity } from '@domain/entities';
+import { findRow, type Ledger, type Table } from '@domain/ledger/table';
+import type { Change } from '@domain/sync/wire';
+import type { StackParams } from '@routes/types';
+
+export type Destination = {
+  name: keyof StackParams;
+  params: { id?: string; draft?: object };
+};
+
+const EDITORS: Partial<Record<Entity, keyof StackParams>> = {
+  projects: 'ProjectEditor',
+  events: 'EventEditor',
+  costs: 'CostEditor',
+  tasks: 'TaskEditor',
+  goals: 'GoalEditor',
+  'goal-entries': 'CheckIn',
+  wishes: 'WishEditor',
+  products: 'ProductEditor',
+  'expiry-items': 'ExpiryEditor',
+  'shopping-items': 'ShoppingEditor',
+};
+
+const NOT_DRAFTED = ['id', 'ownerId', 'updatedAt', 'locked', 'settled'];
+
+/** Where a rejected change can be made again. A record that is gone reopens as a new one. */
+export const destinationOf = (
+  ledger: Ledger,
+  { entity, id, record, fields }: Change,
+): Destination | null => {
+  const exists = Boolean(findRow(ledger[entity] as Table<{ id: string }>, id));
+  const name = EDITORS[entity];
+  if (!name || (!record && !exists)) {
+    return null;
+  }
+  if (exists && fields?.includes('settled')) {
+    return { name: 'EventDetail', params: { id } };
+  }
+  const isDrafted = (field: string): boolean =>
+    !NOT_DRAFTED.includes(field) &&
+    (!exists || !fields || fields.includes(field));
+  const draft = Object.fromEntries(
+    Object.entries(record ?? {}).filter(([field]) => isDrafted(field)),
+  );
+  return { name, params: { id: exists ? id : undefined, draft } };
+};

@@ -1,0 +1,45 @@
+import i18next from 'i18next';
+
+import { format } from '@config/format';
+import { type AnyRecord, dayOfRecord } from '@domain/entities';
+import type { Edit } from '@hooks/useSyncState';
+
+type Description = { title: string; subtitle: string; value?: string };
+
+/** Where a record's own words are, by preference. */
+const NAMING_FIELDS = ['title', 'name', 'note'];
+
+const nameOf = (record: AnyRecord | undefined): string | undefined =>
+  NAMING_FIELDS.map(field => (record as Record<string, string>)?.[field]).find(
+    Boolean,
+  );
+
+const actionOf = ({
+  change: { record, fields },
+}: Edit): 'saved' | 'deleted' | 'settled' | 'unsettled' => {
+  if (!record) {
+    return 'deleted';
+  }
+  if ('settled' in record && fields?.includes('settled')) {
+    return record.settled ? 'settled' : 'unsettled';
+  }
+  return 'saved';
+};
+
+/** Says what an unsent edit is, as the props of a Row. */
+export const describeEdit = (edit: Edit): Description => {
+  const record = edit.change.record ?? edit.removed;
+  const entity = i18next.t(`account.sync.entities.${edit.change.entity}`);
+  const action = i18next.t(`account.sync.actions.${actionOf(edit)}`, {
+    entity,
+  });
+  const day = record && dayOfRecord(edit.change.entity, record);
+  return {
+    title: nameOf(record) ?? entity,
+    subtitle: day ? `${action} · ${format.date(day)}` : action,
+    value:
+      record && 'amount' in record
+        ? format.money(record.amount, record.currency)
+        : undefined,
+  };
+};

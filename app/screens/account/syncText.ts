@@ -1,0 +1,18 @@
+import i18next from 'i18next';
+
+import type { SyncSummary } from '@hooks/useSyncState';
+
+/** The state of sync in one line: what needs the user comes first. */
+export const syncText = ({
+  status,
+  waiting,
+  rejected,
+}: SyncSummary): string => {
+  if (status !== 'storage' && rejected > 0) {
+    return i18next.t('account.sync.rejected', { count: rejected });
+  }
+  if ((status === 'offline' || status === 'server') && waiting > 0) {
+    return i18next.t('account.sync.waiting', { count: waiting });
+  }
+  return i18next.t(`account.sync.${status}`);
+};
