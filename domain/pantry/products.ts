@@ -32,3 +32,16 @@ export const findProduct = (
   keysOf(code)
     .map(key => byKey(products).get(key))
     .find(Boolean);
+
+/** Another product that has the code which a new or edited one is being given. */
+export const rivalOf = (
+  products: Products,
+  code: string,
+  edited?: Product,
+): Product | undefined => {
+  const owner =
+    !code.trim() || code === edited?.code
+      ? undefined
+      : findProduct(products, code);
+  return owner?.id === edited?.id ? undefined : owner;
+};

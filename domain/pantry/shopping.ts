@@ -1,5 +1,4 @@
 import type { DateTime } from '../dates/days';
-import type { Draft } from '../entities';
 import type { ShoppingItem } from '../entities/pantry';
 import { type Ledger, markedRows, remember } from '../ledger/table';
 
@@ -24,11 +23,3 @@ export const archiveBought = (items: readonly ShoppingItem[]): ShoppingItem[] =>
   items
     .filter(item => item.status === 'bought')
     .map(item => ({ ...item, status: 'archived' }));
-
-/** What a bought item can tell of its cost. */
-export const costDraftOf = ({
-  name,
-  quantity,
-}: ShoppingItem): Partial<Draft<'costs'>> => ({
-  note: quantity > 1 ? `${name} × ${quantity}` : name,
-});

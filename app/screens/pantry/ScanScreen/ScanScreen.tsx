@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Button, Screen, TextField } from '@components';
+import type { ScreenProps } from '@routes/types';
+
+import { Viewfinder } from '../Viewfinder/Viewfinder';
+import { ScanStatus } from './ScanStatus';
+import { useScan } from './useScan';
+
+export const ScanScreen = (props: ScreenProps<'Scan'>): ReactNode => {
+  const { t } = useTranslation();
+  const scanning = useScan(props);
+  const [text, setText] = useState('');
+  const { state, read, reset } = scanning;
+
+  const handleChange = (typed: string): void => {
+    setText(typed);
+    reset();
+  };
+
+  const handleSubmit = (): void => read({ source: 'typed', text });
+
+  return (
+    <Screen
+      title={t('pantry.scan.title')}
+      footer={
+        <>
+          <TextField
+            label={t('pantry.scan.typeCode')}
+            value={text}
+            onChange={handleChange}
+            error={
+              state.step === 'refused' && state.isTyped
+                ? t(`pantry.scan.refusals.${state.reason}`)
+                : undefined
+            }
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            onSubmitEditing={handleSubmit}
+          />
+          <Button
+            kind="main"
+            label={t('pantry.scan.lookUp')}
+            busy={state.step === 'looking'}
+            onPress={handleSubmit}
+          />
+        </>
+      }>
+      <Viewfinder onScan={read} />
+      <ScanStatus scanning={scanning} />
+    </Screen>
+  );
+};

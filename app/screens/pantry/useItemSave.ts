@@ -1,0 +1,31 @@
+import type { Draft, RecordOf } from '@domain/entities';
+import { newId } from '@domain/ids';
+import type { CatalogueProduct } from '@domain/pantry/products';
+import { type SaveResult, type Saving, useRecords } from '@hooks/useRecords';
+import type { ScanTarget } from '@routes/params/pantry';
+
+type ItemSave<E extends ScanTarget> = (
+  draft: Draft<E>,
+) => Promise<SaveResult<RecordOf<E>>>;
+
+/** Saves an item together with the product found for it, whose next scan then works offline. */
+export const useItemSave = <E extends ScanTarget>(
+  entity: E,
+  found: CatalogueProduct | undefined,
+): ItemSave<E> | undefined => {
+  const { saveAll } = useRecords();
+
+  return (
+    found &&
+    (async draft => {
+      const productId = newId();
+      const result = await saveAll([
+        { entity: 'products', draft: { ...found, id: productId } },
+        { entity, draft: { ...draft, productId } } as Saving,
+      ]);
+      return result.ok
+        ? { ok: true, record: result.records[1] as RecordOf<E> }
+        : result;
+    })
+  );
+};
