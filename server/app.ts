@@ -15,14 +15,20 @@ import { serveOpenApi } from './http/openapi';
 import { route } from './http/route';
 import { serveWebApp } from './http/webApp';
 import { mediaRoutes } from './media/routes';
+import { partnerRoutes } from './partner/routes';
 import { productRoutes } from './products/routes';
 import { receiptRoutes } from './receipts/routes';
+import { recordRoutes } from './records/routes';
+import { syncRoutes } from './sync/routes';
 
 type Routes = (app: FastifyInstance, context: Context) => void | Promise<void>;
 
 const ROUTES: Routes[] = [
   signInRoutes,
   accountRoutes,
+  partnerRoutes,
+  recordRoutes,
+  syncRoutes,
   mediaRoutes,
   receiptRoutes,
   billingRoutes,

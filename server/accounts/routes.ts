@@ -7,6 +7,7 @@ import { Refusal } from '../http/errors';
 import { route } from '../http/route';
 import { limitFailures } from '../limits';
 import { failedAttempts } from './attempts';
+import { deleteAccount } from './deleteAccount';
 import { matchesPassword } from './passwords';
 import { setPassword } from './setPassword';
 import { readUser, unauthorized, userSchema } from './users';
@@ -20,6 +21,13 @@ export const accountRoutes = (app: FastifyInstance, context: Context): void => {
     summary: 'The signed-in user',
     answer: userSchema,
     handler: ({ userId }) => readUser(context, userId),
+  });
+
+  route(app, {
+    method: 'DELETE',
+    url: '/account',
+    summary: 'Delete the account with its records, images and sessions',
+    handler: ({ userId }) => deleteAccount(context, userId),
   });
 
   route(app, {

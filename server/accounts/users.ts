@@ -29,16 +29,14 @@ export const unauthorized = (): Refusal =>
     'www-authenticate': 'Bearer',
   });
 
-export const toUser = (
-  row: UserRow,
-  partnerName: string | null,
-  now: number,
-): User => ({
+type UserWithPartner = UserRow & { partner_name: string | null };
+
+export const toUser = (row: UserWithPartner, now: number): User => ({
   id: row.id,
   email: row.email,
   displayName: row.display_name,
   partnerId: row.partner_id,
-  partnerName,
+  partnerName: row.partner_name,
   // Notices travel by sync, so no device registers a token.
   pushToken: null,
   subscriptionActive: (row.subscription_expires_at ?? 0) > now,
@@ -50,19 +48,19 @@ export const toUser = (
   hasPassword: row.password_hash !== null,
 });
 
-export const readUser = async (
-  { db, now }: Pick<Context, 'db' | 'now'>,
-  userId: string,
-): Promise<User> => {
-  const row = await db
+export const readUserRow = (db: Db, userId: string): Promise<UserWithPartner> =>
+  db
     .selectFrom('users')
     .leftJoin('users as partner', 'partner.id', 'users.partner_id')
     .selectAll('users')
     .select('partner.display_name as partner_name')
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(unauthorized);
-  return toUser(row, row.partner_name, now());
-};
+
+export const readUser = async (
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  userId: string,
+): Promise<User> => toUser(await readUserRow(db, userId), now());
 
 /** Takes the address as it was typed. */
 export const findUserByEmail = (

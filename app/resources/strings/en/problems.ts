@@ -31,6 +31,9 @@ export const problems = {
   monthDayRequired: 'Choose a day of the month, from 1 to 31',
   badEmail: 'Enter an e-mail address, such as you@example.com',
   passwordTooShort: `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+  badCheckDigit: 'The check digit is wrong. Compare the code with the package.',
+  codeLength:
+    'Wrong length for this type: EAN-13 has 13 digits, EAN-8 has 8, UPC has 12 or 8.',
   forbidden: 'Only its owner can change this',
   settled: 'The event is settled, so it and its costs are locked',
   balancesChanged: 'The balances changed after you saw them',

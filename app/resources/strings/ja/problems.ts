@@ -29,6 +29,10 @@ export const problems: typeof english = {
   monthDayRequired: '1〜31の日を選んでください',
   badEmail: 'you@example.com のようにメールアドレスを入力してください',
   passwordTooShort: `${MIN_PASSWORD_LENGTH}文字以上で入力してください`,
+  badCheckDigit:
+    'チェックデジットが正しくありません。パッケージのコードを確認してください。',
+  codeLength:
+    '桁数が種類と合いません。EAN-13は13桁、EAN-8は8桁、UPCは12桁か8桁です。',
   forbidden: '変更できるのは作成した人だけです',
   settled: 'イベントが精算済みのため、イベントと支出はロックされています',
   balancesChanged: '確認した後に残高が変わりました',

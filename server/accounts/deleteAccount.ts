@@ -1,0 +1,15 @@
+import type { Context } from '../context';
+import { unlink } from '../partner/links';
+import { withPair } from '../records/pair';
+
+/** Records, images, sessions, invites and platform identities go with the user's row. */
+export const deleteAccount = async (
+  context: Context,
+  userId: string,
+): Promise<void> => {
+  await withPair(context, userId, async pair => {
+    await unlink(pair);
+    await pair.db.deleteFrom('users').where('id', '=', userId).execute();
+  });
+  await context.scrub();
+};

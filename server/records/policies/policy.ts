@@ -1,0 +1,46 @@
+import type { Entity, RecordOf } from '@domain/entities';
+import type { Cost } from '@domain/entities/cost';
+import type { Balance, RejectionReason } from '@domain/sync/wire';
+
+import type { Stored } from '../stored';
+
+/** What a policy may know, with the earlier changes of the same request applied. */
+export type Scene = {
+  userId: string;
+  partnerId: string | null;
+  event: (id: string | null) => Stored<'events'> | undefined;
+  /** The pair's costs that name an event. */
+  costsOn: (eventId: string) => Cost[];
+  /** Whether an id that is being written is an account's. */
+  isAccount: (id: string) => boolean;
+};
+
+export type Write<E extends Entity> = {
+  id: string;
+  before: RecordOf<E> | null;
+  /** Null for a deletion. */
+  after: RecordOf<E> | null;
+  /** The record as it is, or what its tombstone kept. */
+  past: Partial<RecordOf<E>>;
+  stamp: number;
+  balances?: Balance[];
+  /** The server had accepted it before a restore. */
+  isResent: boolean;
+};
+
+/** Who may see and write an entity. With no rules, a record is its owner's alone. */
+export type Policy<E extends Entity> = {
+  /** Fills in what a caller may leave out. */
+  defaults?: (ownerId: string) => Partial<RecordOf<E>>;
+  /** Whether the owner's partner sees the record. */
+  isShared?: (record: RecordOf<E>, scene: Scene) => boolean;
+  /** What a partner who sees the record may change. */
+  partnerFields?: readonly (keyof RecordOf<E> & string)[];
+  refuse?: (write: Write<E>, scene: Scene) => RejectionReason | null;
+  /** Sets the fields that the server decides on a write. */
+  adjust?: (record: RecordOf<E>, write: Write<E>, scene: Scene) => RecordOf<E>;
+  /** Sets the fields that follow from other records. */
+  follow?: (record: RecordOf<E>, scene: Scene) => RecordOf<E>;
+  /** The fields that a tombstone keeps. None holds a user's text. */
+  remains?: readonly (keyof RecordOf<E> & string)[];
+};

@@ -1,0 +1,63 @@
+import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
+
+import type { RecordRow } from '../database/tables';
+import { imageKeyOf } from './images';
+
+export type History<E extends Entity = Entity> = {
+  /** Each field's latest stamp, for an entity that is judged by field. */
+  stamps?: Record<string, number>;
+  /** Stamps that were too far ahead and were replaced, so that a repeat is known. */
+  ahead?: number[];
+  /** What a tombstone keeps of its record, to judge its return. */
+  remains?: Partial<RecordOf<E>>;
+};
+
+/** A record or its tombstone, as the write path holds it. */
+export type Stored<E extends Entity = Entity> = {
+  entity: E;
+  id: string;
+  ownerId: string;
+  guestId: string | null;
+  updatedAt: string;
+  record: RecordOf<E> | null;
+  history: History<E>;
+};
+
+export const fromRow = (row: RecordRow): Stored => ({
+  entity: row.entity,
+  id: row.id,
+  ownerId: row.owner_id,
+  guestId: row.guest_id,
+  updatedAt: row.updated_at,
+  record: row.body ? JSON.parse(row.body) : null,
+  history: row.history ? JSON.parse(row.history) : {},
+});
+
+export const toRow = (stored: Stored): RecordRow => {
+  const cost = (
+    stored.entity === 'costs' ? stored.record : null
+  ) as RecordOf<'costs'> | null;
+  const history = JSON.stringify(stored.history);
+  return {
+    entity: stored.entity,
+    id: stored.id,
+    owner_id: stored.ownerId,
+    guest_id: stored.guestId,
+    seq: 0,
+    updated_at: stored.updatedAt,
+    event_id: cost?.eventId ?? null,
+    image_key: cost?.imagePath ? imageKeyOf(cost.imagePath) : null,
+    history: history === '{}' ? null : history,
+    body: stored.record && JSON.stringify(stored.record),
+  };
+};
+
+export const isSeenBy = (userId: string, stored: Stored): boolean =>
+  stored.ownerId === userId || stored.guestId === userId;
+
+/** The copy that a user may see, if any. */
+export const copyFor = (
+  userId: string,
+  stored: Stored | undefined,
+): AnyRecord | null =>
+  stored && isSeenBy(userId, stored) ? stored.record : null;

@@ -1,0 +1,88 @@
+import type { Change, ChangeResult, SyncAnswer } from '@domain/sync/wire';
+
+import { readUserRow, toUser } from '../accounts/users';
+import type { Context } from '../context';
+import { readEpoch } from '../database/settings';
+import { type Edit, parseChange } from '../records/edit';
+import { malformed } from '../records/judge';
+import { copyFor, isSeenBy } from '../records/stored';
+import { writeEdits, type Written } from '../records/write';
+import { readPage } from './feed';
+
+type Cursor = { epoch: string; seq: number };
+
+/** A change that names what it is about. The rest of it may be wrong. */
+type Named = { entity: string; id: string };
+
+/** For each record that was not written as asked: the copy that the caller may see, else a null record. */
+const correctionsOf = (
+  edits: Edit[],
+  { verdicts, batch }: Written,
+  now: string,
+): Change[] => {
+  const corrections = new Map<string, Change>();
+  for (const [index, edit] of edits.entries()) {
+    if (verdicts[index].status !== 'applied') {
+      const { entity, id } = edit;
+      const stored = batch.find(entity, id);
+      const seen =
+        stored && isSeenBy(batch.userId, stored) ? stored : undefined;
+      if (seen || !edit.resent) {
+        corrections.set(entity + id, {
+          entity,
+          id,
+          updatedAt: seen?.updatedAt ?? edit.updatedAt ?? now,
+          record: copyFor(batch.userId, seen),
+        });
+      }
+    }
+  }
+  return [...corrections.values()];
+};
+
+/** Writes a device's changes and answers, as JSON, with what it lacks. */
+export const exchange = async (
+  context: Context,
+  userId: string,
+  cursor: Cursor | null,
+  changes: Named[],
+): Promise<string> => {
+  const epoch = await readEpoch(context.db);
+  const parsed = changes.map(parseChange);
+  const edits = parsed.filter(edit => 'entity' in edit);
+  const written =
+    edits.length > 0
+      ? await writeEdits(context, userId, edits, epoch.restoredAt)
+      : null;
+  const verdicts = (written?.verdicts ?? []).values();
+  const results = parsed.map((edit, index) => ({
+    entity: changes[index].entity,
+    id: changes[index].id,
+    ...('entity' in edit ? verdicts.next().value : malformed(edit.problem)),
+  }));
+
+  const user = await readUserRow(context.db, userId);
+  const isRestored =
+    cursor !== null &&
+    (cursor.epoch !== epoch.id ||
+      cursor.seq > (written?.echo.after ?? user.seq));
+  let after = cursor && !isRestored ? cursor.seq : 0;
+  if (cursor && !isRestored && after === written?.echo.after) {
+    after = written.echo.upTo;
+  }
+  const page = await readPage(context.db, userId, after, user.seq);
+
+  const serverTime = new Date(context.now()).toISOString();
+  const answer: Omit<SyncAnswer, 'changes'> = {
+    results: results as ChangeResult[],
+    cursor: `${epoch.id}.${page.upTo}`,
+    more: page.upTo < user.seq,
+    ...(isRestored && { restored: true }),
+    user: toUser(user, context.now()),
+    serverTime,
+  };
+  // The page was read later than the corrections, so it comes after them.
+  const corrections = written ? correctionsOf(edits, written, serverTime) : [];
+  const parts = [JSON.stringify(corrections).slice(1, -1), page.json];
+  return `{"changes":[${parts.filter(Boolean).join()}],${JSON.stringify(answer).slice(1)}`;
+};
