@@ -1,4 +1,4 @@
-import { pipeline, type Readable } from 'node:stream';
+import { pipeline, type Readable, type Transform } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
 import { type Info, type Options, parse } from 'csv-parse';
@@ -41,7 +41,7 @@ const peek = async (source: Bytes): Promise<[Buffer, Bytes]> => {
 };
 
 /** A failure reaches whoever reads the last stream, so the callback has nothing to do. */
-const through = <T extends NodeJS.ReadWriteStream>(source: Bytes, step: T): T =>
+const through = (source: Bytes, step: Transform): Transform =>
   pipeline(source, step, () => {});
 
 const columnName = (cell: string): string =>
