@@ -1,8 +1,89 @@
-import type { FastifyInstance } from 'fastify';
+import { randomUUID } from 'node:crypto';
+
+import multipart from '@fastify/multipart';
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import { id } from '@domain/entities/fields';
+import { LIMITS } from '@domain/limits';
+import { photoPathOf } from '@domain/receipts/photos';
 
 import type { Context } from '../context';
+import { Refusal } from '../http/errors';
+import { route } from '../http/route';
+import { checkImage } from './images';
+import { readImage } from './stored';
 
-export const mediaRoutes = (
-  _app: FastifyInstance,
-  _context: Context,
-): void => {};
+const noFile = (): Refusal =>
+  new Refusal(
+    400,
+    'noFile',
+    'Send one image as multipart/form-data, in the field "file"',
+  );
+
+const receiveFile = async (request: FastifyRequest): Promise<Buffer> => {
+  try {
+    const part = await request.file();
+    const bytes = await part?.toBuffer();
+    if (bytes && part?.fieldname === 'file') {
+      return bytes;
+    }
+  } catch (error) {
+    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') {
+      const size = LIMITS.imageBytes / 2 ** 20;
+      throw new Refusal(413, 'tooLarge', `An image can be ${size} MB at most`);
+    }
+  }
+  throw noFile();
+};
+
+export const mediaRoutes = async (
+  app: FastifyInstance,
+  { db, now }: Context,
+): Promise<void> => {
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.imageBytes, parts: 8, fieldSize: 1024 },
+  });
+
+  route(app, {
+    method: 'POST',
+    url: '/media',
+    summary: 'Upload an image. With an id, sending it again stores it once',
+    query: z.object({ id: id.optional() }),
+    consumes: 'multipart/form-data',
+    describedBody: z.object({ file: z.file() }),
+    answer: z.object({ path: z.string() }),
+    handler: async ({ query, userId, request }) => {
+      const bytes = await receiveFile(request);
+      const path = photoPathOf(userId, query.id ?? randomUUID());
+      await db
+        .insertInto('media')
+        .values({
+          path,
+          owner_id: userId,
+          content_type: await checkImage(bytes),
+          bytes,
+          created_at: now(),
+        })
+        .onConflict(conflict => conflict.column('path').doNothing())
+        .execute();
+      return { path };
+    },
+  });
+
+  route(app, {
+    method: 'GET',
+    url: '/media/:path',
+    summary: 'An image, for its uploader and for whoever sees its cost',
+    params: z.object({ path: z.string() }),
+    produces: 'image/*',
+    answer: z.file(),
+    handler: async ({ params, userId, reply }) => {
+      const image = await readImage(db, userId, params.path);
+      reply
+        .type(image.content_type)
+        .header('content-security-policy', "default-src 'none'; sandbox");
+      return image.bytes;
+    },
+  });
+};

@@ -1,0 +1,89 @@
+/** What a line's figure is. `due` is a total that says it is the last word. */
+export type Role =
+  | 'due'
+  | 'total'
+  | 'subtotal'
+  | 'added'
+  | 'discount'
+  | 'rounding'
+  | 'tendered'
+  | 'change'
+  | 'taxTable'
+  | 'aside'
+  | 'item';
+
+// Spelt loosely, since OCR swaps letters that look alike.
+const TOTAL = '(?:[t1il7][o0ae]t ?[ae][l1i!]|tota|otal\\b|\\bttl\\b)';
+const AMOUNT = '(?:[a-z]{1,3}ount|amt|amnt)';
+const TAX = '(?:[g6][s5]t|vat|hst|pst|sst|tax)';
+const INCLUSIVE = '(?:\\b[il1]nc|with|after|w/)';
+
+const rule = (role: Role, ...patterns: string[]): [Role, RegExp] => [
+  role,
+  new RegExp(patterns.join('|'), 'i'),
+];
+
+/** The first rule that fits decides. */
+const RULES = [
+  rule('taxTable', `${TAX} ?(summ|analysis|breakdown|code)`),
+  rule(
+    'aside',
+    `${TOTAL}\\W*(q[tu]y|quantity|items?|units?|no\\b|number|points?|sav)`,
+    `(items?|qty)\\W*${TOTAL}\\W*\\d+$`,
+    'you saved|savings?\\b|\\bpoints?\\b|suggested|\\b(card|gift|previous) balance',
+    `${TAX} .*included in`,
+    `${TOTAL} includes`,
+    'ポイント|残高|対象|点数(?!.*[¥\\\\円])',
+  ),
+  rule('change', '\\bch[ae]n[gq]e', '釣|つり'),
+  rule(
+    'due',
+    `(grand|nett?|final|rounded|r[no]d) ?${TOTAL}`,
+    `${TOTAL}.*(round|after adj)`,
+    `(${TOTAL}|${AMOUNT}|balance).{0,7}(due|payable|to (be )?pa[yi])`,
+    `nett? ${AMOUNT}`,
+    '^\\W*to pay',
+    '総合計|請求|領収金?額|会計(?!券)|支払い?(金額|合計|額)',
+  ),
+  rule('rounding', 'r[o0]und|\\brnd|\\badj'),
+  rule('discount', '\\bdisc|coupon|voucher|promo|rebate', '値引|割引'),
+  rule(
+    'subtotal',
+    `su[bh]\\W{0,2}(${TOTAL}|t[o0]t)`,
+    `(${TOTAL}|${AMOUNT}).*(excl|before|w/o)`,
+    `gross ${AMOUNT}`,
+    '[小少]計|税抜|商品(合計|代金)',
+  ),
+  rule(
+    'tendered',
+    `(accepted|paid|tender\\w*|received) ${TOTAL}`,
+    `${TOTAL} (paid|tender|received|payment)`,
+    '預|現金|クレジット|電子マネー',
+  ),
+  rule('total', `(${TOTAL}|${AMOUNT}).*${INCLUSIVE}`, '税込.{0,2}(合計|金額)'),
+  rule(
+    'added',
+    `${TOTAL}\\W*${TAX}`,
+    `${TAX}\\W*${TOTAL}`,
+    '消費税|[内外]税|税(額|合計)',
+  ),
+  rule(
+    'total',
+    TOTAL,
+    '^\\W*balance\\b',
+    '[合台含]計|買い?上げ?(計|金額|額)|^計',
+  ),
+  rule(
+    'added',
+    `\\b${TAX}\\b`,
+    'service|\\bsvc|\\btip\\b|gratuity',
+    'サービス料',
+  ),
+  rule(
+    'tendered',
+    '\\b(cash|paid|tender\\w*|received|payment|visa|master ?(card)?|amex|debit|credit|card)\\b',
+  ),
+];
+
+export const roleOf = (line: string): Role =>
+  RULES.find(([, pattern]) => pattern.test(line))?.[0] ?? 'item';
