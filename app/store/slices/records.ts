@@ -15,8 +15,6 @@ export type Edit = {
   change: Change;
   /** What a deletion removed, so that it can be named. */
   removed?: AnyRecord;
-  /** Not the user's edit, but a record sent again to a restored server. */
-  isResent?: true;
 };
 
 export type Rejection = Edit & { reason: RejectionReason; problem?: Problem };

@@ -9,9 +9,6 @@ type Merged = { records: RecordsState; pulled: Difference[] };
 
 const keyOf = ({ entity, id }: Change): string => entity + id;
 
-const keysOf = (edits: readonly Edit[]): Set<string> =>
-  new Set(edits.map(edit => keyOf(edit.change)));
-
 const rejectionsOf = (
   sent: readonly Edit[],
   { results }: SyncAnswer,
@@ -39,21 +36,16 @@ export const mergeAnswer = (
       ? state.queue.filter(edit => !answered.has(edit))
       : state.queue;
   if (restored) {
-    const resent = editsToResend(state.ledger, user, refusedIds);
+    const resent = editsToResend(state.ledger, user.id, refusedIds);
     queue = queue.concat(toFollow(state.queue, resent));
   }
 
-  // The server's copy is taken unless an edit still waits. A restore erases nothing.
-  const waiting = keysOf(queue);
-  const spared = keysOf(rejections.filter(edit => edit.isResent));
+  // The server's copy is taken unless an edit still waits.
+  const waiting = new Set(queue.map(edit => keyOf(edit.change)));
   const changes =
-    waiting.size + spared.size === 0
+    waiting.size === 0
       ? answer.changes
-      : answer.changes.filter(
-          change =>
-            !waiting.has(keyOf(change)) &&
-            (change.record || !spared.has(keyOf(change))),
-        );
+      : answer.changes.filter(change => !waiting.has(keyOf(change)));
 
   const pulled: Difference[] = [];
   const notePulled = (difference: Difference): void => {
