@@ -9,16 +9,20 @@ import { addTo, spendingByDay } from '../reports/spending';
 
 type Counted = Pick<Goal, 'id' | 'kind' | 'filter' | 'currency'>;
 
-/** The currency that a goal's figures are in, or null if they are plain numbers. */
-export const currencyOf = (
-  goal: Pick<Goal, 'kind' | 'currency'>,
-  viewer: Viewer,
-): string | null => {
-  if (goal.kind === 'spend') {
-    return goal.currency ?? viewer.currency;
-  }
-  return goal.kind === 'checkIn' ? goal.currency : null;
+/** A goal as it is shown: a limit always has a currency, and a count of events or tasks never. */
+export const inCurrency = (goal: Goal, viewer: Viewer): Goal => {
+  const currency = {
+    spend: goal.currency ?? viewer.currency,
+    events: null,
+    tasks: null,
+    checkIn: goal.currency,
+  }[goal.kind];
+  return currency === goal.currency ? goal : { ...goal, currency };
 };
+
+/** The currency that a goal's figures are in, or null if they are plain numbers. */
+export const currencyOf = (goal: Goal, viewer: Viewer): string | null =>
+  inCurrency(goal, viewer).currency;
 
 /** Names the records that count toward a goal in a range. */
 export const queryOf = (

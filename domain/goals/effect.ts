@@ -7,6 +7,7 @@ import { allRows, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { eventsOf } from '../reports/records';
 import { spendingOf } from '../reports/spending';
+import { inCurrency } from './counting';
 import { type GoalPeriod, periodOn, periodQuery } from './history';
 
 export type Effect = { goal: Goal; period: GoalPeriod; isCurrent: boolean };
@@ -42,7 +43,9 @@ export const effectOf = (
       ? spendingOf(ledger, viewer, query).amount > 0
       : eventsOf(ledger, query).length > 0;
     const isCurrent = isWithin(viewer.today, period.range);
-    return counts ? [{ goal, period, isCurrent }] : [];
+    return counts
+      ? [{ goal: inCurrency(goal, viewer), period, isCurrent }]
+      : [];
   });
   return effects.sort((a, b) => rank(a) - rank(b))[0] ?? null;
 };

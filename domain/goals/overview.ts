@@ -1,11 +1,16 @@
 import type { Day } from '../dates/days';
-import type { Goal, GoalEntry } from '../entities/goal';
-import { allRows, type Ledger, remember, shelvesOf } from '../ledger/table';
+import type { Goal } from '../entities/goal';
+import { allRows, type Ledger, remember } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { inCurrency } from './counting';
+import { type GoalPeriod, periodsWithin } from './history';
+import { type Pace, paceOf } from './pace';
 import { lifeOf } from './periods';
+import { type TrackRecord, trackRecordOf } from './streaks';
 
-export type GoalState = 'active' | 'upcoming' | 'ended' | 'archived';
+type GoalState = 'active' | 'upcoming' | 'ended' | 'archived';
 
-export const stateOf = (goal: Goal, today: Day): GoalState => {
+const stateOf = (goal: Goal, today: Day): GoalState => {
   if (goal.archived) {
     return 'archived';
   }
@@ -26,26 +31,38 @@ export const goalsOf = remember((goals: Ledger['goals']): readonly Goal[] =>
   ),
 );
 
-const isLater = (a: GoalEntry, b: GoalEntry): boolean =>
-  a.date === b.date ? a.updatedAt > b.updatedAt : a.date > b.date;
-
-/** The value of the latest check-in that added something. Older shelves are read only until one is found. */
-export const lastCheckIn = (ledger: Ledger, goal: Goal): number | null => {
-  const shelves = shelvesOf(ledger['goal-entries']);
-  for (let index = shelves.length - 1; index >= 0; index -= 1) {
-    const { month, shelf } = shelves[index];
-    if (month < goal.startsOn.slice(0, 7)) {
-      break;
-    }
-    let last: GoalEntry | undefined;
-    for (const entry of shelf.rows) {
-      if (entry.goalId === goal.id && entry.value > 0) {
-        last = !last || isLater(entry, last) ? entry : last;
-      }
-    }
-    if (last) {
-      return last.value;
-    }
-  }
-  return null;
+export type GoalReport = {
+  goal: Goal;
+  state: GoalState;
+  /** Oldest first. */
+  periods: GoalPeriod[];
+  /** Today's period, or the last one of a goal that is over. */
+  latest: GoalPeriod | undefined;
+  /** Only while the goal is active. */
+  pace: Pace | null;
+  record: TrackRecord;
 };
+
+/** A goal's whole history. It reads every shelf since the goal began, so it is not for Log. */
+export const reportOf = (
+  ledger: Ledger,
+  goal: Goal,
+  viewer: Viewer,
+): GoalReport => {
+  const state = stateOf(goal, viewer.today);
+  const periods = periodsWithin(ledger, goal, viewer);
+  const latest = periods[periods.length - 1];
+  const pace = state === 'active' ? paceOf(goal, latest) : null;
+  const record = trackRecordOf(periods);
+  return {
+    goal: inCurrency(goal, viewer),
+    state,
+    periods,
+    latest,
+    pace,
+    record,
+  };
+};
+
+export const isOnTrack = ({ pace }: GoalReport): boolean =>
+  pace !== null && pace.standing !== 'over' && pace.standing !== 'offPace';

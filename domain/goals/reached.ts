@@ -2,6 +2,7 @@ import { type Day, type DayRange, isWithin } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { allRows, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { inCurrency } from './counting';
 import { type GoalPeriod, periodsWithin } from './history';
 
 export type Reached = { goal: Goal; period: GoalPeriod; day: Day };
@@ -16,7 +17,7 @@ export const reachedWithin = (
   goals.flatMap(goal =>
     periodsWithin(ledger, goal, viewer, range).flatMap(period =>
       period.reachedOn && isWithin(period.reachedOn, range)
-        ? [{ goal, period, day: period.reachedOn }]
+        ? [{ goal: inCurrency(goal, viewer), period, day: period.reachedOn }]
         : [],
     ),
   );

@@ -1,3 +1,5 @@
+import { median } from 'simple-statistics';
+
 import { addDays } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { Ledger } from '../ledger/table';
@@ -6,7 +8,7 @@ import { type GoalPeriod, periodsWithin } from './history';
 import { startOfPeriodsAgo } from './periods';
 
 /** How many periods make "recent". */
-export const RECENT = { day: 14, week: 12, month: 6, year: 3, once: 0 };
+const RECENT = { day: 14, week: 12, month: 6, year: 3, once: 0 };
 
 const hadRecords = ({ value, outcome }: GoalPeriod, goal: Goal): boolean =>
   value !== 0 || (goal.kind === 'spend' && outcome !== 'noData');
@@ -43,7 +45,7 @@ export const previewOf = (
   return first < 0 ? [] : periods.slice(first);
 };
 
-export type Suggestion = { target: number; usual: number; from: GoalPeriod };
+export type Suggestion = { target: number; usual: number };
 
 /** The usual (median) recent period, rounded to two figures; null with too little to go by. */
 export const suggestionFor = (
@@ -51,20 +53,12 @@ export const suggestionFor = (
   goal: Goal,
   viewer: Viewer,
 ): Suggestion | null => {
-  const periods = previewOf(ledger, goal, viewer, 1).filter(
-    ({ outcome }) => outcome !== 'noData',
-  );
-  const values = periods.map(({ value }) => value).sort((a, b) => a - b);
-  if (!values.some(value => value > 0)) {
-    return null;
-  }
-  const middle = (values.length - 1) / 2;
-  const usual = (values[Math.floor(middle)] + values[Math.ceil(middle)]) / 2;
+  const values = previewOf(ledger, goal, viewer, 1)
+    .filter(({ outcome }) => outcome !== 'noData')
+    .map(({ value }) => value);
+  const usual = values.length > 0 ? median(values) : 0;
   const rounded = Number(usual.toPrecision(2));
-  const isWhole = goal.kind !== 'checkIn' || goal.currency !== null;
-  const isCount = goal.kind === 'events' || goal.kind === 'tasks';
-  const target = isWhole
-    ? Math.max(isCount ? 1 : 0, Math.ceil(rounded))
-    : rounded;
-  return target > 0 ? { target, usual, from: periods[0] } : null;
+  const hasDecimals = goal.kind === 'checkIn' && !goal.currency;
+  const target = hasDecimals ? rounded : Math.ceil(rounded);
+  return target > 0 ? { target, usual } : null;
 };

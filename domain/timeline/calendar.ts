@@ -1,7 +1,14 @@
-import { type Day, dayOf, overlap, yearRange } from '../dates/days';
+import {
+  type Day,
+  dayOf,
+  type DayRange,
+  overlap,
+  yearRange,
+} from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { daysOf } from '../reports/scan';
+import { eventDays } from '../reports/events';
+import { daysOf } from '../reports/period';
 import { addTo, type Total } from '../reports/spending';
 import type { TimelineFilter, TimelineType } from './filter';
 import { daysCovered, scanTimeline } from './matches';
@@ -50,12 +57,10 @@ export const calendarOf = (
         addTo(values, cost.date, mine);
       }
     }
-    for (const { startAt, endAt } of matches.events) {
-      const from = dayOf(startAt);
-      // Flying west, an event can end on an earlier day than it began.
-      const to = endAt < from ? from : dayOf(endAt);
-      daysOf(overlap({ from, to }, range) ?? { from, to: '' }).forEach(mark);
-      calendar.events += from >= range.from ? 1 : 0;
+    for (const event of matches.events) {
+      const days = eventDays(event);
+      daysOf(overlap(days, range) as DayRange).forEach(mark);
+      calendar.events += days.from >= range.from ? 1 : 0;
     }
     matches.tasks.forEach(task => mark(task.doneAt as string));
     matches.checkIns.forEach(entry => mark(entry.date));

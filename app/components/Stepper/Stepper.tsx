@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../IconButton/IconButton';
+import { Stack } from '../Stack/Stack';
+import { Text } from '../Text/Text';
+
+type Step = { label: string; disabled?: boolean };
+
+type StepperProps = {
+  title: string;
+  back: Step;
+  forward: Step;
+  onStep: (step: -1 | 1) => void;
+};
+
+/** Names a day, month or year, between the buttons that lead to its neighbours. */
+export const Stepper = ({
+  title,
+  back,
+  forward,
+  onStep,
+}: StepperProps): ReactNode => (
+  <Stack row gap={0} justify="space-between">
+    <IconButton icon="chevron-back" {...back} onPress={() => onStep(-1)} />
+    <Text variant="strong" align="center" aria-live="polite">
+      {title}
+    </Text>
+    <IconButton icon="chevron-forward" {...forward} onPress={() => onStep(1)} />
+  </Stack>
+);

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Card, Icon, type IconName, Stack, Text } from '@components';
+import { format } from '@config/format';
+import type { GoalReport } from '@domain/goals/overview';
+
+import { spanText } from '../words';
+
+type StreakFiguresProps = { report: GoalReport };
+
+export const StreakFigures = ({
+  report: { goal, record },
+}: StreakFiguresProps): ReactNode => {
+  const { t } = useTranslation();
+  const { current, best, met, missed, share } = record;
+  const figures: [IconName, string, string][] = [
+    ['flame-outline', spanText(goal, current), t('goals.streak')],
+    ['trophy-outline', spanText(goal, best), t('goals.best')],
+    [
+      'checkmark-done-outline',
+      share === null ? '–' : format.percent(share),
+      t('goals.shareMet', { met, total: met + missed }),
+    ],
+  ];
+
+  return (
+    <Card>
+      <Stack row gap={4} align="flex-start">
+        {figures.map(([icon, figure, label]) => (
+          <Stack
+            key={icon}
+            grow
+            gap={2}
+            align="center"
+            accessible
+            role="group"
+            aria-label={`${label}: ${figure}`}>
+            <Icon name={icon} tone="accentText" />
+            <Text variant="strong" align="center">
+              {figure}
+            </Text>
+            <Text variant="caption" tone="muted" align="center">
+              {label}
+            </Text>
+          </Stack>
+        ))}
+      </Stack>
+    </Card>
+  );
+};

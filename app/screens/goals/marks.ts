@@ -1,0 +1,72 @@
+import { t } from 'i18next';
+
+import type { IconName, Tone } from '@components';
+import type { Axis, ColumnMark, Mark, Sign } from '@components/charts';
+import { format } from '@config/format';
+import type { Day } from '@domain/dates/days';
+import type { Goal } from '@domain/entities/goal';
+import { type GoalPeriod, periodQuery } from '@domain/goals/history';
+import type { Outcome } from '@domain/goals/outcome';
+import type { Viewer } from '@domain/ledger/viewer';
+import type { StackParams } from '@routes/types';
+
+import { outcomeText, periodName, progressText } from './words';
+
+type Look = { sign: Sign; icon: IconName; tone: Tone };
+
+const UNDECIDED: Look = {
+  sign: 'none',
+  icon: 'remove-circle',
+  tone: 'placeholder',
+};
+
+/** How an outcome is drawn, the same everywhere. */
+export const LOOKS: Record<Outcome, Look> = {
+  met: { sign: 'good', icon: 'checkmark-circle', tone: 'good' },
+  missed: { sign: 'bad', icon: 'close-circle-outline', tone: 'danger' },
+  open: { sign: 'open', icon: 'ellipse-outline', tone: 'accent' },
+  noData: UNDECIDED,
+  partial: UNDECIDED,
+  paused: UNDECIDED,
+};
+
+export const periodMark = (
+  goal: Goal,
+  viewer: Viewer,
+  period: GoalPeriod,
+): Mark => ({
+  key: period.range.from,
+  title: periodName(goal, period),
+  text: `${progressText(goal, period)} · ${outcomeText(goal, period)}`,
+  query: periodQuery(goal, viewer, period),
+});
+
+/** Opens the Records screen on what counted in a period. */
+export const recordsParams = (
+  goal: Goal,
+  viewer: Viewer,
+  period: GoalPeriod,
+): StackParams['Records'] => ({
+  title: t('goals.recordsTitle', {
+    title: goal.title,
+    period: periodName(goal, period),
+  }),
+  query: periodQuery(goal, viewer, period),
+});
+
+export const ticksOf = (
+  period: Goal['period'],
+  day: Day,
+): Pick<ColumnMark, 'tick' | 'era'> => {
+  if (period === 'year') {
+    return { tick: day.slice(0, 4) };
+  }
+  return period === 'month'
+    ? { tick: format.monthShort(day), era: day.slice(0, 4) }
+    : { tick: String(Number(day.slice(8))), era: format.monthShort(day) };
+};
+
+export const axisOf = ({ currency }: Goal): Axis => ({
+  format: value =>
+    currency ? format.compactMoney(value, currency) : format.compact(value),
+});

@@ -1,0 +1,29 @@
+import type { Option } from '@components';
+import { allRows, type Ledger } from '@domain/ledger/table';
+import { distinctLabels, foldLabel } from '@domain/text/fold';
+
+export type Choice = Option<string | null>;
+
+/** Labels as choices. The chosen one is among them in its own spelling, even if no record has it now. */
+export const labelChoices = (
+  labels: readonly string[],
+  chosen: string | null | undefined,
+  nameOf: (label: string) => string = label => label,
+): Choice[] =>
+  distinctLabels([...labels, chosen ?? '']).map(label => ({
+    value: chosen && foldLabel(chosen) === foldLabel(label) ? chosen : label,
+    label: nameOf(label),
+  }));
+
+export const tagsIn = (events: Ledger['events']): string[] =>
+  distinctLabels(allRows(events).flatMap(event => event.tags)).sort((a, b) =>
+    a.localeCompare(b),
+  );
+
+export const projectChoices = (projects: Ledger['projects']): Choice[] =>
+  [...allRows(projects)]
+    .sort(
+      (a, b) =>
+        Number(a.archived) - Number(b.archived) || a.name.localeCompare(b.name),
+    )
+    .map(({ id, name }) => ({ value: id, label: name }));
