@@ -53,7 +53,7 @@ export const resetLines = async (
     return null;
   }
   const gap = Buffer.alloc(width * Math.round(lineHeight * 0.6), 255);
-  const strips = [gap];
+  const strips: Buffer[] = [gap];
   for (const band of bands) {
     const margin = Math.ceil(usual * 0.12);
     const top = Math.max(band.top - margin, 0);

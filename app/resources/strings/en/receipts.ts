@@ -1,1 +1,69 @@
-export const receipts = {};
+export const receipts = {
+  fromPhoto: 'From photo',
+  reading: 'Reading the receipt…',
+  tryAgain: 'Try again',
+  openSettings: 'Open settings',
+  sources: { camera: 'Take a photo', library: 'Choose a photo' },
+  photo: {
+    name: 'Receipt photo',
+    open: 'Enlarge the photo',
+    remove: 'Remove the photo',
+    loading: 'Loading the photo',
+    offline: 'Needs connection to show the photo.',
+    missing: 'The photo has not arrived from the device that took it.',
+  },
+  status: {
+    read: 'Filled in from the photo. Check it, then save.',
+    noAmount: 'The total could not be read. Enter it, check the rest and save.',
+    noDate: 'The date could not be read. Choose it, check the rest and save.',
+    nothing:
+      'No total or date could be read. Enter them, or try a sharper photo.',
+    offline:
+      'Needs connection to read the receipt. You can enter the cost now; the photo uploads later.',
+    timeout:
+      'Reading took too long. The photo is attached, so you can enter the cost yourself.',
+    failed:
+      'The receipt could not be read. The photo is attached, so you can enter the cost yourself.',
+    limit:
+      'You have reached today’s limit for AI. The photo is attached, so you can enter the cost yourself.',
+    notAnImage:
+      'That file is not a readable image. Choose a JPEG or PNG photo.',
+    tooLarge: 'That image is over 10 MB. Choose a smaller one.',
+    notStored:
+      'This device could not store the photo. Free some space and try again.',
+    cameraDenied:
+      'The camera is not allowed. Allow it in settings, or choose a photo.',
+    noCamera: 'This device has no camera. Choose a photo instead.',
+  },
+  paywall: {
+    title: 'Subscription',
+    plan: 'Costs from receipt photos',
+    days: '{{days}} days',
+    noPayment: 'No payment is taken, and it does not renew.',
+    points: {
+      reads: {
+        title: 'Photograph a receipt',
+        hint: 'Its total and date are filled in for you',
+      },
+      confirms: {
+        title: 'You have the last word',
+        hint: 'Nothing is saved until you confirm it',
+      },
+      keeps: {
+        title: 'Keep the photo',
+        hint: 'It stays with the cost, subscribed or not',
+      },
+    },
+    rest: 'Everything else in the app works without a subscription.',
+    subscribe: 'Subscribe',
+    restore: 'Restore',
+    subscribed: 'Your subscription is active',
+    activeUntil: 'Active until {{date}}',
+    endedOn: 'Your subscription ended on {{date}}. Your costs are unchanged.',
+    nothingToRestore: 'This account has no active subscription to restore.',
+    closed:
+      'On this server, its operator grants subscriptions. Ask them, then tap Restore.',
+    offline: 'Needs connection',
+    failed: 'That did not go through. Try again.',
+  },
+};

@@ -1,3 +1,30 @@
 import type { dataExport as english } from '../en/dataExport';
 
-export const dataExport: typeof english = {};
+export const dataExport: typeof english = {
+  title: 'CSV書き出し',
+  entity: '記録の種類',
+  from: '開始日',
+  to: '終了日',
+  open: { from: '指定なし', to: '指定なし' },
+  rows_one: '{{number}}件',
+  rows_other: '{{number}}件',
+  none: 'まだ記録がないため、見出しの行だけを書き出します。',
+  noneInRange: 'この期間の記録はありません。期間を広げるか、外してください。',
+  undated: 'この記録には日付がないため、すべて書き出します。',
+  export: '書き出す',
+  failed: 'ファイルを作れませんでした。空き容量を増やしてお試しください。',
+  entities: {
+    costs: '支出',
+    events: 'イベント',
+    tasks: 'タスク',
+    goals: '目標',
+    'goal-entries': '目標の記録',
+    projects: 'プロジェクト',
+    wishes: 'やりたいこと',
+    'expiry-items': '賞味期限',
+    'shopping-items': '買い物',
+    products: '商品',
+    insights: '分析',
+    preferences: '設定',
+  },
+};

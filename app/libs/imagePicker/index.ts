@@ -1,0 +1,60 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import {
+  type CameraOptions,
+  launchCamera,
+  launchImageLibrary,
+} from 'react-native-image-picker';
+
+import { type ImagePicker, PHOTO, type PickProblem } from './types';
+
+const OPTIONS: CameraOptions = {
+  mediaType: 'photo',
+  maxWidth: PHOTO.longestSide,
+  maxHeight: PHOTO.longestSide,
+  quality: PHOTO.quality,
+  includeBase64: true,
+  // Has iOS hand over a JPEG in place of a HEIC.
+  assetRepresentationMode: 'compatible',
+};
+
+const PROBLEMS: Record<string, PickProblem> = {
+  permission: 'cameraDenied',
+  camera_unavailable: 'noCamera',
+  others: 'notAnImage',
+};
+
+/** Since the manifest declares CAMERA, Android's picker fails unless it has been granted. */
+const mayUseCamera = async (): Promise<boolean> =>
+  Platform.OS !== 'android' ||
+  (await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA)) ===
+    PermissionsAndroid.RESULTS.GRANTED;
+
+export const imagePicker: ImagePicker = {
+  sources: ['camera', 'library'],
+
+  pick: async source => {
+    if (source === 'camera' && !(await mayUseCamera())) {
+      return { problem: 'cameraDenied' };
+    }
+    const launch = source === 'camera' ? launchCamera : launchImageLibrary;
+    const { didCancel, errorCode, assets } = await launch(OPTIONS);
+    if (didCancel) {
+      return null;
+    }
+    const { base64, type } = assets?.[0] ?? {};
+    // iOS calls a JPEG `image/jpg`.
+    const mediaType = (type ?? 'image/jpeg').replace('jpg', 'jpeg');
+    return base64
+      ? { photo: `data:${mediaType};base64,${base64}` }
+      : { problem: PROBLEMS[errorCode ?? 'others'] };
+  },
+
+  // React Native's FormData takes a file as `{uri, name, type}`, and reads data URIs.
+  toFormFile: uri =>
+    ({
+      uri,
+      name: 'receipt',
+      type: uri.slice('data:'.length, uri.indexOf(';')),
+    }) as unknown as Blob,
+};

@@ -1,0 +1,18 @@
+export type PhotoSource = 'camera' | 'library';
+
+export type PickProblem = 'cameraDenied' | 'noCamera' | 'notAnImage';
+
+/** A photo is a data URI, so that it can be shown, kept on the device and sent as it is. */
+export type Picked = { photo: string } | { problem: PickProblem };
+
+export type ImagePicker = {
+  /** With one source, there is nothing to ask the user. */
+  sources: readonly PhotoSource[];
+  /** Null when the user cancels. */
+  pick(source: PhotoSource): Promise<Picked | null>;
+  /** A photo as the value of a FormData field. */
+  toFormFile(photo: string): Blob;
+};
+
+/** Enough for a long receipt's print, at well under a megabyte. */
+export const PHOTO = { longestSide: 2400, quality: 0.8 } as const;

@@ -1,0 +1,112 @@
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Button,
+  Card,
+  DateField,
+  Screen,
+  SelectField,
+  Stack,
+  Text,
+} from '@components';
+import { format } from '@config/format';
+import type { Entity } from '@domain/entities';
+import {
+  type ExportRange,
+  fileNameOf,
+  hasDates,
+  recordsToExport,
+  toCsv,
+} from '@domain/export/csv';
+import { useLedger } from '@hooks/useLedger';
+import { shareFile } from '@libs/shareFile';
+
+export const ExportScreen = (): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const [entity, setEntity] = useState<Entity>('costs');
+  const [range, setRange] = useState<ExportRange>({ from: null, to: null });
+  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const count = useMemo(
+    () => recordsToExport(ledger, entity, range).length,
+    [ledger, entity, range],
+  );
+  const names: Record<Entity, string> = t('dataExport.entities', {
+    returnObjects: true,
+  });
+  const name = fileNameOf(entity, range);
+  const isBounded = hasDates(entity) && Boolean(range.from || range.to);
+  const isBackwards =
+    isBounded && Boolean(range.from && range.to && range.to < range.from);
+  const emptyHint = isBounded ? 'noneInRange' : 'none';
+
+  const handleExport = async (): Promise<void> => {
+    setState('busy');
+    try {
+      const text = toCsv(ledger, entity, range);
+      await shareFile({ name, type: 'text/csv', text });
+      setState('idle');
+    } catch {
+      setState('failed');
+    }
+  };
+
+  return (
+    <Screen
+      title={t('dataExport.title')}
+      footer={
+        <>
+          {state === 'failed' && (
+            <Banner isError text={t('dataExport.failed')} />
+          )}
+          <Button
+            kind="main"
+            label={t('dataExport.export')}
+            busy={state === 'busy'}
+            disabled={isBackwards}
+            onPress={handleExport}
+          />
+        </>
+      }>
+      <Card tone="feature">
+        <Stack gap={4} role="status">
+          <Text variant="figure">
+            {t('dataExport.rows', { count, number: format.number(count) })}
+          </Text>
+          <Text>{count > 0 ? name : t(`dataExport.${emptyHint}`)}</Text>
+        </Stack>
+      </Card>
+      <SelectField
+        label={t('dataExport.entity')}
+        options={Object.entries(names).map(([value, label]) => ({
+          value: value as Entity,
+          label,
+        }))}
+        value={entity}
+        onChange={setEntity}
+      />
+      {hasDates(entity) ? (
+        (['from', 'to'] as const).map(end => (
+          <DateField
+            key={end}
+            label={t(`dataExport.${end}`)}
+            placeholder={t(`dataExport.open.${end}`)}
+            value={range[end]}
+            error={
+              end === 'to' && isBackwards
+                ? t('problems.endBeforeStart')
+                : undefined
+            }
+            onChange={day => setRange({ ...range, [end]: day })}
+            onClear={() => setRange({ ...range, [end]: null })}
+          />
+        ))
+      ) : (
+        <Text tone="muted">{t('dataExport.undated')}</Text>
+      )}
+    </Screen>
+  );
+};
