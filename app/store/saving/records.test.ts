@@ -75,3 +75,42 @@ it('keeps saves that overlap apart', async () => {
   const reopened = await phone.restart();
   expect(reopened.rows('costs').map(cost => cost.amount)).toEqual(amounts);
 });
+
+it('refuses at once what a settled event locks, until it is unsettled', async () => {
+  const event = await phone.add('events');
+  const cost = await phone.add('costs', { eventId: event.id });
+  const outside = await phone.add('costs');
+  await phone.edit('events', event, { settled: true });
+
+  const results = [
+    await phone.save('costs', phone.draftOf('costs', { eventId: event.id })),
+    await phone.save('costs', { ...cost, amount: 1 }),
+    await phone.save('costs', { ...cost, eventId: null }),
+    await phone.save('costs', { ...outside, eventId: event.id }),
+    await phone.remove('costs', cost),
+    await phone.remove('events', event),
+  ];
+  expect(results.map(result => result.failure)).toEqual(
+    Array(6).fill('settled'),
+  );
+
+  await phone.edit('events', event, { settled: false });
+  expect(await phone.remove('costs', cost)).toMatchObject({ ok: true });
+});
+
+it('lets a partner settle an event, and change nothing else of it', async () => {
+  const [owner, partner] = await server.partners();
+  const event = await owner.put('events', { sharedWith: [partner.id] });
+  phone = await phoneOf(server, partner);
+
+  const results = [
+    await phone.save('events', { ...event, title: 'Mine now' }),
+    await phone.remove('events', event),
+    await phone.save('events', { ...event, settled: true }),
+  ];
+  expect(results.map(result => result.failure)).toEqual([
+    'forbidden',
+    'forbidden',
+    undefined,
+  ]);
+});

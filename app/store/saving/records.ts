@@ -1,4 +1,5 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
+import type { Change } from '@domain/sync/wire';
 
 import type { Core } from '../core';
 import { createEmitter, type Emitter } from '../emitter';
@@ -11,6 +12,7 @@ import {
   editsWithdrawn,
 } from '../slices/records';
 import { changeFor, nextStamp, recordFor } from './changes';
+import { foreseenRefusal } from './refusals';
 import type {
   Records,
   SaveAllResult,
@@ -43,6 +45,19 @@ export const createRecords = (
   const lastStamp = (id: string, previous: AnyRecord | undefined): number => {
     const stamp = previous?.updatedAt ?? deletedAt.get(id);
     return stamp ? Date.parse(stamp) : 0;
+  };
+
+  const refusalOf = (
+    before: AnyRecord | undefined,
+    change: Change,
+  ): SaveFailure | null => {
+    const { records, session } = store.getState();
+    return foreseenRefusal(
+      records.ledger,
+      session.userId ?? '',
+      before,
+      change,
+    );
   };
 
   const enqueue = async (
@@ -88,6 +103,10 @@ export const createRecords = (
         return checked;
       }
       const change = changeFor(saving, previous, checked.record);
+      const refusal = change && refusalOf(previous, change);
+      if (refusal) {
+        return failed(refusal);
+      }
       if (change) {
         edits.push({ change });
         drafted.set(entity + change.id, checked.record);
@@ -111,6 +130,10 @@ export const createRecords = (
     }
     const updatedAt = nextStamp(serverNow(), lastStamp(id, removed));
     const change = { entity, id, updatedAt, record: null };
+    const refusal = refusalOf(removed, change);
+    if (refusal) {
+      return failed(refusal);
+    }
     if (!(await enqueue([{ change, removed }], false))) {
       return failed('storage');
     }
