@@ -32,6 +32,7 @@ export default defineConfig({
     skiaAssets,
   ],
   build: {
+    rolldownOptions: { checks: { pluginTimings: false } },
     outDir: '../dist/web',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,

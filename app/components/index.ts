@@ -40,3 +40,5 @@ export { Stack } from './Stack/Stack';
 export { Strip } from './Strip/Strip';
 export { Text, type Tone } from './Text/Text';
 export { Touch } from './Touch/Touch';
+export { Gone } from './Gone/Gone';
+export { SwipeToDelete } from './SwipeToDelete/SwipeToDelete';

@@ -5,8 +5,9 @@ import {
   type Month,
   type Weekday,
 } from '@domain/dates/days';
-import { digitsOf } from '@domain/money/currency';
+import { digitsOf, type Money } from '@domain/money/currency';
 
+import i18next from './i18n';
 import { dateLocale, language, numberLocale } from './locale';
 
 const A_SUNDAY = '2023-01-01';
@@ -64,6 +65,12 @@ const money = (amount: number, currency: string): string =>
     Math.abs(amount) / 10 ** digitsOf(currency),
   )}`;
 
+/** Currencies are named side by side, never added: `¥3,000 and €340`. */
+const moneys = (parts: readonly Money[]): string =>
+  parts
+    .map(part => money(part.amount, part.currency))
+    .join(i18next.t('common.and'));
+
 const symbol = (currency: string): string =>
   money(0, currency).replace(/[\d\s.,]/g, '');
 
@@ -95,6 +102,16 @@ export const format = {
   percent: (ratio: number): string => `${number(ratio * 100, 0)}%`,
   /** From minor units: `¥2,200`. */
   money,
+  moneys,
+  /** A report's total, marked when converted, with what it leaves out. */
+  total: (
+    total: Money & { approximate: boolean; leftOut: readonly Money[] },
+  ): string =>
+    `${total.approximate ? '≈ ' : ''}${moneys(
+      total.amount === 0 && total.leftOut.length > 0
+        ? total.leftOut
+        : [total, ...total.leftOut],
+    )}`,
   signedMoney: (amount: number, currency: string): string =>
     `${amount > 0 ? '+' : ''}${money(amount, currency)}`,
   /** `¥12k`, for axes. */

@@ -13,16 +13,10 @@ import { useFeedback } from '@components';
 import type { Draft, Entity, RecordOf } from '@domain/entities';
 import { tap } from '@libs/haptics';
 
-import {
-  type Refusal,
-  refusalText,
-  useRecordActions,
-} from './useRecordActions';
-import { useRecords } from './useRecords';
+import { refusalText, useRecordActions } from './useRecordActions';
+import { type SaveResult, type Unsaved, useRecords } from './useRecords';
 
 type Errors<Values> = Partial<Record<keyof Values, string>>;
-
-type Saved<E extends Entity> = { ok: true; record: RecordOf<E> } | Refusal;
 
 type EditorOptions<E extends Entity, Values> = {
   entity: E;
@@ -32,10 +26,10 @@ type EditorOptions<E extends Entity, Values> = {
   initial: Values;
   /** The fields to save, or sentences for the values that cannot be read. */
   toDraft: (values: Values) => Partial<Draft<E>> | { errors: Errors<Values> };
-  /** The form value that shows a record field's problem, where their names differ. */
+  /** The form value that shows a problem, by the last or first name in the problem's path. */
   shownAt?: Record<string, keyof Values>;
   /** In place of the plain save, such as to write several records at once. */
-  save?: (draft: Draft<E>) => Promise<Saved<E>>;
+  save?: (draft: Draft<E>) => Promise<SaveResult<RecordOf<E>>>;
   /** Runs after a save. The screen closes by itself unless this returns `'navigated'`. */
   onSaved?: (record: RecordOf<E>) => void | 'navigated';
   /** In place of going back after a deletion. */
@@ -71,7 +65,7 @@ export const useEditor = <E extends Entity, Values extends object>(
   const { confirm } = useFeedback();
   const records = useRecords();
   const actions = useRecordActions();
-  const [initial] = useState(options.initial);
+  const [{ initial, existing: base }] = useState(options);
   const form = useForm({
     defaultValues: initial as DefaultValues<Record<string, unknown>>,
   });
@@ -119,13 +113,14 @@ export const useEditor = <E extends Entity, Values extends object>(
     setAttempts(count => count + 1);
   };
 
-  const showRefusal = (refusal: Refusal): void => {
+  const showRefusal = (refusal: Unsaved): void => {
     const found: Errors<Values> = {};
     let other =
       refusal.problems.length === 0 ? refusalText(refusal) : undefined;
     for (const problem of refusal.problems) {
-      const root = problem.field.split('.')[0];
-      const name = shownAt[problem.field] ?? shownAt[root] ?? root;
+      const path = problem.field.split('.');
+      const name =
+        shownAt[path[path.length - 1]] ?? shownAt[path[0]] ?? path[0];
       const text = refusalText({ ok: false, problems: [problem] });
       if (name in initial) {
         found[name as keyof Values] ??= text;
@@ -146,7 +141,8 @@ export const useEditor = <E extends Entity, Values extends object>(
       return refuse(fields.errors as Errors<Values>);
     }
     const draft = { ...existing, ...fields } as Draft<E>;
-    const result = await (options.save?.(draft) ?? records.save(entity, draft));
+    const result = await (options.save?.(draft) ??
+      records.save(entity, draft, { base }));
     if (!result.ok) {
       return showRefusal(result);
     }

@@ -4,22 +4,14 @@ import i18next from 'i18next';
 
 import { useFeedback } from '@components';
 import type { Draft, Entity, RecordOf } from '@domain/entities';
-import type { Problem } from '@domain/entities/problems';
-import type { RejectionReason } from '@domain/sync/wire';
 
-import { useRecords } from './useRecords';
-
-export type Refusal = {
-  ok: false;
-  problems: Problem[];
-  failure?: 'storage' | RejectionReason;
-};
+import { type Unsaved, useRecords } from './useRecords';
 
 /** The sentence that says why a save was refused. */
 export const refusalText = ({
   problems: [problem],
   failure,
-}: Refusal): string =>
+}: Unsaved): string =>
   failure === 'storage'
     ? i18next.t('common.storageFailed')
     : i18next.t(`problems.${problem?.code ?? failure}`, {
@@ -28,7 +20,7 @@ export const refusalText = ({
 
 type RecordActions = {
   /** Whether a write went through; if not, a snackbar says why. */
-  report: (result: { ok: true } | Refusal) => boolean;
+  report: (result: { ok: true } | Unsaved) => boolean;
   save: <E extends Entity>(entity: E, draft: Draft<E>) => Promise<boolean>;
   /** Deletes at once, and offers Undo. */
   remove: <E extends Entity>(

@@ -51,13 +51,16 @@ const splitSchema = z
 
 export type Split = z.infer<typeof splitSchema>;
 
-const totalsHundred = (splits: Split[]): boolean => {
-  const rows = splits.filter(row => row.mode === 'percent');
-  return (
-    rows.length === 0 ||
-    rows.reduce((sum, row) => sum + basisPoints(row.percent ?? 0), 0) === 10_000
-  );
-};
+/** What the percent rows fall short of 100 by. */
+export const percentLeft = (splits: readonly Split[]): number =>
+  splits.reduce(
+    (left, row) =>
+      row.mode === 'percent' ? left - basisPoints(row.percent ?? 0) : left,
+    10_000,
+  ) / 100;
+
+const totalsHundred = (splits: Split[]): boolean =>
+  splits.every(row => row.mode !== 'percent') || percentLeft(splits) === 0;
 
 export const costSchema = z.object({
   ...recordFields,

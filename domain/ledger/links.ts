@@ -41,3 +41,15 @@ export const costsByEvent = remember(
 
 export const isLocked = (ledger: Pick<Ledger, 'events'>, cost: Cost): boolean =>
   eventOf(ledger, cost)?.settled ?? false;
+
+/** Why a user cannot change a cost, if they cannot. */
+export const lockOf = (
+  ledger: Pick<Ledger, 'events'>,
+  userId: string,
+  cost: Cost,
+): 'settled' | 'forbidden' | null => {
+  if (isLocked(ledger, cost)) {
+    return 'settled';
+  }
+  return cost.ownerId === userId ? null : 'forbidden';
+};

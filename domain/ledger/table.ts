@@ -111,3 +111,11 @@ const indexTable = remember(
 export const rowsById = <T extends { id: string }>(
   table: Table<T>,
 ): ReadonlyMap<string, T> => indexTable(table) as Map<string, T>;
+
+/** Nothing was logged yet. Preferences are not a log. */
+export const isBlank = (ledger: Ledger): boolean =>
+  Object.entries(ledger).every(
+    ([entity, table]) =>
+      entity === 'preferences' ||
+      Object.values(table).every(shelf => shelf.rows.length === 0),
+  );

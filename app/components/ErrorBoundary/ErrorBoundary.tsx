@@ -6,7 +6,7 @@ import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { Screen } from '../Screen/Screen';
 
-type ErrorBoundaryProps = { children: ReactNode };
+type ErrorBoundaryProps = { onError: () => void; children: ReactNode };
 
 /** Restart mounts the whole app afresh, from what is stored. */
 export class ErrorBoundary extends Component<
@@ -17,6 +17,10 @@ export class ErrorBoundary extends Component<
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
     return { hasFailed: true };
+  }
+
+  componentDidCatch(): void {
+    this.props.onError();
   }
 
   render(): ReactNode {

@@ -3,6 +3,8 @@ import i18next from 'i18next';
 import type { Option } from '@components';
 import { format } from '@config/format';
 import { dayOf } from '@domain/dates/days';
+import type { Ref } from '@domain/entities/wish';
+import { latestEvents } from '@domain/events/list';
 import { eventOf } from '@domain/ledger/links';
 import { allRows, type Ledger, rowsById } from '@domain/ledger/table';
 
@@ -38,10 +40,17 @@ export const linkName = (ledger: Targets, link: Link): string | undefined =>
 /** Projects in use, then events from the latest back. The chosen one, `keep`, always stays. */
 export const linkOptions = (
   ledger: Targets,
-  { keep, unsettledOnly }: { keep: string | null; unsettledOnly?: boolean },
+  {
+    keep,
+    unsettledOnly,
+    archivedToo,
+  }: { keep?: string | null; unsettledOnly?: boolean; archivedToo?: boolean },
 ): Option<string | null>[] => [
   ...allRows(ledger.projects)
-    .filter(project => !project.archived || keep === `project:${project.id}`)
+    .filter(
+      project =>
+        archivedToo || !project.archived || keep === `project:${project.id}`,
+    )
     .sort((a, b) => a.name.localeCompare(b.name))
     .map(project => ({
       value: `project:${project.id}`,
@@ -49,12 +58,11 @@ export const linkOptions = (
       hint: i18next.t('common.project'),
       icon: 'folder-outline' as const,
     })),
-  ...allRows(ledger.events)
+  ...latestEvents(ledger.events)
     .filter(
       event =>
         !(unsettledOnly && event.settled) || keep === `event:${event.id}`,
     )
-    .sort((a, b) => (a.startAt < b.startAt ? 1 : -1))
     .map(event => ({
       value: `event:${event.id}`,
       label: event.title,
@@ -65,3 +73,14 @@ export const linkOptions = (
       icon: KIND_ICONS[event.kind],
     })),
 ];
+
+/** A wish names its links as references. */
+export const linkOfRef = (ref: Ref | null | undefined): Link =>
+  linkFromKey(ref ? `${ref.type}:${ref.id}` : null);
+
+export const refOfLink = ({ eventId, projectId }: Link): Ref | null => {
+  if (eventId) {
+    return { type: 'event', id: eventId };
+  }
+  return projectId ? { type: 'project', id: projectId } : null;
+};

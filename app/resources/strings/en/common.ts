@@ -2,6 +2,7 @@ export const common = {
   appName: 'Life Organizer',
   add: 'Add',
   all: 'All',
+  and: ' and ',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -35,6 +36,9 @@ export const common = {
   goneHint: 'It was deleted, or is no longer shared with you.',
   crashed: 'Sorry, something went wrong',
   crashedHint: 'What you saved is still on this device.',
+  loadFailed: 'Your log could not be opened',
+  loadFailedHint:
+    'Nothing was changed or erased. Check that this device has free space and allows storage.',
   restart: 'Restart',
   link: 'Event or project',
   project: 'Project',

@@ -1,1 +1,31 @@
-export const log = {};
+export const log = {
+  empty: 'Nothing logged yet',
+  emptyHint: 'Start with what you spent, did or have to do today.',
+  latestCosts: 'Latest costs',
+  allCosts: 'See all costs',
+  underWay: 'Today’s events',
+  choose: 'What do you want to log?',
+  shortcuts: {
+    cost: 'Log a cost',
+    event: 'Add an event',
+    task: 'Add a task',
+  },
+  types: {
+    cost: 'Cost',
+    event: 'Event',
+    task: 'Task',
+    goal: 'Goal',
+    wish: 'Wish',
+    expiryItem: 'Expiry date',
+    shoppingItem: 'Shopping item',
+  },
+  lists: {
+    Costs: 'Costs',
+    Tasks: 'Tasks',
+    Projects: 'Projects',
+    Wishes: 'Wish list',
+    Shopping: 'Shopping',
+    Expiry: 'Expiry',
+    Products: 'Products',
+  },
+};

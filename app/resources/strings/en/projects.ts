@@ -1,1 +1,33 @@
-export const projects = {};
+export const projects = {
+  title: 'Projects',
+  add: 'Add project',
+  new: 'New project',
+  edit: 'Edit project',
+  empty: 'No projects yet',
+  emptyHint:
+    'A project gathers events, costs and tasks, such as a move or a wedding.',
+  name: 'Name',
+  color: 'Colour',
+  archived: 'Archived',
+  archivedHint: 'It keeps its records, and is no longer offered as a link.',
+  total: 'in total',
+  totalWithShare: 'in total · your share {{share}}',
+  nothingLinked: 'Nothing is linked here yet.',
+  contents: {
+    events: 'Events',
+    costs: 'Costs',
+    tasks: 'Tasks',
+    wishes: 'Wishes',
+    expiryItems: 'Expiry dates',
+  },
+  colors: {
+    orange: 'Orange',
+    red: 'Red',
+    pink: 'Pink',
+    purple: 'Purple',
+    blue: 'Blue',
+    teal: 'Teal',
+    green: 'Green',
+    brown: 'Brown',
+  },
+};

@@ -4,6 +4,7 @@ export const common: typeof english = {
   appName: 'Life Organizer',
   add: '追加',
   all: 'すべて',
+  and: ' と ',
   back: '戻る',
   cancel: 'キャンセル',
   close: '閉じる',
@@ -37,6 +38,9 @@ export const common: typeof english = {
   goneHint: '削除されたか、共有が解除されました。',
   crashed: '申し訳ありません。問題が発生しました',
   crashedHint: '保存した記録はこの端末に残っています。',
+  loadFailed: '記録を開けませんでした',
+  loadFailedHint:
+    '記録は変更も削除もされていません。端末の空き容量と保存の許可を確認してください。',
   restart: '再起動',
   link: 'イベントまたはプロジェクト',
   project: 'プロジェクト',

@@ -1,3 +1,41 @@
 import type { events as english } from '../en/events';
 
-export const events: typeof english = {};
+export const events: typeof english = {
+  add: 'イベントを追加',
+  new: '新しいイベント',
+  edit: 'イベントを編集',
+  addTask: 'タスクを追加',
+  upcoming: 'これから',
+  past: 'これまで',
+  empty: 'イベントはまだありません',
+  emptyHint: '＋をタップして、デートや旅行、残したい一日を追加しましょう。',
+  title: 'タイトル',
+  titlePlaceholder: 'ディナー、週末の旅行など',
+  kind: '種類',
+  start: '開始',
+  startTime: '開始時刻',
+  end: '終了',
+  endTime: '終了時刻',
+  place: '場所',
+  rating: '評価',
+  stars_one: '星{{count}}つ',
+  stars_other: '星{{count}}つ',
+  tags: 'タグ',
+  tagsPlaceholder: 'タグを入力して改行',
+  dimensions: '詳細',
+  dimensionsHint:
+    '「天気：晴れ」「距離：12 km」など、イベントを比べるための項目です。',
+  addDimension: '項目を追加',
+  dimension: {
+    key: '項目{{number}}の名前',
+    value: '項目{{number}}の値',
+    keyPlaceholder: '名前',
+    valuePlaceholder: '値',
+  },
+  shareWith: '{{name}}と共有',
+  shareHint: '相手もこのイベントと支出を見られ、自分の支出を追加できます。',
+  sharedWith: '{{name}}と共有中',
+  sharedBy: '{{name}}が共有',
+  shared: '共有中',
+  settled: '精算済み',
+};

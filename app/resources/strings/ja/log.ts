@@ -1,3 +1,33 @@
 import type { log as english } from '../en/log';
 
-export const log: typeof english = {};
+export const log: typeof english = {
+  empty: 'まだ記録がありません',
+  emptyHint: '今日の支出やできごと、やることから始めましょう。',
+  latestCosts: '最近の支出',
+  allCosts: '支出をすべて見る',
+  underWay: '今日のイベント',
+  choose: '何を記録しますか？',
+  shortcuts: {
+    cost: '支出を記録',
+    event: 'イベントを追加',
+    task: 'タスクを追加',
+  },
+  types: {
+    cost: '支出',
+    event: 'イベント',
+    task: 'タスク',
+    goal: '目標',
+    wish: 'やりたいこと',
+    expiryItem: '賞味期限',
+    shoppingItem: '買うもの',
+  },
+  lists: {
+    Costs: '支出',
+    Tasks: 'タスク',
+    Projects: 'プロジェクト',
+    Wishes: 'やりたいことリスト',
+    Shopping: '買い物リスト',
+    Expiry: '賞味期限',
+    Products: '商品マスタ',
+  },
+};

@@ -1,3 +1,35 @@
 import type { projects as english } from '../en/projects';
 
-export const projects: typeof english = {};
+export const projects: typeof english = {
+  title: 'プロジェクト',
+  add: 'プロジェクトを追加',
+  new: '新しいプロジェクト',
+  edit: 'プロジェクトを編集',
+  empty: 'プロジェクトはまだありません',
+  emptyHint:
+    '引っ越しや結婚式など、イベント・支出・タスクをひとつにまとめられます。',
+  name: '名前',
+  color: '色',
+  archived: 'アーカイブ済み',
+  archivedHint: '記録は残り、リンク先の候補には表示されなくなります。',
+  total: '合計',
+  totalWithShare: '合計 · 自分の負担 {{share}}',
+  nothingLinked: 'リンクされた記録はまだありません。',
+  contents: {
+    events: 'イベント',
+    costs: '支出',
+    tasks: 'タスク',
+    wishes: 'やりたいこと',
+    expiryItems: '賞味期限',
+  },
+  colors: {
+    orange: 'オレンジ',
+    red: '赤',
+    pink: 'ピンク',
+    purple: '紫',
+    blue: '青',
+    teal: '青緑',
+    green: '緑',
+    brown: '茶',
+  },
+};

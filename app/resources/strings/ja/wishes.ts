@@ -1,3 +1,36 @@
 import type { wishes as english } from '../en/wishes';
 
-export const wishes: typeof english = {};
+export const wishes: typeof english = {
+  title: 'やりたいこと',
+  one: 'やりたいこと',
+  add: 'やりたいことを追加',
+  new: 'やりたいことを追加',
+  edit: 'やりたいことを編集',
+  empty: 'まだありません',
+  emptyHint: '＋をタップして、いつかやりたいことを書き留めましょう。',
+  name: 'タイトル',
+  note: 'メモ',
+  phase: '段階',
+  estimate: '見積もり',
+  source: 'きっかけ',
+  destination: '実行先',
+  by: '{{name}}から',
+  approve: '承認',
+  reject: '却下',
+  moved: '「{{phase}}」に移動しました',
+  open: '開く',
+  noPartner: '設定でパートナーを登録してください',
+  needsApproval: '提案を{{name}}が承認すると、計画に進めます。',
+  phases: {
+    idea: 'アイデア',
+    proposed: '提案中',
+    approved: '承認済み',
+    planned: '計画中',
+    done: '達成',
+  },
+  notices: {
+    added: '{{name}}がやりたいことを追加しました',
+    proposed: '{{name}}から提案が届きました',
+    approved: '{{name}}が提案を承認しました',
+  },
+};

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+
+import { SettingsScreen } from '@screens/account/SettingsScreen/SettingsScreen';
+import { EventsScreen } from '@screens/events/EventsScreen/EventsScreen';
+import { InsightsScreen } from '@screens/insights/InsightsScreen/InsightsScreen';
+import { ListsScreen } from '@screens/lists/ListsScreen/ListsScreen';
+import { LogScreen } from '@screens/log/LogScreen/LogScreen';
+
+import type { TabParams } from './params/core';
+import { TabBar } from './TabBar/TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactNode => (
+  <TabBar {...props} />
+);
+
+export const Tabs = (): ReactNode => (
+  <Tab.Navigator
+    detachInactiveScreens
+    tabBar={renderTabBar}
+    screenOptions={{ headerShown: false }}>
+    <Tab.Screen name="Log" component={LogScreen} />
+    <Tab.Screen name="Events" component={EventsScreen} />
+    <Tab.Screen name="Lists" component={ListsScreen} />
+    <Tab.Screen name="Insights" component={InsightsScreen} />
+    <Tab.Screen name="Settings" component={SettingsScreen} />
+  </Tab.Navigator>
+);

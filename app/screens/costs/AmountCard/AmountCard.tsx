@@ -1,0 +1,108 @@
+import { type ReactNode, useMemo, useRef } from 'react';
+import type { TextInput } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  amountFrom,
+  Card,
+  type ControlProps,
+  currencyOptions,
+  Field,
+  IconButton,
+  Input,
+  SelectChip,
+  Stack,
+  Text,
+} from '@components';
+import { format } from '@config/format';
+import { useViewer } from '@hooks/useViewer';
+
+import { styles } from './styles';
+
+/** A phone's number pad has no operators. */
+const OPERATORS = [
+  { sign: '+', icon: 'add', name: 'plus' },
+  { sign: '-', icon: 'remove', name: 'minus' },
+  { sign: '×', icon: 'close', name: 'times' },
+] as const;
+
+type AmountCardProps = ControlProps<string> & {
+  currency: string;
+  onCurrencyChange: (currency: string) => void;
+  autoFocus: boolean;
+  onSubmit: () => void;
+};
+
+/** The big amount of a cost. It takes sums, and shows how it read them. */
+export const AmountCard = ({
+  label,
+  value,
+  onChange,
+  error,
+  currency,
+  onCurrencyChange,
+  autoFocus,
+  onSubmit,
+}: AmountCardProps): ReactNode => {
+  const { t } = useTranslation();
+  const viewer = useViewer();
+  const input = useRef<TextInput>(null);
+  const options = useMemo(
+    () => currencyOptions(currency, viewer.currency),
+    [currency, viewer.currency],
+  );
+  const amount = amountFrom(value, currency).value;
+
+  const handleOperator = (sign: string): void => {
+    onChange(value && `${value.replace(/[-+×]$/, '')}${sign}`);
+    input.current?.focus();
+  };
+
+  return (
+    <Field error={error}>
+      <Card tone="feature" style={styles.card}>
+        <Stack row>
+          <Stack grow>
+            <Input
+              ref={input}
+              aria-label={label}
+              placeholder="0"
+              inputMode="decimal"
+              autoFocus={autoFocus}
+              invalid={Boolean(error)}
+              maxFontSizeMultiplier={1.3}
+              value={value}
+              onChangeText={onChange}
+              onSubmitEditing={onSubmit}
+              style={styles.amount(value.length > 9)}
+            />
+          </Stack>
+          <SelectChip
+            label={t('common.currency')}
+            options={options}
+            value={currency}
+            onChange={onCurrencyChange}
+          />
+        </Stack>
+        <Stack row gap={0}>
+          <Stack grow>
+            <Text variant="strong" aria-live="polite" style={styles.reading}>
+              {amount === undefined
+                ? label
+                : `= ${format.money(amount, currency)}`}
+            </Text>
+          </Stack>
+          {OPERATORS.map(({ sign, icon, name }) => (
+            <IconButton
+              key={sign}
+              icon={icon}
+              label={t(`costs.${name}`)}
+              onPress={() => handleOperator(sign)}
+            />
+          ))}
+        </Stack>
+      </Card>
+    </Field>
+  );
+};

@@ -1,0 +1,168 @@
+import { type ReactNode, useRef, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  amountText,
+  Chip,
+  FormScreen,
+  Stack,
+  TextField,
+  useFeedback,
+} from '@components';
+import {
+  categoryOfNote,
+  lastCurrencyOf,
+  notesLike,
+  rankCategories,
+} from '@domain/costs/suggest';
+import type { Draft } from '@domain/entities';
+import type { Cost } from '@domain/entities/cost';
+import { eventsUnderWay } from '@domain/events/list';
+import { eventOf } from '@domain/ledger/links';
+import { useCategories } from '@hooks/useCategories';
+import { useEditor } from '@hooks/useEditor';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+
+import { KIND_ICONS } from '../../events/kinds';
+import { useGoalEffect } from '../../goals/useGoalEffect';
+import type { Link } from '../../links/links';
+import { ReceiptField } from '../../receipts/ReceiptField/ReceiptField';
+import { AmountCard } from '../AmountCard/AmountCard';
+import { CategoryField } from './CategoryField';
+import { CostDetails } from './CostDetails';
+import { DayChips } from './DayChips';
+import { draftOf, valuesOf } from './values';
+
+type CostFormProps = { cost?: Cost; draft?: Partial<Draft<'costs'>> };
+
+export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const categories = useCategories();
+  const { notify } = useFeedback();
+  const goalEffectOf = useGoalEffect();
+  const given = { ...cost, ...draft };
+  const [ranked] = useState(() => rankCategories(ledger.costs, categories.all));
+  const [initial] = useState(() => valuesOf(ledger, viewer, given, ranked[0]));
+  // A guess never overrides what the user chose.
+  const chosen = useRef({
+    category: given.category !== undefined,
+    currency: given.currency !== undefined,
+  });
+  const editor = useEditor({
+    entity: 'costs',
+    existing: cost,
+    initial,
+    toDraft: draftOf,
+    shownAt: {
+      splits: 'percents',
+      periodStart: 'period',
+      periodEnd: 'period',
+      eventId: 'link',
+      projectId: 'link',
+    },
+    onSaved: saved => {
+      const effect = goalEffectOf(saved);
+      if (effect) {
+        notify(effect);
+      }
+    },
+  });
+  const { values, set } = editor;
+  const linked = eventOf(ledger, values.link);
+  const offered = [
+    ...new Set([
+      ...(linked ? [linked] : []),
+      ...eventsUnderWay(ledger.events, values.date),
+    ]),
+  ];
+
+  const handleChoice = (name: 'category' | 'currency') => (value: string) => {
+    chosen.current[name] = true;
+    set({ [name]: value });
+  };
+
+  const handleNote = (note: string): void =>
+    set({
+      note,
+      ...(!chosen.current.category && {
+        category: categoryOfNote(ledger.costs, note) ?? values.category,
+      }),
+    });
+
+  const handleLink = (link: Link): void =>
+    set({
+      link,
+      ...(!chosen.current.currency && {
+        currency: lastCurrencyOf(ledger.costs, link.eventId) ?? viewer.currency,
+      }),
+    });
+
+  return (
+    <FormScreen title={t(cost ? 'costs.edit' : 'costs.new')} editor={editor}>
+      <AmountCard
+        {...editor.field('amount')}
+        label={t('costs.amount')}
+        currency={values.currency}
+        onCurrencyChange={handleChoice('currency')}
+        autoFocus={!cost}
+        onSubmit={editor.submit}
+      />
+      {offered.length > 0 && (
+        <Stack row wrap>
+          {offered.map(event => (
+            <Chip
+              key={event.id}
+              role="checkbox"
+              icon={event === linked ? 'checkmark' : KIND_ICONS[event.kind]}
+              label={t('costs.partOfEvent', { title: event.title })}
+              selected={event === linked}
+              onPress={() =>
+                handleLink({
+                  eventId: event === linked ? null : event.id,
+                  projectId: null,
+                })
+              }
+            />
+          ))}
+        </Stack>
+      )}
+      <CategoryField
+        {...editor.field('category')}
+        label={t('costs.category')}
+        ranked={ranked}
+        onChange={handleChoice('category')}
+      />
+      <TextField
+        {...editor.field('note')}
+        label={t('costs.note')}
+        placeholder={t('costs.notePlaceholder')}
+        multiline={initial.note.includes('\n') || initial.note.length > 60}
+        suggestions={
+          values.note === initial.note
+            ? []
+            : notesLike(ledger.costs, values.note, 5)
+        }
+        onChange={handleNote}
+      />
+      <DayChips {...editor.field('date')} label={t('costs.date')} />
+      <CostDetails editor={editor} onLink={handleLink} />
+      <ReceiptField
+        imagePath={values.imagePath}
+        currency={values.currency}
+        onRead={({ amount, ...read }) =>
+          set({
+            ...read,
+            source: read.imagePath ? 'photo' : 'manual',
+            ...(amount !== undefined && {
+              amount: amountText(amount, read.currency ?? values.currency),
+            }),
+          })
+        }
+      />
+    </FormScreen>
+  );
+};

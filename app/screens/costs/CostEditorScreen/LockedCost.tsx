@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Card, Group, Row, Screen, Text } from '@components';
+import { periodOf } from '@domain/costs/prorate';
+import { sharesOf } from '@domain/costs/shares';
+import type { Cost } from '@domain/entities/cost';
+import { eventOf } from '@domain/ledger/links';
+import { useCategories } from '@hooks/useCategories';
+import { useFormat } from '@hooks/useFormat';
+import { useLedger } from '@hooks/useLedger';
+import { usePeople } from '@hooks/usePeople';
+
+type LockedCostProps = { cost: Cost; lock: 'settled' | 'forbidden' };
+
+/** A cost that can be read but not changed, and why. */
+export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const categories = useCategories();
+  const { nameOf } = usePeople();
+  const event = eventOf(useLedger(), cost);
+  const period = periodOf(cost);
+
+  return (
+    <Screen title={t('costs.one')}>
+      <Banner
+        icon="lock-closed-outline"
+        text={t(`costs.locked.${lock}`, {
+          title: event?.title,
+          name: nameOf(cost.ownerId),
+        })}
+        action={
+          event && {
+            label: t('costs.openEvent'),
+            onPress: () => navigation.navigate('EventDetail', { id: event.id }),
+          }
+        }
+      />
+      <Card tone="feature">
+        <Text variant="figure">{format.money(cost.amount, cost.currency)}</Text>
+        {!!cost.note && <Text selectable>{cost.note}</Text>}
+      </Card>
+      <Group>
+        <Row
+          flat
+          title={t('costs.category')}
+          value={categories.label(cost.category)}
+        />
+        <Row flat title={t('costs.date')} value={format.date(cost.date)} />
+        <Row flat title={t('costs.payer')} value={nameOf(cost.payerId)} />
+        {sharesOf(cost, event).map((share, index) => (
+          <Row
+            key={index}
+            flat
+            title={t('costs.shareOf', { name: nameOf(share.userId) })}
+            value={format.money(share.amount, cost.currency)}
+          />
+        ))}
+        {period && (
+          <Row flat title={t('costs.spread')} value={format.range(period)} />
+        )}
+      </Group>
+    </Screen>
+  );
+};

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  type ControlProps,
+  DateField,
+  Field,
+  Stack,
+  SwitchField,
+  Text,
+} from '@components';
+import { format } from '@config/format';
+import { monthParts } from '@domain/costs/prorate';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  daysInMonth,
+} from '@domain/dates/days';
+import type { Money } from '@domain/money/currency';
+
+const PREVIEWED = 13;
+
+type PeriodSplitProps = ControlProps<DayRange | null> & {
+  money?: Money;
+  date: Day;
+};
+
+export const PeriodSplit = ({
+  label,
+  error,
+  value: period,
+  onChange,
+  money,
+  date,
+}: PeriodSplitProps): ReactNode => {
+  const { t } = useTranslation();
+  const parts =
+    money && period && period.from <= period.to
+      ? monthParts(money.amount, period)
+      : [];
+
+  const handleSwitch = (isOn: boolean): void =>
+    onChange(
+      isOn ? { from: date, to: addDays(date, daysInMonth(date) - 1) } : null,
+    );
+
+  return (
+    <Stack>
+      <Field error={error}>
+        <SwitchField
+          label={label}
+          value={period !== null}
+          onChange={handleSwitch}
+        />
+        {period && (
+          <Stack row align="flex-start">
+            <Stack grow>
+              <DateField
+                label={t('costs.firstDay')}
+                value={period.from}
+                onChange={from => onChange({ ...period, from })}
+              />
+            </Stack>
+            <Stack grow>
+              <DateField
+                label={t('costs.lastDay')}
+                value={period.to}
+                onChange={to => onChange({ ...period, to })}
+              />
+            </Stack>
+          </Stack>
+        )}
+      </Field>
+      {money && parts.length > 0 && (
+        <Card>
+          {parts.slice(0, PREVIEWED).map(part => (
+            <Stack key={part.month} row justify="space-between">
+              <Text>{format.month(part.month)}</Text>
+              <Text variant="strong">
+                {format.money(part.amount, money.currency)}
+              </Text>
+            </Stack>
+          ))}
+          {parts.length > PREVIEWED && (
+            <Text tone="muted">
+              {t('costs.moreMonths', { count: parts.length - PREVIEWED })}
+            </Text>
+          )}
+        </Card>
+      )}
+    </Stack>
+  );
+};

@@ -1,0 +1,75 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { SelectChip, Stack } from '@components';
+import { format } from '@config/format';
+import type { CostFilter } from '@domain/costs/list';
+import { costMonths } from '@domain/costs/recent';
+import { rankCategories } from '@domain/costs/suggest';
+import { useCategories } from '@hooks/useCategories';
+import { useLedger } from '@hooks/useLedger';
+
+import { linkFromKey, linkKey, linkOptions } from '../../links/links';
+
+type CostFiltersProps = {
+  value: CostFilter;
+  onChange: (filter: CostFilter) => void;
+};
+
+export const CostFilters = ({
+  value,
+  onChange,
+}: CostFiltersProps): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const categories = useCategories();
+
+  const options = useMemo(() => {
+    const all = { value: null, label: t('common.all') };
+    return {
+      months: [
+        all,
+        ...[...costMonths(ledger.costs).keys()].map(month => ({
+          value: month,
+          label: format.month(month),
+        })),
+      ],
+      categories: [
+        all,
+        ...rankCategories(ledger.costs, categories.all).map(name => ({
+          value: name,
+          label: categories.label(name),
+          icon: categories.icon(name),
+        })),
+      ],
+      links: [all, ...linkOptions(ledger, { archivedToo: true })],
+    };
+  }, [t, ledger, categories]);
+
+  return (
+    <Stack row wrap>
+      <SelectChip
+        isFilter
+        label={t('costs.month')}
+        options={options.months}
+        value={value.month}
+        onChange={month => onChange({ ...value, month })}
+      />
+      <SelectChip
+        isFilter
+        label={t('costs.category')}
+        options={options.categories}
+        value={value.category}
+        onChange={category => onChange({ ...value, category })}
+      />
+      <SelectChip
+        isFilter
+        label={t('costs.link')}
+        options={options.links}
+        value={linkKey(ledger, value)}
+        onChange={key => onChange({ ...value, ...linkFromKey(key) })}
+      />
+    </Stack>
+  );
+};

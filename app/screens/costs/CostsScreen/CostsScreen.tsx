@@ -1,0 +1,139 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListHeading,
+  ListScreen,
+  SwipeToDelete,
+  Text,
+} from '@components';
+import {
+  type CostDay,
+  type CostFilter,
+  costsByDay,
+  filterCosts,
+} from '@domain/costs/list';
+import type { Cost } from '@domain/entities/cost';
+import { lockOf } from '@domain/ledger/links';
+import { sumByCurrency } from '@domain/money/currency';
+import { useFormat } from '@hooks/useFormat';
+import { useLedger } from '@hooks/useLedger';
+import { useRecordActions } from '@hooks/useRecordActions';
+import { useViewer } from '@hooks/useViewer';
+import type { ScreenProps } from '@routes/types';
+
+import { CostMenu } from '../CostMenu/CostMenu';
+import { CostRow } from '../CostRow/CostRow';
+import { CostFilters } from './CostFilters';
+
+type Item = ({ type: 'day' } & CostDay) | { type: 'cost'; cost: Cost };
+
+const PAGE = 200;
+const NO_FILTER: CostFilter = {
+  month: null,
+  category: null,
+  eventId: null,
+  projectId: null,
+};
+
+export const CostsScreen = ({
+  navigation,
+}: ScreenProps<'Costs'>): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const { userId } = useViewer();
+  const format = useFormat();
+  const { remove } = useRecordActions();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [count, setCount] = useState(PAGE);
+  const isFiltered = Object.values(filter).some(value => value !== null);
+
+  const costs = useMemo(
+    () => filterCosts(ledger, filter, count),
+    [ledger, filter, count],
+  );
+  const items = useMemo(
+    () =>
+      costsByDay(costs).flatMap((day): Item[] => [
+        { type: 'day', ...day },
+        ...day.costs.map((cost): Item => ({ type: 'cost', cost })),
+      ]),
+    [costs],
+  );
+  const matches = useMemo(
+    () => (isFiltered ? filterCosts(ledger, filter) : []),
+    [ledger, filter, isFiltered],
+  );
+
+  const handleAdd = (): void => navigation.navigate('CostEditor');
+
+  const renderItem = (item: Item): ReactElement => {
+    if (item.type === 'day') {
+      return (
+        <ListHeading
+          title={format.day(item.day)}
+          value={format.moneys(item.totals)}
+        />
+      );
+    }
+    const row = (
+      <CostRow cost={item.cost} trailing={<CostMenu cost={item.cost} />} />
+    );
+    return lockOf(ledger, userId, item.cost) ? (
+      row
+    ) : (
+      <SwipeToDelete onDelete={() => remove('costs', item.cost)}>
+        {row}
+      </SwipeToDelete>
+    );
+  };
+
+  return (
+    <ListScreen
+      title={t('costs.title')}
+      add={{ label: t('costs.add'), onPress: handleAdd }}
+      items={items}
+      keyOf={item => (item.type === 'day' ? item.day : item.cost.id)}
+      typeOf={item => item.type}
+      renderItem={renderItem}
+      onEndReached={() => setCount(costs.length + PAGE)}
+      header={
+        <>
+          {(isFiltered || costs.length > 0) && (
+            <CostFilters value={filter} onChange={setFilter} />
+          )}
+          {matches.length > 0 && (
+            <Card tone="feature">
+              <Text variant="label">
+                {t('costs.matches', { count: matches.length })}
+              </Text>
+              <Text variant="figure">
+                {format.moneys(sumByCurrency(matches))}
+              </Text>
+            </Card>
+          )}
+        </>
+      }
+      empty={
+        isFiltered ? (
+          <EmptyState icon="search-outline" title={t('common.noMatches')}>
+            <Button
+              label={t('costs.clearFilters')}
+              onPress={() => setFilter(NO_FILTER)}
+            />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="wallet-outline"
+            title={t('costs.empty')}
+            hint={t('costs.emptyHint')}
+          />
+        )
+      }
+    />
+  );
+};

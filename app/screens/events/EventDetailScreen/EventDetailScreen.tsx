@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Gone, IconButton, Stack } from '@components';
+import { closestDayOf } from '@domain/events/list';
+import { findRow } from '@domain/ledger/table';
+import { eventTotal } from '@domain/reports/spending';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+import type { ScreenProps } from '@routes/types';
+
+import { EventCostReport } from '../../insights/EventCostReport/EventCostReport';
+import { ContentsScreen } from '../../links/ContentsScreen/ContentsScreen';
+import { TotalFigure } from '../../links/TotalFigure/TotalFigure';
+import { SettlementPanel } from '../../partner/SettlementPanel/SettlementPanel';
+import { EventFacts } from './EventFacts';
+
+export const EventDetailScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'EventDetail'>): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const event = findRow(ledger.events, route.params.id);
+  if (!event) {
+    return <Gone />;
+  }
+  const { id } = event;
+
+  return (
+    <ContentsScreen
+      target={{ type: 'event', id }}
+      title={event.title}
+      actions={
+        event.ownerId === viewer.userId && (
+          <IconButton
+            icon="create-outline"
+            label={t('events.edit')}
+            onPress={() => navigation.navigate('EventEditor', { id })}
+          />
+        )
+      }>
+      <Card tone="feature">
+        <TotalFigure
+          totalBy={basis => eventTotal(ledger, viewer, event, { basis })}
+        />
+      </Card>
+      <EventFacts event={event} />
+      <Stack row wrap>
+        {!event.settled && (
+          <Button
+            kind="accent"
+            icon="add"
+            label={t('costs.add')}
+            onPress={() =>
+              navigation.navigate('CostEditor', {
+                draft: { eventId: id, date: closestDayOf(event, viewer.today) },
+              })
+            }
+          />
+        )}
+        <Button
+          icon="add"
+          label={t('events.addTask')}
+          onPress={() =>
+            navigation.navigate('TaskEditor', { draft: { eventId: id } })
+          }
+        />
+      </Stack>
+      <SettlementPanel event={event} />
+      <EventCostReport event={event} />
+    </ContentsScreen>
+  );
+};

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Card, Icon, type IconName, Stack, Text } from '@components';
+import { format } from '@config/format';
+import { timeOf } from '@domain/dates/days';
+import type { LifeEvent } from '@domain/entities/event';
+import { daysOfEvent } from '@domain/events/list';
+import { projectOf } from '@domain/ledger/links';
+import { useLedger } from '@hooks/useLedger';
+import { usePeople } from '@hooks/usePeople';
+import { useRecordActions } from '@hooks/useRecordActions';
+
+import { KIND_ICONS } from '../kinds';
+import { Stars } from '../Stars/Stars';
+
+type EventFactsProps = { event: LifeEvent };
+
+/** When, where and how it was. Its owner can rate it in place. */
+export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
+  const { t } = useTranslation();
+  const { me, nameOf } = usePeople();
+  const { save } = useRecordActions();
+  const project = projectOf(useLedger(), event);
+  const days = daysOfEvent(event);
+  const isOwn = event.ownerId === me;
+  const times = [event.startAt, event.endAt]
+    .map(moment => format.time(timeOf(moment)))
+    .join(' – ');
+
+  const facts: [IconName, string | false | undefined][] = [
+    [KIND_ICONS[event.kind], t(`common.eventKinds.${event.kind}`)],
+    [
+      'calendar-outline',
+      days.from === days.to
+        ? `${format.fullDate(days.from)} · ${times}`
+        : format.range(days),
+    ],
+    ['location-outline', event.place],
+    ['pricetag-outline', event.tags.join(' · ')],
+    ...event.dimensions.map(({ key, value }): [IconName, string] => [
+      'options-outline',
+      `${key}: ${value}`,
+    ]),
+    ['folder-outline', project?.name],
+    [
+      'people-outline',
+      event.sharedWith.length > 0 &&
+        (isOwn
+          ? t('events.sharedWith', { name: nameOf(event.sharedWith[0]) })
+          : t('events.sharedBy', { name: nameOf(event.ownerId) })),
+    ],
+  ];
+
+  return (
+    <Card>
+      {facts.map(
+        ([icon, text], index) =>
+          !!text && (
+            <Stack key={index} row gap={10} align="flex-start">
+              <Icon name={icon} size={20} tone="muted" />
+              <Text>{text}</Text>
+            </Stack>
+          ),
+      )}
+      {(isOwn || event.rating !== null) && (
+        <Stars
+          value={event.rating}
+          onChange={
+            isOwn ? rating => save('events', { ...event, rating }) : undefined
+          }
+        />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,134 @@
+import { type ReactNode, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  ChipsField,
+  Field,
+  FormScreen,
+  SelectField,
+  SwitchField,
+  TextField,
+  useFeedback,
+} from '@components';
+import { EVENT_KINDS } from '@domain/entities/event';
+import { suggest, vocabularyOf } from '@domain/events/suggest';
+import { allRows, findRow } from '@domain/ledger/table';
+import { useEditor } from '@hooks/useEditor';
+import { useLedger } from '@hooks/useLedger';
+import { usePeople } from '@hooks/usePeople';
+import { useRecords } from '@hooks/useRecords';
+import type { ScreenProps } from '@routes/types';
+
+import { useGoalEffect } from '../../goals/useGoalEffect';
+import { KIND_ICONS } from '../kinds';
+import { Stars } from '../Stars/Stars';
+import { DimensionsField } from './DimensionsField';
+import { MomentField } from './MomentField';
+import { TagsField } from './TagsField';
+import { draftOf, movedStart, valuesOf } from './values';
+
+export const EventEditorScreen = ({
+  navigation,
+  route: { params },
+}: ScreenProps<'EventEditor'>): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const { now } = useRecords();
+  const { partnerId, nameOf } = usePeople();
+  const { notify } = useFeedback();
+  const goalEffectOf = useGoalEffect();
+  const event = findRow(ledger.events, params?.id);
+  const [initial] = useState(() =>
+    valuesOf({ ...event, ...params?.draft }, now()),
+  );
+  const editor = useEditor({
+    entity: 'events',
+    existing: event,
+    initial,
+    toDraft: draftOf,
+    onSaved: saved => {
+      const effect = event ? null : goalEffectOf(saved);
+      if (effect) {
+        notify(effect);
+      }
+    },
+    // The event's own page lies under the editor.
+    onRemoved: () => navigation.pop(2),
+  });
+  const { values, field, set } = editor;
+  const vocabulary = vocabularyOf(ledger.events);
+  const projects = allRows(ledger.projects).filter(
+    project => !project.archived || project.id === values.projectId,
+  );
+
+  return (
+    <FormScreen title={t(event ? 'events.edit' : 'events.new')} editor={editor}>
+      <TextField
+        {...field('title')}
+        label={t('events.title')}
+        placeholder={t('events.titlePlaceholder')}
+        autoFocus={!event}
+      />
+      <ChipsField
+        {...field('kind')}
+        label={t('events.kind')}
+        options={EVENT_KINDS.map(kind => ({
+          value: kind,
+          label: t(`common.eventKinds.${kind}`),
+          icon: KIND_ICONS[kind],
+        }))}
+      />
+      <MomentField
+        {...field('startAt')}
+        label={t('events.start')}
+        timeLabel={t('events.startTime')}
+        onChange={startAt => set(movedStart(values, startAt))}
+      />
+      <MomentField
+        {...field('endAt')}
+        label={t('events.end')}
+        timeLabel={t('events.endTime')}
+      />
+      <TextField
+        {...field('place')}
+        label={t('events.place')}
+        suggestions={suggest(vocabulary.places, values.place)}
+      />
+      <Field label={t('events.rating')}>
+        <Stars {...field('rating')} />
+      </Field>
+      <TagsField
+        {...field('tags')}
+        label={t('events.tags')}
+        known={vocabulary.tags}
+      />
+      <DimensionsField
+        {...field('dimensions')}
+        label={t('events.dimensions')}
+        vocabulary={vocabulary}
+      />
+      {projects.length > 0 && (
+        <SelectField
+          {...field('projectId')}
+          label={t('common.project')}
+          options={[
+            { value: null, label: t('common.none') },
+            ...projects.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      )}
+      {partnerId && (
+        <SwitchField
+          label={t('events.shareWith', { name: nameOf(partnerId) })}
+          hint={t('events.shareHint')}
+          error={field('sharedWith').error}
+          value={values.sharedWith.length > 0}
+          onChange={isShared =>
+            set({ sharedWith: isShared ? [partnerId] : [] })
+          }
+        />
+      )}
+    </FormScreen>
+  );
+};

@@ -1,0 +1,75 @@
+import { type DateTime, localDateTime } from '@domain/dates/days';
+import type { Draft } from '@domain/entities';
+import type { LifeEvent } from '@domain/entities/event';
+import { splitTags } from '@domain/events/suggest';
+import { distinctLabels } from '@domain/text/fold';
+
+const MINUTE = 60_000;
+const USUAL_LENGTH = 120 * MINUTE;
+
+/** What is still being typed is saved as a tag too. */
+export type Tags = { chosen: string[]; typed: string };
+
+type EventValues = Pick<
+  LifeEvent,
+  | 'title'
+  | 'kind'
+  | 'startAt'
+  | 'endAt'
+  | 'place'
+  | 'rating'
+  | 'dimensions'
+  | 'projectId'
+  | 'sharedWith'
+> & { tags: Tags };
+
+export const valuesOf = (
+  event: Partial<Draft<'events'>>,
+  now: number,
+): EventValues => {
+  const startAt = event.startAt ?? localDateTime(now - (now % (15 * MINUTE)));
+  const usualEnd = localDateTime(Date.parse(startAt) + USUAL_LENGTH);
+  const endOfDay = `${startAt.slice(0, 11)}23:59:00${usualEnd.slice(19)}`;
+  return {
+    title: event.title ?? '',
+    kind: event.kind ?? 'date',
+    startAt,
+    endAt: event.endAt ?? (usualEnd < endOfDay ? usualEnd : endOfDay),
+    place: event.place ?? '',
+    rating: event.rating ?? null,
+    tags: { chosen: event.tags ?? [], typed: '' },
+    dimensions: event.dimensions ?? [],
+    projectId: event.projectId ?? null,
+    sharedWith: event.sharedWith ?? [],
+  };
+};
+
+/** A new start takes a short event's end along, and any end that it would overtake. */
+export const movedStart = (
+  values: EventValues,
+  startAt: DateTime,
+): Partial<EventValues> => {
+  const length = Date.parse(values.endAt) - Date.parse(values.startAt);
+  const keepsEnd =
+    length < 0 ||
+    (length > 24 * 60 * MINUTE &&
+      Date.parse(startAt) <= Date.parse(values.endAt));
+  return {
+    startAt,
+    endAt: keepsEnd
+      ? values.endAt
+      : localDateTime(Date.parse(startAt) + length),
+  };
+};
+
+export const allTags = ({ chosen, typed }: Tags): string[] =>
+  distinctLabels([...chosen, ...splitTags(typed)]);
+
+export const draftOf = (values: EventValues): Partial<Draft<'events'>> => ({
+  ...values,
+  place: values.place.trim(),
+  tags: allTags(values.tags),
+  dimensions: values.dimensions
+    .map(({ key, value }) => ({ key: key.trim(), value: value.trim() }))
+    .filter(({ key, value }) => key || value),
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Stack, Text } from '@components';
+import { format } from '@config/format';
+import type { Basis } from '@domain/reports/query';
+import type { Total } from '@domain/reports/spending';
+
+type TotalFigureProps = { totalBy: (basis: Basis) => Total };
+
+/** What an event or project cost in all, and the user's share where that differs. */
+export const TotalFigure = ({ totalBy }: TotalFigureProps): ReactNode => {
+  const { t } = useTranslation();
+  const total = totalBy('total');
+  return (
+    <Stack gap={0}>
+      <Text variant="figure">{format.total(total)}</Text>
+      <Text variant="label">
+        {total.isShared
+          ? t('projects.totalWithShare', {
+              share: format.total(totalBy('mine')),
+            })
+          : t('projects.total')}
+      </Text>
+    </Stack>
+  );
+};

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Group, Icon, Row, Screen, Stack, Text } from '@components';
+
+import { styles } from './styles';
+
+const MAIN_LISTS = [
+  { route: 'Costs', icon: 'wallet-outline' },
+  { route: 'Tasks', icon: 'checkmark-circle-outline' },
+] as const;
+
+const OTHER_LISTS = [
+  [
+    { route: 'Projects', icon: 'folder-outline' },
+    { route: 'Wishes', icon: 'star-outline' },
+  ],
+  [
+    { route: 'Shopping', icon: 'cart-outline' },
+    { route: 'Expiry', icon: 'hourglass-outline' },
+    { route: 'Products', icon: 'barcode-outline' },
+  ],
+] as const;
+
+export const ListsScreen = (): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen title={t('common.tabs.Lists')}>
+      <Stack row gap={12} align="stretch">
+        {MAIN_LISTS.map(({ route, icon }) => (
+          <Card
+            key={route}
+            tone="feature"
+            style={styles.tile}
+            onPress={() => navigation.navigate(route)}>
+            <Icon name={icon} size={36} />
+            <Text variant="heading">{t(`log.lists.${route}`)}</Text>
+          </Card>
+        ))}
+      </Stack>
+      {OTHER_LISTS.map(lists => (
+        <Group key={lists[0].route}>
+          {lists.map(({ route, icon }) => (
+            <Row
+              key={route}
+              flat
+              chevron
+              icon={icon}
+              title={t(`log.lists.${route}`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </Group>
+      ))}
+    </Screen>
+  );
+};

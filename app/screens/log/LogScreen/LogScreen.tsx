@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Fade, Screen, Section, Text } from '@components';
+import { format } from '@config/format';
+import { latestCosts } from '@domain/costs/recent';
+import { isBlank } from '@domain/ledger/table';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+
+import { SyncBanner } from '../../account/SyncBanner/SyncBanner';
+import { CostMenu } from '../../costs/CostMenu/CostMenu';
+import { CostRow } from '../../costs/CostRow/CostRow';
+import { GoalStrip } from '../../goals/GoalStrip/GoalStrip';
+import { ExpiringSoon } from '../../pantry/ExpiringSoon/ExpiringSoon';
+import { LogOffers } from '../../review/LogOffers/LogOffers';
+import { DueTasks } from '../../tasks/DueTasks/DueTasks';
+import { NotificationBanner } from '../../tasks/NotificationBanner/NotificationBanner';
+import { OnThisDay } from '../../timeline/OnThisDay/OnThisDay';
+import { MAIN_TYPES, TypeChooser } from '../TypeChooser/TypeChooser';
+import { styles } from './styles';
+import { TodaysEvents } from './TodaysEvents';
+
+const LATEST = 5;
+
+export const LogScreen = (): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ledger = useLedger();
+  const { today } = useViewer();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const costs = latestCosts(ledger.costs, LATEST);
+
+  return (
+    <Screen
+      title={t('common.tabs.Log')}
+      actions={
+        <Text variant="label" tone="muted" style={styles.today}>
+          {format.weekdayDate(today)}
+        </Text>
+      }
+      add={{ label: t('common.add'), onPress: () => setIsChoosing(true) }}>
+      <SyncBanner />
+      <NotificationBanner />
+      {isBlank(ledger) ? (
+        <EmptyState
+          icon="pencil-outline"
+          title={t('log.empty')}
+          hint={t('log.emptyHint')}>
+          {MAIN_TYPES.map(({ name, icon, route }) => (
+            <Button
+              key={name}
+              icon={icon}
+              label={t(`log.shortcuts.${name}`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </EmptyState>
+      ) : (
+        <>
+          <GoalStrip />
+          <TodaysEvents />
+          <DueTasks />
+          <ExpiringSoon />
+          <Section
+            title={t('log.latestCosts')}
+            action={{
+              label: t('common.seeAll'),
+              accessibilityLabel: t('log.allCosts'),
+              onPress: () => navigation.navigate('Costs'),
+            }}>
+            {costs.map(cost => (
+              <Fade key={cost.id}>
+                <CostRow
+                  showDate
+                  cost={cost}
+                  trailing={<CostMenu cost={cost} />}
+                />
+              </Fade>
+            ))}
+            {costs.length === 0 && (
+              <Text tone="muted">{t('costs.emptyHint')}</Text>
+            )}
+          </Section>
+          <LogOffers />
+          <OnThisDay />
+        </>
+      )}
+      <TypeChooser visible={isChoosing} onClose={() => setIsChoosing(false)} />
+    </Screen>
+  );
+};

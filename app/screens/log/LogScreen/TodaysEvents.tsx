@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '@components';
+import { eventsUnderWay } from '@domain/events/list';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+
+import { EventRow } from '../../events/EventRow/EventRow';
+
+export const TodaysEvents = (): ReactNode => {
+  const { t } = useTranslation();
+  const events = eventsUnderWay(useLedger().events, useViewer().today);
+  return (
+    events.length > 0 && (
+      <Section title={t('log.underWay')}>
+        {events.map(event => (
+          <EventRow key={event.id} event={event} />
+        ))}
+      </Section>
+    )
+  );
+};

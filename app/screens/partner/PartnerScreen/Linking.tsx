@@ -1,0 +1,90 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Card, Section, Text, TextField } from '@components';
+import { format } from '@config/format';
+import { localDateTime, timeOf } from '@domain/dates/days';
+import type { Invite } from '@domain/sync/wire';
+import { useApi } from '@hooks/useApi';
+
+import { usePartnerCall } from './usePartnerCall';
+
+const WATCH_MS = 3_000;
+
+export const Linking = (): ReactNode => {
+  const { t } = useTranslation();
+  const api = useApi();
+  const inviting = usePartnerCall();
+  const joining = usePartnerCall();
+  const [invite, setInvite] = useState<Invite>();
+  const [code, setCode] = useState('');
+
+  // While a code is on show, the link appears here soon after the other person enters it.
+  useEffect(() => {
+    const timer =
+      invite && setInterval(() => api.syncNow().catch(() => {}), WATCH_MS);
+    return () => clearInterval(timer);
+  }, [api, invite]);
+
+  const handleInvite = (): Promise<void> =>
+    inviting.run(async () =>
+      setInvite(await api.call<Invite>('POST', '/partner/invites')),
+    );
+
+  const handleJoin = (): Promise<void> =>
+    joining.run(async () => {
+      await api.call('POST', '/partner', { code });
+      await api.syncNow();
+    });
+
+  const expiry = invite && localDateTime(new Date(invite.expiresAt));
+
+  return (
+    <>
+      <Text>{t('partner.intro')}</Text>
+      <Section title={t('partner.invite')}>
+        {invite && expiry && (
+          <Card tone="feature">
+            <Text
+              variant="figure"
+              align="center"
+              selectable
+              testID="invite-code">
+              {invite.code}
+            </Text>
+            <Text align="center">
+              {t('partner.validUntil', {
+                day: format.monthDay(expiry.slice(0, 10)),
+                time: format.time(timeOf(expiry)),
+              })}
+            </Text>
+          </Card>
+        )}
+        {!!inviting.error && <Banner isError text={inviting.error} />}
+        <Button
+          label={t(invite ? 'partner.newCode' : 'partner.makeCode')}
+          busy={inviting.isBusy}
+          onPress={handleInvite}
+        />
+      </Section>
+      <Section title={t('partner.join')}>
+        <TextField
+          label={t('partner.code')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          value={code}
+          error={joining.error}
+          onChange={setCode}
+          onSubmitEditing={handleJoin}
+        />
+        <Button
+          kind="accent"
+          label={t('partner.link')}
+          busy={joining.isBusy}
+          onPress={handleJoin}
+        />
+      </Section>
+    </>
+  );
+};

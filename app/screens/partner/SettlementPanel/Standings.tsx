@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Stack, Text } from '@components';
+import { format } from '@config/format';
+import type { Settlement, Transfer } from '@domain/sharing/settlement';
+import { usePeople } from '@hooks/usePeople';
+
+type StandingsProps = { settlement: Settlement; isSettled: boolean };
+
+/** One currency's settlement: who pays whom, then what each paid and owes. */
+export const Standings = ({
+  settlement: { currency, people, transfers },
+  isSettled,
+}: StandingsProps): ReactNode => {
+  const { t } = useTranslation();
+  const { me, nameOf } = usePeople();
+
+  const sentenceOf = ({ from, to, amount }: Transfer): string => {
+    const words = {
+      from: nameOf(from),
+      to: nameOf(to),
+      amount: format.money(amount, currency),
+    };
+    const way = from === me ? 'youPay' : to === me ? 'paysYou' : 'pays';
+    return t(`partner.${isSettled ? 'paid' : 'toPay'}.${way}`, words);
+  };
+
+  return (
+    <Stack>
+      <Text variant="strong">
+        {transfers.map(sentenceOf).join(' ') || t('partner.even', { currency })}
+      </Text>
+      {people.map(({ userId, paid, owed, net }) => (
+        <Stack key={userId} row>
+          <Stack grow gap={0}>
+            <Text>{nameOf(userId)}</Text>
+            <Text variant="caption" tone="muted">
+              {t('partner.paidAndOwed', {
+                paid: format.money(paid, currency),
+                owed: format.money(owed, currency),
+              })}
+            </Text>
+          </Stack>
+          <Text
+            variant="strong"
+            align="right"
+            tone={net < 0 ? 'danger' : 'good'}>
+            {format.signedMoney(net, currency)}
+          </Text>
+        </Stack>
+      ))}
+    </Stack>
+  );
+};

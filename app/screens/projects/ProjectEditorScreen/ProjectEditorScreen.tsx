@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  Field,
+  FormScreen,
+  Icon,
+  Stack,
+  SwitchField,
+  TextField,
+  Touch,
+} from '@components';
+import { PROJECT_COLORS } from '@config/theme';
+import { findRow } from '@domain/ledger/table';
+import { useEditor } from '@hooks/useEditor';
+import { useLedger } from '@hooks/useLedger';
+import type { ScreenProps } from '@routes/types';
+
+import { styles } from './styles';
+
+const COLOR_NAMES = Object.keys(
+  PROJECT_COLORS,
+) as (keyof typeof PROJECT_COLORS)[];
+
+export const ProjectEditorScreen = ({
+  navigation,
+  route: { params },
+}: ScreenProps<'ProjectEditor'>): ReactNode => {
+  const { t } = useTranslation();
+  const project = findRow(useLedger().projects, params?.id);
+  const {
+    name = '',
+    color = PROJECT_COLORS.orange,
+    archived = false,
+  } = { ...project, ...params?.draft };
+  const editor = useEditor({
+    entity: 'projects',
+    existing: project,
+    initial: { name, color, archived },
+    toDraft: values => values,
+    // The project's own page lies under the editor.
+    onRemoved: () => navigation.pop(2),
+  });
+
+  return (
+    <FormScreen
+      title={t(project ? 'projects.edit' : 'projects.new')}
+      editor={editor}>
+      <TextField
+        {...editor.field('name')}
+        label={t('projects.name')}
+        autoFocus={!project}
+        onSubmitEditing={editor.submit}
+      />
+      <Field label={t('projects.color')}>
+        <Stack row wrap role="radiogroup" aria-label={t('projects.color')}>
+          {COLOR_NAMES.map(colorName => {
+            const value = PROJECT_COLORS[colorName];
+            return (
+              <Touch
+                key={colorName}
+                role="radio"
+                aria-checked={value === editor.values.color}
+                aria-label={t(`projects.colors.${colorName}`)}
+                onPress={() => editor.set({ color: value })}
+                style={styles.swatch(value)}>
+                {value === editor.values.color && (
+                  <Icon name="checkmark" size={28} tone="onAccent" />
+                )}
+              </Touch>
+            );
+          })}
+        </Stack>
+      </Field>
+      {project && (
+        <SwitchField
+          {...editor.field('archived')}
+          label={t('projects.archived')}
+          hint={t('projects.archivedHint')}
+        />
+      )}
+    </FormScreen>
+  );
+};

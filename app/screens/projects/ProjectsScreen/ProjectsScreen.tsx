@@ -1,0 +1,67 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ListScreen, Row } from '@components';
+import { format } from '@config/format';
+import { projectOf } from '@domain/ledger/links';
+import { allRows } from '@domain/ledger/table';
+import { totalsBy } from '@domain/reports/spending';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+import type { ScreenProps } from '@routes/types';
+
+export const ProjectsScreen = ({
+  navigation,
+}: ScreenProps<'Projects'>): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const viewer = useViewer();
+
+  const items = useMemo(() => {
+    const totals = totalsBy(
+      ledger,
+      viewer,
+      { basis: 'total', onDate: true },
+      ({ cost }) => projectOf(ledger, cost)?.id,
+    );
+    return [...allRows(ledger.projects)]
+      .sort(
+        (a, b) =>
+          Number(a.archived) - Number(b.archived) ||
+          a.name.localeCompare(b.name),
+      )
+      .map(project => ({ project, total: totals.get(project.id) }));
+  }, [ledger, viewer]);
+
+  return (
+    <ListScreen
+      title={t('projects.title')}
+      add={{
+        label: t('projects.add'),
+        onPress: () => navigation.navigate('ProjectEditor'),
+      }}
+      items={items}
+      keyOf={({ project }) => project.id}
+      renderItem={({ project, total }) => (
+        <Row
+          icon={project.archived ? 'archive-outline' : 'folder-outline'}
+          iconColor={project.color}
+          title={project.name}
+          subtitle={project.archived ? t('projects.archived') : undefined}
+          value={total && format.total(total)}
+          onPress={() =>
+            navigation.navigate('ProjectDetail', { id: project.id })
+          }
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="folder-outline"
+          title={t('projects.empty')}
+          hint={t('projects.emptyHint')}
+        />
+      }
+    />
+  );
+};

@@ -1,0 +1,25 @@
+import { type ReactNode, useState } from 'react';
+
+import { Gone } from '@components';
+import { findRow } from '@domain/ledger/table';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+import type { ScreenProps } from '@routes/types';
+
+import { PartnersWish } from './PartnersWish';
+import { WishForm } from './WishForm';
+
+export const WishEditorScreen = ({
+  route: { params },
+}: ScreenProps<'WishEditor'>): ReactNode => {
+  const { userId } = useViewer();
+  const wish = findRow(useLedger().wishes, params?.id);
+  const [isForm] = useState(
+    wish ? wish.ownerId === userId : !params?.id || params.draft !== undefined,
+  );
+
+  if (isForm) {
+    return <WishForm wish={wish} draft={params?.draft} />;
+  }
+  return wish ? <PartnersWish wish={wish} /> : <Gone />;
+};

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountField,
+  amountFrom,
+  amountText,
+  ChipsField,
+  FormScreen,
+  TextField,
+  useFeedback,
+} from '@components';
+import type { Draft } from '@domain/entities';
+import type { Wish } from '@domain/entities/wish';
+import { moveWish, ownerPhases } from '@domain/sharing/wishes';
+import { useEditor } from '@hooks/useEditor';
+import { usePeople } from '@hooks/usePeople';
+import { useViewer } from '@hooks/useViewer';
+
+import { LinkField } from '../../links/LinkField/LinkField';
+import { linkOfRef, refOfLink } from '../../links/links';
+
+type WishFormProps = { wish?: Wish; draft?: Partial<Draft<'wishes'>> };
+
+export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const { me, partnerId, nameOf } = usePeople();
+  const { notify } = useFeedback();
+  const given = { ...wish, ...draft };
+  const currency = given.currency ?? viewer.currency;
+  const editor = useEditor({
+    entity: 'wishes',
+    existing: wish,
+    initial: {
+      title: given.title ?? '',
+      note: given.note ?? '',
+      estCost: amountText(given.estCost, currency),
+      currency,
+      /** Null leaves the phase alone, since the partner may decide while this is open. */
+      phase: draft?.phase ?? null,
+      sourceRef: linkOfRef(given.sourceRef),
+      destRef: linkOfRef(given.destRef),
+    },
+    toDraft: ({ phase, ...values }) => {
+      const estimate = values.estCost.trim()
+        ? amountFrom(values.estCost, values.currency)
+        : null;
+      if (estimate?.error) {
+        return { errors: { estCost: estimate.error } };
+      }
+      return {
+        ...(phase && (wish ? moveWish(me, wish, phase) : { phase })),
+        ...values,
+        estCost: estimate?.value ?? null,
+        sourceRef: refOfLink(values.sourceRef),
+        destRef: refOfLink(values.destRef),
+      };
+    },
+    onSaved: saved => {
+      if (!partnerId && (!wish || saved.phase === 'proposed')) {
+        notify(t('wishes.noPartner'), {
+          label: t('wishes.open'),
+          onPress: () => navigation.navigate('Partner'),
+        });
+      }
+    },
+  });
+  const { field, values } = editor;
+  const phase = values.phase ?? wish?.phase ?? 'idea';
+  const phases = new Set([
+    ...ownerPhases(wish ?? null, partnerId !== null),
+    phase,
+  ]);
+
+  return (
+    <FormScreen title={t(wish ? 'wishes.edit' : 'wishes.new')} editor={editor}>
+      <TextField
+        {...field('title')}
+        label={t('wishes.name')}
+        autoFocus={!wish}
+      />
+      <ChipsField
+        {...field('phase')}
+        label={t('wishes.phase')}
+        hint={
+          partnerId && !phases.has('planned')
+            ? t('wishes.needsApproval', { name: nameOf(partnerId) })
+            : undefined
+        }
+        value={phase}
+        options={[...phases].map(value => ({
+          value,
+          label: t(`wishes.phases.${value}`),
+        }))}
+      />
+      <AmountField
+        {...field('estCost')}
+        label={t('wishes.estimate')}
+        currency={values.currency}
+        onCurrencyChange={field('currency').onChange}
+      />
+      <TextField {...field('note')} label={t('wishes.note')} multiline />
+      <LinkField {...field('sourceRef')} label={t('wishes.source')} />
+      <LinkField {...field('destRef')} label={t('wishes.destination')} />
+    </FormScreen>
+  );
+};

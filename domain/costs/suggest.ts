@@ -1,0 +1,121 @@
+import type { Draft } from '../entities';
+import type { Cost } from '../entities/cost';
+import { eventsUnderWay } from '../events/list';
+import { costsByEvent, eventOf } from '../ledger/links';
+import { type Ledger, remember, type Shelf } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { foldLabel } from '../text/fold';
+import { categoryKey } from './categories';
+import { newestFirst, recentShelves } from './recent';
+
+/** How many of the latest costs the habits are read from, so that a long ledger is no slower. */
+const CATEGORY_SAMPLE = 300;
+const NOTE_SAMPLE = 2_000;
+
+/** The `known` categories and those used lately, most used first. */
+export const rankCategories = (
+  costs: Ledger['costs'],
+  known: readonly string[],
+): string[] => {
+  const uses = new Map(
+    known.map(name => [categoryKey(name), { name, count: 0 }]),
+  );
+  for (const shelf of recentShelves(costs, CATEGORY_SAMPLE)) {
+    for (const { category } of shelf.rows) {
+      const key = categoryKey(category);
+      const use = uses.get(key) ?? { name: category.trim(), count: 0 };
+      uses.set(key, use);
+      use.count += 1;
+    }
+  }
+  return [...uses.values()]
+    .sort((a, b) => b.count - a.count)
+    .map(use => use.name);
+};
+
+const byNote = remember((shelf: Shelf<Cost>) => {
+  const latest = new Map<string, Cost>();
+  for (const cost of shelf.rows) {
+    const key = foldLabel(cost.note);
+    const other = latest.get(key);
+    if (key && (!other || newestFirst(cost, other) < 0)) {
+      latest.set(key, cost);
+    }
+  }
+  return latest;
+});
+
+/** The category that a note had when it was last used. */
+export const categoryOfNote = (
+  costs: Ledger['costs'],
+  note: string,
+): string | undefined => {
+  const key = foldLabel(note);
+  return recentShelves(costs, NOTE_SAMPLE)
+    .flatMap(shelf => byNote(shelf).get(key) ?? [])
+    .sort(newestFirst)[0]?.category;
+};
+
+/** Recent notes that begin with what was typed. */
+export const notesLike = (
+  costs: Ledger['costs'],
+  typed: string,
+  count: number,
+): string[] => {
+  const start = foldLabel(typed);
+  const notes = new Map<string, string>();
+  for (const shelf of start ? recentShelves(costs, NOTE_SAMPLE) : []) {
+    for (const [key, { note }] of byNote(shelf)) {
+      if (
+        key !== start &&
+        key.startsWith(start) &&
+        !notes.has(key) &&
+        notes.size < count
+      ) {
+        notes.set(key, note);
+      }
+    }
+  }
+  return [...notes.values()];
+};
+
+/** The currency of the cost that was last logged on an event. */
+export const lastCurrencyOf = (
+  costs: Ledger['costs'],
+  eventId: string | null | undefined,
+): string | undefined =>
+  eventId
+    ? [...(costsByEvent(costs).get(eventId) ?? [])].sort(newestFirst)[0]
+        ?.currency
+    : undefined;
+
+/** "Log again": the same cost today, less what belonged to its own time or its own owner. */
+export const repeatOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  partnerId: string | null,
+  cost: Cost,
+): Partial<Draft<'costs'>> => {
+  const event = eventOf(ledger, cost);
+  const isOwn = cost.ownerId === viewer.userId;
+  const isKnown = (userId: string | null): boolean =>
+    userId === viewer.userId || userId === partnerId;
+  return {
+    amount: cost.amount,
+    currency: cost.currency,
+    category: cost.category,
+    note: cost.note,
+    payerId: isOwn && isKnown(cost.payerId) ? cost.payerId : viewer.userId,
+    eventId:
+      event && eventsUnderWay(ledger.events, viewer.today).includes(event)
+        ? event.id
+        : null,
+    projectId: isOwn ? cost.projectId : null,
+    splits: cost.splits
+      .filter(row => row.mode === 'percent')
+      .map(row => ({
+        ...row,
+        userId: isKnown(row.userId) ? row.userId : null,
+      })),
+  };
+};

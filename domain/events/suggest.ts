@@ -1,0 +1,73 @@
+import { type Ledger, remember } from '../ledger/table';
+import { foldLabel, foldSearch } from '../text/fold';
+import { latestEvents } from './list';
+
+const SHOWN = 8;
+
+/** One spelling of each label, most used first. */
+const byUse = (labels: readonly string[]): string[] => {
+  const uses = new Map<string, { label: string; count: number }>();
+  for (const label of labels) {
+    const key = foldLabel(label);
+    const use = uses.get(key) ?? { label: label.trim(), count: 0 };
+    uses.set(key, use);
+    use.count += 1;
+  }
+  uses.delete('');
+  return [...uses.values()]
+    .sort((a, b) => b.count - a.count)
+    .map(use => use.label);
+};
+
+export type Vocabulary = {
+  tags: string[];
+  places: string[];
+  keys: string[];
+  valuesOf: (key: string) => string[];
+};
+
+/** The words of earlier events, so that new ones stay comparable with them. */
+export const vocabularyOf = remember((table: Ledger['events']): Vocabulary => {
+  const events = latestEvents(table);
+  const dimensions = events.flatMap(event => event.dimensions);
+  const values = new Map<string, string[]>();
+  for (const { key, value } of dimensions) {
+    if (!values.get(foldLabel(key))?.push(value)) {
+      values.set(foldLabel(key), [value]);
+    }
+  }
+  return {
+    tags: byUse(events.flatMap(event => event.tags)),
+    places: byUse(events.map(event => event.place)),
+    keys: byUse(dimensions.map(({ key }) => key)),
+    valuesOf: key => byUse(values.get(foldLabel(key)) ?? []),
+  };
+});
+
+/** The first few labels that hold what was typed, less those already taken. */
+export const suggest = (
+  labels: readonly string[],
+  typed: string,
+  taken: readonly string[] = [],
+): string[] => {
+  const wanted = foldSearch(typed.trim());
+  const passed = new Set([typed, ...taken].map(foldLabel));
+  const found: string[] = [];
+  for (const label of labels) {
+    if (
+      found.length < SHOWN &&
+      !passed.has(foldLabel(label)) &&
+      foldSearch(label).includes(wanted)
+    ) {
+      found.push(label);
+    }
+  }
+  return found;
+};
+
+/** Tags as people type several: with commas, or each with its own `#`. */
+export const splitTags = (typed: string): string[] =>
+  typed
+    .split(/[,，、\n]|(?:^|\s)[#＃]/)
+    .map(tag => tag.trim())
+    .filter(Boolean);

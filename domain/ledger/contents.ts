@@ -1,0 +1,45 @@
+import { filterCosts } from '../costs/list';
+import { newestFirst } from '../costs/recent';
+import type { Cost } from '../entities/cost';
+import type { LifeEvent } from '../entities/event';
+import type { ExpiryItem } from '../entities/pantry';
+import type { Task } from '../entities/task';
+import type { Ref, Wish } from '../entities/wish';
+import { latestEvents } from '../events/list';
+import { costsByEvent, type Linked, projectOf } from './links';
+import { allRows, type Ledger, markedRows } from './table';
+import { byDue, visibleTasks } from '../tasks/outcome';
+
+export type Contents = {
+  events: LifeEvent[];
+  costs: Cost[];
+  tasks: Task[];
+  wishes: Wish[];
+  expiryItems: ExpiryItem[];
+};
+
+/** Everything that is linked to an event, or to a project and its events. */
+export const contentsOf = (ledger: Ledger, { type, id }: Ref): Contents => {
+  const isEvent = type === 'event';
+  const isLinked = (record: Linked): boolean =>
+    (isEvent ? record.eventId : projectOf(ledger, record)?.id) === id;
+  const costs = isEvent
+    ? [...(costsByEvent(ledger.costs).get(id) ?? [])]
+    : filterCosts(ledger, {
+        month: null,
+        category: null,
+        eventId: null,
+        projectId: id,
+      });
+  return {
+    events: isEvent ? [] : latestEvents(ledger.events).filter(isLinked),
+    costs: costs.sort(newestFirst),
+    tasks: visibleTasks(ledger.tasks)
+      .filter(isLinked)
+      .sort((a, b) => byDue(b, a)),
+    wishes: allRows(ledger.wishes).filter(
+      wish => wish.sourceRef?.id === id || wish.destRef?.id === id,
+    ),
+    expiryItems: markedRows(ledger['expiry-items'], 'open').filter(isLinked),
+  };
+};
