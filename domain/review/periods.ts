@@ -1,10 +1,12 @@
 import { addMonths, type Day, type Month, monthOf } from '../dates/days';
-import { dayOfRecord, type Entity } from '../entities';
+import { type AnyRecord, dayOfRecord, type Entity } from '../entities';
 import { type Ledger, shelvesOf, type Table } from '../ledger/table';
-import type { AnyRecord } from '../entities';
+
 import { type Period, rangeOf } from '../reports/period';
 
-export type ReviewPeriod = Period & { unit: 'month' | 'year' };
+export const REVIEW_UNITS = ['month', 'year'] as const;
+
+export type ReviewPeriod = Period & { unit: (typeof REVIEW_UNITS)[number] };
 
 const LOGGED = ['costs', 'events', 'tasks', 'goal-entries'] as const;
 const OFFERED_DAYS = 7;
@@ -22,7 +24,7 @@ export const firstDayOf = (ledger: Ledger, entity: Entity): Day | null => {
 };
 
 /** The months in which anything is dated, oldest first. Reads no rows. */
-export const loggedMonths = (ledger: Ledger): Month[] =>
+const loggedMonths = (ledger: Ledger): Month[] =>
   LOGGED.flatMap(entity =>
     shelvesOf<unknown>(ledger[entity])
       .filter(({ mark }) => mark !== 'open')

@@ -1,3 +1,10 @@
+import type { ReviewPeriod } from '@domain/review/periods';
+
 export type ReviewParams = {
-  Analyse: undefined;
+  Review: { period: ReviewPeriod };
+  ShareReview: { period: ReviewPeriod };
+  Patterns: undefined;
+  /** This month, unless a period is given. */
+  Analyse: { period: ReviewPeriod } | undefined;
+  Insight: { id: string };
 };

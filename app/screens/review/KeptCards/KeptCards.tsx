@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Stack, Text } from '@components';
+import { RankedRow } from '@components/charts';
+import type { Review } from '@domain/review/review';
+
+import { StoryCard } from '../StoryCard/StoryCard';
+import { bestText, goalsText } from '../storyWords';
+
+type KeptCardsProps = { review: Review };
+
+/** Goals, routines and personal bests. */
+export const KeptCards = ({ review }: KeptCardsProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { range, goals, routines, tasksDone, bests } = review;
+
+  return (
+    <>
+      {goals.length > 0 && (
+        <StoryCard
+          icon="flag-outline"
+          title={t('review.goals.title')}
+          sentence={goalsText(goals)}>
+          <Stack gap={0}>
+            {goals.map(({ goal, met, missed }) => (
+              <RankedRow
+                key={goal.id}
+                title={goal.title}
+                text={t('review.goals.tally', { met, missed })}
+                share={met / (met + missed)}
+                onPress={() => navigation.navigate('Goal', { id: goal.id })}
+              />
+            ))}
+          </Stack>
+        </StoryCard>
+      )}
+      {tasksDone + routines.length > 0 && (
+        <StoryCard
+          icon="repeat-outline"
+          title={t(
+            `review.routines.${routines.length > 0 ? 'title' : 'tasks'}`,
+          )}
+          sentence={t('review.routines.done', { count: tasksDone })}>
+          <Stack gap={0}>
+            {routines.map(({ seriesId, title, done, due }) => (
+              <RankedRow
+                key={seriesId}
+                title={title}
+                text={t('review.routines.tally', { done, due })}
+                share={done / due}
+                onPress={() =>
+                  navigation.navigate('Records', {
+                    title,
+                    query: {
+                      of: 'tasks',
+                      seriesId,
+                      range,
+                      outcomes: ['onTime', 'late', 'skipped', 'overdue'],
+                    },
+                  })
+                }
+              />
+            ))}
+          </Stack>
+        </StoryCard>
+      )}
+      {bests.length > 0 && (
+        <StoryCard
+          tone="feature"
+          icon="trophy-outline"
+          title={t('review.bests.title')}>
+          {bests.map((best, index) => (
+            <Text key={index} variant={index === 0 ? 'heading' : 'strong'}>
+              {bestText(best, review)}
+            </Text>
+          ))}
+        </StoryCard>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,71 @@
+import { t } from 'i18next';
+
+import { format } from '@config/format';
+import type { Review } from '@domain/review/review';
+import type { Categories } from '@hooks/useCategories';
+
+import {
+  bestText,
+  earlierName,
+  ratingText,
+  targetCounts,
+  wholeText,
+} from '../storyWords';
+
+export type Fact = { label: string; value: string };
+
+const MOST_FIGURES = 4;
+
+const given = (facts: (Fact | false | null | undefined)[]): Fact[] =>
+  facts.filter((fact): fact is Fact => Boolean(fact));
+
+/** What the shared image says. Without `withAmounts` it holds no money, nor a goal's name. */
+export const factsOf = (
+  review: Review,
+  withAmounts: boolean,
+  categories: Categories,
+): { figures: Fact[]; lines: Fact[] } => {
+  const { spending, events, goals, tasksDone } = review;
+  const { met, total } = targetCounts(goals);
+  const ratio = spending?.comparison?.change.ratio ?? null;
+  const best = review.bests.find(each => withAmounts || !('goal' in each));
+  const counted = (label: string, count: number = 0): Fact | false =>
+    count > 0 && { label, value: format.number(count) };
+
+  return {
+    figures: given([
+      counted(t('review.share.events'), events?.count),
+      counted(t('review.share.places'), events?.newPlaces.length),
+      total > 0 && {
+        label: t('review.share.targets'),
+        value: `${met}/${total}`,
+      },
+      counted(t('review.share.tasks'), tasksDone),
+      events &&
+        events.rating !== null && {
+          label: t('review.share.rating'),
+          value: `★ ${ratingText(events.rating)}`,
+        },
+    ]).slice(0, MOST_FIGURES),
+    lines: given([
+      events?.bestRated && {
+        label: t('review.events.bestRated'),
+        value: events.bestRated.title,
+      },
+      withAmounts &&
+        spending && {
+          label: t('review.share.spent'),
+          value: wholeText(spending.spent),
+        },
+      ratio !== null && {
+        label: t('review.share.against', { period: earlierName(review) }),
+        value: `${ratio < 0 ? '−' : '+'}${format.percent(Math.abs(ratio))}`,
+      },
+      spending && {
+        label: t('review.share.largest'),
+        value: categories.label(spending.largest[0].category),
+      },
+      best && { label: t('review.bests.title'), value: bestText(best, review) },
+    ]),
+  };
+};

@@ -1,0 +1,115 @@
+import { t } from 'i18next';
+
+import { format } from '@config/format';
+import type { Money } from '@domain/money/currency';
+import { shiftPeriod } from '@domain/reports/period';
+import type { Total } from '@domain/reports/spending';
+import type { Best } from '@domain/review/bests';
+import type { GoalTally } from '@domain/review/goals';
+import type { Review } from '@domain/review/review';
+import type { SpendingStory } from '@domain/review/spending';
+import type { Categories } from '@hooks/useCategories';
+
+import { goalAmount, spanText } from '../goals/words';
+
+export const moneyList = (amounts: readonly Money[]): string =>
+  amounts
+    .map(({ amount, currency }) => format.money(amount, currency))
+    .join(t('review.list'));
+
+export const totalText = ({ amount, currency, approximate }: Total): string =>
+  `${approximate ? '≈' : ''}${format.money(amount, currency)}`;
+
+/** With what it leaves out: `¥4,000, €340`. */
+export const wholeText = (total: Total): string =>
+  [totalText(total), moneyList(total.leftOut)]
+    .filter(Boolean)
+    .join(t('review.list'));
+
+/** `November`, `2025`, or `the same days of November`. */
+export const earlierName = ({ period, isUnfinished }: Review): string => {
+  const { anchor } = shiftPeriod(period, -1);
+  const name =
+    period.unit === 'month'
+      ? format.monthName(anchor)
+      : t('insights.range.named', { year: anchor.slice(0, 4) });
+  return isUnfinished ? t('review.spending.sameDays', { period: name }) : name;
+};
+
+export const comparisonText = (
+  review: Review,
+  { spent, comparison, firstCostOn }: SpendingStory,
+): string => {
+  if (!comparison) {
+    return t('review.spending.began', { date: format.date(firstCostOn) });
+  }
+  const { difference, ratio } = comparison.change;
+  const period = earlierName(review);
+  if (difference === 0) {
+    return t('review.spending.same', { period });
+  }
+  const amount = format.money(Math.abs(difference), spent.currency);
+  return t(`review.spending.${difference > 0 ? 'more' : 'less'}`, {
+    period,
+    amount:
+      ratio === null
+        ? amount
+        : t('review.spending.withPercent', {
+            amount,
+            percent: format.percent(Math.abs(ratio)),
+          }),
+  });
+};
+
+/** What moved the spending most, or failing that what took most of it. */
+export const causeText = (
+  { spent, comparison, largest }: SpendingStory,
+  { label }: Categories,
+): string => {
+  const mover = comparison?.movers[0];
+  return mover
+    ? t(`review.spending.${mover.change.difference > 0 ? 'rose' : 'fell'}`, {
+        category: label(mover.category),
+        amount: format.money(Math.abs(mover.change.difference), spent.currency),
+      })
+    : t('review.spending.largest', {
+        category: label(largest[0].category),
+        percent: format.percent(largest[0].share),
+      });
+};
+
+export const ratingText = (rating: number): string => format.number(rating, 1);
+
+export const targetCounts = (
+  goals: readonly GoalTally[],
+): { met: number; total: number } => ({
+  met: goals.reduce((sum, { met }) => sum + met, 0),
+  total: goals.reduce((sum, { met, missed }) => sum + met + missed, 0),
+});
+
+export const goalsText = (goals: readonly GoalTally[]): string => {
+  const counts = targetCounts(goals);
+  return counts.met === counts.total
+    ? t('review.goals.allMet')
+    : t('review.goals.met', counts);
+};
+
+export const bestText = (best: Best, { period: { unit } }: Review): string => {
+  switch (best.kind) {
+    case 'leastSpent':
+      return t(`review.bests.leastSpent.${unit}`);
+    case 'mostEvents':
+      return t(`review.bests.mostEvents.${unit}`, { value: best.count });
+    case 'streak':
+      return t('review.bests.streak', {
+        title: best.goal.title,
+        span: spanText(best.goal, best.count),
+      });
+    case 'total':
+      return t('review.bests.total', {
+        title: best.goal.title,
+        period: t(`review.bests.periods.${best.goal.period}`),
+        amount: goalAmount(best.goal, best.value),
+      });
+  }
+};

@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+
+/** Computes after the screen has been drawn. Until then it gives the last result, at first none. */
+export const useLater = <T>(
+  compute: () => T,
+  delayMs: number = 50,
+): T | undefined => {
+  const [result, setResult] = useState<T>();
+  useEffect(() => {
+    const timer = setTimeout(() => setResult(compute()), delayMs);
+    return () => clearTimeout(timer);
+  }, [compute, delayMs]);
+  return result;
+};

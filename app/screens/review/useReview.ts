@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+
+import type { ReviewPeriod } from '@domain/review/periods';
+import { type Review, reviewOf } from '@domain/review/review';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+
+export const useReview = ({ unit, anchor }: ReviewPeriod): Review => {
+  const ledger = useLedger();
+  const viewer = useViewer();
+  return useMemo(
+    () => reviewOf(ledger, viewer, { unit, anchor }),
+    [ledger, viewer, unit, anchor],
+  );
+};
