@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import multipart from '@fastify/multipart';
-import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { id } from '@domain/entities/fields';
@@ -22,19 +22,17 @@ const noFile = (): Refusal =>
   );
 
 const receiveFile = async (request: FastifyRequest): Promise<Buffer> => {
-  try {
-    const part = await request.file();
-    const bytes = await part?.toBuffer();
-    if (bytes && part?.fieldname === 'file') {
-      return bytes;
-    }
-  } catch (error) {
-    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') {
-      const size = LIMITS.imageBytes / 2 ** 20;
-      throw new Refusal(413, 'tooLarge', `An image can be ${size} MB at most`);
-    }
+  const part = await request.file().catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  // `toBuffer` does not always reject when the limit falls in the last chunk.
+  if (part?.file.truncated) {
+    const size = LIMITS.imageBytes / 2 ** 20;
+    throw new Refusal(413, 'tooLarge', `An image can be ${size} MB at most`);
   }
-  throw noFile();
+  if (!bytes || part?.fieldname !== 'file') {
+    throw noFile();
+  }
+  return bytes;
 };
 
 export const mediaRoutes = async (

@@ -1,10 +1,9 @@
-import { PermissionsAndroid, Platform } from 'react-native';
-
 import {
   type CameraOptions,
   launchCamera,
   launchImageLibrary,
 } from 'react-native-image-picker';
+import { VisionCamera } from 'react-native-vision-camera';
 
 import { type ImagePicker, PHOTO, type PickProblem } from './types';
 
@@ -24,17 +23,15 @@ const PROBLEMS: Record<string, PickProblem> = {
   others: 'notAnImage',
 };
 
-/** Since the manifest declares CAMERA, Android's picker fails unless it has been granted. */
-const mayUseCamera = async (): Promise<boolean> =>
-  Platform.OS !== 'android' ||
-  (await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA)) ===
-    PermissionsAndroid.RESULTS.GRANTED;
-
 export const imagePicker: ImagePicker = {
   sources: ['camera', 'library'],
 
   pick: async source => {
-    if (source === 'camera' && !(await mayUseCamera())) {
+    // The picker asks on neither platform: denied, it fails on Android and is black on iOS.
+    if (
+      source === 'camera' &&
+      !(await VisionCamera.requestCameraPermission())
+    ) {
       return { problem: 'cameraDenied' };
     }
     const launch = source === 'camera' ? launchCamera : launchImageLibrary;

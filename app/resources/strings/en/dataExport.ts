@@ -1,5 +1,5 @@
 export const dataExport = {
-  title: 'CSV export',
+  title: 'Export CSV',
   entity: 'Records',
   from: 'From',
   to: 'To',

@@ -1,7 +1,7 @@
 import type { dataExport as english } from '../en/dataExport';
 
 export const dataExport: typeof english = {
-  title: 'CSV書き出し',
+  title: 'CSVで書き出す',
   entity: '記録の種類',
   from: '開始日',
   to: '終了日',
