@@ -6,10 +6,9 @@ import {
   AmountField,
   amountFrom,
   DateField,
-  EmptyState,
   FormScreen,
+  Gone,
   numberFrom,
-  Screen,
   Segmented,
   Text,
   TextField,
@@ -136,7 +135,6 @@ const CheckInForm = ({
 export const CheckInScreen = ({
   route: { params },
 }: ScreenProps<'CheckIn'>): ReactNode => {
-  const { t } = useTranslation();
   const ledger = useLedger();
   const existing = findRow(ledger['goal-entries'], params?.id);
   // Kept from the start, so that the form outlives the check-in that it deletes.
@@ -146,8 +144,6 @@ export const CheckInScreen = ({
   return goal ? (
     <CheckInForm goal={goal} existing={existing} start={start} />
   ) : (
-    <Screen title={t('goals.checkIn.title')}>
-      <EmptyState icon="flag-outline" title={t('common.gone')} />
-    </Screen>
+    <Gone />
   );
 };

@@ -8,12 +8,12 @@ import {
   Button,
   Card,
   EmptyState,
+  Gone,
   Icon,
   IconButton,
   ListHeading,
   ListScreen,
   Row,
-  Screen,
   Stack,
   Text,
   useFeedback,
@@ -200,14 +200,7 @@ const GoalPage = ({ stored }: GoalPageProps): ReactNode => {
 };
 
 export const GoalScreen = ({ route }: ScreenProps<'Goal'>): ReactNode => {
-  const { t } = useTranslation();
   const goal = findRow(useLedger().goals, route.params.id);
 
-  return goal ? (
-    <GoalPage stored={goal} />
-  ) : (
-    <Screen title={t('goals.title')}>
-      <EmptyState icon="flag-outline" title={t('common.gone')} />
-    </Screen>
-  );
+  return goal ? <GoalPage stored={goal} /> : <Gone />;
 };

@@ -73,9 +73,7 @@ export const ProgressCard = ({
       t('goals.pace.reachedOn', { date: format.date(period.reachedOn) }),
     spent?.leftOut.length &&
       t('goals.leftOut', {
-        amounts: spent.leftOut
-          .map(({ amount, currency }) => format.money(amount, currency))
-          .join(', '),
+        amounts: format.moneys(spent.leftOut),
       }),
   ].filter(Boolean);
 

@@ -1,5 +1,219 @@
-import type { ReactNode, ReactElement } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Chip,
+  DayPicker,
+  EmptyState,
+  ListScreen,
+  SearchField,
+  Strip,
+} from '@components';
+import type { Day } from '@domain/dates/days';
+import { isNarrowed } from '@domain/timeline/filter';
+import { timelineOf } from '@domain/timeline/timeline';
+import { useCategories } from '@hooks/useCategories';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+
+import { OnThisDay } from '../OnThisDay/OnThisDay';
+import { type ListRow, rowsOf } from '../TimelineRow/rows';
+import { TimelineRow } from '../TimelineRow/TimelineRow';
+import { type Conditions, FilterSheet, useToggles } from './FilterSheet';
+import { SummaryCard } from './SummaryCard';
+import { YearCard, type YearView } from './YearCard';
 
 type TimelinePartProps = { header: ReactElement };
 
-export const TimelinePart = (_: TimelinePartProps): ReactNode => null;
+/** How many more rows each scroll to the end asks for. */
+const PAGE = 100;
+
+export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const { label: nameOf } = useCategories();
+  const list = useRef<FlashListRef<ListRow>>(null);
+  const [typed, setTyped] = useState('');
+  const [conditions, setConditions] = useState<Conditions>({});
+  const [day, setDay] = useState<Day | null>(null);
+  const [showsYear, setShowsYear] = useState(false);
+  const [sheet, setSheet] = useState<'filters' | 'day' | null>(null);
+  const [yearView, setYearView] = useState<YearView>({
+    year: Number(viewer.today.slice(0, 4)),
+    shade: 'spending',
+  });
+  const groups = useToggles(conditions);
+  const text = useDeferredValue(typed);
+
+  const filter = useMemo(
+    () => ({
+      ...conditions,
+      text,
+      nameOf,
+      range: day ? { from: day, to: day } : undefined,
+    }),
+    [conditions, text, nameOf, day],
+  );
+  const [paging, setPaging] = useState({ filter, wanted: PAGE });
+  const wanted = paging.filter === filter ? paging.wanted : PAGE;
+  const { days, hasMore, summary } = useMemo(
+    () => timelineOf(ledger, viewer, filter, wanted),
+    [ledger, viewer, filter, wanted],
+  );
+  const rows = useMemo(
+    () => (day ? (days[0]?.items ?? []) : rowsOf(days)),
+    [days, day],
+  );
+  const active = groups.flatMap(({ toggles }) =>
+    toggles.filter(({ isOn }) => isOn),
+  );
+
+  const handleDay = (chosen: Day | null): void => {
+    setDay(chosen);
+    setShowsYear(false);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+
+  const handleClear = (): void => {
+    setTyped('');
+    setConditions({});
+  };
+
+  const empty = (): ReactNode => {
+    if (isNarrowed({ ...conditions, text })) {
+      return (
+        <EmptyState
+          icon="search-outline"
+          title={t('common.noMatches')}
+          hint={t('timeline.noMatchesHint')}>
+          <Button label={t('timeline.clear')} onPress={handleClear} />
+        </EmptyState>
+      );
+    }
+    const draft = day ? { date: day } : undefined;
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t(day ? 'timeline.emptyDay' : 'timeline.emptyTitle')}
+        hint={day ? undefined : t('timeline.emptyHint')}>
+        <Button
+          kind="accent"
+          label={t('timeline.addCost')}
+          onPress={() => navigation.navigate('CostEditor', { draft })}
+        />
+        {!day && (
+          <Button
+            label={t('timeline.addEvent')}
+            onPress={() => navigation.navigate('EventEditor')}
+          />
+        )}
+      </EmptyState>
+    );
+  };
+
+  return (
+    <>
+      <ListScreen
+        listRef={list}
+        items={rows}
+        keyOf={row => row.key}
+        typeOf={row => row.type}
+        renderItem={row => <TimelineRow row={row} />}
+        onEndReached={() =>
+          hasMore && setPaging({ filter, wanted: rows.length + PAGE })
+        }
+        empty={empty()}
+        header={
+          <>
+            {header}
+            <SearchField
+              label={t('timeline.search')}
+              value={typed}
+              onChange={setTyped}
+              filter={{
+                label: t('timeline.filters'),
+                isActive: active.length > 0,
+                onPress: () => setSheet('filters'),
+              }}
+            />
+            <Strip>
+              {active.map(({ label, toggled }, index) => (
+                <Chip
+                  key={index}
+                  selected
+                  label={label}
+                  trailingIcon="close"
+                  accessibilityLabel={t('common.removeNamed', { name: label })}
+                  onPress={() => setConditions(toggled)}
+                />
+              ))}
+              {day && (
+                <Chip
+                  icon="arrow-back"
+                  label={t('timeline.allDays')}
+                  onPress={() => handleDay(null)}
+                />
+              )}
+              <Chip
+                role="checkbox"
+                icon="grid-outline"
+                label={t('timeline.calendar')}
+                selected={showsYear}
+                onPress={() => {
+                  setShowsYear(!showsYear);
+                  setDay(null);
+                }}
+              />
+              <Chip
+                icon="today-outline"
+                label={t('timeline.goToDay')}
+                onPress={() => setSheet('day')}
+              />
+            </Strip>
+            {showsYear && (
+              <YearCard
+                filter={filter}
+                view={yearView}
+                onChange={setYearView}
+                onOpen={handleDay}
+              />
+            )}
+            {summary && (day || summary.count > 0) && (
+              <SummaryCard summary={summary} day={day} onDay={handleDay} />
+            )}
+            {!summary && !showsYear && <OnThisDay />}
+          </>
+        }
+      />
+      {sheet === 'filters' && (
+        <FilterSheet
+          groups={groups}
+          count={summary?.count}
+          onChange={setConditions}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'day' && (
+        <DayPicker
+          label={t('timeline.goToDay')}
+          value={day ?? viewer.today}
+          onChange={handleDay}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,89 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Card, Segmented } from '@components';
+import { DayCalendar, usePeriodName } from '@components/charts';
+import { Stepper } from '@components/Stepper/Stepper';
+import { format } from '@config/format';
+import { type Day, yearRange } from '@domain/dates/days';
+import { calendarOf, type Shade, SHADES } from '@domain/timeline/calendar';
+import type { TimelineFilter } from '@domain/timeline/filter';
+import { firstMonthOf } from '@domain/timeline/matches';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+
+export type YearView = { year: number; shade: Shade };
+
+type YearCardProps = {
+  filter: TimelineFilter;
+  view: YearView;
+  onChange: (view: YearView) => void;
+  onOpen: (day: Day) => void;
+};
+
+/** A year of whatever the search and filters find. */
+export const YearCard = ({
+  filter,
+  view: { year, shade },
+  onChange,
+  onOpen,
+}: YearCardProps): ReactNode => {
+  const { t } = useTranslation();
+  const nameOf = usePeriodName();
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const { values, spent, events } = useMemo(
+    () => calendarOf(ledger, viewer, filter, year, shade),
+    [ledger, viewer, filter, year, shade],
+  );
+  const range = yearRange(year);
+
+  const textOf = (count: number): string =>
+    shade === 'spending'
+      ? format.money(count, viewer.currency)
+      : t(shade === 'events' ? 'timeline.events' : 'timeline.matches', {
+          count,
+        });
+  const summary = {
+    spending: format.total(spent),
+    events: textOf(events),
+    activity: t('timeline.activeDays', { count: values.size }),
+  }[shade];
+
+  return (
+    <Card>
+      <Segmented
+        label={t('timeline.shade')}
+        options={SHADES.map(value => ({
+          value,
+          label: t(`timeline.shades.${value}`),
+        }))}
+        value={shade}
+        onChange={next => onChange({ year, shade: next })}
+      />
+      <Stepper
+        title={`${nameOf({ unit: 'year', anchor: `${year}-01` })} · ${summary}`}
+        back={{
+          label: t('insights.range.back.year'),
+          disabled: (firstMonthOf(ledger) ?? viewer.today) >= `${year}-01`,
+        }}
+        forward={{
+          label: t('insights.range.forward.year'),
+          disabled: range.to >= viewer.today,
+        }}
+        onStep={step => onChange({ year: year + step, shade })}
+      />
+      <DayCalendar
+        range={range}
+        weekStart={viewer.weekStart}
+        initialKey={[...values.keys()].sort().pop()}
+        valueOf={day => {
+          const value = values.get(day) ?? 0;
+          return { value, text: textOf(value) };
+        }}
+        open={{ label: t('timeline.open'), onPress: ({ key }) => onOpen(key) }}
+      />
+    </Card>
+  );
+};
