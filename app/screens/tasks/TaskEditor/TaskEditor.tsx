@@ -7,9 +7,8 @@ import {
   Button,
   Chip,
   DateField,
-  EmptyState,
   FormScreen,
-  Screen,
+  Gone,
   Stack,
   Text,
   TextField,
@@ -35,7 +34,7 @@ export const TaskEditor = ({ route }: ScreenProps<'TaskEditor'>): ReactNode => {
   const { today } = useViewer();
   const { permission, turnOn } = usePermission();
   const existing = findRow(useLedger().tasks, id);
-  const [isGone] = useState(Boolean(id) && !existing);
+  const [isGone] = useState(Boolean(id) && !existing && !draft);
   const editor = useTaskEditor(existing, draft);
   const { values, field } = editor;
   const { due, reminderTime } = values;
@@ -54,15 +53,7 @@ export const TaskEditor = ({ route }: ScreenProps<'TaskEditor'>): ReactNode => {
   };
 
   if (isGone) {
-    return (
-      <Screen title={t('tasks.title')}>
-        <EmptyState
-          icon="checkmark-done-outline"
-          title={t('common.gone')}
-          hint={t('common.goneHint')}
-        />
-      </Screen>
-    );
+    return <Gone />;
   }
 
   return (

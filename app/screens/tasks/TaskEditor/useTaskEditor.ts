@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { checkRecord, type Draft } from '@domain/entities';
 import { isOpen, type Task } from '@domain/entities/task';
 import { beforeDeleting, check } from '@domain/tasks/changes';
@@ -20,16 +22,20 @@ export const useTaskEditor = (
   const records = useRecords();
   const { report } = useRecordActions();
   const { write } = useTaskActions();
+  const [base] = useState(existing);
 
   const editor = useEditor({
     entity: 'tasks',
     existing,
-    initial: valuesOf(existing ?? draft, today),
-    toDraft: values => draftOf(values, existing, records.now()),
+    initial: valuesOf({ ...existing, ...draft }, today),
+    toDraft: values => ({
+      ...draft,
+      ...draftOf(values, existing, records.now()),
+    }),
     shownAt: SHOWN_AT,
     save: async edited => {
       if (!edited.doneAt || !existing || !isOpen(existing)) {
-        return records.save('tasks', edited);
+        return records.save('tasks', edited, { base });
       }
       // Giving an open task its day done checks it.
       const checked = checkRecord('tasks', edited);
