@@ -6,6 +6,7 @@ import { Command } from 'commander';
 import { version } from '../package.json';
 import { billingCommands } from './billing/commands';
 import { withContext } from './context';
+import { operatorCommands } from './operator/commands';
 import { productCommands } from './products/commands';
 import { serve } from './serve';
 
@@ -20,6 +21,7 @@ program
   .description('start the server and the browser app')
   .action(() => withContext(context => serve(context, WEB_ROOT)));
 
+operatorCommands(program);
 billingCommands(program);
 productCommands(program);
 

@@ -8,13 +8,13 @@ import type { Batch } from './batch';
 import type { Edit } from './edit';
 import { policyOf } from './policies';
 import {
-  fieldsOf,
   latestOf,
   MAX_AHEAD_MS,
   namedFields,
   newerFields,
   type Stamp,
   stampOf,
+  stampsAfter,
 } from './stamps';
 import { isSeenBy, type Stored } from './stored';
 
@@ -77,12 +77,13 @@ const valuesOf = (
 };
 
 const storedAfter = (
-  { entity, id }: Edit,
+  edit: Edit,
   stored: Stored | undefined,
   head: Pick<Stored, 'ownerId' | 'updatedAt' | 'record'>,
   stamp: Stamp,
   fields: string[] | null,
 ): Stored => {
+  const { entity, id } = edit;
   const history: Stored['history'] = { ahead: stamp.ahead };
   const { remains } = policyOf(entity);
   if (!head.record) {
@@ -91,10 +92,7 @@ const storedAfter = (
         ? pick(stored.record, remains)
         : stored?.history.remains;
   } else if (ENTITIES[entity].byField) {
-    history.stamps = { ...stored?.history.stamps };
-    for (const field of fields ?? fieldsOf(entity)) {
-      history.stamps[field] = stamp.time;
-    }
+    history.stamps = stampsAfter(edit, stored, stamp, fields);
   }
   return { entity, id, guestId: stored?.guestId ?? null, history, ...head };
 };

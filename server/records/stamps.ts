@@ -42,7 +42,7 @@ export const stampOf = (
 };
 
 /** Every field that an edit can write. */
-export const fieldsOf = (entity: Entity): string[] =>
+const fieldsOf = (entity: Entity): string[] =>
   Object.keys(ENTITIES[entity].schema.shape).filter(
     field => !(field in recordFields),
   );
@@ -59,3 +59,22 @@ export const newerFields = (
   namedFields(edit).filter(
     field => stamp.time > (stored.history.stamps?.[field] ?? -Infinity),
   );
+
+/** A field that came along unnamed is as old as the tombstone that it replaces, or older than any edit. */
+export const stampsAfter = (
+  edit: Edit,
+  stored: Stored | undefined,
+  stamp: Stamp,
+  fields: string[] | null,
+): Record<string, number> => {
+  const written = fields ?? namedFields(edit);
+  const unnamed = stored && !stored.record ? latestOf(stored) : 0;
+  return Object.fromEntries(
+    fieldsOf(edit.entity).map(field => [
+      field,
+      written.includes(field)
+        ? stamp.time
+        : (stored?.history.stamps?.[field] ?? unnamed),
+    ]),
+  );
+};

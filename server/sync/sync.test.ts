@@ -144,6 +144,20 @@ describe('edits by field', () => {
     });
   });
 
+  it('merges the first preferences of two phones', async () => {
+    const preferences = phone.make('preferences', { id: phone.id });
+    const set = (patch, at) =>
+      changeOf('preferences', { ...preferences, ...patch }, at, {
+        fields: Object.keys(patch),
+      });
+    await phone.sync([set({ currency: 'EUR' }, T + 1)]);
+    await tablet.sync([set({ weekStart: 1 }, T)]);
+    expect(tablet.held.get(phone.id)).toMatchObject({
+      currency: 'EUR',
+      weekStart: 1,
+    });
+  });
+
   it('rejects a merge that would end before it starts', async () => {
     const event = phone.make('events', { endAt: '2027-03-09T10:00:00+09:00' });
     expect(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 import { hashPassword } from '../accounts/passwords';
 import { startSession } from '../accounts/sessions';
@@ -8,6 +9,7 @@ import { readConfig } from '../config';
 import { createContext } from '../context';
 import { openDatabase } from '../database/open';
 import { IN_MEMORY, openSqlite } from '../database/sqlite';
+import { backUp, restore } from '../operator/backup';
 import { callerOf, clientOf, link } from './client';
 import { addFaults } from './faults';
 import { createStorage, ON_POSTGRES } from './storage';
@@ -77,6 +79,13 @@ export const startServer = async (options = {}) => {
     register,
     device,
     link,
+    /** Returns the file, for `restore`. */
+    backup: async () => {
+      const file = path.join(storage.env.DATA_DIR, `${randomUUID()}.backup`);
+      await backUp(context, file);
+      return file;
+    },
+    restore: file => restore(context, file),
     /** Two new accounts, linked. */
     partners: async () => {
       const pair = [await register(), await register()];

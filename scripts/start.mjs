@@ -1,0 +1,5 @@
+import { ensureBuilt, ensureInstalled } from './prepare-clone.mjs';
+
+ensureInstalled();
+ensureBuilt();
+await import('../dist/server/cli.js');

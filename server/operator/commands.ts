@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Command } from 'commander';
+
+import { setPassword } from '../accounts/setPassword';
+import { findUserByEmail } from '../accounts/users';
+import { withContext } from '../context';
+import { backUp, restore } from './backup';
+
+export const operatorCommands = (program: Command): void => {
+  program
+    .command('backup <file>')
+    .description('write all data to a new file, also while the server runs')
+    .action((file: string) =>
+      withContext(async context => {
+        await backUp(context, file);
+        console.log(`Backed up to ${file}`);
+      }),
+    );
+
+  program
+    .command('restore <file>')
+    .description('load a backup; phones then send what it lacks')
+    .option('--replace', 'replace the accounts that the database holds')
+    .action((file: string, { replace }: { replace?: true }) =>
+      withContext(async context => {
+        const users = context.db.selectFrom('users').select('id').limit(1);
+        if (!replace && (await users.executeTakeFirst())) {
+          throw new Error(
+            'The database holds accounts. Add --replace to replace all of its data.',
+          );
+        }
+        await restore(context, file);
+        console.log(`Restored from ${file}`);
+      }),
+    );
+
+  program
+    .command('reset-password <email>')
+    .description('give an account a new password and sign out its devices')
+    .action((email: string) =>
+      withContext(async ({ db }) => {
+        const user = await findUserByEmail(db, email);
+        if (!user) {
+          throw new Error(`No account has the e-mail ${email}`);
+        }
+        const password = randomBytes(12).toString('base64url');
+        await setPassword(db, user.id, password);
+        console.log(`New password for ${user.email}: ${password}`);
+      }),
+    );
+};

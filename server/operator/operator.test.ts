@@ -1,0 +1,205 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { changeOf, PASSWORD, startServer } from '../testing';
+import { runCommand } from '../testing/command';
+
+let server;
+beforeEach(async () => {
+  server = await startServer({ onDisk: true });
+});
+afterEach(() => server.close());
+
+const inData = name => path.join(server.storage.env.DATA_DIR, name);
+const run = (...args) => runCommand(server.storage.env, ...args);
+const login = (target, email, password) =>
+  target.call('POST', '/auth/login', { email, password });
+
+/** What a phone sends on hearing of a restore: its own records, events first. */
+const resend = async device => {
+  const changes = ['events', 'costs', 'wishes'].flatMap(entity =>
+    [...device.held.values()]
+      .filter(record => record.ownerId === device.id)
+      .filter(
+        record =>
+          ({ events: 'startAt', costs: 'amount', wishes: 'phase' })[entity] in
+          record,
+      )
+      .map(record =>
+        changeOf(entity, record, Date.parse(record.updatedAt), {
+          resent: true,
+        }),
+      ),
+  );
+  return (await device.sync(changes)).results.map(
+    result => result.reason ?? result.status,
+  );
+};
+
+it('backs up under write load, and restores into an empty server', async () => {
+  const user = await server.register();
+  const early = await user.put('costs', { note: '晚餐' });
+  const image = {
+    path: 'a.jpg',
+    owner_id: user.id,
+    content_type: 'image/jpeg',
+    created_at: 1,
+    bytes: Buffer.from([0, 255, 1]),
+  };
+  await server.context.db.insertInto('media').values(image).execute();
+
+  let backup;
+  run('backup', inData('one.backup')).then(result => (backup = result));
+  while (!backup) {
+    const event = user.make('events');
+    const cost = user.make('costs', { eventId: event.id });
+    await user.sync([changeOf('events', event, 1), changeOf('costs', cost, 1)]);
+  }
+  expect(backup).toMatchObject({ code: 0, stderr: '' });
+  expect(readdirSync(inData('')).filter(name => name.startsWith('.'))).toEqual(
+    [],
+  );
+
+  const fresh = await startServer({ onDisk: true });
+  try {
+    const restored = await runCommand(
+      fresh.storage.env,
+      'restore',
+      inData('one.backup'),
+    );
+    expect(restored).toMatchObject({ code: 0, stderr: '' });
+    expect((await login(fresh, user.email, PASSWORD)).status).toBe(200);
+    const phone = await fresh.device(user);
+    await phone.sync();
+    const records = [...phone.held.values()];
+    expect(phone.held.get(early.id)).toEqual(early);
+    expect(records.filter(record => record.eventId)).toHaveLength(
+      records.filter(record => record.startAt).length,
+    );
+    const media = await fresh.context.db
+      .selectFrom('media')
+      .selectAll()
+      .execute();
+    expect(media).toEqual([image]);
+  } finally {
+    await fresh.close();
+  }
+});
+
+it('overwrites nothing by mistake', async () => {
+  const user = await server.register();
+  const cost = await user.put('costs');
+  const file = await server.backup();
+  await expect(server.restore(inData('missing'))).rejects.toThrow(/ENOENT/);
+  for (const content of ['', 'not a database '.repeat(100)]) {
+    writeFileSync(inData('other'), content);
+    await expect(server.restore(inData('other'))).rejects.toThrow(
+      /not a backup/,
+    );
+  }
+  const [again, unasked] = await Promise.all([
+    run('backup', file),
+    run('restore', file),
+  ]);
+  expect(again).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/exists/),
+  });
+  expect(unasked).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/--replace/),
+  });
+  expect((await user.call('GET', `/costs/${cost.id}`)).body).toEqual(cost);
+});
+
+describe('after a restore', () => {
+  it('tells phones, and takes back a settled trip and an approved wish', async () => {
+    const [owner, partner] = await server.partners();
+    await owner.put('costs');
+    const file = await server.backup();
+
+    const event = await owner.put('events', { sharedWith: [partner.id] });
+    await owner.put('costs', { eventId: event.id });
+    await partner.put('costs', { eventId: event.id });
+    const wish = await owner.put('wishes', { phase: 'proposed' });
+    await partner.put('wishes', { ...wish, phase: 'approved' });
+    server.skip(1000);
+    await partner.put('events', { ...event, settled: true });
+    await Promise.all([owner.sync(), partner.sync()]);
+    const held = [new Map(owner.held), new Map(partner.held)];
+
+    await server.restore(file);
+    for (const [index, device] of [owner, partner].entries()) {
+      expect((await device.sync()).restored).toBe(true);
+      expect(await resend(device)).not.toContain('settled');
+      expect((await device.sync()).restored).toBeUndefined();
+      expect(device.held).toEqual(held[index]);
+    }
+    const newPhone = await server.device(owner);
+    await newPhone.sync();
+    expect(newPhone.held).toEqual(held[0]);
+  });
+
+  it('takes back what named a partner whose link was lost, unshared', async () => {
+    const [owner, partner] = [await server.register(), await server.register()];
+    const file = await server.backup();
+    await server.link(owner, partner);
+    const event = await owner.put('events', { sharedWith: [partner.id] });
+    await owner.put('costs', { eventId: event.id, payerId: partner.id });
+    await owner.sync();
+    await server.restore(file);
+    expect(await resend(owner)).toEqual(['applied', 'applied']);
+    expect(owner.held.get(event.id).sharedWith).toEqual([]);
+    expect((await partner.sync()).changes).toEqual([]);
+  });
+
+  it('still locks a settled event against newer costs, and gives nobody their partner’s records', async () => {
+    const [owner, partner] = await server.partners();
+    const settled = await owner.put('events', { settled: true });
+    const file = await server.backup();
+    const lost = await owner.put('events', { sharedWith: [partner.id] });
+    await server.restore(file);
+    const resent = (entity, record) =>
+      changeOf(entity, record, server.now() + 1000, { resent: true });
+
+    const late = await owner.sync([
+      resent('costs', owner.make('costs', { eventId: settled.id })),
+    ]);
+    expect(late.results[0].reason).toBe('settled');
+    const taken = await partner.sync([resent('events', lost)]);
+    expect(taken.results[0].reason).toBe('forbidden');
+    expect(taken.changes).toEqual([]);
+  });
+});
+
+it('resets a password and signs out its devices', async () => {
+  const user = await server.register({ email: 'ana@example.com' });
+  const [reset, unknown] = await Promise.all([
+    run('reset-password', ' Ana@Example.com'),
+    run('reset-password', 'nobody@example.com'),
+  ]);
+  expect(unknown).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/No account/),
+  });
+  const password = reset.stdout.trim().split(' ').pop();
+  expect((await login(server, user.email, password)).status).toBe(200);
+  expect((await login(server, user.email, PASSWORD)).status).toBe(401);
+  expect((await user.call('GET', '/account')).status).toBe(401);
+});
+
+it('names a wrong setting, and a port that is taken', async () => {
+  const { env } = server.storage;
+  const [wrong, taken] = await Promise.all([
+    runCommand({ ...env, PORT: 'eighty' }),
+    runCommand({ ...env, PORT: new URL(server.url).port }),
+  ]);
+  expect(wrong).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^PORT: /),
+  });
+  expect(taken).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/in use/),
+  });
+});

@@ -1,0 +1,306 @@
+import { changeOf, deletionOf, startServer } from '../testing';
+import { maySeeImage } from './images';
+
+let server;
+let a;
+let b;
+let event;
+let clock;
+
+const tick = () => (clock += 1);
+const save = (entity, record, extras) =>
+  changeOf(entity, record, tick(), extras);
+const edit = (entity, record, patch, extras) =>
+  save(
+    entity,
+    { ...record, ...patch },
+    { fields: Object.keys(patch), ...extras },
+  );
+const remove = (entity, record) => deletionOf(entity, record, tick());
+const send = async (device, ...changes) =>
+  (await device.sync(changes)).results
+    .map(({ status, reason }) => reason ?? status)
+    .join(' ');
+const addCost = async (user, fields) => {
+  const cost = user.make('costs', {
+    eventId: event.id,
+    amount: 2000,
+    ...fields,
+  });
+  expect(await send(user, save('costs', cost))).toBe('applied');
+  return cost;
+};
+const syncBoth = () => Promise.all([a.sync(), b.sync()]);
+const idsOf = records => [...records].map(({ id }) => id).sort();
+const expectHeld = async (device, ...records) => {
+  const newPhone = await server.device(device);
+  await Promise.all([device.sync(), newPhone.sync()]);
+  expect(idsOf(device.held.values())).toEqual(idsOf(records));
+  expect(newPhone.held).toEqual(device.held);
+};
+
+beforeAll(async () => {
+  server = await startServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  clock = Date.now() - 60_000;
+  [a, b] = await server.partners();
+  event = a.make('events', { sharedWith: [b.id] });
+  await a.sync([save('events', event)]);
+});
+
+describe('a shared event', () => {
+  it.each([
+    [
+      'unsharing',
+      () => edit('events', event, { sharedWith: [] }),
+      () => [event],
+    ],
+    ['deleting', () => remove('events', event), () => []],
+  ])(
+    '%s takes its costs away, and undoing that delivers them again',
+    async (_, change, left) => {
+      const [mine, theirs] = [await addCost(a), await addCost(b)];
+      await expectHeld(b, event, mine, theirs);
+      await a.sync([change()]);
+      await expectHeld(a, ...left(), mine);
+      await expectHeld(b, theirs);
+      await a.sync([save('events', event)]);
+      await expectHeld(a, event, mine, theirs);
+      await expectHeld(b, event, mine, theirs);
+    },
+  );
+
+  it('loses a cost that is moved or deleted', async () => {
+    const [moved, deleted] = [await addCost(a), await addCost(a)];
+    await b.sync();
+    await a.sync([
+      save('costs', { ...moved, eventId: null }),
+      remove('costs', deleted),
+    ]);
+    await expectHeld(b, event);
+  });
+
+  it.each([[[]], [['deleted']]])(
+    'is not reshared by a stale rename %j',
+    async deleted => {
+      await a.sync([
+        edit('events', event, { sharedWith: [] }),
+        ...deleted.map(() => remove('events', event)),
+      ]);
+      expect(await send(a, edit('events', event, { title: 'Renamed' }))).toBe(
+        'applied',
+      );
+      expect(a.held.get(event.id)).toMatchObject({
+        title: 'Renamed',
+        sharedWith: [],
+      });
+      await expectHeld(b);
+    },
+  );
+
+  it('shows an image only through a cost of its uploader', async () => {
+    const image = { path: 'receipt.jpg', owner_id: a.id };
+    const seen = () => maySeeImage(server.context.db, b.id, image);
+    await addCost(b, { imagePath: image.path });
+    expect(await seen()).toBe(false);
+    await addCost(a, { imagePath: image.path });
+    expect(await seen()).toBe(true);
+    await a.call('DELETE', '/partner');
+    expect(await seen()).toBe(false);
+  });
+});
+
+describe('settling', () => {
+  const settle = (settled, extras) =>
+    edit('events', event, { settled }, extras);
+
+  it('locks the costs and the event for both, until it is unsettled', async () => {
+    const [mine, theirs] = [await addCost(a), await addCost(b)];
+    const loose = await addCost(a, { eventId: null });
+    expect(await send(b, settle(true))).toBe('applied');
+    const attempts = () => [
+      save('costs', a.make('costs', { eventId: event.id })),
+      save('costs', { ...loose, eventId: event.id }),
+      save('costs', { ...mine, amount: 1 }),
+      save('costs', { ...mine, eventId: null }),
+      remove('costs', mine),
+      edit('events', event, { sharedWith: [] }),
+      remove('events', event),
+    ];
+    expect(await send(a, ...attempts())).toBe(
+      Array(7).fill('settled').join(' '),
+    );
+    expect((await b.call('DELETE', `/costs/${theirs.id}`)).status).toBe(409);
+    const locks = () =>
+      [mine, theirs, loose].map(({ id }) => a.held.get(id).locked);
+    expect(locks()).toEqual([true, true, false]);
+
+    await a.sync([settle(false)]);
+    expect(locks()).toEqual([false, false, false]);
+    expect(await send(a, ...attempts())).toBe(
+      Array(7).fill('applied').join(' '),
+    );
+  });
+
+  it('tells a partner who edited offline, gives them the stored copy, and lets later edits through', async () => {
+    const cost = await addCost(b);
+    const offline = [
+      save('costs', { ...cost, amount: 1 }),
+      save('costs', b.make('costs')),
+    ];
+    await a.sync([settle(true)]);
+    expect(await send(b, ...offline)).toBe('settled applied');
+    expect(b.held.get(cost.id)).toMatchObject({ amount: 2000, locked: true });
+  });
+
+  it('is rejected when a cost arrived after the balances were shown', async () => {
+    const shown = net => ({
+      balances: [
+        { currency: 'JPY', userId: a.id, net },
+        { currency: 'JPY', userId: b.id, net: -net },
+      ],
+    });
+    await addCost(a);
+    const offline = settle(true, shown(1000));
+    await addCost(b, { amount: 600 });
+    expect(await send(a, offline)).toBe('balancesChanged');
+    expect(a.held.get(event.id).settled).toBe(false);
+    const more = save(
+      'costs',
+      a.make('costs', { eventId: event.id, amount: 200 }),
+    );
+    expect(await send(a, more, settle(true, shown(800)))).toBe(
+      'applied applied',
+    );
+  });
+
+  it.each([
+    ['after', 1, ['settled']],
+    ['before', -1, ['settled']],
+    ['before a whole copy of', -1, undefined],
+  ])('survives a rename stamped %s it', async (_, offset, fields) => {
+    clock += 10;
+    await b.sync([settle(true, { fields })]);
+    clock += offset - 1;
+    await a.sync([edit('events', event, { title: 'Renamed' })]);
+    await b.sync();
+    for (const device of [a, b]) {
+      expect(device.held.get(event.id)).toMatchObject({
+        title: 'Renamed',
+        settled: true,
+      });
+    }
+  });
+
+  it('is all that a partner may change', async () => {
+    expect(
+      await send(b, edit('events', event, { settled: true, title: 'Mine' })),
+    ).toBe('forbidden');
+    expect((await b.put('events', { ...event, settled: true })).ownerId).toBe(
+      a.id,
+    );
+  });
+});
+
+describe('wishes', () => {
+  it.each([
+    ['a:proposed b:approved a:planned a:done', 'applied', 'done', true],
+    ['a:proposed b:idea', 'applied', 'idea', false],
+    ['a:proposed b:approved a:idea', 'applied', 'idea', false],
+    ['a:proposed a:approved', 'partnerApproves', 'proposed', false],
+    ['a:proposed a:planned', 'partnerApproves', 'proposed', false],
+    ['a:proposed b:done', 'partnerApproves', 'proposed', false],
+    ['b:approved', 'partnerApproves', 'idea', false],
+  ])('%s', async (moves, last, phase, isApproved) => {
+    const wish = a.make('wishes', { approvedBy: b.id });
+    let status = await send(a, save('wishes', wish));
+    for (const [who, to] of moves.split(' ').map(move => move.split(':'))) {
+      status = await send({ a, b }[who], edit('wishes', wish, { phase: to }));
+    }
+    await syncBoth();
+    expect(status).toBe(last);
+    expect(a.held.get(wish.id)).toMatchObject({
+      phase,
+      approvedBy: isApproved ? b.id : null,
+    });
+    expect(b.held.get(wish.id)).toEqual(a.held.get(wish.id));
+  });
+
+  it('cannot start approved, but comes back approved by Undo', async () => {
+    const wish = a.make('wishes', { phase: 'approved', approvedBy: b.id });
+    expect(await send(a, save('wishes', wish))).toBe('partnerApproves');
+    await a.sync([save('wishes', { ...wish, phase: 'proposed' })]);
+    await b.sync([edit('wishes', wish, { phase: 'approved' })]);
+    expect(await send(a, remove('wishes', wish), save('wishes', wish))).toBe(
+      'applied applied',
+    );
+    expect(a.held.get(wish.id).approvedBy).toBe(b.id);
+  });
+
+  it('goes straight to Planned without a partner, and reaches a later one', async () => {
+    const [alone, later] = [await server.register(), await server.register()];
+    const wish = await alone.put('wishes', { phase: 'planned' });
+    await later.sync();
+    await server.link(alone, later);
+    await expectHeld(later, wish);
+    expect((await alone.put('wishes', { ...wish, phase: 'done' })).phase).toBe(
+      'done',
+    );
+  });
+});
+
+describe('unlinking', () => {
+  it('leaves each their own records, editable, and linking again shares no event', async () => {
+    const splits = [{ mode: 'percent', userId: a.id, percent: 100 }];
+    const [mine, theirs] = [
+      await addCost(a),
+      await addCost(b, { payerId: a.id, splits }),
+    ];
+    const wish = await b.put('wishes');
+    await a.sync([edit('events', event, { settled: true })]);
+    await syncBoth();
+    const { updatedAt } = a.held.get(event.id);
+
+    await b.call('DELETE', '/partner');
+    await expectHeld(a, event, mine);
+    await expectHeld(b, theirs, wish);
+    expect(a.held.get(event.id)).toMatchObject({ sharedWith: [], updatedAt });
+    expect(b.held.get(theirs.id).locked).toBe(false);
+    expect(
+      await send(
+        b,
+        save('costs', { ...theirs, amount: 1 }),
+        remove('costs', theirs),
+        save('costs', theirs),
+        edit('events', event, { settled: false }),
+      ),
+    ).toBe('applied applied applied forbidden');
+    expect(
+      await send(
+        a,
+        edit('events', event, { settled: false }),
+        save('costs', { ...mine, amount: 1 }),
+      ),
+    ).toBe('applied applied');
+
+    await server.link(a, b);
+    await expectHeld(a, event, mine, wish);
+    await expectHeld(b, theirs, wish);
+  });
+
+  it('by deleting the account turns no queued edit into a record of the partner’s', async () => {
+    const wish = await a.put('wishes', { phase: 'proposed' });
+    const theirs = await addCost(b);
+    await a.call('DELETE', '/account');
+    expect(
+      await send(
+        b,
+        edit('events', event, { settled: true }),
+        edit('wishes', wish, { phase: 'idea' }),
+      ),
+    ).toBe('forbidden forbidden');
+    await expectHeld(b, theirs);
+  });
+});
