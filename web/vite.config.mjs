@@ -1,17 +1,35 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 
 import aliases from '../aliases.js';
+
+/** Our own source, and the libraries that hold worklets or take our styles. */
+const NEEDS_BABEL =
+  /^(?!.*\/node_modules\/react-native)|\/node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
+
+const BABEL_PLUGINS = [
+  // Relative to Vite's root, which is this folder.
+  ['react-native-unistyles/plugin', { root: '../app' }],
+  'react-native-worklets/plugin',
+];
 
 /** Skia imports a part of React Native that react-native-web keeps elsewhere. */
 const skiaAssets = {
   name: 'skia-assets',
   config: () => ({
     resolve: {
-      alias: {
-        'react-native/Libraries/Image/AssetRegistry':
-          'react-native-web/dist/modules/AssetRegistry/index.js',
-      },
+      // As a list, so that it goes before the alias of all of React Native.
+      alias: [
+        {
+          find: 'react-native/Libraries/Image/AssetRegistry',
+          replacement: fileURLToPath(
+            import.meta
+              .resolve('react-native-web/dist/modules/AssetRegistry/index.js'),
+          ),
+        },
+      ],
     },
   }),
 };
@@ -22,12 +40,7 @@ export default defineConfig({
   resolve: { alias: aliases },
   plugins: [
     rnw({
-      babel: {
-        plugins: [
-          ['react-native-unistyles/plugin', { root: 'app' }],
-          'react-native-worklets/plugin',
-        ],
-      },
+      babel: id => ({ plugins: NEEDS_BABEL.test(id) ? BABEL_PLUGINS : [] }),
     }),
     skiaAssets,
   ],
