@@ -74,8 +74,3 @@ export const reachOf = (period: Period): DayRange =>
         to: monthRange(addMonths(period.anchor, MONTHS_AHEAD)).to,
       }
     : rangeOf(period);
-
-export const sumOver = (
-  { months }: Column,
-  valueOf: (month: Month) => number | undefined,
-): number => months.reduce((sum, month) => sum + (valueOf(month) ?? 0), 0);

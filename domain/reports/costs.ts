@@ -22,9 +22,11 @@ import {
   totalsBy,
 } from './spending';
 
-export type RankedCategory = {
+export type RankedCategory = Pick<
+  Total,
+  'amount' | 'currency' | 'approximate'
+> & {
   category: string;
-  amount: number;
   /** Of the total, from 0 to 1. */
   share: number;
   change: Change | null;
@@ -77,6 +79,10 @@ export const costSummary = (
     categories: largestFirst(amounts).map(([category, amount]) => ({
       category,
       amount,
+      currency: spent.currency,
+      approximate:
+        spent.approximate &&
+        spendingOf(ledger, viewer, { ...subject, range, category }).approximate,
       share: amount / (spent.amount || 1),
       change: compares
         ? changeOf(amount, before.byCategory.get(category) ?? 0)

@@ -1,7 +1,12 @@
-import { type Month, monthOf } from '../dates/days';
+import {
+  dayOf,
+  type DayRange,
+  isWithin,
+  type Month,
+  monthOf,
+} from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { labelsOf } from './match';
-import { addTo } from './spending';
 
 export type Measure = { value: number; unit: string };
 
@@ -13,12 +18,11 @@ export type Dimension = {
   isNumeric: boolean;
 };
 
+/** The values given in one unit. */
 export type MeasureSum = {
   unit: string;
-  total: number;
-  byMonth: Map<Month, number>;
-  /** What each event adds, by its id. */
-  byEvent: Map<string, number>;
+  months: Set<Month>;
+  rows: { event: LifeEvent; value: number }[];
 };
 
 const GROUPED = /^([-+]?[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?) ?(\D*)$/;
@@ -79,16 +83,29 @@ export const measureSums = (
   const sums = new Map<string, MeasureSum>();
   for (const { event, value, ...measure } of measures) {
     const unit = units.length === 1 ? units[0] : measure.unit;
-    const sum = sums.get(unit) ?? {
+    const sum: MeasureSum = sums.get(unit) ?? {
       unit,
-      total: 0,
-      byMonth: new Map(),
-      byEvent: new Map(),
+      months: new Set(),
+      rows: [],
     };
     sums.set(unit, sum);
-    sum.total += value;
-    addTo(sum.byMonth, monthOf(event.startAt), value);
-    addTo(sum.byEvent, event.id, value);
+    sum.months.add(monthOf(event.startAt));
+    sum.rows.push({ event, value });
   }
-  return [...sums.values()].sort((a, b) => b.byEvent.size - a.byEvent.size);
+  return [...sums.values()].sort((a, b) => b.rows.length - a.rows.length);
+};
+
+/** The sum for the events that start in a range, and their ids. */
+export const sumWithin = (
+  { unit, rows }: MeasureSum,
+  range: DayRange,
+): Measure & { ids: string[] } => {
+  const within = rows.filter(({ event }) =>
+    isWithin(dayOf(event.startAt), range),
+  );
+  return {
+    unit,
+    value: within.reduce((sum, { value }) => sum + value, 0),
+    ids: [...new Set(within.map(({ event }) => event.id))],
+  };
 };

@@ -11,12 +11,7 @@ import type { LifeEvent } from '../entities/event';
 import { costsByEvent } from '../ledger/links';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import {
-  type CostedEvent,
-  costedEvents,
-  eventDays,
-  isCostKnown,
-} from './events';
+import { costedEvents, eventDays, isCostKnown } from './events';
 import { typicalOf } from './pace';
 import { daysOf, ALL_TIME } from './period';
 import type { Counting } from './query';
@@ -34,8 +29,8 @@ export type EventSlice = {
 export type Standing = {
   /** 1 is the dearest. */
   rank: number;
-  /** This event and the past ones of its kind whose cost is known, dearest first. */
-  peers: CostedEvent[];
+  /** This event and the past ones of its kind whose cost is known. */
+  count: number;
   /** The median of the others. */
   typical: number;
 };
@@ -93,8 +88,8 @@ export const standingOf = (
   if (!isCostKnown(own) || typical === null) {
     return null;
   }
-  const peers = [own, ...others].sort((a, b) => b.cost.amount - a.cost.amount);
-  return { rank: peers.indexOf(own) + 1, peers, typical };
+  const dearer = others.filter(({ cost }) => cost.amount > own.cost.amount);
+  return { rank: dearer.length + 1, count: others.length + 1, typical };
 };
 
 /** The currencies that an event was paid in, other than `home`. */

@@ -15,7 +15,7 @@ import { typicalOf } from './pace';
 import { ALL_TIME, upTo } from './period';
 import type { Conditions, Counting } from './query';
 import { eventsOf } from './records';
-import { sumTotals, type Total, totalsBy } from './spending';
+import { emptyTotal, sumTotals, type Total, totalsBy } from './spending';
 
 /** An event with all that it cost, whenever that was paid. */
 export type CostedEvent = { event: LifeEvent; cost: Total };
@@ -68,7 +68,7 @@ export const costedEvents = (
     { basis, currency, anyEvent: true },
     line => line.event,
   );
-  const nothing = sumTotals([], currency);
+  const nothing = emptyTotal(currency);
   return pastEvents(ledger, viewer, query).map(event => ({
     event,
     cost: totals.get(event) ?? nothing,

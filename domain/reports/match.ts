@@ -68,3 +68,13 @@ export const projectTest = (
 /** The category that a query asks for, as costs are grouped. */
 export const categoryOf = ({ category }: Conditions): string | undefined =>
   category ? categoryKey(category) : undefined;
+
+/** What a query asks of a category's key, or null if it asks nothing. */
+export const categoryTest = (query: Conditions): Test<string> | null => {
+  const only = categoryOf(query);
+  const except = query.exceptCategories?.map(categoryKey);
+  return allOf<string>([
+    only && (key => key === only),
+    except && (key => !except.includes(key)),
+  ]);
+};

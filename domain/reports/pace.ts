@@ -31,6 +31,8 @@ export type Pace = {
   standing: (Change & { verdict: 'above' | 'usual' | 'below' }) | null;
   /** Spent so far, plus what the remaining days usually cost. */
   projection: number | null;
+  /** The way to the projection by day, from today on. Empty without one. */
+  course: (number | null)[];
 };
 
 export const typicalOf = (amounts: number[]): number | null =>
@@ -104,6 +106,11 @@ export const paceOf = (
   const now = elapsed - 1;
   const projects =
     elapsed > 0 && elapsed < length && earlier.length >= MONTHS_TO_PROJECT;
+  const course = (projects ? usual : []).map((_, index) =>
+    index < now
+      ? null
+      : running[now] + usualOf(sums => sums[index] - sums[now]),
+  );
   return {
     running,
     usual,
@@ -112,8 +119,7 @@ export const paceOf = (
       elapsed > 0 && earlier.length > 0
         ? standingOf(running[now], usual[now])
         : null,
-    projection: projects
-      ? running[now] + usualOf(sums => sums[length - 1] - sums[now])
-      : null,
+    projection: course[length - 1] ?? null,
+    course,
   };
 };

@@ -20,6 +20,7 @@ export type Query = {
   /** Costs: count each once, on its date, rather than by prorated shares. */
   onDate?: true;
   category?: string;
+  exceptCategories?: string[];
   weekday?: Weekday;
   eventId?: string;
   /** Any of these events. */

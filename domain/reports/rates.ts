@@ -3,6 +3,8 @@ import { digitsOf } from '../money/currency';
 
 type Rates = LifeEvent['rates'];
 
+export const RATE_DECIMALS = 8;
+
 /** What one whole unit of `from` is worth in `to`. A rate serves both ways. */
 export const rateOf = (
   rates: Rates,

@@ -1,11 +1,18 @@
-import { type Day, dayOf, isWithin, weekdayOf } from '../dates/days';
+import {
+  type Day,
+  dayOf,
+  type DayRange,
+  monthOf,
+  isWithin,
+  weekdayOf,
+} from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { eventOf } from '../ledger/links';
-import { type Ledger, rowsWithin } from '../ledger/table';
+import { type Ledger, rowsWithin, shelvesOf } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { isVisible, outcomeOf, seriesOf, visibleTasks } from '../tasks/outcome';
+import { isVisible, outcomeOf, seriesOf } from '../tasks/outcome';
 import { allOf, among, eventTest, projectTest, type Test } from './match';
 import { ALL_TIME } from './period';
 import type { Conditions, Query } from './query';
@@ -46,6 +53,16 @@ export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
     ],
   );
 
+/** A task done in another month than it was due is marked, so the rest are found by their month. */
+const doneAround = (ledger: Ledger, { from, to }: DayRange): Task[] =>
+  shelvesOf(ledger.tasks)
+    .filter(
+      ({ month, mark }) =>
+        mark === 'spread' ||
+        (!mark && month >= monthOf(from) && month <= monthOf(to)),
+    )
+    .flatMap(({ shelf }) => shelf.rows);
+
 /** By the day that they are due, or with `done` the day that they were done. */
 export const tasksOf = (
   ledger: Ledger,
@@ -59,7 +76,7 @@ export const tasksOf = (
     return Boolean(event && isEvent?.(event));
   };
   return newestFirst(
-    done ? visibleTasks(ledger.tasks) : rowsWithin(ledger, 'tasks', range),
+    done ? doneAround(ledger, range) : rowsWithin(ledger, 'tasks', range),
     query,
     task => (done && task.doneAt) || task.dueAt,
     [

@@ -11,7 +11,7 @@ import {
 import { type Ledger, shelvesOf } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { type Line, type Page, pagesOf, type Sum } from './lines';
-import { allOf, among, categoryOf, eventTest, projectTest } from './match';
+import { allOf, among, categoryTest, eventTest, projectTest } from './match';
 import { ALL_TIME, daysOf } from './period';
 import type { Conditions } from './query';
 
@@ -46,11 +46,11 @@ export const scanCosts = (
     currency: query.currency ?? viewer.currency,
     onDate: Boolean(query.onDate),
   };
-  const category = categoryOf(query);
+  const isCategory = categoryTest(query);
   const isEvent = eventTest(query);
   const isListed = ids && among(ids);
   const isProject = projectId && projectTest(ledger, projectId);
-  const test = allOf<Line>([
+  const isLine = allOf<Line>([
     isEvent ? line => Boolean(line.event && isEvent(line.event)) : undefined,
     isListed && (line => isListed(line.cost)),
     isProject && (line => isProject(line.cost)),
@@ -76,16 +76,19 @@ export const scanCosts = (
   const scanPage = ({ month, lines, sums }: Page): void => {
     const isCut =
       (cutsFirst && month === first) || (cutsLast && month === last);
-    if (visitSum && !test && !isCut) {
+    if (visitSum && !isLine && !isCut) {
       for (const sum of sums) {
-        if (!category || sum.category === category) {
+        if (!isCategory || isCategory(sum.category)) {
           visitSum(sum, month, sum.mine, sum.total);
         }
       }
       return;
     }
     for (const line of lines) {
-      if ((category && line.category !== category) || (test && !test(line))) {
+      if (
+        (isCategory && !isCategory(line.category)) ||
+        (isLine && !isLine(line))
+      ) {
         continue;
       }
       const { days, mine, total, cost } = line;

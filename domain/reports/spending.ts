@@ -37,7 +37,7 @@ export const addTo = <Key>(
   sums.set(key, (sums.get(key) ?? 0) + amount);
 };
 
-const emptyTotal = (currency: string): Total => ({
+export const emptyTotal = (currency: string): Total => ({
   amount: 0,
   currency,
   approximate: false,

@@ -28,6 +28,8 @@ export type TaskRates = {
   onTime: number | null;
 };
 
+export type RoutineHistory = Routine & { rates: TaskRates };
+
 /** The outcomes that the completion rate is made of. */
 export const COUNTED_OUTCOMES: Outcome[] = ['onTime', 'late', 'overdue'];
 
@@ -41,7 +43,7 @@ export const sumTallies = (tallies: Iterable<Tally | undefined>): Tally => {
   return sum;
 };
 
-const tallyOf = (tasks: readonly Task[], today: string): Tally => {
+export const tallyOf = (tasks: readonly Task[], today: string): Tally => {
   const tally = sumTallies([]);
   for (const task of tasks) {
     tally[outcomeOf(task, today)] += 1;
@@ -95,7 +97,7 @@ export const routineHistories = (
   ledger: Ledger,
   { today }: Viewer,
   range: DayRange,
-): (Routine & { rates: TaskRates })[] =>
+): RoutineHistory[] =>
   routinesOf(ledger.tasks)
     .map(routine => {
       const occurrences = routine.occurrences.filter(

@@ -1,7 +1,7 @@
 export { type Bar, BarChart, type BarPart } from './BarChart/BarChart';
 export type { Axis, ColumnMark } from './Columns/Columns';
 export { DayCalendar, type DayValue } from './DayCalendar/DayCalendar';
-export { Donut } from './Donut/Donut';
+export { Donut, type Slice } from './Donut/Donut';
 export { DotChart } from './DotChart/DotChart';
 export type { LegendItem } from './Legend/Legend';
 export { type Line, LineChart } from './LineChart/LineChart';
@@ -9,5 +9,9 @@ export type { Mark } from './mark';
 export { type OutcomeMark, OutcomeStrip } from './OutcomeStrip/OutcomeStrip';
 export { SignLegend } from './OutcomeStrip/SignLegend';
 export type { Sign } from './OutcomeStrip/signs';
-export { RangeControl, usePeriodName } from './RangeControl/RangeControl';
+export {
+  periodName,
+  RangeControl,
+  usePeriodName,
+} from './RangeControl/RangeControl';
 export { RankedRow } from './RankedRow/RankedRow';

@@ -25,6 +25,8 @@ import { calendarLayout } from './layout';
 export type DayValue = Pick<Mark, 'text' | 'query'> & {
   value: number;
   color?: string;
+  /** From 0 to 4, in place of the value's quartile. */
+  level?: number;
 };
 
 /** A picked day's `key` is the day. */
@@ -78,7 +80,7 @@ export const DayCalendar = ({
       .map(({ box }, index) => ({
         box,
         mark: marks[index],
-        level: levelOf(marks[index].value),
+        level: marks[index].level ?? levelOf(marks[index].value),
       }));
     const side = size * 0.88;
     const square = (box: Box, fill: number): string =>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { format } from '@config/format';
 import { type Day, monthOf } from '@domain/dates/days';
@@ -13,69 +14,83 @@ import {
 } from '@domain/reports/period';
 
 import { IconButton } from '../../IconButton/IconButton';
-import { Segmented } from '../../Segmented/Segmented';
-import { Stack } from '../../Stack/Stack';
 import { Text } from '../../Text/Text';
+import { Touch } from '../../Touch/Touch';
+import { styles } from './styles';
 
 type RangeControlProps = {
   period: Period;
   today: Day;
   onChange: (period: Period) => void;
+  units?: readonly Period['unit'][];
 };
 
 /** `January 2027`, `2027` or `All time`. */
-export const usePeriodName = (): ((period: Period) => string) => {
-  const { t } = useTranslation();
-  return ({ unit, anchor }) => {
-    if (unit === 'all') {
-      return t('insights.range.all');
-    }
-    return unit === 'month'
-      ? format.month(anchor)
-      : t('insights.range.named', { year: anchor.slice(0, 4) });
-  };
-};
+export const periodName = ({ unit, anchor }: Period): string =>
+  unit === 'month'
+    ? format.month(anchor)
+    : t(`insights.range.shown.${unit}`, { year: anchor.slice(0, 4) });
+
+export const usePeriodName = (): typeof periodName => periodName;
 
 /** Month, year or all time, with back and forward. */
 export const RangeControl = ({
   period,
   today,
   onChange,
+  units = PERIOD_UNITS,
 }: RangeControlProps): ReactNode => {
-  const { t } = useTranslation();
-  const nameOf = usePeriodName();
-  const { unit } = period;
+  const { unit, anchor } = period;
+
+  const stepper = (step: -1 | 1): ReactNode =>
+    unit !== 'all' && (
+      <IconButton
+        icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
+        label={t(`insights.range.${step < 0 ? 'back' : 'forward'}.${unit}`)}
+        disabled={!canShift(period, step)}
+        onPress={() => onChange(shiftPeriod(period, step))}
+      />
+    );
 
   return (
-    <Stack gap={2}>
-      <Segmented
-        label={t('insights.range.label')}
-        options={PERIOD_UNITS.map(value => ({
-          value,
-          label: t(`insights.range.${value}`),
-        }))}
-        value={unit}
-        onChange={next => onChange(withUnit(period, next, monthOf(today)))}
-      />
-      {unit !== 'all' && (
-        <Stack row justify="space-between">
-          <IconButton
-            icon="chevron-back"
-            label={t(`insights.range.back.${unit}`)}
-            disabled={!canShift(period, -1)}
-            onPress={() => onChange(shiftPeriod(period, -1))}
-          />
-          <Text variant="heading" aria-live="polite">
-            {nameOf(period)}
-          </Text>
-          <IconButton
-            icon="chevron-forward"
-            label={t(`insights.range.forward.${unit}`)}
-            disabled={!canShift(period, 1)}
-            onPress={() => onChange(shiftPeriod(period, 1))}
-          />
-        </Stack>
-      )}
-    </Stack>
+    <View style={styles.control}>
+      <View style={styles.steps(unit !== 'all')}>
+        {stepper(-1)}
+        <Text
+          variant="strong"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}>
+          {t(`insights.range.shown.${unit}`, {
+            year: anchor.slice(0, 4),
+            month: format.monthShort(anchor),
+          })}
+        </Text>
+        {stepper(1)}
+      </View>
+      <View
+        role="radiogroup"
+        aria-label={t('insights.range.label')}
+        style={styles.units}>
+        {units.map(option => (
+          <Touch
+            key={option}
+            role="radio"
+            aria-checked={option === unit}
+            onPress={() => onChange(withUnit(period, option, monthOf(today)))}
+            style={styles.unit}>
+            <View style={styles.pill(option === unit)}>
+              <Text
+                variant="label"
+                tone={option === unit ? 'text' : 'muted'}
+                maxFontSizeMultiplier={1.3}>
+                {t(`insights.range.${option}`)}
+              </Text>
+            </View>
+          </Touch>
+        ))}
+      </View>
+    </View>
   );
 };

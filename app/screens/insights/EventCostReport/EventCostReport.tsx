@@ -1,7 +1,132 @@
 import type { ReactNode } from 'react';
 
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Stack, Text } from '@components';
+import { RankedRow } from '@components/charts';
+import { format } from '@config/format';
+import { lengthOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
+import { largestFirst } from '@domain/reports/costs';
+import {
+  costPerDay,
+  foreignCurrencies,
+  slicesOf,
+  standingOf,
+} from '@domain/reports/eventCost';
+import { eventDays } from '@domain/reports/events';
+import { changeOf } from '@domain/reports/period';
+import {
+  eventTotal,
+  inPaidCurrency,
+  spendingOf,
+} from '@domain/reports/spending';
+import { useCategories } from '@hooks/useCategories';
+
+import { ChartCard } from '../ChartCard/ChartCard';
+import { BasisSwitch } from '../CountingSwitch/CountingSwitch';
+import { useReport } from '../useReport';
+import { amountText, changeSentence } from '../words';
+import { DayBars } from './DayBars';
+import { RateRow } from './RateRow';
 
 type EventCostReportProps = { event: LifeEvent };
 
-export const EventCostReport = (_: EventCostReportProps): ReactNode => null;
+/** An event's rates, where it stands among its kind, and its cost by category and per day. */
+export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const categories = useCategories();
+  const report = useReport();
+  const { ledger, viewer } = report;
+  const { basis } = report.counting;
+
+  const total = inPaidCurrency(eventTotal(ledger, viewer, event, { basis }));
+  if (total.amount === 0 && !total.isShared) {
+    return null;
+  }
+
+  const counting = { basis, currency: total.currency };
+  const query = { of: 'costs', ...counting, eventId: event.id } as const;
+  const ranked = largestFirst(spendingOf(ledger, viewer, query).byCategory);
+  const slices = slicesOf(ledger, viewer, event, counting);
+  const standing = standingOf(ledger, viewer, event, counting);
+  const isLong = lengthOf(eventDays(event)) > 1;
+
+  return (
+    <Stack gap={12}>
+      {foreignCurrencies(ledger, event, viewer.currency).map(from => (
+        <RateRow
+          key={from}
+          event={event}
+          from={from}
+          to={viewer.currency}
+          isOwn={event.ownerId === viewer.userId}
+        />
+      ))}
+      {total.isShared && <BasisSwitch report={report} />}
+      {standing && (
+        <ChartCard
+          title={t(`insights.event.among.${event.kind}`)}
+          link={{
+            label: t('insights.event.compare'),
+            onPress: () =>
+              navigation.dispatch(
+                StackActions.push('EventGroup', {
+                  title: t(`insights.kinds.${event.kind}`),
+                  conditions: { eventKind: event.kind },
+                }),
+              ),
+          }}>
+          <Text variant="strong">
+            {changeSentence(
+              changeOf(total.amount, standing.typical),
+              total.currency,
+              t(`insights.event.typical.${event.kind}`),
+            )}
+          </Text>
+          <Text tone="muted">
+            {t('insights.event.rank', {
+              rank: format.number(standing.rank),
+              number: format.number(standing.count),
+              typical: format.money(standing.typical, total.currency),
+            })}
+          </Text>
+        </ChartCard>
+      )}
+      {ranked.length > 0 && (
+        <ChartCard title={t('insights.costs.byCategory')}>
+          {ranked.map(([category, amount]) => (
+            <RankedRow
+              key={category}
+              title={categories.label(category)}
+              text={amountText(amount, total)}
+              share={amount / ranked[0][1]}
+              color={categories.color(category)}
+              onPress={() =>
+                navigation.navigate('Records', {
+                  title: categories.label(category),
+                  query: { ...query, category },
+                })
+              }
+            />
+          ))}
+        </ChartCard>
+      )}
+      {slices.length > 1 && total.amount > 0 && (
+        <ChartCard
+          title={t('insights.event.perDay')}
+          hint={
+            isLong
+              ? t('insights.event.aDay', {
+                  amount: amountText(costPerDay(event, total.amount), total),
+                })
+              : undefined
+          }>
+          <DayBars slices={slices} total={total} query={query} />
+        </ChartCard>
+      )}
+    </Stack>
+  );
+};

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+export const styles = StyleSheet.create(theme => ({
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -6,
+  },
+  steps: (hasArrows: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: theme.touch,
+    marginLeft: hasArrows ? -12 : 4,
+  }),
+  name: { minWidth: 72, marginHorizontal: -4 },
+  units: { flexDirection: 'row' },
+  unit: {
+    minWidth: theme.touch,
+    minHeight: theme.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pill: (isChosen: boolean) => ({
+    paddingHorizontal: 9,
+    paddingVertical: 6,
+    borderRadius: theme.radius.pill,
+    backgroundColor: isChosen ? theme.colors.group : 'transparent',
+  }),
+}));

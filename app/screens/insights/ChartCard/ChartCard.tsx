@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { Card, Icon, Stack, Text, Touch } from '@components';
+
+import { styles } from './styles';
+
+type ChartCardProps = {
+  title: string;
+  hint?: string;
+  /** Makes the title a way to the full report. */
+  link?: { label: string; onPress: () => void };
+  children: ReactNode;
+};
+
+export const ChartCard = ({
+  title,
+  hint,
+  link,
+  children,
+}: ChartCardProps): ReactNode => (
+  <Card>
+    <Stack gap={0}>
+      <Stack row justify="space-between">
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        {link && (
+          <Touch
+            aria-label={`${link.label}: ${title}`}
+            onPress={link.onPress}
+            style={styles.link}>
+            <Text variant="label" tone="accentText">
+              {link.label}
+            </Text>
+            <Icon name="chevron-forward" size={16} tone="accentText" />
+          </Touch>
+        )}
+      </Stack>
+      {!!hint && (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+    {children}
+  </Card>
+);

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { type Bar, BarChart } from '@components/charts';
+import { format } from '@config/format';
+import type { EventSlice } from '@domain/reports/eventCost';
+import type { Query } from '@domain/reports/query';
+import type { Total } from '@domain/reports/spending';
+
+import { moneyAxis } from '../columnMarks';
+import { amountText, rangeName } from '../words';
+
+type DayBarsProps = {
+  slices: readonly EventSlice[];
+  total: Total;
+  query: Query;
+};
+
+/** An event's cost day by day, with what was paid before and after it. */
+export const DayBars = ({ slices, total, query }: DayBarsProps): ReactNode => {
+  const { t } = useTranslation();
+
+  const namesOf = ({
+    when,
+    range,
+  }: EventSlice): Pick<Bar, 'title' | 'tick'> => {
+    if (when === 'day') {
+      return {
+        title: format.fullDate(range.from),
+        tick: format.monthDay(range.from),
+      };
+    }
+    return when === 'month'
+      ? { title: rangeName(range), tick: format.monthShort(range.from) }
+      : {
+          title: t(`insights.event.paid.${when}`),
+          tick: t(`insights.event.${when}`),
+        };
+  };
+  const bars = slices.map((slice): Bar => ({
+    ...namesOf(slice),
+    key: slice.range.from,
+    text: amountText(slice.amount, total),
+    query: slice.amount > 0 ? { ...query, range: slice.range } : undefined,
+    parts: [{ value: slice.amount }],
+  }));
+  const dearest = slices.reduce((most, slice) =>
+    slice.amount > most.amount ? slice : most,
+  );
+
+  return (
+    <BarChart
+      bars={bars}
+      axis={moneyAxis(total.currency)}
+      height={140}
+      initialKey={dearest.range.from}
+    />
+  );
+};

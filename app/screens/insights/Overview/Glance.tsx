@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Icon, type IconName, Stack, Text } from '@components';
+import type { CostSummary } from '@domain/reports/costs';
+import { pastEvents } from '@domain/reports/events';
+import { rangeOf } from '@domain/reports/period';
+import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
+
+import { Lead } from '../Lead/Lead';
+import { spendingLead } from '../spendingLead';
+import type { Report } from '../useReport';
+import { countText } from '../words';
+
+type GlanceProps = { report: Report; summary: CostSummary };
+
+/** The range at a glance: what was spent, and what was done. */
+export const Glance = ({ report, summary }: GlanceProps): ReactNode => {
+  const { t } = useTranslation();
+  const { ledger, viewer, period } = report;
+  const { change, ahead, ...lead } = spendingLead(report, summary);
+  const range = rangeOf(period);
+  const { done } = ratesOf(
+    sumTallies(talliesByMonth(ledger, viewer, range).values()),
+  );
+  const facts: [IconName, string][] = [
+    [
+      'calendar-outline',
+      countText('events', pastEvents(ledger, viewer, { range }).length),
+    ],
+    [
+      'checkmark-circle-outline',
+      t('insights.tasks.done', { tasks: countText('tasks', done) }),
+    ],
+  ];
+
+  return (
+    <Lead {...lead} lines={[change, ahead]}>
+      <Stack row wrap gap={14}>
+        {facts.map(([icon, text]) => (
+          <Stack key={icon} row gap={5}>
+            <Icon name={icon} size={18} />
+            <Text variant="label">{text}</Text>
+          </Stack>
+        ))}
+      </Stack>
+    </Lead>
+  );
+};

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { OutcomeStrip, type Sign } from '@components/charts';
+import { format } from '@config/format';
+import { type Day, dayOf, type DayRange } from '@domain/dates/days';
+import { COUNTED_OUTCOMES, type RoutineHistory } from '@domain/reports/tasks';
+import { type Outcome, outcomeOf } from '@domain/tasks/outcome';
+
+import { ChartCard } from '../ChartCard/ChartCard';
+import { doneText, joined } from '../words';
+
+type RoutineCardProps = {
+  routine: RoutineHistory;
+  range: DayRange;
+  today: Day;
+};
+
+export const SIGNS: Record<Outcome, Sign> = {
+  onTime: 'good',
+  late: 'late',
+  skipped: 'none',
+  overdue: 'bad',
+  open: 'open',
+};
+
+/** A month of a daily routine. */
+const MOST_SHOWN = 31;
+
+export const RoutineCard = ({
+  routine: { seriesId, latest, occurrences, rates, ended },
+  range,
+  today,
+}: RoutineCardProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { title } = latest;
+
+  const openAll = (): void =>
+    navigation.navigate('Records', {
+      title,
+      query: {
+        of: 'tasks',
+        seriesId,
+        range,
+        outcomes: [...COUNTED_OUTCOMES, 'skipped'],
+      },
+    });
+
+  return (
+    <ChartCard
+      title={title}
+      hint={joined(
+        rates.counted > 0 && doneText(rates),
+        rates.onTime !== null &&
+          t('insights.tasks.onTime', { percent: format.percent(rates.onTime) }),
+        ended && t('insights.tasks.ended'),
+        occurrences.length > MOST_SHOWN &&
+          t('insights.tasks.lastShown', { number: MOST_SHOWN }),
+      )}
+      link={{ label: t('insights.chart.records'), onPress: openAll }}>
+      <OutcomeStrip
+        marks={occurrences.slice(-MOST_SHOWN).map(task => {
+          const outcome = outcomeOf(task, today);
+          return {
+            key: task.id,
+            title: format.fullDate(dayOf(task.dueAt)),
+            text: t(`insights.outcomes.${outcome}`),
+            sign: SIGNS[outcome],
+          };
+        })}
+        open={{
+          label: t('insights.open'),
+          onPress: ({ key }) => navigation.navigate('TaskEditor', { id: key }),
+        }}
+      />
+    </ChartCard>
+  );
+};

@@ -1,0 +1,39 @@
+import { useContext } from 'react';
+
+import { monthOf } from '@domain/dates/days';
+import type { Ledger } from '@domain/ledger/table';
+import type { Viewer } from '@domain/ledger/viewer';
+import type { Period } from '@domain/reports/period';
+import type { Counting } from '@domain/reports/query';
+import { inPaidCurrency, spendingOf } from '@domain/reports/spending';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+
+import { type Choices, ScopeContext } from './ScopeProvider/ScopeProvider';
+
+export type Report = {
+  ledger: Ledger;
+  viewer: Viewer;
+  period: Period;
+  counting: Required<Counting>;
+  choose: (patch: Choices) => void;
+};
+
+/** What every report is made from. It starts at this month, in the user's currency if any cost is. */
+export const useReport = (): Report => {
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const { choices, choose } = useContext(ScopeContext);
+  return {
+    ledger,
+    viewer,
+    period: choices.period ?? { unit: 'month', anchor: monthOf(viewer.today) },
+    counting: {
+      basis: choices.basis ?? 'mine',
+      currency:
+        choices.currency ??
+        inPaidCurrency(spendingOf(ledger, viewer, { basis: 'total' })).currency,
+    },
+    choose,
+  };
+};

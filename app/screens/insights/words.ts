@@ -1,0 +1,138 @@
+import { t } from 'i18next';
+
+import { periodName } from '@components/charts';
+import { format } from '@config/format';
+import { type Day, type DayRange, monthOf } from '@domain/dates/days';
+import type { Measure } from '@domain/reports/dimensions';
+import type { EventFigures, Facet, FacetValue } from '@domain/reports/events';
+import type { EventKind } from '@domain/entities/event';
+import {
+  type Change,
+  countedRange,
+  type Period,
+  rangeOf,
+} from '@domain/reports/period';
+import type { Total } from '@domain/reports/spending';
+import type { TaskRates } from '@domain/reports/tasks';
+
+type Part = string | false | null | undefined;
+
+export const joined = (...parts: Part[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** `January 2027 so far`, while it runs. */
+export const countedName = (period: Period, today: Day): string =>
+  period.unit !== 'all' && countedRange(period, today).to < rangeOf(period).to
+    ? t('insights.soFar', { period: periodName(period) })
+    : periodName(period);
+
+/** A whole month or year by its name, and anything else by its days. */
+export const rangeName = (range: DayRange): string => {
+  const whole = (['month', 'year'] as const)
+    .map(unit => ({ unit, anchor: monthOf(range.from) }))
+    .find(
+      period =>
+        rangeOf(period).from === range.from && rangeOf(period).to === range.to,
+    );
+  return whole ? periodName(whole) : format.range(range);
+};
+
+/** `¥62,400`, marked ≈ where a rate went into it. */
+export const amountText = (
+  amount: number,
+  { currency, approximate }: Pick<Total, 'currency' | 'approximate'>,
+): string =>
+  `${approximate && amount > 0 ? '≈ ' : ''}${format.money(amount, currency)}`;
+
+/** `and €340`, or nothing. */
+export const leftOutText = ({ leftOut }: Total): string =>
+  leftOut.length > 0
+    ? t('insights.and', { amount: format.moneys(leftOut) })
+    : '';
+
+/** `¥8,000 and €340`, or nothing where nothing was paid. */
+export const totalText = (total: Total): string =>
+  total.amount > 0 || total.leftOut.length > 0 ? format.total(total) : '';
+
+/** `▲ 12%`. A rise from zero is given as an amount. */
+export const changeBadge = (
+  { difference, ratio }: Change,
+  currency: string,
+): string => {
+  if (difference === 0) {
+    return t('insights.change.none');
+  }
+  const isPercent = ratio !== null && Math.abs(ratio) >= 0.005;
+  return `${difference > 0 ? '▲' : '▼'} ${isPercent ? format.percent(Math.abs(ratio)) : format.money(Math.abs(difference), currency)}`;
+};
+
+/** `¥1,200 (12%) more than Dec 1 – 6` */
+export const changeSentence = (
+  { difference, ratio }: Change,
+  currency: string,
+  other: string,
+): string => {
+  if (difference === 0) {
+    return t('insights.change.same', { other });
+  }
+  const amount = format.money(Math.abs(difference), currency);
+  return t(`insights.change.${difference > 0 ? 'more' : 'less'}`, {
+    by:
+      ratio === null
+        ? amount
+        : t('insights.change.by', {
+            amount,
+            percent: format.percent(Math.abs(ratio)),
+          }),
+    other,
+  });
+};
+
+export const countText = (
+  noun: 'costs' | 'events' | 'tasks' | 'goal-entries' | 'days',
+  count: number,
+): string =>
+  t(`insights.count.${noun}`, { count, number: format.number(count) });
+
+export const starsText = (rating: number): string =>
+  `★ ${format.number(rating, 1)}`;
+
+export const measureText = ({ value, unit }: Measure): string =>
+  `${format.number(value)} ${unit}`.trim();
+
+export const valueName = (facet: Facet, { key, label }: FacetValue): string =>
+  facet.by === 'kind' ? t(`insights.kinds.${key as EventKind}`) : label;
+
+export const doneText = ({ done, counted }: TaskRates): string =>
+  t('insights.tasks.doneOf', {
+    done: format.number(done),
+    counted: format.number(counted),
+  });
+
+export const EVENT_MEASURES = [
+  'count',
+  'days',
+  'rating',
+  'total',
+  'typical',
+] as const;
+
+export type EventMeasure = (typeof EVENT_MEASURES)[number];
+
+/** Each figure of a group of events with its unit, or '' where it has none. */
+export const figureTexts = ({
+  count,
+  days,
+  rating,
+  total,
+  typical,
+}: EventFigures): Record<EventMeasure, string> => ({
+  count: countText('events', count),
+  days: countText('days', days),
+  rating: rating === null ? '' : starsText(rating),
+  total: totalText(total),
+  typical:
+    typical === null
+      ? ''
+      : t('insights.events.typically', { amount: amountText(typical, total) }),
+});
