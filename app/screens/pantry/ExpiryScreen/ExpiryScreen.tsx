@@ -19,14 +19,16 @@ export const ExpiryScreen = ({
   const table = useLedger()['expiry-items'];
   const [part, setPart] = useState<(typeof PARTS)[number]>('active');
 
+  const handleAdd = (): void => {
+    setPart('active');
+    navigation.navigate('ExpiryEditor');
+  };
+
   return (
     <ListScreen
       title={t('pantry.expiry.title')}
       actions={<ScanButton target="expiry-items" />}
-      add={{
-        label: t('pantry.addItem'),
-        onPress: () => navigation.navigate('ExpiryEditor'),
-      }}
+      add={{ label: t('pantry.addItem'), onPress: handleAdd }}
       header={
         <Segmented
           label={t('pantry.expiry.status')}
