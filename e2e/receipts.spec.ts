@@ -1,0 +1,219 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+import { startModel } from '../server/ai/testing/standIn';
+import {
+  button,
+  expect,
+  input,
+  openTab,
+  seed,
+  signIn,
+  startNew,
+  syncNow,
+  test,
+  text,
+} from './fixtures';
+import { startServer } from './server';
+
+const RECEIPT = path.join(__dirname, '../server/receipts/testing/english.png');
+
+const operate = ({ dataDir }, ...words) =>
+  execFileSync(
+    process.execPath,
+    [path.join(__dirname, '../dist/server/cli.js'), ...words],
+    { env: { DATA_DIR: dataDir } },
+  );
+
+const choosePhoto = async (page, file = RECEIPT) => {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'From photo').click(),
+  ]);
+  await chooser.setFiles(file);
+};
+
+const photo = page => button(page, 'Enlarge the photo');
+
+const costsOf = async client =>
+  (await client.call('GET', '/costs')).body.records;
+
+test('acceptance check 10: photo import for a non-subscriber', async ({
+  page,
+  owner,
+  open,
+}) => {
+  await open(owner);
+  await startNew(page, 'Cost');
+  await input(page, 'Amount').fill('500');
+  await button(page, 'From photo').click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Subscription' }),
+  ).toBeVisible();
+  await expect(page.getByText('No payment is taken')).toBeVisible();
+  await button(page, 'Restore').click();
+  await expect(page.getByText('no active subscription')).toBeVisible();
+
+  await button(page, 'Subscribe').click();
+  await expect(input(page, 'Amount')).toHaveValue('500');
+  await choosePhoto(page);
+  await expect(photo(page)).toBeVisible();
+});
+
+test('the operator grants what the server will not sell', async ({ page }) => {
+  const model = await startModel();
+  const server = await startServer(model.env);
+  try {
+    const owner = await server.register();
+    await signIn(page, server.url, owner);
+    await startNew(page, 'Cost');
+    await button(page, 'From photo').click();
+    await button(page, 'Subscribe').click();
+    await expect(page.getByText('its operator grants')).toBeVisible();
+
+    operate(server, 'grant-subscription', owner.email);
+    await button(page, 'Restore').click();
+    model.fails();
+    await choosePhoto(page);
+    await expect(page.getByText('could not be read')).toBeVisible();
+    await expect(input(page, 'Amount')).toHaveValue('');
+    await expect(photo(page)).toBeVisible();
+
+    model.says('{"total": 870, "currency": "JPY", "date": null}');
+    await button(page, 'Try again').click();
+    await expect(input(page, 'Amount')).toHaveValue('870');
+    await expect(page.getByText('The date could not be read')).toBeVisible();
+  } finally {
+    await Promise.all([server.stop(), model.close()]);
+  }
+});
+
+test.describe('a subscriber', () => {
+  test.beforeEach(({ owner }) => owner.call('POST', '/subscription'));
+
+  test('confirms a cost read from a photo, and sees the photo on another device', async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await open(owner);
+    await startNew(page, 'Cost');
+    await choosePhoto(page);
+    await expect(button(page, 'Reading the receipt…')).toBeVisible();
+    await expect(input(page, 'Amount')).toHaveValue('20.35');
+    expect(await costsOf(owner)).toEqual([]);
+
+    await button(page, 'Save').click();
+    await expect
+      .poll(() => costsOf(owner))
+      .toMatchObject([
+        {
+          amount: 2035,
+          currency: 'GBP',
+          date: '2026-11-03',
+          category: 'eating out',
+          note: 'CORNER CAFE',
+          source: 'photo',
+        },
+      ]);
+
+    const other = await open(owner, {});
+    await text(other, 'CORNER CAFE').click();
+    await photo(other).click();
+    await expect(
+      other.getByRole('dialog').getByRole('img', { name: 'Receipt photo' }),
+    ).toBeAttached();
+  });
+
+  test('saves offline, and the photo uploads after a restart', async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await open(owner);
+    await startNew(page, 'Cost');
+    await page.route(/\/(media|sync)/, route => route.abort());
+    await choosePhoto(page);
+    await expect(page.getByText('Needs connection to read')).toBeVisible();
+    await input(page, 'Amount').fill('640');
+    await input(page, 'Note').fill('Lunch');
+    await button(page, 'Save').click();
+    await expect(button(page, 'Save')).toBeHidden();
+
+    await page.reload();
+    await text(page, 'Lunch').click();
+    await expect(photo(page)).toBeVisible();
+
+    await page.unrouteAll();
+    await syncNow(page);
+    await expect
+      .poll(async () => {
+        const [cost] = await costsOf(owner);
+        return (await owner.call('GET', `/media/${cost?.imagePath}`)).status;
+      })
+      .toBe(200);
+  });
+
+  test('gets an empty form with the photo after 30 seconds', async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await page.clock.install();
+    await open(owner);
+    await page.route('**/ai/receipt', () => {});
+    await startNew(page, 'Cost');
+    await Promise.all([
+      page.waitForRequest('**/ai/receipt'),
+      choosePhoto(page),
+    ]);
+    await page.clock.fastForward(30_000);
+
+    await expect(page.getByText('Reading took too long')).toBeVisible();
+    await expect(input(page, 'Amount')).toHaveValue('');
+    await button(page, 'Remove the photo').click();
+    await expect(photo(page)).toBeHidden();
+  });
+
+  test('is told that a file is no image', async ({ page, owner, open }) => {
+    await open(owner);
+    await startNew(page, 'Cost');
+    await choosePhoto(page, __filename);
+    await expect(page.getByText('not a readable image')).toBeVisible();
+    await expect(photo(page)).toBeHidden();
+  });
+
+  test('is led to the paywall once it has ended, and keeps every cost', async ({
+    page,
+    server,
+    owner,
+    open,
+  }) => {
+    await seed(owner, { costs: [{ source: 'photo' }] });
+    const before = await costsOf(owner);
+    await open(owner);
+    await startNew(page, 'Cost');
+    await page.route('**/media?*', route => {
+      operate(server, 'end-subscription', owner.email);
+      return route.continue();
+    });
+    await choosePhoto(page);
+    await expect(page.getByText('Your subscription ended')).toBeVisible();
+
+    await button(page, 'Back').click();
+    await expect(photo(page)).toBeVisible();
+    await button(page, 'From photo').click();
+    await expect(button(page, 'Subscribe')).toBeVisible();
+    expect(await costsOf(owner)).toEqual(before);
+  });
+});
+
+test('subscribing needs a connection', async ({ page, owner, open }) => {
+  await open(owner);
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: /^Subscription/ }).click();
+  await page.context().setOffline(true);
+  await button(page, 'Subscribe').click();
+  await expect(page.getByRole('alert')).toContainText('Needs connection');
+});
