@@ -1,4 +1,5 @@
 import {
+  type Case,
   FAINT,
   patternsOf,
   PLANTED,
@@ -17,7 +18,7 @@ const report = (name: string, holds: (seed: number) => boolean): number => {
 
 /** Measures false and true findings on simulated years. It needs no outside data. */
 export const check = async (): Promise<boolean> => {
-  const found = ({ name, plant, is }): number =>
+  const found = ({ name, plant, is }: Case): number =>
     report(name, seed => patternsOf(seed, plant).some(is));
 
   console.log(`Patterns, on ${LEDGERS} simulated years each`);

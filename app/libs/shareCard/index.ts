@@ -5,9 +5,10 @@ import type { ShareCard } from './types';
 
 export const shareCard: ShareCard = async (view, name) => {
   await Share.open({
-    url: await captureRef(view, { format: 'png', result: 'data-uri' }),
+    urls: [await captureRef(view, { format: 'png', result: 'data-uri' })],
     type: 'image/png',
-    filename: name,
+    // A single `filename` gets its extension on Android but not on iOS.
+    filenames: [`${name}.png`],
     useInternalStorage: true,
     failOnCancel: false,
   });

@@ -11,8 +11,8 @@ it('hands the captured image to the share sheet, where cancelling is no failure'
   await shareCard({}, 'review-2026');
   expect(Share.open).toHaveBeenCalledWith(
     expect.objectContaining({
-      url: 'data-uri of png',
-      filename: 'review-2026',
+      urls: ['data-uri of png'],
+      filenames: ['review-2026.png'],
       failOnCancel: false,
     }),
   );

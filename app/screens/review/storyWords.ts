@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
+import { periodName } from '@components/charts';
 import { format } from '@config/format';
-import type { Money } from '@domain/money/currency';
 import { shiftPeriod } from '@domain/reports/period';
 import type { Total } from '@domain/reports/spending';
 import type { Best } from '@domain/review/bests';
@@ -12,27 +12,17 @@ import type { Categories } from '@hooks/useCategories';
 
 import { goalAmount, spanText } from '../goals/words';
 
-export const moneyList = (amounts: readonly Money[]): string =>
-  amounts
-    .map(({ amount, currency }) => format.money(amount, currency))
-    .join(t('review.list'));
-
-export const totalText = ({ amount, currency, approximate }: Total): string =>
-  `${approximate ? '≈' : ''}${format.money(amount, currency)}`;
-
-/** With what it leaves out: `¥4,000, €340`. */
-export const wholeText = (total: Total): string =>
-  [totalText(total), moneyList(total.leftOut)]
-    .filter(Boolean)
-    .join(t('review.list'));
+/** Without what it leaves out, which is said apart. */
+export const totalText = (total: Total): string =>
+  format.total({ ...total, leftOut: [] });
 
 /** `November`, `2025`, or `the same days of November`. */
 export const earlierName = ({ period, isUnfinished }: Review): string => {
-  const { anchor } = shiftPeriod(period, -1);
+  const before = shiftPeriod(period, -1);
   const name =
     period.unit === 'month'
-      ? format.monthName(anchor)
-      : t('insights.range.named', { year: anchor.slice(0, 4) });
+      ? format.monthName(before.anchor)
+      : periodName(before);
   return isUnfinished ? t('review.spending.sameDays', { period: name }) : name;
 };
 

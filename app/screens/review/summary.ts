@@ -14,10 +14,8 @@ import {
   causeText,
   comparisonText,
   goalsText,
-  moneyList,
   ratingText,
   totalText,
-  wholeText,
 } from './storyWords';
 
 /** Keeps a summary well within what the server takes. */
@@ -62,7 +60,9 @@ const spendingSections = (
       comparisonText(review, spending),
       causeText(spending, categories),
       spent.leftOut.length > 0 &&
-        t('review.spending.spentAlso', { amounts: moneyList(spent.leftOut) }),
+        t('review.spending.spentAlso', {
+          amounts: format.moneys(spent.leftOut),
+        }),
     ]),
     figures(
       t('review.spending.byCategory'),
@@ -98,7 +98,7 @@ const eventLines = ({ events }: Review): (string | false | null)[] => {
     costliest &&
       t('review.events.wasCostliest', {
         title: costliest.event.title,
-        amount: wholeText(costliest.cost),
+        amount: format.total(costliest.cost),
       }),
     places !== '' && t('review.places.named', { places }),
   ];

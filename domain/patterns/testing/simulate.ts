@@ -1,18 +1,57 @@
 import { addDays, weekdayOf } from '../../dates/days';
-import { chanceOf } from '../../demo/chance';
-import { aRecord, aViewer, ledgerOf } from '../../testing';
+import { type Chance, chanceOf } from '../../demo/chance';
+import { costSchema } from '../../entities/cost';
+import { eventSchema } from '../../entities/event';
+import { taskSchema } from '../../entities/task';
+import { ledgerOf } from '../../ledger/build';
 import { findPatterns } from '../find';
+import type { Pattern } from '../pattern';
 
-const viewer = aViewer();
+/** Multiplies how often, or how dear, a category's costs are on a day. */
+type Factor = (at: {
+  category: string;
+  age: number;
+  weekday: number;
+}) => number;
+
+type Plant = {
+  rate?: Factor;
+  price?: Factor;
+  costs?: (chance: Chance) => object[];
+  stars?: number;
+  slip?: { every: number; to: number };
+};
+
+export type Case = {
+  name: string;
+  plant: Plant;
+  is: (found: Pattern) => boolean;
+};
+
+const ID = '00000000-0000-4000-8000-000000000001';
+const NOON = '2027-03-15T12:00:00+09:00';
+const viewer = {
+  userId: ID,
+  today: '2027-03-15',
+  currency: 'JPY',
+  weekStart: 1,
+};
 const DAYS = Array.from({ length: 365 }, (_, age) =>
   addDays(viewer.today, -age),
 );
-const [COST, EVENT, TASK] = ['costs', 'events', 'tasks'].map(entity =>
-  aRecord(entity),
-);
+const BASE = { id: ID, ownerId: ID, updatedAt: NOON, title: 'Title' };
+const COST = costSchema.parse({
+  ...BASE,
+  payerId: ID,
+  amount: 1,
+  currency: 'JPY',
+  date: viewer.today,
+});
+const EVENT = eventSchema.parse({ ...BASE, startAt: NOON, endAt: NOON });
+const TASK = taskSchema.parse({ ...BASE, dueAt: NOON });
 
 /** Category, costs a day, median, and the spread of the logarithm. */
-const CATEGORIES = [
+const CATEGORIES: [string, number, number, number][] = [
   ['groceries', 0.6, 2200, 0.6],
   ['eating out', 0.6, 1100, 0.7],
   ['transport', 0.45, 500, 0.6],
@@ -25,7 +64,10 @@ const CATEGORIES = [
 const NOTES = ['', '', '', 'a', 'b', 'c', 'd'];
 
 /** Keenness drifts by the month, one week in twelve is not logged, and days come in bursts. */
-const costsOf = (chance, { rate = () => 1, price = () => 1 }) => {
+const costsOf = (
+  chance: Chance,
+  { rate = () => 1, price = () => 1 }: Plant,
+): object[] => {
   const keenness = Array.from({ length: 13 }, () => chance.skewed(1, 0.35));
   const offset = chance.between(0, 6);
   const gaps = Array.from({ length: 54 }, () => chance.happens(1 / 12));
@@ -50,7 +92,7 @@ const costsOf = (chance, { rate = () => 1, price = () => 1 }) => {
   });
 };
 
-const eventsOf = (chance, { stars = 0 }) => {
+const eventsOf = (chance: Chance, { stars = 0 }: Plant): object[] => {
   // Unless a difference is planted, some people give nearly everything five stars.
   const usual = stars ? 3.6 - stars / 3 : chance.pick([3.2, 3.7, 4.2, 4.8]);
   return Array.from({ length: 80 }, (_, index) => {
@@ -73,7 +115,7 @@ const eventsOf = (chance, { stars = 0 }) => {
   });
 };
 
-const tasksOf = (chance, { slip }) =>
+const tasksOf = (chance: Chance, { slip }: Plant): object[] =>
   [1, 2, 7].flatMap(every => {
     const slips = slip?.every === every;
     const usual = slips ? 0.9 : chance.between(60, 95) / 100;
@@ -98,9 +140,9 @@ const tasksOf = (chance, { slip }) =>
   });
 
 /** The patterns found in a simulated year. With nothing planted, there are none to find. */
-export const patternsOf = (seed, plant = {}) => {
+export const patternsOf = (seed: number, plant: Plant = {}): Pattern[] => {
   const chance = chanceOf(seed);
-  const whole = (base, rows) =>
+  const whole = <T>(base: T, rows: object[]): T[] =>
     rows.map((row, index) => ({ ...base, ...row, id: String(index) }));
   const ledger = ledgerOf({
     costs: whole(COST, [
@@ -114,20 +156,20 @@ export const patternsOf = (seed, plant = {}) => {
 };
 
 const onSaturday =
-  times =>
+  (times: number): Factor =>
   ({ weekday }) =>
     weekday === 6 ? times : 1;
 const lately =
-  times =>
+  (times: number): Factor =>
   ({ category, age }) =>
     category === 'eating out' && age < 91 ? times : 1;
 
-const weekday = (name, plant) => ({
+const weekday = (name: string, plant: Plant): Case => ({
   name,
   plant,
   is: found => found.kind === 'weekday' && found.weekday === 6,
 });
-const shift = (name, plant, rises = true) => ({
+const shift = (name: string, plant: Plant, rises = true): Case => ({
   name,
   plant,
   is: found =>
@@ -135,7 +177,7 @@ const shift = (name, plant, rises = true) => ({
     found.category === 'eating out' &&
     found.now > found.before === rises,
 });
-const outlier = (times, days) => ({
+const outlier = (times: number, days: number): Case => ({
   name: `One grocery cost ${times} times the median, in the last ${days} days`,
   plant: {
     costs: chance => [
@@ -149,7 +191,7 @@ const outlier = (times, days) => ({
   },
   is: found => found.kind === 'outlier' && found.note === 'planted',
 });
-const rating = stars => ({
+const rating = (stars: number): Case => ({
   name: `A tag on 16 of 80 events rates ${Math.abs(stars)} ${stars > 0 ? 'higher' : 'lower'}`,
   plant: { stars },
   is: found =>
@@ -157,13 +199,13 @@ const rating = stars => ({
     found.label.tag === 'marked' &&
     found.average > found.others === stars > 0,
 });
-const routine = (name, every, to) => ({
+const routine = (name: string, every: number, to: number): Case => ({
   name: `${name} routine falls from 90% to ${to * 100}% on time`,
   plant: { slip: { every, to } },
   is: found => found.kind === 'routine' && found.title === `every ${every}`,
 });
 /** Logged up to two days late, with one month in twelve forgotten. */
-const subscription = rise => ({
+const subscription = (rise: number): Plant => ({
   costs: chance => {
     const [offset, forgotten] = [chance.between(2, 25), chance.between(1, 11)];
     return Array.from({ length: 12 }, (_, month) => ({
@@ -176,7 +218,7 @@ const subscription = rise => ({
 });
 
 /** Sizes that are found at least nine times in ten. */
-export const PLANTED = [
+export const PLANTED: Case[] = [
   weekday('Saturday’s costs are twice as dear', { price: onSaturday(2) }),
   weekday('Saturday has twice as many costs', { rate: onSaturday(2) }),
   shift('Eating out is 2.25 times as dear for 13 weeks', {
@@ -209,7 +251,7 @@ export const PLANTED = [
 ];
 
 /** Smaller sizes, which show where finding becomes unreliable. */
-export const FAINT = [
+export const FAINT: Case[] = [
   weekday('Saturday’s costs are 1.5 times as dear', { price: onSaturday(1.5) }),
   shift('Eating out is twice as dear for 13 weeks', { price: lately(2) }),
   shift(
@@ -225,6 +267,10 @@ export const FAINT = [
 ];
 
 /** The share of `count` seeds, from `first` on, for which `holds` is true. */
-export const shareOf = (first, count, holds) =>
+export const shareOf = (
+  first: number,
+  count: number,
+  holds: (seed: number) => boolean,
+): number =>
   Array.from({ length: count }, (_, index) => first + index).filter(holds)
     .length / count;

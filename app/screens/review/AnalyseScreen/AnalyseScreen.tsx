@@ -11,7 +11,7 @@ import {
   Section,
   Text,
 } from '@components';
-import { usePeriodName } from '@components/charts';
+import { periodName } from '@components/charts';
 import { format } from '@config/format';
 import { dayOf, monthOf } from '@domain/dates/days';
 import { allRows } from '@domain/ledger/table';
@@ -38,7 +38,7 @@ export const AnalyseScreen = ({
     route.params?.period ?? { unit: 'month', anchor: monthOf(today) },
   );
   const { range, isEmpty } = review;
-  const name = usePeriodName()(review.period);
+  const name = periodName(review.period);
   const findings = usePatterns(range.to);
   const { isBusy, failure, unsaved, analyse } = useAnalysis();
   const [isShowingSummary, setIsShowingSummary] = useState(false);

@@ -4,11 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, Row, Stack } from '@components';
+import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
 import type { EventStory } from '@domain/review/events';
 
 import { StoryCard } from '../StoryCard/StoryCard';
-import { ratingText, wholeText } from '../storyWords';
+import { ratingText } from '../storyWords';
 
 const MOST_PLACES = 8;
 
@@ -55,7 +56,7 @@ export const EventCards = ({ events, range }: EventCardsProps): ReactNode => {
           <Row
             icon="diamond-outline"
             title={costliest.event.title}
-            subtitle={`${t('review.events.costliest')} · ${wholeText(costliest.cost)}`}
+            subtitle={`${t('review.events.costliest')} · ${format.total(costliest.cost)}`}
             chevron
             onPress={() =>
               handleOpen(costliest.event.title, [costliest.event.id])

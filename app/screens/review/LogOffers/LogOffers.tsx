@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, Row, Stack, useFeedback } from '@components';
-import { usePeriodName } from '@components/charts';
+import { periodName } from '@components/charts';
 import { format } from '@config/format';
 import { type Charge, dueCharges, nextPayment } from '@domain/patterns/charges';
 import {
@@ -38,7 +38,6 @@ export const LogOffers = (): ReactNode => {
   const ledger = useLedger();
   const viewer = useViewer();
   const categories = useCategories();
-  const nameOf = usePeriodName();
   const records = useRecords();
   const { report, remove } = useRecordActions();
   const { notify } = useFeedback();
@@ -100,7 +99,7 @@ export const LogOffers = (): ReactNode => {
   return (
     <Stack>
       {reviews.map(period => {
-        const title = t('review.offers.review', { period: nameOf(period) });
+        const title = t('review.offers.review', { period: periodName(period) });
         return (
           <Row
             key={period.unit}

@@ -1,21 +1,22 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 
 import { Screen, Stack } from '@components';
 import { RangeControl } from '@components/charts';
-import { monthOf } from '@domain/dates/days';
-import { type ReviewPeriod } from '@domain/review/periods';
-import { useViewer } from '@hooks/useViewer';
 
-import { ScopeContext } from '../../insights/ScopeProvider/ScopeProvider';
+import { REVIEW_UNITS, type ReviewPeriod } from '@domain/review/periods';
+
+import { useReport } from '../../insights/useReport';
 import { Doors } from '../Doors/Doors';
 import { Story } from '../Story/Story';
 
 type ReviewPartProps = { header: ReactElement };
 
 export const ReviewPart = ({ header }: ReviewPartProps): ReactNode => {
-  const { today } = useViewer();
-  const { choices, choose } = useContext(ScopeContext);
-  const { unit = 'month', anchor = monthOf(today) } = choices.period ?? {};
+  const {
+    viewer,
+    period: { unit, anchor },
+    choose,
+  } = useReport();
   const period: ReviewPeriod = { unit: unit === 'all' ? 'year' : unit, anchor };
 
   return (
@@ -23,8 +24,9 @@ export const ReviewPart = ({ header }: ReviewPartProps): ReactNode => {
       {header}
       <Stack gap={4}>
         <RangeControl
+          units={REVIEW_UNITS}
           period={period}
-          today={today}
+          today={viewer.today}
           onChange={next => choose({ period: next })}
         />
         <Doors period={period} />

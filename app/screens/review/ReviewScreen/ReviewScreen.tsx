@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@components';
-import { usePeriodName } from '@components/charts';
+import { periodName } from '@components/charts';
 import type { ScreenProps } from '@routes/types';
 
 import { Doors } from '../Doors/Doors';
@@ -12,10 +12,9 @@ import { Story } from '../Story/Story';
 /** One period's review, as Log offers it. */
 export const ReviewScreen = ({ route }: ScreenProps<'Review'>): ReactNode => {
   const { t } = useTranslation();
-  const nameOf = usePeriodName();
   const { period } = route.params;
   return (
-    <Screen title={t('review.offers.review', { period: nameOf(period) })}>
+    <Screen title={t('review.offers.review', { period: periodName(period) })}>
       <Story period={period} />
       <Doors period={period} />
     </Screen>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Stack, Text } from '@components';
-import { usePeriodName } from '@components/charts';
+import { periodName } from '@components/charts';
 import type { Review } from '@domain/review/review';
 import { useCategories } from '@hooks/useCategories';
 
@@ -19,7 +19,7 @@ export const ShareCard = ({
   ref,
 }: ShareCardProps): ReactNode => {
   const { t } = useTranslation();
-  const name = usePeriodName()(review.period);
+  const name = periodName(review.period);
   const { figures, lines } = factsOf(review, withAmounts, useCategories());
 
   return (

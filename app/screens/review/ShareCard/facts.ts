@@ -4,13 +4,7 @@ import { format } from '@config/format';
 import type { Review } from '@domain/review/review';
 import type { Categories } from '@hooks/useCategories';
 
-import {
-  bestText,
-  earlierName,
-  ratingText,
-  targetCounts,
-  wholeText,
-} from '../storyWords';
+import { bestText, earlierName, ratingText, targetCounts } from '../storyWords';
 
 export type Fact = { label: string; value: string };
 
@@ -55,7 +49,7 @@ export const factsOf = (
       withAmounts &&
         spending && {
           label: t('review.share.spent'),
-          value: wholeText(spending.spent),
+          value: format.total(spending.spent),
         },
       ratio !== null && {
         label: t('review.share.against', { period: earlierName(review) }),

@@ -10,7 +10,7 @@ import type { SpendingStory } from '@domain/review/spending';
 import { useCategories } from '@hooks/useCategories';
 
 import { StoryCard } from '../StoryCard/StoryCard';
-import { causeText, comparisonText, moneyList, totalText } from '../storyWords';
+import { causeText, comparisonText, totalText } from '../storyWords';
 
 type SpendingCardsProps = { review: Review; spending: SpendingStory };
 
@@ -62,7 +62,9 @@ export const SpendingCards = ({
         onPress={() => handleOpen()}>
         {leftOut.length > 0 && (
           <Text variant="caption">
-            {t('review.spending.spentAlso', { amounts: moneyList(leftOut) })}
+            {t('review.spending.spentAlso', {
+              amounts: format.moneys(leftOut),
+            })}
           </Text>
         )}
         {spent.isShared && (

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '@components';
-import { usePeriodName } from '@components/charts';
+import { periodName } from '@components/charts';
 import type { ReviewPeriod } from '@domain/review/periods';
 
 import { EventCards } from '../EventCards/EventCards';
@@ -18,7 +18,6 @@ type StoryProps = { period: ReviewPeriod };
 export const Story = ({ period }: StoryProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const nameOf = usePeriodName();
   const review = useReview(period);
   const { spending, events, range } = review;
 
@@ -27,7 +26,7 @@ export const Story = ({ period }: StoryProps): ReactNode => {
       <EmptyState
         icon="book-outline"
         title={t('review.empty')}
-        hint={t('review.emptyHint', { period: nameOf(period) })}>
+        hint={t('review.emptyHint', { period: periodName(period) })}>
         <Button
           label={t('review.addCost')}
           onPress={() => navigation.navigate('CostEditor')}
