@@ -17,7 +17,11 @@ export const pantry = {
     date: 'Expiry date',
     chooseDate: 'Choose a date',
     noDate: 'Choose the expiry date',
-    lastDay: 'Expires today',
+    near: {
+      yesterday: 'Expired yesterday',
+      today: 'Expires today',
+      tomorrow: 'Expires tomorrow',
+    },
     left_one: '{{count}} day left',
     left_other: '{{count}} days left',
     expired_one: 'Expired {{count}} day ago',

@@ -14,6 +14,7 @@ import { useViewer } from '@hooks/useViewer';
 import { tap } from '@libs/haptics';
 
 const TONES = { past: 'danger', soon: 'accentText', later: 'muted' } as const;
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 type ExpiryRowProps = { item: ExpiryItem };
 
@@ -50,6 +51,7 @@ export const ExpiryRow = ({ item }: ExpiryRowProps): ReactNode => {
 
   const urgency = urgencyOf(expiresOn, today);
   const days = daysBetween(today, expiresOn);
+  const near = NEAR_DAYS[days + 1];
   const left = t(days < 0 ? 'pantry.expiry.expired' : 'pantry.expiry.left', {
     count: Math.abs(days),
   });
@@ -58,8 +60,8 @@ export const ExpiryRow = ({ item }: ExpiryRowProps): ReactNode => {
     <Row
       title={labelOf(item)}
       subtitle={
-        days === 0
-          ? t('pantry.expiry.lastDay')
+        near
+          ? t(`pantry.expiry.near.${near}`)
           : `${left} · ${format.day(expiresOn)}`
       }
       subtitleTone={TONES[urgency]}

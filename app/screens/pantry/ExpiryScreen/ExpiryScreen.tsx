@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListScreen, Segmented } from '@components';
+import { EmptyState, ListScreen, Segmented, Stack } from '@components';
 import { activeItems, finishedItems } from '@domain/pantry/expiry';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
@@ -27,18 +27,20 @@ export const ExpiryScreen = ({
   return (
     <ListScreen
       title={t('pantry.expiry.title')}
-      actions={<ScanButton target="expiry-items" />}
       add={{ label: t('pantry.addItem'), onPress: handleAdd }}
       header={
-        <Segmented
-          label={t('pantry.expiry.status')}
-          options={PARTS.map(value => ({
-            value,
-            label: t(`pantry.expiry.${value}.label`),
-          }))}
-          value={part}
-          onChange={setPart}
-        />
+        <Stack gap={12}>
+          <ScanButton target="expiry-items" />
+          <Segmented
+            label={t('pantry.expiry.status')}
+            options={PARTS.map(value => ({
+              value,
+              label: t(`pantry.expiry.${value}.label`),
+            }))}
+            value={part}
+            onChange={setPart}
+          />
+        </Stack>
       }
       items={part === 'active' ? activeItems(table) : finishedItems(table)}
       keyOf={item => item.id}

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,10 @@ export const ScanScreen = (props: ScreenProps<'Scan'>): ReactNode => {
     reset();
   };
 
-  const handleSubmit = (): void => read({ source: 'typed', text });
+  const handleSubmit = (): void => {
+    Keyboard.dismiss();
+    read({ source: 'typed', text });
+  };
 
   return (
     <Screen

@@ -47,27 +47,29 @@ export const ShoppingScreen = ({
   return (
     <ListScreen
       title={t('pantry.shopping.title')}
-      actions={<ScanButton target="shopping-items" />}
       add={{
         label: t('pantry.addItem'),
         onPress: () => navigation.navigate('ShoppingEditor'),
       }}
       header={
-        items.length > 0 && (
-          <Stack row wrap justify="space-between">
-            <Text tone="muted">
-              {t('pantry.shopping.left', {
-                count: items.length - bought.length,
-              })}
-            </Text>
-            <Button
-              kind="plain"
-              label={t('pantry.shopping.clear')}
-              disabled={bought.length === 0}
-              onPress={handleClear}
-            />
-          </Stack>
-        )
+        <Stack>
+          <ScanButton target="shopping-items" />
+          {items.length > 0 && (
+            <Stack row wrap justify="space-between">
+              <Text tone="muted">
+                {t('pantry.shopping.left', {
+                  count: items.length - bought.length,
+                })}
+              </Text>
+              <Button
+                kind="plain"
+                label={t('pantry.shopping.clear')}
+                disabled={bought.length === 0}
+                onPress={handleClear}
+              />
+            </Stack>
+          )}
+        </Stack>
       }
       items={items}
       keyOf={item => item.id}
