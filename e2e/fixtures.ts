@@ -6,7 +6,7 @@ import { startServer } from './server';
 import { signIn } from './steps';
 
 export { expect };
-export { PASSWORD, seed } from './server';
+export { PASSWORD, seed, stored } from './server';
 export * from './steps';
 
 /** Fails a test whose page throws, or asks another host for anything. */

@@ -73,3 +73,7 @@ export const seed = async (client, records) => {
     }
   }
 };
+
+/** An account's records of one entity, as the server has them. */
+export const stored = async (client, entity) =>
+  (await client.call('GET', `/${entity}`)).body.records;

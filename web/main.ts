@@ -4,11 +4,14 @@ import { AppRegistry, type RootTag } from 'react-native';
 
 import ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url';
 import materialIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
+import { enableScreens } from 'react-native-screens';
 
 import { language } from '@config/locale';
 
 import { App } from '../App';
 
+// Takes the tabs that are not in view out of the keyboard's reach, as on a phone.
+enableScreens();
 document.documentElement.lang = language;
 document.fonts.add(new FontFace('Ionicons', `url(${ionicons})`));
 document.fonts.add(

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import Swipeable, {
@@ -22,10 +22,13 @@ export const SwipeToDelete = ({
   children,
 }: SwipeToDeleteProps): ReactNode => {
   const swipeable = useRef<SwipeableMethods>(null);
+  // A browser would take the end of a swipe for a tap on the row.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const handleOpen = (): void => {
     // The list reuses this row for another record.
     swipeable.current?.reset();
+    setIsSwiping(false);
     onDelete();
   };
 
@@ -34,8 +37,10 @@ export const SwipeToDelete = ({
       ref={swipeable}
       rightThreshold={100}
       renderRightActions={renderBin}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleOpen}>
-      {children}
+      <View pointerEvents={isSwiping ? 'none' : 'auto'}>{children}</View>
     </Swipeable>
   );
 };

@@ -16,7 +16,7 @@ import { useCategories } from '@hooks/useCategories';
 import { usePreferences } from '@hooks/usePreferences';
 import { refusalText } from '@hooks/useRecordActions';
 
-const FOLDED = 5;
+const FOLDED = 4;
 
 type CategoryFieldProps = ControlProps<string> & {
   /** Most used first. */

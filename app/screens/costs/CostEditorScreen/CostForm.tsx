@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ComponentProps, type ReactNode, useRef, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -101,6 +101,21 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       }),
     });
 
+  const handleReceipt: ComponentProps<typeof ReceiptField>['onRead'] = ({
+    amount,
+    ...read
+  }) => {
+    chosen.current.category ||= read.category !== undefined;
+    chosen.current.currency ||= read.currency !== undefined;
+    set({
+      ...read,
+      source: read.imagePath ? 'photo' : 'manual',
+      ...(amount !== undefined && {
+        amount: amountText(amount, read.currency ?? values.currency),
+      }),
+    });
+  };
+
   return (
     <FormScreen title={t(cost ? 'costs.edit' : 'costs.new')} editor={editor}>
       <AmountCard
@@ -110,6 +125,11 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         onCurrencyChange={handleChoice('currency')}
         autoFocus={!cost}
         onSubmit={editor.submit}
+      />
+      <ReceiptField
+        imagePath={values.imagePath}
+        currency={values.currency}
+        onRead={handleReceipt}
       />
       {offered.length > 0 && (
         <Stack row wrap>
@@ -150,19 +170,6 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       />
       <DayChips {...editor.field('date')} label={t('costs.date')} />
       <CostDetails editor={editor} onLink={handleLink} />
-      <ReceiptField
-        imagePath={values.imagePath}
-        currency={values.currency}
-        onRead={({ amount, ...read }) =>
-          set({
-            ...read,
-            source: read.imagePath ? 'photo' : 'manual',
-            ...(amount !== undefined && {
-              amount: amountText(amount, read.currency ?? values.currency),
-            }),
-          })
-        }
-      />
     </FormScreen>
   );
 };

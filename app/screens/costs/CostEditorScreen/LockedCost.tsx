@@ -12,6 +12,7 @@ import { useCategories } from '@hooks/useCategories';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
+import { ReceiptPhoto } from '../../receipts/ReceiptPhoto/ReceiptPhoto';
 
 type LockedCostProps = { cost: Cost; lock: 'settled' | 'forbidden' };
 
@@ -64,6 +65,7 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
           <Row flat title={t('costs.spread')} value={format.range(period)} />
         )}
       </Group>
+      {!!cost.imagePath && <ReceiptPhoto imagePath={cost.imagePath} />}
     </Screen>
   );
 };

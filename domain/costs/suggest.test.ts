@@ -1,0 +1,96 @@
+import {
+  anId,
+  aRecord,
+  aViewer,
+  ledgerOf,
+  ME,
+  percentRow,
+  periodRow,
+} from '../testing';
+import { costsByDay, filterCosts } from './list';
+import { latestCosts } from './recent';
+import {
+  categoryOfNote,
+  lastCurrencyOf,
+  notesLike,
+  rankCategories,
+  repeatOf,
+} from './suggest';
+
+const project = aRecord('projects');
+const trip = aRecord('events', { projectId: project.id });
+const costs = [
+  { date: '2026-12-30', category: 'Food', note: 'Café Blue' },
+  { date: '2027-03-01', category: 'food ', note: 'Bread' },
+  {
+    date: '2027-03-01',
+    category: 'ＦＯＯＤ',
+    currency: 'EUR',
+    eventId: trip.id,
+  },
+  { date: '2027-03-02', category: 'fun', note: 'café blue' },
+].map(fields => aRecord('costs', fields));
+const ledger = ledgerOf({ costs, events: [trip], projects: [project] });
+const NO_FILTER = {
+  month: null,
+  category: null,
+  eventId: null,
+  projectId: null,
+};
+
+it('ranks categories by use, in any spelling', () => {
+  expect(rankCategories(ledger.costs, ['home', 'fun', 'Food'])).toEqual([
+    'Food',
+    'fun',
+    'home',
+  ]);
+});
+
+it('brings the category that a note had last', () => {
+  expect(categoryOfNote(ledger.costs, ' CAFÉ  blue')).toBe('fun');
+  expect(categoryOfNote(ledger.costs, 'caf')).toBeUndefined();
+  expect(notesLike(ledger.costs, 'caf', 5)).toEqual(['café blue']);
+});
+
+it('knows the last currency of an event', () => {
+  expect(lastCurrencyOf(ledger.costs, trip.id)).toBe('EUR');
+});
+
+it('lists the latest costs across months', () => {
+  expect(latestCosts(ledger.costs, 5)).toEqual([...costs].reverse());
+});
+
+it.each([
+  [{ month: '2026-12' }, [0]],
+  [{ category: 'FOOD' }, [0, 1, 2]],
+  [{ eventId: trip.id }, [2]],
+  [{ projectId: project.id }, [2]],
+])('filters by %j', (filter, expected) => {
+  const found = filterCosts(ledger, { ...NO_FILTER, ...filter });
+  expect(found.map(cost => costs.indexOf(cost)).sort()).toEqual(expected);
+});
+
+it('totals a day by currency', () => {
+  expect(costsByDay(costs)[1].totals).toEqual([
+    { amount: 1000, currency: 'EUR' },
+    { amount: 1000, currency: 'JPY' },
+  ]);
+});
+
+it('logs again without the old period, a past event or a former partner', () => {
+  const former = anId();
+  const cost = aRecord('costs', {
+    eventId: trip.id,
+    payerId: former,
+    splits: [
+      percentRow(50, ME),
+      percentRow(50, former),
+      periodRow('2027-03-01', '2027-03-31'),
+    ],
+  });
+  expect(repeatOf(ledger, aViewer(), null, cost)).toMatchObject({
+    eventId: null,
+    payerId: ME,
+    splits: [{ userId: ME }, { userId: null }],
+  });
+});
