@@ -20,7 +20,7 @@ type SaveAll = ReturnType<typeof useRecords>['saveAll'];
 
 type TaskActions = {
   /** Stores a task together with its successor, or neither. */
-  write: (writes: TaskWrite[]) => ReturnType<SaveAll>;
+  write: (writes: TaskWrite[], base?: Task) => ReturnType<SaveAll>;
   toggle: (task: Task) => Promise<void>;
   skip: (task: Task) => Promise<void>;
 };
@@ -34,17 +34,18 @@ export const useTaskActions = (): TaskActions => {
   const { notify } = useFeedback();
   const format = useFormat();
 
-  const write: TaskActions['write'] = writes =>
+  const write: TaskActions['write'] = (writes, base) =>
     saveAll(
       writes.map(({ task, derived }) => ({
         entity: 'tasks',
         draft: task,
-        options: { derived },
+        options: { derived, base },
       })),
     );
 
+  // Undo may come after an edit, so it writes only what unchecking changes.
   const reopen = async (task: Task): Promise<void> => {
-    report(await write(uncheck(task)));
+    report(await write(uncheck(task), task));
   };
 
   const close = async (

@@ -21,7 +21,7 @@ export const tasks: typeof english = {
   skippedNext: 'スキップしました。次回：{{day}}',
   editor: {
     new: '新しいタスク',
-    edit: 'タスクを編集',
+    edit: 'タスク',
     title: 'タイトル',
     titleExample: '植物に水をやる',
     due: '期日',
@@ -38,6 +38,9 @@ export const tasks: typeof english = {
     reminder: 'リマインダー',
     noReminder: '通知しない',
     reminderPassed: 'この時刻はすでに過ぎています。',
+    less: '{{label}}：1つ減らす',
+    more: '{{label}}：1つ増やす',
+    markDone: '完了にする',
     doneOn: '完了日',
     notDone: '未完了',
     doneInFuture: '今日以前の日付を選んでください',

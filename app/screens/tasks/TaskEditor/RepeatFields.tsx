@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { ChipsField, Field, Stack, Text, TextField, Touch } from '@components';
+import { ChipsField, Field, Stack, Text, Touch } from '@components';
 import type { Weekday } from '@domain/dates/days';
 import { nextDays } from '@domain/tasks/recurrence';
 import type { Editor } from '@hooks/useEditor';
@@ -10,6 +10,7 @@ import { useFormat } from '@hooks/useFormat';
 import { useViewer } from '@hooks/useViewer';
 
 import { weekFrom } from '../describe';
+import { CountField } from './CountField';
 import { repeatValues, ruleOf, type TaskValues, withDue } from './form';
 import { styles } from './styles';
 
@@ -77,8 +78,9 @@ export const RepeatFields = ({ editor }: RepeatFieldsProps): ReactNode => {
         </Field>
       )}
       {repeat === 'monthly' && (
-        <TextField
+        <CountField
           {...field('monthDay')}
+          max={31}
           onChange={monthDay => change({ monthDay })}
           label={t('tasks.editor.monthDay')}
           hint={
@@ -86,16 +88,12 @@ export const RepeatFields = ({ editor }: RepeatFieldsProps): ReactNode => {
               ? t('tasks.editor.monthDayHint')
               : undefined
           }
-          inputMode="numeric"
-          selectTextOnFocus
         />
       )}
       {repeat !== 'none' && repeat !== 'daily' && (
-        <TextField
+        <CountField
           {...field('interval')}
           label={t(`tasks.editor.interval.${repeat}`)}
-          inputMode="numeric"
-          selectTextOnFocus
         />
       )}
       {rule && (

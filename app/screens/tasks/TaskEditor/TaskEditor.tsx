@@ -9,6 +9,7 @@ import {
   DateField,
   FormScreen,
   Gone,
+  IconButton,
   Stack,
   Text,
   TextField,
@@ -52,6 +53,11 @@ export const TaskEditor = ({ route }: ScreenProps<'TaskEditor'>): ReactNode => {
     askPermission();
   };
 
+  const markDone = (): void => {
+    editor.set({ doneOn: values.doneOn ?? today });
+    editor.submit();
+  };
+
   if (isGone) {
     return <Gone />;
   }
@@ -59,7 +65,17 @@ export const TaskEditor = ({ route }: ScreenProps<'TaskEditor'>): ReactNode => {
   return (
     <FormScreen
       title={t(id ? 'tasks.editor.edit' : 'tasks.editor.new')}
-      editor={editor}>
+      editor={editor}
+      actions={
+        existing &&
+        isPending && (
+          <IconButton
+            icon="checkmark-circle-outline"
+            label={t('tasks.editor.markDone')}
+            onPress={markDone}
+          />
+        )
+      }>
       <TextField
         {...field('title')}
         label={t('tasks.editor.title')}

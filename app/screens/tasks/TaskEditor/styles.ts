@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
+  count: { width: 64, paddingHorizontal: 4, textAlign: 'center' },
   weekday: (isOn: boolean) => ({
     width: theme.touch,
     height: theme.touch,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Row, Text, Touch } from '@components';
+import { Row, Text, Touch } from '@components';
 import { isOpen, type Task } from '@domain/entities/task';
 import { outcomeOf } from '@domain/tasks/outcome';
 import { useFormat } from '@hooks/useFormat';
@@ -56,13 +56,8 @@ export const TaskRow = ({ task }: TaskRowProps): ReactNode => {
             aria-label={t('tasks.skipNamed', { title: task.title })}
             onPress={() => skip(task)}
             style={styles.skip}>
-            <Icon
-              name="play-skip-forward-outline"
-              size={16}
-              tone="accentText"
-            />
             <Text
-              variant="caption"
+              variant="label"
               tone="accentText"
               align="center"
               maxFontSizeMultiplier={1.2}>

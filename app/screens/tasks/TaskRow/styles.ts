@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create({
   skip: {
-    width: 68,
+    width: 72,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

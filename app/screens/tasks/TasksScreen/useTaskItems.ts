@@ -1,5 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { useIsFocused } from '@react-navigation/native';
+
 import type { Task } from '@domain/entities/task';
 import { findRow } from '@domain/ledger/table';
 import { closedTasks, dueTasks, upcomingTasks } from '@domain/tasks/lists';
@@ -22,13 +24,14 @@ const REGROUP_MS = 500;
 export const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
   const { tasks } = useLedger();
   const { today } = useViewer();
+  const delay = useIsFocused() ? REGROUP_MS : 0;
   const [grouped, setGrouped] = useState(tasks);
   const [doneCount, setDoneCount] = useState(PAGE);
 
   useEffect(() => {
-    const timer = setTimeout(() => setGrouped(tasks), REGROUP_MS);
+    const timer = setTimeout(() => setGrouped(tasks), delay);
     return () => clearTimeout(timer);
-  }, [tasks]);
+  }, [tasks, delay]);
 
   const groups = useMemo(
     () => ({

@@ -1,0 +1,137 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { t } from 'i18next';
+
+import { localDay } from '@domain/dates/days';
+import { generateLife } from '@domain/demo/generate';
+import { allRows } from '@domain/ledger/table';
+import { PARTNER } from '@domain/testing';
+import { en } from '@resources/strings/en';
+
+import {
+  aPhone,
+  open,
+  renderApp,
+  shownRoute,
+  signedInPhone,
+} from '../testing/app';
+import { SCREENS } from './screens';
+
+const TABS = ['Log', 'Events', 'Lists', 'Insights', 'Settings'];
+
+/** The entity whose record a route shows. */
+const SHOWS = {
+  CheckIn: 'goal-entries',
+  CostEditor: 'costs',
+  EventDetail: 'events',
+  EventEditor: 'events',
+  ExpiryEditor: 'expiry-items',
+  Goal: 'goals',
+  GoalEditor: 'goals',
+  Insight: 'insights',
+  ProductEditor: 'products',
+  ProjectDetail: 'projects',
+  ProjectEditor: 'projects',
+  ShoppingEditor: 'shopping-items',
+  TaskEditor: 'tasks',
+  WishEditor: 'wishes',
+};
+
+const today = localDay(Date.now());
+const range = { from: `${today.slice(0, 4)}-01-01`, to: today };
+
+const period = { unit: 'year', anchor: today.slice(0, 7) };
+
+const PARAMS = {
+  Breakdown: { title: 'Tags', facet: { by: 'tag' } },
+  CategoryReport: { category: 'groceries' },
+  CostRanking: { by: 'event' },
+  EventGroup: { title: 'Trips', conditions: { eventKind: 'trip' } },
+  MeasureReport: { title: 'Distance', dimension: 'distance' },
+  Review: { period },
+  ShareReview: { period },
+  Records: { title: 'Records', query: { of: 'costs', range, currency: 'JPY' } },
+  Scan: { target: 'expiry-items' },
+};
+
+const fill = async phone => {
+  const { userId } = phone.store.getState().session;
+  const life = generateLife({
+    seed: 1,
+    today,
+    userId,
+    partnerId: PARTNER,
+    years: 1,
+  });
+  const savings = Object.entries(life).flatMap(([entity, records]) =>
+    records
+      .filter(record => record.ownerId === userId)
+      .map(draft => ({ entity, draft })),
+  );
+  expect(await phone.saveAll(savings)).toMatchObject({ ok: true });
+  await phone.sync();
+};
+
+/** Charts draw nothing until they are told their width. */
+const layOut = () =>
+  act(async () => {
+    const nativeEvent = { layout: { x: 0, y: 0, width: 350, height: 700 } };
+    screen.UNSAFE_root.findAll(
+      node => node.type === 'View' && node.props.onLayout,
+    ).forEach(node => node.props.onLayout({ nativeEvent, persist() {} }));
+  });
+
+/** The error screen, a missing value, or a string's key in place of its text. */
+const FAULT = new RegExp(
+  `${en.common.crashed}|undefined|NaN|{{|^(${Object.keys(en).join('|')})\\.(?!csv)\\w`,
+);
+
+const expectSoundScreen = async () => {
+  await layOut();
+  expect(screen.queryAllByText(FAULT).map(node => node.props.children)).toEqual(
+    [],
+  );
+};
+
+it('starts at sign-in', async () => {
+  await renderApp(aPhone());
+  expect(await screen.findByLabelText(t('account.email'))).toBeOnTheScreen();
+});
+
+describe.each(['empty', 'with records'])('%s', state => {
+  let phone;
+
+  beforeAll(async () => {
+    phone = await signedInPhone();
+    if (state !== 'empty') {
+      await fill(phone);
+    }
+  });
+
+  it.each(TABS)('renders the %s tab and each of its parts', async tab => {
+    await renderApp(phone);
+    fireEvent.press(await screen.findByRole('tab', { name: tab }));
+    expect(await screen.findByRole('heading', { name: tab })).toBeOnTheScreen();
+    await expectSoundScreen();
+    for (const name of tab === 'Insights'
+      ? ['Timeline', 'Goals', 'Review']
+      : []) {
+      fireEvent.press(screen.getByRole('radio', { name }));
+      await expectSoundScreen();
+    }
+  });
+
+  it.each(Object.keys(SCREENS).filter(name => name !== 'Home'))(
+    'renders %s',
+    async name => {
+      const { ledger } = phone.store.getState().records;
+      const id = SHOWS[name] && allRows(ledger[SHOWS[name]]).at(-1)?.id;
+      await renderApp(phone);
+      await open(name, PARAMS[name] ?? { id });
+      await expectSoundScreen();
+      expect(shownRoute().name).toBe(name);
+      expect(
+        screen.getByRole('button', { name: t('common.back') }),
+      ).toBeOnTheScreen();
+    },
+  );
+});
