@@ -9,6 +9,8 @@ export type User = {
   partnerId: string | null;
   /** The partner's display name. */
   partnerName: string | null;
+  /** When the current link with the partner was made. */
+  linkedAt: DateTime | null;
   pushToken: string | null;
   subscriptionActive: boolean;
   subscriptionExpiresAt: DateTime | null;

@@ -17,6 +17,7 @@ export const userSchema = z.object({
   displayName: z.string(),
   partnerId: id.nullable(),
   partnerName: z.string().nullable(),
+  linkedAt: dateTime.nullable(),
   pushToken: z.string().nullable(),
   subscriptionActive: z.boolean(),
   subscriptionExpiresAt: dateTime.nullable(),
@@ -31,19 +32,20 @@ export const unauthorized = (): Refusal =>
 
 type UserWithPartner = UserRow & { partner_name: string | null };
 
+const toDateTime = (instant: number | null): string | null =>
+  instant === null ? null : new Date(instant).toISOString();
+
 export const toUser = (row: UserWithPartner, now: number): User => ({
   id: row.id,
   email: row.email,
   displayName: row.display_name,
   partnerId: row.partner_id,
   partnerName: row.partner_name,
+  linkedAt: toDateTime(row.linked_at),
   // Notices travel by sync, so no device registers a token.
   pushToken: null,
   subscriptionActive: (row.subscription_expires_at ?? 0) > now,
-  subscriptionExpiresAt:
-    row.subscription_expires_at === null
-      ? null
-      : new Date(row.subscription_expires_at).toISOString(),
+  subscriptionExpiresAt: toDateTime(row.subscription_expires_at),
   createdAt: new Date(row.created_at).toISOString(),
   hasPassword: row.password_hash !== null,
 });

@@ -72,6 +72,8 @@ export const openSqlite = (filename: string): Database => {
   file.pragma('synchronous = FULL');
   file.pragma('secure_delete = ON');
   file.pragma('foreign_keys = ON');
+  file.pragma('temp_store = MEMORY');
+  file.pragma('wal_autocheckpoint = 4000');
 
   const settings = { database: reusingStatements(file) };
   const dialect = new SqliteDialect(settings);
@@ -83,7 +85,10 @@ export const openSqlite = (filename: string): Database => {
     db,
     locksRows: false,
     scrub: async () => {
+      // A vacuum copies the whole database, which may not fit in memory.
+      await sql`pragma temp_store = FILE`.execute(db);
       await sql`vacuum`.execute(db);
+      await sql`pragma temp_store = MEMORY`.execute(db);
       await sql`pragma wal_checkpoint(truncate)`.execute(db);
     },
   };

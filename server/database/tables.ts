@@ -12,6 +12,7 @@ export type UserRow = {
   /** Null for an account made by platform sign-in. */
   password_hash: string | null;
   partner_id: string | null;
+  linked_at: Instant | null;
   /** The account subscribes until then. */
   subscription_expires_at: Instant | null;
   /** The last position given out in this account's feed of changes. */

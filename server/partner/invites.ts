@@ -128,5 +128,5 @@ export const acceptInvite = (
       .where('code', '=', code)
       .execute();
     await expireInvitesOf(db, [userId, inviterId], now);
-    await link({ db, user, partner }, inviterId);
+    await link({ db, user, partner }, inviterId, now);
   });

@@ -7,19 +7,24 @@ const setPartner = async (
   { db }: Pair,
   userId: string,
   partnerId: string | null,
+  linkedAt: number | null = null,
 ): Promise<void> => {
   await db
     .updateTable('users')
-    .set({ partner_id: partnerId })
+    .set({ partner_id: partnerId, linked_at: linkedAt })
     .where('id', '=', userId)
     .execute();
 };
 
 /** Makes partners of two locked accounts, and gives each the other's wishes. */
-export const link = async (pair: Pair, partnerId: string): Promise<void> => {
+export const link = async (
+  pair: Pair,
+  partnerId: string,
+  now: number,
+): Promise<void> => {
   const { db, user } = pair;
-  await setPartner(pair, user.id, partnerId);
-  await setPartner(pair, partnerId, user.id);
+  await setPartner(pair, user.id, partnerId, now);
+  await setPartner(pair, partnerId, user.id, now);
   const wishes = await db
     .selectFrom('records')
     .selectAll()

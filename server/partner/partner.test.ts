@@ -32,11 +32,13 @@ it.each([
   expect((await a.sync()).user).toMatchObject({
     partnerId: b.id,
     partnerName: 'B',
+    linkedAt: expect.stringMatching(/Z$/),
   });
   expect((await a.call('DELETE', '/partner')).status).toBe(204);
   expect((await b.sync()).user).toMatchObject({
     partnerId: null,
     partnerName: null,
+    linkedAt: null,
   });
 });
 

@@ -82,7 +82,7 @@ export const syncRoutes = (app: FastifyInstance, context: Context): void => {
       }
       const json = await exchange(context, userId, cursor, changes);
       reply.type('application/json; charset=utf-8');
-      return Buffer.from(json);
+      return json;
     },
   });
 };

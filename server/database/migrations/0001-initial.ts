@@ -30,6 +30,7 @@ export const initial: Migration = {
         .addColumn('display_name', 'text', required)
         .addColumn('password_hash', 'text')
         .addColumn('partner_id', 'text')
+        .addColumn('linked_at', 'bigint')
         .addColumn('subscription_expires_at', 'bigint')
         .addColumn('seq', 'bigint', required)
         .addColumn('created_at', 'bigint', required),
