@@ -107,12 +107,13 @@ it('tallies routines, without what is not yet due', () => {
     });
   const tasks = [
     task('01', { doneAt: '2027-03-02T09:00:00+09:00' }),
+    task('03', { doneAt: '2027-03-03T21:00:00+09:00' }),
     task('05', { skipped: true }),
     task('10'),
   ];
   expect(review({ tasks })).toMatchObject({
-    tasksDone: 1,
-    routines: [{ done: 1, due: 2 }],
+    tasksDone: 2,
+    routines: [{ kept: 1, due: 2, skipped: 1 }],
   });
 });
 

@@ -14,12 +14,13 @@ import { goalPasts, goalTallies, type GoalTally } from './goals';
 import { isUnfinished, type ReviewPeriod } from './periods';
 import { type SpendingStory, spendingStory } from './spending';
 
-/** `due` includes skipped and overdue occurrences. */
+/** `kept` of `due` were done on their day. Skipped ones count neither way. */
 export type RoutineTally = {
   seriesId: string;
   title: string;
-  done: number;
+  kept: number;
   due: number;
+  skipped: number;
 };
 
 export type Review = {
@@ -51,10 +52,11 @@ export const reviewOf = (
     .map(({ seriesId, latest, rates, occurrences }) => ({
       seriesId,
       title: latest.title,
-      done: rates.done,
-      due: occurrences.length,
+      kept: Math.round(rates.done * (rates.onTime ?? 0)),
+      due: rates.counted,
+      skipped: occurrences.length - rates.counted,
     }))
-    .sort((a, b) => b.done / b.due - a.done / a.due);
+    .sort((a, b) => b.kept / (b.due || 1) - a.kept / (a.due || 1));
   const tasksDone = ratesOf(
     sumTallies(talliesByMonth(ledger, viewer, range).values()),
   ).done;

@@ -5,13 +5,11 @@ const WORDS = {
     notice:
       'No AI model wrote this: this server has none, so these are the app’s own findings.',
     nothing: 'The summary holds nothing to report yet.',
-    between: ' ',
   },
   ja: {
     notice:
       'この文章はAIモデルが書いたものではありません。このサーバーにはAIが設定されていないため、アプリが見つけたことをまとめています。',
     nothing: 'お伝えできる内容はまだありません。',
-    between: '',
   },
 };
 
@@ -38,7 +36,7 @@ export const ownText = (summary: unknown, language: string): string => {
   const paragraphs = sections
     ? sections
         .filter(({ background, lines }) => !background && lines.length > 0)
-        .map(({ title, lines }) => `${title}\n${lines.join(words.between)}`)
+        .map(({ title, lines }) => [title, ...lines].join('\n• '))
     : [outline(summary).join('\n')];
   return `${words.notice}\n\n${paragraphs.join('\n\n') || words.nothing}`;
 };

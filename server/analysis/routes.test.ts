@@ -28,7 +28,7 @@ describe('with no model', () => {
       401,
     );
     expect((await analyse(SUMMARY)).body.text).toMatch(
-      /^No AI model wrote this.*\n\nSpending\nYou spent ¥2,200\. That is 10% less\.$/,
+      /^No AI model wrote this.*\n\nSpending\n• You spent ¥2,200\.\n• That is 10% less\.$/,
     );
   });
 

@@ -126,11 +126,8 @@ export const summaryOf = (
     ]),
     section(t('review.routines.tasks'), [
       tasksDone > 0 && t('review.routines.done', { count: tasksDone }),
-      ...routines.map(({ title, done, due }) =>
-        t('review.goals.line', {
-          title,
-          tally: t('review.routines.tally', { done, due }),
-        }),
+      ...routines.map(({ title, kept, due, skipped }) =>
+        t('review.routines.line', { title, kept, due, skipped }),
       ),
     ]),
     section(

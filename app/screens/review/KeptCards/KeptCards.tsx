@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Stack, Text } from '@components';
+import { Icon, Stack, Text } from '@components';
 import { RankedRow } from '@components/charts';
 import type { Review } from '@domain/review/review';
 
@@ -46,12 +46,17 @@ export const KeptCards = ({ review }: KeptCardsProps): ReactNode => {
           )}
           sentence={t('review.routines.done', { count: tasksDone })}>
           <Stack gap={0}>
-            {routines.map(({ seriesId, title, done, due }) => (
+            {routines.map(({ seriesId, title, kept, due, skipped }) => (
               <RankedRow
                 key={seriesId}
                 title={title}
-                text={t('review.routines.tally', { done, due })}
-                share={done / due}
+                text={t('review.routines.tally', { kept, due })}
+                note={
+                  skipped > 0
+                    ? t('review.routines.andSkipped', { skipped })
+                    : t('review.routines.onTime')
+                }
+                share={kept / (due || 1)}
                 onPress={() =>
                   navigation.navigate('Records', {
                     title,
@@ -74,9 +79,10 @@ export const KeptCards = ({ review }: KeptCardsProps): ReactNode => {
           icon="trophy-outline"
           title={t('review.bests.title')}>
           {bests.map((best, index) => (
-            <Text key={index} variant={index === 0 ? 'heading' : 'strong'}>
-              {bestText(best, review)}
-            </Text>
+            <Stack key={index} row gap={10} align="flex-start">
+              <Icon name="ribbon-outline" />
+              <Text variant="strong">{bestText(best, review)}</Text>
+            </Stack>
           ))}
         </StoryCard>
       )}

@@ -3,7 +3,14 @@ import { type ReactNode, useCallback, useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, Row, Stack, useFeedback } from '@components';
+import {
+  Button,
+  IconButton,
+  Row,
+  Section,
+  Stack,
+  useFeedback,
+} from '@components';
 import { periodName } from '@components/charts';
 import { format } from '@config/format';
 import { type Charge, dueCharges, nextPayment } from '@domain/patterns/charges';
@@ -97,7 +104,7 @@ export const LogOffers = (): ReactNode => {
     return null;
   }
   return (
-    <Stack>
+    <Section title={t('review.offers.title')}>
       {reviews.map(period => {
         const title = t('review.offers.review', { period: periodName(period) });
         return (
@@ -135,6 +142,6 @@ export const LogOffers = (): ReactNode => {
           />
         );
       })}
-    </Stack>
+    </Section>
   );
 };

@@ -37,11 +37,7 @@ export const ShareCard = ({
             <Stack row wrap align="stretch" gap={10}>
               {figures.map(({ label, value }) => (
                 <View key={label} style={styles.tile}>
-                  <Text
-                    variant="figure"
-                    style={value.length > 5 && styles.longFigure}>
-                    {value}
-                  </Text>
+                  <Text variant="title">{value}</Text>
                   <Text variant="label" tone="muted">
                     {label}
                   </Text>

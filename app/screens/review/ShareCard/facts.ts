@@ -32,7 +32,7 @@ export const factsOf = (
       counted(t('review.share.places'), events?.newPlaces.length),
       total > 0 && {
         label: t('review.share.targets'),
-        value: `${met}/${total}`,
+        value: format.percent(met / total),
       },
       counted(t('review.share.tasks'), tasksDone),
       events &&

@@ -22,9 +22,8 @@ export const styles = StyleSheet.create(theme => ({
     flexGrow: 1,
     flexBasis: '40%',
     justifyContent: 'flex-end',
-    padding: 14,
+    padding: 12,
     borderRadius: theme.radius.panel,
     backgroundColor: theme.colors.page,
   },
-  longFigure: { fontSize: 24 },
 }));

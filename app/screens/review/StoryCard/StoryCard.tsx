@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Card, Fade, Icon, type IconName, Stack, Text } from '@components';
 
+/** More characters than this do not fit a narrow phone at full size. */
+const LONG_FIGURE = 13;
+
 type StoryCardProps = {
   icon: IconName;
   title: string;
@@ -35,7 +38,11 @@ export const StoryCard = ({
           </Stack>
           {onPress && <Icon name="chevron-forward" size={18} tone={ink} />}
         </Stack>
-        {!!figure && <Text variant="figure">{figure}</Text>}
+        {!!figure && (
+          <Text variant={figure.length > LONG_FIGURE ? 'heading' : 'figure'}>
+            {figure}
+          </Text>
+        )}
         {!!sentence && (
           <Text variant={figure ? 'strong' : 'heading'}>{sentence}</Text>
         )}
