@@ -1,7 +1,6 @@
 import {
   addDays,
   type DayRange,
-  isWithin,
   lengthOf,
   monthRange,
   monthsOf,
@@ -15,15 +14,14 @@ import { costedEvents, eventDays, isCostKnown } from './events';
 import { typicalOf } from './pace';
 import { daysOf, ALL_TIME } from './period';
 import type { Counting } from './query';
-import { eventTotal, spendingByDay } from './spending';
+import { eventTotal, spendingOf, type Total } from './spending';
 
 const MOST_DAYS = 62;
 
 /** What fell on one of an event's days, or before or after them. A long event goes by months. */
-export type EventSlice = {
+export type EventSlice = Total & {
   when: 'before' | 'day' | 'month' | 'after';
   range: DayRange;
-  amount: number;
 };
 
 export type Standing = {
@@ -42,16 +40,10 @@ export const slicesOf = (
   counting: Counting,
 ): EventSlice[] => {
   const days = eventDays(event);
-  const spent = [
-    ...spendingByDay(ledger, viewer, { ...counting, eventId: event.id }),
-  ];
   const slice = (when: EventSlice['when'], range: DayRange): EventSlice => ({
+    ...spendingOf(ledger, viewer, { ...counting, eventId: event.id, range }),
     when,
     range,
-    amount: spent.reduce(
-      (sum, [day, amount]) => (isWithin(day, range) ? sum + amount : sum),
-      0,
-    ),
   });
   const during =
     lengthOf(days) <= MOST_DAYS

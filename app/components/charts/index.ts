@@ -14,4 +14,5 @@ export {
   RangeControl,
   usePeriodName,
 } from './RangeControl/RangeControl';
+export { Pills } from './Pills/Pills';
 export { RankedRow } from './RankedRow/RankedRow';

@@ -1,4 +1,4 @@
-const INTERVALS = 4;
+const INTERVALS = 5;
 
 /** Round, evenly spaced values from zero or below that take in all of `values`. */
 export const linearTicks = (
@@ -20,17 +20,13 @@ export const linearTicks = (
   );
 };
 
-/** The powers of ten that take in all of `values`, which are above zero. */
-export const logTicks = (values: readonly number[]): number[] => {
-  const first = Math.floor(Math.log10(values.reduce((a, b) => Math.min(a, b))));
-  const last = Math.max(
-    first + 1,
-    Math.ceil(Math.log10(values.reduce((a, b) => Math.max(a, b)))),
-  );
-  return Array.from(
-    { length: last - first + 1 },
-    (_, index) => 10 ** (first + index),
-  );
+/** The round values between two above zero, evenly spaced on a scale of powers of ten: 1, 3, 10, 30. */
+export const logTicks = (low: number, high: number): number[] => {
+  const ticks: number[] = [];
+  for (let power = 1; power <= high; power *= 10) {
+    ticks.push(power, power * 3);
+  }
+  return ticks.filter(tick => tick >= low && tick <= high);
 };
 
 /** Sorts values into levels 1 to 4 by quartile, so that one outlier does not pale the rest. Zero is 0. */

@@ -54,6 +54,10 @@ export const leftOutText = ({ leftOut }: Total): string =>
 export const totalText = (total: Total): string =>
   total.amount > 0 || total.leftOut.length > 0 ? format.total(total) : '';
 
+/** Not a rise from zero, nor a change that would read 0%. */
+const isPercent = (ratio: number | null): ratio is number =>
+  ratio !== null && Math.abs(ratio) >= 0.005;
+
 /** `▲ 12%`. A rise from zero is given as an amount. */
 export const changeBadge = (
   { difference, ratio }: Change,
@@ -62,8 +66,7 @@ export const changeBadge = (
   if (difference === 0) {
     return t('insights.change.none');
   }
-  const isPercent = ratio !== null && Math.abs(ratio) >= 0.005;
-  return `${difference > 0 ? '▲' : '▼'} ${isPercent ? format.percent(Math.abs(ratio)) : format.money(Math.abs(difference), currency)}`;
+  return `${difference > 0 ? '▲' : '▼'} ${isPercent(ratio) ? format.percent(Math.abs(ratio)) : format.money(Math.abs(difference), currency)}`;
 };
 
 /** `¥1,200 (12%) more than Dec 1 – 6` */
@@ -77,13 +80,12 @@ export const changeSentence = (
   }
   const amount = format.money(Math.abs(difference), currency);
   return t(`insights.change.${difference > 0 ? 'more' : 'less'}`, {
-    by:
-      ratio === null
-        ? amount
-        : t('insights.change.by', {
-            amount,
-            percent: format.percent(Math.abs(ratio)),
-          }),
+    by: !isPercent(ratio)
+      ? amount
+      : t('insights.change.by', {
+          amount,
+          percent: format.percent(Math.abs(ratio)),
+        }),
     other,
   });
 };

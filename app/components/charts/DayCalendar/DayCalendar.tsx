@@ -65,7 +65,10 @@ export const DayCalendar = ({
     [from, to],
   );
   const marks = titles.map(day => ({ ...day, ...valueOf(day.key) }));
-  const [picked, pick] = usePicked<Mark>(marks, initialKey);
+  const [picked, pick] = usePicked<Mark>(
+    marks,
+    initialKey ?? marks.filter(mark => mark.value !== 0).pop()?.key ?? from,
+  );
   const isMonth = monthOf(from) === monthOf(to);
 
   const sceneAt = (width: number): Scene => {
@@ -148,14 +151,14 @@ export const DayCalendar = ({
     };
   };
 
+  // A year is taller than the room on a phone, so its readout comes first.
   return (
     <Stack gap={10}>
+      {!isMonth && (
+        <Readout mark={picked} open={open} steps={{ marks, pick }} />
+      )}
       <Surface height={isMonth ? 240 : 400} sceneAt={sceneAt} />
-      <Readout
-        mark={picked}
-        open={open}
-        steps={isMonth ? undefined : { marks, pick }}
-      />
+      {isMonth && <Readout mark={picked} open={open} />}
     </Stack>
   );
 };

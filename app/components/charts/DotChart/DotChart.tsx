@@ -27,6 +27,10 @@ const FOOT = 22;
 const RADIUS = 5;
 /** Past this many dots, the rest are reached by a tap nearby or by stepping. */
 const MOST_TARGETS = 400;
+/** The axis runs this many times past the dots, so that it always holds a round value. */
+const MARGIN = 1.9;
+/** Dots are dealt into see-through layers, so that a crowd of them is darker. */
+const LAYERS = [0, 1, 2, 3, 4, 5, 6];
 const GOLDEN_RATIO = 0.618034;
 
 /** Dots in rows, on a scale of powers of ten so that a coffee and a trip both fit. */
@@ -43,11 +47,14 @@ export const DotChart = ({
   const foot = rows.length * ROW;
 
   const sceneAt = (width: number): Scene => {
-    const ticks = logTicks(marks.map(dot => dot.value));
-    const left = widthOfLabels(rows) + 12;
-    const decade = (width - left - 16) / (ticks.length - 1);
+    const values = marks.map(dot => dot.value);
+    const low = values.reduce((a, b) => Math.min(a, b)) / MARGIN;
+    const high = values.reduce((a, b) => Math.max(a, b)) * MARGIN;
+    const ticks = logTicks(low, high);
+    const left = widthOfLabels(rows);
+    const decade = (width - left - 8) / Math.log10(high / low);
     const x = (value: number): number =>
-      left + Math.log10(value / ticks[0]) * decade;
+      left + Math.log10(value / low) * decade;
     // Neighbours fan out within their row, so that they do not hide each other.
     const points = marks.map(({ value, row }, index) => ({
       x: x(value),
@@ -62,7 +69,9 @@ export const DotChart = ({
       );
     };
     const ring = picked && points[marks.indexOf(picked)];
-    const stride = Math.ceil(widthOfLabels(ticks.map(formatValue)) / decade);
+    const stride = Math.ceil(
+      (2 * widthOfLabels(ticks.map(formatValue))) / decade,
+    );
 
     return {
       height: foot + FOOT,
@@ -82,15 +91,14 @@ export const DotChart = ({
           color: colors.divider,
           stroke: 1,
         },
-        {
-          path: points.map(point => circlePath(point, RADIUS)).join(''),
+        ...LAYERS.map(layer => ({
+          path: points
+            .filter((_, index) => index % LAYERS.length === layer)
+            .map(point => circlePath(point, RADIUS))
+            .join(''),
           color: colors.accent,
-        },
-        {
-          path: points.map(point => circlePath(point, RADIUS)).join(''),
-          color: colors.surface,
-          stroke: 1,
-        },
+          opacity: points.length > LAYERS.length ? 0.6 : 1,
+        })),
         { path: ring ? circlePath(ring, RADIUS) : '', color: colors.text },
         {
           path: ring ? circlePath(ring, RADIUS + 4) : '',

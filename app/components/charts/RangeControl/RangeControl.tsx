@@ -15,7 +15,7 @@ import {
 
 import { IconButton } from '../../IconButton/IconButton';
 import { Text } from '../../Text/Text';
-import { Touch } from '../../Touch/Touch';
+import { Pills } from '../Pills/Pills';
 import { styles } from './styles';
 
 type RangeControlProps = {
@@ -69,28 +69,15 @@ export const RangeControl = ({
         </Text>
         {stepper(1)}
       </View>
-      <View
-        role="radiogroup"
-        aria-label={t('insights.range.label')}
-        style={styles.units}>
-        {units.map(option => (
-          <Touch
-            key={option}
-            role="radio"
-            aria-checked={option === unit}
-            onPress={() => onChange(withUnit(period, option, monthOf(today)))}
-            style={styles.unit}>
-            <View style={styles.pill(option === unit)}>
-              <Text
-                variant="label"
-                tone={option === unit ? 'text' : 'muted'}
-                maxFontSizeMultiplier={1.3}>
-                {t(`insights.range.${option}`)}
-              </Text>
-            </View>
-          </Touch>
-        ))}
-      </View>
+      <Pills
+        label={t('insights.range.label')}
+        options={units.map(value => ({
+          value,
+          label: t(`insights.range.${value}`),
+        }))}
+        value={unit}
+        onChange={next => onChange(withUnit(period, next, monthOf(today)))}
+      />
     </View>
   );
 };

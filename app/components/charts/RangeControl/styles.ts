@@ -15,17 +15,4 @@ export const styles = StyleSheet.create(theme => ({
     marginLeft: hasArrows ? -12 : 4,
   }),
   name: { minWidth: 72, marginHorizontal: -4 },
-  units: { flexDirection: 'row' },
-  unit: {
-    minWidth: theme.touch,
-    minHeight: theme.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  pill: (isChosen: boolean) => ({
-    paddingHorizontal: 9,
-    paddingVertical: 6,
-    borderRadius: theme.radius.pill,
-    backgroundColor: isChosen ? theme.colors.group : 'transparent',
-  }),
 }));

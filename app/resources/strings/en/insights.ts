@@ -85,8 +85,10 @@ export const insights = {
     tasks: 'Check off more tasks to see a trend.',
   },
   questions: {
-    usual: 'Is this month unusual?',
-    trips: 'Compare trips',
+    month: 'This month',
+    trips: 'Trips',
+    value: 'Best value',
+    last: 'Time since',
   },
   costs: {
     title: 'Spending',
@@ -94,6 +96,7 @@ export const insights = {
     byCategory: 'By category',
     where: 'Where it went',
     history: 'History',
+    most: 'Most went on {{category}}: {{percent}}',
     rest: 'Everything else',
     ofTotal: '{{percent}} of the total',
     usualMonth: 'Usual month',
@@ -157,6 +160,7 @@ export const insights = {
   events: {
     title: 'Events',
     monthly: 'Events per month',
+    by: 'By {{name}}',
     breakDown: 'Break down by',
     onAverage: '{{rating}} on average',
     inAll: '{{amount}} in all',

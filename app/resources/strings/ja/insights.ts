@@ -90,8 +90,10 @@ export const insights: typeof english = {
     tasks: 'タスクを続けると傾向がわかります。',
   },
   questions: {
-    usual: '今月はいつもと違う？',
-    trips: '旅行を比べる',
+    month: '今月',
+    trips: '旅行',
+    value: 'お得度',
+    last: '前回から',
   },
   costs: {
     title: '支出',
@@ -99,6 +101,7 @@ export const insights: typeof english = {
     byCategory: 'カテゴリ別',
     where: '使いみち',
     history: '推移',
+    most: '最も多いのは{{category}}で{{percent}}',
     rest: '残りすべて',
     ofTotal: '全体の{{percent}}',
     usualMonth: 'いつもの月',
@@ -162,6 +165,7 @@ export const insights: typeof english = {
   events: {
     title: 'イベント',
     monthly: '月ごとのイベント',
+    by: '{{name}}別',
     breakDown: '内訳を見る',
     onAverage: '平均 {{rating}}',
     inAll: '合計{{amount}}',

@@ -46,7 +46,9 @@ export const Breakdown = ({
 
   return (
     <ListScreen
-      title={title}
+      title={t('insights.events.by', {
+        name: facet.by === 'dimension' ? title : title.toLowerCase(),
+      })}
       header={
         <ReportHead
           report={report}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
+import { useUnistyles } from 'react-native-unistyles';
 
 import { Text } from '@components';
 import { type Bar, BarChart } from '@components/charts';
@@ -22,9 +23,10 @@ type CompletionBarsProps = { report: Report };
 
 const RATE_AXIS = { format: format.percent, leastStep: 0.5, reach: 1 };
 
-/** The task completion rate, month by month. */
+/** The task completion rate, month by month, on time and late. */
 export const CompletionBars = ({ report }: CompletionBarsProps): ReactNode => {
   const { t } = useTranslation();
+  const { colors } = useUnistyles().theme;
   const { ledger, viewer, period } = report;
 
   const byMonth = talliesByMonth(ledger, viewer, reachOf(period));
@@ -33,11 +35,14 @@ export const CompletionBars = ({ report }: CompletionBarsProps): ReactNode => {
     return <Nudge kind="task" text={t('insights.empty.tasks')} />;
   }
 
+  const layers = [
+    { outcome: 'onTime', color: colors.good },
+    { outcome: 'late', color: colors.gold },
+  ] as const;
   const columns = columnsOf(period, viewer.today, byMonth.keys());
   const bars = columns.map((column): Bar => {
-    const rates = ratesOf(
-      sumTallies(column.months.map(month => byMonth.get(month))),
-    );
+    const tally = sumTallies(column.months.map(month => byMonth.get(month)));
+    const rates = ratesOf(tally);
     return rates.completion === null
       ? { ...namesOf(column), text: t('insights.tasks.noneDue'), parts: [] }
       : {
@@ -48,7 +53,10 @@ export const CompletionBars = ({ report }: CompletionBarsProps): ReactNode => {
             range: column.range,
             outcomes: COUNTED_OUTCOMES,
           },
-          parts: [{ value: rates.completion }],
+          parts: layers.map(({ outcome, color }) => ({
+            value: tally[outcome] / rates.counted,
+            color,
+          })),
         };
   });
 
@@ -58,6 +66,10 @@ export const CompletionBars = ({ report }: CompletionBarsProps): ReactNode => {
         bars={bars}
         axis={RATE_AXIS}
         height={140}
+        legend={layers.map(({ outcome, color }) => ({
+          label: t(`insights.outcomes.${outcome}`),
+          color,
+        }))}
         initialKey={focusOf(columns, report)}
       />
       {counted === 1 && (

@@ -63,6 +63,13 @@ export const CostReport = (): ReactNode => {
   const hasPace =
     pace && pace.running.length > 0 && (spent.amount > 0 || pace.months > 0);
   const { change, ahead, ...lead } = spendingLead(report, summary);
+  const [top] = summary.categories;
+  const most =
+    top?.amount > 0 &&
+    t('insights.costs.most', {
+      category: categories.label(top.category),
+      percent: format.percent(top.share),
+    });
   const sentences = pace ? paceSentences(pace, spent.currency) : [];
 
   return (
@@ -73,7 +80,7 @@ export const CostReport = (): ReactNode => {
           lines={
             sentences.length > 0
               ? [...sentences, pace?.projection === null && ahead]
-              : [change, ahead]
+              : [change || most, change && most, ahead]
           }
         />
       </ReportHead>
@@ -96,7 +103,7 @@ export const CostReport = (): ReactNode => {
               key={row.category}
               title={categories.label(row.category)}
               text={amountText(row.amount, row)}
-              share={row.amount / summary.categories[0].amount}
+              share={row.amount / top.amount}
               color={categories.color(row.category)}
               note={t('insights.costs.ofTotal', {
                 percent: format.percent(row.share),

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Segmented, SelectChip, Stack } from '@components';
+import { SelectChip, Stack } from '@components';
+import { Pills } from '@components/charts';
 import { spendingOf } from '@domain/reports/spending';
 
 import type { Report } from '../useReport';
+import { styles } from './styles';
 
 type CountingSwitchProps = { report: Report };
 
@@ -14,7 +16,7 @@ export const BasisSwitch = ({
 }: CountingSwitchProps): ReactNode => {
   const { t } = useTranslation();
   return (
-    <Segmented
+    <Pills
       label={t('insights.basis.label')}
       options={(['mine', 'total'] as const).map(value => ({
         value,
@@ -42,12 +44,12 @@ export const CountingSwitch = ({ report }: CountingSwitchProps): ReactNode => {
   }
 
   return (
-    <Stack row>
-      {isShared && (
-        <Stack grow>
-          <BasisSwitch report={report} />
-        </Stack>
-      )}
+    <Stack
+      row
+      wrap
+      justify="space-between"
+      style={!hasCurrencies && styles.tight}>
+      {isShared && <BasisSwitch report={report} />}
       {hasCurrencies && (
         <SelectChip
           label={t('common.currency')}

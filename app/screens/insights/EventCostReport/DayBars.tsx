@@ -6,19 +6,18 @@ import { type Bar, BarChart } from '@components/charts';
 import { format } from '@config/format';
 import type { EventSlice } from '@domain/reports/eventCost';
 import type { Query } from '@domain/reports/query';
-import type { Total } from '@domain/reports/spending';
 
 import { moneyAxis } from '../columnMarks';
-import { amountText, rangeName } from '../words';
+import { rangeName } from '../words';
 
 type DayBarsProps = {
   slices: readonly EventSlice[];
-  total: Total;
+
   query: Query;
 };
 
 /** An event's cost day by day, with what was paid before and after it. */
-export const DayBars = ({ slices, total, query }: DayBarsProps): ReactNode => {
+export const DayBars = ({ slices, query }: DayBarsProps): ReactNode => {
   const { t } = useTranslation();
 
   const namesOf = ({
@@ -41,8 +40,11 @@ export const DayBars = ({ slices, total, query }: DayBarsProps): ReactNode => {
   const bars = slices.map((slice): Bar => ({
     ...namesOf(slice),
     key: slice.range.from,
-    text: amountText(slice.amount, total),
-    query: slice.amount > 0 ? { ...query, range: slice.range } : undefined,
+    text: format.total(slice),
+    query:
+      slice.amount > 0 || slice.leftOut.length > 0
+        ? { ...query, range: slice.range }
+        : undefined,
     parts: [{ value: slice.amount }],
   }));
   const dearest = slices.reduce((most, slice) =>
@@ -52,7 +54,7 @@ export const DayBars = ({ slices, total, query }: DayBarsProps): ReactNode => {
   return (
     <BarChart
       bars={bars}
-      axis={moneyAxis(total.currency)}
+      axis={moneyAxis(dearest.currency)}
       height={140}
       initialKey={dearest.range.from}
     />

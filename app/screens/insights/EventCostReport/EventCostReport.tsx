@@ -101,7 +101,9 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
             <RankedRow
               key={category}
               title={categories.label(category)}
-              text={amountText(amount, total)}
+              text={format.total(
+                spendingOf(ledger, viewer, { ...query, category }),
+              )}
               share={amount / ranked[0][1]}
               color={categories.color(category)}
               onPress={() =>
@@ -124,7 +126,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
                 })
               : undefined
           }>
-          <DayBars slices={slices} total={total} query={query} />
+          <DayBars slices={slices} query={query} />
         </ChartCard>
       )}
     </Stack>

@@ -33,11 +33,14 @@ export const Lead = ({
             {!!aside && <Text variant="strong">{aside}</Text>}
           </Stack>
         )}
-        {lines.filter(Boolean).map((line, index) => (
-          <Text key={index} variant={index === 0 ? 'strong' : 'body'}>
-            {line}
-          </Text>
-        ))}
+        {lines.map(
+          (line, index) =>
+            !!line && (
+              <Text key={index} variant={index === 0 ? 'strong' : 'body'}>
+                {line}
+              </Text>
+            ),
+        )}
       </Stack>
       {children}
     </Card>

@@ -3,12 +3,20 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Strip } from '@components';
+import { Icon, Stack, Text, Touch } from '@components';
 import { monthOf } from '@domain/dates/days';
 
 import type { Report } from '../useReport';
+import { styles } from './styles';
 
 type QuestionsProps = { report: Report };
+
+const QUESTIONS = [
+  { name: 'month', icon: 'pulse-outline' },
+  { name: 'trips', icon: 'airplane-outline' },
+  { name: 'value', icon: 'star-outline' },
+  { name: 'last', icon: 'hourglass-outline' },
+] as const;
 
 /** Short cuts to the answers that people come for. */
 export const Questions = ({
@@ -17,38 +25,30 @@ export const Questions = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  const openThisMonth = (): void => {
-    choose({ period: { unit: 'month', anchor: monthOf(viewer.today) } });
-    navigation.navigate('CostReport');
+  const open = {
+    month: (): void => {
+      choose({ period: { unit: 'month', anchor: monthOf(viewer.today) } });
+      navigation.navigate('CostReport');
+    },
+    trips: (): void =>
+      navigation.navigate('EventGroup', {
+        title: t('insights.kinds.trip'),
+        conditions: { eventKind: 'trip' },
+      }),
+    value: (): void => navigation.navigate('ValueReport'),
+    last: (): void => navigation.navigate('RecencyReport'),
   };
-  const openTrips = (): void =>
-    navigation.navigate('EventGroup', {
-      title: t('insights.kinds.trip'),
-      conditions: { eventKind: 'trip' },
-    });
 
   return (
-    <Strip>
-      <Chip
-        icon="pulse-outline"
-        label={t('insights.questions.usual')}
-        onPress={openThisMonth}
-      />
-      <Chip
-        icon="airplane-outline"
-        label={t('insights.questions.trips')}
-        onPress={openTrips}
-      />
-      <Chip
-        icon="star-outline"
-        label={t('insights.value.title')}
-        onPress={() => navigation.navigate('ValueReport')}
-      />
-      <Chip
-        icon="hourglass-outline"
-        label={t('insights.recency.title')}
-        onPress={() => navigation.navigate('RecencyReport')}
-      />
-    </Strip>
+    <Stack row align="stretch">
+      {QUESTIONS.map(({ name, icon }) => (
+        <Touch key={name} onPress={open[name]} style={styles.question}>
+          <Icon name={icon} tone="accentText" />
+          <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
+            {t(`insights.questions.${name}`)}
+          </Text>
+        </Touch>
+      ))}
+    </Stack>
   );
 };

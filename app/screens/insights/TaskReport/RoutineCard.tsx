@@ -26,8 +26,9 @@ export const SIGNS: Record<Outcome, Sign> = {
   open: 'open',
 };
 
-/** A month of a daily routine. */
-const MOST_SHOWN = 31;
+/** A month of a daily routine shows whole. A longer history shows its end. */
+const WHOLE = 31;
+const LATEST = 30;
 
 export const RoutineCard = ({
   routine: { seriesId, latest, occurrences, rates, ended },
@@ -37,6 +38,8 @@ export const RoutineCard = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title } = latest;
+  const shown =
+    occurrences.length > WHOLE ? occurrences.slice(-LATEST) : occurrences;
 
   const openAll = (): void =>
     navigation.navigate('Records', {
@@ -57,12 +60,12 @@ export const RoutineCard = ({
         rates.onTime !== null &&
           t('insights.tasks.onTime', { percent: format.percent(rates.onTime) }),
         ended && t('insights.tasks.ended'),
-        occurrences.length > MOST_SHOWN &&
-          t('insights.tasks.lastShown', { number: MOST_SHOWN }),
+        shown !== occurrences &&
+          t('insights.tasks.lastShown', { number: LATEST }),
       )}
       link={{ label: t('insights.chart.records'), onPress: openAll }}>
       <OutcomeStrip
-        marks={occurrences.slice(-MOST_SHOWN).map(task => {
+        marks={shown.map(task => {
           const outcome = outcomeOf(task, today);
           return {
             key: task.id,

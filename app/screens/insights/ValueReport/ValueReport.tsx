@@ -14,7 +14,6 @@ import type { ScreenProps } from '@routes/types';
 
 import { KIND_ICONS } from '../../events/kinds';
 import { ChartCard } from '../ChartCard/ChartCard';
-import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Lead } from '../Lead/Lead';
 import { Nudge } from '../Nudge/Nudge';
 import { ReportHead } from '../ReportHead/ReportHead';
@@ -48,7 +47,7 @@ export const ValueReport = ({
 
   return (
     <Screen title={t('insights.value.title')}>
-      <ReportHead report={report}>
+      <ReportHead report={report} hasMoney>
         {best && (
           <Lead
             caption={t('insights.value.best')}
@@ -130,7 +129,6 @@ export const ValueReport = ({
           text={t('insights.value.empty')}
         />
       )}
-      <CountingSwitch report={report} />
     </Screen>
   );
 };
