@@ -1,10 +1,5 @@
-import {
-  type Case,
-  FAINT,
-  patternsOf,
-  PLANTED,
-  shareOf,
-} from '../domain/patterns/testing/simulate';
+import { type Case, FAINT, PLANTED } from '../domain/patterns/testing/planted';
+import { patternsOf, shareOf } from '../domain/patterns/testing/simulate';
 
 /** The method was tuned on seeds below 1,000. */
 const FIRST_SEED = 100_000;

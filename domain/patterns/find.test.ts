@@ -5,7 +5,8 @@ import { aRecord, aViewer, ledgerOf, ME, PARTNER, periodRow } from '../testing';
 import { dueCharges, nextPayment } from './charges';
 import { findPatterns } from './find';
 import { exactUpperTail } from './statistics';
-import { patternsOf, PLANTED, shareOf } from './testing/simulate';
+import { PLANTED } from './testing/planted';
+import { patternsOf, shareOf } from './testing/simulate';
 
 const viewer = aViewer();
 const FIRST_SEED = 100_000;
