@@ -1,12 +1,12 @@
 export const CODE_TYPES = ['ean13', 'ean8', 'upc', 'other'] as const;
 
-export type CodeType = (typeof CODE_TYPES)[number];
-export type CodeProblem = 'codeLength' | 'badCheckDigit';
+type CodeType = (typeof CODE_TYPES)[number];
+type CodeProblem = 'codeLength' | 'badCheckDigit';
 
 /** Spaces, dashes, and the long-vowel mark that a Japanese keyboard types for a dash. */
 const SEPARATORS = /[\s\-\u200b-\u2015\u2212\u30fc]/g;
 
-export const isDigits = (code: string): boolean => /^\d+$/.test(code);
+const isDigits = (code: string): boolean => /^\d+$/.test(code);
 
 /** A code as typed or scanned, made plain: `４ 901234-567894` is `4901234567894`. */
 export const cleanCode = (text: string): string => {

@@ -6,7 +6,7 @@ const SOON_DAYS = 3;
 
 type Items = Ledger['expiry-items'];
 
-export type Urgency = 'past' | 'soon' | 'later';
+type Urgency = 'past' | 'soon' | 'later';
 
 const byDate = (a: ExpiryItem, b: ExpiryItem): number =>
   daysBetween(b.expiresOn, a.expiresOn) || a.name.localeCompare(b.name);

@@ -11,7 +11,7 @@ export type Scan = { source: 'qr' | 'barcode' | 'typed'; text: string };
 export type ScanRefusal =
   'empty' | 'unrecognised' | 'unknownItem' | 'badCheckDigit';
 
-export type ScanMeaning =
+type ScanMeaning =
   | { kind: 'item'; item: ExpiryItem }
   | { kind: 'product'; product: Product }
   | { kind: 'lookup'; code: string }
