@@ -10,7 +10,7 @@ import type { Outcome } from '@domain/goals/outcome';
 import type { Viewer } from '@domain/ledger/viewer';
 import type { StackParams } from '@routes/types';
 
-import { outcomeText, periodName, progressText } from './words';
+import { periodName, progressText } from './words';
 
 type Look = { sign: Sign; icon: IconName; tone: Tone };
 
@@ -36,8 +36,8 @@ export const periodMark = (
   period: GoalPeriod,
 ): Mark => ({
   key: period.range.from,
-  title: periodName(goal, period),
-  text: `${progressText(goal, period)} · ${outcomeText(goal, period)}`,
+  title: `${periodName(goal, period)} · ${t(`goals.outcomes.${period.outcome}`)}`,
+  text: progressText(goal, period),
   query: periodQuery(goal, viewer, period),
 });
 

@@ -42,6 +42,7 @@ export const useRuleText = (goal: Goal): RuleText => {
       [
         t(`goals.rule.${keyOf()}`, {
           name,
+          count: target,
           amount: goalAmount(goal, target),
           per: perText(goal),
         }),

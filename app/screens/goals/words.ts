@@ -49,7 +49,10 @@ export const progressText = (goal: Goal, period: GoalPeriod): string =>
   });
 
 const gapOf = (goal: Goal, { target, value }: GoalPeriod): string =>
-  goalAmount(goal, Math.abs(target - value));
+  (goal.unit || nounOf(goal) !== 'time' ? goalAmount : bareAmount)(
+    goal,
+    Math.abs(target - value),
+  );
 
 /** `¥4,200 left`, `8 km to go` or `Reached`. */
 export const standingText = (goal: Goal, period: GoalPeriod): string => {
@@ -78,6 +81,10 @@ export const outcomeText = (goal: Goal, period: GoalPeriod): string =>
   period.outcome === 'missed'
     ? t('goals.missedBy', { amount: gapOf(goal, period) })
     : t(`goals.outcomes.${period.outcome}`);
+
+/** `12 of 20 km · Missed by 8 km` */
+export const resultText = (goal: Goal, period: GoalPeriod): string =>
+  `${progressText(goal, period)} · ${outcomeText(goal, period)}`;
 
 const rangeName = ({ period }: Goal, range: DayRange): string => {
   const month = monthRange(monthOf(range.from));

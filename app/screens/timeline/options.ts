@@ -15,11 +15,6 @@ export const labelChoices = (
     label: nameOf(label),
   }));
 
-export const tagsIn = (events: Ledger['events']): string[] =>
-  distinctLabels(allRows(events).flatMap(event => event.tags)).sort((a, b) =>
-    a.localeCompare(b),
-  );
-
 export const projectChoices = (projects: Ledger['projects']): Choice[] =>
   [...allRows(projects)]
     .sort(

@@ -8,6 +8,7 @@ import {
   DateField,
   Field,
   FormScreen,
+  Segmented,
   Strip,
   SwitchField,
   Text,
@@ -69,7 +70,13 @@ export const GoalEditor = ({
       }
       const { kind, period, endsOn, filter, currency, unit } = goal;
       return {
-        ...{ kind, period, startsOn, endsOn, filter, currency, unit },
+        kind,
+        period,
+        startsOn,
+        endsOn,
+        filter,
+        currency,
+        unit,
         title: goal.title || defaultTitle(goal),
         targets: withTarget({ ...goal, startsOn }, target.value, viewer),
       };
@@ -142,16 +149,23 @@ export const GoalEditor = ({
       {values.kind === 'checkIn' && nameField}
       <ScopeFields editor={editor} isNew={isNew} />
       {isNew && (
-        <ChipsField
-          {...field('period')}
-          label={t('goals.editor.period')}
-          options={GOAL_PERIODS.map(value => ({
-            value,
-            label: t(`goals.periods.${value}`),
-          }))}
-        />
+        <Field label={t('goals.editor.period')}>
+          <Segmented
+            {...field('period')}
+            label={t('goals.editor.period')}
+            options={GOAL_PERIODS.map(value => ({
+              value,
+              label: t(`goals.periods.${value}`),
+            }))}
+          />
+        </Field>
       )}
-      <TargetField {...{ editor, goal, suggestion, isNew }} />
+      <TargetField
+        editor={editor}
+        goal={goal}
+        suggestion={suggestion}
+        isNew={isNew}
+      />
       {target.value !== undefined && (
         <Card tone="feature">
           <Text variant="heading">{rule.sentence(target.value)}</Text>

@@ -1,15 +1,16 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
 import { ChipsField, SelectField, SwitchField, TextField } from '@components';
 import { EVENT_KINDS } from '@domain/entities/event';
+import { vocabularyOf } from '@domain/events/suggest';
 import { routinesOf } from '@domain/tasks/outcome';
 import { useCategories } from '@hooks/useCategories';
 import type { Editor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 
-import { labelChoices, projectChoices, tagsIn } from '../../timeline/options';
+import { labelChoices, projectChoices } from '../../timeline/options';
 import type { GoalValues } from './values';
 
 type ScopeFieldsProps = { editor: Editor<GoalValues>; isNew: boolean };
@@ -96,7 +97,7 @@ export const NarrowingFields = ({
 }: Pick<ScopeFieldsProps, 'editor'>): ReactNode => {
   const { t } = useTranslation();
   const { events, projects } = useLedger();
-  const known = useMemo(() => tagsIn(events), [events]);
+  const known = vocabularyOf(events).tags;
   const tags = labelChoices(known, values.tag);
   const named = projectChoices(projects);
   const any = { value: null, label: t('goals.editor.any') };

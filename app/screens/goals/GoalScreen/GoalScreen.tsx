@@ -35,7 +35,7 @@ import { CheckInRow } from '../CheckInRow/CheckInRow';
 import { LOOKS, recordsParams } from '../marks';
 import { PeriodBars } from '../PeriodBars/PeriodBars';
 import { useRuleText } from '../useRuleText';
-import { outcomeText, periodName, progressText } from '../words';
+import { periodName, resultText } from '../words';
 import { ClimbChart } from './ClimbChart';
 import { GoalCalendar } from './GoalCalendar';
 import { ProgressCard } from './ProgressCard';
@@ -111,7 +111,7 @@ const GoalPage = ({ stored }: GoalPageProps): ReactNode => {
     return (
       <Row
         title={periodName(goal, period)}
-        subtitle={`${progressText(goal, period)} · ${outcomeText(goal, period)}`}
+        subtitle={resultText(goal, period)}
         trailing={
           <Stack style={styles.outcome}>
             <Icon name={icon} tone={tone} size={26} />

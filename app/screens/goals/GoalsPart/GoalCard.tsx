@@ -13,13 +13,7 @@ import { useViewer } from '@hooks/useViewer';
 
 import { LOOKS, periodMark } from '../marks';
 import { Meter } from '../Meter/Meter';
-import {
-  KIND_ICONS,
-  outcomeText,
-  progressText,
-  spanText,
-  standingNowText,
-} from '../words';
+import { KIND_ICONS, resultText, spanText, standingNowText } from '../words';
 import { styles } from './styles';
 
 type GoalCardProps = { report: GoalReport };
@@ -48,7 +42,7 @@ export const GoalCard = ({
       return standingNowText(goal, latest);
     }
     return isOnce
-      ? `${progressText(goal, latest)} · ${outcomeText(goal, latest)}`
+      ? resultText(goal, latest)
       : t('goals.metIn', {
           met: record.met,
           span: spanText(goal, record.met + record.missed),

@@ -69,7 +69,7 @@ export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
           </Text>
           {leader && (
             <Text>
-              {leader.record.current > 0
+              {leader.record.current > 1
                 ? t('goals.longestStreak', {
                     title: leader.goal.title,
                     span: spanText(leader.goal, leader.record.current),

@@ -28,7 +28,13 @@ export const PeriodBars = ({
   const bars = periods.map(period => ({
     ...periodMark(goal, viewer, period),
     ...ticksOf(goal.period, period.range.from),
-    parts: [{ value: period.value, color: colors[LOOKS[period.outcome].tone] }],
+    parts: [
+      {
+        value: period.value,
+        color: colors[LOOKS[period.outcome].tone],
+        isFaded: period.outcome === 'missed',
+      },
+    ],
     target: period.target,
   }));
   const legend = (['met', 'missed', 'open'] as const)
@@ -36,6 +42,7 @@ export const PeriodBars = ({
     .map(outcome => ({
       label: t(`goals.outcomes.${outcome}`),
       color: colors[LOOKS[outcome].tone],
+      look: outcome === 'missed' ? ('faded' as const) : undefined,
     }));
 
   return (

@@ -1,13 +1,14 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, Field, Sheet, Stack } from '@components';
+import { vocabularyOf } from '@domain/events/suggest';
 import { TIMELINE_TYPES, type TimelineFilter } from '@domain/timeline/filter';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 
-import { labelChoices, projectChoices, tagsIn } from '../options';
+import { labelChoices, projectChoices } from '../options';
 
 export type Conditions = Pick<
   TimelineFilter,
@@ -24,7 +25,7 @@ export const useToggles = (conditions: Conditions): ToggleGroup[] => {
   const { t } = useTranslation();
   const { events, projects } = useLedger();
   const categories = useCategories();
-  const tags = useMemo(() => tagsIn(events), [events]);
+  const tags = vocabularyOf(events).tags;
   const { types = [] } = conditions;
 
   const oneOf = (

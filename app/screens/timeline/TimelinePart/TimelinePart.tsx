@@ -1,7 +1,6 @@
 import {
   type ReactElement,
   type ReactNode,
-  useDeferredValue,
   useMemo,
   useRef,
   useState,
@@ -46,7 +45,8 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
   const viewer = useViewer();
   const { label: nameOf } = useCategories();
   const list = useRef<FlashListRef<ListRow>>(null);
-  const [typed, setTyped] = useState('');
+  // Not deferred: FlashList changes its layouts while rendering, so an interrupted render crashes it.
+  const [text, setText] = useState('');
   const [conditions, setConditions] = useState<Conditions>({});
   const [day, setDay] = useState<Day | null>(null);
   const [showsYear, setShowsYear] = useState(false);
@@ -56,7 +56,6 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
     shade: 'spending',
   });
   const groups = useToggles(conditions);
-  const text = useDeferredValue(typed);
 
   const filter = useMemo(
     () => ({
@@ -88,7 +87,7 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
   };
 
   const handleClear = (): void => {
-    setTyped('');
+    setText('');
     setConditions({});
   };
 
@@ -141,8 +140,8 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
             {header}
             <SearchField
               label={t('timeline.search')}
-              value={typed}
-              onChange={setTyped}
+              value={text}
+              onChange={setText}
               filter={{
                 label: t('timeline.filters'),
                 isActive: active.length > 0,

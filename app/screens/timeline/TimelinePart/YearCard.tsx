@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Segmented } from '@components';
-import { DayCalendar, usePeriodName } from '@components/charts';
+import { DayCalendar, periodName } from '@components/charts';
 import { Stepper } from '@components/Stepper/Stepper';
 import { format } from '@config/format';
 import { type Day, yearRange } from '@domain/dates/days';
@@ -30,7 +30,6 @@ export const YearCard = ({
   onOpen,
 }: YearCardProps): ReactNode => {
   const { t } = useTranslation();
-  const nameOf = usePeriodName();
   const ledger = useLedger();
   const viewer = useViewer();
   const { values, spent, events } = useMemo(
@@ -63,7 +62,7 @@ export const YearCard = ({
         onChange={next => onChange({ year, shade: next })}
       />
       <Stepper
-        title={`${nameOf({ unit: 'year', anchor: `${year}-01` })} · ${summary}`}
+        title={`${periodName({ unit: 'year', anchor: `${year}-01` })} · ${summary}`}
         back={{
           label: t('insights.range.back.year'),
           disabled: (firstMonthOf(ledger) ?? viewer.today) >= `${year}-01`,

@@ -1,0 +1,216 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  button,
+  expect,
+  input,
+  openTab,
+  pickDay,
+  seed,
+  startNew,
+  syncNow,
+  test,
+  text,
+} from './fixtures';
+
+const at = day => `${day}T10:00:00+09:00`;
+const choose = (page, name) =>
+  page.getByRole('radio', { name, exact: true }).click();
+const figure = (page, name) => page.getByRole('group', { name, exact: true });
+const row = (page, name) => page.getByRole('button', { name });
+
+// A Monday.
+test.beforeEach(({ page }) => page.clock.setSystemTime(at('2027-03-15')));
+
+test('a spending limit: suggested, previewed, told after a save, and raised', async ({
+  owner,
+  open,
+}) => {
+  const category = 'eating out';
+  await seed(owner, {
+    costs: [
+      { date: '2026-12-05', amount: 23_000, category },
+      { date: '2027-01-05', amount: 18_000, category },
+      { date: '2027-02-05', amount: 20_000, category },
+      { date: '2027-02-06', amount: 70_000, category: 'home' },
+    ],
+  });
+  const page = await open(owner);
+
+  await startNew(page, 'Goal');
+  await button(page, 'Eat out less').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter a number')).toBeVisible();
+  await button(page, 'Use ¥20,000').click();
+  await expect(
+    text(page, 'You would have met it in 2 of 3 months'),
+  ).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(figure(page, 'Current streak: 2 months')).toBeVisible();
+  await expect(figure(page, '2 of 3 met: 67%')).toBeVisible();
+
+  await button(page, 'Edit').click();
+  await input(page, 'At most').fill('２６，０００');
+  await button(page, 'Save').click();
+  await expect(text(page, '¥26,000 left')).toBeVisible();
+  await row(
+    page,
+    'December 2026 ¥23,000 of ¥20,000 · Missed by ¥3,000',
+  ).click();
+  await expect(row(page, /^Eating out.*¥23,000$/)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+
+  await startNew(page, 'Cost');
+  await input(page, 'Amount').fill('21800');
+  await choose(page, 'Eating out');
+  await button(page, 'Save').click();
+  await expect(
+    page.getByText('Eating out: ¥4,200 left this month'),
+  ).toBeVisible();
+});
+
+test('two dates a month, archived and resumed without a miss', async ({
+  owner,
+  open,
+}) => {
+  const days = ['2027-01-09', '2027-01-23', '2027-02-06', '2027-02-14'];
+  await seed(owner, {
+    events: [...days, '2027-03-06', '2027-03-27'].map(day => ({
+      kind: 'date',
+      startAt: at(day),
+    })),
+  });
+  const page = await open(owner);
+
+  await openTab(page, 'Insights');
+  await choose(page, 'Goals');
+  await expect(text(page, 'No goals yet')).toBeVisible();
+  await button(page, 'Two dates a month').click();
+  await button(page, 'Save').click();
+  await expect(text(page, '1 date to go')).toBeVisible();
+  await expect(figure(page, 'Current streak: 2 months')).toBeVisible();
+
+  await button(page, 'Archive').click();
+  await expect(button(page, 'Resume')).toBeVisible();
+  await page.clock.setSystemTime(at('2027-07-10'));
+  await page.reload();
+  await openTab(page, 'Insights');
+  await choose(page, 'Goals');
+  await button(page, 'Archived (1)').click();
+  await row(page, /^Dates/).click();
+  await button(page, 'Resume').click();
+  await expect(text(page, '2 dates to go')).toBeVisible();
+  await expect(figure(page, '3 of 3 met: 100%')).toBeVisible();
+});
+
+test('a weekly routine, whose streak grows when its task is checked', async ({
+  owner,
+  open,
+}) => {
+  const routine = {
+    title: 'Laundry',
+    seriesId: randomUUID(),
+    recurrence: { type: 'weekly', weekdays: [1] },
+  };
+  await seed(owner, {
+    tasks: [
+      { ...routine, dueAt: at('2027-03-01'), doneAt: at('2027-03-01') },
+      { ...routine, dueAt: at('2027-03-08'), doneAt: at('2027-03-11') },
+      { ...routine, dueAt: at('2027-03-15') },
+    ],
+  });
+  const page = await open(owner);
+
+  await startNew(page, 'Goal');
+  await choose(page, 'Keep a routine');
+  await button(page, 'Routine: Any task').click();
+  await button(page, 'Laundry').click();
+  await choose(page, 'Week');
+  await input(page, 'At least').fill('1');
+  await button(page, 'Save').click();
+  await expect(figure(page, 'Current streak: 2 weeks')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await page.getByRole('checkbox', { name: 'Laundry' }).click();
+  await row(page, 'Laundry Reached this week').click();
+  await expect(figure(page, 'Current streak: 3 weeks')).toBeVisible();
+});
+
+test('daily check-ins made offline: backdated, one tap, undone, edited and synced', async ({
+  owner,
+  open,
+}) => {
+  const page = await open(owner);
+  await page.context().setOffline(true);
+
+  await startNew(page, 'Goal');
+  await choose(page, 'Build up a number');
+  await input(page, 'Name').fill('Walking');
+  await input(page, 'Unit').fill('km');
+  await choose(page, 'Day');
+  await input(page, 'At least').fill('2.5');
+  await button(page, 'Save').click();
+
+  await button(page, 'Check in').click();
+  await input(page, 'Amount (km)').fill('3');
+  await pickDay(page, row(page, /^Date:/), '2027-03-16');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Choose today or an earlier day')).toBeVisible();
+  await pickDay(page, row(page, /^Date:/), '2027-03-14');
+  await button(page, 'Save').click();
+  await expect(figure(page, 'Current streak: 1 day')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Check in 3 km: Walking').click();
+  await expect(text(page, 'Reached today')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(text(page, '2.5 km to go today')).toBeVisible();
+  await button(page, 'Check in 3 km: Walking').click({ delay: 600 });
+  await row(page, 'Walking Reached today').click();
+  await expect(figure(page, 'Current streak: 2 days')).toBeVisible();
+
+  await row(page, 'Today +3 km').click();
+  await input(page, 'Amount (km)').fill('1');
+  await button(page, 'Save').click();
+  await expect(text(page, '1.5 km to go')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await syncNow(page);
+  await expect
+    .poll(async () => {
+      const { body } = await owner.call('GET', '/goal-entries');
+      return body.records.map(({ date, value }) => [date, value]).sort();
+    })
+    .toEqual([
+      ['2027-03-14', 3],
+      ['2027-03-15', 1],
+    ]);
+});
+
+test('money put aside and taken out, with a likely finishing date', async ({
+  owner,
+  open,
+}) => {
+  const page = await open(owner);
+  const checkIn = async (direction, amount) => {
+    await button(page, 'Check in').click();
+    await choose(page, direction);
+    await input(page, 'Amount').fill(amount);
+    await button(page, 'Save').click();
+  };
+
+  await startNew(page, 'Goal');
+  await button(page, 'Put money aside').click();
+  await input(page, 'At least').fill('300,000');
+  await pickDay(page, row(page, /^Starts:/), '2027-03-06');
+  await expect(text(page, 'Put aside ¥300,000 by Aug 31, 2027')).toBeVisible();
+  await button(page, 'Save').click();
+
+  await checkIn('Put aside', '120000');
+  await checkIn('Take out', '20000');
+  await expect(text(page, '¥100,000 of ¥300,000')).toBeVisible();
+  await expect(
+    text(page, 'At this rate you get there on Apr 4, 2027'),
+  ).toBeVisible();
+});
