@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
+import { Cell } from './Cell';
 import { Shell, type ShellProps } from './Shell';
 import { styles } from './styles';
 
@@ -36,6 +37,7 @@ export const ListScreen = <Item,>({
   <Shell {...shell}>
     <FlashList
       ref={listRef}
+      CellRendererComponent={Cell}
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -6,6 +6,7 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '../Icon/Icon';
+import { SwipingContext } from '../Touch/Touch';
 import { styles } from './styles';
 
 type SwipeToDeleteProps = { onDelete: () => void; children: ReactNode };
@@ -22,7 +23,6 @@ export const SwipeToDelete = ({
   children,
 }: SwipeToDeleteProps): ReactNode => {
   const swipeable = useRef<SwipeableMethods>(null);
-  // A browser would take the end of a swipe for a tap on the row.
   const [isSwiping, setIsSwiping] = useState(false);
 
   const handleOpen = (): void => {
@@ -40,7 +40,7 @@ export const SwipeToDelete = ({
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleOpen}>
-      <View pointerEvents={isSwiping ? 'none' : 'auto'}>{children}</View>
+      <SwipingContext value={isSwiping}>{children}</SwipingContext>
     </Swipeable>
   );
 };

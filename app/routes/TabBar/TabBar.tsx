@@ -10,8 +10,8 @@ import type { TabParams } from '../params/core';
 import { styles } from './styles';
 
 const ICONS: Record<keyof TabParams, IconName> = {
-  Log: 'today-outline',
-  Events: 'sparkles-outline',
+  Log: 'reader-outline',
+  Events: 'calendar-outline',
   Lists: 'list-outline',
   Insights: 'stats-chart-outline',
   Settings: 'settings-outline',

@@ -6,6 +6,7 @@ export const costs = {
   edit: 'Edit cost',
   empty: 'No costs yet',
   emptyHint: 'Tap + to log the first one.',
+  saved: 'Saved under {{category}}',
   month: 'Month',
   category: 'Category',
   link: 'Link',

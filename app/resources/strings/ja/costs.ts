@@ -8,6 +8,7 @@ export const costs: typeof english = {
   edit: '支出を編集',
   empty: '支出はまだありません',
   emptyHint: '＋をタップして最初の支出を記録しましょう。',
+  saved: '「{{category}}」に記録しました',
   month: '月',
   category: 'カテゴリ',
   link: 'リンク',

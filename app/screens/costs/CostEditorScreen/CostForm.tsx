@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +29,7 @@ import { KIND_ICONS } from '../../events/kinds';
 import { useGoalEffect } from '../../goals/useGoalEffect';
 import type { Link } from '../../links/links';
 import { ReceiptField } from '../../receipts/ReceiptField/ReceiptField';
+import type { OnRead } from '../../receipts/ReceiptField/useReceipt';
 import { AmountCard } from '../AmountCard/AmountCard';
 import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
@@ -64,12 +65,11 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       eventId: 'link',
       projectId: 'link',
     },
-    onSaved: saved => {
-      const effect = goalEffectOf(saved);
-      if (effect) {
-        notify(effect);
-      }
-    },
+    onSaved: saved =>
+      notify(
+        goalEffectOf(saved) ??
+          t('costs.saved', { category: categories.label(saved.category) }),
+      ),
   });
   const { values, set } = editor;
   const linked = eventOf(ledger, values.link);
@@ -101,10 +101,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       }),
     });
 
-  const handleReceipt: ComponentProps<typeof ReceiptField>['onRead'] = ({
-    amount,
-    ...read
-  }) => {
+  const handleReceipt: OnRead = ({ amount, ...read }) => {
     chosen.current.category ||= read.category !== undefined;
     chosen.current.currency ||= read.currency !== undefined;
     set({
@@ -116,6 +113,17 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
     });
   };
 
+  // A photo moves up beside the amount, to check it against. The key keeps its state.
+  const hasPhoto = values.imagePath !== null;
+  const receipt = (
+    <ReceiptField
+      key="receipt"
+      imagePath={values.imagePath}
+      currency={values.currency}
+      onRead={handleReceipt}
+    />
+  );
+
   return (
     <FormScreen title={t(cost ? 'costs.edit' : 'costs.new')} editor={editor}>
       <AmountCard
@@ -126,11 +134,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         autoFocus={!cost}
         onSubmit={editor.submit}
       />
-      <ReceiptField
-        imagePath={values.imagePath}
-        currency={values.currency}
-        onRead={handleReceipt}
-      />
+      {hasPhoto && receipt}
       {offered.length > 0 && (
         <Stack row wrap>
           {offered.map(event => (
@@ -170,6 +174,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       />
       <DayChips {...editor.field('date')} label={t('costs.date')} />
       <CostDetails editor={editor} onLink={handleLink} />
+      {!hasPhoto && receipt}
     </FormScreen>
   );
 };

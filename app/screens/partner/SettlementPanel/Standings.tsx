@@ -32,25 +32,26 @@ export const Standings = ({
       <Text variant="strong">
         {transfers.map(sentenceOf).join(' ') || t('partner.even', { currency })}
       </Text>
-      {people.map(({ userId, paid, owed, net }) => (
-        <Stack key={userId} row>
-          <Stack grow gap={0}>
-            <Text>{nameOf(userId)}</Text>
-            <Text variant="caption" tone="muted">
-              {t('partner.paidAndOwed', {
-                paid: format.money(paid, currency),
-                owed: format.money(owed, currency),
-              })}
+      {people.length > 1 &&
+        people.map(({ userId, paid, owed, net }) => (
+          <Stack key={userId} row>
+            <Stack grow gap={0}>
+              <Text>{nameOf(userId)}</Text>
+              <Text variant="caption" tone="muted">
+                {t('partner.paidAndOwed', {
+                  paid: format.money(paid, currency),
+                  owed: format.money(owed, currency),
+                })}
+              </Text>
+            </Stack>
+            <Text
+              variant="strong"
+              align="right"
+              tone={net < 0 ? 'danger' : 'good'}>
+              {format.signedMoney(net, currency)}
             </Text>
           </Stack>
-          <Text
-            variant="strong"
-            align="right"
-            tone={net < 0 ? 'danger' : 'good'}>
-            {format.signedMoney(net, currency)}
-          </Text>
-        </Stack>
-      ))}
+        ))}
     </Stack>
   );
 };
