@@ -23,6 +23,10 @@ export type ShellProps = {
   footer?: ReactNode;
 };
 
+/** Counts a full-width character as two. */
+const isLong = (title: string): boolean =>
+  title.replace(/[\u3000-\uffff]/g, '..').length > 12;
+
 /** What every screen sits in: safe areas, the title with its way back, "+" and the keyboard. */
 export const Shell = ({
   title,
@@ -53,7 +57,7 @@ export const Shell = ({
                 variant="title"
                 role="heading"
                 numberOfLines={2}
-                style={canLeave && title.length > 12 && styles.longTitle}>
+                style={canLeave && isLong(title) && styles.longTitle}>
                 {title}
               </Text>
             </Stack>
