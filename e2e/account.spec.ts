@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { callerOf } from '../server/testing/client';
 import {
   button,
   expect,
@@ -259,6 +260,28 @@ test('currency and week start reach another device', async ({
   await expect(row(second, 'Currency')).toContainText('EUR');
   await expect(row(second, 'Week starts on')).toContainText('Saturday');
 });
+
+for (const [locale, currency, weekStart] of [
+  ['en-GB', 'GBP', 1],
+  ['ja', 'JPY', 0],
+  ['de', 'EUR', 1],
+]) {
+  test(`a browser in ${locale} starts an account in ${currency}`, async ({
+    open,
+    server,
+  }) => {
+    const email = `${randomUUID()}@example.com`;
+    const { body } = await callerOf(server.url)('POST', '/auth/register', {
+      email,
+      password: PASSWORD,
+    });
+    const call = callerOf(server.url, body.accessToken);
+    await open({ email }, { locale });
+    await expect
+      .poll(async () => (await call('GET', '/preferences')).body.records)
+      .toMatchObject([{ currency, weekStart }]);
+  });
+}
 
 test('a new password signs the other device out, with its edits kept', async ({
   open,

@@ -10,6 +10,7 @@ const NOBODY: User = {
   displayName: '',
   partnerId: null,
   partnerName: null,
+  linkedAt: null,
   hasPassword: false,
   pushToken: null,
   subscriptionActive: false,

@@ -49,7 +49,7 @@ export const createPhone = (options: PhoneOptions): Phone => {
   const sync = createSync(core, {
     call: sessions.call,
     clock,
-    onCaughtUp: storeDefaults,
+    onDownloaded: storeDefaults,
   });
 
   const set = (key: string, value: unknown): Promise<boolean> => {

@@ -1,7 +1,7 @@
 import type { Grant } from '@domain/sync/wire';
 import type { Storage } from '@libs/storage/types';
 import { type Client, createClient, type Keyring } from '@services/api/client';
-import { ApiError } from '@services/api/errors';
+import { ApiError, signedOut } from '@services/api/errors';
 import type { Api, Call } from '@services/api/transport';
 
 import type { Core } from './core';
@@ -56,7 +56,7 @@ export const createSessions = (
     const { session } = store.getState();
     const prefix = prefixOf(session);
     if (!prefix || !session.server) {
-      throw new ApiError('refused', 401, 'unauthorized');
+      throw signedOut();
     }
     if (connection?.session !== session) {
       const keyring = createKeyring(storage, prefix);

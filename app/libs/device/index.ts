@@ -1,6 +1,6 @@
 import { getCountry, getCurrencies } from 'react-native-localize';
 
-import { regionOf, type Region } from './region';
+import { type DeviceRegion, regionOf } from './region';
 
-export const deviceRegion = (): Region =>
+export const deviceRegion: DeviceRegion = () =>
   regionOf(getCountry(), getCurrencies());

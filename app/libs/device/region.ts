@@ -4,6 +4,8 @@ import { isCurrency } from '@domain/money/currency';
 /** What the device's region suggests until the user chooses. */
 export type Region = { currency: string; weekStart: Weekday };
 
+export type DeviceRegion = () => Region;
+
 /** Where the week does not start on Monday, from Unicode CLDR 48. Hermes has no `Intl.Locale`. */
 const WEEK_STARTS: [Weekday, string][] = [
   [

@@ -1,6 +1,6 @@
 import type { Grant } from '@domain/sync/wire';
 
-import { ApiError, isUnauthorized } from './errors';
+import { isUnauthorized, signedOut } from './errors';
 import type { Api, Call } from './transport';
 
 export type Tokens = Pick<Grant, 'accessToken' | 'refreshToken'>;
@@ -34,7 +34,7 @@ export const createClient = ({
     const tokens = await keyring.read();
     if (!tokens) {
       await onEnded();
-      throw new ApiError('refused', 401, 'unauthorized');
+      throw signedOut();
     }
     return tokens;
   };

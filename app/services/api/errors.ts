@@ -21,6 +21,9 @@ export class ApiError extends Error {
   }
 }
 
+export const signedOut = (): ApiError =>
+  new ApiError('refused', 401, 'unauthorized');
+
 export const isUnauthorized = (error: unknown): boolean =>
   error instanceof ApiError && error.status === 401;
 

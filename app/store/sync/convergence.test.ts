@@ -98,7 +98,7 @@ const playAlone = async (skews, steps, extraActions = {}) => {
     moveCost: async (phone, index, note) => {
       const cost = pick(phone.rows('costs'), index);
       if (cost) {
-        const fields = { note, date: dayFor(index >> 1) };
+        const fields = { note, date: dayFor(Math.floor(index / 2)) };
         latest.costs.set(cost.id, await phone.edit('costs', cost, fields));
       }
     },
@@ -202,7 +202,7 @@ describe('two partners with two phones each', () => {
       phone => own(phone, 'costs'),
       (phone, index, note) => ({
         note,
-        eventId: pick(anyEvents(phone), index >> 1)?.id ?? null,
+        eventId: pick(anyEvents(phone), Math.floor(index / 2))?.id ?? null,
       }),
     ),
     rename: editing('events', ownEvents, (_, __, title) => ({ title })),

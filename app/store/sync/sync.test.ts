@@ -138,6 +138,16 @@ describe('preferences', () => {
     ]);
   });
 
+  it('stay deleted once they are deleted through the API', async () => {
+    await user.call('DELETE', `/preferences/${user.id}`);
+    await phone.sync();
+    const next = await phoneOf(server, user);
+    expect([phone, next].map(each => each.rows('preferences'))).toEqual([
+      [],
+      [],
+    ]);
+  });
+
   it('chosen before a first download unset nothing else', async () => {
     await phone.updatePreferences({ categories: ['Cats'], weekStart: 6 });
     await phone.sync();

@@ -1,6 +1,6 @@
-import type { SyncAnswer, SyncRequest } from '@domain/sync/wire';
+import type { SyncAnswer } from '@domain/sync/wire';
 import type { Client } from '@services/api/client';
-import { ApiError, needsConnection } from '@services/api/errors';
+import { needsConnection, signedOut } from '@services/api/errors';
 
 import type { Core } from '../core';
 import { createEmitter, type Emitter } from '../emitter';
@@ -16,6 +16,7 @@ import {
 import type { SessionState } from '../slices/session';
 import { nextBatch } from './batch';
 import { mergeAnswer } from './merge';
+import { gatherPages } from './pages';
 
 export type Sync = {
   /** Sends the whole queue and pulls all news, in a run that starts after this call. */
@@ -29,16 +30,13 @@ export type Sync = {
 type SyncOptions = {
   call: Client;
   clock: () => number;
-  /** Runs when the ledger has caught up. What it saves is sent in the same run. */
-  onCaughtUp: () => Promise<unknown>;
+  /** Runs after a device's first download. What it saves is sent in the same run. */
+  onDownloaded: () => Promise<unknown>;
 };
-
-/** A download is stored in steps of this many records, since each step rewrites its shelves. */
-const STEP_RECORDS = 50_000;
 
 export const createSync = (
   { store, disk, inTurn, flush }: Core,
-  { call, clock, onCaughtUp }: SyncOptions,
+  { call, clock, onDownloaded }: SyncOptions,
 ): Sync => {
   const pulled = createEmitter<Difference>();
   const synced = createEmitter();
@@ -47,24 +45,6 @@ export const createSync = (
 
   const isOpen = (session: SessionState): boolean =>
     Boolean(session.userId) && store.getState().session === session;
-
-  const ask = async (
-    session: SessionState,
-    body: SyncRequest,
-  ): Promise<SyncAnswer> => {
-    if (!isOpen(session)) {
-      throw new ApiError('refused', 401, 'unauthorized');
-    }
-    const answer = await call<SyncAnswer>({
-      method: 'POST',
-      path: '/sync',
-      body,
-    });
-    if (answer?.results?.length !== body.changes.length) {
-      throw new ApiError('refused');
-    }
-    return answer;
-  };
 
   const take = (
     session: SessionState,
@@ -90,39 +70,46 @@ export const createSync = (
       merged.pulled.forEach(pulled.emit);
     });
 
-  /** Sends one batch and gathers the pages that follow it. Tells whether more remain. */
+  /** Sends one batch and takes what came back, also if a later page failed. Tells whether more remain. */
   const exchange = async (session: SessionState): Promise<boolean> => {
     const { queue, checkpoint } = await inTurn(() => store.getState().records);
     const sent = nextBatch(queue);
-    let answer = await ask(session, {
-      cursor: checkpoint.cursor,
-      changes: sent.map(edit => edit.change),
-    });
-    let heardAt = clock();
+    const changes = sent.map(edit => edit.change);
+    const callInSession: Client = request =>
+      isOpen(session) ? call(request) : Promise.reject(signedOut());
+    const heard: { answer?: SyncAnswer; at: number } = { at: 0 };
     try {
-      while (answer.more && answer.changes.length < STEP_RECORDS) {
-        const page = await ask(session, { cursor: answer.cursor, changes: [] });
-        heardAt = clock();
-        const changes = answer.changes.concat(page.changes);
-        answer = { ...answer, ...page, results: answer.results, changes };
-      }
+      await gatherPages(
+        callInSession,
+        { cursor: checkpoint.cursor, changes },
+        answer => Object.assign(heard, { answer, at: clock() }),
+      );
     } finally {
-      await take(session, sent, answer, heardAt);
+      if (heard.answer) {
+        await take(session, sent, heard.answer, heard.at);
+      }
     }
-    return answer.more;
+    return heard.answer?.more ?? false;
+  };
+
+  const hasQueue = (): Promise<boolean> =>
+    inTurn(() => store.getState().records.queue.length > 0);
+
+  const catchUp = async (session: SessionState): Promise<void> => {
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = (await exchange(session)) || (await hasQueue());
+    }
   };
 
   const run = async (): Promise<void> => {
-    const { session } = store.getState();
+    const { session, records } = store.getState();
     try {
-      let hasMore = true;
-      while (hasMore) {
-        hasMore = await exchange(session);
-        if (!hasMore && isOpen(session)) {
-          await onCaughtUp();
-          hasMore = await inTurn(
-            () => store.getState().records.queue.length > 0,
-          );
+      await catchUp(session);
+      if (!records.checkpoint.isDownloaded && isOpen(session)) {
+        await onDownloaded();
+        if (await hasQueue()) {
+          await catchUp(session);
         }
       }
     } catch (error) {

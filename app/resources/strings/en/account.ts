@@ -102,10 +102,10 @@ export const account = {
     discardTitle: 'Discard this edit?',
     discardHint: 'It was never applied, and cannot be brought back.',
     actions: {
-      saved: '{{entity}} saved',
-      deleted: '{{entity}} deleted',
-      settled: 'Marked settled',
-      unsettled: 'Unsettled',
+      saved: '{{entity}} edit',
+      deleted: '{{entity}} deletion',
+      settled: 'Settling',
+      unsettled: 'Unsettling',
     },
     entities: {
       projects: 'Project',

@@ -1,7 +1,7 @@
 import type { account as english } from '../en/account';
 
 export const account: typeof english = {
-  tagline: '支出もイベントもタスクも、ひとつの記録に。',
+  tagline: '毎日のことを、ひとつの記録に。',
   mode: 'アカウント',
   returning: '登録済みの方',
   newcomer: 'はじめての方',

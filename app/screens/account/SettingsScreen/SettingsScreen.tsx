@@ -52,15 +52,13 @@ export const SettingsScreen = (): ReactNode => {
   return (
     <Screen title={t('account.settings.title')}>
       <Card tone="feature">
-        <Stack row gap={14}>
-          <Icon name="person-circle-outline" size={52} />
-          <Stack grow gap={2}>
-            {!!user.displayName && (
-              <Text variant="heading">{user.displayName}</Text>
-            )}
-            <Text>{user.email}</Text>
-            <Text variant="caption">{server?.replace(/^https?:\/\//, '')}</Text>
-          </Stack>
+        <Stack row>
+          <Icon name="person-circle-outline" size={32} />
+          <Text variant="heading">{user.displayName || t('common.you')}</Text>
+        </Stack>
+        <Stack gap={2}>
+          <Text>{user.email}</Text>
+          <Text variant="caption">{server?.replace(/^https?:\/\//, '')}</Text>
         </Stack>
       </Card>
       <Group>
