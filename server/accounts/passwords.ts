@@ -5,12 +5,27 @@ type Cost = { N: number; r: number; p: number };
 /** The scrypt setting of OWASP's Password Storage Cheat Sheet that needs 16 MB. */
 const COST: Cost = { N: 2 ** 14, r: 8, p: 5 };
 
-const derive = (password: string, salt: string, cost: Cost): Promise<Buffer> =>
+const scryptKey = (
+  password: string,
+  salt: string,
+  cost: Cost,
+): Promise<Buffer> =>
   new Promise((resolve, reject) => {
     scrypt(password.normalize('NFKC'), salt, 32, cost, (error, key) =>
       error ? reject(error) : resolve(key),
     );
   });
+
+const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
+
+/** Two at a time, so that a rush of sign-ins leaves threads for checking tokens. */
+const derive: typeof scryptKey = (...input) => {
+  const key = (lanes.shift() as Promise<unknown>).then(() =>
+    scryptKey(...input),
+  );
+  lanes.push(key.catch(() => {}));
+  return key;
+};
 
 export const hashPassword = async (
   password: string,

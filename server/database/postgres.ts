@@ -20,6 +20,7 @@ export const openPostgres = (connectionString: string): Database => {
   return {
     db,
     locksRows: true,
+    asBytes: text => sql`convert_to(${text}, 'UTF8')`,
     scrub: async () => {
       await sql`vacuum users, records, media`.execute(db);
     },

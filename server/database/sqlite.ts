@@ -73,6 +73,7 @@ export const openSqlite = (filename: string): Database => {
   file.pragma('secure_delete = ON');
   file.pragma('foreign_keys = ON');
   file.pragma('temp_store = MEMORY');
+  file.pragma('cache_size = -4000');
   file.pragma('wal_autocheckpoint = 4000');
 
   const settings = { database: reusingStatements(file) };
@@ -84,6 +85,7 @@ export const openSqlite = (filename: string): Database => {
   return {
     db,
     locksRows: false,
+    asBytes: text => sql`cast(${text} as blob)`,
     scrub: async () => {
       // A vacuum copies the whole database, which may not fit in memory.
       await sql`pragma temp_store = FILE`.execute(db);

@@ -1,6 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { type AnyRecord, checkRecord, ENTITIES } from '@domain/entities';
+import { checkRecord, ENTITIES } from '@domain/entities';
 import type { Problem } from '@domain/entities/problems';
 import type { ChangeResult, RejectionReason } from '@domain/sync/wire';
 
@@ -39,6 +37,15 @@ export const malformed = (problem: Problem): Verdict => ({
 
 const pick = (values: Values, fields: readonly string[]): Values =>
   Object.fromEntries(fields.map(field => [field, values[field]]));
+
+const differ = (a: Values, b: Values, fields: string[]): boolean =>
+  fields.some(field => JSON.stringify(a[field]) !== JSON.stringify(b[field]));
+
+/** Only a record from before the last restore can be one that the server had accepted. */
+const isResent = (edit: Edit, stamp: Stamp, { restoredAt }: Moment): boolean =>
+  Boolean(edit.resent && edit.record) &&
+  restoredAt !== null &&
+  stamp.time <= restoredAt + MAX_AHEAD_MS;
 
 const mayWrite = (
   edit: Edit,
@@ -97,62 +104,80 @@ const storedAfter = (
   return { entity, id, guestId: stored?.guestId ?? null, history, ...head };
 };
 
+/** An edit that is new enough to be looked at. */
+type Claim = {
+  stamp: Stamp;
+  /** The record's `updatedAt` once the edit is applied. */
+  updatedAt: string;
+  /** The fields that it writes into a stored record. Null when it writes or deletes the whole. */
+  fields: string[] | null;
+  /** The owner's fields that a partner sent along. They must be unchanged, and keep their stamps. */
+  foreign: string[];
+};
+
+/** Null when the edit is superseded. */
+const claimOf = (
+  edit: Edit,
+  stored: Stored | undefined,
+  userId: string,
+  now: number,
+): Claim | null => {
+  const stamp = stampOf(edit, stored, now);
+  if (!stamp) {
+    return null;
+  }
+  const isLatest = stamp.time > latestOf(stored);
+  if (!stored?.record || !edit.record || !ENTITIES[edit.entity].byField) {
+    return isLatest
+      ? { stamp, updatedAt: stamp.text, fields: null, foreign: [] }
+      : null;
+  }
+  const allowed: readonly string[] = policyOf(edit.entity).partnerFields ?? [];
+  const isWritable = (field: string): boolean =>
+    stored.ownerId === userId || allowed.includes(field);
+  const newer = newerFields(edit, stored, stamp);
+  const fields = newer.filter(isWritable);
+  const foreign = newer.filter(field => !isWritable(field));
+  const updatedAt = isLatest ? stamp.text : stored.updatedAt;
+  return isLatest || fields.length > 0
+    ? { stamp, updatedAt, fields, foreign }
+    : null;
+};
+
 /** Judges one edit, and puts it in the batch if it holds. */
 export const judge = (batch: Batch, edit: Edit, moment: Moment): Verdict => {
   if (edit.problem) {
     return malformed(edit.problem);
   }
-  const { entity, id, record: sent } = edit;
-  const policy = policyOf(entity);
+  const { entity, id } = edit;
   const stored = batch.find(entity, id);
-  const before = stored?.record ?? null;
-
-  const stamp = stampOf(edit, stored, moment.now);
-  if (!stamp) {
-    return SUPERSEDED;
-  }
-  const isLatest = stamp.time > latestOf(stored);
-  let fields =
-    stored && before && sent && ENTITIES[entity].byField
-      ? newerFields(edit, stored, stamp)
-      : null;
-  if (!isLatest && !fields?.length) {
+  const claim = claimOf(edit, stored, batch.userId, moment.now);
+  if (!claim) {
     return SUPERSEDED;
   }
   if (!mayWrite(edit, stored, batch.userId)) {
     return rejected('forbidden');
   }
 
+  const { stamp, updatedAt, fields, foreign } = claim;
+  const policy = policyOf(entity);
   const ownerId = stored?.ownerId ?? batch.userId;
-  const updatedAt = stored && !isLatest ? stored.updatedAt : stamp.text;
-  let after: AnyRecord | null = null;
-  if (sent) {
-    const checked = checkRecord(entity, {
+  const checked =
+    edit.record &&
+    checkRecord(entity, {
       ...policy.defaults?.(ownerId),
-      ...valuesOf(edit, sent, stored, fields),
+      ...valuesOf(edit, edit.record, stored, fields && fields.concat(foreign)),
       id,
       ownerId,
       updatedAt,
     });
-    if (!checked.ok) {
-      return malformed(checked.problems[0]);
-    }
-    after = checked.record;
+  if (checked && !checked.ok) {
+    return malformed(checked.problems[0]);
   }
-
-  if (fields && ownerId !== batch.userId) {
-    const allowed: readonly string[] = policy.partnerFields ?? [];
-    const others = fields.filter(field => !allowed.includes(field));
-    if (
-      !isDeepStrictEqual(pick(before ?? {}, others), pick(after ?? {}, others))
-    ) {
-      return rejected('forbidden');
-    }
-    // The owner's fields keep their stamps, or a partner's whole copy would outrank the owner's edits.
-    fields = fields.filter(field => allowed.includes(field));
-    if (fields.length === 0) {
-      return SUPERSEDED;
-    }
+  const before = stored?.record ?? null;
+  const after = checked && checked.record;
+  if (before && after && differ(before, after, foreign)) {
+    return rejected('forbidden');
   }
 
   const write = {
@@ -162,11 +187,7 @@ export const judge = (batch: Batch, edit: Edit, moment: Moment): Verdict => {
     past: before ?? stored?.history.remains ?? {},
     stamp: stamp.time,
     balances: edit.balances ?? undefined,
-    isResent: Boolean(
-      edit.resent &&
-      after &&
-      stamp.time <= (moment.restoredAt ?? -Infinity) + MAX_AHEAD_MS,
-    ),
+    isResent: isResent(edit, stamp, moment),
   };
   const reason = policy.refuse?.(write, batch);
   if (reason) {

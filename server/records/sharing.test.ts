@@ -194,6 +194,14 @@ describe('settling', () => {
     }
   });
 
+  it('is superseded when a partner’s whole copy comes twice', async () => {
+    const rename = edit('events', event, { title: 'Renamed' });
+    const whole = settle(true, { fields: undefined });
+    await b.sync([whole]);
+    await a.sync([rename]);
+    expect(await send(b, whole)).toBe('superseded');
+  });
+
   it('is all that a partner may change', async () => {
     expect(
       await send(b, edit('events', event, { settled: true, title: 'Mine' })),

@@ -40,13 +40,23 @@ const correctionsOf = (
   return [...corrections.values()];
 };
 
+/** Appends a page to `changes`, the answer's last field. It was read later than the corrections there. */
+const withPage = (answer: SyncAnswer, page: Buffer | null): Buffer => {
+  const json = JSON.stringify(answer);
+  if (!page) {
+    return Buffer.from(json);
+  }
+  const opened = json.slice(0, -2) + (answer.changes.length > 0 ? ',' : '');
+  return Buffer.concat([Buffer.from(opened), page, Buffer.from(']}')]);
+};
+
 /** Writes a device's changes and answers, as JSON, with what it lacks. */
 export const exchange = async (
   context: Context,
   userId: string,
   cursor: Cursor | null,
   changes: Named[],
-): Promise<string> => {
+): Promise<Buffer> => {
   const epoch = await readEpoch(context.db);
   const parsed = changes.map(parseChange);
   const edits = parsed.filter(edit => 'entity' in edit);
@@ -70,7 +80,7 @@ export const exchange = async (
   if (cursor && !isRestored && after === written?.echo.after) {
     after = written.echo.upTo;
   }
-  const page = await readPage(context.db, userId, after, user.seq);
+  const page = await readPage(context, userId, after, user.seq);
 
   const serverTime = new Date(context.now()).toISOString();
   const answer: Omit<SyncAnswer, 'changes'> = {
@@ -81,8 +91,6 @@ export const exchange = async (
     user: toUser(user, context.now()),
     serverTime,
   };
-  // The page was read later than the corrections, so it comes after them.
   const corrections = written ? correctionsOf(edits, written, serverTime) : [];
-  const parts = [JSON.stringify(corrections).slice(1, -1), page.json];
-  return `{"changes":[${parts.filter(Boolean).join()}],${JSON.stringify(answer).slice(1)}`;
+  return withPage({ ...answer, changes: corrections }, page.json);
 };

@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { LIMITS } from '@domain/limits';
 
+import type { Database } from '../database/database';
 import type { Db } from '../database/tables';
 
 /** A page covers this many positions of a feed at most. */
@@ -9,9 +10,9 @@ const PAGE_SPAN = 4_000;
 /** So few records are sent whatever their size. */
 const SMALL_SPAN = 20;
 
-export type Page = {
-  /** Changes as JSON, joined by commas. */
-  json: string;
+type Page = {
+  /** Changes as JSON, joined by commas. Null when there are none. */
+  json: Buffer | null;
   /** The position that the page reaches. */
   upTo: number;
 };
@@ -51,23 +52,24 @@ const fittingEnd = async (
     : fittingEnd(db, userId, after, after + Math.ceil(span / 2));
 };
 
-/** The database joins the stored JSON, so no record is parsed on its way out. */
+/** The database joins the stored JSON, so no record is parsed or even decoded on its way out. */
 export const readPage = async (
-  db: Db,
+  { db, asBytes }: Database,
   userId: string,
   after: number,
   head: number,
 ): Promise<Page> => {
   if (after >= head) {
-    return { json: '', upTo: after };
+    return { json: null, upTo: after };
   }
   const end = Math.min(head, after + PAGE_SPAN);
   const upTo = await fittingEnd(db, userId, after, end);
-  const { rows } = await sql<{ json: string | null }>`
-    select string_agg(concat(
-      '{"entity":"', entity, '","id":"', id, '","updatedAt":"', updated_at,
-      '","record":', coalesce(body, 'null'), '}'
-    ), ',') as json from ${feedOf(userId, after, upTo)}
+  const changes = sql`string_agg(concat(
+    '{"entity":"', entity, '","id":"', id, '","updatedAt":"', updated_at,
+    '","record":', coalesce(body, 'null'), '}'
+  ), ',')`;
+  const { rows } = await sql<Pick<Page, 'json'>>`
+    select ${asBytes(changes)} as json from ${feedOf(userId, after, upTo)}
   `.execute(db);
-  return { json: rows[0].json ?? '', upTo };
+  return { json: rows[0].json, upTo };
 };
