@@ -4,6 +4,7 @@ const CHECKS: Record<
   () => Promise<{ check: (dataDir: string) => Promise<boolean> }>
 > = {
   recurrence: () => import('./recurrence'),
+  ledger: () => import('./ledger'),
   barcodes: () => import('./barcodes'),
   products: () => import('./products'),
   receipts: () => import('./receipts'),

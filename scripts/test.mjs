@@ -37,8 +37,7 @@ const STEPS = {
   Format: 'npx prettier --check . --log-level warn',
   Types: 'npm run -s types',
   'Unused code': 'npx knip',
-  'Import circles':
-    'npx madge --circular --no-spinner --extensions ts,tsx --ts-config tsconfig.json App.tsx app domain server',
+  'Import circles': 'npm run -s circles',
   'Unit and server tests': 'npx jest',
   'Browser tests': 'npx playwright test',
 };
