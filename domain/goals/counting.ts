@@ -20,10 +20,6 @@ export const inCurrency = (goal: Goal, viewer: Viewer): Goal => {
   return currency === goal.currency ? goal : { ...goal, currency };
 };
 
-/** The currency that a goal's figures are in, or null if they are plain numbers. */
-export const currencyOf = (goal: Goal, viewer: Viewer): string | null =>
-  inCurrency(goal, viewer).currency;
-
 /** Names the records that count toward a goal in a range. */
 export const queryOf = (
   goal: Counted,

@@ -139,6 +139,13 @@ describe('targets', () => {
     ]);
   });
 
+  it('keep the past when the week start changes', () => {
+    const goal = aGoal('events', 'week', '2027-03-01', 1);
+    const sundays = aViewer({ weekStart: 0 });
+    const changed = { ...goal, targets: withTarget(goal, 3, sundays) };
+    expect(history(changed, {}).map(row => row.target)).toEqual([1, 1, 3]);
+  });
+
   it('keep the old value for periods gained by moving the start back', () => {
     const goal = {
       ...aGoal('events', 'month', '2027-03-01', 1),
@@ -286,7 +293,7 @@ describe('on a generated life', () => {
     );
   });
 
-  it("reads no earlier month's costs or check-ins for the current period", () => {
+  it("reads no earlier month's costs, tasks or check-ins for the current period", () => {
     const guard = table =>
       Object.fromEntries(
         Object.entries(table).map(([key, shelf]) => [
@@ -303,6 +310,7 @@ describe('on a generated life', () => {
     const guarded = {
       ...ledger,
       costs: guard(ledger.costs),
+      tasks: guard(ledger.tasks),
       'goal-entries': guard(ledger['goal-entries']),
     };
     for (const goal of life.goals.filter(row => row.period !== 'once')) {

@@ -48,5 +48,6 @@ export const withTarget = (
     past.length > 0
       ? past
       : [{ from: goal.startsOn, value: goal.targets[0].value }];
-  return [...kept, { from, value }];
+  // Dated today, so that it stays in today's week whichever day weeks later start on.
+  return [...kept, { from: viewer.today, value }];
 };

@@ -9,10 +9,10 @@ import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { eventDays } from '../reports/events';
 import { daysOf } from '../reports/period';
-import { addTo, type Total } from '../reports/spending';
+import { addTo, emptyTotal, type Total } from '../reports/spending';
 import type { TimelineFilter, TimelineType } from './filter';
 import { daysCovered, scanTimeline } from './matches';
-import { addCosts, nothingSpent } from './timeline';
+import { addCosts } from './timeline';
 
 export const SHADES = ['spending', 'events', 'activity'] as const;
 
@@ -45,7 +45,7 @@ export const calendarOf = (
   const ofYear = { ...filter, types, range: yearRange(year) };
   const range = daysCovered(ofYear, viewer);
   const values = new Map<Day, number>();
-  const calendar = { values, spent: nothingSpent(viewer), events: 0 };
+  const calendar = { values, spent: emptyTotal(viewer.currency), events: 0 };
   const mark = (moment: string): void => addTo(values, dayOf(moment), 1);
 
   scanTimeline(ledger, viewer, ofYear, matches => {

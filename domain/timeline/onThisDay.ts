@@ -1,6 +1,12 @@
 import { type Day, dayOf, daysInMonth } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
-import { allRows, type Ledger, shelvesOf, type Table } from '../ledger/table';
+import {
+  allRows,
+  findRow,
+  type Ledger,
+  shelvesOf,
+  type Table,
+} from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { entriesOf, tasksOf } from '../reports/records';
 import { inPaidCurrency, spendingOf, type Total } from '../reports/spending';
@@ -68,7 +74,9 @@ export const leadingMemory = (
     );
     if (
       spent.amount > 0 ||
-      entriesOf(ledger, { range }).length > 0 ||
+      entriesOf(ledger, { range }).some(row =>
+        findRow(ledger.goals, row.goalId),
+      ) ||
       tasksOf(ledger, viewer, { range, done: true }).length > 0
     ) {
       return { ...when, event: null, spent };

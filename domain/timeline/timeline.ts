@@ -6,7 +6,7 @@ import type { Reached } from '../goals/reached';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Line } from '../reports/lines';
-import type { Total } from '../reports/spending';
+import { emptyTotal, type Total } from '../reports/spending';
 import { isNarrowed, type TimelineFilter } from './filter';
 import { daysCovered, groupBy, type Matches, scanTimeline } from './matches';
 
@@ -27,14 +27,6 @@ export type Timeline = {
   /** Every match, listed or not. Null when nothing narrows the timeline. */
   summary: { count: number; spent: Total } | null;
 };
-
-export const nothingSpent = ({ currency }: Viewer): Total => ({
-  amount: 0,
-  currency,
-  approximate: false,
-  leftOut: [],
-  isShared: false,
-});
 
 /** Adds the viewer's share of each cost to a total. */
 export const addCosts = (total: Total, lines: readonly Line[]): Total => {
@@ -115,7 +107,7 @@ const daysOf = (items: TimelineItem[], viewer: Viewer): TimelineDay[] =>
       day,
       items: ofDay,
       spent: addCosts(
-        nothingSpent(viewer),
+        emptyTotal(viewer.currency),
         ofDay.flatMap(item => (item.type === 'cost' ? [item.line] : [])),
       ),
     }),
@@ -130,7 +122,7 @@ export const timelineOf = (
 ): Timeline => {
   const { from } = daysCovered(filter, viewer);
   const summary = isNarrowed(filter)
-    ? { count: 0, spent: nothingSpent(viewer) }
+    ? { count: 0, spent: emptyTotal(viewer.currency) }
     : null;
   const months: TimelineDay[][] = [];
   let listed = 0;

@@ -8,6 +8,7 @@ type Step = { label: string; disabled?: boolean };
 
 type StepperProps = {
   title: string;
+  note?: string;
   back: Step;
   forward: Step;
   onStep: (step: -1 | 1) => void;
@@ -16,15 +17,23 @@ type StepperProps = {
 /** Names a day, month or year, between the buttons that lead to its neighbours. */
 export const Stepper = ({
   title,
+  note,
   back,
   forward,
   onStep,
 }: StepperProps): ReactNode => (
   <Stack row gap={0} justify="space-between">
     <IconButton icon="chevron-back" {...back} onPress={() => onStep(-1)} />
-    <Text variant="strong" align="center" aria-live="polite">
-      {title}
-    </Text>
+    <Stack grow gap={0} aria-live="polite">
+      <Text variant="strong" align="center">
+        {title}
+      </Text>
+      {!!note && (
+        <Text variant="caption" tone="muted" align="center">
+          {note}
+        </Text>
+      )}
+    </Stack>
     <IconButton icon="chevron-forward" {...forward} onPress={() => onStep(1)} />
   </Stack>
 );

@@ -48,11 +48,12 @@ export const progressText = (goal: Goal, period: GoalPeriod): string =>
       : bareAmount(goal, period.target),
   });
 
-const gapOf = (goal: Goal, { target, value }: GoalPeriod): string =>
-  (goal.unit || nounOf(goal) !== 'time' ? goalAmount : bareAmount)(
-    goal,
-    Math.abs(target - value),
-  );
+const gapOf = (goal: Goal, { target, value }: GoalPeriod): string => {
+  const gap = Math.abs(target - value);
+  return goal.currency || goal.unit || nounOf(goal) !== 'time'
+    ? goalAmount(goal, gap)
+    : t('goals.timesLeft', { value: format.number(gap) });
+};
 
 /** `¥4,200 left`, `8 km to go` or `Reached`. */
 export const standingText = (goal: Goal, period: GoalPeriod): string => {
@@ -79,7 +80,9 @@ export const standingNowText = (goal: Goal, period: GoalPeriod): string => {
 
 export const outcomeText = (goal: Goal, period: GoalPeriod): string =>
   period.outcome === 'missed'
-    ? t('goals.missedBy', { amount: gapOf(goal, period) })
+    ? t(goal.kind === 'spend' ? 'goals.overBy' : 'goals.shortBy', {
+        amount: gapOf(goal, period),
+      })
     : t(`goals.outcomes.${period.outcome}`);
 
 /** `12 of 20 km · Missed by 8 km` */

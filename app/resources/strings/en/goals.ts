@@ -68,6 +68,7 @@ export const goals = {
     time_one: '{{value}} time',
     time_other: '{{value}} times',
   },
+  timesLeft: '{{value}}',
   withUnit: '{{value}} {{unit}}',
   rule: {
     spend: 'Spend at most {{amount}} {{per}}',
@@ -109,7 +110,8 @@ export const goals = {
     partial: 'Partly covered',
     paused: 'Archived',
   },
-  missedBy: 'Missed by {{amount}}',
+  overBy: 'Missed by {{amount}}',
+  shortBy: 'Missed by {{amount}}',
   streak: 'Current streak',
   best: 'Best streak',
   limit: 'Limit',

@@ -94,7 +94,7 @@ const CheckInForm = ({
     ...field('value'),
     label: unit
       ? t('goals.checkIn.valueIn', { unit })
-      : t('goals.checkIn.value'),
+      : t(currency ? 'costs.amount' : 'goals.checkIn.value'),
     autoFocus: !existing,
   };
 

@@ -9,12 +9,9 @@ import {
   Card,
   EmptyState,
   Gone,
-  Icon,
   IconButton,
   ListHeading,
   ListScreen,
-  Row,
-  Stack,
   Text,
   useFeedback,
 } from '@components';
@@ -32,15 +29,13 @@ import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
 import { CheckInRow } from '../CheckInRow/CheckInRow';
-import { LOOKS, recordsParams } from '../marks';
 import { PeriodBars } from '../PeriodBars/PeriodBars';
 import { useRuleText } from '../useRuleText';
-import { periodName, resultText } from '../words';
 import { ClimbChart } from './ClimbChart';
 import { GoalCalendar } from './GoalCalendar';
+import { PeriodRow } from './PeriodRow';
 import { ProgressCard } from './ProgressCard';
 import { StreakFigures } from './StreakFigures';
-import { styles } from './styles';
 
 type Item = { key: string } & (
   | { type: 'heading'; title: string }
@@ -106,22 +101,7 @@ const GoalPage = ({ stored }: GoalPageProps): ReactNode => {
     if (item.type === 'entry') {
       return <CheckInRow entry={item.entry} showDate />;
     }
-    const { period } = item;
-    const { icon, tone } = LOOKS[period.outcome];
-    return (
-      <Row
-        title={periodName(goal, period)}
-        subtitle={resultText(goal, period)}
-        trailing={
-          <Stack style={styles.outcome}>
-            <Icon name={icon} tone={tone} size={26} />
-          </Stack>
-        }
-        onPress={() =>
-          navigation.navigate('Records', recordsParams(goal, viewer, period))
-        }
-      />
-    );
+    return <PeriodRow goal={goal} period={item.period} />;
   };
 
   return (

@@ -32,7 +32,7 @@ export const SummaryCard = ({
   const basis = t(spent.isShared ? 'timeline.myShare' : 'timeline.total');
 
   return (
-    <Card tone="feature" style={styles.summary}>
+    <Card tone="feature" style={styles.summary(day !== null)}>
       {day && (
         <Stepper
           title={format.fullDate(day)}

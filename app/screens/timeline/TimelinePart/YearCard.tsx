@@ -62,7 +62,8 @@ export const YearCard = ({
         onChange={next => onChange({ year, shade: next })}
       />
       <Stepper
-        title={`${periodName({ unit: 'year', anchor: `${year}-01` })} · ${summary}`}
+        title={periodName({ unit: 'year', anchor: `${year}-01` })}
+        note={summary}
         back={{
           label: t('insights.range.back.year'),
           disabled: (firstMonthOf(ledger) ?? viewer.today) >= `${year}-01`,

@@ -1,5 +1,10 @@
 import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create({
-  summary: { gap: 0, paddingVertical: 14 },
+  summary: (isDay: boolean) => ({
+    gap: 0,
+    paddingTop: isDay ? 8 : 14,
+    paddingBottom: 14,
+    paddingHorizontal: isDay ? 8 : 22,
+  }),
 });
