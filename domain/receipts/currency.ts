@@ -3,7 +3,7 @@ import type { ReceiptHints } from './draft';
 import { Tally } from './tally';
 
 const SIGNS: [RegExp, string][] = [
-  [/\bRM ?\d|\d ?RM\b|\(RM\)/, 'MYR'],
+  [/\bRM ?\d+\. ?\d|\.\d\d ?RM\b|\(RM\)|(Tax|Amount|Price|[AP]M) RM$/, 'MYR'],
   [/€ ?\d+[.,]\d\d|\d[.,]\d\d ?€/, 'EUR'],
   [/(^|\s)£ ?\d+[.,]\d\d\b/, 'GBP'],
   [/₹ ?\d/, 'INR'],
@@ -63,7 +63,7 @@ export const printedCurrency = (
     const code = markOn(line, hints);
     if (code && !(hasCents && digitsOf(code) === 0)) {
       const isTelling =
-        code === hints.currency || /total|amount|due|計/i.test(line);
+        code === hints.currency || /total|amount|due|計|\(\w+\)/i.test(line);
       tally.add(code, isTelling ? 2 : 1);
     }
   }

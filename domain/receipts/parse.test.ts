@@ -75,6 +75,8 @@ it.each([
   ['Total $12.00', { locale: 'en-NZ' }, 'NZD', 1200],
   ['Total $12.00', { currency: 'JPY' }, 'USD', 1200],
   ['TEA CUP 4.00;TEA CUP 4.00;Total 8.00', { currency: 'GBP' }, 'GBP', 800],
+  ['Total 12.00;Tax (RM)', { currency: 'USD' }, 'MYR', 1200],
+  ['RM 101;RM 101;Total 12.00', { currency: 'USD' }, 'USD', 1200],
   ['Total 12.00', {}, null, 1200],
 ])('reads %j with %j as %s', (text, hints, currency, amount) => {
   expect(read(text, hints)).toMatchObject({ currency, amount });

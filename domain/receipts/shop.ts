@@ -55,7 +55,7 @@ const nameIn = (lines: string[]): string | undefined => {
   const head = lines
     .slice(0, HEAD_LINES)
     .map(line =>
-      line.replace(/^[\s*=~_.,:;)'"‘-]+|\s*\(.*$|[\s*=~_.,-]+$/g, ''),
+      line.replace(/^[\s*=~_.,:;)'"‘’&-]+|\s*\(.*$|[\s*=~_.,-]+$/g, ''),
     );
   const firstPrice = head.findIndex(line => /\d[.,]\d\d|[¥円]/.test(line));
   const names = head

@@ -45,28 +45,36 @@ const render = async (
     .toBuffer();
 };
 
-/** Reads until the result is firm. Stops after one reading that `isWorthMore` turns down. */
-const readIn = (
+type Job = { page: Page; hints: ReceiptHints; signal: AbortSignal };
+
+/**
+ * Reads until the result is firm, or time is up with something read. With `mustFit`, it
+ * gives null after a first reading that holds none of the language's receipt words.
+ */
+const readIn = async (
   language: ReceiptLanguage,
-  page: Page,
-  hints: ReceiptHints,
-  signal: AbortSignal,
-  isWorthMore: (text: string) => boolean,
-): Promise<string[]> =>
-  withTesseract(language, signal, async recognise => {
-    const texts: string[] = [];
+  { page, hints, signal }: Job,
+  mustFit: boolean,
+): Promise<ReceiptDraft | null> => {
+  const texts: string[] = [];
+  await withTesseract(language, signal, async recognise => {
     for (const pass of PASSES) {
-      texts.push(await recognise(await render(page, pass, SCALES[language])));
-      const isDone =
-        texts.length > 1
-          ? parseReceipt(texts, hints).isFirm
-          : !isWorthMore(texts[0]);
-      if (isDone) {
-        break;
+      const text = await recognise(await render(page, pass, SCALES[language]));
+      if (mustFit && texts.length === 0 && languageOf(text) !== language) {
+        return;
+      }
+      texts.push(text);
+      if (texts.length > 1 && parseReceipt(texts, hints).isFirm) {
+        return;
       }
     }
-    return texts;
+  }).catch(error => {
+    if (!signal.aborted || texts.length === 0) {
+      throw error;
+    }
   });
+  return texts.length > 0 ? parseReceipt(texts, hints).draft : null;
+};
 
 /** Reads a photo on this machine, trying first the language that the hints point to. */
 export const readWithOcr = async (
@@ -74,23 +82,20 @@ export const readWithOcr = async (
   hints: ReceiptHints,
   signal: AbortSignal,
 ): Promise<ReceiptDraft> => {
-  const page = await preparePage(await openImage(bytes));
+  const job = {
+    page: await preparePage(await openImage(bytes)),
+    hints,
+    signal,
+  };
   const isJapan = hints.currency
     ? hints.currency === 'JPY'
     : hints.locale?.startsWith('ja');
-  const languages: ReceiptLanguage[] = isJapan ? ['ja', 'en'] : ['en', 'ja'];
-  for (const language of languages) {
-    const texts = await readIn(
-      language,
-      page,
-      hints,
-      signal,
-      text => languageOf(text) === language,
-    );
-    if (texts.length > 1) {
-      return parseReceipt(texts, hints).draft;
-    }
-  }
-  const texts = await readIn(languages[0], page, hints, signal, () => true);
-  return parseReceipt(texts, hints).draft;
+  const [likely, other]: ReceiptLanguage[] = isJapan
+    ? ['ja', 'en']
+    : ['en', 'ja'];
+  return (
+    (await readIn(likely, job, true)) ??
+    (await readIn(other, job, true)) ??
+    ((await readIn(likely, job, false)) as ReceiptDraft)
+  );
 };

@@ -36,7 +36,7 @@ export const receipts: typeof english = {
     noCamera: 'この端末ではカメラを使えません。写真を選んでください。',
   },
   paywall: {
-    title: 'サブスクリプション',
+    title: 'プラン',
     plan: 'レシートの写真から支出を入力',
     days: '{{days}}日間',
     noPayment: 'お支払いは発生せず、自動更新もされません。',
