@@ -10,12 +10,12 @@ import {
 } from '../dates/days';
 import { type Period, rangeOf } from './period';
 
-/** One bar of a chart over time: a month (`2027-01`) or a year (`2027`). */
+/** One bar of a chart over time: a month (`2027-01`) or longer (`2027`). */
 export type Column = { key: string; months: Month[]; range: DayRange };
 
 const MONTHS_SHOWN = 12;
 const MONTHS_AHEAD = 3;
-const MOST_MONTHS = 48;
+const MOST_COLUMNS = 48;
 
 const monthsBetween = (first: Month, last: Month): Month[] =>
   monthsOf({ from: first, to: last });
@@ -46,25 +46,33 @@ const monthsShown = (
   );
 };
 
+/** Columns for a run of months: by month, or by year or decade so that they stay few. */
+export const columnsOver = (months: readonly Month[]): Column[] => {
+  if (months.length <= MOST_COLUMNS) {
+    return months.map(key => ({ key, months: [key], range: monthRange(key) }));
+  }
+  const years = months.length <= MOST_COLUMNS * 12 ? 1 : 10;
+  const starts = months.map(
+    month => Math.floor(Number(month.slice(0, 4)) / years) * years,
+  );
+  return [...new Set(starts)].map(start => {
+    const range = {
+      from: yearRange(start).from,
+      to: yearRange(start + years - 1).to,
+    };
+    return { key: String(start), months: monthsOf(range), range };
+  });
+};
+
 /**
- * The bars for a period, empty ones included. A month stands among twelve, which reach
- * a little ahead if those are `filled`. A long history goes by years.
+ * The bars for a period, empty ones included. A month stands among twelve,
+ * which reach a little ahead if those are `filled`.
  */
 export const columnsOf = (
   period: Period,
   today: Day,
   filled: Iterable<Month>,
-): Column[] => {
-  const months = monthsShown(period, today, [...filled]);
-  if (months.length <= MOST_MONTHS) {
-    return months.map(key => ({ key, months: [key], range: monthRange(key) }));
-  }
-  return [...new Set(months.map(month => month.slice(0, 4)))].map(key => ({
-    key,
-    months: monthsOf(yearRange(key)),
-    range: yearRange(key),
-  }));
-};
+): Column[] => columnsOver(monthsShown(period, today, [...filled]));
 
 /** The days whose figures `columnsOf` may need. */
 export const reachOf = (period: Period): DayRange =>

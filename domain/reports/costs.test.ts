@@ -197,6 +197,7 @@ it.each([
     ['2025-03', '2027-03', 25],
   ],
   ['a long history by years', 'all', ['1999-12'], ['1999', '2027', 29]],
+  ['a mistyped century by decades', 'all', ['1900-01'], ['1900', '2020', 13]],
 ])('draws %s', (_, unit, filled, expected) => {
   const keys = columnsOf({ ...march, unit }, viewer.today, filled).map(
     ({ key }) => key,

@@ -2,7 +2,6 @@ import {
   addDays,
   type DayRange,
   lengthOf,
-  monthRange,
   monthsOf,
   overlap,
 } from '../dates/days';
@@ -10,21 +9,22 @@ import type { LifeEvent } from '../entities/event';
 import { costsByEvent } from '../ledger/links';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { columnsOver } from './columns';
 import { costedEvents, eventDays, isCostKnown } from './events';
 import { typicalOf } from './pace';
 import { daysOf, ALL_TIME } from './period';
 import type { Counting } from './query';
 import { eventTotal, spendingOf, type Total } from './spending';
 
-const MOST_DAYS = 62;
+const MOST_DAYS = 45;
 
-/** What fell on one of an event's days, or before or after them. A long event goes by months. */
+/** What fell on one of an event's days, or before or after them. A long event goes by months or years. */
 export type EventSlice = Total & {
-  when: 'before' | 'day' | 'month' | 'after';
+  when: 'before' | 'day' | 'month' | 'years' | 'after';
   range: DayRange;
 };
 
-export type Standing = {
+type Standing = {
   /** 1 is the dearest. */
   rank: number;
   /** This event and the past ones of its kind whose cost is known. */
@@ -48,8 +48,11 @@ export const slicesOf = (
   const during =
     lengthOf(days) <= MOST_DAYS
       ? daysOf(days).map(day => slice('day', { from: day, to: day }))
-      : monthsOf(days).map(month =>
-          slice('month', overlap(monthRange(month), days) as DayRange),
+      : columnsOver(monthsOf(days)).map(({ months, range }) =>
+          slice(
+            months.length > 1 ? 'years' : 'month',
+            overlap(range, days) as DayRange,
+          ),
         );
   const before = slice('before', {
     from: ALL_TIME.from,

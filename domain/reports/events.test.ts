@@ -222,6 +222,22 @@ describe("an event's cost", () => {
     expect(costPerDay(trip, 9000)).toBe(3000);
   });
 
+  it.each([
+    ['2027-06-01', 5],
+    ['2040-03-01', 15],
+    ['2200-03-01', 20],
+  ])('goes by few bars, which add up, when it ends on %s', (end, count) => {
+    const long = { ...trip, endAt: `${end}T10:00:00+09:00` };
+    const slices = slicesOf(
+      ledgerOf({ events: [long], costs }),
+      viewer,
+      long,
+      {},
+    );
+    expect(slices).toHaveLength(count);
+    expect(slices.reduce((sum, { amount }) => sum + amount, 0)).toBe(9000);
+  });
+
   it('stands among the past events of its kind, once there are any', () => {
     expect(standingOf(ledger, viewer, trip, {})).toEqual({
       rank: 2,

@@ -34,7 +34,7 @@ export type Line = Sum & {
 export type Page = { month: Month; lines: Line[]; sums: Sum[] };
 
 /** Who counts, in which currency, and whether prorating is set aside. */
-export type Lens = { userId: string; currency: string; onDate: boolean };
+type Lens = { userId: string; currency: string; onDate: boolean };
 
 /** A whole cost. It is shared, then converted, and only then spread, so its parts add up. */
 export const lineOf = (

@@ -17,7 +17,7 @@ import {
   routinesOf,
 } from '../tasks/outcome';
 
-export type Tally = Record<Outcome, number>;
+type Tally = Record<Outcome, number>;
 
 export type TaskRates = {
   done: number;

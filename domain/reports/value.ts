@@ -1,6 +1,6 @@
 import { type CostedEvent, isCostKnown } from './events';
 
-export type RatedEvent = CostedEvent & { rating: number };
+type RatedEvent = CostedEvent & { rating: number };
 
 const LIKED = 4;
 

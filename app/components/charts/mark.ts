@@ -7,6 +7,8 @@ export type Mark = {
   key: string;
   title: string;
   text: string;
+  /** Spells out what only colour shows, such as the layers of a bar. */
+  detail?: string;
   /** The records behind it. A mark without any has none. */
   query?: Query;
 };

@@ -25,11 +25,7 @@ export const linePath = (...points: Point[]): string =>
   points.map(({ x, y }, index) => `${index ? 'L' : 'M'}${x} ${y}`).join('');
 
 /** A point on a circle, `turn` of the way clockwise from the top. */
-export const pointAround = (
-  { x, y }: Point,
-  radius: number,
-  turn: number,
-): Point => ({
+const pointAround = ({ x, y }: Point, radius: number, turn: number): Point => ({
   x: x + radius * Math.sin(turn * 2 * Math.PI),
   y: y - radius * Math.cos(turn * 2 * Math.PI),
 });

@@ -2,8 +2,8 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import type { EventKind } from '@domain/entities/event';
 
-/** Each kind of event keeps its colour in every chart. They differ in lightness too. */
+/** Each kind of event keeps its colour in every chart. */
 export const useKindColors = (): Record<EventKind, string> => {
-  const { colors } = useUnistyles().theme;
-  return { date: colors.accent, trip: colors.muted, other: colors.gold };
+  const { colors, series } = useUnistyles().theme;
+  return { date: colors.accent, trip: series[2], other: colors.muted };
 };

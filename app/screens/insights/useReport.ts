@@ -4,7 +4,7 @@ import { monthOf } from '@domain/dates/days';
 import type { Ledger } from '@domain/ledger/table';
 import type { Viewer } from '@domain/ledger/viewer';
 import type { Period } from '@domain/reports/period';
-import type { Counting } from '@domain/reports/query';
+import type { Basis, Counting } from '@domain/reports/query';
 import { inPaidCurrency, spendingOf } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -19,17 +19,21 @@ export type Report = {
   choose: (patch: Choices) => void;
 };
 
+export const useBasis = (): Basis =>
+  useContext(ScopeContext).choices.basis ?? 'mine';
+
 /** What every report is made from. It starts at this month, in the user's currency if any cost is. */
 export const useReport = (): Report => {
   const ledger = useLedger();
   const viewer = useViewer();
   const { choices, choose } = useContext(ScopeContext);
+  const basis = useBasis();
   return {
     ledger,
     viewer,
     period: choices.period ?? { unit: 'month', anchor: monthOf(viewer.today) },
     counting: {
-      basis: choices.basis ?? 'mine',
+      basis,
       currency:
         choices.currency ??
         inPaidCurrency(spendingOf(ledger, viewer, { basis: 'total' })).currency,

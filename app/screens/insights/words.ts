@@ -20,6 +20,10 @@ type Part = string | false | null | undefined;
 export const joined = (...parts: Part[]): string =>
   parts.filter(Boolean).join(' · ');
 
+/** `Home ¥81,000 · Fun ¥3,150`, never broken within a pair. */
+export const layersText = (layers: readonly (readonly string[])[]): string =>
+  joined(...layers.map(layer => layer.join(' ').replace(/ /g, '\u00a0')));
+
 /** `January 2027 so far`, while it runs. */
 export const countedName = (period: Period, today: Day): string =>
   period.unit !== 'all' && countedRange(period, today).to < rangeOf(period).to
@@ -42,7 +46,7 @@ export const amountText = (
   amount: number,
   { currency, approximate }: Pick<Total, 'currency' | 'approximate'>,
 ): string =>
-  `${approximate && amount > 0 ? '≈ ' : ''}${format.money(amount, currency)}`;
+  `${approximate && amount > 0 ? '≈\u00a0' : ''}${format.money(amount, currency)}`;
 
 /** `and €340`, or nothing. */
 export const leftOutText = ({ leftOut }: Total): string =>

@@ -13,7 +13,7 @@ import { logTicks } from '../scale';
 import { type Scene, Surface } from '../Surface/Surface';
 
 /** `value` is above zero, and `row` is an index into `rows`. */
-export type Dot = Mark & { value: number; row: number };
+type Dot = Mark & { value: number; row: number };
 
 type DotChartProps = Picking<Dot> & {
   dots: readonly Dot[];

@@ -10,7 +10,7 @@ import { Readout } from '../Readout/Readout';
 import { type Scene, Surface } from '../Surface/Surface';
 import { type Sign, SIGN_RADIUS, signShapes } from './signs';
 
-export type OutcomeMark = Mark & { sign: Sign };
+type OutcomeMark = Mark & { sign: Sign };
 
 type OutcomeStripProps<M extends OutcomeMark> = Picking<M> & {
   marks: readonly M[];

@@ -31,8 +31,6 @@ export const periodName = ({ unit, anchor }: Period): string =>
     ? format.month(anchor)
     : t(`insights.range.shown.${unit}`, { year: anchor.slice(0, 4) });
 
-export const usePeriodName = (): typeof periodName => periodName;
-
 /** Month, year or all time, with back and forward. */
 export const RangeControl = ({
   period,

@@ -30,7 +30,7 @@ export const Readout = <M extends Mark>({
     return null;
   }
 
-  const { title, text, query } = mark;
+  const { title, text, detail, query } = mark;
   const action =
     open ??
     (query && {
@@ -64,24 +64,31 @@ export const Readout = <M extends Mark>({
 
   return (
     <View style={styles.readout}>
-      {stepper(-1)}
-      {action ? (
-        <Touch
-          aria-label={`${action.label}: ${title}`}
-          onPress={() => action.onPress(mark)}
-          style={styles.body(Boolean(steps))}>
-          {value}
-          <Text variant="label" tone="accentText" style={styles.action}>
-            {action.label}
-          </Text>
-          {!steps && (
-            <Icon name="chevron-forward" size={16} tone="accentText" />
-          )}
-        </Touch>
-      ) : (
-        <View style={styles.body(Boolean(steps))}>{value}</View>
+      <Stack row gap={0}>
+        {stepper(-1)}
+        {action ? (
+          <Touch
+            aria-label={`${action.label}: ${title}`}
+            onPress={() => action.onPress(mark)}
+            style={styles.body(Boolean(steps))}>
+            {value}
+            <Text variant="label" tone="accentText" style={styles.action}>
+              {action.label}
+            </Text>
+            {!steps && (
+              <Icon name="chevron-forward" size={16} tone="accentText" />
+            )}
+          </Touch>
+        ) : (
+          <View style={styles.body(Boolean(steps))}>{value}</View>
+        )}
+        {stepper(1)}
+      </Stack>
+      {!!detail && (
+        <Text variant="caption" tone="muted" style={styles.detail}>
+          {detail}
+        </Text>
       )}
-      {stepper(1)}
     </View>
   );
 };

@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
   readout: {
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: theme.radius.row,
     backgroundColor: theme.colors.well,
   },
@@ -16,5 +14,6 @@ export const styles = StyleSheet.create(theme => ({
     paddingVertical: 6,
     paddingHorizontal: hasSteps ? 0 : 12,
   }),
+  detail: { paddingHorizontal: 12, paddingBottom: 10 },
   action: { flexShrink: 0, marginLeft: 6 },
 }));

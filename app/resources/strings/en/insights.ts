@@ -20,7 +20,6 @@ export const insights = {
     month: 'Month',
     year: 'Year',
     all: 'All',
-    named: '{{year}}',
     shown: {
       month: '{{month}} {{year}}',
       year: '{{year}}',
@@ -209,6 +208,11 @@ export const insights = {
     chart: 'Rating against cost',
     hint: 'A dot for each event. The best value is toward the top left.',
     top: 'Liked most for the least',
+    nothing: 'Nothing to compare yet',
+    unconverted_one:
+      'One event paid in another currency is left out until you give it a rate.',
+    unconverted_other:
+      '{{count}} events paid in another currency are left out until you give them a rate.',
     rule: 'Your best-rated events (four stars or more, where there are any), by least cost per star.',
     empty: 'Rate your events and add their costs to see which were worth it.',
   },

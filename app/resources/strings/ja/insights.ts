@@ -23,7 +23,6 @@ export const insights: typeof english = {
     month: '月',
     year: '年',
     all: '全期間',
-    named: '{{year}}年',
     shown: {
       month: '{{year}}年{{month}}',
       year: '{{year}}年',
@@ -164,7 +163,7 @@ export const insights: typeof english = {
   },
   events: {
     title: 'イベント',
-    monthly: '月ごとのイベント',
+    monthly: 'イベント数',
     by: '{{name}}別',
     breakDown: '内訳を見る',
     onAverage: '平均 {{rating}}',
@@ -214,6 +213,11 @@ export const insights: typeof english = {
     chart: '評価と金額',
     hint: '点はイベントです。左上ほどお得です。',
     top: 'お得だったイベント',
+    nothing: '比較できる記録がまだありません',
+    unconverted_one:
+      '別の通貨で支払ったイベント{{count}}件は、レートを入力するまで含まれません。',
+    unconverted_other:
+      '別の通貨で支払ったイベント{{count}}件は、レートを入力するまで含まれません。',
     rule: '評価の高いイベント（あれば星4以上）を、星1つあたりの金額が低い順に並べています。',
     empty: 'イベントを評価して支出を追加すると、どれがお得だったかわかります。',
   },

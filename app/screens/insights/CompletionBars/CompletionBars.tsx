@@ -17,7 +17,7 @@ import {
 import { focusOf, namesOf } from '../columnMarks';
 import { Nudge } from '../Nudge/Nudge';
 import type { Report } from '../useReport';
-import { doneText, joined } from '../words';
+import { doneText, joined, layersText } from '../words';
 
 type CompletionBarsProps = { report: Report };
 
@@ -53,6 +53,14 @@ export const CompletionBars = ({ report }: CompletionBarsProps): ReactNode => {
             range: column.range,
             outcomes: COUNTED_OUTCOMES,
           },
+          detail: layersText(
+            COUNTED_OUTCOMES.filter(outcome => tally[outcome] > 0).map(
+              outcome => [
+                t(`insights.outcomes.${outcome}`),
+                format.number(tally[outcome]),
+              ],
+            ),
+          ),
           parts: layers.map(({ outcome, color }) => ({
             value: tally[outcome] / rates.counted,
             color,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +6,15 @@ import { SelectChip, Stack } from '@components';
 import { Pills } from '@components/charts';
 import { spendingOf } from '@domain/reports/spending';
 
-import type { Report } from '../useReport';
+import { ScopeContext } from '../ScopeProvider/ScopeProvider';
+import { type Report, useBasis } from '../useReport';
 import { styles } from './styles';
 
 type CountingSwitchProps = { report: Report };
 
-export const BasisSwitch = ({
-  report: { counting, choose },
-}: CountingSwitchProps): ReactNode => {
+export const BasisSwitch = (): ReactNode => {
+  const { choose } = useContext(ScopeContext);
+  const chosen = useBasis();
   const { t } = useTranslation();
   return (
     <Pills
@@ -22,7 +23,7 @@ export const BasisSwitch = ({
         value,
         label: t(`insights.basis.${value}`),
       }))}
-      value={counting.basis}
+      value={chosen}
       onChange={basis => choose({ basis })}
     />
   );
@@ -49,7 +50,7 @@ export const CountingSwitch = ({ report }: CountingSwitchProps): ReactNode => {
       wrap
       justify="space-between"
       style={!hasCurrencies && styles.tight}>
-      {isShared && <BasisSwitch report={report} />}
+      {isShared && <BasisSwitch />}
       {hasCurrencies && (
         <SelectChip
           label={t('common.currency')}

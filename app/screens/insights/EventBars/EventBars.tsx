@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@components';
 import { type Bar, BarChart } from '@components/charts';
+import { format } from '@config/format';
 import { EVENT_KINDS } from '@domain/entities/event';
 import { columnsOf, reachOf } from '@domain/reports/columns';
 import { eventsByMonth, pastEvents } from '@domain/reports/events';
@@ -13,7 +14,7 @@ import { focusOf, namesOf, NUMBER_AXIS } from '../columnMarks';
 import { Nudge } from '../Nudge/Nudge';
 import { useKindColors } from '../useKindColors';
 import type { Report } from '../useReport';
-import { countText } from '../words';
+import { countText, layersText } from '../words';
 
 type EventBarsProps = { report: Report };
 
@@ -35,6 +36,13 @@ export const EventBars = ({ report }: EventBarsProps): ReactNode => {
   );
   const bars = columns.map((column): Bar => {
     const within = column.months.flatMap(month => byMonth.get(month) ?? []);
+    const layers = kinds
+      .map(kind => ({
+        kind,
+        value: within.filter(event => event.kind === kind).length,
+        color: colors[kind],
+      }))
+      .filter(({ value }) => value > 0);
     return {
       ...namesOf(column),
       text: countText('events', within.length),
@@ -42,10 +50,13 @@ export const EventBars = ({ report }: EventBarsProps): ReactNode => {
         within.length > 0
           ? { of: 'events', range: upTo(column.range, viewer.today) }
           : undefined,
-      parts: kinds.map(kind => ({
-        value: within.filter(event => event.kind === kind).length,
-        color: colors[kind],
-      })),
+      detail: layersText(
+        layers.map(({ kind, value }) => [
+          t(`insights.kinds.${kind}`),
+          format.number(value),
+        ]),
+      ),
+      parts: layers,
     };
   });
 

@@ -24,18 +24,22 @@ export const DayBars = ({ slices, query }: DayBarsProps): ReactNode => {
     when,
     range,
   }: EventSlice): Pick<Bar, 'title' | 'tick'> => {
-    if (when === 'day') {
-      return {
-        title: format.fullDate(range.from),
-        tick: format.monthDay(range.from),
-      };
-    }
-    return when === 'month'
-      ? { title: rangeName(range), tick: format.monthShort(range.from) }
-      : {
+    switch (when) {
+      case 'day':
+        return {
+          title: format.fullDate(range.from),
+          tick: format.monthDay(range.from),
+        };
+      case 'month':
+        return { title: rangeName(range), tick: format.monthShort(range.from) };
+      case 'years':
+        return { title: rangeName(range), tick: range.from.slice(0, 4) };
+      default:
+        return {
           title: t(`insights.event.paid.${when}`),
           tick: t(`insights.event.${when}`),
         };
+    }
   };
   const bars = slices.map((slice): Bar => ({
     ...namesOf(slice),

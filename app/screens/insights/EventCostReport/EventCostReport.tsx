@@ -23,10 +23,12 @@ import {
   spendingOf,
 } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
 
 import { ChartCard } from '../ChartCard/ChartCard';
 import { BasisSwitch } from '../CountingSwitch/CountingSwitch';
-import { useReport } from '../useReport';
+import { useBasis } from '../useReport';
 import { amountText, changeSentence } from '../words';
 import { DayBars } from './DayBars';
 import { RateRow } from './RateRow';
@@ -38,9 +40,9 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const categories = useCategories();
-  const report = useReport();
-  const { ledger, viewer } = report;
-  const { basis } = report.counting;
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const basis = useBasis();
 
   const total = inPaidCurrency(eventTotal(ledger, viewer, event, { basis }));
   if (total.amount === 0 && !total.isShared) {
@@ -65,7 +67,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
           isOwn={event.ownerId === viewer.userId}
         />
       ))}
-      {total.isShared && <BasisSwitch report={report} />}
+      {total.isShared && <BasisSwitch />}
       {standing && (
         <ChartCard
           title={t(`insights.event.among.${event.kind}`)}

@@ -20,6 +20,7 @@ import { useCategories } from '@hooks/useCategories';
 import { focusOf, moneyAxis, namesOf } from '../columnMarks';
 import { Nudge } from '../Nudge/Nudge';
 import type { Report } from '../useReport';
+import { layersText } from '../words';
 
 type SpendingBarsProps = {
   report: Report;
@@ -94,6 +95,14 @@ export const SpendingBars = ({
     return {
       ...namesOf(column),
       text: format.total(whole),
+      detail: isStacked
+        ? layersText(
+            largestFirst(whole.byCategory).map(([key, amount]) => [
+              categories.label(key),
+              format.money(amount, whole.currency),
+            ]),
+          )
+        : undefined,
       query: whole.amount > 0 || whole.leftOut.length > 0 ? query : undefined,
       parts: partsOf(column, whole),
       target: hasUsual ? usual : null,

@@ -33,13 +33,15 @@ export const ValueReport = ({
   const [eventKind, setEventKind] = useState<EventKind>();
   const { ledger, viewer, period, counting } = report;
 
-  const events = ratedEvents(
-    costedEvents(ledger, viewer, {
-      ...counting,
-      eventKind,
-      range: rangeOf(period),
-    }),
-  );
+  const costed = costedEvents(ledger, viewer, {
+    ...counting,
+    eventKind,
+    range: rangeOf(period),
+  });
+  const events = ratedEvents(costed);
+  const unconverted = costed.filter(
+    ({ event, cost }) => event.rating !== null && cost.leftOut.length > 0,
+  ).length;
   const ranked = bestValue(events).slice(0, NAMED);
   const [best] = ranked;
   const openEvent = (id: string): void =>
@@ -125,9 +127,14 @@ export const ValueReport = ({
       ) : (
         <Nudge
           kind="event"
-          title={t('insights.empty.range')}
+          title={t('insights.value.nothing')}
           text={t('insights.value.empty')}
         />
+      )}
+      {unconverted > 0 && (
+        <Text variant="caption" tone="muted">
+          {t('insights.value.unconverted', { count: unconverted })}
+        </Text>
       )}
     </Screen>
   );
