@@ -7,6 +7,7 @@ export type Role =
   | 'discount'
   | 'rounding'
   | 'tendered'
+  | 'paid'
   | 'change'
   | 'taxTable'
   | 'aside'
@@ -55,9 +56,14 @@ const RULES = [
     '[小少]計|税抜|商品(合計|代金)',
   ),
   rule(
+    'paid',
+    `(${TOTAL}|amount) (paid|charged)`,
+    '^\\W*(sale )?amount\\W*\\d',
+  ),
+  rule(
     'tendered',
     `(accepted|paid|tender\\w*|received) ${TOTAL}`,
-    `${TOTAL} (paid|tender|received|payment)`,
+    `${TOTAL} (tender|received|payment)`,
     '預|現金|クレジット|電子マネー',
   ),
   rule('total', `(${TOTAL}|${AMOUNT}).*${INCLUSIVE}`, '税込.{0,2}(合計|金額)'),

@@ -42,7 +42,11 @@ const rowsOf = (lines: string[], digits: number, decimals: boolean): Row[] => {
       rows.push({ ...figure, role: isAside ? 'aside' : role });
     }
   });
-  return rows;
+  // A card slip or an online order may name only what was paid.
+  const isSlip = !rows.some(row => isTotal(row) || row.role === 'change');
+  return rows.map(row =>
+    row.role === 'paid' ? { ...row, role: isSlip ? 'total' : 'tendered' } : row,
+  );
 };
 
 const valuesOf = (rows: Row[], role: Role): number[] =>
@@ -67,8 +71,10 @@ const totalsOf = (rows: Row[]): Row[] => {
 
 const weighLabels = (rows: Row[], tally: Tally<number>): void => {
   const totals = totalsOf(rows);
-  const last =
-    totals.filter(row => row.role === 'due').pop() ?? totals[totals.length - 1];
+  const final = totals[totals.length - 1];
+  const due = totals.filter(row => row.role === 'due').pop();
+  const isRounded = due && Math.abs(due.value - final.value) < ROUNDING;
+  const last = due && !isRounded ? due : final;
   for (const row of totals) {
     const weight = row === last ? WEIGHTS.lastTotal : WEIGHTS.earlierTotal;
     tally.add(row.value, row.isBlurred ? weight / 3 : weight);
