@@ -199,7 +199,7 @@ describe('two browser tabs', () => {
     const tab = await phone.openTab();
 
     // The left tab stores a move while the right one holds an older answer.
-    await tab.add('costs', { note: 'right', date: '2025-05-05' });
+    await tab.add('costs', { note: 'right', date: cost.date });
     tab.line.beforeAnswer = async () => {
       tab.line.beforeAnswer = undefined;
       await phone.edit('costs', cost, { date: '2026-06-06' });
