@@ -1,4 +1,5 @@
 /** Draws the launcher and notification icons from the SVG files in assets/. */
+import { Buffer } from 'node:buffer';
 import { copyFile, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 

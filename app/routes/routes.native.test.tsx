@@ -11,6 +11,7 @@ import {
   aPhone,
   open,
   renderApp,
+  settle,
   shownRoute,
   signedInPhone,
 } from '../testing/app';
@@ -87,6 +88,7 @@ const FAULT = new RegExp(
 
 const expectSoundScreen = async () => {
   await layOut();
+  await settle();
   expect(screen.queryAllByText(FAULT).map(node => node.props.children)).toEqual(
     [],
   );

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { StackActions } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
@@ -47,9 +48,13 @@ export const signedInPhone = async other => {
   return phone;
 };
 
+/** Lets the short timers of navigators and lists run out. */
+export const settle = () => act(() => sleep(100));
+
 export const renderApp = async phone => {
   render(<App phone={phone} />);
   await act(() => phone.ready);
+  await settle();
 };
 
 const rootNavigation = () =>

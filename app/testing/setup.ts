@@ -51,6 +51,7 @@ jest.mock('react-native-view-shot', () => ({
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   useCameraPermission: jest.fn(() => ({ hasPermission: true })),
+  VisionCamera: { requestCameraPermission: jest.fn(async () => true) },
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: options => options,
@@ -69,6 +70,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     configure: jest.fn(),
     hasPlayServices: jest.fn(),
     signIn: jest.fn(),
+    signOut: jest.fn(),
   },
 }));
 

@@ -8,7 +8,6 @@ import {
   type Month,
   monthOf,
   startOfWeek,
-  weekdayOf,
 } from '../dates/days';
 import type { Recurrence } from '../entities/task';
 

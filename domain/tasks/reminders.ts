@@ -1,17 +1,20 @@
 import { type Day, dayOf, localDay, localInstant } from '../dates/days';
-import type { Task } from '../entities/task';
+import type { Recurrence, Task } from '../entities/task';
 import type { Ledger } from '../ledger/table';
-import { openTasks } from './outcome';
+import { openTasks, seriesOf } from './outcome';
 import { nextDayFrom, nextDays } from './recurrence';
 
-export type PlannedReminder = { task: Task; day: Day; at: number };
+export type PlannedReminder = { task: Task; at: number };
 
 /** A routine keeps reminding this many times while the app stays closed. */
 const REPEATS_AHEAD = 14;
 
 /** The task's own day, then the routine's coming days, which have no record yet. */
-const reminderDays = ({ dueAt, recurrence }: Task, today: Day): Day[] => {
-  const due = dayOf(dueAt);
+const reminderDays = (
+  due: Day,
+  recurrence: Recurrence | null,
+  today: Day,
+): Day[] => {
   if (!recurrence) {
     return [due];
   }
@@ -29,13 +32,16 @@ export const planReminders = (
   limit: number,
 ): PlannedReminder[] => {
   const today = localDay(now);
-  const all = openTasks(tasks)
+  const open = openTasks(tasks);
+  // Unchecking an old occurrence leaves a routine two open tasks. Only the last looks ahead.
+  const lastOf = new Map(open.map(task => [seriesOf(task), task]));
+  const all = open
     .flatMap(task => {
       const time = task.reminderTime;
+      const rule = lastOf.get(seriesOf(task)) === task ? task.recurrence : null;
       return time
-        ? reminderDays(task, today).map(day => ({
+        ? reminderDays(dayOf(task.dueAt), rule, today).map(day => ({
             task,
-            day,
             at: localInstant(day, time).getTime(),
           }))
         : [];

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { dayOf, localInstant } from '../dates/days';
+import { dayOf, localDay, localInstant } from '../dates/days';
 import { aRecord, ledgerOf } from '../testing';
 import {
   beforeDeleting,
@@ -238,6 +238,23 @@ describe('reminders', () => {
         }),
       ),
     ).toEqual([]);
+  });
+
+  it('reminds once a day of a routine with two open tasks', () => {
+    const first = aTask('2027-03-01', {
+      reminderTime: '18:30',
+      recurrence: DAILY,
+    });
+    const later = aTask('2027-03-08', {
+      reminderTime: '18:30',
+      recurrence: DAILY,
+      seriesId: first.id,
+    });
+    expect(plan(2, first, later).map(({ at }) => localDay(at))).toEqual([
+      '2027-03-01',
+      '2027-03-08',
+      '2027-03-09',
+    ]);
   });
 
   it('keeps reminding of an overdue routine, and counts only coming ones toward the limit', () => {
