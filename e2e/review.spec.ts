@@ -160,7 +160,7 @@ test('the demo’s patterns show offline, with their records', async ({
   await openReview(page, 'Patterns');
   await expect(text(page, 'Saturdays cost you more.')).toBeVisible();
   await expect(text(page, 'Video streaming went up in price.')).toBeVisible();
-  await card(page, /far above the usual/).click();
+  await card(page, /Transport was far above the usual/).click();
   await expect(card(page, /^Night taxi from Narita/)).toBeVisible();
 });
 

@@ -7,7 +7,7 @@ import type { Query } from '../reports/query';
 import { forEachCounted } from '../reports/spending';
 import { periodOf } from '../costs/prorate';
 
-export const WEEKS = 52;
+const WEEKS = 52;
 export const DAYS = WEEKS * 7;
 
 /** One category's costs. The arrays are by age in days: 0 is today. */
@@ -27,7 +27,7 @@ export type Everyday = {
   tallies: Tally[];
 };
 
-export const zeros = (length: number): number[] => new Array(length).fill(0);
+const zeros = (length: number): number[] => new Array(length).fill(0);
 
 /** Counts a cost in, or with a `sign` of -1 takes it out of the figures. */
 export const enter = (

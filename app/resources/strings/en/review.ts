@@ -62,8 +62,8 @@ export const review = {
     done_one: 'You finished {{count}} task.',
     done_other: 'You finished {{count}} tasks.',
     tally: '{{kept}} of {{due}}',
-    onTime: 'On time',
-    andSkipped: 'On time · {{skipped}} skipped',
+    onTime: 'How often each was done on its day:',
+    skipped: '{{skipped}} skipped',
     line: '{{title}}: on time {{kept}} of {{due}} times, {{skipped}} skipped.',
   },
   bests: {
@@ -152,7 +152,7 @@ export const review = {
     sentHint:
       'These lines, with the period and the app’s language. Nothing else.',
     nothing:
-      'Nothing is logged in this period, so there is nothing to analyse.',
+      'Nothing is logged in this period. Log something, or go back and choose another.',
     working: 'Analysing…',
     saved: 'Saved analyses',
     savedTitle: 'Analysis',

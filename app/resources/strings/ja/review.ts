@@ -65,8 +65,8 @@ export const review: typeof english = {
     done_one: 'タスクを{{count}}件完了しました。',
     done_other: 'タスクを{{count}}件完了しました。',
     tally: '{{kept}}/{{due}}回',
-    onTime: '期日どおり',
-    andSkipped: '期日どおり・スキップ{{skipped}}回',
+    onTime: '期日どおりにできた回数',
+    skipped: 'スキップ{{skipped}}回',
     line: '「{{title}}」は{{due}}回中{{kept}}回が期日どおりで、スキップは{{skipped}}回でした。',
   },
   bests: {
@@ -153,7 +153,8 @@ export const review: typeof english = {
     whatIsSent: '送信する内容を見る',
     sentTitle: '送信する内容',
     sentHint: '以下の内容と、期間、アプリの言語だけを送ります。',
-    nothing: 'この期間には記録がないため、分析できません。',
+    nothing:
+      'この期間には記録がありません。記録を追加するか、戻って別の期間を選んでください。',
     working: '分析しています…',
     saved: '保存した分析',
     savedTitle: '分析結果',

@@ -45,6 +45,9 @@ export const KeptCards = ({ review }: KeptCardsProps): ReactNode => {
             `review.routines.${routines.length > 0 ? 'title' : 'tasks'}`,
           )}
           sentence={t('review.routines.done', { count: tasksDone })}>
+          {routines.length > 0 && (
+            <Text tone="muted">{t('review.routines.onTime')}</Text>
+          )}
           <Stack gap={0}>
             {routines.map(({ seriesId, title, kept, due, skipped }) => (
               <RankedRow
@@ -53,8 +56,8 @@ export const KeptCards = ({ review }: KeptCardsProps): ReactNode => {
                 text={t('review.routines.tally', { kept, due })}
                 note={
                   skipped > 0
-                    ? t('review.routines.andSkipped', { skipped })
-                    : t('review.routines.onTime')
+                    ? t('review.routines.skipped', { skipped })
+                    : undefined
                 }
                 share={kept / (due || 1)}
                 onPress={() =>
