@@ -17,7 +17,7 @@ export const email = z
 
 const password = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
-export const newPassword = z
+const newPassword = z
   .string()
   .min(MIN_PASSWORD_LENGTH, { error: 'passwordTooShort' })
   .max(MAX_PASSWORD_LENGTH);

@@ -6,7 +6,7 @@ import { isShared } from './events';
 /** How many of the other person's records one stops seeing. */
 export type Loss = { events: number; costs: number; wishes: number };
 
-export type UnlinkEffect = {
+type UnlinkEffect = {
   mine: Loss;
   theirs: Loss;
   /** Shared events that have costs and are not settled. */

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import type { Db } from './tables';
 
 /** The time between two restores. Sync cursors name it. */
-export type Epoch = { id: string; restoredAt: number | null };
+type Epoch = { id: string; restoredAt: number | null };
 
 const readSetting = async (db: Db, name: string): Promise<string> => {
   const { value } = await db

@@ -17,6 +17,7 @@ export const editSchema = z.object({
   fields: z.array(z.string()).nullish(),
   balances: z
     .array(z.object({ currency, userId: id.nullable(), net: z.number() }))
+    .max(1_000)
     .nullish(),
   resent: z.boolean().optional(),
 });
