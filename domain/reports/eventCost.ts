@@ -6,11 +6,12 @@ import {
   overlap,
 } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
+import { daysOfEvent } from '../events/list';
 import { costsByEvent } from '../ledger/links';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { columnsOver } from './columns';
-import { costedEvents, eventDays, isCostKnown } from './events';
+import { costedEvents, isCostKnown } from './events';
 import { typicalOf } from './pace';
 import { daysOf, ALL_TIME } from './period';
 import type { Counting } from './query';
@@ -39,7 +40,7 @@ export const slicesOf = (
   event: LifeEvent,
   counting: Counting,
 ): EventSlice[] => {
-  const days = eventDays(event);
+  const days = daysOfEvent(event);
   const slice = (when: EventSlice['when'], range: DayRange): EventSlice => ({
     ...spendingOf(ledger, viewer, { ...counting, eventId: event.id, range }),
     when,
@@ -65,7 +66,7 @@ export const slicesOf = (
 };
 
 export const costPerDay = (event: LifeEvent, amount: number): number =>
-  Math.round(amount / lengthOf(eventDays(event)));
+  Math.round(amount / lengthOf(daysOfEvent(event)));
 
 /** Null until its whole cost is known and there is another to compare it with. */
 export const standingOf = (

@@ -37,7 +37,11 @@ export const Surface = ({ height, sceneAt }: SurfaceProps): ReactNode => {
               height={scene.height}
               shapes={scene.shapes}
               fallback={
-                <Text variant="caption" tone="muted" align="center">
+                <Text
+                  variant="caption"
+                  tone="muted"
+                  align="center"
+                  style={styles.fallback}>
                   {t('insights.chart.unavailable')}
                 </Text>
               }

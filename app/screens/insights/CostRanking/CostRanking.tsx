@@ -6,12 +6,12 @@ import { ListScreen } from '@components';
 import { RankedRow } from '@components/charts';
 import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
+import { daysOfEvent } from '@domain/events/list';
 import {
   largestCosts,
   totalsByEvent,
   totalsByProject,
 } from '@domain/reports/costs';
-import { eventDays } from '@domain/reports/events';
 import { countedRange } from '@domain/reports/period';
 import type { Conditions } from '@domain/reports/query';
 import {
@@ -107,7 +107,7 @@ export const CostRanking = ({
           id: event.id,
           title: event.title,
           total,
-          days: eventDays(event),
+          days: daysOfEvent(event),
           conditions: { eventId: event.id },
         }))
       : totalsByProject(ledger, viewer, query).map(

@@ -8,6 +8,7 @@ import { RankedRow } from '@components/charts';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
+import { daysOfEvent } from '@domain/events/list';
 import { largestFirst } from '@domain/reports/costs';
 import {
   costPerDay,
@@ -15,7 +16,6 @@ import {
   slicesOf,
   standingOf,
 } from '@domain/reports/eventCost';
-import { eventDays } from '@domain/reports/events';
 import { changeOf } from '@domain/reports/period';
 import {
   eventTotal,
@@ -54,7 +54,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
   const ranked = largestFirst(spendingOf(ledger, viewer, query).byCategory);
   const slices = slicesOf(ledger, viewer, event, counting);
   const standing = standingOf(ledger, viewer, event, counting);
-  const isLong = lengthOf(eventDays(event)) > 1;
+  const isLong = lengthOf(daysOfEvent(event)) > 1;
 
   return (
     <Stack gap={12}>

@@ -6,11 +6,11 @@ import { ListScreen, SelectChip, Stack, Text } from '@components';
 import { RankedRow } from '@components/charts';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
+import { daysOfEvent } from '@domain/events/list';
 import { costPerDay } from '@domain/reports/eventCost';
 import {
   type CostedEvent,
   costedEvents,
-  eventDays,
   figuresOf,
   isCostKnown,
 } from '@domain/reports/events';
@@ -98,7 +98,7 @@ export const EventGroup = ({
       keyOf={({ event }) => event.id}
       renderItem={row => {
         const { event, cost } = row;
-        const days = eventDays(event);
+        const days = daysOfEvent(event);
         return (
           <RankedRow
             isRaised

@@ -30,6 +30,9 @@ type SpendingBarsProps = {
   usual?: number | null;
 };
 
+/** The ranking under the chart names the rest. */
+const NAMED_LAYERS = 4;
+
 /** Spending month by month. What is dated or spread after today is drawn pale. */
 export const SpendingBars = ({
   report,
@@ -97,10 +100,12 @@ export const SpendingBars = ({
       text: format.total(whole),
       detail: isStacked
         ? layersText(
-            largestFirst(whole.byCategory).map(([key, amount]) => [
-              categories.label(key),
-              format.money(amount, whole.currency),
-            ]),
+            largestFirst(whole.byCategory)
+              .slice(0, NAMED_LAYERS)
+              .map(([key, amount]) => [
+                categories.label(key),
+                format.money(amount, whole.currency),
+              ]),
           )
         : undefined,
       query: whole.amount > 0 || whole.leftOut.length > 0 ? query : undefined,
@@ -129,7 +134,7 @@ export const SpendingBars = ({
       <BarChart
         bars={bars}
         axis={moneyAxis(counting.currency)}
-        height={isStacked ? 220 : 180}
+        height={isStacked ? 220 : 156}
         legend={legend}
         targetLabel={hasUsual ? t('insights.costs.usualMonth') : undefined}
         initialKey={focusOf(columns, report)}
