@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create(theme => ({
   frame: {
-    height: 160,
+    height: 96,
     padding: 8,
     justifyContent: 'center',
     borderRadius: theme.radius.row,
