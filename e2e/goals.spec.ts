@@ -213,4 +213,14 @@ test('money put aside and taken out, with a likely finishing date', async ({
   await expect(
     text(page, 'At this rate you get there on Apr 4, 2027'),
   ).toBeVisible();
+
+  await row(page, 'Today −¥20,000').click();
+  await button(page, 'Delete').click();
+  await expect(text(page, '¥120,000 of ¥300,000')).toBeVisible();
+
+  await button(page, 'Edit').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(row(page, 'Savings ¥180,000 to go')).toBeVisible();
 });

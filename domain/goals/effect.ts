@@ -10,7 +10,7 @@ import { spendingOf } from '../reports/spending';
 import { inCurrency } from './counting';
 import { type GoalPeriod, periodOn, periodQuery } from './history';
 
-export type Effect = { goal: Goal; period: GoalPeriod; isCurrent: boolean };
+type Effect = { goal: Goal; period: GoalPeriod; isCurrent: boolean };
 
 /** Lower comes first: news before routine, the present before the past, then the fullest. */
 const rank = ({ goal, period, isCurrent }: Effect): number => {

@@ -23,7 +23,7 @@ export type GoalPeriod = {
 };
 
 /** The days that a goal has been counted on so far, if it has begun. */
-export const daysSoFar = (goal: Goal, today: Day): DayRange | null => {
+const daysSoFar = (goal: Goal, today: Day): DayRange | null => {
   const archived = archivedOn(goal) ?? today;
   return overlap(lifeOf(goal), {
     from: goal.startsOn,

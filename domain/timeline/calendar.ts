@@ -5,9 +5,9 @@ import {
   overlap,
   yearRange,
 } from '../dates/days';
+import { daysOfEvent } from '../events/list';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { eventDays } from '../reports/events';
 import { daysOf } from '../reports/period';
 import { addTo, emptyTotal, type Total } from '../reports/spending';
 import type { TimelineFilter, TimelineType } from './filter';
@@ -18,7 +18,7 @@ export const SHADES = ['spending', 'events', 'activity'] as const;
 
 export type Shade = (typeof SHADES)[number];
 
-export type YearCalendar = {
+type YearCalendar = {
   /** The viewer's share of the day's costs, its events, or all its rows in the timeline. */
   values: Map<Day, number>;
   spent: Total;
@@ -58,7 +58,7 @@ export const calendarOf = (
       }
     }
     for (const event of matches.events) {
-      const days = eventDays(event);
+      const days = daysOfEvent(event);
       daysOf(overlap(days, range) as DayRange).forEach(mark);
       calendar.events += days.from >= range.from ? 1 : 0;
     }

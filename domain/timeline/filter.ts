@@ -28,7 +28,7 @@ export type TimelineFilter = {
 };
 
 /** What a filter lets through. A null leaves a whole type out. */
-export type Sieve = {
+type Sieve = {
   event: ((event: LifeEvent) => boolean) | null;
   costs: ((shelf: Shelf<Cost>, lines: Line[]) => Line[]) | null;
   task: ((task: Task) => boolean) | null;

@@ -12,7 +12,7 @@ import { entriesOf, tasksOf } from '../reports/records';
 import { inPaidCurrency, spendingOf, type Total } from '../reports/spending';
 import { type TimelineDay, timelineOf } from './timeline';
 
-export type Memory = { day: Day; yearsAgo: number } & (
+type Memory = { day: Day; yearsAgo: number } & (
   { event: LifeEvent } | { event: null; spent: Total }
 );
 

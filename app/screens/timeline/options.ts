@@ -2,7 +2,7 @@ import type { Option } from '@components';
 import { allRows, type Ledger } from '@domain/ledger/table';
 import { distinctLabels, foldLabel } from '@domain/text/fold';
 
-export type Choice = Option<string | null>;
+type Choice = Option<string | null>;
 
 /** Labels as choices. The chosen one is among them in its own spelling, even if no record has it now. */
 export const labelChoices = (

@@ -23,7 +23,7 @@ export type GoalValues = Pick<Goal, 'title' | 'kind' | 'period' | 'endsOn'> & {
   withHistory: boolean;
 };
 
-export const currencyIn = (values: GoalValues): string | null =>
+const currencyIn = (values: GoalValues): string | null =>
   values.kind === 'spend' || (values.kind === 'checkIn' && values.isMoney)
     ? values.currency
     : null;

@@ -16,7 +16,7 @@ export type Conditions = Pick<
 >;
 
 /** One chip that turns a condition on or off. */
-export type Toggle = { label: string; isOn: boolean; toggled: Conditions };
+type Toggle = { label: string; isOn: boolean; toggled: Conditions };
 
 type ToggleGroup = { title: string; toggles: Toggle[] };
 
