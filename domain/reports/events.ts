@@ -1,13 +1,8 @@
 import { mean } from 'simple-statistics';
 
-import {
-  dayNumber,
-  dayOf,
-  type DayRange,
-  type Month,
-  monthOf,
-} from '../dates/days';
+import { dayNumber, type Month, monthOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
+import { daysOfEvent } from '../events/list';
 import { type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { labelsOf } from './match';
@@ -37,15 +32,9 @@ export type Facet =
 /** One value of a facet: its folded key, a spelling of it, and what selects its events. */
 export type FacetValue = { key: string; label: string; conditions: Conditions };
 
-/** The days that an event covers. */
-export const eventDays = ({ startAt, endAt }: LifeEvent): DayRange => ({
-  from: dayOf(startAt),
-  to: dayOf(endAt) > dayOf(startAt) ? dayOf(endAt) : dayOf(startAt),
-});
-
 /** Its first and last day, as day numbers. */
 export const spanOf = remember((event: LifeEvent): [number, number] => {
-  const { from, to } = eventDays(event);
+  const { from, to } = daysOfEvent(event);
   return [dayNumber(from), dayNumber(to)];
 });
 
