@@ -42,3 +42,4 @@ export { Text, type Tone } from './Text/Text';
 export { Touch } from './Touch/Touch';
 export { Gone } from './Gone/Gone';
 export { SwipeToDelete } from './SwipeToDelete/SwipeToDelete';
+export { Stepper } from './Stepper/Stepper';

@@ -11,7 +11,7 @@ import { InsightsScreen } from '@screens/insights/InsightsScreen/InsightsScreen'
 import { ListsScreen } from '@screens/lists/ListsScreen/ListsScreen';
 import { LogScreen } from '@screens/log/LogScreen/LogScreen';
 
-import type { TabParams } from './params/core';
+import type { TabParams } from './types';
 import { TabBar } from './TabBar/TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();

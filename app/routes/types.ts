@@ -1,24 +1,94 @@
 import type { ComponentType } from 'react';
 
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AccountParams } from './params/account';
-import type { CoreParams } from './params/core';
-import type { GoalsParams } from './params/goals';
-import type { InsightsParams } from './params/insights';
-import type { PantryParams } from './params/pantry';
-import type { ReceiptsParams } from './params/receipts';
-import type { ReviewParams } from './params/review';
-import type { TasksParams } from './params/tasks';
+import type { Draft, Entity } from '@domain/entities';
+import type { CatalogueProduct } from '@domain/pantry/products';
+import type { Facet } from '@domain/reports/events';
+import type { Period } from '@domain/reports/period';
+import type { Conditions, Query } from '@domain/reports/query';
+import type { ReviewPeriod } from '@domain/review/periods';
 
-export type StackParams = AccountParams &
-  CoreParams &
-  GoalsParams &
-  InsightsParams &
-  PantryParams &
-  ReceiptsParams &
-  ReviewParams &
-  TasksParams;
+/** A stored record's id, and fields to lay over it or to start a new one with. */
+type EditorParams<E extends Entity> = {
+  id?: string;
+  draft?: Partial<Draft<E>>;
+};
+
+export type TabParams = {
+  Log: undefined;
+  Events: undefined;
+  Lists: undefined;
+  Insights: undefined;
+  Settings: undefined;
+};
+
+/** The list that a scanned product is added to. */
+export type ScanTarget = 'expiry-items' | 'shopping-items';
+
+export type ItemParams<E extends ScanTarget> = EditorParams<E> & {
+  /** Found in the catalogue; it joins the user's products when the item is saved. */
+  found?: CatalogueProduct;
+};
+
+export type StackParams = {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  Costs: undefined;
+  CostEditor: EditorParams<'costs'> | undefined;
+  EventDetail: { id: string };
+  EventEditor: EditorParams<'events'> | undefined;
+  Projects: undefined;
+  ProjectDetail: { id: string };
+  ProjectEditor: EditorParams<'projects'> | undefined;
+  Partner: undefined;
+  Wishes: undefined;
+  WishEditor: EditorParams<'wishes'> | undefined;
+
+  Tasks: undefined;
+  TaskEditor: EditorParams<'tasks'> | undefined;
+
+  Records: { title: string; query: Query };
+  CostReport: undefined;
+  CategoryReport: { category: string };
+  CostRanking: { by: 'event' | 'project' | 'cost' };
+  EventReport: undefined;
+  Breakdown: { title: string; facet: Facet };
+  MeasureReport: { title: string; dimension: string };
+  /** These two compare events, so they start at all time unless given a period. */
+  EventGroup: { title: string; conditions: Conditions; period?: Period };
+  ValueReport: { period?: Period } | undefined;
+  RecencyReport: undefined;
+  TaskReport: undefined;
+
+  Goal: { id: string };
+  GoalEditor: EditorParams<'goals'> | undefined;
+  CheckIn: EditorParams<'goal-entries'> | undefined;
+  Memories: undefined;
+
+  Review: { period: ReviewPeriod };
+  ShareReview: { period: ReviewPeriod };
+  Patterns: undefined;
+  /** This month, unless a period is given. */
+  Analyse: { period: ReviewPeriod } | undefined;
+  Insight: { id: string };
+
+  Expiry: undefined;
+  ExpiryEditor: ItemParams<'expiry-items'> | undefined;
+  Shopping: undefined;
+  ShoppingEditor: ItemParams<'shopping-items'> | undefined;
+  Products: undefined;
+  ProductEditor:
+    (EditorParams<'products'> & { continueTo?: ScanTarget }) | undefined;
+  Scan: { target: ScanTarget };
+
+  Paywall: undefined;
+  Export: undefined;
+
+  SyncState: undefined;
+  Password: undefined;
+  DeleteAccount: undefined;
+};
 
 export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;

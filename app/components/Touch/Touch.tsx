@@ -1,5 +1,7 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import {
+  type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -18,8 +20,20 @@ type TouchProps = Omit<PressableProps, 'style'> & {
 /** A button with no look of its own, which dims while pressed. */
 export const Touch = ({ style, onPress, ...rest }: TouchProps): ReactNode => {
   const isSwiping = useContext(SwipingContext);
+
+  // In a browser, Space presses only buttons; radios, checkboxes, switches and tabs need it too.
+  const handleKey = (event: GestureResponderEvent & { key: string }): void => {
+    if (event.key === ' ' && !rest.disabled) {
+      event.preventDefault();
+      onPress?.(event);
+    }
+  };
+  const isChoice =
+    Platform.OS === 'web' && (rest.role ?? 'button') !== 'button';
+
   return (
     <Pressable
+      {...(isChoice && { onKeyDown: handleKey })}
       role="button"
       onPress={isSwiping ? undefined : onPress}
       style={({ pressed }) => [

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Fade, Icon, type IconName, Text, Touch } from '@components';
 
-import type { TabParams } from '../params/core';
+import type { TabParams } from '../types';
 import { styles } from './styles';
 
 const ICONS: Record<keyof TabParams, IconName> = {

@@ -2,7 +2,7 @@ import type { Draft, RecordOf } from '@domain/entities';
 import { newId } from '@domain/ids';
 import type { CatalogueProduct } from '@domain/pantry/products';
 import { type SaveResult, type Saving, useRecords } from '@hooks/useRecords';
-import type { ScanTarget } from '@routes/params/pantry';
+import type { ScanTarget } from '@routes/types';
 
 type ItemSave<E extends ScanTarget> = (
   draft: Draft<E>,

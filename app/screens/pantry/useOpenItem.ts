@@ -4,7 +4,7 @@ import type { Product } from '@domain/entities/pantry';
 import { expiryFrom } from '@domain/pantry/expiry';
 import type { CatalogueProduct } from '@domain/pantry/products';
 import { useViewer } from '@hooks/useViewer';
-import type { PantryParams, ScanTarget } from '@routes/params/pantry';
+import type { PantryParams, ScanTarget } from '@routes/types';
 
 type OpenItem = (
   target: ScanTarget,

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components';
-import type { ScanTarget } from '@routes/params/pantry';
+import type { ScanTarget } from '@routes/types';
 
 type ScanButtonProps = { target: ScanTarget };
 

@@ -1,5 +1,0 @@
-export type AccountParams = {
-  SyncState: undefined;
-  Password: undefined;
-  DeleteAccount: undefined;
-};

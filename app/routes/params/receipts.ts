@@ -1,4 +1,0 @@
-export type ReceiptsParams = {
-  Paywall: undefined;
-  Export: undefined;
-};
