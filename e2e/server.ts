@@ -60,7 +60,7 @@ export const startServer = async (settings = {}) => {
 
 /** Stores many records at once: `{ costs: [{ amount: 500 }, …] }`. Fields left out get defaults. */
 export const seed = async (client, records) => {
-  const changes = Object.entries(records).flatMap(([entity, rows]) =>
+  const changes = Object.entries<object[]>(records).flatMap(([entity, rows]) =>
     rows.map(fields =>
       changeOf(entity, client.make(entity, fields), Date.now() - 60_000),
     ),

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { t } from 'i18next';
 
-import { localDay } from '@domain/dates/days';
 import { generateLife } from '@domain/demo/generate';
 import { allRows } from '@domain/ledger/table';
 import { PARTNER } from '@domain/testing';
@@ -15,44 +14,8 @@ import {
   shownRoute,
   signedInPhone,
 } from '../testing/app';
+import { PARAMS, SHOWS, TABS, today } from '../testing/routes';
 import { SCREENS } from './screens';
-
-const TABS = ['Log', 'Events', 'Lists', 'Insights', 'Settings'];
-
-/** The entity whose record a route shows. */
-const SHOWS = {
-  CheckIn: 'goal-entries',
-  CostEditor: 'costs',
-  EventDetail: 'events',
-  EventEditor: 'events',
-  ExpiryEditor: 'expiry-items',
-  Goal: 'goals',
-  GoalEditor: 'goals',
-  Insight: 'insights',
-  ProductEditor: 'products',
-  ProjectDetail: 'projects',
-  ProjectEditor: 'projects',
-  ShoppingEditor: 'shopping-items',
-  TaskEditor: 'tasks',
-  WishEditor: 'wishes',
-};
-
-const today = localDay(Date.now());
-const range = { from: `${today.slice(0, 4)}-01-01`, to: today };
-
-const period = { unit: 'year', anchor: today.slice(0, 7) };
-
-const PARAMS = {
-  Breakdown: { title: 'Tags', facet: { by: 'tag' } },
-  CategoryReport: { category: 'groceries' },
-  CostRanking: { by: 'event' },
-  EventGroup: { title: 'Trips', conditions: { eventKind: 'trip' } },
-  MeasureReport: { title: 'Distance', dimension: 'distance' },
-  Review: { period },
-  ShareReview: { period },
-  Records: { title: 'Records', query: { of: 'costs', range, currency: 'JPY' } },
-  Scan: { target: 'expiry-items' },
-};
 
 const fill = async phone => {
   const { userId } = phone.store.getState().session;

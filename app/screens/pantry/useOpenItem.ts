@@ -4,7 +4,7 @@ import type { Product } from '@domain/entities/pantry';
 import { expiryFrom } from '@domain/pantry/expiry';
 import type { CatalogueProduct } from '@domain/pantry/products';
 import { useViewer } from '@hooks/useViewer';
-import type { PantryParams, ScanTarget } from '@routes/types';
+import type { StackParams, ScanTarget } from '@routes/types';
 
 type OpenItem = (
   target: ScanTarget,
@@ -18,7 +18,7 @@ export const useOpenItem = (): OpenItem => {
 
   return (target, product) => {
     const { name } = product;
-    const params: PantryParams['ExpiryEditor'] =
+    const params: StackParams['ExpiryEditor'] =
       'id' in product
         ? {
             draft: {
