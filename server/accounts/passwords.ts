@@ -2,8 +2,8 @@ import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 
 type Cost = { N: number; r: number; p: number };
 
-/** The scrypt setting of OWASP's Password Storage Cheat Sheet that needs 16 MB. */
-const COST: Cost = { N: 2 ** 14, r: 8, p: 5 };
+/** Needs 32 MB: a block that large goes back to the system, where each thread would keep a smaller one. */
+const COST: Cost = { N: 2 ** 15, r: 8, p: 3 };
 
 const scryptKey = (
   password: string,
@@ -11,8 +11,12 @@ const scryptKey = (
   cost: Cost,
 ): Promise<Buffer> =>
   new Promise((resolve, reject) => {
-    scrypt(password.normalize('NFKC'), salt, 32, cost, (error, key) =>
-      error ? reject(error) : resolve(key),
+    scrypt(
+      password.normalize('NFKC'),
+      salt,
+      32,
+      { ...cost, maxmem: 2 ** 26 },
+      (error, key) => (error ? reject(error) : resolve(key)),
     );
   });
 
