@@ -88,6 +88,22 @@ it.each([
   expect((await phoneOf(server, user)).rows('costs')).toHaveLength(count);
 });
 
+it('resumes a download that broke off between pages', async () => {
+  await addCosts(1_200, { note: 'x'.repeat(LIMITS.note) });
+  await phone.sync();
+  const other = await openPhone(server);
+  await other.signInAs(user);
+  other.line.beforeAnswer = () => (other.line.state = 'down');
+  await expect(other.sync()).rejects.toMatchObject({ kind: 'offline' });
+
+  Object.assign(other.line, { state: 'up', beforeAnswer: undefined });
+  const reopened = await other.restart();
+  expect(reopened.state().records.checkpoint.isDownloaded).toBe(false);
+  expect(reopened.rows('costs').length).toBeGreaterThan(0);
+  await reopened.sync();
+  expect(reopened.everything()).toEqual(phone.everything());
+});
+
 it('keeps an edit made while an answer is on its way', async () => {
   const other = await phoneOf(server, user);
   const cost = await other.add('costs', { note: 'first' });
