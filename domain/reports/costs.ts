@@ -1,3 +1,4 @@
+import { newestFirst } from '../costs/recent';
 import { addDays, type DayRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Project } from '../entities/project';
@@ -15,7 +16,8 @@ import {
 import type { Conditions, Counting } from './query';
 import {
   type CostPart,
-  costPartsOf,
+  costPartOf,
+  forEachCost,
   type Spending,
   spendingOf,
   type Total,
@@ -80,9 +82,7 @@ export const costSummary = (
       category,
       amount,
       currency: spent.currency,
-      approximate:
-        spent.approximate &&
-        spendingOf(ledger, viewer, { ...subject, range, category }).approximate,
+      approximate: spent.approximateCategories.has(category),
       share: amount / (spent.amount || 1),
       change: compares
         ? changeOf(amount, before.byCategory.get(category) ?? 0)
@@ -116,7 +116,7 @@ export const totalsByProject = (
     ),
   );
 
-/** By what each puts into the query's total. */
+/** By what each puts into the query's total, and of equal ones the newest. */
 export const largestCosts = (
   ledger: Ledger,
   viewer: Viewer,
@@ -124,11 +124,15 @@ export const largestCosts = (
   limit: number,
 ): CostPart[] => {
   const largest: CostPart[] = [];
-  for (const part of costPartsOf(ledger, viewer, query)) {
-    if (largest.length < limit || part.amount > largest[limit - 1].amount) {
-      largest.push(part);
-      largest.sort((a, b) => b.amount - a.amount).splice(limit);
+  let least = 0;
+  forEachCost(ledger, viewer, query, (line, amount) => {
+    if (amount >= least) {
+      largest.push(costPartOf(line, amount));
+      largest
+        .sort((a, b) => b.amount - a.amount || newestFirst(a.cost, b.cost))
+        .splice(limit);
+      least = largest[limit - 1]?.amount ?? 0;
     }
-  }
+  });
   return largest;
 };

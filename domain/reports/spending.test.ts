@@ -15,6 +15,7 @@ import {
   costPartsOf,
   eventTotal,
   inPaidCurrency,
+  leadingCurrency,
   projectTotal,
   spendingByDay,
   spendingOf,
@@ -270,4 +271,16 @@ it('loses nothing: the whole history is the sum of what was paid', () => {
     aCost({ amount, splits: [periodRow('2027-01-30', `203${index}-03-01`)] }),
   );
   expect(spendingOf(ledgerOf({ costs }), viewer, {}).amount).toBe(100_003_106);
+});
+
+it.each([
+  ['nothing', [], 'JPY'],
+  ['yen in the newest month', ['EUR', 'JPY'], 'JPY'],
+  ['yen only in an older month', ['JPY', 'EUR'], 'JPY'],
+  ['no yen', ['EUR', 'EUR'], 'EUR'],
+])('leads with the right currency for %s', (_, currencies, expected) => {
+  const costs = currencies.map((currency, index) =>
+    aCost({ currency, date: `2027-0${index + 1}-05` }),
+  );
+  expect(leadingCurrency(ledgerOf({ costs }), viewer)).toBe(expected);
 });

@@ -1,9 +1,9 @@
 import { partWithin } from '../costs/prorate';
-import type { Day, Month } from '../dates/days';
+import { type Day, type DayRange, type Month, monthRange } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import { costsByEvent } from '../ledger/links';
-import type { Ledger } from '../ledger/table';
+import { type Ledger, shelvesOf } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Money } from '../money/currency';
 import { type Line, lineOf, type Sum } from './lines';
@@ -24,6 +24,7 @@ export type Spending = Total & {
   byMonth: Map<Month, number>;
   byCategory: Map<string, number>;
   byMonthAndCategory: Map<Month, Map<string, number>>;
+  approximateCategories: Set<string>;
 };
 
 /** What of a cost a query counts, in the query's currency. */
@@ -83,6 +84,7 @@ export const spendingOf = (
     byMonth: new Map(),
     byCategory: new Map(),
     byMonthAndCategory: new Map(),
+    approximateCategories: new Set(),
   };
   const visit = (sum: Sum, month: Month, mine: number, total: number): void => {
     const amount = count(spending, query.basis, sum, mine, total);
@@ -93,6 +95,9 @@ export const spendingOf = (
         spending.byMonthAndCategory.set(month, categories);
       }
       addTo(categories, sum.category, amount);
+      if (sum.approximate) {
+        spending.approximateCategories.add(sum.category);
+      }
     }
   };
   scanCosts(ledger, viewer, query, visit, visit);
@@ -189,6 +194,29 @@ export const spendingByDay = (
   return byDay;
 };
 
+/** Visits each cost that adds to a query's total once, with all that it adds. */
+export const forEachCost = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+  visit: (line: Line, amount: number) => void,
+): void => {
+  const spread = new Map<Cost, [Line, number]>();
+  forEachCounted(ledger, viewer, query, (line, amount) => {
+    if (line.days) {
+      spread.set(line.cost, [line, amount + (spread.get(line.cost)?.[1] ?? 0)]);
+    } else {
+      visit(line, amount);
+    }
+  });
+  spread.forEach(([line, amount]) => visit(line, amount));
+};
+
+export const costPartOf = (
+  { cost, currency, approximate }: Line,
+  amount: number,
+): CostPart => ({ cost, amount, currency, approximate });
+
 /** The costs behind a query's total, newest first. Their amounts add up to it. */
 export const costPartsOf = (
   ledger: Ledger,
@@ -196,20 +224,10 @@ export const costPartsOf = (
   query: Conditions,
 ): CostPart[] => {
   const byDate = new Map<Day, CostPart[]>();
-  const spread = new Map<Cost, CostPart>();
-  forEachCounted(ledger, viewer, query, (line, amount) => {
-    const { cost, currency, approximate, days } = line;
-    const earlier = days && spread.get(cost);
-    if (earlier) {
-      earlier.amount += amount;
-      return;
-    }
-    const part = { cost, amount, currency, approximate };
-    if (days) {
-      spread.set(cost, part);
-    }
-    if (!byDate.get(cost.date)?.push(part)) {
-      byDate.set(cost.date, [part]);
+  forEachCost(ledger, viewer, query, (line, amount) => {
+    const part = costPartOf(line, amount);
+    if (!byDate.get(line.cost.date)?.push(part)) {
+      byDate.set(line.cost.date, [part]);
     }
   });
   return [...byDate.keys()]
@@ -248,4 +266,14 @@ export const inPaidCurrency = (total: Total): Total => {
   return total.amount === 0 && first
     ? { ...total, ...first, leftOut: rest }
     : total;
+};
+
+/** The viewer's currency if any cost counts in it, else another that was paid in. The newest month usually tells. */
+export const leadingCurrency = (ledger: Ledger, viewer: Viewer): string => {
+  const [newest] = shelvesOf(ledger.costs).slice(-1);
+  const spentIn = (range?: DayRange): Total =>
+    spendingOf(ledger, viewer, { basis: 'total', onDate: true, range });
+  return newest && spentIn(monthRange(newest.month)).amount > 0
+    ? viewer.currency
+    : inPaidCurrency(spentIn()).currency;
 };

@@ -4,6 +4,7 @@ import {
   allRows,
   findRow,
   type Ledger,
+  remember,
   shelvesOf,
   type Table,
 } from '../ledger/table';
@@ -39,6 +40,21 @@ const anniversaries = (ledger: Ledger, today: Day): Day[] => {
   );
 };
 
+const eventsByDay = remember(
+  (_: Ledger['events']) => new Map<Day, LifeEvent[]>(),
+);
+
+/** Remembered, since Log asks again after every save. */
+const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] => {
+  const found =
+    eventsByDay(events).get(day) ??
+    allRows(events).filter(
+      row => row.endAt >= day && dayOf(row.startAt) <= day,
+    );
+  eventsByDay(events).set(day, found);
+  return found;
+};
+
 /** Everything done on today's date in earlier years. */
 export const onThisDay = (ledger: Ledger, viewer: Viewer): TimelineDay[] =>
   anniversaries(ledger, viewer.today).flatMap(
@@ -59,9 +75,7 @@ export const leadingMemory = (
   }));
   const [best] = days
     .flatMap(when =>
-      allRows(ledger.events)
-        .filter(row => row.endAt >= when.day && dayOf(row.startAt) <= when.day)
-        .map(event => ({ ...when, event })),
+      eventsOn(ledger.events, when.day).map(event => ({ ...when, event })),
     )
     .sort((a, b) => (b.event.rating ?? 3) - (a.event.rating ?? 3));
   if (best) {
