@@ -14,6 +14,8 @@ import type { ReviewPeriod } from '@domain/review/periods';
 type EditorParams<E extends Entity> = {
   id?: string;
   draft?: Partial<Draft<E>>;
+  /** The draft is the user's own work, so leaving it asks first. */
+  isUnsaved?: boolean;
 };
 
 export type TabParams = {

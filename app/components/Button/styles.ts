@@ -19,6 +19,6 @@ export const styles = StyleSheet.create(theme => ({
   },
   accent: { paddingHorizontal: 18, backgroundColor: theme.colors.accent },
   soft: { paddingHorizontal: 18, backgroundColor: theme.colors.group },
-  plain: { paddingHorizontal: 4 },
-  danger: { paddingHorizontal: 4 },
+  plain: { paddingHorizontal: 6 },
+  danger: { paddingHorizontal: 6 },
 }));

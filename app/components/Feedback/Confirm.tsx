@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button/Button';
+import { Overlay } from '../Overlay/Overlay';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
 import { styles } from './styles';
@@ -18,17 +19,11 @@ export type Question = {
 
 type ConfirmProps = { question: Question; onAnswer: (yes: boolean) => void };
 
-/** A Modal rather than Paper's Dialog, which does not hold the keyboard's focus. */
+/** An Overlay rather than Paper's Dialog, which does not hold the keyboard's focus. */
 export const Confirm = ({ question, onAnswer }: ConfirmProps): ReactNode => {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={question.title}
-      onRequestClose={() => onAnswer(false)}>
+    <Overlay label={question.title} onClose={() => onAnswer(false)}>
       <View style={styles.scrim}>
         <Stack gap={12} style={styles.dialog}>
           <Text variant="heading" role="heading">
@@ -53,6 +48,6 @@ export const Confirm = ({ question, onAnswer }: ConfirmProps): ReactNode => {
           </Stack>
         </Stack>
       </View>
-    </Modal>
+    </Overlay>
   );
 };

@@ -12,6 +12,8 @@ import { type Notice, Toast } from './Toast';
 type Feedback = {
   /** Shows a snackbar, with an action such as Undo. */
   notify: (text: string, action?: Notice['action']) => void;
+  /** Takes the snackbar away, unless it offers an action. */
+  hush: () => void;
   confirm: (question: Question) => Promise<boolean>;
 };
 
@@ -33,6 +35,7 @@ export const FeedbackProvider = ({
     let count = 0;
     return {
       notify: (text, action) => setNotice({ text, action, key: (count += 1) }),
+      hush: () => setNotice(shown => (shown?.action ? shown : null)),
       confirm: question =>
         new Promise(answer => setAsked({ ...question, answer })),
     };

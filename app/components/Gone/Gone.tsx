@@ -9,7 +9,7 @@ import { Screen } from '../Screen/Screen';
 export const Gone = (): ReactNode => {
   const { t } = useTranslation();
   return (
-    <Screen title="">
+    <Screen title={t('common.notFound')}>
       <EmptyState
         icon="help-outline"
         title={t('common.gone')}

@@ -1,10 +1,11 @@
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../Banner/Banner';
 import { Button } from '../Button/Button';
+import { useFeedback } from '../Feedback/Feedback';
 import { RevealContext } from '../form/reveal';
 import { IconButton } from '../IconButton/IconButton';
 import { Shell } from './Shell';
@@ -35,6 +36,8 @@ export const FormScreen = ({
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const { hush } = useFeedback();
+  useEffect(hush, [hush]);
   const { attempts } = editor;
   const reveal = useMemo(() => {
     let isRevealed = attempts === 0;

@@ -15,6 +15,8 @@ type ListScreenProps<Item> = ShellProps & {
   renderItem: (item: Item) => ReactElement | null;
   /** Scrolls away above the rows. */
   header?: ReactNode;
+  /** Scrolls into view under the rows. */
+  after?: ReactNode;
   empty?: ReactNode;
   onEndReached?: () => void;
   listRef?: Ref<FlashListRef<Item>>;
@@ -22,13 +24,17 @@ type ListScreenProps<Item> = ShellProps & {
 
 const FROM_THE_TOP = { disabled: true };
 
-/** A page that is one virtualised list. Rows are recycled, so they keep no state. */
+/**
+ * A page that is one virtualised list. Rows are recycled, so they keep no state. Never feed
+ * it from a transition or deferred value: FlashList does not survive an interrupted render.
+ */
 export const ListScreen = <Item,>({
   items,
   keyOf,
   typeOf,
   renderItem,
   header,
+  after,
   empty,
   onEndReached,
   listRef,
@@ -50,7 +56,9 @@ export const ListScreen = <Item,>({
       onEndReached={onEndReached}
       ListHeaderComponent={<View style={styles.listHeader}>{header}</View>}
       ListEmptyComponent={<View style={styles.item}>{empty}</View>}
-      ListFooterComponent={<View style={styles.listEnd(Boolean(shell.add))} />}
+      ListFooterComponent={
+        <View style={styles.listEnd(Boolean(shell.add))}>{after}</View>
+      }
     />
   </Shell>
 );

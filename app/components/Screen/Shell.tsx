@@ -1,5 +1,5 @@
 import { type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
@@ -23,9 +23,9 @@ export type ShellProps = {
   footer?: ReactNode;
 };
 
-/** Counts a full-width character as two. */
-const isLong = (title: string): boolean =>
-  title.replace(/[\u3000-\uffff]/g, '..').length > 12;
+/** About how wide a title is at full size. A full-width character counts as two. */
+const widthOf = (title: string): number =>
+  title.replace(/[\u3000-\uffff]/g, '..').length * 17;
 
 /** What every screen sits in: safe areas, the title with its way back, "+" and the keyboard. */
 export const Shell = ({
@@ -39,6 +39,7 @@ export const Shell = ({
   const navigation = useContext(NavigationContext);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const canLeave = navigation !== undefined && !isTab;
+  const room = useWindowDimensions().width - (actions ? 160 : 80);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -57,7 +58,7 @@ export const Shell = ({
                 variant="title"
                 role="heading"
                 numberOfLines={2}
-                style={canLeave && isLong(title) && styles.longTitle}>
+                style={widthOf(title) > room && styles.longTitle}>
                 {title}
               </Text>
             </Stack>

@@ -27,7 +27,12 @@ export const styles = StyleSheet.create((theme, runtime) => ({
   }),
   listHeader: { gap: 12, paddingVertical: 8, paddingHorizontal: theme.gutter },
   item: { paddingHorizontal: theme.gutter, paddingBottom: 8 },
-  listEnd: (hasAdd: boolean) => ({ height: hasAdd ? ADD_SIZE + 28 : 16 }),
+  listEnd: (hasAdd: boolean) => ({
+    gap: 12,
+    paddingTop: 8,
+    paddingHorizontal: theme.gutter,
+    paddingBottom: hasAdd ? ADD_SIZE + 20 : 16,
+  }),
   footer: { paddingHorizontal: theme.gutter, paddingTop: 8, paddingBottom: 12 },
   add: {
     position: 'absolute',

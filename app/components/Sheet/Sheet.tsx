@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../IconButton/IconButton';
+import { Overlay } from '../Overlay/Overlay';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
 import { styles } from './styles';
@@ -30,13 +31,7 @@ export const Sheet = ({
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View
           style={styles.scrim}
@@ -65,6 +60,6 @@ export const Sheet = ({
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 };

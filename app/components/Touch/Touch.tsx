@@ -37,6 +37,7 @@ export const Touch = ({ style, onPress, ...rest }: TouchProps): ReactNode => {
       role="button"
       onPress={isSwiping ? undefined : onPress}
       style={({ pressed }) => [
+        styles.touch,
         style,
         ((pressed && !isSwiping) || rest.disabled) && styles.dimmed,
       ]}

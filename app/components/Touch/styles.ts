@@ -1,3 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 
-export const styles = StyleSheet.create({ dimmed: { opacity: 0.55 } });
+export const styles = StyleSheet.create({
+  touch: { userSelect: 'none' },
+  dimmed: { opacity: 0.55 },
+});

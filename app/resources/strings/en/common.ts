@@ -32,6 +32,7 @@ export const common = {
   leaveHint: 'What you typed has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  notFound: 'Not found',
   gone: 'This is no longer here',
   goneHint: 'It was deleted, or is no longer shared with you.',
   crashed: 'Sorry, something went wrong',

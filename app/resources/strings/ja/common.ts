@@ -34,6 +34,7 @@ export const common: typeof english = {
   leaveHint: '入力した内容はまだ保存されていません。',
   discard: '破棄',
   keepEditing: '編集を続ける',
+  notFound: '見つかりません',
   gone: 'この記録はもうありません',
   goneHint: '削除されたか、共有が解除されました。',
   crashed: '申し訳ありません。問題が発生しました',
