@@ -104,3 +104,6 @@ export type SyncAnswer = {
 };
 
 export type ErrorAnswer = { error: string; message: string };
+
+/** An answer's header that repeats its cursor when more pages follow, so that a device can ask for the next before parsing. */
+export const NEXT_CURSOR = 'next-cursor';

@@ -162,15 +162,14 @@ export const judge = (batch: Batch, edit: Edit, moment: Moment): Verdict => {
   const { stamp, updatedAt, fields, foreign } = claim;
   const policy = policyOf(entity);
   const ownerId = stored?.ownerId ?? batch.userId;
+  const values: Values | null = edit.record && {
+    ...valuesOf(edit, edit.record, stored, fields && fields.concat(foreign)),
+    id,
+    ownerId,
+    updatedAt,
+  };
   const checked =
-    edit.record &&
-    checkRecord(entity, {
-      ...policy.defaults?.(ownerId),
-      ...valuesOf(edit, edit.record, stored, fields && fields.concat(foreign)),
-      id,
-      ownerId,
-      updatedAt,
-    });
+    values && checkRecord(entity, policy.complete?.(values) ?? values);
   if (checked && !checked.ok) {
     return malformed(checked.problems[0]);
   }

@@ -56,7 +56,7 @@ export const exchange = async (
   userId: string,
   cursor: Cursor | null,
   changes: Named[],
-): Promise<Buffer> => {
+): Promise<Pick<SyncAnswer, 'cursor' | 'more'> & { json: Buffer }> => {
   const epoch = await readEpoch(context.db);
   const parsed = changes.map(parseChange);
   const edits = parsed.filter(edit => 'entity' in edit);
@@ -92,5 +92,6 @@ export const exchange = async (
     serverTime,
   };
   const corrections = written ? correctionsOf(edits, written, serverTime) : [];
-  return withPage({ ...answer, changes: corrections }, page.json);
+  const json = withPage({ ...answer, changes: corrections }, page.json);
+  return { json, cursor: answer.cursor, more: answer.more };
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { dateTime } from '@domain/entities/fields';
 import { LIMITS } from '@domain/limits';
+import { NEXT_CURSOR } from '@domain/sync/wire';
 
 import { userSchema } from '../accounts/users';
 import type { Context } from '../context';
@@ -80,9 +81,12 @@ export const syncRoutes = (app: FastifyInstance, context: Context): void => {
           `A sync request can hold ${LIMITS.syncChanges} changes at most`,
         );
       }
-      const json = await exchange(context, userId, cursor, changes);
+      const answer = await exchange(context, userId, cursor, changes);
+      if (answer.more) {
+        reply.header(NEXT_CURSOR, answer.cursor);
+      }
       reply.type('application/json; charset=utf-8');
-      return json;
+      return answer.json;
     },
   });
 };

@@ -12,8 +12,10 @@ const JOURNAL = '#journal';
 const STAGED = '#staged/';
 
 /**
- * Makes batches atomic. Values are staged, one write of the journal commits them,
- * and they are then moved into place: at once, or after a crash on the next use.
+ * Makes batches atomic. The journal lists keys that read as what is staged for them, or as absent.
+ * It first hides a batch's new keys while they are written in place and the others are staged.
+ * One write of it then commits them all, and the staged values are moved into place: at once,
+ * or after a crash on the next use.
  */
 export const withJournal = (keys: KeyValues): Storage => {
   const keysUnder = (prefix: string): string[] =>
@@ -42,17 +44,27 @@ export const withJournal = (keys: KeyValues): Storage => {
 
   const commit = (entries: Map<string, string | null>): void => {
     dropStaged();
+    const held = new Set(keys.getAllKeys());
+    const hidden = new Map<string, null>();
+    const moved = new Map<string, string | null>();
+    entries.forEach((value, key) =>
+      held.has(key) ? moved.set(key, value) : hidden.set(key, null),
+    );
     try {
+      if (hidden.size > 0) {
+        keys.set(JOURNAL, JSON.stringify([...hidden.keys()]));
+      }
       entries.forEach(
-        (value, key) => value !== null && put(STAGED + key, value),
+        (value, key) =>
+          value !== null && put(held.has(key) ? STAGED + key : key, value),
       );
-      keys.set(JOURNAL, JSON.stringify([...entries.keys()]));
+      keys.set(JOURNAL, JSON.stringify([...moved.keys()]));
     } catch (error) {
-      dropStaged();
+      finish(hidden);
       throw error;
     }
     try {
-      finish(entries);
+      finish(moved);
     } catch {
       // The batch is safe in the journal: reads see it, and the next write finishes it.
     }

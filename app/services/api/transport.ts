@@ -11,6 +11,8 @@ export type Call = {
   /** Sent as JSON, unless it is FormData. */
   body?: unknown;
   asBlob?: boolean;
+  /** Runs once a successful answer has arrived whole. */
+  beforeParsing?: (headers: Headers) => Promise<void>;
 };
 
 /** Makes one call to a server, and throws an `ApiError` unless it succeeds. */
@@ -56,6 +58,7 @@ export const createApi =
         return (await response.blob()) as T;
       }
       const text = await response.text();
+      await call.beforeParsing?.(response.headers);
       return (text ? JSON.parse(text) : undefined) as T;
     } catch (error) {
       // An answer that is not JSON, such as a hotel's sign-in page, is no answer.

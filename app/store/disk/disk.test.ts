@@ -42,7 +42,7 @@ const parsedMonths = () =>
     .sort();
 
 describe('what is written and read', () => {
-  it('writes one queue entry for a save, and one shelf for its answer', async () => {
+  it('writes one queue entry for a save, and one shelf’s patch for its answer', async () => {
     await fillTwoYears();
     await phone.add('costs', { date: '2026-03-02' });
     expect(phone.keys.writes).toEqual([
@@ -54,7 +54,53 @@ describe('what is written and read', () => {
     const shelves = phone.keys.writes.flatMap(
       ([key]) => key.match(/shelves\/.*/) ?? [],
     );
-    expect(new Set(shelves)).toEqual(new Set(['shelves/costs/2026-03']));
+    expect(new Set(shelves)).toEqual(new Set(['shelves/costs/2026-03/patch']));
+  });
+
+  it('reads back patches, and writes a shelf whole once its patch has grown', async () => {
+    await fillTwoYears();
+    const month = () =>
+      phone.rows('costs').filter(cost => cost.date.startsWith('2026-03'));
+    const isPatched = () =>
+      phone.keys.getAllKeys().some(key => key.endsWith('2026-03/patch'));
+    const patched = [];
+    for (const [turn, cost] of month().entries()) {
+      await [
+        () => phone.edit('costs', cost, { note: 'edited' }),
+        () => phone.remove('costs', cost),
+        () => phone.edit('costs', cost, { date: '2025-01-02' }),
+      ][turn % 3]();
+      await phone.sync();
+      patched.push(isPatched());
+      const reopened = await phone.restart();
+      expect(reopened.rows('costs')).toEqual(phone.rows('costs'));
+      phone = turn % 2 === 0 ? reopened : phone;
+    }
+    expect(patched.slice(0, 7)).toEqual([
+      true,
+      true,
+      true,
+      true,
+      true,
+      false,
+      true,
+    ]);
+    expect(phone.rows('costs')).toEqual(await onServer(server, user, 'costs'));
+  });
+
+  it('removes a patch with its shelf', async () => {
+    const cost = await fillTwoYears();
+    await phone.edit('costs', cost, { note: 'edited' });
+    await phone.sync();
+    for (const each of phone
+      .rows('costs')
+      .filter(row => row.date === cost.date)) {
+      await phone.remove('costs', each);
+    }
+    await phone.sync();
+    expect(
+      phone.keys.getAllKeys().filter(key => key.includes('costs/2025-01')),
+    ).toEqual([]);
   });
 
   it('parses only the shelves that a change touches', async () => {
@@ -209,6 +255,27 @@ describe('two browser tabs', () => {
 
     const reopened = await phone.restart();
     expect(notesOf(reopened)).toEqual(['first', 'right']);
+    await reopened.sync();
+    expect(reopened.rows('costs')).toEqual(
+      await onServer(server, user, 'costs'),
+    );
+  });
+
+  it('never store one’s patch over the other’s shelf', async () => {
+    const cost = await fillTwoYears();
+    const tab = await phone.openTab();
+    const month = phone.rows('costs').filter(row => row.date === cost.date);
+    for (const each of month.slice(0, 10)) {
+      await phone.remove('costs', each);
+    }
+    await tab.edit('costs', month[15], { note: 'right' });
+    tab.line.beforeAnswer = async () => {
+      tab.line.beforeAnswer = undefined;
+      await phone.sync();
+    };
+    await tab.sync();
+
+    const reopened = await phone.restart();
     await reopened.sync();
     expect(reopened.rows('costs')).toEqual(
       await onServer(server, user, 'costs'),

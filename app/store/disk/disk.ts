@@ -80,8 +80,11 @@ export const createDisk = (storage: Storage): Disk => {
       ...checkpoint,
     });
     entries.set(key, text);
-    diffShelves(entries, prefix, stored.ledger, ledger);
-    if (!(await storage.write({ entries, fence: { key, value: fence } }))) {
+    const changed = new Map(entries);
+    diffShelves(changed, prefix, stored.ledger, ledger);
+    if (
+      !(await storage.write({ entries: changed, fence: { key, value: fence } }))
+    ) {
       diffShelves(entries, prefix, NO_RECORDS.ledger, ledger);
       diffEdits(entries, prefix + KEYS.queue, [], queue);
       await storage.write({ entries, clear: [prefix + KEYS.shelves] });

@@ -1,7 +1,5 @@
-import { ENTITY_PATHS, type Entity } from '@domain/entities';
-import type { Ledger, Table } from '@domain/ledger/table';
+import type { Ledger } from '@domain/ledger/table';
 
-import { type Row, StoredShelf, textOf } from '../ledger/shelves';
 import { inQueueOrder } from '../queue';
 import type { AccountState } from '../slices/account';
 import {
@@ -11,6 +9,7 @@ import {
   type RecordsState,
 } from '../slices/records';
 import type { SessionState } from '../slices/session';
+import { readShelves, writeShelves } from './shelfEntries';
 
 /** Raise this, and convert what older versions stored, when the format changes. */
 export const FORMAT_VERSION = 1;
@@ -66,18 +65,6 @@ const readCheckpoint = (text: string | undefined): Checkpoint => {
   return { cursor, isDownloaded };
 };
 
-const readLedger = (entries: Map<string, string>, prefix: string): Ledger => {
-  const tables: Record<
-    string,
-    Record<string, StoredShelf<Row>>
-  > = Object.fromEntries(ENTITY_PATHS.map(entity => [entity, {}]));
-  for (const [path, text] of under(entries, prefix)) {
-    const [entity, key] = path.split('/');
-    tables[entity][key] = new StoredShelf(text);
-  }
-  return tables as unknown as Ledger;
-};
-
 export const readAccount = (
   entries: Map<string, string>,
   prefix: string,
@@ -94,7 +81,7 @@ export const readAccount = (
   return {
     account: { user, clockOffset, device },
     records: {
-      ledger: readLedger(entries, prefix + KEYS.shelves),
+      ledger: readShelves(new Map(under(entries, prefix + KEYS.shelves))),
       queue: readEdits(entries, prefix + KEYS.queue),
       rejected: readEdits(entries, prefix + KEYS.rejected),
       checkpoint: readCheckpoint(entries.get(prefix + KEYS.checkpoint)),
@@ -108,7 +95,6 @@ const diffValues = <T>(
   prefix: string,
   before: Readonly<Record<string, T>>,
   after: Readonly<Record<string, T>>,
-  toText: (value: T) => string,
 ): void => {
   if (before === after) {
     return;
@@ -118,7 +104,7 @@ const diffValues = <T>(
     .forEach(key => entries.set(prefix + key, null));
   Object.keys(after)
     .filter(key => before[key] !== after[key])
-    .forEach(key => entries.set(prefix + key, toText(after[key])));
+    .forEach(key => entries.set(prefix + key, JSON.stringify(after[key])));
 };
 
 export const diffEdits = (
@@ -146,14 +132,10 @@ export const diffShelves = (
   before: Ledger,
   after: Ledger,
 ): void =>
-  ENTITY_PATHS.forEach((entity: Entity) =>
-    diffValues(
-      entries,
-      `${prefix}${KEYS.shelves}${entity}/`,
-      before[entity] as Table<Row>,
-      after[entity] as Table<Row>,
-      textOf,
-    ),
+  writeShelves(
+    (path, text) => entries.set(prefix + KEYS.shelves + path, text),
+    before,
+    after,
   );
 
 /** Everything that changed in an account, but for its shelves and checkpoint. */
@@ -168,7 +150,7 @@ export const diffAccount = (
   if (user !== was.user || clockOffset !== was.clockOffset) {
     entries.set(prefix + KEYS.account, JSON.stringify({ user, clockOffset }));
   }
-  diffValues(entries, prefix + KEYS.device, was.device, device, JSON.stringify);
+  diffValues(entries, prefix + KEYS.device, was.device, device);
   for (const list of ['queue', 'rejected'] as const) {
     diffEdits(
       entries,

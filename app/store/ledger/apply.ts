@@ -16,7 +16,7 @@ export type Difference = {
   after: AnyRecord | null;
 };
 
-/** Finds records, reading the shelves where they are expected before any other. */
+/** Finds records, reading the shelves where they are expected first, then from the newest. */
 const locate = (
   table: Table<AnyRecord>,
   ids: Iterable<string>,
@@ -34,7 +34,9 @@ const locate = (
   for (const key of expected) {
     search(key);
   }
-  for (const key of missing.size > 0 ? Object.keys(table) : []) {
+  for (const key of missing.size > 0
+    ? Object.keys(table).sort().reverse()
+    : []) {
     if (missing.size > 0 && mayHold(table[key], missing)) {
       search(key);
     }
@@ -48,6 +50,12 @@ export const findRecord = (
   entity: Entity,
   id: string,
 ): AnyRecord | undefined => locate(ledger[entity], [id], []).get(id)?.record;
+
+const without = (
+  rows: readonly AnyRecord[],
+  unwanted: ReadonlySet<AnyRecord | null>,
+): readonly AnyRecord[] =>
+  unwanted.size === 0 ? rows : rows.filter(row => !unwanted.has(row));
 
 const applyToTable = (
   entity: Entity,
@@ -63,28 +71,33 @@ const applyToTable = (
       rows ? rows.push(record) : arriving.set(key, [record]);
     }
   });
-  const places = areNew
-    ? new Map<string, Place>()
-    : locate(table, records.keys(), arriving.keys());
+  const places =
+    areNew || Object.keys(table).length === 0
+      ? new Map<string, Place>()
+      : locate(table, records.keys(), arriving.keys());
 
   const touched = new Set<string>();
-  const unchanged = new Set<string>();
-  records.forEach((after, id) => {
-    const place = places.get(id);
-    const before = place?.record ?? null;
-    if (isEqual(before, after)) {
-      unchanged.add(id);
-      return;
+  const leaving = new Set<AnyRecord>();
+  const unchanged = new Set<AnyRecord | null>();
+  places.forEach(({ key, record }, id) => {
+    const after = records.get(id) ?? null;
+    if (isEqual(record, after)) {
+      unchanged.add(after);
+    } else {
+      leaving.add(record);
+      touched.add(key);
     }
-    if (place) {
-      touched.add(place.key);
-    }
-    onChange?.({ entity, before, after });
   });
+  if (onChange) {
+    records.forEach((after, id) => {
+      const before = places.get(id)?.record ?? null;
+      if (before !== after && !unchanged.has(after)) {
+        onChange({ entity, before, after });
+      }
+    });
+  }
   arriving.forEach((rows, key) => {
-    const changed = rows.filter(row => !unchanged.has(row.id));
-    arriving.set(key, changed);
-    if (changed.length > 0) {
+    if (without(rows, unchanged).length > 0) {
       touched.add(key);
     }
   });
@@ -94,9 +107,9 @@ const applyToTable = (
 
   const next = { ...table };
   touched.forEach(key => {
-    const rows = (table[key]?.rows ?? [])
-      .filter(row => !places.has(row.id) || unchanged.has(row.id))
-      .concat(arriving.get(key) ?? []);
+    const rows = without(table[key]?.rows ?? [], leaving).concat(
+      without(arriving.get(key) ?? [], unchanged),
+    );
     if (rows.length > 0) {
       next[key] = { rows };
     } else {
@@ -120,10 +133,9 @@ export const applyChanges = (
 ): Ledger => {
   const byEntity = new Map<Entity, Map<string, AnyRecord | null>>();
   for (const { entity, id, record } of changes) {
-    if (!byEntity.has(entity)) {
-      byEntity.set(entity, new Map());
+    if (!byEntity.get(entity)?.set(id, record)) {
+      byEntity.set(entity, new Map([[id, record]]));
     }
-    byEntity.get(entity)?.set(id, record);
   }
   let next = ledger;
   byEntity.forEach((records, entity) => {

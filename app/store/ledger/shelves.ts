@@ -5,17 +5,47 @@ export type Row = { id: string };
 const ID_MARK = '"id":"';
 const ID_LENGTH = 36;
 
-/** A shelf as it was stored. Its text is parsed when its rows are first read. */
-export class StoredShelf<T> implements Shelf<T> {
-  content: string | readonly T[];
+/** How a shelf differs from an earlier one: the places of the rows that left, and the rows that follow. */
+type Patch = { gone: number[]; added: readonly Row[] };
 
-  constructor(text: string) {
+/** It is small because an edit keeps the other rows, and their order. */
+export const patchBetween = (
+  base: readonly Row[],
+  rows: readonly Row[],
+): Patch => {
+  const gone: number[] = [];
+  let kept = 0;
+  for (let place = 0; place < base.length; place += 1) {
+    if (base[place] === rows[kept]) {
+      kept += 1;
+    } else {
+      gone.push(place);
+    }
+  }
+  return { gone, added: rows.slice(kept) };
+};
+
+const patched = (base: readonly Row[], { gone, added }: Patch): Row[] => {
+  const places = new Set(gone);
+  return base.filter((_, place) => !places.has(place)).concat(added);
+};
+
+/** A shelf as it was stored: its rows' text, or that of a patch to `base`. It is parsed when first read. */
+export class StoredShelf implements Shelf<Row> {
+  content: string | readonly Row[];
+  readonly base: StoredShelf | undefined;
+
+  constructor(text: string, base?: StoredShelf) {
     this.content = text;
+    this.base = base;
   }
 
-  get rows(): readonly T[] {
+  get rows(): readonly Row[] {
     if (typeof this.content === 'string') {
-      this.content = JSON.parse(this.content) as T[];
+      const parsed = JSON.parse(this.content);
+      this.content = this.base
+        ? patched(this.base.rows, parsed)
+        : (parsed as Row[]);
     }
     return this.content;
   }
@@ -24,18 +54,22 @@ export class StoredShelf<T> implements Shelf<T> {
 const contentOf = (shelf: Shelf<Row>): string | readonly Row[] =>
   shelf instanceof StoredShelf ? shelf.content : shelf.rows;
 
+const baseOf = (shelf: Shelf<Row>): StoredShelf | undefined =>
+  shelf instanceof StoredShelf ? shelf.base : undefined;
+
 export const textOf = (shelf: Shelf<Row>): string => {
-  const content = contentOf(shelf);
+  const content = baseOf(shelf) ? shelf.rows : contentOf(shelf);
   return typeof content === 'string' ? content : JSON.stringify(content);
 };
 
-/** Read from the text where possible. That also finds nested ids, which does no harm. */
-const idsOf = remember((shelf: Shelf<Row>): ReadonlySet<string> => {
+/** Read from the text where possible. That also finds nested and removed ids, which does no harm. */
+const idsOf: (shelf: Shelf<Row>) => ReadonlySet<string> = remember(shelf => {
   const content = contentOf(shelf);
   if (typeof content !== 'string') {
     return new Set(content.map(row => row.id));
   }
-  const ids = new Set<string>();
+  const base = baseOf(shelf);
+  const ids = new Set(base && idsOf(base));
   let at = content.indexOf(ID_MARK);
   while (at >= 0) {
     at += ID_MARK.length;

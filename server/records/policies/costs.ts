@@ -38,7 +38,8 @@ const isLocked = (write: Write<'costs'>, scene: Scene): boolean =>
   });
 
 export const costs: Policy<'costs'> = {
-  defaults: ownerId => ({ payerId: ownerId }),
+  complete: cost =>
+    'payerId' in cost ? cost : { ...cost, payerId: cost.ownerId },
   isShared: (cost, scene) => {
     const event = linkedEvent(cost, scene);
     return event !== null && isShared(event);

@@ -31,7 +31,7 @@ export type Write<E extends Entity> = {
 /** Who may see and write an entity. With no rules, a record is its owner's alone. */
 export type Policy<E extends Entity> = {
   /** Fills in what a caller may leave out. */
-  defaults?: (ownerId: string) => Partial<RecordOf<E>>;
+  complete?: (values: Record<string, unknown>) => Record<string, unknown>;
   /** Whether the owner's partner sees the record. */
   isShared?: (record: RecordOf<E>, scene: Scene) => boolean;
   /** What a partner who sees the record may change. */

@@ -1,0 +1,77 @@
+import { ENTITY_PATHS } from '@domain/entities';
+import type { Ledger, Shelf, Table } from '@domain/ledger/table';
+
+import { patchBetween, type Row, StoredShelf, textOf } from '../ledger/shelves';
+
+/** Follows a shelf's key. */
+const PATCH = '/patch';
+
+/** A shelf is written whole again once its patch would pass this share of its rows. */
+const MOST_PATCHED = 1 / 4;
+
+/** For a shelf that is stored as a patch: the shelf whose text lies under it. */
+const bases = new WeakMap<Shelf<Row>, Shelf<Row>>();
+
+type Write = (path: string, text: string | null) => void;
+
+/** Takes texts by their paths, `<entity>/<shelf>`, and parses none. */
+export const readShelves = (texts: ReadonlyMap<string, string>): Ledger => {
+  const tables: Record<string, Record<string, Shelf<Row>>> = Object.fromEntries(
+    ENTITY_PATHS.map(entity => [entity, {}]),
+  );
+  texts.forEach((text, path) => {
+    if (!path.endsWith(PATCH)) {
+      const [entity, key] = path.split('/');
+      const base = new StoredShelf(text);
+      const patch = texts.get(path + PATCH);
+      tables[entity][key] = patch ? new StoredShelf(patch, base) : base;
+      if (patch) {
+        bases.set(tables[entity][key], base);
+      }
+    }
+  });
+  return tables as unknown as Ledger;
+};
+
+const writeShelf = (
+  write: Write,
+  path: string,
+  stored: Shelf<Row> | undefined,
+  shelf: Shelf<Row> | undefined,
+): void => {
+  const base = stored && (bases.get(stored) ?? stored);
+  if (base && shelf) {
+    const patch = patchBetween(base.rows, shelf.rows);
+    const size = Math.max(patch.gone.length, patch.added.length);
+    if (size <= MOST_PATCHED * base.rows.length) {
+      write(path + PATCH, JSON.stringify(patch));
+      bases.set(shelf, base);
+      return;
+    }
+  }
+  write(path, shelf ? textOf(shelf) : null);
+  if (base !== stored) {
+    write(path + PATCH, null);
+  }
+  if (shelf) {
+    bases.delete(shelf);
+  }
+};
+
+/** Writes the shelves that are not the very ones stored: a small change as a patch, a large one whole. */
+export const writeShelves = (
+  write: Write,
+  stored: Ledger,
+  ledger: Ledger,
+): void => {
+  for (const entity of ENTITY_PATHS) {
+    const [before, after]: Table<Row>[] = [stored[entity], ledger[entity]];
+    for (const key of before === after
+      ? []
+      : Object.keys({ ...before, ...after })) {
+      if (before[key] !== after[key]) {
+        writeShelf(write, `${entity}/${key}`, before[key], after[key]);
+      }
+    }
+  }
+};
