@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create({
-  touch: { userSelect: 'none' },
+  touch: { _web: { userSelect: 'none' } },
   dimmed: { opacity: 0.55 },
 });
