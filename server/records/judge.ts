@@ -4,7 +4,7 @@ import type { ChangeResult, RejectionReason } from '@domain/sync/wire';
 
 import type { Batch } from './batch';
 import type { Edit } from './edit';
-import { policyOf } from './policies';
+import { completed, policyOf } from './policies';
 import {
   latestOf,
   MAX_AHEAD_MS,
@@ -168,8 +168,7 @@ export const judge = (batch: Batch, edit: Edit, moment: Moment): Verdict => {
     ownerId,
     updatedAt,
   };
-  const checked =
-    values && checkRecord(entity, policy.complete?.(values) ?? values);
+  const checked = values && checkRecord(entity, completed(entity, values));
   if (checked && !checked.ok) {
     return malformed(checked.problems[0]);
   }

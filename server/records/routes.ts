@@ -19,7 +19,7 @@ import { invalid, notFound, Refusal } from '../http/errors';
 import { route } from '../http/route';
 import { editSchema } from './edit';
 import type { Verdict } from './judge';
-import { policyOf } from './policies';
+import { completed } from './policies';
 import { listRecords, readStored } from './read';
 import { copyFor, isSeenBy } from './stored';
 import { writeEdits } from './write';
@@ -66,12 +66,14 @@ const entityRoutes = (
   /** Sending the same PUT twice gives the same answer. */
   const isRepeat = (body: object, copy: AnyRecord): boolean => {
     const { ownerId } = copy;
-    const sent = checkRecord(entity, {
-      ...policyOf(entity).defaults?.(ownerId),
-      ...body,
-      id: copy.id,
-      ownerId,
-    });
+    const sent = checkRecord(
+      entity,
+      completed(entity, {
+        ...body,
+        id: copy.id,
+        ownerId,
+      }),
+    );
     return sent.ok && isDeepStrictEqual({ ...sent.record }, { ...copy });
   };
 

@@ -232,6 +232,9 @@ it('pages by count and by size, through sync and REST, missing nothing', async (
   expect(first.more).toBe(true);
   expect(Buffer.byteLength(JSON.stringify(first))).toBeLessThan(2.5 * 2 ** 20);
   expect(tablet.held.size).toBe(4500);
+  const pageAt = cursor => tablet.call('POST', '/sync', { cursor });
+  expect((await pageAt(null)).headers.get('next-cursor')).toBe(first.cursor);
+  expect((await pageAt(tablet.cursor)).headers.has('next-cursor')).toBe(false);
 
   const listed = [];
   for (let next = ''; next !== null;) {

@@ -15,3 +15,9 @@ const POLICIES: { [E in Entity]?: Policy<E> } = {
 
 export const policyOf = <E extends Entity>(entity: E): Policy<E> =>
   POLICIES[entity] ?? {};
+
+/** A record's values, with what a caller may leave out filled in. */
+export const completed = (
+  entity: Entity,
+  values: Record<string, unknown>,
+): Record<string, unknown> => policyOf(entity).complete?.(values) ?? values;
