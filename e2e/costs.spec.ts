@@ -204,3 +204,48 @@ test.describe('in Los Angeles', () => {
       .toMatchObject([{ date: '2027-01-31' }]);
   });
 });
+
+test('a fault in the amount is named before Save, and goes with the currency that caused it', async ({
+  open,
+  owner,
+}) => {
+  const page = await open(owner);
+  await startNew(page, 'Cost');
+  await input(page, 'Amount').fill('12.5');
+  const fault = text(page, 'Use a whole number, with no decimals');
+  await expect(fault).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, 'Currency: JPY').click();
+  await page.getByRole('button', { name: /^EUR/ }).click();
+  await expect(text(page, '= €12.50')).toBeVisible();
+  await expect(fault).toBeHidden();
+});
+
+test('a category guessed from half a note is taken back', async ({
+  open,
+  owner,
+}) => {
+  await seed(owner, {
+    costs: [
+      { note: 'Bus', category: 'transport' },
+      { category: 'home' },
+      { category: 'home' },
+    ],
+  });
+  const page = await open(owner);
+  await startNew(page, 'Cost');
+  await input(page, 'Note').pressSequentially('Bus');
+  await expect(radio(page, 'Transport')).toBeChecked();
+  await page.keyboard.type('hes');
+  await expect(radio(page, 'Home')).toBeChecked();
+});
+
+test('reloading an edited form asks first', async ({ open, owner }) => {
+  const page = await open(owner);
+  await startNew(page, 'Cost');
+  await input(page, 'Amount').fill('500');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => setTimeout(() => window.location.reload()));
+  await (await asked).dismiss();
+  await expect(input(page, 'Amount')).toHaveValue('500');
+});

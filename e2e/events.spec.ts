@@ -123,3 +123,46 @@ test('a project totals its own costs and those of its events', async ({
   await button(page, 'Back').click();
   await expect(text(page, '¥9,300')).toBeVisible();
 });
+
+test('an event shows its latest costs above the settlement, and the rest on request', async ({
+  open,
+  owner,
+}) => {
+  const event = await owner.put('events', { title: 'Tour' });
+  await seed(owner, {
+    costs: Array.from({ length: 9 }, (_, index) => ({
+      eventId: event.id,
+      date: `2026-03-0${index + 1}`,
+      note: `Stop ${index + 1}`,
+    })),
+  });
+  const page = await open(owner);
+  await openTab(page, 'Events');
+  await text(page, 'Tour').click();
+  await expect(text(page, 'Stop 9')).toBeInViewport();
+  await expect(text(page, 'Stop 1')).toBeHidden();
+  await button(page, 'Show all 9: Costs').click();
+  await button(page, 'Mark settled').scrollIntoViewIfNeeded();
+  await expect(text(page, 'Stop 1')).toBeVisible();
+});
+
+test('a new event or task on another day is confirmed, since Log does not show it', async ({
+  open,
+  owner,
+}) => {
+  const page = await open(owner);
+  await startNew(page, 'Event');
+  await input(page, 'Title').fill('Wedding');
+  await pickDay(
+    page,
+    page.getByRole('button', { name: /^Start:/ }),
+    '2100-01-01',
+  );
+  await button(page, 'Save').click();
+  await expect(text(page, 'Saved · Fri, Jan 1, 2100')).toBeVisible();
+  await startNew(page, 'Task');
+  await input(page, 'Title').fill('Book the hall');
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Saved · Tomorrow')).toBeVisible();
+});

@@ -71,7 +71,7 @@ test('two people link by a code in any case, and either can unlink', async ({
   await syncNow(other);
   await button(other, 'Unlink').click();
   await expect(
-    other.getByText('You will stop seeing Owner’s 1 event, 1 cost, 0 wishes'),
+    other.getByText('You will stop seeing Owner’s 1 event, 1 cost.'),
   ).toContainText('Not settled yet: Onsen');
   await other
     .getByRole('dialog')
@@ -169,4 +169,67 @@ test('7. Wish approval', async ({ open, owner, partner }) => {
     'Partner approved your wish: Pottery class',
   ]);
   expect(await notifications(other)).toHaveLength(1);
+});
+
+test('a reopened cost says what locks it, asks before it is left, and saves once unsettled', async ({
+  open,
+  owner,
+  partner,
+}) => {
+  const event = await partner.put('events', { sharedWith: [owner.id] });
+  await owner.put('costs', { note: 'Taxi', eventId: event.id });
+  const page = await open(owner);
+  await page.context().setOffline(true);
+  await text(page, 'Taxi').click();
+  await input(page, 'Amount').fill('4321');
+  await button(page, 'Save').click();
+  await partner.put('events', { ...event, settled: true });
+  await page.context().setOffline(false);
+
+  await button(page, 'Review').click();
+  await button(page, 'Reopen Taxi').click();
+  await expect(page.getByText('This cost is locked because')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Open the event').click();
+  await button(page, 'Unsettle').click();
+  await button(page, 'Back').click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => stored(owner, 'costs'))
+    .toMatchObject([{ amount: 4321 }]);
+});
+
+test('an event shared just before unlinking can be reopened, saved and deleted from Sync', async ({
+  open,
+  owner,
+  partner,
+}) => {
+  for (const title of ['Onsen', 'Picnic']) {
+    await owner.put('events', { title });
+  }
+  const page = await open(owner);
+  await page.context().setOffline(true);
+  await openTab(page, 'Events');
+  for (const title of ['Onsen', 'Picnic']) {
+    await text(page, title).click();
+    await button(page, 'Edit event').click();
+    await page.getByRole('switch', { name: 'Share with Partner' }).click();
+    await input(page, 'Place').fill('Hakone');
+    await button(page, 'Save').click();
+    await button(page, 'Back').click();
+  }
+  await partner.call('DELETE', '/partner');
+  await page.context().setOffline(false);
+
+  await openTab(page, 'Log');
+  await button(page, 'Review').click();
+  await button(page, 'Reopen Onsen').click();
+  await button(page, 'Save').click();
+  await button(page, 'Reopen Picnic').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('heading', { name: 'Sync' })).toBeVisible();
+  await expect
+    .poll(() => stored(owner, 'events'))
+    .toMatchObject([{ title: 'Onsen', place: 'Hakone', sharedWith: [] }]);
 });

@@ -175,19 +175,21 @@ test('the editor previews each way to repeat, and says what is wrong', async ({
   await input(page, 'Day of the month').fill('32');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('31');
+  await expect(input(page, 'Day of the month')).toHaveAttribute(
+    'aria-invalid',
+    'true',
+  );
   await input(page, 'Day of the month').fill('31');
   await expect(
     text(page, 'Next: Fri, Apr 30 · Mon, May 31 · Wed, Jun 30'),
   ).toBeVisible();
   await button(page, 'Save').click();
-  await expect
-    .poll(stored(owner))
-    .toMatchObject([
-      {
-        dueAt: due('2027-03-31'),
-        recurrence: { type: 'monthly', monthDay: 31 },
-      },
-    ]);
+  await expect.poll(stored(owner)).toMatchObject([
+    {
+      dueAt: due('2027-03-31'),
+      recurrence: { type: 'monthly', monthDay: 31 },
+    },
+  ]);
 });
 
 test('with notifications denied, tasks show under a banner', async ({

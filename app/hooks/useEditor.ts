@@ -1,18 +1,22 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import {
   type DefaultValues,
   type Path,
   useForm,
   useWatch,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '@components';
 import type { Draft, Entity, RecordOf } from '@domain/entities';
 import { tap } from '@libs/haptics';
 
+import { useKeyboardOnArrival } from './useKeyboardOnArrival';
+import { useLeaveGuard } from './useLeaveGuard';
 import { refusalText, useRecordActions } from './useRecordActions';
 import { type SaveResult, type Unsaved, useRecords } from './useRecords';
 
@@ -32,7 +36,7 @@ type EditorOptions<E extends Entity, Values> = {
   save?: (draft: Draft<E>) => Promise<SaveResult<RecordOf<E>>>;
   /** Runs after a save. The screen closes by itself unless this returns `'navigated'`. */
   onSaved?: (record: RecordOf<E>) => void | 'navigated';
-  /** In place of going back after a deletion. */
+  /** In place of leaving the record's pages after a deletion. */
   onRemoved?: () => void;
 };
 
@@ -55,14 +59,23 @@ export type Editor<Values> = {
   error?: string;
 };
 
+const paramsOf = (route: {
+  params?: object;
+}): { id?: string; isUnsaved?: boolean } => route.params ?? {};
+
+/** How many screens lie above the nearest one that is not about the record. */
+const pagesOf = (id: string, routes: readonly { params?: object }[]): number =>
+  Math.max(
+    1,
+    [...routes].reverse().findIndex(route => paramsOf(route).id !== id),
+  );
+
 /** The one form hook: validation, saving once, and the question before leaving edits. */
 export const useEditor = <E extends Entity, Values extends object>(
   options: EditorOptions<E, Values>,
 ): Editor<Values> => {
   const { entity, existing, shownAt = {} } = options;
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useFeedback();
   const records = useRecords();
   const actions = useRecordActions();
   const [{ initial, existing: base }] = useState(options);
@@ -76,22 +89,16 @@ export const useEditor = <E extends Entity, Values extends object>(
   const [finish, setFinish] = useState<() => void>();
   const isBusy = useRef(false);
 
-  const isEdited = JSON.stringify(values) !== JSON.stringify(initial);
-  usePreventRemove(isEdited && !finish, async ({ data }) => {
-    const isLeaving = await confirm({
-      title: t('common.leaveTitle'),
-      message: t('common.leaveHint'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      danger: true,
-    });
-    if (isLeaving) {
-      navigation.dispatch(data.action);
-    }
-  });
+  const isEdited =
+    paramsOf(useRoute()).isUnsaved ||
+    JSON.stringify(values) !== JSON.stringify(initial);
+  useLeaveGuard(isEdited && !finish);
+  useKeyboardOnArrival();
 
   // Leaves a render after the guard is lifted, so that native screens know of it too.
-  useEffect(() => finish?.(), [finish]);
+  useEffect(() => {
+    finish?.();
+  }, [finish]);
 
   const set = (patch: Partial<Values>): void => {
     Object.entries(patch).forEach(([name, value]) =>
@@ -155,9 +162,20 @@ export const useEditor = <E extends Entity, Values extends object>(
   };
 
   const remove = async (record: RecordOf<E>): Promise<void> => {
-    if (await actions.remove(entity, record)) {
-      setFinish(() => () => (options.onRemoved ?? navigation.goBack)());
+    if (isBusy.current) {
+      return;
     }
+    isBusy.current = true;
+    if (!(await actions.remove(entity, record))) {
+      isBusy.current = false;
+      return;
+    }
+    const pages = pagesOf(record.id, navigation.getState()?.routes ?? []);
+    setFinish(
+      () =>
+        options.onRemoved ??
+        (() => navigation.dispatch(StackActions.pop(pages))),
+    );
   };
 
   return {

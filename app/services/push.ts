@@ -11,6 +11,8 @@ export type PushGateway = {
   ): Promise<void>;
 };
 
+export type Words = Pick<Notice, 'title' | 'body'>;
+
 type Call = { userId: string; kind: NoticeKind; wishId: string };
 
 /**
@@ -18,10 +20,7 @@ type Call = { userId: string; kind: NoticeKind; wishId: string };
  * person to be told, where it shows a local notification.
  */
 export const createLocalPush = (
-  wordsFor: (
-    kind: NoticeKind,
-    wishId: string,
-  ) => Pick<Notice, 'title' | 'body'>,
+  wordsFor: (kind: NoticeKind, wishId: string) => Words,
 ): PushGateway & { calls: Call[] } => {
   const calls: Call[] = [];
   return {

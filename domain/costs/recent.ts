@@ -4,9 +4,16 @@ import { type Ledger, remember, type Shelf, shelvesOf } from '../ledger/table';
 
 type Costs = Ledger['costs'];
 
-/** By date, then by when they were logged: the app's ids sort by creation. */
-export const newestFirst = (a: Cost, b: Cost): number =>
-  (a.date === b.date ? a.id < b.id : a.date < b.date) ? 1 : -1;
+/** The app's ids, UUIDs of version 7, sort by creation. Those that came by the API may not. */
+const isTimed = ({ id }: Cost): number => Number(id[14] === '7');
+
+/** By date, then by when they were logged, so that a cost just saved heads its day. */
+export const newestFirst = (a: Cost, b: Cost): number => {
+  if (a.date !== b.date) {
+    return a.date < b.date ? 1 : -1;
+  }
+  return isTimed(b) - isTimed(a) || (a.id < b.id ? 1 : -1);
+};
 
 /** Each month's shelves, newest month first. */
 export const costMonths = remember(

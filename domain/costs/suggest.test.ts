@@ -1,3 +1,4 @@
+import { newId } from '../ids';
 import {
   anId,
   aRecord,
@@ -48,6 +49,8 @@ it('ranks categories by use, in any spelling', () => {
 
 it('brings the category that a note had last', () => {
   expect(categoryOfNote(ledger.costs, ' CAFÉ  blue')).toBe('fun');
+  expect(categoryOfNote(ledger.costs, 'Café Blue with Mum')).toBe('fun');
+  expect(categoryOfNote(ledger.costs, 'Café Blueberry')).toBeUndefined();
   expect(categoryOfNote(ledger.costs, 'caf')).toBeUndefined();
   expect(notesLike(ledger.costs, 'caf', 5)).toEqual(['café blue']);
 });
@@ -58,6 +61,16 @@ it('knows the last currency of an event', () => {
 
 it('lists the latest costs across months', () => {
   expect(latestCosts(ledger.costs, 5)).toEqual([...costs].reverse());
+});
+
+it('puts a cost just logged before those of its day with random ids', () => {
+  const imported = aRecord('costs', {
+    id: 'f47ac10b-58cc-4372-a567-0e02b2c3d479',
+  });
+  const logged = aRecord('costs', { id: newId() });
+  expect(latestCosts(ledgerOf({ costs: [imported, logged] }).costs, 1)).toEqual(
+    [logged],
+  );
 });
 
 it.each([

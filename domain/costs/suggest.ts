@@ -45,15 +45,23 @@ const byNote = remember((shelf: Shelf<Cost>) => {
   return latest;
 });
 
-/** The category that a note had when it was last used. */
+/** The category that a note had when it was last used, or else that its first words had. */
 export const categoryOfNote = (
   costs: Ledger['costs'],
   note: string,
 ): string | undefined => {
-  const key = foldLabel(note);
-  return recentShelves(costs, NOTE_SAMPLE)
-    .flatMap(shelf => byNote(shelf).get(key) ?? [])
-    .sort(newestFirst)[0]?.category;
+  const shelves = recentShelves(costs, NOTE_SAMPLE);
+  const words = foldLabel(note).split(' ');
+  for (let count = words.length; count > 0; count -= 1) {
+    const key = words.slice(0, count).join(' ');
+    const [latest] = shelves
+      .flatMap(shelf => byNote(shelf).get(key) ?? [])
+      .sort(newestFirst);
+    if (latest) {
+      return latest.category;
+    }
+  }
+  return undefined;
 };
 
 /** Recent notes that begin with what was typed. */

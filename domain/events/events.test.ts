@@ -1,5 +1,5 @@
 import { aRecord, ledgerOf } from '../testing';
-import { eventsUnderWay, splitEvents } from './list';
+import { eventsOn, eventsUnderWay, splitEvents } from './list';
 import { splitTags, suggest, vocabularyOf } from './suggest';
 
 const at = day => `${day}T10:00:00+09:00`;
@@ -33,6 +33,14 @@ it('lists upcoming events soonest first, then past ones latest first', () => {
 
 it('finds an event under way on its last day', () => {
   expect(titles(eventsUnderWay(events, '2027-03-15'))).toEqual(['now']);
+});
+
+it('keeps a settled event on its day, but does not offer it for costs', () => {
+  const settled = ledgerOf({
+    events: [aRecord('events', { startAt: at('2027-03-01'), settled: true })],
+  }).events;
+  expect(eventsOn(settled, '2027-03-01')).toHaveLength(1);
+  expect(eventsUnderWay(settled, '2027-03-01')).toEqual([]);
 });
 
 it('suggests earlier words, one spelling each', () => {

@@ -34,12 +34,13 @@ export const closestDayOf = (event: LifeEvent, today: Day): Day => {
   return to < today ? to : today;
 };
 
+export const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] =>
+  allRows(events).filter(
+    event => event.endAt >= day && isWithin(day, daysOfEvent(event)),
+  );
+
 /** The events on a day that still take costs. */
 export const eventsUnderWay = (
   events: Ledger['events'],
   day: Day,
-): LifeEvent[] =>
-  allRows(events).filter(
-    event =>
-      event.endAt >= day && !event.settled && isWithin(day, daysOfEvent(event)),
-  );
+): LifeEvent[] => eventsOn(events, day).filter(event => !event.settled);

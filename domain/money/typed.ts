@@ -15,7 +15,9 @@ export type Typed =
 const MAX_LENGTH = 200;
 
 /** Currency signs and words, which may stand before or after a figure. */
-const UNIT = String.raw`(?:[a-z]{0,3}[$¢£¥₠-₿฿]|円|元|원|kr\.?|zł|kč|rm|rp|rs\.?)`;
+const UNIT = String.raw`(?:[a-z]{0,3}[¤$¢£¥₠-₿฿]|円|元|원|kr\.?|zł|kč|rm|rp|rs\.?)`;
+
+const UNITS = new RegExp(`^${UNIT}\\s*|\\s*${UNIT}$`, 'g');
 
 /** Groups of three, or the Indian groups of two before the last three. */
 const GROUPED = /^[1-9]\d{0,2}(?:(?:_\d{3})+|(?:_\d{2})+_\d{3})$/;
@@ -72,8 +74,6 @@ const readSum = (
   if (text.length > MAX_LENGTH) {
     return refuse('tooLarge');
   }
-  const unit = code ? `(?:${code}|${UNIT})` : UNIT;
-  const units = new RegExp(`^${unit}\\s*|\\s*${unit}$`, 'g');
   const plain = text
     .normalize('NFKC')
     .toLowerCase()
@@ -81,8 +81,11 @@ const readSum = (
     .replace(/’/g, "'")
     .replace(/、/g, ',')
     .replace(/。/g, '.')
+    // As a sign, so that the x of MXN is not taken for times.
+    .replace(new RegExp(code, 'g'), '¤')
     .trim()
-    .replace(/[+=]$/, '');
+    // A sum that is still being typed, or a price written as `12,-`.
+    .replace(/[-+*x×=]$/, '');
   if (!plain) {
     return refuse('empty');
   }
@@ -92,7 +95,7 @@ const readSum = (
     let product = term.startsWith('-') ? -scale : scale;
     for (const factor of term.replace(/^[+-]/, '').split(/[*x×]/)) {
       const figure = readFigure(
-        factor.trim().replace(units, ''),
+        factor.trim().replace(UNITS, ''),
         digits,
         decimalMark,
       );

@@ -4,6 +4,7 @@ export const log = {
   latestCosts: 'Latest costs',
   allCosts: 'See all costs',
   underWay: 'Today’s events',
+  savedFor: 'Saved · {{day}}',
   choose: 'What do you want to log?',
   shortcuts: {
     cost: 'Log a cost',

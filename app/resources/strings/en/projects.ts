@@ -13,6 +13,7 @@ export const projects = {
   total: 'in total',
   totalWithShare: 'in total · your share {{share}}',
   nothingLinked: 'Nothing is linked here yet.',
+  showAll: 'Show all {{count}}',
   contents: {
     events: 'Events',
     costs: 'Costs',

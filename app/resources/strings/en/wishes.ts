@@ -15,6 +15,7 @@ export const wishes = {
   by: 'From {{name}}',
   approve: 'Approve',
   reject: 'Reject',
+  saved: 'Saved under {{phase}}',
   moved: 'Moved to {{phase}}',
   open: 'Open',
   noPartner: 'Set a partner in Settings',

@@ -6,6 +6,7 @@ export const log: typeof english = {
   latestCosts: '最近の支出',
   allCosts: '支出をすべて見る',
   underWay: '今日のイベント',
+  savedFor: '保存しました · {{day}}',
   choose: '何を記録しますか？',
   shortcuts: {
     cost: '支出を記録',

@@ -15,6 +15,7 @@ export const projects: typeof english = {
   total: '合計',
   totalWithShare: '合計 · 自分の負担 {{share}}',
   nothingLinked: 'リンクされた記録はまだありません。',
+  showAll: '{{count}}件すべて表示',
   contents: {
     events: 'イベント',
     costs: '支出',

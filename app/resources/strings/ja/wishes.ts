@@ -17,6 +17,7 @@ export const wishes: typeof english = {
   by: '{{name}}から',
   approve: '承認',
   reject: '却下',
+  saved: '「{{phase}}」に保存しました',
   moved: '「{{phase}}」に移動しました',
   open: '開く',
   noPartner: '設定でパートナーを登録してください',

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
@@ -27,6 +27,9 @@ const OPERATORS = [
   { sign: '×', icon: 'close', name: 'times' },
 ] as const;
 
+/** `1,2` is on its way to `1,200`, so a fault is named only once typing pauses. */
+const PAUSE_MS = 900;
+
 type AmountCardProps = ControlProps<string> & {
   currency: string;
   onCurrencyChange: (currency: string) => void;
@@ -52,7 +55,13 @@ export const AmountCard = ({
     () => currencyOptions(currency, viewer.currency),
     [currency, viewer.currency],
   );
-  const amount = amountFrom(value, currency).value;
+  const { value: amount, error: fault } = amountFrom(value, currency);
+  const [pausedAt, setPausedAt] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setPausedAt(value), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
 
   const handleOperator = (sign: string): void => {
     onChange(value && `${value.replace(/[-+×]$/, '')}${sign}`);
@@ -60,7 +69,7 @@ export const AmountCard = ({
   };
 
   return (
-    <Field error={error}>
+    <Field error={error} hint={value && value === pausedAt ? fault : undefined}>
       <Card tone="feature" style={styles.card}>
         <Stack row>
           <Stack grow>

@@ -34,6 +34,7 @@ import { AmountCard } from '../AmountCard/AmountCard';
 import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
 import { DayChips } from './DayChips';
+import { LockBanner } from './LockBanner';
 import { draftOf, valuesOf } from './values';
 
 type CostFormProps = { cost?: Cost; draft?: Partial<Draft<'costs'>> };
@@ -80,16 +81,26 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
     ]),
   ];
 
-  const handleChoice = (name: 'category' | 'currency') => (value: string) => {
-    chosen.current[name] = true;
-    set({ [name]: value });
+  const settled = [linked, cost && eventOf(ledger, cost)].find(
+    event => event?.settled,
+  );
+
+  const handleCategory = (category: string): void => {
+    chosen.current.category = true;
+    set({ category });
+  };
+
+  // The amount is set too, since what was wrong with it may be right in this currency.
+  const handleCurrency = (currency: string): void => {
+    chosen.current.currency = true;
+    set({ currency, amount: values.amount });
   };
 
   const handleNote = (note: string): void =>
     set({
       note,
       ...(!chosen.current.category && {
-        category: categoryOfNote(ledger.costs, note) ?? values.category,
+        category: categoryOfNote(ledger.costs, note) ?? initial.category,
       }),
     });
 
@@ -126,11 +137,12 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
 
   return (
     <FormScreen title={t(cost ? 'costs.edit' : 'costs.new')} editor={editor}>
+      {settled && <LockBanner lock="settled" event={settled} />}
       <AmountCard
         {...editor.field('amount')}
         label={t('costs.amount')}
         currency={values.currency}
-        onCurrencyChange={handleChoice('currency')}
+        onCurrencyChange={handleCurrency}
         autoFocus={!cost}
         onSubmit={editor.submit}
       />
@@ -158,7 +170,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         {...editor.field('category')}
         label={t('costs.category')}
         ranked={ranked}
-        onChange={handleChoice('category')}
+        onChange={handleCategory}
       />
       <TextField
         {...editor.field('note')}

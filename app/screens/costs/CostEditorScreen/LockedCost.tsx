@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Group, Row, Screen, Text } from '@components';
+import { Card, Group, Row, Screen, Text } from '@components';
 import { periodOf } from '@domain/costs/prorate';
 import { sharesOf } from '@domain/costs/shares';
 import type { Cost } from '@domain/entities/cost';
@@ -12,14 +11,15 @@ import { useCategories } from '@hooks/useCategories';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
+
 import { ReceiptPhoto } from '../../receipts/ReceiptPhoto/ReceiptPhoto';
+import { LockBanner } from './LockBanner';
 
 type LockedCostProps = { cost: Cost; lock: 'settled' | 'forbidden' };
 
 /** A cost that can be read but not changed, and why. */
 export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
   const categories = useCategories();
   const { nameOf } = usePeople();
@@ -28,19 +28,7 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
 
   return (
     <Screen title={t('costs.one')}>
-      <Banner
-        icon="lock-closed-outline"
-        text={t(`costs.locked.${lock}`, {
-          title: event?.title,
-          name: nameOf(cost.ownerId),
-        })}
-        action={
-          event && {
-            label: t('costs.openEvent'),
-            onPress: () => navigation.navigate('EventDetail', { id: event.id }),
-          }
-        }
-      />
+      <LockBanner lock={lock} event={event} ownerName={nameOf(cost.ownerId)} />
       <Card tone="feature">
         <Text variant="figure">{format.money(cost.amount, cost.currency)}</Text>
         {!!cost.note && <Text selectable>{cost.note}</Text>}

@@ -17,11 +17,21 @@ import {
   addDays,
   type Day,
   type DayRange,
+  daysBetween,
   daysInMonth,
 } from '@domain/dates/days';
 import type { Money } from '@domain/money/currency';
 
 const PREVIEWED = 13;
+
+/** A first day past the last takes the whole period along. */
+const startingOn = (period: DayRange, from: Day): DayRange => ({
+  from,
+  to:
+    from <= period.to
+      ? period.to
+      : addDays(from, Math.max(0, daysBetween(period.from, period.to))),
+});
 
 type PeriodSplitProps = ControlProps<DayRange | null> & {
   money?: Money;
@@ -61,7 +71,7 @@ export const PeriodSplit = ({
               <DateField
                 label={t('costs.firstDay')}
                 value={period.from}
-                onChange={from => onChange({ ...period, from })}
+                onChange={from => onChange(startingOn(period, from))}
               />
             </Stack>
             <Stack grow>

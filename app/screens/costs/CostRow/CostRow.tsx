@@ -45,8 +45,8 @@ export const CostRow = ({
   const details = [
     showDate && format.day(cost.date),
     note && category,
-    showLink && linkName(ledger, cost),
     cost.payerId !== me && t('costs.paidBy', { name: nameOf(cost.payerId) }),
+    showLink && linkName(ledger, cost),
   ];
 
   return (

@@ -33,6 +33,12 @@ export const EventDetailScreen = ({
     <ContentsScreen
       target={{ type: 'event', id }}
       title={event.title}
+      after={
+        <>
+          <SettlementPanel event={event} />
+          <EventCostReport event={event} />
+        </>
+      }
       actions={
         event.ownerId === viewer.userId && (
           <IconButton
@@ -69,8 +75,6 @@ export const EventDetailScreen = ({
           }
         />
       </Stack>
-      <SettlementPanel event={event} />
-      <EventCostReport event={event} />
     </ContentsScreen>
   );
 };

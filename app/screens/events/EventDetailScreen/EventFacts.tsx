@@ -60,7 +60,9 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
           !!text && (
             <Stack key={index} row gap={10} align="flex-start">
               <Icon name={icon} size={20} tone="muted" />
-              <Text>{text}</Text>
+              <Stack grow>
+                <Text selectable>{text}</Text>
+              </Stack>
             </Stack>
           ),
       )}

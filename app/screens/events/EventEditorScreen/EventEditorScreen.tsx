@@ -21,6 +21,7 @@ import { useRecords } from '@hooks/useRecords';
 import type { ScreenProps } from '@routes/types';
 
 import { useGoalEffect } from '../../goals/useGoalEffect';
+import { useSavedFor } from '../../log/useSavedFor';
 import { KIND_ICONS } from '../kinds';
 import { Stars } from '../Stars/Stars';
 import { DimensionsField } from './DimensionsField';
@@ -29,7 +30,6 @@ import { TagsField } from './TagsField';
 import { draftOf, movedStart, valuesOf } from './values';
 
 export const EventEditorScreen = ({
-  navigation,
   route: { params },
 }: ScreenProps<'EventEditor'>): ReactNode => {
   const { t } = useTranslation();
@@ -38,9 +38,10 @@ export const EventEditorScreen = ({
   const { partnerId, nameOf } = usePeople();
   const { notify } = useFeedback();
   const goalEffectOf = useGoalEffect();
+  const savedFor = useSavedFor();
   const event = findRow(ledger.events, params?.id);
   const [initial] = useState(() =>
-    valuesOf({ ...event, ...params?.draft }, now()),
+    valuesOf({ ...event, ...params?.draft }, now(), partnerId),
   );
   const editor = useEditor({
     entity: 'events',
@@ -48,13 +49,11 @@ export const EventEditorScreen = ({
     initial,
     toDraft: draftOf,
     onSaved: saved => {
-      const effect = event ? null : goalEffectOf(saved);
-      if (effect) {
-        notify(effect);
+      const notice = !event && (goalEffectOf(saved) ?? savedFor(saved.startAt));
+      if (notice) {
+        notify(notice);
       }
     },
-    // The event's own page lies under the editor.
-    onRemoved: () => navigation.pop(2),
   });
   const { values, field, set } = editor;
   const vocabulary = vocabularyOf(ledger.events);
@@ -112,6 +111,7 @@ export const EventEditorScreen = ({
         <SelectField
           {...field('projectId')}
           label={t('common.project')}
+          value={projects.find(({ id }) => id === values.projectId)?.id ?? null}
           options={[
             { value: null, label: t('common.none') },
             ...projects.map(({ id, name }) => ({ value: id, label: name })),

@@ -9,6 +9,8 @@ import {
 } from '@components';
 import { type DateTime, dateTimeAt, dayOf, timeOf } from '@domain/dates/days';
 
+import { styles } from './styles';
+
 type MomentFieldProps = ControlProps<DateTime> & { timeLabel: string };
 
 /** A day and a time, side by side. */
@@ -21,14 +23,14 @@ export const MomentField = ({
 }: MomentFieldProps): ReactNode => (
   <Field error={error}>
     <Stack row align="flex-start">
-      <Stack grow>
+      <Stack style={styles.day}>
         <DateField
           label={label}
           value={dayOf(value)}
           onChange={day => onChange(dateTimeAt(day, timeOf(value)))}
         />
       </Stack>
-      <Stack grow>
+      <Stack style={styles.time}>
         <TimeField
           label={timeLabel}
           value={timeOf(value)}

@@ -26,6 +26,7 @@ type EventValues = Pick<
 export const valuesOf = (
   event: Partial<Draft<'events'>>,
   now: number,
+  partnerId: string | null,
 ): EventValues => {
   const startAt = event.startAt ?? localDateTime(now - (now % (15 * MINUTE)));
   const usualEnd = localDateTime(Date.parse(startAt) + USUAL_LENGTH);
@@ -40,7 +41,8 @@ export const valuesOf = (
     tags: { chosen: event.tags ?? [], typed: '' },
     dimensions: event.dimensions ?? [],
     projectId: event.projectId ?? null,
-    sharedWith: event.sharedWith ?? [],
+    // A reopened edit may name a former partner.
+    sharedWith: event.sharedWith?.filter(id => id === partnerId) ?? [],
   };
 };
 

@@ -31,7 +31,7 @@ export const EventRow = ({ event, value }: EventRowProps): ReactNode => {
   const details = [
     days.from === days.to ? format.day(days.from) : format.range(days),
     event.place,
-    event.sharedWith.length > 0 &&
+    (event.settled || event.sharedWith.length > 0) &&
       t(event.settled ? 'events.settled' : 'events.shared'),
   ];
 

@@ -15,7 +15,9 @@ export const TotalFigure = ({ totalBy }: TotalFigureProps): ReactNode => {
   const total = totalBy('total');
   return (
     <Stack gap={0}>
-      <Text variant="figure">{format.total(total)}</Text>
+      <Text variant={total.leftOut.length > 1 ? 'heading' : 'figure'}>
+        {format.total(total)}
+      </Text>
       <Text variant="label">
         {total.isShared
           ? t('projects.totalWithShare', {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@components';
-import { eventsUnderWay } from '@domain/events/list';
+import { eventsOn } from '@domain/events/list';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
@@ -11,7 +11,7 @@ import { EventRow } from '../../events/EventRow/EventRow';
 
 export const TodaysEvents = (): ReactNode => {
   const { t } = useTranslation();
-  const events = eventsUnderWay(useLedger().events, useViewer().today);
+  const events = eventsOn(useLedger().events, useViewer().today);
   return (
     events.length > 0 && (
       <Section title={t('log.underWay')}>

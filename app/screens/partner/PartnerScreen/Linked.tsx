@@ -22,14 +22,16 @@ export const Linked = (): ReactNode => {
 
   const describe = (loss: Loss): string =>
     (['events', 'costs', 'wishes'] as const)
+      .filter(kind => loss[kind] > 0)
       .map(kind => t(`partner.lost.${kind}`, { count: loss[kind] }))
       .join(t('partner.comma'));
 
   const handleUnlink = async (): Promise<void> => {
     const { mine, theirs, unsettled } = unlinkEffect(ledger, me);
     const lines = [
-      t('partner.youLose', { name, records: describe(mine) }),
-      t('partner.theyLose', { name, records: describe(theirs) }),
+      describe(mine) && t('partner.youLose', { name, records: describe(mine) }),
+      describe(theirs) &&
+        t('partner.theyLose', { name, records: describe(theirs) }),
       unsettled.length > 0 &&
         t('partner.unsettled', {
           titles: unsettled.map(event => event.title).join(t('partner.comma')),

@@ -7,6 +7,13 @@ import { format } from '@config/format';
 import type { Settlement, Transfer } from '@domain/sharing/settlement';
 import { usePeople } from '@hooks/usePeople';
 
+const toneOf = (net: number): 'muted' | 'danger' | 'good' => {
+  if (net === 0) {
+    return 'muted';
+  }
+  return net < 0 ? 'danger' : 'good';
+};
+
 type StandingsProps = { settlement: Settlement; isSettled: boolean };
 
 /** One currency's settlement: who pays whom, then what each paid and owes. */
@@ -44,10 +51,7 @@ export const Standings = ({
                 })}
               </Text>
             </Stack>
-            <Text
-              variant="strong"
-              align="right"
-              tone={net < 0 ? 'danger' : 'good'}>
+            <Text variant="strong" align="right" tone={toneOf(net)}>
               {format.signedMoney(net, currency)}
             </Text>
           </Stack>

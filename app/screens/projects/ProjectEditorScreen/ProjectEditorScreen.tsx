@@ -24,7 +24,6 @@ const COLOR_NAMES = Object.keys(
 ) as (keyof typeof PROJECT_COLORS)[];
 
 export const ProjectEditorScreen = ({
-  navigation,
   route: { params },
 }: ScreenProps<'ProjectEditor'>): ReactNode => {
   const { t } = useTranslation();
@@ -39,8 +38,6 @@ export const ProjectEditorScreen = ({
     existing: project,
     initial: { name, color, archived },
     toDraft: values => values,
-    // The project's own page lies under the editor.
-    onRemoved: () => navigation.pop(2),
   });
 
   return (

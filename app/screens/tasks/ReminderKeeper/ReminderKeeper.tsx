@@ -1,15 +1,12 @@
-import { type ReactNode, useContext, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import {
-  NavigationContainerRefContext,
-  StackActions,
-} from '@react-navigation/native';
 import { t } from 'i18next';
 
 import type { Ledger } from '@domain/ledger/table';
 import { planReminders } from '@domain/tasks/reminders';
 import { useLedger } from '@hooks/useLedger';
+import { useOpenOnPress } from '@hooks/useOpenOnPress';
 import { useSession } from '@hooks/useSession';
 import { useViewer } from '@hooks/useViewer';
 import { notifications } from '@libs/notifications';
@@ -36,7 +33,6 @@ const schedule = (tasks: Ledger['tasks']): Promise<void> =>
     .catch(error => console.warn('Reminders could not be set', error));
 
 const AccountReminders = (): ReactNode => {
-  const navigation = useContext(NavigationContainerRefContext);
   const { tasks } = useLedger();
   const { today } = useViewer();
   const { permission, isPunctual } = usePermission();
@@ -51,18 +47,7 @@ const AccountReminders = (): ReactNode => {
     };
   }, [tasks, today, permission, isPunctual]);
 
-  useEffect(
-    () =>
-      notifications.onPress('taskId', id => {
-        const shown = navigation?.getCurrentRoute()?.params as
-          { id?: string } | undefined;
-        // Pushed, so that a form which is open keeps what was typed.
-        if (shown?.id !== id) {
-          navigation?.dispatch(StackActions.push('TaskEditor', { id }));
-        }
-      }),
-    [navigation],
-  );
+  useOpenOnPress('taskId');
 
   return null;
 };

@@ -43,9 +43,9 @@ const DUE_TIME = '09:00';
 export const SHOWN_AT = {
   dueAt: 'due',
   doneAt: 'doneOn',
-  'recurrence.interval': 'interval',
-  'recurrence.weekdays': 'weekdays',
-  'recurrence.monthDay': 'monthDay',
+  interval: 'interval',
+  weekdays: 'weekdays',
+  monthDay: 'monthDay',
 } as const;
 
 export const valuesOf = (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useFeedback } from '@components';
 import { checkRecord, type Draft } from '@domain/entities';
 import { isOpen, type Task } from '@domain/entities/task';
 import { beforeDeleting, check } from '@domain/tasks/changes';
@@ -9,6 +10,7 @@ import { useRecordActions } from '@hooks/useRecordActions';
 import { useRecords } from '@hooks/useRecords';
 import { useViewer } from '@hooks/useViewer';
 
+import { useSavedFor } from '../../log/useSavedFor';
 import { useTaskActions } from '../useTaskActions';
 import { draftOf, SHOWN_AT, type TaskValues, valuesOf } from './form';
 
@@ -22,6 +24,8 @@ export const useTaskEditor = (
   const records = useRecords();
   const { report } = useRecordActions();
   const { write } = useTaskActions();
+  const { notify } = useFeedback();
+  const savedFor = useSavedFor();
   const [base] = useState(existing);
 
   const editor = useEditor({
@@ -33,6 +37,12 @@ export const useTaskEditor = (
       ...draftOf(values, existing, records.now()),
     }),
     shownAt: SHOWN_AT,
+    onSaved: saved => {
+      const notice = !base && savedFor(saved.dueAt);
+      if (notice) {
+        notify(notice);
+      }
+    },
     save: async edited => {
       if (!edited.doneAt || !existing || !isOpen(existing)) {
         return records.save('tasks', edited, { base });

@@ -16,9 +16,9 @@ import { ruleText, standingOf } from '../describe';
 import { useTaskActions } from '../useTaskActions';
 import { styles } from './styles';
 
-type TaskRowProps = { task: Task };
+type TaskRowProps = { task: Task; showLink?: boolean };
 
-export const TaskRow = ({ task }: TaskRowProps): ReactNode => {
+export const TaskRow = ({ task, showLink = true }: TaskRowProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useLedger();
@@ -31,7 +31,7 @@ export const TaskRow = ({ task }: TaskRowProps): ReactNode => {
   const details = [
     ...standingOf(task, today, format.day),
     task.recurrence && ruleText(task.recurrence, weekStart),
-    linkName(ledger, task),
+    showLink && linkName(ledger, task),
   ];
 
   return (

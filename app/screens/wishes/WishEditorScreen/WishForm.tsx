@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +30,7 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
   const viewer = useViewer();
   const { me, partnerId, nameOf } = usePeople();
   const { notify } = useFeedback();
+  const [initialPhase] = useState(wish?.phase);
   const given = { ...wish, ...draft };
   const currency = given.currency ?? viewer.currency;
   const editor = useEditor({
@@ -66,6 +67,9 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
           label: t('wishes.open'),
           onPress: () => navigation.navigate('Partner'),
         });
+      } else if (saved.phase !== initialPhase) {
+        // Its column may be out of view.
+        notify(t('wishes.saved', { phase: t(`wishes.phases.${saved.phase}`) }));
       }
     },
   });
@@ -101,7 +105,9 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
         {...field('estCost')}
         label={t('wishes.estimate')}
         currency={values.currency}
-        onCurrencyChange={field('currency').onChange}
+        onCurrencyChange={chosen =>
+          editor.set({ currency: chosen, estCost: values.estCost })
+        }
       />
       <TextField {...field('note')} label={t('wishes.note')} multiline />
       <LinkField {...field('sourceRef')} label={t('wishes.source')} />

@@ -1,0 +1,31 @@
+import { useCallback, useContext, useEffect } from 'react';
+
+import {
+  NavigationContainerRefContext,
+  StackActions,
+} from '@react-navigation/native';
+
+import { notifications } from '@libs/notifications';
+
+const EDITORS = { taskId: 'TaskEditor', wishId: 'WishEditor' } as const;
+
+/** Opens the record of a pressed notification, and gives the function that does so. */
+export const useOpenOnPress = (
+  key: keyof typeof EDITORS,
+): ((id: string) => void) => {
+  const navigation = useContext(NavigationContainerRefContext);
+  const open = useCallback(
+    (id: string): void => {
+      const shown = navigation?.getCurrentRoute()?.params as
+        { id?: string } | undefined;
+      // Pushed, so that a form which is open keeps what was typed.
+      if (shown?.id !== id) {
+        navigation?.dispatch(StackActions.push(EDITORS[key], { id }));
+      }
+    },
+    [navigation, key],
+  );
+
+  useEffect(() => notifications.onPress(key, open), [key, open]);
+  return open;
+};
