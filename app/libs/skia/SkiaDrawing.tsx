@@ -1,30 +1,11 @@
-import type { ReactNode } from 'react';
+import { Canvas } from '@shopify/react-native-skia';
 
-import { Canvas, DashPathEffect, Path } from '@shopify/react-native-skia';
+import { Shapes } from './Shapes';
+import type { DrawingComponent } from './types';
 
-import type { DrawingProps } from './types';
-
-/** A browser allows only 16 live WebGL contexts, so each canvas gives its own back. */
-export const SkiaDrawing = ({
-  width,
-  height,
-  shapes,
-}: DrawingProps): ReactNode => (
-  <Canvas __destroyWebGLContextAfterRender style={{ width, height }}>
-    {shapes
-      .filter(shape => shape.path)
-      .map(({ path, color, opacity = 1, stroke, dash }, index) => (
-        <Path
-          key={index}
-          path={path}
-          color={color}
-          opacity={opacity}
-          style={stroke ? 'stroke' : 'fill'}
-          strokeWidth={stroke ?? 0}
-          strokeCap="round"
-          strokeJoin="round">
-          {dash && <DashPathEffect intervals={dash} />}
-        </Path>
-      ))}
+/** In sRGB, so that a mark has the colour of its legend. */
+export const SkiaDrawing: DrawingComponent = ({ width, height, shapes }) => (
+  <Canvas colorSpace="srgb" style={{ width, height }}>
+    <Shapes shapes={shapes} />
   </Canvas>
 );

@@ -18,3 +18,6 @@ export type DrawingProps = {
 };
 
 export type DrawingComponent = ComponentType<DrawingProps>;
+
+/** Gets Skia ready in the background, so that charts draw offline. Returns how to stop. */
+export type PrepareDrawing = () => () => void;
