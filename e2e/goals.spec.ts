@@ -70,6 +70,44 @@ test('a spending limit: suggested, previewed, told after a save, and raised', as
   ).toBeVisible();
 });
 
+test('a past period marks what it converts, and names what it leaves out', async ({
+  owner,
+  open,
+}) => {
+  const eventId = randomUUID();
+  await seed(owner, {
+    events: [
+      {
+        id: eventId,
+        startAt: at('2027-01-05'),
+        rates: [{ from: 'EUR', to: 'JPY', rate: 160 }],
+      },
+    ],
+    costs: [
+      { date: '2027-01-05', amount: 1000, currency: 'EUR', eventId },
+      { date: '2027-02-05', amount: 2000, currency: 'USD' },
+    ],
+    goals: [
+      {
+        title: 'Thrift',
+        kind: 'spend',
+        period: 'month',
+        currency: 'JPY',
+        startsOn: '2027-01-01',
+        targets: [{ from: '2027-01-01', value: 5000 }],
+      },
+    ],
+  });
+  const page = await open(owner);
+  await row(page, /^Thrift/).click();
+  await expect(
+    row(page, /^January 2027 ≈\s¥1,600 of ¥5,000 · Met/),
+  ).toBeVisible();
+  await expect(
+    row(page, 'February 2027 ¥0 of ¥5,000, not counting $20.00'),
+  ).toBeVisible();
+});
+
 test('two dates a month, archived and resumed without a miss', async ({
   owner,
   open,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { addDays, addMonths } from '../domain/dates/days';
@@ -72,14 +73,43 @@ test('a review compares the same days, and leads to its records', async ({
   await expect(
     text(page, '¥500 (50%) more than in the same days of February.'),
   ).toBeVisible();
-  await expect(card(page, /Picnic.*Best rated/)).toBeVisible();
+  await expect(button(page, 'Picnic ★ 5')).toBeVisible();
   await expect(button(page, 'Ueno')).toBeVisible();
 
   await button(page, 'Previous month').click();
-  await expect(part(page, /No comparison yet/)).toBeVisible();
+  await expect(part(page, /Not compared with January/)).toBeVisible();
   await button(page, 'Next month').click();
   await card(page, /Spending so far/).click();
   await expect(text(page, 'Karaoke')).toBeVisible();
+});
+
+test('a review names an event once, and no change of 0%', async ({
+  page,
+  owner,
+  open,
+}) => {
+  const id = randomUUID();
+  await seed(owner, {
+    events: [
+      { ...RECORDS.events[0], id },
+      { title: 'Walk', rating: 2, startAt: '2026-03-08T11:00:00+09:00' },
+    ],
+    costs: [
+      { date: '2026-02-01', amount: 10_000 },
+      { date: '2026-03-07', amount: 10_010, eventId: id },
+    ],
+  });
+  await open(owner);
+  await openReview(page);
+  await expect(
+    text(page, '¥10 more than in the same days of February.'),
+  ).toBeVisible();
+  await expect(card(page, /Picnic/)).toHaveText([
+    /Best rated and costliest · ★ 5 · ¥10,010/,
+  ]);
+  await button(page, 'Share as an image').click();
+  await expect(page.getByTestId('share-card')).toContainText('Picnic');
+  await expect(page.getByTestId('share-card')).not.toContainText('%');
 });
 
 test('the shared image holds amounts only when they are added', async ({
@@ -158,8 +188,11 @@ test('the demo’s patterns show offline, with their records', async ({
   await open({ email });
   await page.context().setOffline(true);
   await openReview(page, 'Patterns');
-  await expect(text(page, 'Saturdays cost you more.')).toBeVisible();
+  await expect(text(page, 'You spend more on Saturdays.')).toBeVisible();
   await expect(text(page, 'Video streaming went up in price.')).toBeVisible();
+  await expect(
+    card(page, /^Rent.*¥1,620,000 a year. Your share is ¥972,000/),
+  ).toBeVisible();
   await card(page, /Transport was far above the usual/).click();
   await expect(card(page, /^Night taxi from Narita/)).toBeVisible();
 });

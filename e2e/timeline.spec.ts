@@ -132,6 +132,29 @@ test('search and filters total their matches, and follow an edit', async ({
   await expect(row(page, /^Ryokan/)).toBeHidden();
 });
 
+test('a shared event shows your share, as its day does', async ({
+  owner,
+  partner,
+  open,
+}) => {
+  const id = randomUUID();
+  await seed(owner, {
+    events: [
+      {
+        id,
+        title: 'Concert',
+        startAt: at('2027-03-01'),
+        sharedWith: [partner.id],
+      },
+    ],
+    costs: [{ date: '2027-03-01', amount: 9000, note: 'Tickets', eventId: id }],
+  });
+  const page = await open(owner);
+  await openTimeline(page);
+  await expect(row(page, /^Concert.*¥4,500$/)).toBeVisible();
+  await expect(row(page, /^Tickets.*¥4,500 of ¥9,000$/)).toBeVisible();
+});
+
 test('scrolling reaches the oldest record', async ({ owner, open }) => {
   const costs = Array.from({ length: 240 }, (_, index) => ({
     date: `2026-0${1 + (index % 4)}-20`,

@@ -6,6 +6,9 @@ import { type DayRange, monthRange, monthOf } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
 import { NO_END } from '@domain/goals/periods';
+import type { Total } from '@domain/reports/spending';
+
+import { amountText } from '../insights/words';
 
 export const KIND_ICONS: Record<Goal['kind'], IconName> = {
   spend: 'wallet-outline',
@@ -39,10 +42,17 @@ export const goalAmount = (goal: Goal, count: number): string => {
     : t(`goals.counts.${nounOf(goal)}`, { value, count });
 };
 
-/** `12 of 20 km` */
-export const progressText = (goal: Goal, period: GoalPeriod): string =>
-  t('goals.progress', {
-    value: bareAmount(goal, period.value),
+/** `12 of 20 km`. With what was `spent`, it marks a rate and names other currencies. */
+export const progressText = (
+  goal: Goal,
+  period: GoalPeriod,
+  spent?: Total | null,
+): string =>
+  t(spent?.leftOut.length ? 'goals.progressWithout' : 'goals.progress', {
+    leftOut: format.moneys(spent?.leftOut ?? []),
+    value: spent
+      ? amountText(period.value, spent)
+      : bareAmount(goal, period.value),
     target: goal.unit
       ? goalAmount(goal, period.target)
       : bareAmount(goal, period.target),
@@ -86,8 +96,12 @@ export const outcomeText = (goal: Goal, period: GoalPeriod): string =>
     : t(`goals.outcomes.${period.outcome}`);
 
 /** `12 of 20 km · Missed by 8 km` */
-export const resultText = (goal: Goal, period: GoalPeriod): string =>
-  `${progressText(goal, period)} · ${outcomeText(goal, period)}`;
+export const resultText = (
+  goal: Goal,
+  period: GoalPeriod,
+  spent?: Total | null,
+): string =>
+  `${progressText(goal, period, spent)} · ${outcomeText(goal, period)}`;
 
 const rangeName = ({ period }: Goal, range: DayRange): string => {
   const month = monthRange(monthOf(range.from));

@@ -33,7 +33,7 @@ export const spendingLead = (
   figure: amountText(spent.amount, spent),
   aside: leftOutText(spent),
   change: previous
-    ? changeSentence(previous.change, spent.currency, rangeName(previous.range))
+    ? changeSentence(previous.change, spent, rangeName(previous.range))
     : '',
   ahead:
     ahead > 0

@@ -59,7 +59,7 @@ export const totalText = (total: Total): string =>
   total.amount > 0 || total.leftOut.length > 0 ? format.total(total) : '';
 
 /** Not a rise from zero, nor a change that would read 0%. */
-const isPercent = (ratio: number | null): ratio is number =>
+export const isPercent = (ratio: number | null): ratio is number =>
   ratio !== null && Math.abs(ratio) >= 0.005;
 
 /** `▲ 12%`. A rise from zero is given as an amount. */
@@ -73,29 +73,35 @@ export const changeBadge = (
   return `${difference > 0 ? '▲' : '▼'} ${isPercent(ratio) ? format.percent(Math.abs(ratio)) : format.money(Math.abs(difference), currency)}`;
 };
 
-/** `¥1,200 (12%) more than Dec 1 – 6` */
-export const changeSentence = (
+/** `¥1,200 (12%)`, either way. */
+export const changeSize = (
   { difference, ratio }: Change,
-  currency: string,
-  other: string,
+  total: Pick<Total, 'currency' | 'approximate'>,
 ): string => {
-  if (difference === 0) {
-    return t('insights.change.same', { other });
-  }
-  const amount = format.money(Math.abs(difference), currency);
-  return t(`insights.change.${difference > 0 ? 'more' : 'less'}`, {
-    by: !isPercent(ratio)
-      ? amount
-      : t('insights.change.by', {
-          amount,
-          percent: format.percent(Math.abs(ratio)),
-        }),
-    other,
-  });
+  const amount = amountText(Math.abs(difference), total);
+  return isPercent(ratio)
+    ? t('insights.change.by', {
+        amount,
+        percent: format.percent(Math.abs(ratio)),
+      })
+    : amount;
 };
 
+/** `¥1,200 (12%) more than Dec 1 – 6` */
+export const changeSentence = (
+  change: Change,
+  total: Pick<Total, 'currency' | 'approximate'>,
+  other: string,
+): string =>
+  change.difference === 0
+    ? t('insights.change.same', { other })
+    : t(`insights.change.${change.difference > 0 ? 'more' : 'less'}`, {
+        by: changeSize(change, total),
+        other,
+      });
+
 export const countText = (
-  noun: 'costs' | 'events' | 'tasks' | 'goal-entries' | 'days',
+  noun: 'costs' | 'events' | 'tasks' | 'goal-entries' | 'days' | EventKind,
   count: number,
 ): string =>
   t(`insights.count.${noun}`, { count, number: format.number(count) });

@@ -2,7 +2,9 @@ import { t } from 'i18next';
 
 import type { IconName } from '@components';
 import { format } from '@config/format';
+import { owedBy } from '@domain/costs/shares';
 import type { Cost } from '@domain/entities/cost';
+import type { Viewer } from '@domain/ledger/viewer';
 import type { Charge } from '@domain/patterns/charges';
 import type { Label, Pattern } from '@domain/patterns/pattern';
 import type { Categories } from '@hooks/useCategories';
@@ -44,7 +46,7 @@ const labelText = ({ tag, place, dimension }: Label): string => {
 
 export const patternWords = (
   pattern: Pattern,
-  currency: string,
+  { currency, userId }: Viewer,
   categories: Categories,
 ): PatternWords => {
   const money = (amount: number): string => format.money(amount, currency);
@@ -148,14 +150,23 @@ export const patternWords = (
     case 'charge': {
       const { charge } = pattern;
       const name = costName(charge.latest, categories);
+      const mine = owedBy(
+        userId,
+        { ...charge.latest, amount: charge.yearly },
+        undefined,
+      );
+      const wording = mine === charge.yearly ? 'charge' : 'splitCharge';
+      const share = chargeAmount(charge, mine);
       return {
         icon: categories.icon(charge.latest.category),
         name,
-        sentence: t('review.patterns.charge', {
+        sentence: t(`review.patterns.${wording}`, {
           name,
+          share,
           yearly: chargeAmount(charge, charge.yearly),
         }),
-        evidence: t('review.patterns.chargeEvidence', {
+        evidence: t(`review.patterns.${wording}Evidence`, {
+          share,
           rate: t(`review.patterns.per.${charge.cadence}`, {
             amount: chargeAmount(charge, charge.amount),
           }),

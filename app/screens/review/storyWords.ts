@@ -2,15 +2,24 @@ import { t } from 'i18next';
 
 import { periodName } from '@components/charts';
 import { format } from '@config/format';
+import type { LifeEvent } from '@domain/entities/event';
 import { shiftPeriod } from '@domain/reports/period';
 import type { Total } from '@domain/reports/spending';
 import type { Best } from '@domain/review/bests';
+import type { EventStory } from '@domain/review/events';
 import type { GoalTally } from '@domain/review/goals';
 import type { Review } from '@domain/review/review';
 import type { SpendingStory } from '@domain/review/spending';
 import type { Categories } from '@hooks/useCategories';
 
 import { goalAmount, spanText } from '../goals/words';
+import { changeSize } from '../insights/words';
+
+type Highlight = {
+  why: 'only' | 'both' | 'bestRated' | 'costliest';
+  event: LifeEvent;
+  cost?: Total;
+};
 
 /** Without what it leaves out, which is said apart. */
 export const totalText = (total: Total): string =>
@@ -31,23 +40,19 @@ export const comparisonText = (
   { spent, comparison, firstCostOn }: SpendingStory,
 ): string => {
   if (!comparison) {
-    return t('review.spending.began', { date: format.date(firstCostOn) });
+    return t('review.spending.began', {
+      period: earlierName({ ...review, isUnfinished: false }),
+      date: format.date(firstCostOn),
+    });
   }
-  const { difference, ratio } = comparison.change;
+  const { difference } = comparison.change;
   const period = earlierName(review);
   if (difference === 0) {
     return t('review.spending.same', { period });
   }
-  const amount = format.money(Math.abs(difference), spent.currency);
   return t(`review.spending.${difference > 0 ? 'more' : 'less'}`, {
     period,
-    amount:
-      ratio === null
-        ? amount
-        : t('review.spending.withPercent', {
-            amount,
-            percent: format.percent(Math.abs(ratio)),
-          }),
+    amount: changeSize(comparison.change, spent),
   });
 };
 
@@ -62,13 +67,31 @@ export const causeText = (
         category: label(mover.category),
         amount: format.money(Math.abs(mover.change.difference), spent.currency),
       })
-    : t('review.spending.largest', {
+    : t(`review.spending.${largest.length > 1 ? 'largest' : 'all'}`, {
         category: label(largest[0].category),
         percent: format.percent(largest[0].share),
       });
 };
 
 export const ratingText = (rating: number): string => format.number(rating, 1);
+
+/** The events worth naming, each once. The only event is the best and costliest of nothing. */
+export const highlightsOf = ({
+  count,
+  bestRated,
+  costliest,
+}: EventStory): Highlight[] => {
+  const isOne = count === 1 || bestRated?.id === costliest?.event.id;
+  const event = bestRated ?? costliest?.event;
+  if (isOne) {
+    const why = count === 1 ? 'only' : 'both';
+    return event ? [{ why, event, cost: costliest?.cost }] : [];
+  }
+  return [
+    ...(bestRated ? [{ why: 'bestRated', event: bestRated } as const] : []),
+    ...(costliest ? [{ why: 'costliest', ...costliest } as const] : []),
+  ];
+};
 
 export const targetCounts = (
   goals: readonly GoalTally[],

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { format } from '@config/format';
 import { language } from '@config/locale';
 import type { Summary } from '@domain/analysis/summary';
+import type { Viewer } from '@domain/ledger/viewer';
 import type { Pattern } from '@domain/patterns/pattern';
 import { largestFirst } from '@domain/reports/costs';
 import type { Review } from '@domain/review/review';
@@ -14,6 +15,7 @@ import {
   causeText,
   comparisonText,
   goalsText,
+  highlightsOf,
   ratingText,
   totalText,
 } from './storyWords';
@@ -59,6 +61,7 @@ const spendingSections = (
       t('review.spending.spent', { amount: totalText(spent) }),
       comparisonText(review, spending),
       causeText(spending, categories),
+      spent.isShared && t('review.spending.myShare'),
       spent.leftOut.length > 0 &&
         t('review.spending.spentAlso', {
           amounts: format.moneys(spent.leftOut),
@@ -81,25 +84,28 @@ const eventLines = ({ events }: Review): (string | false | null)[] => {
   if (!events) {
     return [];
   }
-  const { count, rating, bestRated, costliest, newPlaces } = events;
+  const { count, rating, newPlaces } = events;
   const places = newPlaces
     .slice(0, MOST_PLACES)
     .map(({ place }) => place)
     .join(t('review.list'));
   return [
     t('review.events.summary', { count }),
-    rating !== null &&
+    count > 1 &&
+      rating !== null &&
       t('review.events.rating', { rating: ratingText(rating) }),
-    bestRated &&
-      t('review.events.wasBest', {
-        title: bestRated.title,
-        rating: bestRated.rating,
+    ...highlightsOf(events).map(({ why, event, cost }) =>
+      t(`review.events.named.${why}`, {
+        title: event.title,
+        figures: [
+          event.rating !== null &&
+            t('review.events.stars', { rating: event.rating }),
+          cost && format.total(cost),
+        ]
+          .filter(Boolean)
+          .join(t('review.list')),
       }),
-    costliest &&
-      t('review.events.wasCostliest', {
-        title: costliest.event.title,
-        amount: format.total(costliest.cost),
-      }),
+    ),
     places !== '' && t('review.places.named', { places }),
   ];
 };
@@ -108,7 +114,7 @@ const eventLines = ({ events }: Review): (string | false | null)[] => {
 export const summaryOf = (
   review: Review,
   patterns: readonly Pattern[],
-  currency: string,
+  viewer: Viewer,
   categories: Categories,
 ): Summary => {
   const { range, goals, routines, tasksDone, bests } = review;
@@ -127,7 +133,12 @@ export const summaryOf = (
     section(t('review.routines.tasks'), [
       tasksDone > 0 && t('review.routines.done', { count: tasksDone }),
       ...routines.map(({ title, kept, due, skipped }) =>
-        t('review.routines.line', { title, kept, due, skipped }),
+        t(`review.routines.${skipped > 0 ? 'lineSkipped' : 'line'}`, {
+          title,
+          kept,
+          due,
+          skipped,
+        }),
       ),
     ]),
     section(
@@ -139,7 +150,7 @@ export const summaryOf = (
       patterns.map(pattern => {
         const { sentence, evidence } = patternWords(
           pattern,
-          currency,
+          viewer,
           categories,
         );
         return pattern.kind === 'charge'

@@ -80,6 +80,7 @@ export const goals = {
     save: 'Put aside {{amount}} {{per}}',
   },
   progress: '{{value}} of {{target}}',
+  progressWithout: '{{value}} of {{target}}, not counting {{leftOut}}',
   standing: {
     left: '{{amount}} left',
     over: '{{amount}} over',
@@ -101,7 +102,8 @@ export const goals = {
     likely: 'At this rate you get there on {{date}}',
     reachedOn: 'Reached on {{date}}',
   },
-  leftOut: 'Leaves out {{amounts}}. Give its trip a rate to count it.',
+  leftOut:
+    'Leaves out {{amounts}}. Another currency counts once its event has a rate.',
   outcomes: {
     met: 'Met',
     missed: 'Missed',
@@ -121,6 +123,7 @@ export const goals = {
   noneActive: 'No active goals',
   metIn: 'Met in {{met}} of {{span}}',
   shareMet: '{{met}} of {{total}} met',
+  noResult: 'No result yet',
   streakOf: 'Streak: {{span}}',
   history: 'History',
   calendar: 'Calendar',

@@ -16,7 +16,7 @@ export const timeline = {
   done: 'Done',
   matches_one: '{{count}} record',
   matches_other: '{{count}} records',
-  myShare: 'Your share',
+  myShare: 'My share',
   total: 'Total',
   calendar: 'Calendar',
   goToDay: 'Go to a day',

@@ -81,6 +81,7 @@ export const goals: typeof english = {
     save: '{{per}}{{amount}}貯める',
   },
   progress: '{{value}} / {{target}}',
+  progressWithout: '{{value}} / {{target}}（{{leftOut}}を除く）',
   standing: {
     left: '残り{{amount}}',
     over: '{{amount}}超過',
@@ -102,7 +103,8 @@ export const goals: typeof english = {
     likely: 'このペースなら{{date}}に達成します',
     reachedOn: '{{date}}に達成',
   },
-  leftOut: '{{amounts}}は含まれません。旅行にレートを設定すると数えられます。',
+  leftOut:
+    '{{amounts}}は含まれません。ほかの通貨は、イベントにレートを設定すると数えられます。',
   outcomes: {
     met: '達成',
     missed: '未達成',
@@ -122,6 +124,7 @@ export const goals: typeof english = {
   noneActive: '進行中の目標はありません',
   metIn: '{{span}}のうち{{met}}回達成',
   shareMet: '達成 {{met}}/{{total}}',
+  noResult: '結果はまだ',
   streakOf: '{{span}}連続',
   history: 'これまでの記録',
   calendar: 'カレンダー',

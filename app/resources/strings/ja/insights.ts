@@ -15,8 +15,7 @@ export const insights: typeof english = {
     records: '記録',
     previous: '前の項目',
     next: '次の項目',
-    unavailable:
-      'グラフを読み込めませんでした。接続してから再読み込みしてください。',
+    unavailable: '接続が戻るとグラフが表示されます。',
   },
   range: {
     label: '期間',
@@ -47,6 +46,12 @@ export const insights: typeof english = {
     costs_other: '支出{{number}}件',
     events_one: 'イベント{{number}}件',
     events_other: 'イベント{{number}}件',
+    date_one: 'デート{{number}}件',
+    date_other: 'デート{{number}}件',
+    trip_one: '旅行{{number}}件',
+    trip_other: '旅行{{number}}件',
+    other_one: 'その他{{number}}件',
+    other_other: 'その他{{number}}件',
     tasks_one: 'タスク{{number}}件',
     tasks_other: 'タスク{{number}}件',
     'goal-entries_one': 'チェックイン{{number}}件',
@@ -101,6 +106,7 @@ export const insights: typeof english = {
     where: '使いみち',
     history: '推移',
     most: '最も多いのは{{category}}で{{percent}}',
+    all: 'すべて{{category}}の支出です',
     rest: '残りすべて',
     ofTotal: '全体の{{percent}}',
     usualMonth: 'いつもの月',
@@ -199,6 +205,7 @@ export const insights: typeof english = {
     },
     noCosts: '支出なし',
     empty: 'こうしたイベントを支出と一緒に記録すると、並べて比較できます。',
+    single: 'もう1件を支出と一緒に記録すると、並べて比較できます。',
   },
   measure: {
     overTime: '推移',

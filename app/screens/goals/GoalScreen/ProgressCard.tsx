@@ -6,13 +6,12 @@ import { t } from 'i18next';
 import { Card, Icon, Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { Goal } from '@domain/entities/goal';
-import { type GoalPeriod, periodQuery } from '@domain/goals/history';
+import type { GoalPeriod } from '@domain/goals/history';
 import type { Pace } from '@domain/goals/pace';
-import { spendingOf } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { recordsParams } from '../marks';
+import { recordsParams, spentIn } from '../marks';
 import { Meter } from '../Meter/Meter';
 import {
   goalAmount,
@@ -58,10 +57,7 @@ export const ProgressCard = ({
   const navigation = useNavigation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const spent =
-    goal.kind === 'spend'
-      ? spendingOf(ledger, viewer, periodQuery(goal, viewer, period))
-      : null;
+  const spent = spentIn(ledger, goal, viewer, period);
   const standing = pace && standingOf(goal, pace);
   const notes = [
     pace && remainderOf(goal, pace),
@@ -99,8 +95,7 @@ export const ProgressCard = ({
       <Meter isFeature period={period} pace={pace?.elapsed} />
       <Stack row wrap justify="space-between" gap={4}>
         <Text variant="strong">
-          {spent?.approximate ? '≈ ' : ''}
-          {progressText(goal, period)}
+          {progressText(goal, period, spent && { ...spent, leftOut: [] })}
         </Text>
         {!!standing && <Text variant="strong">{standing}</Text>}
       </Stack>

@@ -21,7 +21,9 @@ export const StreakFigures = ({
     [
       'checkmark-done-outline',
       share === null ? '–' : format.percent(share),
-      t('goals.shareMet', { met, total: met + missed }),
+      share === null
+        ? t('goals.noResult')
+        : t('goals.shareMet', { met, total: met + missed }),
     ],
   ];
 

@@ -8,6 +8,7 @@ import { RankedRow } from '@components/charts';
 import { format } from '@config/format';
 import { costSummary } from '@domain/reports/costs';
 import { type Pace, paceOf } from '@domain/reports/pace';
+import type { Total } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
 
 import { ChartCard } from '../ChartCard/ChartCard';
@@ -27,11 +28,12 @@ const RANKINGS = [
 
 const paceSentences = (
   { standing, running, usual, projection }: Pace,
-  currency: string,
+  spent: Total,
 ): string[] => {
   if (!standing) {
     return [];
   }
+  const { currency } = spent;
   const when = running.length < usual.length ? 'running' : 'ended';
   const amounts = {
     usual: format.money(usual[usual.length - 1], currency),
@@ -40,7 +42,7 @@ const paceSentences = (
   return [
     standing.verdict === 'usual'
       ? t(`insights.pace.usual.${when}`)
-      : changeSentence(standing, currency, t(`insights.pace.against.${when}`)),
+      : changeSentence(standing, spent, t(`insights.pace.against.${when}`)),
     t(
       projection === null ? 'insights.pace.usually' : 'insights.pace.heading',
       amounts,
@@ -66,11 +68,11 @@ export const CostReport = (): ReactNode => {
   const [top] = summary.categories;
   const most =
     top?.amount > 0 &&
-    t('insights.costs.most', {
+    t(top.share === 1 ? 'insights.costs.all' : 'insights.costs.most', {
       category: categories.label(top.category),
       percent: format.percent(top.share),
     });
-  const sentences = pace ? paceSentences(pace, spent.currency) : [];
+  const sentences = pace ? paceSentences(pace, spent) : [];
 
   return (
     <Screen title={t('insights.costs.title')}>

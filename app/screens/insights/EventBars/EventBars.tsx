@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@components';
 import { type Bar, BarChart } from '@components/charts';
-import { format } from '@config/format';
 import { EVENT_KINDS } from '@domain/entities/event';
 import { columnsOf, reachOf } from '@domain/reports/columns';
 import { eventsByMonth, pastEvents } from '@domain/reports/events';
@@ -51,10 +50,7 @@ export const EventBars = ({ report }: EventBarsProps): ReactNode => {
           ? { of: 'events', range: upTo(column.range, viewer.today) }
           : undefined,
       detail: layersText(
-        layers.map(({ kind, value }) => [
-          t(`insights.kinds.${kind}`),
-          format.number(value),
-        ]),
+        layers.map(({ kind, value }) => [countText(kind, value)]),
       ),
       parts: layers,
     };

@@ -84,7 +84,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
           <Text variant="strong">
             {changeSentence(
               changeOf(total.amount, standing.typical),
-              total.currency,
+              total,
               t(`insights.event.typical.${event.kind}`),
             )}
           </Text>

@@ -65,10 +65,14 @@ export const EventGroup = ({
             {events.length > 0 && (
               <EventsLead
                 report={report}
+                kind={conditions.eventKind ?? undefined}
                 figures={figuresOf(events, counting.currency)}
               />
             )}
           </ReportHead>
+          {events.length === 1 && (
+            <Text tone="muted">{t('insights.group.single')}</Text>
+          )}
           {events.length > 1 && (
             <Stack row justify="space-between">
               <Text variant="heading" role="heading">
@@ -90,7 +94,11 @@ export const EventGroup = ({
       empty={
         <Nudge
           kind="event"
-          title={t('insights.empty.range')}
+          title={t(
+            period.unit === 'all'
+              ? 'insights.value.nothing'
+              : 'insights.empty.range',
+          )}
           text={t('insights.group.empty')}
         />
       }

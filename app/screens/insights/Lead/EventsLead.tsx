@@ -2,31 +2,47 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import type { EventKind } from '@domain/entities/event';
 import type { EventFigures } from '@domain/reports/events';
 
 import type { Report } from '../useReport';
-import { countedName, figureTexts, joined } from '../words';
+import { countedName, countText, figureTexts, joined } from '../words';
 import { Lead } from './Lead';
 
-type EventsLeadProps = { report: Report; figures: EventFigures };
+type EventsLeadProps = {
+  report: Report;
+  figures: EventFigures;
+  /** Names them, when they are all of one kind. */
+  kind?: EventKind;
+};
 
 export const EventsLead = ({
   report: { period, viewer, counting },
   figures,
+  kind,
 }: EventsLeadProps): ReactNode => {
   const { t } = useTranslation();
-  const { count, days, rating, total, typical } = figureTexts(figures);
+  const isSeveral = figures.count > 1;
+  const { days, rating, total, typical } = figureTexts(figures);
   return (
     <Lead
       caption={joined(
         countedName(period, viewer.today),
         figures.total.isShared && t(`insights.basis.${counting.basis}`),
       )}
-      figure={count}
+      figure={countText(kind ?? 'events', figures.count)}
       lines={[
         figures.count > 0 &&
-          joined(days, rating && t('insights.events.onAverage', { rating })),
-        joined(total && t('insights.events.inAll', { amount: total }), typical),
+          joined(
+            days,
+            rating && isSeveral
+              ? t('insights.events.onAverage', { rating })
+              : rating,
+          ),
+        joined(
+          total && t('insights.events.inAll', { amount: total }),
+          isSeveral && typical,
+        ),
       ]}
     />
   );

@@ -32,10 +32,10 @@ export const AnalyseScreen = ({
   navigation,
 }: ScreenProps<'Analyse'>): ReactNode => {
   const { t } = useTranslation();
-  const { today, currency } = useViewer();
+  const viewer = useViewer();
   const categories = useCategories();
   const review = useReview(
-    route.params?.period ?? { unit: 'month', anchor: monthOf(today) },
+    route.params?.period ?? { unit: 'month', anchor: monthOf(viewer.today) },
   );
   const { range, isEmpty } = review;
   const name = periodName(review.period);
@@ -46,7 +46,7 @@ export const AnalyseScreen = ({
   const summary =
     findings &&
     !isEmpty &&
-    summaryOf(review, findings.patterns, currency, categories);
+    summaryOf(review, findings.patterns, viewer, categories);
   const insights = [...allRows(useLedger().insights)].sort(
     (a, b) =>
       Date.parse(b.createdAt) - Date.parse(a.createdAt) ||

@@ -8,24 +8,32 @@ import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
 import type { EventStory } from '@domain/review/events';
 
+import { joined, starsText } from '../../insights/words';
 import { StoryCard } from '../StoryCard/StoryCard';
-import { ratingText } from '../storyWords';
+import { highlightsOf, ratingText } from '../storyWords';
 
 const MOST_PLACES = 8;
+
+const ICONS = {
+  only: 'calendar-outline',
+  both: 'star-outline',
+  bestRated: 'star-outline',
+  costliest: 'diamond-outline',
+} as const;
 
 type EventCardsProps = { events: EventStory; range: DayRange };
 
 export const EventCards = ({ events, range }: EventCardsProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { count, days, rating, bestRated, costliest, newPlaces } = events;
+  const { count, days, rating, newPlaces } = events;
   const unnamed = newPlaces.slice(MOST_PLACES);
   const sentences = [
-    t('review.events.days', { count: days }),
-    ...(rating === null
-      ? []
-      : [t('review.events.rating', { rating: ratingText(rating) })]),
-  ];
+    days > 1 && t('review.events.days', { count: days }),
+    count > 1 &&
+      rating !== null &&
+      t('review.events.rating', { rating: ratingText(rating) }),
+  ].filter(Boolean);
 
   const handleOpen = (title: string, ids: string[]): void =>
     ids.length === 1
@@ -42,27 +50,23 @@ export const EventCards = ({ events, range }: EventCardsProps): ReactNode => {
         icon="calendar-outline"
         title={t('review.events.title')}
         figure={t('review.events.count', { count })}
-        sentence={sentences.join(t('review.between'))}>
-        {bestRated && (
+        sentence={sentences.join(t('review.between')) || undefined}>
+        {highlightsOf(events).map(({ why, event, cost }) => (
           <Row
-            icon="star-outline"
-            title={bestRated.title}
-            subtitle={`${t('review.events.bestRated')} · ★ ${bestRated.rating}`}
+            key={event.id}
+            icon={ICONS[why]}
+            title={event.title}
+            subtitle={joined(
+              why !== 'only' && t(`review.events.${why}`),
+              why !== 'costliest' &&
+                event.rating !== null &&
+                starsText(event.rating),
+              cost && format.total(cost),
+            )}
             chevron
-            onPress={() => handleOpen(bestRated.title, [bestRated.id])}
+            onPress={() => handleOpen(event.title, [event.id])}
           />
-        )}
-        {costliest && (
-          <Row
-            icon="diamond-outline"
-            title={costliest.event.title}
-            subtitle={`${t('review.events.costliest')} · ${format.total(costliest.cost)}`}
-            chevron
-            onPress={() =>
-              handleOpen(costliest.event.title, [costliest.event.id])
-            }
-          />
-        )}
+        ))}
       </StoryCard>
       {newPlaces.length > 0 && (
         <StoryCard

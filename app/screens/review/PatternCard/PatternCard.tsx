@@ -22,7 +22,7 @@ export const PatternCard = ({
   const categories = useCategories();
   const { icon, name, sentence, evidence } = patternWords(
     pattern,
-    useViewer().currency,
+    useViewer(),
     categories,
   );
 

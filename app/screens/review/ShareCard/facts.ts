@@ -4,6 +4,7 @@ import { format } from '@config/format';
 import type { Review } from '@domain/review/review';
 import type { Categories } from '@hooks/useCategories';
 
+import { isPercent } from '../../insights/words';
 import { bestText, earlierName, ratingText, targetCounts } from '../storyWords';
 
 export type Fact = { label: string; value: string };
@@ -37,13 +38,19 @@ export const factsOf = (
       counted(t('review.share.tasks'), tasksDone),
       events &&
         events.rating !== null && {
-          label: t('review.share.rating'),
+          label: t(
+            events.count > 1
+              ? 'review.share.rating'
+              : 'insights.measures.rating',
+          ),
           value: `★ ${ratingText(events.rating)}`,
         },
     ]).slice(0, MOST_FIGURES),
     lines: given([
       events?.bestRated && {
-        label: t('review.events.bestRated'),
+        label: t(
+          events.count > 1 ? 'review.events.bestRated' : 'review.share.event',
+        ),
         value: events.bestRated.title,
       },
       withAmounts &&
@@ -51,7 +58,7 @@ export const factsOf = (
           label: t('review.share.spent'),
           value: format.total(spending.spent),
         },
-      ratio !== null && {
+      isPercent(ratio) && {
         label: t('review.share.against', { period: earlierName(review) }),
         value: `${ratio < 0 ? '−' : '+'}${format.percent(Math.abs(ratio))}`,
       },

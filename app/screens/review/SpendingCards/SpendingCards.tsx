@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, Stack, Text } from '@components';
 import { format } from '@config/format';
+import { spendingOf } from '@domain/reports/spending';
 import type { Review } from '@domain/review/review';
 import type { SpendingStory } from '@domain/review/spending';
 import { useCategories } from '@hooks/useCategories';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
 
 import { StoryCard } from '../StoryCard/StoryCard';
 import { causeText, comparisonText, totalText } from '../storyWords';
@@ -21,21 +24,27 @@ export const SpendingCards = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const categories = useCategories();
+  const ledger = useLedger();
+  const viewer = useViewer();
   const { spent, comparison, largest } = spending;
   const { currency, byCategory, leftOut } = spent;
   const movers = comparison?.movers ?? [];
+  const amountOf = (category: string): string =>
+    totalText(
+      spendingOf(ledger, viewer, { range: review.range, currency, category }),
+    );
   const rows =
     movers.length > 0
       ? movers.map(({ category, change }) => ({
           category,
           value: format.signedMoney(change.difference, currency),
-          note: t('review.spending.inAll', {
-            amount: format.money(byCategory.get(category) ?? 0, currency),
-          }),
+          note: byCategory.has(category)
+            ? t('review.spending.inAll', { amount: amountOf(category) })
+            : t('review.spending.nothing'),
         }))
-      : largest.map(({ category, amount, share }) => ({
+      : largest.map(({ category, share }) => ({
           category,
-          value: format.money(amount, currency),
+          value: amountOf(category),
           note: format.percent(share),
         }));
 

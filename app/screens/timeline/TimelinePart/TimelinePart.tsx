@@ -109,7 +109,6 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
         title={t(day ? 'timeline.emptyDay' : 'timeline.emptyTitle')}
         hint={day ? undefined : t('timeline.emptyHint')}>
         <Button
-          kind="accent"
           label={t('timeline.addCost')}
           onPress={() => navigation.navigate('CostEditor', { draft })}
         />

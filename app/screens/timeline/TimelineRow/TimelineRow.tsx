@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { ListHeading, Row } from '@components';
-import { inPaidCurrency } from '@domain/reports/spending';
+import type { LifeEvent } from '@domain/entities/event';
+import { eventTotal, inPaidCurrency } from '@domain/reports/spending';
 import { useFormat } from '@hooks/useFormat';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
 
 import { CostRow } from '../../costs/CostRow/CostRow';
 import { EventRow } from '../../events/EventRow/EventRow';
@@ -14,7 +17,18 @@ import { CheckInRow } from '../../goals/CheckInRow/CheckInRow';
 import { progressText } from '../../goals/words';
 import type { ListRow } from './rows';
 
+type EventShareProps = { event: LifeEvent };
+
 type TimelineRowProps = { row: ListRow };
+
+/** Your share of an event, as every other figure in the timeline is. */
+const EventShare = ({ event }: EventShareProps): ReactNode => {
+  const share = eventTotal(useLedger(), useViewer(), event);
+  const { total } = useFormat();
+  return (
+    <EventRow event={event} value={share.isShared ? total(share) : undefined} />
+  );
+};
 
 export const TimelineRow = ({ row }: TimelineRowProps): ReactNode => {
   const { t } = useTranslation();
@@ -33,7 +47,7 @@ export const TimelineRow = ({ row }: TimelineRowProps): ReactNode => {
       );
     }
     case 'event':
-      return <EventRow event={row.event} />;
+      return <EventShare event={row.event} />;
     case 'cost': {
       const { cost, mine: amount, currency, approximate } = row.line;
       return <CostRow cost={cost} part={{ amount, currency, approximate }} />;
