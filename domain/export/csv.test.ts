@@ -126,3 +126,23 @@ it('applies no range to records that have no date', () => {
     'costs_from-2027-05-01_to-2027-05-31.csv',
   );
 });
+
+it.each([ALL, { from: '1900-01-01', to: null }])(
+  'leaves out the successors that the app hides, within %j',
+  range => {
+    const open = aRecord('tasks');
+    const done = aRecord('tasks', { doneAt: open.dueAt });
+    const after = ({ id }, fields = {}) =>
+      aRecord('tasks', {
+        previousId: id,
+        updatedAt: '1970-01-01T00:00:00.001Z',
+        ...fields,
+      });
+    const shown = [open, done, after(done)];
+    const hidden = [after(open), after(done, { skipped: true })];
+    const ids = rows => rows.map(row => row.id).sort();
+    expect(ids(read('tasks', [...shown, ...hidden], range))).toEqual(
+      ids(shown),
+    );
+  },
+);

@@ -8,6 +8,7 @@ import {
   type Entity,
 } from '../entities';
 import type { Cost } from '../entities/cost';
+import type { Task } from '../entities/task';
 import { isLocked } from '../ledger/links';
 import {
   allRows,
@@ -18,6 +19,7 @@ import {
 } from '../ledger/table';
 import { LIMITS } from '../limits';
 import { toDecimal } from '../money/currency';
+import { isVisible } from '../tasks/outcome';
 
 /** Both ends are included, and either may be left open. */
 export type ExportRange = { from: Day | null; to: Day | null };
@@ -63,8 +65,8 @@ const cellOf = (ledger: Ledger, column: string, value: unknown): unknown => {
 export const hasDates = (entity: Entity): boolean =>
   ENTITIES[entity].dateField !== null;
 
-/** What an export holds, in no set order. A range does not bound an entity without dates. */
-export const recordsToExport = (
+/** A range does not bound an entity without dates. */
+const recordsWithin = (
   ledger: Ledger,
   entity: Entity,
   { from, to }: ExportRange,
@@ -75,6 +77,16 @@ export const recordsToExport = (
         to: to ?? `${LIMITS.lastYear}-12-31`,
       })
     : allRows(ledger[entity] as Table<AnyRecord>);
+
+/** What an export holds, in no set order: the records that the user can see in the app. */
+export const recordsToExport = (
+  ledger: Ledger,
+  entity: Entity,
+  range: ExportRange,
+): readonly AnyRecord[] =>
+  recordsWithin(ledger, entity, range).filter(
+    record => entity !== 'tasks' || isVisible(ledger.tasks, record as Task),
+  );
 
 /** One entity as RFC 4180 text with a BOM, oldest record first. */
 export const toCsv = (
