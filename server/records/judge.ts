@@ -1,10 +1,10 @@
-import { checkRecord, ENTITIES } from '@domain/entities';
+import { ENTITIES } from '@domain/entities';
 import type { Problem } from '@domain/entities/problems';
 import type { ChangeResult, RejectionReason } from '@domain/sync/wire';
 
 import type { Batch } from './batch';
 import type { Edit } from './edit';
-import { completed, policyOf } from './policies';
+import { checkSent, policyOf } from './policies';
 import {
   latestOf,
   MAX_AHEAD_MS,
@@ -168,7 +168,7 @@ export const judge = (batch: Batch, edit: Edit, moment: Moment): Verdict => {
     ownerId,
     updatedAt,
   };
-  const checked = values && checkRecord(entity, completed(entity, values));
+  const checked = values && checkSent(entity, values);
   if (checked && !checked.ok) {
     return malformed(checked.problems[0]);
   }

@@ -5,7 +5,6 @@ import { z } from 'zod';
 
 import {
   type AnyRecord,
-  checkRecord,
   ENTITIES,
   type Entity,
   ENTITY_PATHS,
@@ -19,7 +18,7 @@ import { invalid, notFound, Refusal } from '../http/errors';
 import { route } from '../http/route';
 import { editSchema } from './edit';
 import type { Verdict } from './judge';
-import { completed } from './policies';
+import { checkSent } from './policies';
 import { listRecords, readStored } from './read';
 import { copyFor, isSeenBy } from './stored';
 import { writeEdits } from './write';
@@ -66,14 +65,11 @@ const entityRoutes = (
   /** Sending the same PUT twice gives the same answer. */
   const isRepeat = (body: object, copy: AnyRecord): boolean => {
     const { ownerId } = copy;
-    const sent = checkRecord(
-      entity,
-      completed(entity, {
-        ...body,
-        id: copy.id,
-        ownerId,
-      }),
-    );
+    const sent = checkSent(entity, {
+      ...body,
+      id: copy.id,
+      ownerId,
+    });
     return sent.ok && isDeepStrictEqual({ ...sent.record }, { ...copy });
   };
 

@@ -1,4 +1,9 @@
-import type { Entity } from '@domain/entities';
+import {
+  type Checked,
+  checkRecord,
+  type Entity,
+  type RecordOf,
+} from '@domain/entities';
 
 import { costs } from './costs';
 import { events } from './events';
@@ -17,7 +22,21 @@ export const policyOf = <E extends Entity>(entity: E): Policy<E> =>
   POLICIES[entity] ?? {};
 
 /** A record's values, with what a caller may leave out filled in. */
-export const completed = (
+const completed = (
   entity: Entity,
   values: Record<string, unknown>,
 ): Record<string, unknown> => policyOf(entity).complete?.(values) ?? values;
+
+const withoutNulls = (values: object): Record<string, unknown> =>
+  JSON.parse(JSON.stringify(values, (_, value) => value ?? undefined));
+
+/** Checks a record as a caller sent it. Null for an unused field reads as leaving it out. */
+export const checkSent = <E extends Entity>(
+  entity: E,
+  values: Record<string, unknown>,
+): Checked<RecordOf<E>> => {
+  const checked = checkRecord(entity, completed(entity, values));
+  return checked.ok
+    ? checked
+    : checkRecord(entity, completed(entity, withoutNulls(values)));
+};
