@@ -12,7 +12,10 @@ const TARGETS = {
     await rm(outdir, { recursive: true, force: true });
     await build({
       absWorkingDir: root,
-      entryPoints: ['server/cli.ts'],
+      entryPoints: {
+        cli: 'server/cli.ts',
+        reader: 'server/receipts/reader.ts',
+      },
       tsconfig: 'server/tsconfig.json',
       outdir,
       bundle: true,

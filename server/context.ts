@@ -6,6 +6,7 @@ import type { Database } from './database/database';
 import { migrate } from './database/migrate';
 import { openDatabase } from './database/open';
 import { ensureSettings, readSecret } from './database/settings';
+import { readApart, type ReadPhoto } from './receipts/readApart';
 
 /** What every route and command works with. */
 export type Context = Database & {
@@ -14,6 +15,7 @@ export type Context = Database & {
   now: () => number;
   signingKey: webcrypto.CryptoKey;
   platformKeys: PlatformKeys;
+  readPhoto: ReadPhoto;
 };
 
 export const createContext = async (
@@ -36,6 +38,7 @@ export const createContext = async (
     now,
     signingKey,
     platformKeys: publishedKeys(),
+    readPhoto: readApart,
   };
 };
 

@@ -139,3 +139,23 @@ it('clears the device when the account is deleted, and not before', async () => 
   expect(storedText()).not.toContain(user.email);
   expect(phone.state().session.userId).toBeNull();
 });
+
+it('clears the device when the account was deleted on another', async () => {
+  await phone.add('costs');
+  await phone.sync();
+  await phone.add('costs');
+  await user.call('DELETE', '/account');
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'accountDeleted' });
+  expect([...phone.keys.map.keys()]).toEqual(['session']);
+  expect(storedText()).not.toContain(user.email);
+});
+
+it('erases nothing when a restore has taken the account away', async () => {
+  const backup = await server.backup();
+  const late = await phoneOf(server, await server.register());
+  await late.add('costs', { note: 'kept' });
+  await late.sync();
+  await server.restore(backup);
+  await expect(late.sync()).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(JSON.stringify([...late.keys.map])).toContain('kept');
+});

@@ -52,6 +52,18 @@ export const createSessions = (
       await flush();
     });
 
+  /** Removes all of an account from the device, unsent edits included. */
+  const forget = (session: SessionState): Promise<void> =>
+    inTurn(async () => {
+      const clear = [prefixOf(session) as string];
+      await storage.write({ entries: new Map(), clear });
+      if (store.getState().session === session) {
+        const closed = { ...session, email: '', userId: null };
+        store.dispatch(opened(await disk.open(closed)));
+        await flush();
+      }
+    });
+
   const connect = (): Connection => {
     const { session } = store.getState();
     const prefix = prefixOf(session);
@@ -61,8 +73,9 @@ export const createSessions = (
     if (connection?.session !== session) {
       const keyring = createKeyring(storage, prefix);
       const onEnded = (): Promise<void> => close(session, [], true);
+      const onDeleted = (): Promise<void> => forget(session);
       const { server } = session;
-      const client = createClient({ api, server, keyring, onEnded });
+      const client = createClient({ api, server, keyring, onEnded, onDeleted });
       connection = { session, keyring, client };
     }
     return connection;
@@ -117,13 +130,7 @@ export const createSessions = (
     deleteAccount: async () => {
       const { session, client } = connect();
       await client({ method: 'DELETE', path: '/account' });
-      await inTurn(async () => {
-        const clear = [prefixOf(session) as string];
-        await storage.write({ entries: new Map(), clear });
-        const closed = { ...session, email: '', userId: null };
-        store.dispatch(opened(await disk.open(closed)));
-        await flush();
-      });
+      await forget(session);
     },
 
     reload: () =>

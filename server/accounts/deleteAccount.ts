@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { unlink } from '../partner/links';
 import { withPair } from '../records/pair';
+import { orphanSessions } from './sessions';
 
 /** Records, images, sessions, invites and platform identities go with the user's row. */
 export const deleteAccount = async (
@@ -9,6 +10,7 @@ export const deleteAccount = async (
 ): Promise<void> => {
   await withPair(context, userId, async pair => {
     await unlink(pair);
+    await orphanSessions({ ...context, db: pair.db }, userId);
     await pair.db.deleteFrom('users').where('id', '=', userId).execute();
   });
   await context.scrub();

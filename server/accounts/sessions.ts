@@ -5,6 +5,8 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { Grant } from '@domain/sync/wire';
 
 import type { Context } from '../context';
+import type { Db } from '../database/tables';
+import { Refusal } from '../http/errors';
 import { readUser, unauthorized } from './users';
 
 const ACCESS_MS = 60 * 60_000;
@@ -65,6 +67,16 @@ export const startSession = async (
   return grantOf(context, session, token);
 };
 
+/** An unknown token may only be newer than a restored backup, so it never reads as a deletion. */
+const refusalFor = async (db: Db, hash: string): Promise<Refusal> =>
+  (await db
+    .selectFrom('orphan_tokens')
+    .select('token_hash')
+    .where('token_hash', '=', hash)
+    .executeTakeFirst())
+    ? new Refusal(401, 'accountDeleted', 'This account has been deleted')
+    : unauthorized();
+
 /** A refresh token works until its successor has been used. */
 export const refreshSession = async (
   context: Context,
@@ -82,8 +94,36 @@ export const refreshSession = async (
     .where(eb => eb('token_hash', '=', hash).or('previous_hash', '=', hash))
     .where('expires_at', '>', context.now())
     .returning(['id', 'user_id'])
-    .executeTakeFirstOrThrow(unauthorized);
+    .executeTakeFirst();
+  if (!session) {
+    throw await refusalFor(context.db, hash);
+  }
   return grantOf(context, session, successor);
+};
+
+/** Remembers an account's refresh tokens past its deletion, so that its devices can be told. */
+export const orphanSessions = async (
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  userId: string,
+): Promise<void> => {
+  await db
+    .deleteFrom('orphan_tokens')
+    .where('expires_at', '<=', now())
+    .execute();
+  for (const column of ['token_hash', 'previous_hash'] as const) {
+    await db
+      .insertInto('orphan_tokens')
+      .columns(['token_hash', 'expires_at'])
+      .expression(
+        db
+          .selectFrom('sessions')
+          .select([column, 'expires_at'])
+          .where('user_id', '=', userId)
+          .where(column, 'is not', null),
+      )
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
 };
 
 export const endSession = async (

@@ -1,9 +1,10 @@
 import { Migrator } from 'kysely';
 
 import { initial } from './migrations/0001-initial';
+import { leftovers } from './migrations/0002-leftovers';
 import type { Db } from './tables';
 
-const MIGRATIONS = { '0001-initial': initial };
+const MIGRATIONS = { '0001-initial': initial, '0002-leftovers': leftovers };
 
 export const migrate = async (db: Db): Promise<void> => {
   const { error } = await new Migrator({

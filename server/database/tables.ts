@@ -71,6 +71,10 @@ export type Tables = {
     bytes: Buffer;
     created_at: Instant;
   };
+  /** Images that no cost holds, and when that was first seen. */
+  loose_media: { path: string; since: Instant };
+  /** Refresh tokens whose account was deleted. They name no one. */
+  orphan_tokens: { token_hash: string; expires_at: Instant };
   catalogue: { code: string; name: string; brand: string; category: string };
   counters: { key: string; uses: number; expires_at: Instant };
 };

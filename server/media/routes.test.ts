@@ -105,3 +105,21 @@ it('shows nothing to a stranger who names the path in a cost', async () => {
   expect(await statusFor(stranger, path)).toBe(404);
   expect(await statusFor(server, path)).toBe(401);
 });
+
+it("bounds each account's photos, and still takes a repeat", async () => {
+  const small = await startServer({ env: { PHOTO_QUOTA_MB: '1' } });
+  try {
+    const user = await small.register();
+    const photo = Buffer.concat([png], 600_000);
+    const query = `?id=${randomUUID()}`;
+    expect((await upload(user, photo, query)).status).toBe(200);
+    expect(await upload(user, photo)).toMatchObject({
+      status: 413,
+      body: { error: 'photosFull', message: expect.stringContaining('1 MB') },
+    });
+    expect((await upload(user, photo, query)).status).toBe(200);
+    expect((await upload(await small.register(), photo)).status).toBe(200);
+  } finally {
+    await small.close();
+  }
+});

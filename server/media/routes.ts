@@ -12,7 +12,8 @@ import type { Context } from '../context';
 import { Refusal } from '../http/errors';
 import { route } from '../http/route';
 import { checkImage } from './images';
-import { readImage } from './stored';
+import { readImage, storeImage } from './stored';
+import { keepSweeping } from './sweep';
 
 const noFile = (): Refusal =>
   new Refusal(
@@ -37,8 +38,9 @@ const receiveFile = async (request: FastifyRequest): Promise<Buffer> => {
 
 export const mediaRoutes = async (
   app: FastifyInstance,
-  { db, now }: Context,
+  context: Context,
 ): Promise<void> => {
+  keepSweeping(app, context);
   await app.register(multipart, {
     limits: { fileSize: LIMITS.imageBytes, parts: 8, fieldSize: 1024 },
   });
@@ -54,17 +56,13 @@ export const mediaRoutes = async (
     handler: async ({ query, userId, request }) => {
       const bytes = await receiveFile(request);
       const path = photoPathOf(userId, query.id ?? randomUUID());
-      await db
-        .insertInto('media')
-        .values({
-          path,
-          owner_id: userId,
-          content_type: await checkImage(bytes),
-          bytes,
-          created_at: now(),
-        })
-        .onConflict(conflict => conflict.column('path').doNothing())
-        .execute();
+      await storeImage(context, {
+        path,
+        owner_id: userId,
+        content_type: await checkImage(bytes),
+        bytes,
+        created_at: context.now(),
+      });
       return { path };
     },
   });
@@ -77,7 +75,7 @@ export const mediaRoutes = async (
     produces: 'image/*',
     answer: z.file(),
     handler: async ({ params, userId, reply }) => {
-      const image = await readImage(db, userId, params.path);
+      const image = await readImage(context.db, userId, params.path);
       reply
         .type(image.content_type)
         .header('content-security-policy', "default-src 'none'; sandbox");

@@ -1,6 +1,10 @@
+import { sql } from 'kysely';
+
+import type { Context } from '../context';
 import type { Db, Tables } from '../database/tables';
 import { Refusal } from '../http/errors';
 import { maySeeImage } from '../records/images';
+import { withPair } from '../records/pair';
 
 const PATH = /^[\w-]+$/;
 
@@ -22,3 +26,30 @@ export const readImage = async (
   }
   return image;
 };
+
+/** Stores an image within its owner's quota. A repeat stores nothing. */
+export const storeImage = (
+  context: Context,
+  image: Tables['media'],
+): Promise<void> =>
+  withPair(context, image.owner_id, async ({ db }) => {
+    const quota = context.config.PHOTO_QUOTA_MB;
+    const { used } = await db
+      .selectFrom('media')
+      .select(sql<number>`coalesce(sum(length(bytes)), 0)`.as('used'))
+      .where('owner_id', '=', image.owner_id)
+      .where('path', '!=', image.path)
+      .executeTakeFirstOrThrow();
+    if (used + image.bytes.length > quota * 2 ** 20) {
+      throw new Refusal(
+        413,
+        'photosFull',
+        `An account's photos can take ${quota} MB at most`,
+      );
+    }
+    await db
+      .insertInto('media')
+      .values(image)
+      .onConflict(conflict => conflict.column('path').doNothing())
+      .execute();
+  });

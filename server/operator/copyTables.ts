@@ -6,11 +6,15 @@ type Plan = { key: string[]; rowsAtOnce?: number };
 
 type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
 
-/** Parents come first. The signing secret, the epoch and the limits' counters stay with their server. */
-const COPIED: Record<Exclude<keyof Tables, 'settings' | 'counters'>, Plan> = {
+/** The signing secret, the epoch and the limits' counters stay with their server. A loose image's time starts again. */
+type LeftOut = 'settings' | 'counters' | 'loose_media';
+
+/** Parents come first. */
+const COPIED: Record<Exclude<keyof Tables, LeftOut>, Plan> = {
   users: { key: ['id'] },
   identities: { key: ['platform', 'subject'] },
   sessions: { key: ['id'] },
+  orphan_tokens: { key: ['token_hash'] },
   invites: { key: ['code'] },
   records: { key: ['id', 'entity'] },
   withdrawals: { key: ['id', 'entity', 'user_id'] },

@@ -5,7 +5,10 @@ import sharp from 'sharp';
 
 import { startModel } from '../ai/testing/standIn';
 import { aBlankImage, upload } from '../media/testing';
-import { startServer } from '../testing';
+import { PASSWORD, startServer } from '../testing';
+import { callerOf, clientOf } from '../testing/client';
+import { spawnServer } from '../testing/command';
+import { createStorage } from '../testing/storage';
 import { readWithOcr } from './ocr';
 
 const [ENGLISH, JAPANESE] = ['english', 'japanese'].map(name =>
@@ -100,6 +103,23 @@ describe('with no model', () => {
     stop.abort();
     await expect(reading).rejects.toThrow(/abort/i);
   });
+});
+
+it('is read by the real command, in a process of its own', async () => {
+  const storage = await createStorage();
+  const { url, stop } = await spawnServer(storage.env);
+  try {
+    const { body: grant } = await callerOf(url)('POST', '/auth/register', {
+      email: 'you@example.com',
+      password: PASSWORD,
+    });
+    const user = clientOf(url, grant);
+    await user.call('POST', '/subscription');
+    expect((await read(ENGLISH, {}, user)).body.amount).toBe(CAFE.amount);
+  } finally {
+    await stop('SIGTERM');
+    await storage.remove();
+  }
 });
 
 describe('with a model', () => {

@@ -41,8 +41,7 @@ export const receiptRoutes = (app: FastifyInstance, context: Context): void => {
       if (hasModel(context)) {
         return readWithModel(context, userId, bytes, hints);
       }
-      const { readWithOcr } = await import('./ocr');
-      return inTurn(signal => readWithOcr(bytes, hints, signal));
+      return inTurn(signal => context.readPhoto(bytes, hints, signal));
     },
   });
 };

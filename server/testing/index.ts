@@ -40,6 +40,9 @@ export const startServer = async (options = {}) => {
   const context = {
     ...(await createContext(config, database, now)),
     platformKeys: { apple: noKeys, google: noKeys, ...options.platformKeys },
+    // A process of its own could not load the TypeScript source.
+    readPhoto: async (...args) =>
+      (await import('../receipts/ocr')).readWithOcr(...args),
   };
   const logs = [];
   const app = await buildApp(context, {

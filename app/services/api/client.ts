@@ -1,6 +1,6 @@
 import type { Grant } from '@domain/sync/wire';
 
-import { isUnauthorized, signedOut } from './errors';
+import { type ApiError, isUnauthorized, signedOut } from './errors';
 import type { Api, Call } from './transport';
 
 export type Tokens = Pick<Grant, 'accessToken' | 'refreshToken'>;
@@ -19,6 +19,8 @@ type ClientOptions = {
   keyring: Keyring;
   /** The server has refused the refresh token, or it is gone. */
   onEnded: () => Promise<void>;
+  /** The server has said that the account no longer exists. */
+  onDeleted: () => Promise<void>;
 };
 
 /** Calls with the bearer token. One refresh serves every call that got a 401. */
@@ -27,6 +29,7 @@ export const createClient = ({
   server,
   keyring,
   onEnded,
+  onDeleted,
 }: ClientOptions): Client => {
   let renewal: Promise<Tokens> | null = null;
 
@@ -54,6 +57,10 @@ export const createClient = ({
       return { accessToken, refreshToken };
     } catch (error) {
       if (!isUnauthorized(error)) {
+        throw error;
+      }
+      if ((error as ApiError).code === 'accountDeleted') {
+        await onDeleted();
         throw error;
       }
       // Another browser tab may have spent the token meanwhile.

@@ -26,6 +26,7 @@ export const receipts = {
       'The receipt could not be read. The photo is attached, so you can enter the cost yourself.',
     limit:
       'You have reached today’s limit for AI. The photo is attached, so you can enter the cost yourself.',
+    full: 'Your server has no room for more of your photos: ask whoever runs it. This one stays on your device, and you can enter the cost yourself.',
     notAnImage:
       'That file is not a readable image. Choose a JPEG or PNG photo.',
     tooLarge: 'That image is over 10 MB. Choose a smaller one.',

@@ -18,7 +18,7 @@ type ReadFields = Partial<Pick<Cost, keyof ReceiptDraft>>;
 export type OnRead = (fields: ReadFields & Pick<Cost, 'imagePath'>) => void;
 
 type Reading = 'read' | 'noAmount' | 'noDate' | 'nothing';
-type Failure = 'offline' | 'timeout' | 'limit' | 'failed';
+type Failure = 'offline' | 'timeout' | 'limit' | 'full' | 'failed';
 type Refusal = PickProblem | 'tooLarge' | 'notStored';
 
 export type Status = Reading | Failure | Refusal | 'reading';
@@ -43,6 +43,9 @@ const failureOf = ({ kind, code }: ApiError): Failure => {
   }
   if (kind === 'timeout' || code === 'aiTimeout') {
     return 'timeout';
+  }
+  if (code === 'photosFull') {
+    return 'full';
   }
   return code === 'aiLimit' ? 'limit' : 'failed';
 };
