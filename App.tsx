@@ -6,13 +6,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { ErrorBoundary } from '@components';
+import { ErrorBoundary, paperIcon } from '@components';
 import i18next from '@config/i18n';
 import { paperThemeOf } from '@config/paperTheme';
 import { hideSplash } from '@libs/splash';
 import { Routes } from '@routes/Routes';
 import type { Phone } from '@store/phone';
 import { StoreProvider } from '@store/StoreProvider';
+
+const PAPER_SETTINGS = { icon: paperIcon };
 
 type AppProps = {
   /** Stands in for this device's own store. */
@@ -26,7 +28,7 @@ export const App = ({ phone }: AppProps): ReactNode => {
   return (
     <GestureHandlerRootView>
       <I18nextProvider i18n={i18next}>
-        <PaperProvider theme={paperTheme}>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           <StatusBar
             barStyle={theme.isDark ? 'light-content' : 'dark-content'}
           />

@@ -86,6 +86,13 @@ for (const [name, { width, textScale, ...options }] of Object.entries(
       await goTo(page, route, record ? { id: record.id } : PARAMS[route]);
       await inspect(route);
     }
+    await goTo(page, 'EventEditor');
+    const pickers = page.getByRole('button', { name: /^(Start|開始).*: / });
+    for (const index of [0, 1]) {
+      await pickers.nth(index).click();
+      await inspect(`picker-${index}`);
+      await page.keyboard.press('Escape');
+    }
     expect(faults).toEqual([]);
   });
 }

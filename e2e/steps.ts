@@ -55,12 +55,8 @@ export const syncNow = async page => {
 
 /** Types a day, `2027-01-10`, into the calendar that a control opens. */
 export const pickDay = async (page, control, day) => {
-  const [year, month, date] = day.split('-');
   await control.click();
-  await page.getByRole('button', { name: 'Type in date' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('textbox')
-    .fill(`${month}/${date}/${year}`);
+  await page.getByRole('dialog').getByRole('textbox').fill(day);
+  await button(page, 'OK').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 };

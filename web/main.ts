@@ -3,7 +3,6 @@ import '@config/theme';
 import { AppRegistry, type RootTag } from 'react-native';
 
 import ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url';
-import materialIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
 import { enableScreens } from 'react-native-screens';
 
 import { language } from '@config/locale';
@@ -14,9 +13,6 @@ import { App } from '../App';
 enableScreens();
 document.documentElement.lang = language;
 document.fonts.add(new FontFace('Ionicons', `url(${ionicons})`));
-document.fonts.add(
-  new FontFace('MaterialDesignIcons', `url(${materialIcons})`),
-);
 
 AppRegistry.registerComponent('App', () => App);
 AppRegistry.runApplication('App', {

@@ -5,6 +5,7 @@ import {
   type Month,
   type Weekday,
 } from '@domain/dates/days';
+import { timeAt } from '@domain/dates/typed';
 import { digitsOf, type Money } from '@domain/money/currency';
 
 import i18next from './i18n';
@@ -51,6 +52,7 @@ const month = dates({ year: 'numeric', month: 'long' });
 const monthName = dates({ month: 'long' });
 const monthShort = dates({ month: 'short' });
 const clock = dates({ hour: 'numeric', minute: '2-digit' });
+const hour = dates({ hour: 'numeric' });
 const weekdays = {
   long: dates({ weekday: 'long' }),
   short: dates({ weekday: 'short' }),
@@ -152,6 +154,11 @@ export const format = {
     monthShort(`${value.slice(0, 7)}-01`),
   /** From `HH:mm`. */
   time: (time: string): string => clock(`${A_SUNDAY}T${time}:00Z`),
+  /** `3pm`, or `15` where the clock has 24 hours. */
+  hour: (hours: number): string =>
+    hour(`${A_SUNDAY}T${timeAt(hours, 0)}:00Z`)
+      .replace(/\s/g, '')
+      .toLowerCase(),
   weekday: (weekday: Weekday, width: keyof typeof weekdays = 'long'): string =>
     weekdays[width](addDays(A_SUNDAY, weekday)),
 };

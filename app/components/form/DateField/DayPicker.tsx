@@ -1,7 +1,9 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
+import { View } from 'react-native';
 
+import { useTranslation } from 'react-i18next';
 import {
-  DatePickerModal,
+  Calendar,
   en,
   ja,
   registerTranslation,
@@ -14,7 +16,12 @@ import {
   localInstant,
   type Weekday,
 } from '@domain/dates/days';
+import { readDay } from '@domain/dates/typed';
 import { LIMITS } from '@domain/limits';
+
+import { Sheet } from '../../Sheet/Sheet';
+import { TypedChoice } from '../TypedChoice/TypedChoice';
+import { styles } from './styles';
 
 registerTranslation(dateLocale, { en, ja }[language]);
 
@@ -34,29 +41,38 @@ export const DayPicker = ({
   onChange,
   onClose,
 }: DayPickerProps): ReactNode => {
+  const { t } = useTranslation();
   const weekStart = useContext(WeekStartContext);
+  const [text, setText] = useState(value ?? '');
 
-  const handlePick = ({ date }: { date?: Date }): void => {
-    if (date) {
-      onChange(localDay(date));
-    }
+  const handleChoose = (day: Day): void => {
     onClose();
+    onChange(day);
   };
 
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      label={label}
-      locale={dateLocale}
-      date={value ? localInstant(value, '12:00') : undefined}
-      startYear={LIMITS.firstYear}
-      endYear={LIMITS.lastYear}
-      startWeekOnMonday={weekStart === 1}
-      presentationStyle="pageSheet"
-      onChange={handlePick}
-      onConfirm={handlePick}
-      onDismiss={onClose}
-    />
+    <Sheet visible scroll={false} title={label} onClose={onClose}>
+      <View style={styles.typed}>
+        <TypedChoice
+          label={t('common.typeDay')}
+          text={text}
+          onText={setText}
+          read={readDay}
+          error={t('common.badDay', LIMITS)}
+          onChoose={handleChoose}
+        />
+      </View>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          locale={dateLocale}
+          date={value ? localInstant(value, '12:00') : undefined}
+          startYear={LIMITS.firstYear}
+          endYear={LIMITS.lastYear}
+          startWeekOnMonday={weekStart === 1}
+          onChange={({ date }) => date && handleChoose(localDay(date))}
+        />
+      </View>
+    </Sheet>
   );
 };

@@ -1,13 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
-
 import { format } from '@config/format';
-import { dateLocale } from '@config/locale';
 
 import type { FieldProps } from '../Field/Field';
 import { PickerField } from '../PickerField/PickerField';
+import { TimePicker } from './TimePicker';
 
 type TimeFieldProps = FieldProps & {
   label: string;
@@ -19,16 +16,12 @@ type TimeFieldProps = FieldProps & {
   placeholder?: string;
 };
 
-const pad = (value: number): string => String(value).padStart(2, '0');
-
 export const TimeField = ({
   value,
   onChange,
   ...field
 }: TimeFieldProps): ReactNode => {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [hours, minutes] = (value ?? '09:00').split(':').map(Number);
 
   return (
     <PickerField
@@ -37,19 +30,11 @@ export const TimeField = ({
       text={value ? format.time(value) : null}
       onPress={() => setIsOpen(true)}>
       {isOpen && (
-        <TimePickerModal
-          visible
+        <TimePicker
           label={field.label}
-          locale={dateLocale}
-          hours={hours}
-          minutes={minutes}
-          cancelLabel={t('common.cancel')}
-          confirmLabel={t('common.ok')}
-          onDismiss={() => setIsOpen(false)}
-          onConfirm={picked => {
-            setIsOpen(false);
-            onChange(`${pad(picked.hours % 24)}:${pad(picked.minutes)}`);
-          }}
+          value={value ?? '09:00'}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
         />
       )}
     </PickerField>

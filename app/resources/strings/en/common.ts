@@ -17,6 +17,12 @@ export const common = {
   noMatches: 'Nothing matches',
   clearField: 'Clear {{name}}',
   removeNamed: 'Remove {{name}}',
+  typeDay: 'Year-month-day',
+  badDay:
+    'Enter a real date with the year first, such as 2027-01-31, from {{firstYear}} to {{lastYear}}',
+  typeTime: 'Time',
+  hour: 'Hour',
+  minute: 'Minute',
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',

@@ -19,6 +19,12 @@ export const common: typeof english = {
   noMatches: '一致するものがありません',
   clearField: '{{name}}をクリア',
   removeNamed: '{{name}}を削除',
+  typeDay: '年-月-日',
+  badDay:
+    '2027-01-31 のように、{{firstYear}}年から{{lastYear}}年までの日付を入力してください',
+  typeTime: '時刻',
+  hour: '時',
+  minute: '分',
   today: '今日',
   yesterday: '昨日',
   tomorrow: '明日',
