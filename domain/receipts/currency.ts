@@ -4,6 +4,8 @@ import { Tally } from './tally';
 
 const SIGNS: [RegExp, string][] = [
   [/\bRM ?\d+\. ?\d|\.\d\d ?RM\b|\(RM\)|(Tax|Amount|Price|[AP]M) RM$/, 'MYR'],
+  [/\bS[DO]N\W{0,2}BH[DO]\b/i, 'MYR'],
+  [/\bPTE\W{0,2}LTD\b/i, 'SGD'],
   [/€ ?\d+[.,]\d\d|\d[.,]\d\d ?€/, 'EUR'],
   [/(^|\s)£ ?\d+[.,]\d\d\b/, 'GBP'],
   [/₹ ?\d/, 'INR'],
@@ -63,7 +65,8 @@ export const printedCurrency = (
     const code = markOn(line, hints);
     if (code && !(hasCents && digitsOf(code) === 0)) {
       const isTelling =
-        code === hints.currency || /total|amount|due|計|\(\w+\)/i.test(line);
+        code === hints.currency ||
+        /total|amount|due|計|bhd|pte|\(\w+\)/i.test(line);
       tally.add(code, isTelling ? 2 : 1);
     }
   }

@@ -1,52 +1,18 @@
-import { type Figure, figureOn, hasDecimals } from './figures';
-import { type Role, roleOf } from './roles';
+import { hasDecimals } from './figures';
+import type { Role } from './roles';
+import { isTotal, ROUNDING, type Row, rowsOf } from './rows';
 import { Tally } from './tally';
-
-type Row = Figure & { role: Role };
-
-/** Cash rounding moves a total by less than this many minor units. */
-const ROUNDING = 10;
 
 const WEIGHTS = {
   lastTotal: 4,
   earlierTotal: 1,
+  disputedTotal: 2.5,
   loneSubtotal: 2,
   paidLessChange: 3,
   paidExactly: 2,
   addsUp: 2,
   repeated: 0.5,
   impossible: -3,
-};
-
-const NEGATIVE = / -[$€£¥]?\d[\d.,]*$/;
-
-const isTotal = ({ role }: Row): boolean => role === 'total' || role === 'due';
-
-const rowsOf = (lines: string[], digits: number, decimals: boolean): Row[] => {
-  const rows: Row[] = [];
-  let isInTaxTable = false;
-  lines.forEach((line, index) => {
-    let role = roleOf(line);
-    isInTaxTable ||= role === 'taxTable' && rows.some(isTotal);
-    // A figure in large type often lands on a line of its own, below its label.
-    const next = lines[index + 1] ?? '';
-    const isAlone = role !== 'item' && /^\D{0,4}\d[\d,. ]*\D{0,3}$/.test(next);
-    const figure =
-      figureOn(line, digits, decimals) ??
-      (isAlone ? figureOn(next, digits, decimals) : null);
-    if (figure) {
-      if (role === 'rounding' && figure.value >= 100 && !figure.isBlurred) {
-        role = 'due';
-      }
-      const isAside = role === 'total' && (isInTaxTable || NEGATIVE.test(line));
-      rows.push({ ...figure, role: isAside ? 'aside' : role });
-    }
-  });
-  // A card slip or an online order may name only what was paid.
-  const isSlip = !rows.some(row => isTotal(row) || row.role === 'change');
-  return rows.map(row =>
-    row.role === 'paid' ? { ...row, role: isSlip ? 'total' : 'tendered' } : row,
-  );
 };
 
 const valuesOf = (rows: Row[], role: Role): number[] =>
@@ -69,14 +35,52 @@ const totalsOf = (rows: Row[]): Row[] => {
     .filter(row => row.value > 0);
 };
 
+/** Adds the last total where it is lost or not printed, but the payment matches what follows the one before. */
+const withImpliedTotal = (rows: Row[]): Row[] => {
+  const total = totalsOf(rows).pop();
+  const start = total ? rows.indexOf(total) : rows.length;
+  const end = rows.findIndex(
+    (row, at) => at > start && row.role === 'tendered',
+  );
+  if (!total || end < 0) {
+    return rows;
+  }
+  const between = rows.slice(start, end);
+  const value = rows[end].value - (valuesOf(rows, 'change')[0] ?? 0);
+  const gap = Math.abs(total.value + sum(valuesOf(between, 'added')) - value);
+  const implied: Row = { role: 'due', value, isBlurred: false };
+  return value !== total.value && gap === sum(valuesOf(between, 'rounding'))
+    ? [...rows.slice(0, end), implied, ...rows.slice(end)]
+    : rows;
+};
+
+/** Whether a later total is this one rounded, or with the tax between them added. */
+const leadsTo = (row: Row, later: Row, rows: Row[]): boolean => {
+  const between = rows.slice(rows.indexOf(row), rows.indexOf(later));
+  return [0, sum(valuesOf(between, 'added'))].some(
+    added => Math.abs(row.value + added - later.value) < ROUNDING,
+  );
+};
+
+/** A larger total above the last, with no discount to explain the fall. Other evidence must decide. */
+const rivalOf = (last: Row, totals: Row[], rows: Row[]): Row | undefined =>
+  valuesOf(rows, 'discount').some(Boolean)
+    ? undefined
+    : totals
+        .slice(0, totals.indexOf(last))
+        .filter(row => !row.isBlurred && row.value >= last.value + ROUNDING)
+        .pop();
+
 const weighLabels = (rows: Row[], tally: Tally<number>): void => {
   const totals = totalsOf(rows);
   const final = totals[totals.length - 1];
   const due = totals.filter(row => row.role === 'due').pop();
-  const isRounded = due && Math.abs(due.value - final.value) < ROUNDING;
-  const last = due && !isRounded ? due : final;
+  const last = due && !leadsTo(due, final, rows) ? due : final;
+  const rival = last && rivalOf(last, totals, rows);
   for (const row of totals) {
-    const weight = row === last ? WEIGHTS.lastTotal : WEIGHTS.earlierTotal;
+    const undisputed = row === last ? WEIGHTS.lastTotal : WEIGHTS.earlierTotal;
+    const isDisputed = rival && (row === last || row === rival);
+    const weight = isDisputed ? WEIGHTS.disputedTotal : undisputed;
     tally.add(row.value, row.isBlurred ? weight / 3 : weight);
   }
   const subtotal = valuesOf(rows, 'subtotal').pop();
@@ -162,7 +166,9 @@ export const totalOf = (
   digits: number,
 ): { total: number | null; isFirm: boolean } => {
   const decimals = readings.flat().some(line => hasDecimals(line, digits));
-  const tables = readings.map(lines => rowsOf(lines, digits, decimals));
+  const tables = readings.map(lines =>
+    withImpliedTotal(rowsOf(lines, digits, decimals)),
+  );
   const tally = new Tally<number>();
   for (const rows of tables) {
     weighLabels(rows, tally);
