@@ -19,7 +19,12 @@ const program = new Command('life-organizer')
 program
   .command('serve', { isDefault: true })
   .description('start the server and the browser app')
-  .action(() => withContext(context => serve(context, WEB_ROOT)));
+  .allowExcessArguments()
+  .action((_, { args: [name] }: Command) =>
+    name
+      ? program.error(`There is no command "${name}". --help lists them.`)
+      : withContext(context => serve(context, WEB_ROOT)),
+  );
 
 operatorCommands(program);
 billingCommands(program);

@@ -22,7 +22,13 @@ const settingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// address')
     .optional(),
   /** The addresses of the proxies whose `X-Forwarded-For` is believed. */
-  TRUST_PROXY: list,
+  TRUST_PROXY: list.pipe(
+    z.array(
+      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+        error: 'Expected an address or a range, such as 127.0.0.1',
+      }),
+    ),
+  ),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   REGISTRATION_OPEN: flag(true),
   OPERATOR_CONTACT: z.string().optional(),
@@ -57,7 +63,7 @@ export const readConfig = (env: Record<string, string | undefined>): Config => {
   if (!result.success) {
     throw new Error(
       result.error.issues
-        .map(issue => `${issue.path.join('.')}: ${issue.message}`)
+        .map(issue => `${String(issue.path[0])}: ${issue.message}`)
         .join('\n'),
     );
   }

@@ -47,9 +47,13 @@ export const withContext = async (
   work: (context: Context) => Promise<void>,
 ): Promise<void> => {
   const config = readConfig(process.env);
-  const database = await openDatabase(config);
+  const blameSetting = (error: NodeJS.ErrnoException): never => {
+    const setting = config.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new Error(`${setting}: ${error.message || error.code}`);
+  };
+  const database = await openDatabase(config).catch(blameSetting);
   try {
-    await work(await createContext(config, database));
+    await work(await createContext(config, database).catch(blameSetting));
   } finally {
     await database.db.destroy();
   }

@@ -30,7 +30,7 @@ export const serve = async (
     await app.listen({ host: HOST, port: PORT }).catch(error => {
       throw error.code === 'EADDRINUSE'
         ? new Error(`Port ${PORT} is in use. Set PORT to another one.`)
-        : error;
+        : new Error(`HOST and PORT: ${error.message}`);
     });
     const stopped = stopSignal();
     const url = urlOf(app.server.address() as AddressInfo);

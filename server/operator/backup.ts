@@ -51,6 +51,9 @@ export const backUp = async ({ db }: Context, file: string): Promise<void> => {
 };
 
 const openBackup = async (scratch: string, file: string): Promise<Db> => {
+  if (!existsSync(file)) {
+    throw new Error(`${file} does not exist.`);
+  }
   await copyFile(file, scratch);
   let copy: Db | undefined;
   try {

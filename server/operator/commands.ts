@@ -5,7 +5,11 @@ import type { Command } from 'commander';
 import { setPassword } from '../accounts/setPassword';
 import { findUserByEmail } from '../accounts/users';
 import { withContext } from '../context';
+import type { Db } from '../database/tables';
 import { backUp, restore } from './backup';
+
+const hasAccounts = async (db: Db): Promise<boolean> =>
+  (await db.selectFrom('users').select('id').limit(1).execute()).length > 0;
 
 export const operatorCommands = (program: Command): void => {
   program
@@ -13,6 +17,12 @@ export const operatorCommands = (program: Command): void => {
     .description('write all data to a new file, also while the server runs')
     .action((file: string) =>
       withContext(async context => {
+        // A command that lacks the server's settings finds a new, empty database.
+        if (!(await hasAccounts(context.db))) {
+          throw new Error(
+            'The database holds no accounts, so nothing was backed up. Set DATA_DIR or DATABASE_URL as the server has it.',
+          );
+        }
         await backUp(context, file);
         console.log(`Backed up to ${file}`);
       }),
@@ -24,8 +34,7 @@ export const operatorCommands = (program: Command): void => {
     .option('--replace', 'replace the accounts that the database holds')
     .action((file: string, { replace }: { replace?: true }) =>
       withContext(async context => {
-        const users = context.db.selectFrom('users').select('id').limit(1);
-        if (!replace && (await users.executeTakeFirst())) {
+        if (!replace && (await hasAccounts(context.db))) {
           throw new Error(
             'The database holds accounts. Add --replace to replace all of its data.',
           );

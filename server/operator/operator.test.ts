@@ -1,4 +1,4 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { changeOf, PASSWORD, startServer } from '../testing';
@@ -90,7 +90,9 @@ it('overwrites nothing by mistake', async () => {
   const user = await server.register();
   const cost = await user.put('costs');
   const file = await server.backup();
-  await expect(server.restore(inData('missing'))).rejects.toThrow(/ENOENT/);
+  await expect(server.restore(inData('missing'))).rejects.toThrow(
+    /does not exist/,
+  );
   for (const content of ['', 'not a database '.repeat(100)]) {
     writeFileSync(inData('other'), content);
     await expect(server.restore(inData('other'))).rejects.toThrow(
@@ -188,18 +190,30 @@ it('resets a password and signs out its devices', async () => {
   expect((await user.call('GET', '/account')).status).toBe(401);
 });
 
-it('names a wrong setting, and a port that is taken', async () => {
-  const { env } = server.storage;
-  const [wrong, taken] = await Promise.all([
-    runCommand({ ...env, PORT: 'eighty' }),
-    runCommand({ ...env, PORT: new URL(server.url).port }),
-  ]);
-  expect(wrong).toMatchObject({
-    code: 1,
-    stderr: expect.stringMatching(/^PORT: /),
-  });
-  expect(taken).toMatchObject({
-    code: 1,
-    stderr: expect.stringMatching(/in use/),
-  });
+it.each([
+  [/^PORT: /, () => ({ PORT: 'eighty' })],
+  [/in use/, () => ({ PORT: new URL(server.url).port })],
+  [/^TRUST_PROXY: /, () => ({ TRUST_PROXY: '127.0.0.1,true' })],
+  [/^DATA_DIR: /, () => ({ DATA_DIR: __filename, DATABASE_URL: '' })],
+])('names a wrong setting: %s', async (message, settings) => {
+  expect(
+    await runCommand({ ...server.storage.env, ...settings() }),
+  ).toMatchObject({ code: 1, stderr: expect.stringMatching(message) });
 });
+
+it.each([
+  ['bakup', /no command "bakup"/],
+  ['backup', /no accounts/],
+])(
+  'does not let %s pass for a backup of an empty database',
+  async (name, message) => {
+    const file = inData('copy');
+    expect(
+      await runCommand({ DATA_DIR: inData('wrong') }, name, file),
+    ).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(message),
+    });
+    expect(existsSync(file)).toBe(false);
+  },
+);
