@@ -25,7 +25,7 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
   const project = projectOf(useLedger(), event);
   const days = daysOfEvent(event);
   const isOwn = event.ownerId === me;
-  const times = [event.startAt, event.endAt]
+  const times = [...new Set([event.startAt, event.endAt])]
     .map(moment => format.time(timeOf(moment)))
     .join(' – ');
 
