@@ -211,8 +211,8 @@ test('a rejected edit says what and why, and can be reopened or discarded', asyn
 }) => {
   const event = await partner.put('events', { sharedWith: [owner.id] });
   const today = new Date().toISOString().slice(0, 10);
-  for (const note of ['Taxi', 'Lunch']) {
-    await owner.put('costs', { note, date: today, eventId: event.id });
+  for (const fields of [{ note: 'Taxi' }, { category: 'Lunch' }]) {
+    await owner.put('costs', { ...fields, date: today, eventId: event.id });
   }
   const page = await open(owner);
   await cutSync(page);
@@ -237,10 +237,9 @@ test('a rejected edit says what and why, and can be reopened or discarded', asyn
   await button(page, 'Save').click();
   await expect(text(page, 'Everything is synced').last()).toBeVisible();
   const { records } = (await owner.call('GET', '/costs')).body;
-  expect(records.map(cost => `${cost.note} ${cost.amount}`).sort()).toEqual([
-    'Lunch 1000',
-    'Taxi 4321',
-  ]);
+  expect(
+    records.map(cost => `${cost.note || cost.category} ${cost.amount}`).sort(),
+  ).toEqual(['Lunch 1000', 'Taxi 4321']);
 });
 
 test('currency and week start reach another device', async ({

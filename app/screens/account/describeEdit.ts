@@ -2,6 +2,7 @@ import i18next from 'i18next';
 
 import { format } from '@config/format';
 import { type AnyRecord, dayOfRecord } from '@domain/entities';
+import type { Categories } from '@hooks/useCategories';
 import type { Edit } from '@hooks/useSyncState';
 
 type Description = { title: string; subtitle: string; value?: string };
@@ -27,19 +28,20 @@ const actionOf = ({
 };
 
 /** Says what an unsent edit is, as the props of a Row. */
-export const describeEdit = (edit: Edit): Description => {
+export const describeEdit = (
+  edit: Edit,
+  categories: Categories,
+): Description => {
   const record = edit.change.record ?? edit.removed;
   const entity = i18next.t(`account.sync.entities.${edit.change.entity}`);
   const action = i18next.t(`account.sync.actions.${actionOf(edit)}`, {
     entity,
   });
   const day = record && dayOfRecord(edit.change.entity, record);
+  const cost = record && 'amount' in record ? record : undefined;
   return {
-    title: nameOf(record) ?? entity,
+    title: nameOf(record) ?? (cost ? categories.label(cost.category) : entity),
     subtitle: day ? `${action} · ${format.date(day)}` : action,
-    value:
-      record && 'amount' in record
-        ? format.money(record.amount, record.currency)
-        : undefined,
+    value: cost && format.money(cost.amount, cost.currency),
   };
 };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Stack, Text } from '@components';
+import { useCategories } from '@hooks/useCategories';
 import { refusalText } from '@hooks/useRecordActions';
 import type { Rejection } from '@hooks/useSyncState';
 
@@ -22,7 +23,7 @@ export const RejectedEdit = ({
 }: RejectedEditProps): ReactNode => {
   const { t } = useTranslation();
   const { problem, reason } = rejection;
-  const description = describeEdit(rejection);
+  const description = describeEdit(rejection, useCategories());
   const name = description.title;
 
   return (

@@ -4,6 +4,7 @@ import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListHeading, ListScreen, Row, useFeedback } from '@components';
+import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { type Edit, type Rejection, useUnsentEdits } from '@hooks/useSyncState';
 import type { ScreenProps } from '@routes/types';
@@ -33,6 +34,7 @@ export const SyncStateScreen = ({
   navigation,
 }: ScreenProps<'SyncState'>): ReactNode => {
   const { t } = useTranslation();
+  const categories = useCategories();
   const ledger = useLedger();
   const { confirm, notify } = useFeedback();
   const { waiting, rejected, syncedAt, discard, markReopened } =
@@ -60,7 +62,7 @@ export const SyncStateScreen = ({
       return <ListHeading title={t(`account.sync.${item.key}Heading`)} />;
     }
     if (item.type === 'waiting') {
-      return <Row {...describeEdit(item.edit)} />;
+      return <Row {...describeEdit(item.edit, categories)} />;
     }
     const to = destinationOf(ledger, item.edit.change);
     return (

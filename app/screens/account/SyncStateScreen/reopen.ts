@@ -5,7 +5,7 @@ import type { StackParams } from '@routes/types';
 
 export type Destination = {
   name: keyof StackParams;
-  params: { id?: string; draft?: object };
+  params: { id?: string; draft?: object; isUnsaved?: boolean };
 };
 
 const EDITORS: Partial<Record<Entity, keyof StackParams>> = {
@@ -42,5 +42,8 @@ export const destinationOf = (
   const draft = Object.fromEntries(
     Object.entries(record ?? {}).filter(([field]) => isDrafted(field)),
   );
-  return { name, params: { id: exists ? id : undefined, draft } };
+  return {
+    name,
+    params: { id: exists ? id : undefined, draft, isUnsaved: true },
+  };
 };
