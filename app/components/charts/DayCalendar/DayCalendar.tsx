@@ -14,7 +14,7 @@ import { daysOf } from '@domain/reports/period';
 import { Stack } from '../../Stack/Stack';
 import { AxisLabel } from '../AxisLabel/AxisLabel';
 import { type Mark, type Picking, usePicked } from '../mark';
-import { MarkTarget } from '../MarkTarget/MarkTarget';
+import { markTargets } from '../MarkTarget/MarkTarget';
 import { type Box, boxPath } from '../paths';
 import { Readout } from '../Readout/Readout';
 import { levelScale } from '../scale';
@@ -139,14 +139,7 @@ export const DayCalendar = ({
               box={{ left: box.left, top: box.top + size / 2 - 7, width: size }}
             />
           )),
-        cells.map(({ box, mark }) => (
-          <MarkTarget
-            key={mark.key}
-            mark={mark}
-            box={box}
-            onPress={() => pick(mark)}
-          />
-        )),
+        markTargets(cells, pick),
       ],
     };
   };

@@ -1,22 +1,42 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+
+import { TouchableRipple } from 'react-native-paper';
 
 import { labelOf, type Mark } from '../mark';
 import type { Box } from '../paths';
-import { styles } from './styles';
 
 type MarkTargetProps = { mark: Mark; box: Box; onPress: () => void };
 
-/** The labelled button that lies over a drawn mark. */
+const TARGET = { position: 'absolute', borderRadius: 6 } as const;
+
+/**
+ * The labelled button that lies over a drawn mark. It is Paper's because Unistyles
+ * rewrites a browser's whole style sheet for each new position, 365 times for a year.
+ */
 export const MarkTarget = ({
   mark,
   box,
   onPress,
 }: MarkTargetProps): ReactNode => (
-  <Pressable
+  <TouchableRipple
+    borderless
     role="button"
     aria-label={labelOf(mark)}
     onPress={onPress}
-    style={({ pressed }) => [styles.target, pressed && styles.pressed, box]}
-  />
+    style={[TARGET, box]}>
+    <></>
+  </TouchableRipple>
 );
+
+export const markTargets = <Of extends Mark>(
+  cells: readonly { mark: Of; box: Box }[],
+  pick: (mark: Of) => void,
+): ReactNode =>
+  cells.map(({ mark, box }) => (
+    <MarkTarget
+      key={mark.key}
+      mark={mark}
+      box={box}
+      onPress={() => pick(mark)}
+    />
+  ));

@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native-unistyles';
 
-export const styles = StyleSheet.create(theme => ({
-  target: { position: 'absolute', borderRadius: 6 },
+export const styles = StyleSheet.create({
   everywhere: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  pressed: { backgroundColor: theme.colors.divider },
-}));
+});

@@ -4,7 +4,7 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { Stack } from '../../Stack/Stack';
 import { type Mark, type Picking, usePicked } from '../mark';
-import { MarkTarget } from '../MarkTarget/MarkTarget';
+import { markTargets } from '../MarkTarget/MarkTarget';
 import { circlePath } from '../paths';
 import { Readout } from '../Readout/Readout';
 import { type Scene, Surface } from '../Surface/Surface';
@@ -53,14 +53,7 @@ export const OutcomeStrip = <M extends OutcomeMark>({
             ]
           : []),
       ]),
-      overlay: cells.map(({ mark, box }) => (
-        <MarkTarget
-          key={mark.key}
-          mark={mark}
-          box={box}
-          onPress={() => pick(mark)}
-        />
-      )),
+      overlay: markTargets(cells, pick),
     };
   };
 
