@@ -11,30 +11,48 @@ type SegmentedProps<Value> = {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Small pills for how a report is shown, which leave the accent to its chart. */
+  quiet?: boolean;
 };
+
+const TONES = {
+  loud: { chosen: 'onAccent', other: 'text' },
+  quiet: { chosen: 'text', other: 'muted' },
+} as const;
 
 export const Segmented = <Value,>({
   label,
   options,
   value,
   onChange,
+  quiet = false,
 }: SegmentedProps<Value>): ReactNode => (
-  <View role="radiogroup" aria-label={label} style={styles.track}>
-    {options.map(option => (
-      <Touch
-        key={option.label}
-        role="radio"
-        aria-checked={option.value === value}
-        onPress={() => onChange(option.value)}
-        style={styles.segment(option.value === value)}>
+  <View
+    role="radiogroup"
+    aria-label={label}
+    style={quiet ? styles.pills : styles.track}>
+    {options.map(option => {
+      const isChosen = option.value === value;
+      const tones = quiet ? TONES.quiet : TONES.loud;
+      const name = (
         <Text
           variant="label"
           align="center"
           maxFontSizeMultiplier={1.3}
-          tone={option.value === value ? 'onAccent' : 'text'}>
+          tone={isChosen ? tones.chosen : tones.other}>
           {option.label}
         </Text>
-      </Touch>
-    ))}
+      );
+      return (
+        <Touch
+          key={option.label}
+          role="radio"
+          aria-checked={isChosen}
+          onPress={() => onChange(option.value)}
+          style={quiet ? styles.option : styles.segment(isChosen)}>
+          {quiet ? <View style={styles.pill(isChosen)}>{name}</View> : name}
+        </Touch>
+      );
+    })}
   </View>
 );

@@ -10,5 +10,4 @@ export { OutcomeStrip } from './OutcomeStrip/OutcomeStrip';
 export { SignLegend } from './OutcomeStrip/SignLegend';
 export type { Sign } from './OutcomeStrip/signs';
 export { periodName, RangeControl } from './RangeControl/RangeControl';
-export { Pills } from './Pills/Pills';
 export { RankedRow } from './RankedRow/RankedRow';

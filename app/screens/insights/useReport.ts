@@ -5,7 +5,7 @@ import type { Ledger } from '@domain/ledger/table';
 import type { Viewer } from '@domain/ledger/viewer';
 import type { Period } from '@domain/reports/period';
 import type { Basis, Counting } from '@domain/reports/query';
-import { inPaidCurrency, spendingOf } from '@domain/reports/spending';
+import { leadingCurrency } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
@@ -34,9 +34,7 @@ export const useReport = (): Report => {
     period: choices.period ?? { unit: 'month', anchor: monthOf(viewer.today) },
     counting: {
       basis,
-      currency:
-        choices.currency ??
-        inPaidCurrency(spendingOf(ledger, viewer, { basis: 'total' })).currency,
+      currency: choices.currency ?? leadingCurrency(ledger, viewer),
     },
     choose,
   };

@@ -110,6 +110,16 @@ const eventLines = ({ events }: Review): (string | false | null)[] => {
   ];
 };
 
+const routineLine = (
+  due: number,
+  skipped: number,
+): 'line' | 'lineSkipped' | 'onlySkipped' => {
+  if (skipped === 0) {
+    return 'line';
+  }
+  return due > 0 ? 'lineSkipped' : 'onlySkipped';
+};
+
 /** A review and its patterns as the sentences that Analyse sends. */
 export const summaryOf = (
   review: Review,
@@ -133,7 +143,7 @@ export const summaryOf = (
     section(t('review.routines.tasks'), [
       tasksDone > 0 && t('review.routines.done', { count: tasksDone }),
       ...routines.map(({ title, kept, due, skipped }) =>
-        t(`review.routines.${skipped > 0 ? 'lineSkipped' : 'line'}`, {
+        t(`review.routines.${routineLine(due, skipped)}`, {
           title,
           kept,
           due,

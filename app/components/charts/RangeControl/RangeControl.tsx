@@ -14,8 +14,8 @@ import {
 } from '@domain/reports/period';
 
 import { IconButton } from '../../IconButton/IconButton';
+import { Segmented } from '../../Segmented/Segmented';
 import { Text } from '../../Text/Text';
-import { Pills } from '../Pills/Pills';
 import { styles } from './styles';
 
 type RangeControlProps = {
@@ -67,7 +67,8 @@ export const RangeControl = ({
         </Text>
         {stepper(1)}
       </View>
-      <Pills
+      <Segmented
+        quiet
         label={t('insights.range.label')}
         options={units.map(value => ({
           value,

@@ -71,9 +71,9 @@ export const review = {
     tally: '{{kept}} of {{due}}',
     onTime: 'How often each was done on its day:',
     skipped: '{{skipped}} skipped',
-    line: '{{title}}: on time {{kept}} of {{due}} times.',
-    lineSkipped:
-      '{{title}}: on time {{kept}} of {{due}} times, {{skipped}} skipped.',
+    line: '{{title}}: {{kept}} of {{due}} on time.',
+    lineSkipped: '{{title}}: {{kept}} of {{due}} on time, {{skipped}} skipped.',
+    onlySkipped: '{{title}}: {{skipped}} skipped.',
   },
   bests: {
     title: 'Personal bests',
@@ -179,10 +179,11 @@ export const review = {
     },
   },
   offers: {
-    title: 'For you',
+    reviews: 'Look back',
+    charges: 'Due to be logged',
     review: '{{period}} in review',
     month: 'See how the month went',
-    year: 'Look back on your year',
+    year: 'See how the year went',
     dismiss: 'Dismiss {{name}}',
     due: '{{amount}} · due {{date}}',
     log: 'Log it',

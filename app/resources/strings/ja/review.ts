@@ -75,6 +75,7 @@ export const review: typeof english = {
     onTime: '期日どおりにできた回数',
     skipped: 'スキップ{{skipped}}回',
     line: '「{{title}}」は{{due}}回中{{kept}}回が期日どおりでした。',
+    onlySkipped: '「{{title}}」はスキップが{{skipped}}回でした。',
     lineSkipped:
       '「{{title}}」は{{due}}回中{{kept}}回が期日どおりで、スキップは{{skipped}}回でした。',
   },
@@ -182,7 +183,8 @@ export const review: typeof english = {
     },
   },
   offers: {
-    title: 'おすすめ',
+    reviews: '振り返り',
+    charges: '未記録の支払い',
     review: '{{period}}の振り返り',
     month: '1か月を振り返りましょう',
     year: '1年を振り返りましょう',

@@ -2,8 +2,7 @@ import { type ReactNode, useContext } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { SelectChip, Stack } from '@components';
-import { Pills } from '@components/charts';
+import { SelectChip, Stack, Segmented } from '@components';
 import { spendingOf } from '@domain/reports/spending';
 
 import { ScopeContext } from '../ScopeProvider/ScopeProvider';
@@ -17,7 +16,8 @@ export const BasisSwitch = (): ReactNode => {
   const chosen = useBasis();
   const { t } = useTranslation();
   return (
-    <Pills
+    <Segmented
+      quiet
       label={t('insights.basis.label')}
       options={(['mine', 'total'] as const).map(value => ({
         value,

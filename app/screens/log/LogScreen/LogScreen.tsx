@@ -15,7 +15,8 @@ import { CostMenu } from '../../costs/CostMenu/CostMenu';
 import { CostRow } from '../../costs/CostRow/CostRow';
 import { GoalStrip } from '../../goals/GoalStrip/GoalStrip';
 import { ExpiringSoon } from '../../pantry/ExpiringSoon/ExpiringSoon';
-import { LogOffers } from '../../review/LogOffers/LogOffers';
+import { DueCharges } from '../../review/LogOffers/DueCharges';
+import { ReviewOffers } from '../../review/LogOffers/ReviewOffers';
 import { DueTasks } from '../../tasks/DueTasks/DueTasks';
 import { NotificationBanner } from '../../tasks/NotificationBanner/NotificationBanner';
 import { OnThisDay } from '../../timeline/OnThisDay/OnThisDay';
@@ -63,6 +64,7 @@ export const LogScreen = (): ReactNode => {
           <GoalStrip />
           <TodaysEvents />
           <DueTasks />
+          <ReviewOffers />
           <ExpiringSoon />
           <Section
             title={t('log.latestCosts')}
@@ -84,7 +86,7 @@ export const LogScreen = (): ReactNode => {
               <Text tone="muted">{t('costs.emptyHint')}</Text>
             )}
           </Section>
-          <LogOffers />
+          <DueCharges />
           <OnThisDay />
         </>
       )}

@@ -53,9 +53,13 @@ export const KeptCards = ({ review }: KeptCardsProps): ReactNode => {
               <RankedRow
                 key={seriesId}
                 title={title}
-                text={t('review.routines.tally', { kept, due })}
+                text={
+                  due > 0
+                    ? t('review.routines.tally', { kept, due })
+                    : t('review.routines.skipped', { skipped })
+                }
                 note={
-                  skipped > 0
+                  skipped > 0 && due > 0
                     ? t('review.routines.skipped', { skipped })
                     : undefined
                 }
