@@ -64,7 +64,10 @@ export const useCategories = (): Categories => {
       },
       color: category => {
         const key = categoryKey(category);
-        return series[(places.get(key) ?? hash(key)) % series.length];
+        const spare = series.length - BUILT_IN_CATEGORIES.length;
+        const place =
+          places.get(key) ?? BUILT_IN_CATEGORIES.length + (hash(key) % spare);
+        return series[place % series.length];
       },
       icon: category => {
         const key = categoryKey(category);

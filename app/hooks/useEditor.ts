@@ -36,8 +36,6 @@ type EditorOptions<E extends Entity, Values> = {
   save?: (draft: Draft<E>) => Promise<SaveResult<RecordOf<E>>>;
   /** Runs after a save. The screen closes by itself unless this returns `'navigated'`. */
   onSaved?: (record: RecordOf<E>) => void | 'navigated';
-  /** In place of leaving the record's pages after a deletion. */
-  onRemoved?: () => void;
 };
 
 export type Editor<Values> = {
@@ -171,11 +169,7 @@ export const useEditor = <E extends Entity, Values extends object>(
       return;
     }
     const pages = pagesOf(record.id, navigation.getState()?.routes ?? []);
-    setFinish(
-      () =>
-        options.onRemoved ??
-        (() => navigation.dispatch(StackActions.pop(pages))),
-    );
+    setFinish(() => () => navigation.dispatch(StackActions.pop(pages)));
   };
 
   return {

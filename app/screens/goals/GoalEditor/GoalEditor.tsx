@@ -87,7 +87,6 @@ export const GoalEditor = ({
         return 'navigated';
       }
     },
-    onRemoved: () => navigation.popToTop(),
   });
   const { field, set, values } = editor;
 
