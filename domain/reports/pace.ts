@@ -2,6 +2,8 @@ import { median } from 'simple-statistics';
 
 import {
   addDays,
+  addMonths,
+  type Day,
   daysInMonth,
   type Month,
   monthOf,
@@ -46,10 +48,20 @@ const earlierMonths = (
   { basis, currency }: Counting,
 ): Month[] => {
   const now = monthOf(viewer.today);
-  const to = addDays(`${month < now ? month : now}-01`, -1);
-  const range = { from: ALL_TIME.from, to };
-  const { byMonth } = spendingOf(ledger, viewer, { basis, currency, range });
-  return [...byMonth.keys()].sort().slice(-USUAL_MONTHS);
+  const next = month < now ? month : now;
+  const to = addDays(`${next}-01`, -1);
+  const filledSince = (from: Day): Month[] => [
+    ...spendingOf(ledger, viewer, {
+      basis,
+      currency,
+      range: { from, to },
+    }).byMonth.keys(),
+  ];
+  // Older shelves are read only if one of the last six months is empty.
+  const latest = filledSince(`${addMonths(next, -USUAL_MONTHS)}-01`);
+  return (latest.length < USUAL_MONTHS ? filledSince(ALL_TIME.from) : latest)
+    .sort()
+    .slice(-USUAL_MONTHS);
 };
 
 /** The median of up to six months before `month`. */
