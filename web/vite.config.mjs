@@ -45,7 +45,12 @@ export default defineConfig({
     skiaAssets,
   ],
   build: {
-    rolldownOptions: { checks: { pluginTimings: false } },
+    rolldownOptions: {
+      checks: { pluginTimings: false },
+      // CanvasKit names Node's `fs` and `path` in a branch that no browser takes.
+      onLog: (level, log, print) =>
+        log.message.includes('canvaskit.js') || print(level, log),
+    },
     outDir: '../dist/web',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,

@@ -14,7 +14,6 @@ export { DateField } from './form/DateField/DateField';
 export { DayPicker, WeekStartContext } from './form/DateField/DayPicker';
 export { type ControlProps, Field, type FieldProps } from './form/Field/Field';
 export { Input } from './form/Input/Input';
-export { PickerField } from './form/PickerField/PickerField';
 export { SelectField } from './form/SelectField/SelectField';
 export { SwitchField } from './form/SwitchField/SwitchField';
 export { TextField } from './form/TextField/TextField';

@@ -65,7 +65,4 @@ const rootNavigation = () =>
 export const open = (name, params) =>
   act(async () => rootNavigation().dispatch(StackActions.push(name, params)));
 
-export const goHome = () =>
-  act(async () => rootNavigation().navigate('Home', undefined, { pop: true }));
-
 export const shownRoute = () => rootNavigation().getState().routes.at(-1);

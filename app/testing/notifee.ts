@@ -7,7 +7,10 @@ import validateTrigger from '@notifee/react-native/dist/validators/validateTrigg
 
 export * from '@notifee/react-native/jest-mock';
 
-/** What the phone holds: its answer to the permission question, and notifications by id. */
+/**
+ * What the phone holds: its answer to the permission question, and notifications by id.
+ * @public Tests import it from the mocked package.
+ */
 export const device = {
   status: AuthorizationStatus.AUTHORIZED,
   alarm: testNotificationSettings.android.alarm,

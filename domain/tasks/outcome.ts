@@ -28,8 +28,7 @@ export const isUntouched = (task: Task): boolean =>
   task.previousId !== null && task.updatedAt < '1971';
 
 /** An untouched successor whose routine ended before its turn came. */
-export const isWithdrawn = (task: Task): boolean =>
-  task.skipped && isUntouched(task);
+const isWithdrawn = (task: Task): boolean => task.skipped && isUntouched(task);
 
 /** The routine that a task belongs to. The first occurrence names it. */
 export const seriesOf = (task: Task): string | null =>

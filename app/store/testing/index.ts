@@ -12,7 +12,7 @@ export { memoryKeys };
 
 export const DAY_MS = 86_400_000;
 
-export const byId = rows => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
+const byId = rows => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 /**
  * The app's real store on a stand-in for MMKV. `line.state` is `up`, `down`, or

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, Stack, Text } from '@components';
-import { Stepper } from '@components/Stepper/Stepper';
+import { Card, Stack, Stepper, Text } from '@components';
 import { format } from '@config/format';
 import { addDays, type Day } from '@domain/dates/days';
 import { inPaidCurrency } from '@domain/reports/spending';

@@ -2,9 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, Segmented } from '@components';
+import { Card, Segmented, Stepper } from '@components';
 import { DayCalendar, periodName } from '@components/charts';
-import { Stepper } from '@components/Stepper/Stepper';
 import { format } from '@config/format';
 import { type Day, yearRange } from '@domain/dates/days';
 import { calendarOf, type Shade, SHADES } from '@domain/timeline/calendar';
