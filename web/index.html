@@ -22,6 +22,12 @@
       #root {
         display: flex;
       }
+      /* The navigators hide a screen with `display: none`. A list there would measure its rows as empty and draw them all. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -8,9 +8,11 @@ import { enableScreens } from 'react-native-screens';
 import { language } from '@config/locale';
 
 import { App } from '../App';
+import { splitStyleSheet } from './styleTags';
 
 // Takes the tabs that are not in view out of the keyboard's reach, as on a phone.
 enableScreens();
+splitStyleSheet();
 document.documentElement.lang = language;
 document.fonts.add(new FontFace('Ionicons', `url(${ionicons})`));
 
