@@ -40,7 +40,8 @@ for (const [name, { width, textScale, ...options }] of Object.entries(
     const { life, user } = await seedDemo(server.url, {
       email,
       password: PASSWORD,
-      seed: 1,
+      // Record ids follow from the seed, and tests share a server.
+      seed: width,
       today,
       years: 1,
     });
