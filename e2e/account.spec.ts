@@ -47,7 +47,7 @@ const storedKeys = page =>
       }),
   );
 
-test('acceptance check 12: offline edit', async ({ open, owner }) => {
+test('12. Offline edit', async ({ open, owner }) => {
   const page = await open(owner);
   const second = await open(owner, {});
 

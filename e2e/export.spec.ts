@@ -34,7 +34,7 @@ const download = async page => {
   };
 };
 
-test('acceptance check 11: CSV export', async ({ page, owner, open }) => {
+test('11. CSV export', async ({ page, owner, open }) => {
   await seed(owner, { costs: COSTS });
   await open(owner);
   await openExport(page);

@@ -41,7 +41,7 @@ const costOf = (event, amount, fields = {}) => ({
   ...fields,
 });
 
-test('Acceptance check 3: prorated cost', async ({ page, owner, open }) => {
+test('3. Prorated cost', async ({ page, owner, open }) => {
   const year = today().slice(0, 4);
   await open(owner);
   await startNew(page, 'Cost');

@@ -42,7 +42,7 @@ const scanFrom = async (page, list) => {
 
 const expiryDate = page => page.getByRole('button', { name: /^Expiry date/ });
 
-test('acceptance 8, known barcode: the expiry form opens with today + 7', async ({
+test('8. Known barcode: the expiry form opens with today + 7', async ({
   owner,
   open,
   hold,
@@ -68,7 +68,7 @@ test('acceptance 8, known barcode: the expiry form opens with today + 7', async 
   ]);
 });
 
-test('acceptance 9, unknown QR: it is unrecognised and creates nothing', async ({
+test('9. Unknown QR: it is unrecognised and creates nothing', async ({
   owner,
   open,
   hold,

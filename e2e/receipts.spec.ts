@@ -38,11 +38,7 @@ const photo = page => button(page, 'Enlarge the photo');
 const costsOf = async client =>
   (await client.call('GET', '/costs')).body.records;
 
-test('acceptance check 10: photo import for a non-subscriber', async ({
-  page,
-  owner,
-  open,
-}) => {
+test('10. Photo import for non-subscriber', async ({ page, owner, open }) => {
   await open(owner);
   await startNew(page, 'Cost');
   await input(page, 'Amount').fill('500');

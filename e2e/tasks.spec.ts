@@ -41,7 +41,7 @@ const setPermission = (page, permission) =>
     };
   }, permission);
 
-test('acceptance check 5: recurring task', async ({ page, open, owner }) => {
+test('5. Recurring task', async ({ page, open, owner }) => {
   await startAt(page, `${MONDAY}T10:00`);
   await open(owner);
   await startNew(page, 'Task');
