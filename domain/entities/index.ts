@@ -94,12 +94,13 @@ export const ENTITY_PATHS = Object.keys(ENTITIES) as Entity[];
 export type Checked<T> =
   { ok: true; record: T } | { ok: false; problems: Problem[] };
 
-/** Validates a record and fills in its defaults. */
+/** Validates a record and fills in its defaults. The server passes the entity's schema compiled. */
 export const checkRecord = <E extends Entity>(
   entity: E,
   input: unknown,
+  schema: z.ZodType = ENTITIES[entity].schema,
 ): Checked<RecordOf<E>> => {
-  const result = ENTITIES[entity].schema.safeParse(input);
+  const result = schema.safeParse(input);
   return result.success
     ? { ok: true, record: result.data as RecordOf<E> }
     : { ok: false, problems: problemsOf(result.error) };

@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID, webcrypto } from 'node:crypto';
 
-import { jwtVerify, SignJWT } from 'jose';
+import { SignJWT } from 'jose';
 
 import type { Grant } from '@domain/sync/wire';
 
@@ -135,23 +135,4 @@ export const endSession = async (
     .deleteFrom('sessions')
     .where(eb => eb('token_hash', '=', hash).or('previous_hash', '=', hash))
     .execute();
-};
-
-/** Asks the database too, so that signing out takes effect at once on every server. */
-export const sessionOf = async (
-  { db, now, signingKey }: Context,
-  accessToken: string,
-): Promise<Session> => {
-  const { payload } = await jwtVerify<{ sid: string }>(
-    accessToken,
-    signingKey,
-    { algorithms: ['HS256'], currentDate: new Date(now()) },
-  ).catch(() => {
-    throw unauthorized();
-  });
-  return db
-    .selectFrom('sessions')
-    .select(['id', 'user_id'])
-    .where('id', '=', payload.sid)
-    .executeTakeFirstOrThrow(unauthorized);
 };

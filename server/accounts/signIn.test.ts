@@ -111,6 +111,7 @@ describe('signing in', () => {
 describe('tokens', () => {
   it('renews an expired access token after 90 days away', async () => {
     const user = await server.register();
+    expect((await account(user.accessToken)).status).toBe(200);
     server.skip(90 * DAY);
     expect((await account(user.accessToken)).status).toBe(401);
     const { body } = await refresh(user.refreshToken);

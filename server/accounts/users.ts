@@ -8,6 +8,7 @@ import { LIMITS } from '@domain/limits';
 import type { User } from '@domain/sync/wire';
 
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Db, UserRow } from '../database/tables';
 import { Refusal } from '../http/errors';
 
@@ -50,14 +51,25 @@ export const toUser = (row: UserWithPartner, now: number): User => ({
   hasPassword: row.password_hash !== null,
 });
 
-export const readUserRow = (db: Db, userId: string): Promise<UserWithPartner> =>
+const selectUser = prepared((db, [userId]: [string]) =>
   db
     .selectFrom('users')
     .leftJoin('users as partner', 'partner.id', 'users.partner_id')
     .selectAll('users')
     .select('partner.display_name as partner_name')
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow(unauthorized);
+    .where('users.id', '=', userId),
+);
+
+export const readUserRow = async (
+  db: Db,
+  userId: string,
+): Promise<UserWithPartner> => {
+  const [user] = (await selectUser(db, [userId])).rows;
+  if (!user) {
+    throw unauthorized();
+  }
+  return user;
+};
 
 export const readUser = async (
   { db, now }: Pick<Context, 'db' | 'now'>,

@@ -1,18 +1,17 @@
 import { randomBytes } from 'node:crypto';
 
+import { prepared } from './prepared';
 import type { Db } from './tables';
 
 /** The time between two restores. Sync cursors name it. */
 type Epoch = { id: string; restoredAt: number | null };
 
-const readSetting = async (db: Db, name: string): Promise<string> => {
-  const { value } = await db
-    .selectFrom('settings')
-    .select('value')
-    .where('name', '=', name)
-    .executeTakeFirstOrThrow();
-  return value;
-};
+const selectSetting = prepared((db, [name]: [string]) =>
+  db.selectFrom('settings').select('value').where('name', '=', name),
+);
+
+const readSetting = async (db: Db, name: string): Promise<string> =>
+  (await selectSetting(db, [name])).rows[0].value;
 
 const epochRow = (restoredAt: number | null) => ({
   name: 'epoch',

@@ -14,7 +14,9 @@ import {
   type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
+import { LruMap } from 'toad-cache';
 
+import { checkpointWhenIdle } from './checkpoints';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
@@ -41,7 +43,7 @@ class AtomicAdapter extends SqliteAdapter {
 }
 
 const reusingStatements = (file: Sqlite.Database): SqliteDatabase => {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new LruMap<Sqlite.Statement>(CACHED_STATEMENTS);
   return {
     close: () => file.close(),
     prepare: text => {
@@ -51,9 +53,6 @@ const reusingStatements = (file: Sqlite.Database): SqliteDatabase => {
       }
       let statement = statements.get(text);
       if (!statement) {
-        if (statements.size >= CACHED_STATEMENTS) {
-          statements.clear();
-        }
         statement = file.prepare(text);
         statements.set(text, statement);
       }
@@ -73,8 +72,10 @@ export const openSqlite = (filename: string): Database => {
   file.pragma('secure_delete = ON');
   file.pragma('foreign_keys = ON');
   file.pragma('temp_store = MEMORY');
-  file.pragma('cache_size = -4000');
+  file.pragma('cache_size = -8000');
   file.pragma('wal_autocheckpoint = 4000');
+
+  checkpointWhenIdle(file);
 
   const settings = { database: reusingStatements(file) };
   const dialect = new SqliteDialect(settings);

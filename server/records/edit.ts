@@ -29,11 +29,12 @@ export type Edit = Omit<z.infer<typeof editSchema>, 'updatedAt'> & {
   problem?: Problem;
 };
 
+const compiledSchema = z.compile(editSchema);
 const addressSchema = editSchema.pick({ entity: true, id: true });
 
 /** A malformed change is rejected by itself, so that it does not block a phone's queue. */
 export const parseChange = (change: unknown): Edit | { problem: Problem } => {
-  const { data, error } = editSchema.safeParse(change);
+  const { data, error } = compiledSchema.safeParse(change);
   if (data) {
     return data;
   }

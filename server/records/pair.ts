@@ -1,30 +1,38 @@
 import { unauthorized } from '../accounts/users';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Db, UserRow } from '../database/tables';
 
 /** A user and their partner, locked for one transaction. */
 export type Pair = { db: Db; user: UserRow; partner: UserRow | null };
 
+const selectUsers = (locksRows: boolean) =>
+  prepared((db, [userId, otherId]: string[]) =>
+    db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', 'in', [
+        userId,
+        otherId ??
+          db.selectFrom('users').select('partner_id').where('id', '=', userId),
+      ])
+      .orderBy('id')
+      .$if(locksRows, query => query.forNoKeyUpdate()),
+  );
+
+const selectLocked = selectUsers(true);
+const selectPlain = selectUsers(false);
+
 /**
- * Locks accounts until the transaction ends, in one order so that two servers never deadlock.
- * Feed positions are given out only under this lock, so they commit in order and a cursor skips none.
+ * Locks a user and another, by default their partner, until the transaction ends: in one order,
+ * so that two servers never deadlock. Feed positions are given out only under this lock, so they
+ * commit in order and a cursor skips none.
  */
-export const lockUsers = (
+export const lockUsers = async (
   { db, locksRows }: Pick<Context, 'db' | 'locksRows'>,
-  userId: string,
-  otherId?: string,
+  ...ids: [userId: string] | [userId: string, otherId: string]
 ): Promise<UserRow[]> =>
-  db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', 'in', [
-      userId,
-      otherId ??
-        db.selectFrom('users').select('partner_id').where('id', '=', userId),
-    ])
-    .orderBy('id')
-    .$if(locksRows, query => query.forNoKeyUpdate())
-    .execute();
+  (await (locksRows ? selectLocked : selectPlain)(db, ids)).rows;
 
 /** Runs work in a transaction that excludes every other write by the user or their partner. */
 export const withPair = async <Result>(

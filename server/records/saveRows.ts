@@ -1,3 +1,4 @@
+import { prepared } from '../database/prepared';
 import type { Db, RecordRow } from '../database/tables';
 import { Refusal } from '../http/errors';
 import type { Pair } from './pair';
@@ -21,10 +22,19 @@ const REWRITTEN = [
   'body',
 ] as const;
 
-const upsert = async (db: Db, rows: RecordRow[]): Promise<void> => {
-  const { numInsertedOrUpdatedRows } = await db
+const COLUMNS = ['entity', 'id', 'owner_id', ...REWRITTEN] as const;
+
+/** Takes the rows' cells in one list, in the order of `COLUMNS`. */
+const upsertCells = prepared((db, cells: unknown[]) =>
+  db
     .insertInto('records')
-    .values(rows)
+    .values(
+      Array.from({ length: cells.length / COLUMNS.length }, (_, row) =>
+        Object.fromEntries(
+          COLUMNS.map((name, at) => [name, cells[row * COLUMNS.length + at]]),
+        ),
+      ) as RecordRow[],
+    )
     .onConflict(conflict =>
       conflict
         .columns(['id', 'entity'])
@@ -34,12 +44,21 @@ const upsert = async (db: Db, rows: RecordRow[]): Promise<void> => {
           ),
         )
         .whereRef('records.owner_id', '=', 'excluded.owner_id'),
-    )
-    .executeTakeFirstOrThrow();
-  if (Number(numInsertedOrUpdatedRows) < rows.length) {
+    ),
+);
+
+const upsert = async (db: Db, rows: RecordRow[]): Promise<void> => {
+  const cells: unknown[] = [];
+  rows.forEach(row => COLUMNS.forEach(column => cells.push(row[column])));
+  const { numAffectedRows } = await upsertCells(db, cells);
+  if (Number(numAffectedRows) < rows.length) {
     throw new Refusal(409, 'conflict', 'Another account just took this id');
   }
 };
+
+const advanceFeeds = prepared((db, [seq, ...userIds]: [number, ...string[]]) =>
+  db.updateTable('users').set({ seq }).where('id', 'in', userIds),
+);
 
 /** A record is in a partner's feed either as itself or as a withdrawal, never both. */
 const updateWithdrawals = async (
@@ -108,14 +127,9 @@ export const saveRows = async (
     );
     await updateWithdrawals(db, chunk);
   }
-  await db
-    .updateTable('users')
-    .set({ seq: start + ordered.length })
-    .where(
-      'id',
-      'in',
-      readers.map(({ id }) => id),
-    )
-    .execute();
+  await advanceFeeds(db, [
+    start + ordered.length,
+    ...readers.map(({ id }) => id),
+  ]);
   return start + known.length;
 };

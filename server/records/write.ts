@@ -1,6 +1,7 @@
 import type { Cost } from '@domain/entities/cost';
 
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import { Batch, keyOf } from './batch';
 import type { Edit } from './edit';
 import { judge, type Verdict } from './judge';
@@ -13,6 +14,13 @@ export type Written = {
   /** The stretch of the user's feed that holds only what their device sent. */
   echo: { after: number; upTo: number };
 };
+
+const selectBy = (column: 'id' | 'event_id') =>
+  prepared((db, ids: string[]) =>
+    db.selectFrom('records').selectAll().where(column, 'in', ids),
+  );
+
+const SELECT_BY = { id: selectBy('id'), event_id: selectBy('event_id') };
 
 const idsOf = (edits: Edit[], entity: Edit['entity']): string[] =>
   edits.filter(edit => edit.entity === entity).map(edit => edit.id);
@@ -30,16 +38,10 @@ const eventIdsOf = (records: (Partial<Cost> | null)[]): string[] => [
 /** Reads all that judging needs: the edited records, their costs' events and their events' costs. */
 const loadBatch = async (pair: Pair, edits: Edit[]): Promise<Batch> => {
   const batch = new Batch(pair);
-  const load = async (column: 'id' | 'event_id', ids: string[]) =>
+  const load = async (column: keyof typeof SELECT_BY, ids: string[]) =>
     ids.length === 0
       ? []
-      : batch.add(
-          await pair.db
-            .selectFrom('records')
-            .selectAll()
-            .where(column, 'in', ids)
-            .execute(),
-        );
+      : batch.add((await SELECT_BY[column](pair.db, ids)).rows);
 
   const stored = await load(
     'id',

@@ -1,9 +1,13 @@
+import { z } from 'zod';
+
 import {
   type Checked,
   checkRecord,
+  ENTITIES,
   type Entity,
   type RecordOf,
 } from '@domain/entities';
+import { remember } from '@domain/ledger/table';
 
 import { costs } from './costs';
 import { events } from './events';
@@ -30,13 +34,16 @@ const completed = (
 const withoutNulls = (values: object): Record<string, unknown> =>
   JSON.parse(JSON.stringify(values, (_, value) => value ?? undefined));
 
+const compiled = remember((schema: z.ZodType) => z.compile(schema));
+
 /** Checks a record as a caller sent it. Null for an unused field reads as leaving it out. */
 export const checkSent = <E extends Entity>(
   entity: E,
   values: Record<string, unknown>,
 ): Checked<RecordOf<E>> => {
-  const checked = checkRecord(entity, completed(entity, values));
+  const schema = compiled(ENTITIES[entity].schema);
+  const checked = checkRecord(entity, completed(entity, values), schema);
   return checked.ok
     ? checked
-    : checkRecord(entity, completed(entity, withoutNulls(values)));
+    : checkRecord(entity, completed(entity, withoutNulls(values)), schema);
 };
