@@ -33,7 +33,9 @@ export const signIn = async (page, url, { email }, password = PASSWORD) => {
   await page.locator('input[type=password]').fill(password);
   const synced = page.waitForResponse(
     async response =>
-      response.url().endsWith('/sync') && !(await response.json()).more,
+      response.url().endsWith('/sync') &&
+      !(await response.finished()) &&
+      !response.headers()['next-cursor'],
   );
   await page.locator('input[type=password]').press('Enter');
   await synced;

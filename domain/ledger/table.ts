@@ -21,6 +21,7 @@ export type Ledger = { readonly [E in Entity]: Table<RecordOf<E>> };
 
 export type ShelfEntry<T> = { month: Month; mark: Mark; shelf: Shelf<T> };
 
+/** Phones and servers store these keys: docs/sync.md says what a change to them takes. */
 export const shelfKeyOf = <E extends Entity>(
   entity: E,
   record: RecordOf<E>,

@@ -83,8 +83,6 @@ export type ChangeResult = {
   problem?: Problem;
 };
 
-export type SyncRequest = { cursor: string | null; changes: Change[] };
-
 export type SyncAnswer = {
   results: ChangeResult[];
   /**
@@ -107,3 +105,11 @@ export type ErrorAnswer = { error: string; message: string };
 
 /** An answer's header that repeats its cursor when more pages follow, so that a device can ask for the next before parsing. */
 export const NEXT_CURSOR = 'next-cursor';
+
+/**
+ * A request that accepts just this type gets its page of changes as lines, which a device can store
+ * unparsed. A line is an entity, an id, a shelf key and a record's JSON, with tabs between; the
+ * record is empty if it is gone. The last line is the `SyncAnswer`, whose own `changes` come first.
+ * Its number rises whenever `shelfKeyOf` files a record differently.
+ */
+export const SYNC_LINES = 'text/vnd.life-organizer.lines-1';

@@ -4,6 +4,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { checkRecord } from '@domain/entities';
+import { shelfKeyOf } from '@domain/ledger/table';
 
 import { PASSWORD, startServer } from '../testing';
 import { clientOf } from '../testing/client';
@@ -35,6 +36,15 @@ describe.each(readdirSync(FOLDER))('the data of %s', name => {
 
     const server = await OPENINGS[opening](storage, file);
     try {
+      const shelved = await server.context.db
+        .selectFrom('records')
+        .selectAll()
+        .where('shelf', 'is not', null)
+        .execute();
+      for (const { entity, shelf, body } of shelved) {
+        expect(shelf).toBe(shelfKeyOf(entity, JSON.parse(body)));
+      }
+
       for (const email of ['you@example.com', 'partner@example.com']) {
         const { body: grant } = await server.call('POST', '/auth/login', {
           email,

@@ -20,7 +20,6 @@ export const openPostgres = (connectionString: string): Database => {
   return {
     db,
     locksRows: true,
-    asBytes: text => sql`convert_to(${text}, 'UTF8')`,
     scrub: async () => {
       await sql`vacuum users, records, media`.execute(db);
     },

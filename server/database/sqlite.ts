@@ -86,7 +86,6 @@ export const openSqlite = (filename: string): Database => {
   return {
     db,
     locksRows: false,
-    asBytes: text => sql`cast(${text} as blob)`,
     scrub: async () => {
       // A vacuum copies the whole database, which may not fit in memory.
       await sql`pragma temp_store = FILE`.execute(db);

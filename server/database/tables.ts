@@ -36,6 +36,8 @@ export type RecordRow = {
   event_id: string | null;
   /** A cost's `imagePath`, as JSON. */
   image_key: string | null;
+  /** Where a device files the record. Null leaves that to the device. */
+  shelf: string | null;
 };
 
 export type Tables = {

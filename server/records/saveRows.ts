@@ -18,6 +18,7 @@ const REWRITTEN = [
   'updated_at',
   'event_id',
   'image_key',
+  'shelf',
   'history',
   'body',
 ] as const;

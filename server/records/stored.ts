@@ -1,4 +1,5 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
+import { shelfKeyOf } from '@domain/ledger/table';
 
 import type { RecordRow } from '../database/tables';
 import { imageKeyOf } from './images';
@@ -47,6 +48,7 @@ export const toRow = (stored: Stored): RecordRow => {
     updated_at: stored.updatedAt,
     event_id: cost?.eventId ?? null,
     image_key: cost?.imagePath ? imageKeyOf(cost.imagePath) : null,
+    shelf: stored.record && shelfKeyOf(stored.entity, stored.record),
     history: history === '{}' ? null : history,
     body: stored.record && JSON.stringify(stored.record),
   };

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import type { Change, ChangeResult, SyncAnswer } from '@domain/sync/wire';
 
 import { readUserRow, toUser } from '../accounts/users';
@@ -8,6 +10,7 @@ import { malformed } from '../records/judge';
 import { copyFor, isSeenBy } from '../records/stored';
 import { writeEdits, type Written } from '../records/write';
 import { readPage } from './feed';
+import type { Layout } from './layouts';
 
 type Cursor = { epoch: string; seq: number };
 
@@ -40,23 +43,16 @@ const correctionsOf = (
   return [...corrections.values()];
 };
 
-/** Appends a page to `changes`, the answer's last field. It was read later than the corrections there. */
-const withPage = (answer: SyncAnswer, page: Buffer | null): Buffer => {
-  const json = JSON.stringify(answer);
-  if (!page) {
-    return Buffer.from(json);
-  }
-  const opened = json.slice(0, -2) + (answer.changes.length > 0 ? ',' : '');
-  return Buffer.concat([Buffer.from(opened), page, Buffer.from(']}')]);
-};
-
-/** Writes a device's changes and answers, as JSON, with what it lacks. */
+/** Writes a device's changes and answers with what it lacks. */
 export const exchange = async (
   context: Context,
   userId: string,
   cursor: Cursor | null,
   changes: Named[],
-): Promise<Pick<SyncAnswer, 'cursor' | 'more'> & { json: Buffer }> => {
+  layout: Layout,
+): Promise<
+  Pick<SyncAnswer, 'cursor' | 'more'> & { body: Readable | string }
+> => {
   const epoch = await readEpoch(context.db);
   const parsed = changes.map(parseChange);
   const edits = parsed.filter(edit => 'entity' in edit);
@@ -80,18 +76,21 @@ export const exchange = async (
   if (cursor && !isRestored && after === written?.echo.after) {
     after = written.echo.upTo;
   }
-  const page = await readPage(context, userId, after, user.seq);
+  const page = await readPage(context.db, layout, [userId, after, user.seq]);
 
   const serverTime = new Date(context.now()).toISOString();
-  const answer: Omit<SyncAnswer, 'changes'> = {
+  const answer: SyncAnswer = {
     results: results as ChangeResult[],
     cursor: `${epoch.id}.${page.upTo}`,
     more: page.upTo < user.seq,
     ...(isRestored && { restored: true }),
     user: toUser(user, context.now()),
     serverTime,
+    changes: written ? correctionsOf(edits, written, serverTime) : [],
   };
-  const corrections = written ? correctionsOf(edits, written, serverTime) : [];
-  const json = withPage({ ...answer, changes: corrections }, page.json);
-  return { json, cursor: answer.cursor, more: answer.more };
+  const body =
+    page.parts.length > 0
+      ? Readable.from(layout.join(answer, page.parts))
+      : JSON.stringify(answer);
+  return { body, cursor: answer.cursor, more: answer.more };
 };

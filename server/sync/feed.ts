@@ -1,75 +1,69 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import { LIMITS } from '@domain/limits';
+import { remember } from '@domain/ledger/table';
 
-import type { Database } from '../database/database';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';
+import type { Layout } from './layouts';
 
-/** A page covers this many positions of a feed at most. */
-const PAGE_SPAN = 4_000;
-/** So few records are sent whatever their size. */
-const SMALL_SPAN = 20;
+/** A page covers this many positions of a feed at most, and fills this many bytes. */
+const PAGE_SPAN = 2_000;
+const PAGE_BYTES = 2 ** 20;
+/** It is read in parts, since V8 frees a small text soon and lets large ones pile up. */
+const PART_SPAN = 250;
+
+type Stretch = [userId: string, after: number, upTo: number];
 
 type Page = {
-  /** Changes as JSON, joined by commas. Null when there are none. */
-  json: Buffer | null;
+  /** Runs of changes, in the layout asked for. */
+  parts: string[];
   /** The position that the page reaches. */
   upTo: number;
 };
 
 /** A user's own records, those that their partner lets them see, and those taken away again. */
-const feedOf = (
-  userId: string,
-  after: number,
-  upTo: number,
-): RawBuilder<unknown> => {
+const feedOf = ([userId, after, upTo]: Stretch): RawBuilder<unknown> => {
   const within = sql`${userId} and seq > ${after} and seq <= ${upTo}`;
   return sql`(
-    select entity, id, updated_at, body from records where owner_id = ${within}
+    select entity, id, updated_at, shelf, body from records where owner_id = ${within}
     union all
-    select entity, id, updated_at, body from records where guest_id = ${within}
+    select entity, id, updated_at, shelf, body from records where guest_id = ${within}
     union all
-    select entity, id, updated_at, null from withdrawals where user_id = ${within}
-  ) as feed`;
+    select entity, id, updated_at, null, null from withdrawals where user_id = ${within}
+  )`;
 };
 
-/** The furthest position, up to `upTo`, whose page is small enough for a slow connection. */
-const fittingEnd = async (
-  db: Db,
-  userId: string,
-  after: number,
-  upTo: number,
-): Promise<number> => {
-  const span = upTo - after;
-  if (span <= SMALL_SPAN) {
-    return upTo;
-  }
-  const { rows } = await sql<{ bytes: number | null }>`
-    select sum(octet_length(body)) as bytes from ${feedOf(userId, after, upTo)}
-  `.execute(db);
-  return (rows[0].bytes ?? 0) <= LIMITS.syncBytes
-    ? upTo
-    : fittingEnd(db, userId, after, after + Math.ceil(span / 2));
-};
+/** The database joins the stored JSON, so no record is parsed on its way out. */
+const selectPart = remember((layout: Layout) =>
+  prepared((db, stretch: Stretch) =>
+    db.selectFrom(feedOf(stretch).as('feed')).select(layout.part.as('text')),
+  ),
+);
 
-/** The database joins the stored JSON, so no record is parsed or even decoded on its way out. */
+/** A page is small enough for a slow connection, and covers one position at least. */
 export const readPage = async (
-  { db, asBytes }: Database,
-  userId: string,
-  after: number,
-  head: number,
+  db: Db,
+  layout: Layout,
+  [userId, after, head]: Stretch,
 ): Promise<Page> => {
-  if (after >= head) {
-    return { json: null, upTo: after };
-  }
   const end = Math.min(head, after + PAGE_SPAN);
-  const upTo = await fittingEnd(db, userId, after, end);
-  const changes = sql`string_agg(concat(
-    '{"entity":"', entity, '","id":"', id, '","updatedAt":"', updated_at,
-    '","record":', coalesce(body, 'null'), '}'
-  ), ',')`;
-  const { rows } = await sql<Pick<Page, 'json'>>`
-    select ${asBytes(changes)} as json from ${feedOf(userId, after, upTo)}
-  `.execute(db);
-  return { json: rows[0].json, upTo };
+  const page: Page = { parts: [], upTo: after };
+  let room = PAGE_BYTES;
+  let span = PART_SPAN;
+  while (page.upTo < end) {
+    const upTo = Math.min(end, page.upTo + span);
+    const { rows } = await selectPart(layout)(db, [userId, page.upTo, upTo]);
+    const [{ text }] = rows;
+    const bytes = Buffer.byteLength(text ?? '');
+    if (bytes <= room || (page.parts.length === 0 && span === 1)) {
+      page.parts.push(...(text ? [text] : []));
+      page.upTo = upTo;
+      room -= bytes;
+    } else if (page.parts.length > 0) {
+      break;
+    } else {
+      span = Math.ceil(span / 4);
+    }
+  }
+  return page;
 };

@@ -11,6 +11,7 @@ import { Refusal } from '../http/errors';
 import { route } from '../http/route';
 import { editSchema } from '../records/edit';
 import { exchange } from './exchange';
+import { layoutFor } from './layouts';
 
 const cursorSchema = z
   .string()
@@ -73,7 +74,7 @@ export const syncRoutes = (app: FastifyInstance, context: Context): void => {
       changes: z.array(changeSchema).max(LIMITS.syncChanges),
     }),
     answer: answerSchema,
-    handler: async ({ userId, body: { cursor, changes }, reply }) => {
+    handler: async ({ userId, body: { cursor, changes }, request, reply }) => {
       if (changes.length > LIMITS.syncChanges) {
         throw new Refusal(
           413,
@@ -81,12 +82,13 @@ export const syncRoutes = (app: FastifyInstance, context: Context): void => {
           `A sync request can hold ${LIMITS.syncChanges} changes at most`,
         );
       }
-      const answer = await exchange(context, userId, cursor, changes);
+      const layout = layoutFor(request.headers.accept);
+      const answer = await exchange(context, userId, cursor, changes, layout);
       if (answer.more) {
         reply.header(NEXT_CURSOR, answer.cursor);
       }
-      reply.type('application/json; charset=utf-8');
-      return answer.json;
+      reply.type(`${layout.mediaType}; charset=utf-8`);
+      return answer.body;
     },
   });
 };

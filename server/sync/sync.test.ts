@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { SYNC_LINES } from '@domain/sync/wire';
+
 import { changeOf, deletionOf, startServer } from '../testing';
 
 const YEAR = 365 * 86_400_000;
@@ -243,6 +245,34 @@ it('pages by count and by size, through sync and REST, missing nothing', async (
     next = body.next;
   }
   expect(listed.sort()).toEqual([...tablet.held.keys()].sort());
+});
+
+it('pages a few large records', async () => {
+  const text = 'あ'.repeat(20_000);
+  await phone.sync(
+    Array.from({ length: 30 }, () =>
+      changeOf('insights', phone.make('insights', { text }), T),
+    ),
+  );
+  expect((await tablet.sync()).more).toBe(true);
+  expect(tablet.held.size).toBe(30);
+});
+
+it('answers in lines only to a request that accepts nothing else', async () => {
+  const gone = await phone.put('tasks');
+  await phone.call('DELETE', `/tasks/${gone.id}`);
+  const cost = await phone.put('costs', { note: 'a\tb\n晩' });
+  const ask = async accept =>
+    (await tablet.call('POST', '/sync', {}, { accept })).body;
+
+  const { changes, cursor } = await ask('application/json, text/plain, */*');
+  expect(changes.map(({ record }) => record)).toEqual([null, cost]);
+  const lines = (await ask(SYNC_LINES)).toString().split('\n');
+  expect(JSON.parse(lines.pop())).toMatchObject({ cursor, changes: [] });
+  expect(lines.map(line => line.split('\t'))).toEqual([
+    ['tasks', gone.id, '', ''],
+    ['costs', cost.id, '2027-03', JSON.stringify(cost)],
+  ]);
 });
 
 describe('REST', () => {

@@ -10,9 +10,14 @@ export type Call = {
   path: string;
   /** Sent as JSON, unless it is FormData. */
   body?: unknown;
+  /** A body that is JSON already. */
+  json?: string;
   asBlob?: boolean;
-  /** Runs once a successful answer has arrived whole. */
-  beforeParsing?: (headers: Headers) => Promise<void>;
+  /** Asks for an answer that is not JSON, and reads a successful one. */
+  reader?: {
+    accept: string;
+    read(response: Response): Promise<unknown>;
+  };
 };
 
 /** Makes one call to a server, and throws an `ApiError` unless it succeeds. */
@@ -37,18 +42,20 @@ const refusalOf = async (response: Response): Promise<ApiError> => {
 export const createApi =
   (send: typeof fetch, timeoutMs: number = LIMITS.requestMs): Api =>
   async <T>(server: string, call: Call, token?: string): Promise<T> => {
-    const { method, path, body, asBlob } = call;
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const { method, path, body, asBlob, reader } = call;
+    const form = body instanceof FormData ? body : undefined;
+    const json = form ? undefined : (call.json ?? JSON.stringify(body));
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const response = await send(server + path, {
         method,
         headers: {
-          ...(isJson && { 'content-type': 'application/json' }),
+          ...(json && { 'content-type': 'application/json' }),
+          ...(reader && { accept: reader.accept }),
           ...(token && { authorization: `Bearer ${token}` }),
         },
-        body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+        body: form ?? json,
         signal: controller.signal,
       });
       if (!response.ok) {
@@ -57,11 +64,13 @@ export const createApi =
       if (asBlob) {
         return (await response.blob()) as T;
       }
+      if (reader) {
+        return (await reader.read(response)) as T;
+      }
       const text = await response.text();
-      await call.beforeParsing?.(response.headers);
       return (text ? JSON.parse(text) : undefined) as T;
     } catch (error) {
-      // An answer that is not JSON, such as a hotel's sign-in page, is no answer.
+      // An answer that cannot be read, such as a hotel's sign-in page, is no answer.
       throw error instanceof ApiError
         ? error
         : new ApiError(controller.signal.aborted ? 'timeout' : 'offline');

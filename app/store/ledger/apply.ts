@@ -1,12 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
 import type { AnyRecord, Entity } from '@domain/entities';
-import { type Ledger, shelfKeyOf, type Table } from '@domain/ledger/table';
-import type { Change } from '@domain/sync/wire';
+import type { Ledger, Shelf, Table } from '@domain/ledger/table';
 
+import { destinationOf, type Put, shelfOf } from './puts';
 import { mayHold } from './shelves';
 
-type Put = Pick<Change, 'entity' | 'id' | 'record'>;
 type Place = { key: string; record: AnyRecord };
 
 /** How one record changed. Null stands for absent. */
@@ -51,53 +50,53 @@ export const findRecord = (
   id: string,
 ): AnyRecord | undefined => locate(ledger[entity], [id], []).get(id)?.record;
 
-const without = (
-  rows: readonly AnyRecord[],
-  unwanted: ReadonlySet<AnyRecord | null>,
-): readonly AnyRecord[] =>
-  unwanted.size === 0 ? rows : rows.filter(row => !unwanted.has(row));
+const without = <T>(
+  items: readonly T[],
+  unwanted: ReadonlySet<T>,
+): readonly T[] =>
+  unwanted.size === 0 ? items : items.filter(item => !unwanted.has(item));
 
 const applyToTable = (
   entity: Entity,
   table: Table<AnyRecord>,
-  records: Map<string, AnyRecord | null>,
+  puts: Map<string, Put>,
   { areNew, onChange }: ApplyOptions,
 ): Table<AnyRecord> => {
-  const arriving = new Map<string, AnyRecord[]>();
-  records.forEach(record => {
-    if (record) {
-      const key = shelfKeyOf(entity, record);
-      const rows = arriving.get(key);
-      rows ? rows.push(record) : arriving.set(key, [record]);
+  const arriving = new Map<string, Put[]>();
+  puts.forEach(put => {
+    const key = destinationOf(put);
+    if (key) {
+      const others = arriving.get(key);
+      others ? others.push(put) : arriving.set(key, [put]);
     }
   });
   const places =
     areNew || Object.keys(table).length === 0
       ? new Map<string, Place>()
-      : locate(table, records.keys(), arriving.keys());
+      : locate(table, puts.keys(), arriving.keys());
 
   const touched = new Set<string>();
   const leaving = new Set<AnyRecord>();
-  const unchanged = new Set<AnyRecord | null>();
+  const unchanged = new Set<Put>();
   places.forEach(({ key, record }, id) => {
-    const after = records.get(id) ?? null;
-    if (isEqual(record, after)) {
-      unchanged.add(after);
+    const put = puts.get(id) as Put;
+    if (isEqual(record, put.record)) {
+      unchanged.add(put);
     } else {
       leaving.add(record);
       touched.add(key);
     }
   });
   if (onChange) {
-    records.forEach((after, id) => {
+    puts.forEach((put, id) => {
       const before = places.get(id)?.record ?? null;
-      if (before !== after && !unchanged.has(after)) {
-        onChange({ entity, before, after });
+      if (before !== put.record && !unchanged.has(put)) {
+        onChange({ entity, before, after: put.record });
       }
     });
   }
-  arriving.forEach((rows, key) => {
-    if (without(rows, unchanged).length > 0) {
+  arriving.forEach((arrivals, key) => {
+    if (without(arrivals, unchanged).length > 0) {
       touched.add(key);
     }
   });
@@ -107,11 +106,10 @@ const applyToTable = (
 
   const next = { ...table };
   touched.forEach(key => {
-    const rows = without(table[key]?.rows ?? [], leaving).concat(
-      without(arriving.get(key) ?? [], unchanged),
-    );
-    if (rows.length > 0) {
-      next[key] = { rows };
+    const kept = without(table[key]?.rows ?? [], leaving);
+    const added = without(arriving.get(key) ?? [], unchanged);
+    if (kept.length + added.length > 0) {
+      next[key] = shelfOf(kept, added) as Shelf<AnyRecord>;
     } else {
       delete next[key];
     }
@@ -131,17 +129,17 @@ export const applyChanges = (
   changes: readonly Put[],
   options: ApplyOptions = {},
 ): Ledger => {
-  const byEntity = new Map<Entity, Map<string, AnyRecord | null>>();
-  for (const { entity, id, record } of changes) {
-    if (!byEntity.get(entity)?.set(id, record)) {
-      byEntity.set(entity, new Map([[id, record]]));
+  const byEntity = new Map<Entity, Map<string, Put>>();
+  for (const put of changes) {
+    if (!byEntity.get(put.entity)?.set(put.id, put)) {
+      byEntity.set(put.entity, new Map([[put.id, put]]));
     }
   }
   let next = ledger;
-  byEntity.forEach((records, entity) => {
+  byEntity.forEach((puts, entity) => {
     // A newer server may know entities that this app does not.
     const table: Table<AnyRecord> | undefined = ledger[entity];
-    const changed = table && applyToTable(entity, table, records, options);
+    const changed = table && applyToTable(entity, table, puts, options);
     if (changed !== table) {
       next = { ...next, [entity]: changed };
     }

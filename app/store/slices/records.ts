@@ -37,6 +37,15 @@ export const NO_RECORDS: RecordsState = {
   checkpoint: { cursor: null, isDownloaded: false },
 };
 
+/** The very same queue, when there is nothing to take out. */
+export const withoutEdits = (
+  queue: readonly Edit[],
+  edits: readonly Edit[],
+): readonly Edit[] => {
+  const unwanted = new Set(edits);
+  return edits.length > 0 ? queue.filter(edit => !unwanted.has(edit)) : queue;
+};
+
 /** Edits join the queue first, and show in the ledger only once they are stored. */
 export const editsQueued = createAction<Edit[]>('records/editsQueued');
 export const editsStored = createAction<{ edits: Edit[]; areNew: boolean }>(
@@ -65,11 +74,7 @@ export const recordsReducer: Reducer<RecordsState> = (
     };
   }
   if (editsWithdrawn.match(action)) {
-    const withdrawn = new Set(action.payload);
-    return {
-      ...state,
-      queue: state.queue.filter(edit => !withdrawn.has(edit)),
-    };
+    return { ...state, queue: withoutEdits(state.queue, action.payload) };
   }
   if (rejectionDiscarded.match(action)) {
     const rejected = state.rejected.filter(({ key }) => key !== action.payload);

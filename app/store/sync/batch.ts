@@ -5,12 +5,16 @@ import type { Edit } from '../slices/records';
 /** UTF-8 takes at most three bytes for each unit of a JavaScript string. */
 const MAX_LENGTH = LIMITS.syncBytes / 3 - 1_000;
 
-/** As much of the head of the queue as fits in one request. */
-export const nextBatch = (queue: readonly Edit[]): readonly Edit[] => {
+/** Edits, and their changes as a JSON list. */
+export type Batch = { edits: readonly Edit[]; json: string };
+
+export const NO_EDITS: Batch = { edits: [], json: '[]' };
+
+/** A head of the queue that fits in one request. */
+export const nextBatch = (queue: readonly Edit[]): Batch => {
   const edits = queue.slice(0, LIMITS.syncChanges);
-  let length = 0;
-  const overflow = edits.findIndex(
-    edit => (length += JSON.stringify(edit.change).length + 1) > MAX_LENGTH,
-  );
-  return overflow < 0 ? edits : edits.slice(0, Math.max(overflow, 1));
+  const json = JSON.stringify(edits.map(edit => edit.change));
+  return json.length > MAX_LENGTH && edits.length > 1
+    ? nextBatch(edits.slice(0, Math.ceil(edits.length / 2)))
+    : { edits, json };
 };

@@ -1,17 +1,22 @@
-import type { Change, SyncAnswer } from '@domain/sync/wire';
-
 import { applyChanges, type Difference } from '../ledger/apply';
+import type { Put } from '../ledger/puts';
 import { toFollow } from '../queue';
-import type { Edit, RecordsState, Rejection } from '../slices/records';
+import {
+  type Edit,
+  type RecordsState,
+  type Rejection,
+  withoutEdits,
+} from '../slices/records';
+import type { Answer } from './answer';
 import { editsToResend } from './restore';
 
 type Merged = { records: RecordsState; pulled: Difference[] };
 
-const keyOf = ({ entity, id }: Change): string => entity + id;
+const keyOf = ({ entity, id }: Put): string => entity + id;
 
 const rejectionsOf = (
   sent: readonly Edit[],
-  { results }: SyncAnswer,
+  { results }: Answer,
 ): Rejection[] =>
   sent.flatMap((edit, index) => {
     const { status, reason = 'invalid', problem } = results[index];
@@ -24,17 +29,13 @@ const rejectionsOf = (
 export const mergeAnswer = (
   state: RecordsState,
   sent: readonly Edit[],
-  answer: SyncAnswer,
+  answer: Answer,
 ): Merged => {
   const { cursor, more, restored, user } = answer;
   const rejections = rejectionsOf(sent, answer);
   const refusedIds = new Set(rejections.map(({ change }) => change.id));
 
-  const answered = new Set(sent);
-  let queue =
-    sent.length > 0
-      ? state.queue.filter(edit => !answered.has(edit))
-      : state.queue;
+  let queue = withoutEdits(state.queue, sent);
   if (restored) {
     const resent = editsToResend(state.ledger, user.id, refusedIds);
     queue = queue.concat(toFollow(state.queue, resent));

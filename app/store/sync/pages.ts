@@ -1,55 +1,60 @@
-import {
-  NEXT_CURSOR,
-  type SyncAnswer,
-  type SyncRequest,
-} from '@domain/sync/wire';
+import { NEXT_CURSOR, SYNC_LINES } from '@domain/sync/wire';
 import type { Client } from '@services/api/client';
 import { ApiError } from '@services/api/errors';
 
+import { type Answer, readAnswer } from './answer';
+import { type Batch, NO_EDITS } from './batch';
+
 /** A download is stored in steps of this many pages, since each step rewrites its shelves. */
-const STEP_PAGES = 16;
+const STEP_PAGES = 32;
 
 /**
- * Makes a sync request and gathers the pages that follow it. After each, `onAnswer` gets all
- * so far as one answer. The server prepares a page while the last is parsed.
+ * Sends a batch and gathers the pages that follow it. After each, `onAnswer` gets all so far
+ * as one answer. The server prepares a page while the last is on its way.
  */
 export const gatherPages = async (
   call: Client,
-  request: SyncRequest,
-  onAnswer: (answer: SyncAnswer) => void,
+  from: string | null,
+  batch: Batch,
+  onAnswer: (answer: Answer) => void,
 ): Promise<void> => {
-  const pages = new Map<string, Promise<SyncAnswer>>();
+  const pages = new Map<string, Promise<Answer>>();
+  let lastText = Promise.resolve('');
 
-  const ask = async (body: SyncRequest): Promise<SyncAnswer> => {
-    const answer = await call<SyncAnswer>({
+  const ask = async (
+    cursor: string | null,
+    { edits, json }: Batch,
+  ): Promise<Answer> => {
+    const answer = await call<Answer>({
       method: 'POST',
       path: '/sync',
-      body,
-      beforeParsing: askAhead,
+      json: `{"cursor":${JSON.stringify(cursor)},"changes":${json}}`,
+      reader: { accept: SYNC_LINES, read },
     });
-    if (answer?.results?.length !== body.changes.length) {
+    if (answer?.results?.length !== edits.length) {
       throw new ApiError('refused');
     }
     return answer;
   };
 
-  const pageAt = (cursor: string): Promise<SyncAnswer> => {
-    const page = pages.get(cursor) ?? ask({ cursor, changes: [] });
+  const pageAt = (cursor: string): Promise<Answer> => {
+    const page = pages.get(cursor) ?? ask(cursor, NO_EDITS);
     pages.set(cursor, page);
     return page;
   };
 
-  const askAhead = async (headers: Headers): Promise<void> => {
-    const cursor = headers.get(NEXT_CURSOR);
+  /** At most two pages travel at once, so that each arrives in time on a slow line. */
+  const read = async (response: Response): Promise<Answer> => {
+    const cursor = response.headers.get(NEXT_CURSOR);
     if (cursor && pages.size < STEP_PAGES) {
       // A failure is thrown when the page's turn comes.
-      pageAt(cursor).catch(() => undefined);
-      // Lets the request leave before parsing holds the thread.
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      lastText.then(() => pageAt(cursor)).catch(() => undefined);
     }
+    lastText = response.text();
+    return readAnswer(await lastText);
   };
 
-  let answer = await ask(request);
+  let answer = await ask(from, batch);
   onAnswer(answer);
   for (let count = 0; answer.more && count < STEP_PAGES; count += 1) {
     const page = await pageAt(answer.cursor);

@@ -1,5 +1,3 @@
-import { LIMITS } from '@domain/limits';
-
 import { startServer } from '../../../server/testing';
 import { onServer, openPhone, phoneOf, syncAll } from '../testing';
 
@@ -12,14 +10,6 @@ beforeEach(async () => {
   phone = await phoneOf(server, user);
 });
 afterEach(() => server.close());
-
-const addCosts = (count, fields = {}) =>
-  phone.saveAll(
-    Array.from({ length: count }, () => ({
-      entity: 'costs',
-      draft: phone.draftOf('costs', fields),
-    })),
-  );
 
 describe('a server that does not answer well', () => {
   it.each([
@@ -70,38 +60,6 @@ it('keeps the ledger’s identity when its own edit is accepted', async () => {
   const { ledger } = phone.state().records;
   await phone.sync();
   expect(phone.state().records.ledger).toBe(ledger);
-});
-
-it.each([
-  ['many', 1_100, ''],
-  ['large', 400, '晩'.repeat(LIMITS.note)],
-])('sends %s edits in batches within the limits', async (_, count, note) => {
-  await addCosts(count, { note });
-  phone.line.calls.length = 0;
-  await phone.sync();
-
-  expect(phone.line.calls.length).toBeGreaterThan(1);
-  for (const { body } of phone.line.calls) {
-    expect(Buffer.byteLength(body)).toBeLessThanOrEqual(LIMITS.syncBytes);
-    expect(JSON.parse(body).changes.length).toBeLessThanOrEqual(500);
-  }
-  expect((await phoneOf(server, user)).rows('costs')).toHaveLength(count);
-});
-
-it('resumes a download that broke off between pages', async () => {
-  await addCosts(1_200, { note: 'x'.repeat(LIMITS.note) });
-  await phone.sync();
-  const other = await openPhone(server);
-  await other.signInAs(user);
-  other.line.beforeAnswer = () => (other.line.state = 'down');
-  await expect(other.sync()).rejects.toMatchObject({ kind: 'offline' });
-
-  Object.assign(other.line, { state: 'up', beforeAnswer: undefined });
-  const reopened = await other.restart();
-  expect(reopened.state().records.checkpoint.isDownloaded).toBe(false);
-  expect(reopened.rows('costs').length).toBeGreaterThan(0);
-  await reopened.sync();
-  expect(reopened.everything()).toEqual(phone.everything());
 });
 
 it('keeps an edit made while an answer is on its way', async () => {

@@ -1,4 +1,3 @@
-import type { SyncAnswer } from '@domain/sync/wire';
 import type { Client } from '@services/api/client';
 import { needsConnection, signedOut } from '@services/api/errors';
 
@@ -12,8 +11,11 @@ import {
   editsQueued,
   editsStored,
   recordsMerged,
+  type RecordsState,
+  withoutEdits,
 } from '../slices/records';
 import type { SessionState } from '../slices/session';
+import type { Answer } from './answer';
 import { nextBatch } from './batch';
 import { mergeAnswer } from './merge';
 import { gatherPages } from './pages';
@@ -34,6 +36,17 @@ type SyncOptions = {
   onDownloaded: () => Promise<unknown>;
 };
 
+/** What came of one batch: the pages that arrived, and why a later one did not. */
+type Heard = {
+  sent: readonly Edit[];
+  answer?: Answer;
+  at: number;
+  failure?: unknown;
+};
+
+const pause = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, 0));
+
 export const createSync = (
   { store, disk, inTurn, flush }: Core,
   { call, clock, onDownloaded }: SyncOptions,
@@ -49,7 +62,7 @@ export const createSync = (
   const take = (
     session: SessionState,
     sent: readonly Edit[],
-    answer: SyncAnswer,
+    answer: Answer,
     heardAt: number,
   ): Promise<void> =>
     inTurn(async () => {
@@ -70,36 +83,56 @@ export const createSync = (
       merged.pulled.forEach(pulled.emit);
     });
 
-  /** Sends one batch and takes what came back, also if a later page failed. Tells whether more remain. */
-  const exchange = async (session: SessionState): Promise<boolean> => {
-    const { queue, checkpoint } = await inTurn(() => store.getState().records);
-    const sent = nextBatch(queue);
-    const changes = sent.map(edit => edit.change);
+  const ask = async (
+    session: SessionState,
+    cursor: string | null,
+    queue: readonly Edit[],
+  ): Promise<Heard> => {
+    const batch = nextBatch(queue);
     const callInSession: Client = request =>
       isOpen(session) ? call(request) : Promise.reject(signedOut());
-    const heard: { answer?: SyncAnswer; at: number } = { at: 0 };
-    try {
-      await gatherPages(
-        callInSession,
-        { cursor: checkpoint.cursor, changes },
-        answer => Object.assign(heard, { answer, at: clock() }),
-      );
-    } finally {
-      if (heard.answer) {
-        await take(session, sent, heard.answer, heard.at);
-      }
-    }
-    return heard.answer?.more ?? false;
+    const heard: Heard = { sent: batch.edits, at: 0 };
+    await gatherPages(callInSession, cursor, batch, answer =>
+      Object.assign(heard, { answer, at: clock() }),
+    ).catch(failure => Object.assign(heard, { failure }));
+    return heard;
   };
 
-  const hasQueue = (): Promise<boolean> =>
-    inTurn(() => store.getState().records.queue.length > 0);
+  const recordsNow = (): Promise<RecordsState> =>
+    inTurn(() => store.getState().records);
+
+  const hasQueue = async (): Promise<boolean> =>
+    (await recordsNow()).queue.length > 0;
+
+  /** Takes each answer while the server works on the next batch, until none is left and no page follows. */
+  const exchange = async (session: SessionState): Promise<void> => {
+    const { queue, checkpoint } = await recordsNow();
+    let asked: Promise<Heard> | null = ask(session, checkpoint.cursor, queue);
+    while (asked) {
+      const { sent, answer, at, failure }: Heard = await asked;
+      asked = null;
+      if (answer && !failure) {
+        const rest = withoutEdits((await recordsNow()).queue, sent);
+        if (answer.more || rest.length > 0) {
+          // The connection comes free, and the request leaves, before storing holds the thread.
+          await pause();
+          asked = ask(session, answer.cursor, rest);
+          await pause();
+        }
+      }
+      if (answer) {
+        await take(session, sent, answer, at);
+      }
+      if (failure) {
+        throw failure;
+      }
+    }
+  };
 
   const catchUp = async (session: SessionState): Promise<void> => {
-    let hasMore = true;
-    while (hasMore) {
-      hasMore = (await exchange(session)) || (await hasQueue());
-    }
+    do {
+      await exchange(session);
+    } while (await hasQueue());
   };
 
   const run = async (): Promise<void> => {
