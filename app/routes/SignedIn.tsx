@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { WeekStartContext } from '@components';
 import { usePreferences } from '@hooks/usePreferences';
+import { useWarmUp } from '@hooks/useWarmUp';
 import { ScopeProvider } from '@screens/insights/ScopeProvider/ScopeProvider';
 import { PhotoUploader } from '@screens/receipts/PhotoUploader/PhotoUploader';
 import { WishNotices } from '@screens/wishes/WishNotices/WishNotices';
@@ -22,16 +23,21 @@ const screens = (Object.keys(SCREENS) as (keyof StackParams)[]).map(name => (
 ));
 
 /** Every screen of an account, and what works in the background for it. */
-export const SignedIn = (): ReactNode => (
-  <WeekStartContext value={usePreferences().weekStart}>
-    <ScopeProvider>
-      <Stack.Navigator
-        initialRouteName="Home"
-        screenOptions={{ headerShown: false }}>
-        {screens}
-      </Stack.Navigator>
-    </ScopeProvider>
-    <PhotoUploader />
-    <WishNotices />
-  </WeekStartContext>
-);
+export const SignedIn = (): ReactNode => {
+  const { weekStart } = usePreferences();
+  useWarmUp();
+
+  return (
+    <WeekStartContext value={weekStart}>
+      <ScopeProvider>
+        <Stack.Navigator
+          initialRouteName="Home"
+          screenOptions={{ headerShown: false }}>
+          {screens}
+        </Stack.Navigator>
+      </ScopeProvider>
+      <PhotoUploader />
+      <WishNotices />
+    </WeekStartContext>
+  );
+};

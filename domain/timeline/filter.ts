@@ -67,7 +67,7 @@ const titleText = remember(({ title }: { title: string }) => foldSearch(title));
 const entryText = remember(({ note }: GoalEntry) => foldSearch(note));
 
 /** A shelf's notes, folded in one go and in the order of its rows. */
-const notesOn = remember((shelf: Shelf<Cost>) =>
+export const notesOn = remember((shelf: Shelf<Cost>) =>
   foldSearch(
     shelf.rows.map(({ note }) => note.replace(/\n/g, ' ')).join('\n'),
   ).split('\n'),
