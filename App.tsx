@@ -6,15 +6,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { ErrorBoundary, paperIcon } from '@components';
+import { ErrorBoundary } from '@components';
 import i18next from '@config/i18n';
 import { paperThemeOf } from '@config/paperTheme';
 import { hideSplash } from '@libs/splash';
 import { Routes } from '@routes/Routes';
 import type { Phone } from '@store/phone';
 import { StoreProvider } from '@store/StoreProvider';
-
-const PAPER_SETTINGS = { icon: paperIcon };
 
 type AppProps = {
   /** Stands in for this device's own store. */
@@ -28,7 +26,7 @@ export const App = ({ phone }: AppProps): ReactNode => {
   return (
     <GestureHandlerRootView>
       <I18nextProvider i18n={i18next}>
-        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <PaperProvider theme={paperTheme}>
           <StatusBar
             barStyle={theme.isDark ? 'light-content' : 'dark-content'}
           />

@@ -42,4 +42,3 @@ export { Touch } from './Touch/Touch';
 export { Gone } from './Gone/Gone';
 export { SwipeToDelete } from './SwipeToDelete/SwipeToDelete';
 export { Stepper } from './Stepper/Stepper';
-export { paperIcon } from './Icon/paperIcon';

@@ -2,7 +2,7 @@ import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 
-/** Our theme in the terms of Paper, for its dialogs, snackbars and pickers. */
+/** Our theme in the terms of Paper, for its snackbar and ripples. */
 export const paperThemeOf = ({ isDark, colors }: Theme): MD3Theme => {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {

@@ -10,21 +10,15 @@ import type { Tone } from '../Text/Text';
 
 export type IconName = IoniconsIconName;
 
-type IconProps = { name: IconName; size?: number; tone?: Tone; color?: string };
+type IconProps = { name: IconName; size?: number; tone?: Tone };
 
 export const Icon = ({
   name,
   size = 22,
   tone = 'text',
-  color,
 }: IconProps): ReactNode => {
   const { theme } = useUnistyles();
   return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={color ?? theme.colors[tone]}
-      aria-hidden
-    />
+    <Ionicons name={name} size={size} color={theme.colors[tone]} aria-hidden />
   );
 };

@@ -1,29 +1,16 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
-import {
-  Calendar,
-  en,
-  ja,
-  registerTranslation,
-} from 'react-native-paper-dates';
 
-import { dateLocale, language } from '@config/locale';
-import {
-  type Day,
-  localDay,
-  localInstant,
-  type Weekday,
-} from '@domain/dates/days';
+import type { Day, Weekday } from '@domain/dates/days';
 import { readDay } from '@domain/dates/typed';
 import { LIMITS } from '@domain/limits';
 
 import { Sheet } from '../../Sheet/Sheet';
 import { TypedChoice } from '../TypedChoice/TypedChoice';
+import { Calendar } from './Calendar';
 import { styles } from './styles';
-
-registerTranslation(dateLocale, { en, ja }[language]);
 
 export const WeekStartContext = createContext<Weekday>(1);
 
@@ -62,17 +49,9 @@ export const DayPicker = ({
           onChoose={handleChoose}
         />
       </View>
-      <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={dateLocale}
-          date={value ? localInstant(value, '12:00') : undefined}
-          startYear={LIMITS.firstYear}
-          endYear={LIMITS.lastYear}
-          startWeekOnMonday={weekStart === 1}
-          onChange={({ date }) => date && handleChoose(localDay(date))}
-        />
-      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Calendar value={value} weekStart={weekStart} onChoose={handleChoose} />
+      </ScrollView>
     </Sheet>
   );
 };
