@@ -99,19 +99,22 @@ export const findLayoutFaults = page =>
         leavesPage || (!mayShorten && node.scrollWidth > node.clientWidth + 1)
       );
     });
+    // A mark is as narrow as its data. It is excused where the readout's arrows, which are
+    // measured here, step to it, or where a tap anywhere on the drawing brings those arrows.
+    const hasLargerWay = node => {
+      const drawing = node.parentElement;
+      return (
+        node.dataset.testid === 'mark' &&
+        (drawing.parentElement.querySelector('[data-testid=steps]') ||
+          (drawing.querySelector('[tabindex="0"]') &&
+            drawing.offsetHeight >= 44))
+      );
+    };
     const small = shown(
       'button, input, [role=radio], [role=checkbox], [role=switch], [role=tab]',
     ).filter(node => {
       const { width, height } = node.getBoundingClientRect();
-      // A chart's marks are as narrow as its data; they hold no text.
-      const isMark = node.childElementCount === 0 && node.tagName === 'BUTTON';
-      // The calendar library fixes its arrows and month button at 40 and 42.
-      const least = node
-        .closest('[role=dialog]')
-        ?.querySelector('[data-testid*=paper-dates]')
-        ? 40
-        : 44;
-      return !isMark && Math.min(width, height) < least - 0.5;
+      return Math.min(width, height) < 43.5 && !hasLargerWay(node);
     });
     return [
       ...cutOff.slice(0, 3).map(node => `cut off: ${nameOf(node)}`),

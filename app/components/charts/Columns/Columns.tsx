@@ -8,7 +8,7 @@ import { Stack } from '../../Stack/Stack';
 import { AxisLabel, widthOfLabels } from '../AxisLabel/AxisLabel';
 import { Legend, type LegendItem } from '../Legend/Legend';
 import { type Mark, type Picking, usePicked } from '../mark';
-import { MarkTarget } from '../MarkTarget/MarkTarget';
+import { markTargets } from '../MarkTarget/MarkTarget';
 import { boxPath, linePath } from '../paths';
 import { Readout } from '../Readout/Readout';
 import { linearTicks } from '../scale';
@@ -45,7 +45,6 @@ type ColumnsProps<M extends ColumnMark> = Picking<M> & {
 const TOP = 8;
 const LINE = 14;
 const STRIDES = [1, 2, 3, 4, 6, 12, 24, 60];
-const MOST_WITHOUT_STEPS = 13;
 
 /** What bars and lines share: both axes, a target for each column, the legend and the readout. */
 export const Columns = <M extends ColumnMark>({
@@ -141,14 +140,14 @@ export const Columns = <M extends ColumnMark>({
               box={under(index, 1)}
             />
           )),
-        marks.map((mark, index) => (
-          <MarkTarget
-            key={mark.key}
-            mark={mark}
-            box={{ ...columnAt(index), height }}
-            onPress={() => pick(mark)}
-          />
-        )),
+        markTargets(
+          marks.map((mark, index) => ({
+            mark,
+            box: { ...columnAt(index), height },
+          })),
+          picked,
+          pick,
+        ),
       ],
     };
   };
@@ -157,11 +156,7 @@ export const Columns = <M extends ColumnMark>({
     <Stack gap={10}>
       <Surface height={height} sceneAt={sceneAt} />
       <Legend items={legend} />
-      <Readout
-        mark={picked}
-        open={open}
-        steps={marks.length > MOST_WITHOUT_STEPS ? { marks, pick } : undefined}
-      />
+      <Readout mark={picked} open={open} steps={{ marks, pick }} />
     </Stack>
   );
 };

@@ -139,19 +139,19 @@ export const DayCalendar = ({
               box={{ left: box.left, top: box.top + size / 2 - 7, width: size }}
             />
           )),
-        markTargets(cells, pick),
+        markTargets(cells, picked, pick),
       ],
     };
   };
 
+  const readout = <Readout mark={picked} open={open} steps={{ marks, pick }} />;
+
   // A year is taller than the room on a phone, so its readout comes first.
   return (
     <Stack gap={10}>
-      {!isMonth && (
-        <Readout mark={picked} open={open} steps={{ marks, pick }} />
-      )}
+      {!isMonth && readout}
       <Surface height={isMonth ? 240 : 400} sceneAt={sceneAt} />
-      {isMonth && <Readout mark={picked} open={open} />}
+      {isMonth && readout}
     </Stack>
   );
 };

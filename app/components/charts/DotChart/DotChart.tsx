@@ -5,7 +5,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import { Stack } from '../../Stack/Stack';
 import { AxisLabel, widthOfLabels } from '../AxisLabel/AxisLabel';
 import { type Mark, type Picking, usePicked } from '../mark';
-import { MarkTarget } from '../MarkTarget/MarkTarget';
+import { markTargets } from '../MarkTarget/MarkTarget';
 import { NearestTarget } from '../MarkTarget/NearestTarget';
 import { circlePath, linePath, type Point } from '../paths';
 import { Readout } from '../Readout/Readout';
@@ -126,19 +126,19 @@ export const DotChart = ({
               />
             ))}
           <NearestTarget onPress={pickAt} />
-          {marks.slice(0, MOST_TARGETS).map((mark, index) => (
-            <MarkTarget
-              key={mark.key}
-              mark={mark}
-              box={{
+          {markTargets(
+            marks.slice(0, MOST_TARGETS).map((mark, index) => ({
+              mark,
+              box: {
                 left: points[index].x - RADIUS,
                 top: points[index].y - RADIUS,
                 width: RADIUS * 2,
                 height: RADIUS * 2,
-              }}
-              onPress={() => pick(mark)}
-            />
-          ))}
+              },
+            })),
+            picked,
+            pick,
+          )}
         </>
       ),
     };

@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { TouchableRipple } from 'react-native-paper';
 
 import { labelOf, type Mark } from '../mark';
 import type { Box } from '../paths';
 
-type MarkTargetProps = { mark: Mark; box: Box; onPress: () => void };
+type MarkTargetProps = {
+  mark: Mark;
+  box: Box;
+  isTabStop: boolean;
+  onPress: () => void;
+};
 
 const TARGET = { position: 'absolute', borderRadius: 6 } as const;
 
@@ -13,13 +19,16 @@ const TARGET = { position: 'absolute', borderRadius: 6 } as const;
  * The labelled button that lies over a drawn mark. It is Paper's because Unistyles
  * rewrites a browser's whole style sheet for each new position, 365 times for a year.
  */
-export const MarkTarget = ({
+const MarkTarget = ({
   mark,
   box,
+  isTabStop,
   onPress,
 }: MarkTargetProps): ReactNode => (
   <TouchableRipple
+    {...(Platform.OS === 'web' && { tabIndex: isTabStop ? 0 : -1 })}
     borderless
+    testID="mark"
     role="button"
     aria-label={labelOf(mark)}
     onPress={onPress}
@@ -28,15 +37,18 @@ export const MarkTarget = ({
   </TouchableRipple>
 );
 
+/** Tab passes over the marks to the readout's arrows. Until one is picked there is no readout, so it stops at the last. */
 export const markTargets = <Of extends Mark>(
   cells: readonly { mark: Of; box: Box }[],
+  picked: Of | undefined,
   pick: (mark: Of) => void,
 ): ReactNode =>
-  cells.map(({ mark, box }) => (
+  cells.map(({ mark, box }, index) => (
     <MarkTarget
       key={mark.key}
       mark={mark}
       box={box}
+      isTabStop={!picked && index === cells.length - 1}
       onPress={() => pick(mark)}
     />
   ));

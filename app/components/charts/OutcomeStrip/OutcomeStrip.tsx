@@ -30,17 +30,19 @@ export const OutcomeStrip = <M extends OutcomeMark>({
   const sceneAt = (width: number): Scene => {
     const across = Math.max(1, Math.floor(width / CELL));
     const size = width / across;
+    const rows = Math.ceil(marks.length / across);
+    const height = rows > 1 ? size : theme.touch;
     const cells = marks.map((mark, index) => {
       const left = (index % across) * size;
-      const top = Math.floor(index / across) * size;
+      const top = Math.floor(index / across) * height;
       return {
         mark,
-        box: { left, top, width: size, height: size },
-        centre: { x: left + size / 2, y: top + size / 2 },
+        box: { left, top, width: size, height },
+        centre: { x: left + size / 2, y: top + height / 2 },
       };
     });
     return {
-      height: Math.ceil(Math.ceil(marks.length / across) * size),
+      height: Math.ceil(rows * height),
       shapes: cells.flatMap(({ mark, centre }) => [
         ...signShapes(mark.sign, centre, theme),
         ...(mark === picked
@@ -53,13 +55,13 @@ export const OutcomeStrip = <M extends OutcomeMark>({
             ]
           : []),
       ]),
-      overlay: markTargets(cells, pick),
+      overlay: markTargets(cells, picked, pick),
     };
   };
 
   return (
     <Stack gap={10}>
-      <Surface height={CELL} sceneAt={sceneAt} />
+      <Surface height={theme.touch} sceneAt={sceneAt} />
       <Readout mark={picked} open={open} steps={{ marks, pick }} />
     </Stack>
   );

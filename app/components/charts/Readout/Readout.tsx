@@ -63,7 +63,7 @@ export const Readout = <M extends Mark>({
   );
 
   return (
-    <View style={styles.readout}>
+    <View testID={steps && 'steps'} style={styles.readout}>
       <Stack row gap={0}>
         {stepper(-1)}
         {action ? (
@@ -85,7 +85,10 @@ export const Readout = <M extends Mark>({
         {stepper(1)}
       </Stack>
       {!!detail && (
-        <Text variant="caption" tone="muted" style={styles.detail}>
+        <Text
+          variant="caption"
+          tone="muted"
+          style={styles.detail(Boolean(steps))}>
           {detail}
         </Text>
       )}

@@ -14,6 +14,10 @@ export const styles = StyleSheet.create(theme => ({
     paddingVertical: 6,
     paddingHorizontal: hasSteps ? 0 : 12,
   }),
-  detail: { paddingHorizontal: 12, paddingBottom: 10 },
+  detail: (hasSteps: boolean) => ({
+    paddingLeft: hasSteps ? theme.touch : 12,
+    paddingRight: 12,
+    paddingBottom: 10,
+  }),
   action: { flexShrink: 0, marginLeft: 6 },
 }));
