@@ -8,10 +8,16 @@ import { enableScreens } from 'react-native-screens';
 import { language } from '@config/locale';
 
 import { App } from '../App';
+import { keepFocus } from './keyboard/keepFocus';
+import { offerUndo } from './keyboard/offerUndo';
+import { orderRows } from './keyboard/orderRows';
 import { splitStyleSheet } from './styleTags';
 
 // Takes the tabs that are not in view out of the keyboard's reach, as on a phone.
 enableScreens();
+keepFocus();
+offerUndo();
+orderRows();
 splitStyleSheet();
 document.documentElement.lang = language;
 document.fonts.add(new FontFace('Ionicons', `url(${ionicons})`));

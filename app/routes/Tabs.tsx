@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import {
   type BottomTabBarProps,
@@ -20,11 +21,14 @@ const renderTabBar = (props: BottomTabBarProps): ReactNode => (
   <TabBar {...props} />
 );
 
+/** In a browser the bar comes first for Tab, ahead of lists without end. Its style keeps it at the foot. */
+const tabBarPosition = Platform.OS === 'web' ? 'top' : 'bottom';
+
 export const Tabs = (): ReactNode => (
   <Tab.Navigator
     detachInactiveScreens
     tabBar={renderTabBar}
-    screenOptions={{ headerShown: false }}>
+    screenOptions={{ headerShown: false, tabBarPosition }}>
     <Tab.Screen name="Log" component={LogScreen} />
     <Tab.Screen name="Events" component={EventsScreen} />
     <Tab.Screen name="Lists" component={ListsScreen} />

@@ -34,6 +34,7 @@ export const Toast = ({
         </Text>
         {action && (
           <Touch
+            testID="toast-action"
             style={styles.toastAction}
             onPress={() => {
               onDismiss();

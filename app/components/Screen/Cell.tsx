@@ -16,7 +16,11 @@ export const Cell = ({
   const latest = useRef(onLayout);
   latest.current = onLayout;
   return (
-    <View ref={ref} style={style} onLayout={event => latest.current?.(event)}>
+    <View
+      ref={ref}
+      testID="cell"
+      style={style}
+      onLayout={event => latest.current?.(event)}>
       {children}
     </View>
   );

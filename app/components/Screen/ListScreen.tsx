@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
@@ -23,6 +23,8 @@ type ListScreenProps<Item> = ShellProps & {
 };
 
 const FROM_THE_TOP = { disabled: true };
+/** A browser takes any scroll for a drag, also the one that brings a focused field into view. */
+const DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /**
  * A page that is one virtualised list. Rows are recycled, so they keep no state. Never feed
@@ -51,7 +53,7 @@ export const ListScreen = <Item,>({
         <View style={styles.item}>{renderItem(item)}</View>
       )}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={DISMISS_MODE}
       maintainVisibleContentPosition={FROM_THE_TOP}
       onEndReached={onEndReached}
       ListHeaderComponent={<View style={styles.listHeader}>{header}</View>}

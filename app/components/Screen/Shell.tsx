@@ -66,7 +66,7 @@ export const Shell = ({
           </Stack>
         )}
         <View style={styles.body}>
-          {children}
+          {/* Before the page, since Tab and screen readers may never reach a list's end. */}
           {add && (
             <Touch
               aria-label={add.label}
@@ -75,6 +75,7 @@ export const Shell = ({
               <Icon name="add" size={34} tone="onAccent" />
             </Touch>
           )}
+          {children}
         </View>
         {footer && <Stack style={styles.footer}>{footer}</Stack>}
       </View>

@@ -36,6 +36,7 @@ export const styles = StyleSheet.create((theme, runtime) => ({
   footer: { paddingHorizontal: theme.gutter, paddingTop: 8, paddingBottom: 12 },
   add: {
     position: 'absolute',
+    zIndex: 1,
     right: theme.gutter,
     bottom: 16,
     width: ADD_SIZE,

@@ -4,6 +4,7 @@ export const styles = StyleSheet.create((theme, runtime) => ({
   bar: {
     paddingBottom: runtime.insets.bottom,
     backgroundColor: theme.colors.surface,
+    _web: { order: 1 },
   },
   tabs: {
     flexDirection: 'row',
