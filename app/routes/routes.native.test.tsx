@@ -72,6 +72,9 @@ describe.each(['empty', 'with records'])('%s', state => {
     }
   });
 
+  // The library's own clean-up yields first, and Log's late search would then run outside `act`.
+  afterEach(() => screen.unmount());
+
   it.each(TABS)('renders the %s tab and each of its parts', async tab => {
     await renderApp(phone);
     fireEvent.press(await screen.findByRole('tab', { name: tab }));
