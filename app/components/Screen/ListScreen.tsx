@@ -42,7 +42,7 @@ export const ListScreen = <Item,>({
   listRef,
   ...shell
 }: ListScreenProps<Item>): ReactNode => (
-  <Shell {...shell}>
+  <Shell isList {...shell}>
     <FlashList
       ref={listRef}
       CellRendererComponent={Cell}

@@ -33,13 +33,15 @@ export const Shell = ({
   actions,
   add,
   footer,
+  isList = false,
   children,
-}: ShellProps & { children: ReactNode }): ReactNode => {
+}: ShellProps & { isList?: boolean; children: ReactNode }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const canLeave = navigation !== undefined && !isTab;
   const room = useWindowDimensions().width - (actions ? 160 : 80);
+  const foot = footer && <Stack style={styles.footer}>{footer}</Stack>;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -65,19 +67,22 @@ export const Shell = ({
             {actions}
           </Stack>
         )}
-        <View style={styles.body}>
-          {/* Before the page, since Tab and screen readers may never reach a list's end. */}
-          {add && (
-            <Touch
-              aria-label={add.label}
-              onPress={add.onPress}
-              style={styles.add}>
-              <Icon name="add" size={34} tone="onAccent" />
-            </Touch>
-          )}
-          {children}
+        {/* "+" and a list's footer come first, since Tab and screen readers may never reach its end. */}
+        <View style={styles.main(isList)}>
+          {isList && foot}
+          <View style={styles.body}>
+            {add && (
+              <Touch
+                aria-label={add.label}
+                onPress={add.onPress}
+                style={styles.add}>
+                <Icon name="add" size={34} tone="onAccent" />
+              </Touch>
+            )}
+            {children}
+          </View>
+          {!isList && foot}
         </View>
-        {footer && <Stack style={styles.footer}>{footer}</Stack>}
       </View>
     </KeyboardAvoidingView>
   );

@@ -18,6 +18,10 @@ export const styles = StyleSheet.create((theme, runtime) => ({
     paddingRight: 10,
   }),
   longTitle: { fontSize: 24, lineHeight: 29 },
+  main: (isList: boolean) => ({
+    flex: 1,
+    flexDirection: isList ? 'column-reverse' : 'column',
+  }),
   body: { flex: 1 },
   content: (hasAdd: boolean) => ({
     gap: 18,
