@@ -1,4 +1,14 @@
-import { button, expect, input, seed, stored, test, text } from './fixtures';
+import { addDays } from '../domain/dates/days';
+import {
+  button,
+  expect,
+  input,
+  openList,
+  seed,
+  stored,
+  test,
+  text,
+} from './fixtures';
 import { whenStill } from './inspect';
 import { findTabFaults } from './tabbing';
 import { aDemo, tour } from './tour';
@@ -110,4 +120,25 @@ test('the focus follows from screen to screen, and Undo is one Tab away', async 
   await press(radio(page, 'Goals'), 'Space');
   await expect(radio(page, 'Goals')).toBeChecked();
   await expect(radio(page, 'Goals')).toBeFocused();
+});
+
+test('Tab takes the rows of a long list in order, though they are recycled', async ({
+  open,
+  owner,
+}) => {
+  const days = Array.from({ length: 40 }, (_, back) =>
+    addDays('2026-12-31', -back),
+  );
+  await seed(owner, { costs: days.map(date => ({ date, note: date })) });
+  const page = await open(owner);
+  await openList(page, 'Costs');
+
+  await button(page, `Actions for ${days[0]}`).focus();
+  for (const day of days.slice(1)) {
+    const menu = button(page, `Actions for ${day}`);
+    await expect(menu).toBeAttached();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(menu).toBeFocused();
+  }
 });
