@@ -58,8 +58,9 @@ export const gatherPages = async (
   onAnswer(answer);
   for (let count = 0; answer.more && count < STEP_PAGES; count += 1) {
     const page = await pageAt(answer.cursor);
-    const changes = answer.changes.concat(page.changes);
-    answer = { ...answer, ...page, results: answer.results, changes };
+    const { results, changes } = answer;
+    page.changes.forEach(change => changes.push(change));
+    answer = { ...answer, ...page, results, changes };
     onAnswer(answer);
   }
 };
