@@ -2,7 +2,7 @@ import type Sqlite from 'better-sqlite3';
 
 const LOOK_MS = 400;
 /** A shorter log is not worth the checkpoint's fsyncs. */
-const LEAST_PAGES = 250;
+const LEAST_PAGES = 500;
 
 type Log = { log: number; checkpointed: number };
 

@@ -67,13 +67,15 @@ export const openSqlite = (filename: string): Database => {
     closeSync(openSync(filename, 'a', 0o600));
   }
   const file = new Sqlite(filename, { timeout: 20_000 });
+  // An edit rewrites whole pages, so half the usual size logs fewer bytes. An older file keeps its size.
+  file.pragma('page_size = 2048');
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('secure_delete = ON');
   file.pragma('foreign_keys = ON');
   file.pragma('temp_store = MEMORY');
   file.pragma('cache_size = -8000');
-  file.pragma('wal_autocheckpoint = 4000');
+  file.pragma('wal_autocheckpoint = 8000');
 
   checkpointWhenIdle(file);
 
