@@ -42,6 +42,21 @@ it('leaves nothing of its own behind', async () => {
   expect(Object.fromEntries(keys.map)).toEqual(AFTER);
 });
 
+it('never takes a value that a crash left staged for a later batch’s', async () => {
+  const left = [['#staged/a/2', 'stale'], ...Object.entries(BEFORE)];
+  for (let steps = 0, hasCrashed = true; hasCrashed; steps += 1) {
+    const keys = memoryKeys(left);
+    keys.crashAfter(steps);
+    await withJournal(keys)
+      .write(BATCH)
+      .catch(() => false);
+    hasCrashed = keys.hasCrashed;
+    expect([BEFORE, AFTER]).toContainEqual(
+      await contentsOf(withJournal(memoryKeys(keys.map))),
+    );
+  }
+});
+
 it('writes nothing when the fence has moved', async () => {
   const storage = withJournal(memoryKeys(Object.entries(BEFORE)));
   const fence = { key: 'a/1', value: 'other' };

@@ -3,6 +3,7 @@ import type { Storage } from './types';
 /** A store such as MMKV, in which only a single key is written atomically. */
 export type KeyValues = {
   getString(key: string): string | undefined;
+  contains(key: string): boolean;
   getAllKeys(): string[];
   set(key: string, value: string): void;
   remove(key: string): unknown;
@@ -18,6 +19,9 @@ const STAGED = '#staged/';
  * or after a crash on the next use.
  */
 export const withJournal = (keys: KeyValues): Storage => {
+  /** No staged value is left from a crash or a failed write, so none has to be looked for. */
+  let isTidy = false;
+
   const keysUnder = (prefix: string): string[] =>
     keys.getAllKeys().filter(key => key.startsWith(prefix));
 
@@ -39,16 +43,20 @@ export const withJournal = (keys: KeyValues): Storage => {
   const finish = (entries: Map<string, string | null>): void => {
     entries.forEach((value, key) => put(key, value));
     keys.remove(JOURNAL);
-    dropStaged();
+    entries.forEach(
+      (value, key) => value !== null && keys.remove(STAGED + key),
+    );
   };
 
   const commit = (entries: Map<string, string | null>): void => {
-    dropStaged();
-    const held = new Set(keys.getAllKeys());
+    if (!isTidy) {
+      dropStaged();
+    }
+    isTidy = false;
     const hidden = new Map<string, null>();
     const moved = new Map<string, string | null>();
     entries.forEach((value, key) =>
-      held.has(key) ? moved.set(key, value) : hidden.set(key, null),
+      keys.contains(key) ? moved.set(key, value) : hidden.set(key, null),
     );
     try {
       if (hidden.size > 0) {
@@ -56,15 +64,17 @@ export const withJournal = (keys: KeyValues): Storage => {
       }
       entries.forEach(
         (value, key) =>
-          value !== null && put(held.has(key) ? STAGED + key : key, value),
+          value !== null && put(moved.has(key) ? STAGED + key : key, value),
       );
       keys.set(JOURNAL, JSON.stringify([...moved.keys()]));
     } catch (error) {
       finish(hidden);
+      dropStaged();
       throw error;
     }
     try {
       finish(moved);
+      isTidy = true;
     } catch {
       // The batch is safe in the journal: reads see it, and the next write finishes it.
     }

@@ -26,6 +26,7 @@ export const memoryKeys = (entries = []) => {
       }
       return map.get(key);
     },
+    contains: key => map.has(key),
     getAllKeys: () => [...map.keys()],
     set: (key, value) => {
       step();
