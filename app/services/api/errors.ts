@@ -27,5 +27,8 @@ export const signedOut = (): ApiError =>
 export const isUnauthorized = (error: unknown): boolean =>
   error instanceof ApiError && error.status === 401;
 
+export const isTimeout = (error: unknown): boolean =>
+  error instanceof ApiError && error.kind === 'timeout';
+
 export const needsConnection = (error: unknown): boolean =>
   error instanceof ApiError && error.kind !== 'refused';

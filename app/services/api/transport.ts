@@ -13,6 +13,8 @@ export type Call = {
   /** A body that is JSON already. */
   json?: string;
   asBlob?: boolean;
+  /** How many times the usual wait for its answer. */
+  patience?: number;
   /** Asks for an answer that is not JSON, and reads a successful one. */
   reader?: {
     accept: string;
@@ -42,11 +44,11 @@ const refusalOf = async (response: Response): Promise<ApiError> => {
 export const createApi =
   (send: typeof fetch, timeoutMs: number = LIMITS.requestMs): Api =>
   async <T>(server: string, call: Call, token?: string): Promise<T> => {
-    const { method, path, body, asBlob, reader } = call;
+    const { method, path, body, asBlob, reader, patience = 1 } = call;
     const form = body instanceof FormData ? body : undefined;
     const json = form ? undefined : (call.json ?? JSON.stringify(body));
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const timer = setTimeout(() => controller.abort(), timeoutMs * patience);
     try {
       const response = await send(server + path, {
         method,

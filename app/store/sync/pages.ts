@@ -43,7 +43,7 @@ export const gatherPages = async (
     return page;
   };
 
-  /** At most two pages travel at once, so that each arrives in time on a slow line. */
+  /** At most two pages travel at once, since they share a slow line and a time limit. */
   const read = async (response: Response): Promise<Answer> => {
     const cursor = response.headers.get(NEXT_CURSOR);
     if (cursor && pages.size < STEP_PAGES) {

@@ -39,6 +39,20 @@ describe('a server that does not answer well', () => {
     expect(again.state().records).toMatchObject({ queue: [], rejected: [] });
     expect(await onServer(server, user, 'costs')).toEqual([cost]);
   });
+
+  it('waits longer after each timeout, so a slow line gets through', async () => {
+    const cost = await phone.add('costs');
+    const hasty = await openPhone(server, { keys: phone.keys, timeoutMs: 300 });
+    server.faults.delay(1_300);
+    for (let tries = 0; tries < 3; tries += 1) {
+      await expect(hasty.sync()).rejects.toMatchObject({ kind: 'timeout' });
+    }
+    await hasty.sync();
+    await expect(hasty.sync()).rejects.toMatchObject({ kind: 'timeout' });
+
+    server.faults.clear();
+    expect(await onServer(server, user, 'costs')).toEqual([cost]);
+  }, 30_000);
 });
 
 it('changes no identity, and writes nothing, when there is no news', async () => {

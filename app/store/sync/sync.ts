@@ -1,5 +1,5 @@
 import type { Client } from '@services/api/client';
-import { needsConnection, signedOut } from '@services/api/errors';
+import { isTimeout, needsConnection, signedOut } from '@services/api/errors';
 
 import type { Core } from '../core';
 import { createEmitter, type Emitter } from '../emitter';
@@ -44,6 +44,9 @@ type Heard = {
   failure?: unknown;
 };
 
+/** Each timeout doubles the wait, up to this many times, or a slow line would never bring a page. */
+const MOST_PATIENCE = 8;
+
 const pause = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, 0));
 
@@ -55,6 +58,7 @@ export const createSync = (
   const synced = createEmitter();
   let running: Promise<unknown> = Promise.resolve();
   let next: Promise<void> | null = null;
+  let patience = 1;
 
   const isOpen = (session: SessionState): boolean =>
     Boolean(session.userId) && store.getState().session === session;
@@ -90,7 +94,9 @@ export const createSync = (
   ): Promise<Heard> => {
     const batch = nextBatch(queue);
     const callInSession: Client = request =>
-      isOpen(session) ? call(request) : Promise.reject(signedOut());
+      isOpen(session)
+        ? call({ ...request, patience })
+        : Promise.reject(signedOut());
     const heard: Heard = { sent: batch.edits, at: 0 };
     await gatherPages(callInSession, cursor, batch, answer =>
       Object.assign(heard, { answer, at: clock() }),
@@ -145,7 +151,11 @@ export const createSync = (
           await catchUp(session);
         }
       }
+      patience = 1;
     } catch (error) {
+      if (isTimeout(error)) {
+        patience = Math.min(patience * 2, MOST_PATIENCE);
+      }
       if (isOpen(session)) {
         store.dispatch(
           syncFailed(needsConnection(error) ? 'offline' : 'server'),
