@@ -22,6 +22,8 @@ type ListScreenProps<Item> = ShellProps & {
   listRef?: Ref<FlashListRef<Item>>;
 };
 
+/** As on a phone. FlashList's distance for a browser is twice this, and a list opens slower for it. */
+const DRAW_DISTANCE = 250;
 const FROM_THE_TOP = { disabled: true };
 /** A browser takes any scroll for a drag, also the one that brings a focused field into view. */
 const DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -47,6 +49,7 @@ export const ListScreen = <Item,>({
       ref={listRef}
       CellRendererComponent={Cell}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({ item }) => (
