@@ -80,6 +80,21 @@ it('resumes a download that broke off between pages', async () => {
   expect(reopened.everything()).toEqual(phone.everything());
 });
 
+it('stores a slow download as it comes, and asks for no page twice', async () => {
+  await addLongCosts();
+  const other = await newPhone();
+  const counts = new Set();
+  other.store.subscribe(() => counts.add(other.rows('costs').length));
+  other.line.beforeAnswer = () => server.skip(11_000);
+  other.line.calls.length = 0;
+  await other.sync();
+
+  expect([...counts].some(count => count > 0 && count < 1_200)).toBe(true);
+  expect(other.everything()).toEqual(phone.everything());
+  const bodies = other.line.calls.map(({ body }) => body);
+  expect(new Set(bodies).size).toBe(bodies.length);
+});
+
 it('holds a record once when it moves or goes during a download', async () => {
   const [moved, removed] = await addLongCosts();
   const other = await newPhone();

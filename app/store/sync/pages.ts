@@ -5,21 +5,24 @@ import { ApiError } from '@services/api/errors';
 import { type Answer, readAnswer } from './answer';
 import { type Batch, NO_EDITS } from './batch';
 
-/** A download is stored in steps of this many pages, since each step rewrites its shelves. */
+/** A download is stored in steps, since each rewrites its shelves: after this many pages, or this long. */
 const STEP_PAGES = 32;
+const STEP_MS = 10_000;
 
 /**
  * Sends a batch and gathers the pages that follow it. After each, `onAnswer` gets all so far
  * as one answer. The server prepares a page while the last is on its way.
  */
 export const gatherPages = async (
-  call: Client,
+  { call, clock }: { call: Client; clock: () => number },
   from: string | null,
   batch: Batch,
   onAnswer: (answer: Answer) => void,
 ): Promise<void> => {
   const pages = new Map<string, Promise<Answer>>();
   let lastText = Promise.resolve('');
+  const end = clock() + STEP_MS;
+  const hasRoom = (): boolean => pages.size < STEP_PAGES && clock() < end;
 
   const ask = async (
     cursor: string | null,
@@ -46,9 +49,11 @@ export const gatherPages = async (
   /** At most two pages travel at once, since they share a slow line and a time limit. */
   const read = async (response: Response): Promise<Answer> => {
     const cursor = response.headers.get(NEXT_CURSOR);
-    if (cursor && pages.size < STEP_PAGES) {
+    if (cursor) {
       // A failure is thrown when the page's turn comes.
-      lastText.then(() => pageAt(cursor)).catch(() => undefined);
+      lastText
+        .then(() => (hasRoom() ? pageAt(cursor) : null))
+        .catch(() => undefined);
     }
     lastText = response.text();
     return readAnswer(await lastText);
@@ -57,6 +62,9 @@ export const gatherPages = async (
   let answer = await ask(from, batch);
   onAnswer(answer);
   for (let count = 0; answer.more && count < STEP_PAGES; count += 1) {
+    if (!pages.has(answer.cursor) && !hasRoom()) {
+      return;
+    }
     const page = await pageAt(answer.cursor);
     const { results, changes } = answer;
     page.changes.forEach(change => changes.push(change));

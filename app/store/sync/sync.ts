@@ -98,7 +98,7 @@ export const createSync = (
         ? call({ ...request, patience })
         : Promise.reject(signedOut());
     const heard: Heard = { sent: batch.edits, at: 0 };
-    await gatherPages(callInSession, cursor, batch, answer =>
+    await gatherPages({ call: callInSession, clock }, cursor, batch, answer =>
       Object.assign(heard, { answer, at: clock() }),
     ).catch(failure => Object.assign(heard, { failure }));
     return heard;
