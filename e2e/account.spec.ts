@@ -350,3 +350,22 @@ test('deleting the account clears the device, and the partner carries on', async
     .poll(async () => (await partner.call('GET', '/costs')).body.records)
     .toMatchObject([{ note: 'Ferry', amount: 700 }]);
 });
+
+test('Log does not call an account empty before its records have come', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await owner.put('costs', { note: 'Taxi' });
+  await cutSync(page);
+  await page.goto(`${server.url}/app/`);
+  await page.locator('input').first().fill(owner.email);
+  await page.locator('input[type=password]').fill(PASSWORD);
+  await page.keyboard.press('Enter');
+  await expect(text(page, 'Your records are on their way')).toBeVisible();
+  await expect(text(page, 'Nothing logged yet')).toBeHidden();
+
+  await mendSync(page);
+  await syncNow(page);
+  await expect(text(page, 'Taxi')).toBeVisible();
+});

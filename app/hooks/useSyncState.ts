@@ -23,6 +23,10 @@ type UnsentEdits = {
 export const useSyncSummary = (): SyncSummary =>
   useSelector(selectSyncSummary, shallowEqual);
 
+/** This device's first download has ended. */
+export const useIsDownloaded = (): boolean =>
+  useSelector((state: State) => state.records.checkpoint.isDownloaded);
+
 /** Gives the number of edits that wait on this device, other browser tabs' included. */
 export const useCountUnsent = (): (() => Promise<number>) => {
   const { adoptEdits, store } = usePhone();

@@ -80,7 +80,7 @@ export const account = {
     upToDate: 'Everything is synced',
     syncing: 'Syncing…',
     downloading: 'Fetching your records…',
-    notDownloaded: 'Your records are not here yet: needs connection',
+    notDownloaded: 'Not all of your records are here yet: needs connection',
     offline: 'Needs connection',
     offlineHint:
       'You can keep logging. It is sent once the server can be reached.',

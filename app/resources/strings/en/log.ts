@@ -1,6 +1,8 @@
 export const log = {
   empty: 'Nothing logged yet',
   emptyHint: 'Start with what you spent, did or have to do today.',
+  coming: 'Your records are on their way',
+  comingHint: 'You can log something new meanwhile.',
   latestCosts: 'Latest costs',
   allCosts: 'See all costs',
   underWay: 'Today’s events',

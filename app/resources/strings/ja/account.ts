@@ -87,7 +87,7 @@ export const account: typeof english = {
     upToDate: 'すべて同期済みです',
     syncing: '同期しています…',
     downloading: '記録を取得しています…',
-    notDownloaded: '記録をまだ取得できていません。接続が必要です',
+    notDownloaded: 'まだ取得できていない記録があります。接続が必要です',
     offline: '接続が必要です',
     offlineHint: 'このまま記録できます。サーバーにつながり次第、送信されます。',
     server: 'サーバーで問題が発生しました',

@@ -3,6 +3,8 @@ import type { log as english } from '../en/log';
 export const log: typeof english = {
   empty: 'まだ記録がありません',
   emptyHint: '今日の支出やできごと、やることから始めましょう。',
+  coming: '記録がまもなく届きます',
+  comingHint: '待っている間も、新しく記録できます。',
   latestCosts: '最近の支出',
   allCosts: '支出をすべて見る',
   underWay: '今日のイベント',

@@ -8,6 +8,7 @@ import { format } from '@config/format';
 import { latestCosts } from '@domain/costs/recent';
 import { isBlank } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
+import { useIsDownloaded } from '@hooks/useSyncState';
 import { useViewer } from '@hooks/useViewer';
 
 import { SyncBanner } from '../../account/SyncBanner/SyncBanner';
@@ -31,6 +32,7 @@ export const LogScreen = (): ReactNode => {
   const navigation = useNavigation();
   const ledger = useLedger();
   const { today } = useViewer();
+  const isDownloaded = useIsDownloaded();
   const [isChoosing, setIsChoosing] = useState(false);
   const costs = latestCosts(ledger.costs, LATEST);
 
@@ -47,9 +49,9 @@ export const LogScreen = (): ReactNode => {
       <NotificationBanner />
       {isBlank(ledger) ? (
         <EmptyState
-          icon="pencil-outline"
-          title={t('log.empty')}
-          hint={t('log.emptyHint')}>
+          icon={isDownloaded ? 'pencil-outline' : 'cloud-download-outline'}
+          title={t(isDownloaded ? 'log.empty' : 'log.coming')}
+          hint={t(isDownloaded ? 'log.emptyHint' : 'log.comingHint')}>
           {MAIN_TYPES.map(({ name, icon, route }) => (
             <Button
               key={name}
