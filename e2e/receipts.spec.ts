@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-import { startModel } from '../server/ai/testing/standIn';
+import { startModel } from '../server/testing/aiStandIn';
 import {
   button,
   expect,

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { addDays, addMonths } from '../domain/dates/days';
 import { seedDemo } from '../domain/demo/seed';
-import { startModel } from '../server/ai/testing/standIn';
+import { startModel } from '../server/testing/aiStandIn';
 import { PHONE } from './browser';
 import {
   button,

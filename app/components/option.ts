@@ -1,4 +1,4 @@
-import type { IconName } from './Icon/Icon';
+import type { IconName } from './Icon';
 
 /** One choice of a Segmented, ChipsField or SelectField. */
 export type Option<Value> = {

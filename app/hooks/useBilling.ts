@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { type Billing, createLocalBilling } from '@services/billing/billing';
+import { type Billing, createLocalBilling } from '@services/billing';
 
 import { usePhone } from './usePhone';
 

@@ -10,7 +10,7 @@ import {
   categoryKey,
   isBuiltIn,
 } from '@domain/costs/categories';
-import { distinctLabels } from '@domain/text/fold';
+import { distinctLabels } from '@domain/fold';
 
 import { usePreferences } from './usePreferences';
 

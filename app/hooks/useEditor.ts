@@ -18,7 +18,11 @@ import { tap } from '@libs/haptics';
 import { useKeyboardOnArrival } from './useKeyboardOnArrival';
 import { useLeaveGuard } from './useLeaveGuard';
 import { refusalText, useRecordActions } from './useRecordActions';
-import { type SaveResult, type Unsaved, useRecords } from './useRecords';
+import {
+  type SaveResult,
+  type Unsaved,
+  useRecordWriter,
+} from './useRecordWriter';
 
 type Errors<Values> = Partial<Record<keyof Values, string>>;
 
@@ -74,7 +78,7 @@ export const useEditor = <E extends Entity, Values extends object>(
 ): Editor<Values> => {
   const { entity, existing, shownAt = {} } = options;
   const navigation = useNavigation();
-  const records = useRecords();
+  const records = useRecordWriter();
   const actions = useRecordActions();
   const [{ initial, existing: base }] = useState(options);
   const form = useForm({

@@ -5,7 +5,7 @@ import i18next from 'i18next';
 import { useFeedback } from '@components';
 import type { Draft, Entity, RecordOf } from '@domain/entities';
 
-import { type Unsaved, useRecords } from './useRecords';
+import { type Unsaved, useRecordWriter } from './useRecordWriter';
 
 /** The sentence that says why a save was refused. */
 export const refusalText = ({
@@ -31,7 +31,7 @@ type RecordActions = {
 
 /** Writes made outside a form, such as a tap on a row. A refusal is always shown. */
 export const useRecordActions = (): RecordActions => {
-  const records = useRecords();
+  const records = useRecordWriter();
   const { notify } = useFeedback();
 
   return useMemo(() => {

@@ -8,7 +8,7 @@ import { Button, EmptyState, FeedbackProvider, Screen } from '@components';
 import { useSession } from '@hooks/useSession';
 import { useHiddenSplash } from '@libs/splash';
 import { SignInScreen } from '@screens/account/SignInScreen/SignInScreen';
-import { ReminderKeeper } from '@screens/tasks/ReminderKeeper/ReminderKeeper';
+import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
 
 import { linking } from './linking';
 import { SignedIn } from './SignedIn';

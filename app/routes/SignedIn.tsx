@@ -5,9 +5,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { WeekStartContext } from '@components';
 import { usePreferences } from '@hooks/usePreferences';
 import { useWarmUp } from '@hooks/useWarmUp';
-import { ScopeProvider } from '@screens/insights/ScopeProvider/ScopeProvider';
-import { PhotoUploader } from '@screens/receipts/PhotoUploader/PhotoUploader';
-import { WishNotices } from '@screens/wishes/WishNotices/WishNotices';
+import { ScopeProvider } from '@screens/insights/ScopeProvider';
+import { PhotoUploader } from '@screens/receipts/PhotoUploader';
+import { WishNotices } from '@screens/wishes/WishNotices';
 
 import { SCREENS } from './screens';
 import type { StackParams } from './types';

@@ -6,9 +6,9 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
-import { SettingsScreen } from '@screens/account/SettingsScreen/SettingsScreen';
-import { EventsScreen } from '@screens/events/EventsScreen/EventsScreen';
-import { InsightsScreen } from '@screens/insights/InsightsScreen/InsightsScreen';
+import { SettingsScreen } from '@screens/account/SettingsScreen';
+import { EventsScreen } from '@screens/events/EventsScreen';
+import { InsightsScreen } from '@screens/insights/InsightsScreen';
 import { ListsScreen } from '@screens/lists/ListsScreen/ListsScreen';
 import { LogScreen } from '@screens/log/LogScreen/LogScreen';
 

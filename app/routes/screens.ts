@@ -1,45 +1,45 @@
-import { DeleteAccountScreen } from '@screens/account/DeleteAccountScreen/DeleteAccountScreen';
-import { PasswordScreen } from '@screens/account/PasswordScreen/PasswordScreen';
+import { DeleteAccountScreen } from '@screens/account/DeleteAccountScreen';
+import { PasswordScreen } from '@screens/account/PasswordScreen';
 import { SyncStateScreen } from '@screens/account/SyncStateScreen/SyncStateScreen';
 import { CostEditorScreen } from '@screens/costs/CostEditorScreen/CostEditorScreen';
 import { CostsScreen } from '@screens/costs/CostsScreen/CostsScreen';
 import { EventDetailScreen } from '@screens/events/EventDetailScreen/EventDetailScreen';
 import { EventEditorScreen } from '@screens/events/EventEditorScreen/EventEditorScreen';
-import { ExportScreen } from '@screens/export/ExportScreen/ExportScreen';
-import { CheckInScreen } from '@screens/goals/CheckInScreen/CheckInScreen';
-import { GoalEditor } from '@screens/goals/GoalEditor/GoalEditor';
+import { ExportScreen } from '@screens/export/ExportScreen';
+import { CheckInScreen } from '@screens/goals/CheckInScreen';
+import { GoalEditorScreen } from '@screens/goals/GoalEditorScreen/GoalEditorScreen';
 import { GoalScreen } from '@screens/goals/GoalScreen/GoalScreen';
-import { Breakdown } from '@screens/insights/Breakdown/Breakdown';
-import { CategoryReport } from '@screens/insights/CategoryReport/CategoryReport';
-import { CostRanking } from '@screens/insights/CostRanking/CostRanking';
-import { CostReport } from '@screens/insights/CostReport/CostReport';
-import { EventGroup } from '@screens/insights/EventGroup/EventGroup';
-import { EventReport } from '@screens/insights/EventReport/EventReport';
-import { MeasureReport } from '@screens/insights/MeasureReport/MeasureReport';
-import { RecencyReport } from '@screens/insights/RecencyReport/RecencyReport';
-import { Records } from '@screens/insights/Records/Records';
-import { TaskReport } from '@screens/insights/TaskReport/TaskReport';
-import { ValueReport } from '@screens/insights/ValueReport/ValueReport';
-import { ExpiryEditor } from '@screens/pantry/ExpiryEditor/ExpiryEditor';
-import { ExpiryScreen } from '@screens/pantry/ExpiryScreen/ExpiryScreen';
-import { ProductEditor } from '@screens/pantry/ProductEditor/ProductEditor';
-import { ProductsScreen } from '@screens/pantry/ProductsScreen/ProductsScreen';
+import { BreakdownScreen } from '@screens/insights/BreakdownScreen';
+import { CategoryReportScreen } from '@screens/insights/CategoryReportScreen';
+import { CostRankingScreen } from '@screens/insights/CostRankingScreen';
+import { CostReportScreen } from '@screens/insights/CostReportScreen/CostReportScreen';
+import { EventGroupScreen } from '@screens/insights/EventGroupScreen';
+import { EventReportScreen } from '@screens/insights/EventReportScreen';
+import { MeasureReportScreen } from '@screens/insights/MeasureReportScreen';
+import { RecencyReportScreen } from '@screens/insights/RecencyReportScreen';
+import { RecordsScreen } from '@screens/insights/RecordsScreen/RecordsScreen';
+import { TaskReportScreen } from '@screens/insights/TaskReportScreen/TaskReportScreen';
+import { ValueReportScreen } from '@screens/insights/ValueReportScreen';
+import { ExpiryEditorScreen } from '@screens/pantry/ExpiryEditorScreen';
+import { ExpiryScreen } from '@screens/pantry/ExpiryScreen';
+import { ProductEditorScreen } from '@screens/pantry/ProductEditorScreen';
+import { ProductsScreen } from '@screens/pantry/ProductsScreen';
 import { ScanScreen } from '@screens/pantry/ScanScreen/ScanScreen';
-import { ShoppingEditor } from '@screens/pantry/ShoppingEditor/ShoppingEditor';
-import { ShoppingScreen } from '@screens/pantry/ShoppingScreen/ShoppingScreen';
+import { ShoppingEditorScreen } from '@screens/pantry/ShoppingEditorScreen';
+import { ShoppingScreen } from '@screens/pantry/ShoppingScreen';
 import { PartnerScreen } from '@screens/partner/PartnerScreen/PartnerScreen';
-import { ProjectDetailScreen } from '@screens/projects/ProjectDetailScreen/ProjectDetailScreen';
+import { ProjectDetailScreen } from '@screens/projects/ProjectDetailScreen';
 import { ProjectEditorScreen } from '@screens/projects/ProjectEditorScreen/ProjectEditorScreen';
-import { ProjectsScreen } from '@screens/projects/ProjectsScreen/ProjectsScreen';
-import { PaywallScreen } from '@screens/receipts/PaywallScreen/PaywallScreen';
+import { ProjectsScreen } from '@screens/projects/ProjectsScreen';
+import { PaywallScreen } from '@screens/receipts/PaywallScreen';
 import { AnalyseScreen } from '@screens/review/AnalyseScreen/AnalyseScreen';
-import { InsightScreen } from '@screens/review/InsightScreen/InsightScreen';
-import { PatternsScreen } from '@screens/review/PatternsScreen/PatternsScreen';
-import { ReviewScreen } from '@screens/review/ReviewScreen/ReviewScreen';
-import { ShareScreen } from '@screens/review/ShareScreen/ShareScreen';
-import { TaskEditor } from '@screens/tasks/TaskEditor/TaskEditor';
+import { InsightScreen } from '@screens/review/InsightScreen';
+import { PatternsScreen } from '@screens/review/PatternsScreen';
+import { ReviewScreen } from '@screens/review/ReviewScreen';
+import { ShareScreen } from '@screens/review/ShareScreen';
+import { TaskEditorScreen } from '@screens/tasks/TaskEditorScreen/TaskEditorScreen';
 import { TasksScreen } from '@screens/tasks/TasksScreen/TasksScreen';
-import { MemoriesScreen } from '@screens/timeline/MemoriesScreen/MemoriesScreen';
+import { MemoriesScreen } from '@screens/timeline/MemoriesScreen';
 import { WishEditorScreen } from '@screens/wishes/WishEditorScreen/WishEditorScreen';
 import { WishesScreen } from '@screens/wishes/WishesScreen/WishesScreen';
 
@@ -60,22 +60,22 @@ export const SCREENS: Screens = {
   WishEditor: WishEditorScreen,
 
   Tasks: TasksScreen,
-  TaskEditor,
+  TaskEditor: TaskEditorScreen,
 
-  Breakdown,
-  CategoryReport,
-  CostRanking,
-  CostReport,
-  EventGroup,
-  EventReport,
-  MeasureReport,
-  RecencyReport,
-  Records,
-  TaskReport,
-  ValueReport,
+  Breakdown: BreakdownScreen,
+  CategoryReport: CategoryReportScreen,
+  CostRanking: CostRankingScreen,
+  CostReport: CostReportScreen,
+  EventGroup: EventGroupScreen,
+  EventReport: EventReportScreen,
+  MeasureReport: MeasureReportScreen,
+  RecencyReport: RecencyReportScreen,
+  Records: RecordsScreen,
+  TaskReport: TaskReportScreen,
+  ValueReport: ValueReportScreen,
 
   Goal: GoalScreen,
-  GoalEditor,
+  GoalEditor: GoalEditorScreen,
   CheckIn: CheckInScreen,
   Memories: MemoriesScreen,
 
@@ -86,12 +86,12 @@ export const SCREENS: Screens = {
   Insight: InsightScreen,
 
   Expiry: ExpiryScreen,
-  ExpiryEditor,
+  ExpiryEditor: ExpiryEditorScreen,
   Products: ProductsScreen,
-  ProductEditor,
+  ProductEditor: ProductEditorScreen,
   Scan: ScanScreen,
   Shopping: ShoppingScreen,
-  ShoppingEditor,
+  ShoppingEditor: ShoppingEditorScreen,
 
   Paywall: PaywallScreen,
   Export: ExportScreen,

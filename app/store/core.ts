@@ -16,11 +16,11 @@ import {
   type ActivityState,
   writeEnded,
 } from './slices/activity';
-import { type Kept, opened } from './slices/opened';
+import { type PersistedState, opened } from './slices/opened';
 import { recordsReducer } from './slices/records';
 import { NO_SESSION, type SessionState } from './slices/session';
 
-export type State = Kept & { activity: ActivityState };
+export type State = PersistedState & { activity: ActivityState };
 
 /** The Redux store and its way to the disk, on which saving, sync and sessions build. */
 export type Core = {
@@ -52,7 +52,7 @@ export const createCore = (storage: Storage): Core => {
   let isStored = true;
 
   // redux-persist's flush resolves even after a failed write, so the outcome is noted here.
-  const setItem = (_key: string, { ...state }: Kept): Promise<void> =>
+  const setItem = (_key: string, { ...state }: PersistedState): Promise<void> =>
     disk.store(state).then(
       () => {
         isStored = true;

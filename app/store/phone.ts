@@ -4,7 +4,7 @@ import type { Api } from '@services/api/transport';
 
 import { type Core, createCore } from './core';
 import { createPreferenceKeeper, type PreferenceKeeper } from './preferences';
-import { createRecords } from './saving/records';
+import { createRecordWriter } from './saving/records';
 import { createSessions, type Sessions } from './sessions';
 import { deviceValueSet } from './slices/account';
 import { rejectionDiscarded } from './slices/records';
@@ -27,7 +27,7 @@ export type DeviceStorage = {
 export type Phone = Pick<Core, 'store' | 'ready'> &
   Pick<PhoneOptions, 'api' | 'region'> &
   Pick<PreferenceKeeper, 'updatePreferences'> &
-  ReturnType<typeof createRecords> &
+  ReturnType<typeof createRecordWriter> &
   Sessions &
   Sync & {
     device: DeviceStorage;
@@ -40,7 +40,7 @@ export const createPhone = (options: PhoneOptions): Phone => {
   const core = createCore(storage);
   const { store, ready, inTurn, flush } = core;
   const sessions = createSessions(core, options);
-  const records = createRecords(core, clock);
+  const records = createRecordWriter(core, clock);
   const { updatePreferences, storeDefaults } = createPreferenceKeeper(
     core,
     records,

@@ -4,7 +4,7 @@ import { findRow } from '@domain/ledger/table';
 import type { Region } from '@libs/device/region';
 
 import type { Core, State } from './core';
-import type { Records, SaveResult } from './saving/types';
+import type { RecordWriter, SaveResult } from './saving/types';
 
 export type PreferencesPatch = Omit<Draft<'preferences'>, 'id'>;
 
@@ -25,7 +25,7 @@ export const selectPreferences = ({
 
 export const createPreferenceKeeper = (
   { store }: Core,
-  { save }: Records,
+  { save }: RecordWriter,
   region: Region,
 ): PreferenceKeeper => {
   const userId = (): string | undefined => store.getState().account.user?.id;

@@ -1,4 +1,4 @@
-import { foldLabel } from '../text/fold';
+import { foldLabel } from '../fold';
 
 /** Stored in English and shown in the app's language. */
 export const BUILT_IN_CATEGORIES = [

@@ -4,7 +4,7 @@ import { eventsUnderWay } from '../events/list';
 import { costsByEvent, eventOf } from '../ledger/links';
 import { type Ledger, remember, type Shelf } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { foldLabel } from '../text/fold';
+import { foldLabel } from '../fold';
 import { categoryKey } from './categories';
 import { newestFirst, recentShelves } from './recent';
 

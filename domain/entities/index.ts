@@ -16,13 +16,13 @@ import { wishSchema } from './wish';
  * Sets some of a month's records apart, so that they are found without reading the rest.
  * A `spread` record also counts in months other than its own.
  */
-export type Mark = '' | 'event' | 'spread' | 'open';
+export type ShelfKind = '' | 'event' | 'spread' | 'open';
 
 type Declaration<Schema extends z.ZodObject> = {
   schema: Schema;
   /** The field that files a record under a month and bounds an export. */
   dateField: (keyof z.output<Schema> & string) | null;
-  markOf?: (record: z.output<Schema>) => Mark;
+  shelfKindOf?: (record: z.output<Schema>) => ShelfKind;
   /** Has several writers, so each field is judged by its own stamp. */
   byField?: true;
 };
@@ -38,7 +38,7 @@ export const ENTITIES = {
   costs: declare({
     schema: costSchema,
     dateField: 'date',
-    markOf: cost => {
+    shelfKindOf: cost => {
       if (cost.splits.some(row => row.mode === 'period')) {
         return 'spread';
       }
@@ -48,7 +48,7 @@ export const ENTITIES = {
   tasks: declare({
     schema: taskSchema,
     dateField: 'dueAt',
-    markOf: task => {
+    shelfKindOf: task => {
       if (task.doneAt && monthOf(task.doneAt) !== monthOf(task.dueAt)) {
         return 'spread';
       }
@@ -62,12 +62,12 @@ export const ENTITIES = {
   'expiry-items': declare({
     schema: expiryItemSchema,
     dateField: 'expiresOn',
-    markOf: item => (item.status === 'active' ? 'open' : ''),
+    shelfKindOf: item => (item.status === 'active' ? 'open' : ''),
   }),
   'shopping-items': declare({
     schema: shoppingItemSchema,
     dateField: 'boughtAt',
-    markOf: item => (item.status === 'archived' ? '' : 'open'),
+    shelfKindOf: item => (item.status === 'archived' ? '' : 'open'),
   }),
   insights: declare({ schema: insightSchema, dateField: 'createdAt' }),
   preferences: declare({

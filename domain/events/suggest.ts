@@ -1,5 +1,5 @@
 import { type Ledger, remember } from '../ledger/table';
-import { foldLabel, foldSearch } from '../text/fold';
+import { foldLabel, foldSearch } from '../fold';
 import { latestEvents } from './list';
 
 const SHOWN = 8;

@@ -1,10 +1,10 @@
 import { type Entity, ENTITY_PATHS, type RecordOf } from '../entities';
 import { type Ledger, shelfKeyOf } from './table';
 
-export type Records = { [E in Entity]?: readonly RecordOf<E>[] };
+export type RecordLists = { [E in Entity]?: readonly RecordOf<E>[] };
 
 /** Shelves plain lists of records. */
-export const ledgerOf = (records: Records): Ledger =>
+export const ledgerOf = (records: RecordLists): Ledger =>
   Object.fromEntries(
     ENTITY_PATHS.map(entity => {
       const table: Record<string, { rows: unknown[] }> = {};

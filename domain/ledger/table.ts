@@ -3,7 +3,7 @@ import {
   dayOfRecord,
   ENTITIES,
   type Entity,
-  type Mark,
+  type ShelfKind,
   type RecordOf,
 } from '../entities';
 
@@ -19,7 +19,7 @@ export type Table<T> = Readonly<Record<string, Shelf<T>>>;
 /** Everything that one account can see. */
 export type Ledger = { readonly [E in Entity]: Table<RecordOf<E>> };
 
-export type ShelfEntry<T> = { month: Month; mark: Mark; shelf: Shelf<T> };
+export type ShelfEntry<T> = { month: Month; kind: ShelfKind; shelf: Shelf<T> };
 
 /** Phones and servers store these keys: docs/sync.md says what a change to them takes. */
 export const shelfKeyOf = <E extends Entity>(
@@ -27,8 +27,8 @@ export const shelfKeyOf = <E extends Entity>(
   record: RecordOf<E>,
 ): string => {
   const day = dayOfRecord(entity, record);
-  const mark = ENTITIES[entity].markOf?.(record as never);
-  return `${day ? monthOf(day) : 'undated'}${mark ? `:${mark}` : ''}`;
+  const kind = ENTITIES[entity].shelfKindOf?.(record as never);
+  return `${day ? monthOf(day) : 'undated'}${kind ? `:${kind}` : ''}`;
 };
 
 /** Remembers a result for as long as the shelf, table or record it came from lives. */
@@ -48,8 +48,8 @@ const describeKeys = remember((table: Table<unknown>) =>
   Object.keys(table)
     .sort()
     .map(key => {
-      const [month, mark = ''] = key.split(':');
-      return { month, mark, shelf: table[key] };
+      const [month, kind = ''] = key.split(':');
+      return { month, kind, shelf: table[key] };
     }),
 );
 
@@ -65,9 +65,9 @@ const flatten = remember((table: Table<unknown>) =>
 export const allRows = <T>(table: Table<T>): readonly T[] =>
   flatten(table) as T[];
 
-export const markedRows = <T>(table: Table<T>, ...marks: Mark[]): T[] =>
-  shelvesOf(table).flatMap(({ mark, shelf }) =>
-    marks.includes(mark) ? shelf.rows : [],
+export const markedRows = <T>(table: Table<T>, ...kinds: ShelfKind[]): T[] =>
+  shelvesOf(table).flatMap(({ kind, shelf }) =>
+    kinds.includes(kind) ? shelf.rows : [],
   );
 
 /** The records whose date field falls in a range. */

@@ -33,7 +33,7 @@ export const finishedItems = remember((items: Items): ExpiryItem[] =>
 export const expiringSoon = (items: Items, today: Day): ExpiryItem[] => {
   const lastMonth = monthOf(addDays(today, SOON_DAYS));
   return shelvesOf(items)
-    .filter(({ mark, month }) => mark === 'open' && month <= lastMonth)
+    .filter(({ kind, month }) => kind === 'open' && month <= lastMonth)
     .flatMap(({ shelf }) => shelf.rows)
     .filter(item => urgencyOf(item.expiresOn, today) !== 'later')
     .sort(byDate);

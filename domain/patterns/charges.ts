@@ -12,7 +12,7 @@ import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
 import { type Ledger, remember, type Shelf, shelvesOf } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { foldLabel } from '../text/fold';
+import { foldLabel } from '../fold';
 import type { Pattern } from './pattern';
 
 /** `slack` is the days that a payment may stray by; `least`, the payments needed. */
@@ -153,8 +153,8 @@ export const chargesSince = (
 ): Charge[] => {
   // Null marks a series that is too frequent to be a charge.
   const series = new Map<string, Cost[] | null>();
-  for (const { month, mark, shelf } of shelvesOf(table)) {
-    if (mark === 'event' || month < monthOf(from) || month > monthOf(today)) {
+  for (const { month, kind, shelf } of shelvesOf(table)) {
+    if (kind === 'event' || month < monthOf(from) || month > monthOf(today)) {
       continue;
     }
     for (const { ownerId, key, costs } of seriesOn(shelf)) {

@@ -1,7 +1,7 @@
 import { type Figure, figureOn } from './figures';
 import { namesTax, type Role, roleOf } from './roles';
 
-export type Row = Figure & { role: Role };
+export type LabelledFigure = Figure & { role: Role };
 
 /** Cash rounding moves a total by less than this many minor units. */
 export const ROUNDING = 10;
@@ -14,13 +14,18 @@ const NEGATIVE = /( -[$€£¥]?|[$€£¥]-)\d[\d.,]*$|\.\d\d-$|\([$€£]\d[\d
 /** What follows a price in brackets, as in `Total 20.35 (VAT 3.39)`, only explains it. */
 const REMARK = /(\d[.,]\d{2,3}円?|[¥\\] ?\d+|\d円) ?\([^()]*\)$/;
 
-export const isTotal = ({ role }: Row): boolean =>
+export const isTotal = ({ role }: LabelledFigure): boolean =>
   role === 'total' || role === 'due';
 
-const isSum = (row: Row): boolean => isTotal(row) || row.role === 'subtotal';
+const isSum = (row: LabelledFigure): boolean =>
+  isTotal(row) || row.role === 'subtotal';
 
 /** A label's role, corrected by its figure and by the rows above it. */
-const roleInPlace = (line: string, row: Row, above: Row[]): Role => {
+const roleInPlace = (
+  line: string,
+  row: LabelledFigure,
+  above: LabelledFigure[],
+): Role => {
   const { role, value, isBlurred } = row;
   const firstSum = above.findIndex(isSum);
   if (role === 'rounding' && value >= 100 && !isBlurred) {
@@ -47,8 +52,8 @@ export const rowsOf = (
   lines: string[],
   digits: number,
   decimals: boolean,
-): Row[] => {
-  const rows: Row[] = [];
+): LabelledFigure[] => {
+  const rows: LabelledFigure[] = [];
   let isInTaxTable = false;
   lines.forEach((printed, index) => {
     const line = printed.replace(REMARK, '$1');

@@ -1,6 +1,6 @@
 import { hasDecimals } from './figures';
 import type { Role } from './roles';
-import { isTotal, ROUNDING, type Row, rowsOf } from './rows';
+import { isTotal, ROUNDING, type LabelledFigure, rowsOf } from './rows';
 import { Tally } from './tally';
 
 const WEIGHTS = {
@@ -15,13 +15,13 @@ const WEIGHTS = {
   impossible: -3,
 };
 
-const valuesOf = (rows: Row[], role: Role): number[] =>
+const valuesOf = (rows: LabelledFigure[], role: Role): number[] =>
   rows.filter(row => row.role === role).map(row => row.value);
 
 const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
 
 /** The totals above the payment, and one that follows a tip. */
-const totalsOf = (rows: Row[]): Row[] => {
+const totalsOf = (rows: LabelledFigure[]): LabelledFigure[] => {
   const first = rows.findIndex(isTotal);
   const paid = rows.findIndex(
     (row, index) => index > first && /tendered|change/.test(row.role),
@@ -36,7 +36,7 @@ const totalsOf = (rows: Row[]): Row[] => {
 };
 
 /** Adds the last total where it is lost or not printed, but the payment matches what follows the one before. */
-const withImpliedTotal = (rows: Row[]): Row[] => {
+const withImpliedTotal = (rows: LabelledFigure[]): LabelledFigure[] => {
   const total = totalsOf(rows).pop();
   const start = total ? rows.indexOf(total) : rows.length;
   const end = rows.findIndex(
@@ -48,14 +48,18 @@ const withImpliedTotal = (rows: Row[]): Row[] => {
   const between = rows.slice(start, end);
   const value = rows[end].value - (valuesOf(rows, 'change')[0] ?? 0);
   const gap = Math.abs(total.value + sum(valuesOf(between, 'added')) - value);
-  const implied: Row = { role: 'due', value, isBlurred: false };
+  const implied: LabelledFigure = { role: 'due', value, isBlurred: false };
   return value !== total.value && gap === sum(valuesOf(between, 'rounding'))
     ? [...rows.slice(0, end), implied, ...rows.slice(end)]
     : rows;
 };
 
 /** Whether a later total is this one rounded, or with the tax between them added. */
-const leadsTo = (row: Row, later: Row, rows: Row[]): boolean => {
+const leadsTo = (
+  row: LabelledFigure,
+  later: LabelledFigure,
+  rows: LabelledFigure[],
+): boolean => {
   const between = rows.slice(rows.indexOf(row), rows.indexOf(later));
   return [0, sum(valuesOf(between, 'added'))].some(
     added => Math.abs(row.value + added - later.value) < ROUNDING,
@@ -63,7 +67,11 @@ const leadsTo = (row: Row, later: Row, rows: Row[]): boolean => {
 };
 
 /** A larger total above the last, with no discount to explain the fall. Other evidence must decide. */
-const rivalOf = (last: Row, totals: Row[], rows: Row[]): Row | undefined =>
+const rivalOf = (
+  last: LabelledFigure,
+  totals: LabelledFigure[],
+  rows: LabelledFigure[],
+): LabelledFigure | undefined =>
   valuesOf(rows, 'discount').some(Boolean)
     ? undefined
     : totals
@@ -71,7 +79,7 @@ const rivalOf = (last: Row, totals: Row[], rows: Row[]): Row | undefined =>
         .filter(row => !row.isBlurred && row.value >= last.value + ROUNDING)
         .pop();
 
-const weighLabels = (rows: Row[], tally: Tally<number>): void => {
+const weighLabels = (rows: LabelledFigure[], tally: Tally<number>): void => {
   const totals = totalsOf(rows);
   const final = totals[totals.length - 1];
   const due = totals.filter(row => row.role === 'due').pop();
@@ -89,11 +97,13 @@ const weighLabels = (rows: Row[], tally: Tally<number>): void => {
   }
 };
 
-const weighPayment = (rows: Row[], tally: Tally<number>): void => {
+const weighPayment = (rows: LabelledFigure[], tally: Tally<number>): void => {
   const totals = rows.filter(isTotal).map(row => row.value);
   const printed = rows.filter(row => row.role !== 'tendered');
   const change = valuesOf(rows, 'change')[0] ?? 0;
-  const below = rows.slice(rows.indexOf(totalsOf(rows).pop() as Row) + 1);
+  const below = rows.slice(
+    rows.indexOf(totalsOf(rows).pop() as LabelledFigure) + 1,
+  );
   const paid = new Set(
     valuesOf(below, 'tendered').map(tendered => tendered - change),
   );
@@ -111,7 +121,7 @@ const weighPayment = (rows: Row[], tally: Tally<number>): void => {
 };
 
 /** The sums that the lines above a total come to. */
-const sumsOf = (rows: Row[]): number[] => {
+const sumsOf = (rows: LabelledFigure[]): number[] => {
   const added = valuesOf(rows, 'added');
   const off = sum(valuesOf(rows, 'discount'));
   const rounding = valuesOf(rows, 'rounding').find(v => v < ROUNDING) ?? 0;
@@ -132,7 +142,7 @@ const differsByOneDigit = (a: number, b: number): boolean =>
     1;
 
 /** A sum that a printed total misses by one digit may be what was printed. */
-const addNearSums = (rows: Row[], tally: Tally<number>): void => {
+const addNearSums = (rows: LabelledFigure[], tally: Tally<number>): void => {
   const totals = totalsOf(rows);
   sumsOf(rows)
     .filter(value => totals.some(row => differsByOneDigit(row.value, value)))
@@ -140,7 +150,7 @@ const addNearSums = (rows: Row[], tally: Tally<number>): void => {
 };
 
 /** Weighs each candidate by what the rest of one reading says of it. */
-const weighAgreement = (rows: Row[], tally: Tally<number>): void => {
+const weighAgreement = (rows: LabelledFigure[], tally: Tally<number>): void => {
   const sums = sumsOf(rows);
   const hasDiscount = valuesOf(rows, 'discount').some(Boolean);
   const subtotals = rows.filter(r => r.role === 'subtotal' && !r.isBlurred);

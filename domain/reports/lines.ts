@@ -31,16 +31,16 @@ export type Line = Sum & {
 };
 
 /** What a shelf puts into one month, cost by cost and summed. */
-export type Page = { month: Month; lines: Line[]; sums: Sum[] };
+export type MonthLines = { month: Month; lines: Line[]; sums: Sum[] };
 
 /** Who counts, in which currency, and whether prorating is set aside. */
-type Lens = { userId: string; currency: string; onDate: boolean };
+type CountingOptions = { userId: string; currency: string; onDate: boolean };
 
 /** A whole cost. It is shared, then converted, and only then spread, so its parts add up. */
 export const lineOf = (
   cost: Cost,
   event: LifeEvent | undefined,
-  { userId, currency }: Pick<Lens, 'userId' | 'currency'>,
+  { userId, currency }: Pick<CountingOptions, 'userId' | 'currency'>,
 ): Line => {
   const line: Line = {
     category: categoryKey(cost.category),
@@ -101,26 +101,28 @@ const spreadOut = (lines: readonly Line[]): Map<Month, Line[]> => {
   return months;
 };
 
-type Kept = { events: Ledger['events'] | null; pages: Page[] };
+type CachedMonths = { events: Ledger['events'] | null; pages: MonthLines[] };
 
-const keptFor = remember((_: Shelf<Cost>) => new Map<string, Kept>());
+const cacheFor = remember((_: Shelf<Cost>) => new Map<string, CachedMonths>());
 
 /** A shelf's pages. They outlive any edit elsewhere, and those of plain costs any event's too. */
 export const pagesOf = (
   ledger: Pick<Ledger, 'events'>,
-  { month, mark, shelf }: ShelfEntry<Cost>,
-  lens: Lens,
-): Page[] => {
-  const spreads = mark === 'spread' && !lens.onDate;
-  const events = mark ? ledger.events : null;
-  const key = mark ? `${lens.userId} ${lens.currency} ${spreads}` : lens.userId;
-  const kept = keptFor(shelf).get(key);
+  { month, kind, shelf }: ShelfEntry<Cost>,
+  options: CountingOptions,
+): MonthLines[] => {
+  const spreads = kind === 'spread' && !options.onDate;
+  const events = kind ? ledger.events : null;
+  const key = kind
+    ? `${options.userId} ${options.currency} ${spreads}`
+    : options.userId;
+  const kept = cacheFor(shelf).get(key);
   if (kept && kept.events === events) {
     return kept.pages;
   }
   const byId = events && rowsById(events);
   const lines = shelf.rows.map(cost =>
-    lineOf(cost, byId?.get(cost.eventId ?? ''), lens),
+    lineOf(cost, byId?.get(cost.eventId ?? ''), options),
   );
   const months = spreads ? spreadOut(lines) : new Map([[month, lines]]);
   const pages = [...months].map(([pageMonth, pageLines]) => ({
@@ -128,6 +130,6 @@ export const pagesOf = (
     lines: pageLines,
     sums: sumsOf(pageLines),
   }));
-  keptFor(shelf).set(key, { events, pages });
+  cacheFor(shelf).set(key, { events, pages });
   return pages;
 };

@@ -2,7 +2,7 @@ import { categoryKey } from '../costs/categories';
 import type { LifeEvent } from '../entities/event';
 import { type Linked, projectOf } from '../ledger/links';
 import { type Ledger, remember } from '../ledger/table';
-import { foldLabel } from '../text/fold';
+import { foldLabel } from '../fold';
 import type { Conditions } from './query';
 
 export type Test<T> = (subject: T) => boolean;

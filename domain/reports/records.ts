@@ -57,9 +57,9 @@ export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
 const doneAround = (ledger: Ledger, { from, to }: DayRange): Task[] =>
   shelvesOf(ledger.tasks)
     .filter(
-      ({ month, mark }) =>
-        mark === 'spread' ||
-        (!mark && month >= monthOf(from) && month <= monthOf(to)),
+      ({ month, kind }) =>
+        kind === 'spread' ||
+        (!kind && month >= monthOf(from) && month <= monthOf(to)),
     )
     .flatMap(({ shelf }) => shelf.rows);
 

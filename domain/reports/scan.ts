@@ -10,7 +10,7 @@ import {
 } from '../dates/days';
 import { type Ledger, shelvesOf } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type Line, type Page, pagesOf, type Sum } from './lines';
+import { type Line, type MonthLines, pagesOf, type Sum } from './lines';
 import { allOf, among, categoryTest, eventTest, projectTest } from './match';
 import { ALL_TIME, daysOf } from './period';
 import type { Conditions } from './query';
@@ -73,7 +73,7 @@ export const scanCosts = (
         );
   };
 
-  const scanPage = ({ month, lines, sums }: Page): void => {
+  const scanPage = ({ month, lines, sums }: MonthLines): void => {
     const isCut =
       (cutsFirst && month === first) || (cutsLast && month === last);
     if (visitSum && !isLine && !isCut) {
@@ -103,9 +103,9 @@ export const scanCosts = (
 
   for (const entry of shelvesOf(ledger.costs)) {
     const reaches =
-      (entry.mark === 'spread' && !lens.onDate) ||
+      (entry.kind === 'spread' && !lens.onDate) ||
       (entry.month >= first && entry.month <= last);
-    if (reaches && (entry.mark || !isEvent)) {
+    if (reaches && (entry.kind || !isEvent)) {
       for (const page of pagesOf(ledger, entry, lens)) {
         if (page.month >= first && page.month <= last) {
           scanPage(page);

@@ -68,8 +68,8 @@ export const talliesByMonth = (
       months.set(month, sumTallies([months.get(month), tally()]));
     }
   };
-  for (const { month, mark, shelf } of shelvesOf(ledger.tasks)) {
-    if (mark !== 'open') {
+  for (const { month, kind, shelf } of shelvesOf(ledger.tasks)) {
+    if (kind !== 'open') {
       add(month, () => closedTally(shelf));
     }
   }

@@ -27,7 +27,7 @@ export const firstDayOf = (ledger: Ledger, entity: Entity): Day | null => {
 const loggedMonths = (ledger: Ledger): Month[] =>
   LOGGED.flatMap(entity =>
     shelvesOf<unknown>(ledger[entity])
-      .filter(({ mark }) => mark !== 'open')
+      .filter(({ kind }) => kind !== 'open')
       .map(({ month }) => month),
   ).sort();
 

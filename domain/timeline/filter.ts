@@ -8,7 +8,7 @@ import { eventOf } from '../ledger/links';
 import { type Ledger, remember, type Shelf } from '../ledger/table';
 import type { Line } from '../reports/lines';
 import { allOf, categoryOf, eventTest, projectTest } from '../reports/match';
-import { foldLabel, foldSearch } from '../text/fold';
+import { foldLabel, foldSearch } from '../fold';
 
 export const TIMELINE_TYPES = ['events', 'costs', 'tasks', 'goals'] as const;
 
@@ -28,7 +28,7 @@ export type TimelineFilter = {
 };
 
 /** What a filter lets through. A null leaves a whole type out. */
-type Sieve = {
+type Predicates = {
   event: ((event: LifeEvent) => boolean) | null;
   costs: ((shelf: Shelf<Cost>, lines: Line[]) => Line[]) | null;
   task: ((task: Task) => boolean) | null;
@@ -94,7 +94,10 @@ const costSearch = (
   };
 };
 
-export const sieveOf = (ledger: Ledger, filter: TimelineFilter): Sieve => {
+export const predicatesOf = (
+  ledger: Ledger,
+  filter: TimelineFilter,
+): Predicates => {
   const { types = [], projectId, tag } = filter;
   const words = wordsOf(filter.text);
   const category = categoryOf(filter);
@@ -118,22 +121,22 @@ export const sieveOf = (ledger: Ledger, filter: TimelineFilter): Sieve => {
     inProject !== null && (line => inProject(line.cost)),
   ]);
 
-  const costs: Sieve['costs'] = (shelf, lines) => {
+  const costs: Predicates['costs'] = (shelf, lines) => {
     const notes = words.length > 0 && notesOn(shelf);
     const found = notes
       ? lines.filter((line, index) => search(line, notes[index]))
       : lines;
     return costTest ? found.filter(costTest) : found;
   };
-  const event: Sieve['event'] = row =>
+  const event: Predicates['event'] = row =>
     (words.length === 0 || says(eventText(row))) &&
     hasTag(row) &&
     (!inProject || inProject(row));
-  const task: Sieve['task'] = row =>
+  const task: Predicates['task'] = row =>
     (words.length === 0 || says(titleText(row))) &&
     (!tag || hasTag(eventOf(ledger, row))) &&
     (!inProject || inProject(row));
-  const goal: Sieve['goal'] = (row, entry) =>
+  const goal: Predicates['goal'] = (row, entry) =>
     (words.length === 0 ||
       says(`${titleText(row)}\n${entry ? entryText(entry) : ''}`)) &&
     (!projectId || row.filter.projectId === projectId) &&

@@ -25,7 +25,7 @@ import {
 import type { Viewer } from '../ledger/viewer';
 import { type Line, pagesOf } from '../reports/lines';
 import { ALL_TIME, upTo } from '../reports/period';
-import { sieveOf, type TimelineFilter } from './filter';
+import { predicatesOf, type TimelineFilter } from './filter';
 
 /** What a filter finds in one month, in no set order. */
 export type Matches = {
@@ -107,7 +107,7 @@ export const scanTimeline = (
   if (!logged) {
     return;
   }
-  const { event, costs, task, goal } = sieveOf(ledger, filter);
+  const { event, costs, task, goal } = predicatesOf(ledger, filter);
   const lens = { ...viewer, onDate: true };
   const goals = rowsById(ledger.goals);
   const reachable = allRows(ledger.goals).filter(

@@ -1,4 +1,4 @@
-import { summarySchema } from '@domain/analysis/summary';
+import { summarySchema } from '@domain/analysis';
 
 const WORDS = {
   en: {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@domain/limits';
 
-import { startModel } from '../ai/testing/standIn';
+import { startModel } from '../testing/aiStandIn';
 import { startServer } from '../testing';
 
 const SUMMARY = {

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { summarySchema } from '@domain/analysis/summary';
+import { summarySchema } from '@domain/analysis';
 import { LIMITS } from '@domain/limits';
 
 import { askModel, hasModel } from '../ai/model';

@@ -1,6 +1,6 @@
 import type { LifeEvent } from '@domain/entities/event';
 
-import { Batch } from '../records/batch';
+import { PendingWrites } from '../records/pendingWrites';
 import type { Pair } from '../records/pair';
 
 const setPartner = async (
@@ -31,7 +31,7 @@ export const link = async (
     .where('owner_id', 'in', [user.id, partnerId])
     .where('entity', '=', 'wishes')
     .execute();
-  const batch = new Batch(pair);
+  const batch = new PendingWrites(pair);
   batch.add(wishes).forEach(wish => batch.put(wish));
   await batch.save();
 };
@@ -49,7 +49,7 @@ export const unlink = async (pair: Pair): Promise<void> => {
     .selectAll()
     .where('guest_id', 'in', [user.id, partner.id])
     .execute();
-  const batch = new Batch(pair, { isUnlinking: true });
+  const batch = new PendingWrites(pair, { isUnlinking: true });
   for (const stored of batch.add(shared)) {
     batch.put(
       stored.entity === 'events'

@@ -3,7 +3,7 @@ import { createGunzip } from 'node:zlib';
 
 import { type Info, type Options, parse } from 'csv-parse';
 
-import { foldLabel } from '@domain/text/fold';
+import { foldLabel } from '@domain/fold';
 
 const HEAD_BYTES = 64 * 1024;
 const ROW_BYTES = 4 * 1024 * 1024;

@@ -3,7 +3,7 @@ import { languageOf, type ReceiptLanguage } from '@domain/receipts/lines';
 import { parseReceipt } from '@domain/receipts/parse';
 
 import { openImage } from '../media/images';
-import { imageOf, type Page, preparePage } from './page';
+import { imageOf, type GreyImage, prepareImage } from './greyImage';
 import { resetLines } from './reset';
 import { withTesseract } from './tesseract';
 
@@ -29,7 +29,7 @@ const PASSES: Pass[] = [
 const SCALES = { en: 1, ja: 1.4 };
 
 const render = async (
-  page: Page,
+  page: GreyImage,
   { lineHeight, width, stretch = 1, blur }: Pass,
   scale: number,
 ): Promise<Buffer> => {
@@ -45,7 +45,7 @@ const render = async (
     .toBuffer();
 };
 
-type Job = { page: Page; hints: ReceiptHints; signal: AbortSignal };
+type Job = { page: GreyImage; hints: ReceiptHints; signal: AbortSignal };
 
 /**
  * Reads until the result is firm, or time is up with something read. With `mustFit`, it
@@ -83,7 +83,7 @@ export const readWithOcr = async (
   signal: AbortSignal,
 ): Promise<ReceiptDraft> => {
   const job = {
-    page: await preparePage(await openImage(bytes)),
+    page: await prepareImage(await openImage(bytes)),
     hints,
     signal,
   };

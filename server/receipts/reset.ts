@@ -1,4 +1,4 @@
-import { imageOf, INK, type Page, toPage } from './page';
+import { imageOf, INK, type GreyImage, toGreyImage } from './greyImage';
 
 type Band = { top: number; height: number };
 
@@ -7,7 +7,7 @@ const TALLEST = 6_000;
 const WIDEST = 2_400;
 
 /** The runs of rows that hold print. Specks and the paper's edges do not join two lines. */
-const bandsOf = ({ data, width, height }: Page): Band[] => {
+const bandsOf = ({ data, width, height }: GreyImage): Band[] => {
   const counts = Array.from({ length: height }, (_, y) =>
     data
       .subarray(y * width, (y + 1) * width)
@@ -41,10 +41,10 @@ const usualHeight = (bands: Band[]): number => {
  * Null for a page whose lines cannot be told apart.
  */
 export const resetLines = async (
-  page: Page,
+  page: GreyImage,
   lineHeight: number,
   stretch: number,
-): Promise<Page | null> => {
+): Promise<GreyImage | null> => {
   const all = bandsOf(page);
   const usual = usualHeight(all);
   const bands = all.filter(band => band.height > usual * 0.45);
@@ -60,7 +60,7 @@ export const resetLines = async (
     const height = Math.min(band.height + margin * 2, page.height - top);
     const isOneLine = band.height > usual * 1.25 && band.height < usual * 2.15;
     const scale = lineHeight / (isOneLine ? band.height / 1.15 : usual);
-    const strip = await toPage(
+    const strip = await toGreyImage(
       imageOf(page)
         .extract({ left: 0, top, width: page.width, height })
         .resize(width, Math.ceil(height * scale), { fit: 'fill' }),

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import sharp from 'sharp';
 
-import { startModel } from '../ai/testing/standIn';
+import { startModel } from '../testing/aiStandIn';
 import { aBlankImage, upload } from '../media/testing';
 import { PASSWORD, startServer } from '../testing';
 import { callerOf, clientOf } from '../testing/client';

@@ -2,7 +2,7 @@ import { ENTITIES } from '@domain/entities';
 import type { Problem } from '@domain/entities/problems';
 import type { ChangeResult, RejectionReason } from '@domain/sync/wire';
 
-import type { Batch } from './batch';
+import type { PendingWrites } from './pendingWrites';
 import type { Edit } from './edit';
 import { checkSent, policyOf } from './policies';
 import {
@@ -145,7 +145,11 @@ const claimOf = (
 };
 
 /** Judges one edit, and puts it in the batch if it holds. */
-export const judge = (batch: Batch, edit: Edit, moment: Moment): Verdict => {
+export const judge = (
+  batch: PendingWrites,
+  edit: Edit,
+  moment: Moment,
+): Verdict => {
   if (edit.problem) {
     return malformed(edit.problem);
   }

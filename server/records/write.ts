@@ -2,7 +2,7 @@ import type { Cost } from '@domain/entities/cost';
 
 import type { Context } from '../context';
 import { prepared } from '../database/prepared';
-import { Batch, keyOf } from './batch';
+import { PendingWrites, keyOf } from './pendingWrites';
 import type { Edit } from './edit';
 import { judge, type Verdict } from './judge';
 import { type Pair, withPair } from './pair';
@@ -10,7 +10,7 @@ import { type Pair, withPair } from './pair';
 export type Written = {
   verdicts: Verdict[];
   /** The records as they are now. */
-  batch: Batch;
+  batch: PendingWrites;
   /** The stretch of the user's feed that holds only what their device sent. */
   echo: { after: number; upTo: number };
 };
@@ -36,8 +36,11 @@ const eventIdsOf = (records: (Partial<Cost> | null)[]): string[] => [
 ];
 
 /** Reads all that judging needs: the edited records, their costs' events and their events' costs. */
-const loadBatch = async (pair: Pair, edits: Edit[]): Promise<Batch> => {
-  const batch = new Batch(pair);
+const loadPendingWrites = async (
+  pair: Pair,
+  edits: Edit[],
+): Promise<PendingWrites> => {
+  const batch = new PendingWrites(pair);
   const load = async (column: keyof typeof SELECT_BY, ids: string[]) =>
     ids.length === 0
       ? []
@@ -73,7 +76,7 @@ export const writeEdits = (
   restoredAt: number | null = null,
 ): Promise<Written> =>
   withPair(context, userId, async pair => {
-    const batch = await loadBatch(pair, edits);
+    const batch = await loadPendingWrites(pair, edits);
     const moment = { now: context.now(), restoredAt };
     const sent = new Map<string, string>();
     const verdicts = edits.map(edit => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../Button/Button';
-import { Icon, type IconName } from '../Icon/Icon';
+import { Icon, type IconName } from '../Icon';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
 import { styles } from './styles';

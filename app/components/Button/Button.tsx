@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Icon, type IconName } from '../Icon/Icon';
+import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text/Text';
 import { Touch } from '../Touch/Touch';
 import { styles } from './styles';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '../Icon/Icon';
+import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text/Text';
 import { Touch } from '../Touch/Touch';
 import { styles } from './styles';

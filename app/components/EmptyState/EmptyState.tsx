@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Fade } from '../Fade/Fade';
-import type { IconName } from '../Icon/Icon';
+import { Fade } from '../Fade';
+import type { IconName } from '../Icon';
 import { Picture } from '../Picture/Picture';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';

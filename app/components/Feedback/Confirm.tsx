@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button/Button';
-import { Overlay } from '../Overlay/Overlay';
+import { Overlay } from '../Overlay';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
 import { styles } from './styles';

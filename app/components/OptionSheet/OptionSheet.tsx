@@ -3,9 +3,9 @@ import { FlatList, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { foldSearch } from '@domain/text/fold';
+import { foldSearch } from '@domain/fold';
 
-import { Icon } from '../Icon/Icon';
+import { Icon } from '../Icon';
 import type { Option } from '../option';
 import { Row } from '../Row/Row';
 import { SearchField } from '../SearchField/SearchField';

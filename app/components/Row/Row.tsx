@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '../Badge/Badge';
-import { Icon, type IconName } from '../Icon/Icon';
+import { Icon, type IconName } from '../Icon';
 import { Text, type Tone } from '../Text/Text';
 import { Touch } from '../Touch/Touch';
 import { styles } from './styles';

@@ -5,7 +5,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../Icon/Icon';
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Input } from '../form/Input/Input';
-import { Icon } from '../Icon/Icon';
+import { Icon } from '../Icon';
 import { Stack } from '../Stack/Stack';
 import { Touch } from '../Touch/Touch';
 import { styles } from './styles';

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon } from '../Icon/Icon';
+import { Icon } from '../Icon';
 import { SwipingContext } from '../Touch/Touch';
 import { styles } from './styles';
 

@@ -1,10 +1,10 @@
-export { type Bar, BarChart, type BarPart } from './BarChart/BarChart';
-export type { Axis, ColumnMark } from './Columns/Columns';
+export { type Bar, BarChart, type BarPart } from './BarChart';
+export type { Axis, ColumnMark } from './Columns';
 export { DayCalendar, type DayValue } from './DayCalendar/DayCalendar';
 export { Donut, type Slice } from './Donut/Donut';
-export { DotChart } from './DotChart/DotChart';
+export { DotChart } from './DotChart';
 export type { LegendItem } from './Legend/Legend';
-export { type Line, LineChart } from './LineChart/LineChart';
+export { type Line, LineChart } from './LineChart';
 export type { Mark } from './mark';
 export { OutcomeStrip } from './OutcomeStrip/OutcomeStrip';
 export { SignLegend } from './OutcomeStrip/SignLegend';

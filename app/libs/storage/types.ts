@@ -1,4 +1,4 @@
-export type Batch = {
+export type StorageWrite = {
   /** Null removes a key. */
   entries: ReadonlyMap<string, string | null>;
   /** Keys with these prefixes are removed first. */
@@ -12,5 +12,5 @@ export type Storage = {
   get(key: string): Promise<string | undefined>;
   list(prefix: string): Promise<Map<string, string>>;
   /** Stores all of a batch or none of it. False when its fence did not hold. */
-  write(batch: Batch): Promise<boolean>;
+  write(batch: StorageWrite): Promise<boolean>;
 };

@@ -9,7 +9,7 @@ import { leadingCurrency } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { type Choices, ScopeContext } from './ScopeProvider/ScopeProvider';
+import { type Choices, ScopeContext } from './ScopeProvider';
 
 export type Report = {
   ledger: Ledger;

@@ -1,7 +1,11 @@
 import type { Draft, RecordOf } from '@domain/entities';
 import { newId } from '@domain/ids';
 import type { CatalogueProduct } from '@domain/pantry/products';
-import { type SaveResult, type Saving, useRecords } from '@hooks/useRecords';
+import {
+  type SaveResult,
+  type Saving,
+  useRecordWriter,
+} from '@hooks/useRecordWriter';
 import type { ScanTarget } from '@routes/types';
 
 type ItemSave<E extends ScanTarget> = (
@@ -13,7 +17,7 @@ export const useItemSave = <E extends ScanTarget>(
   entity: E,
   found: CatalogueProduct | undefined,
 ): ItemSave<E> | undefined => {
-  const { saveAll } = useRecords();
+  const { saveAll } = useRecordWriter();
 
   return (
     found &&

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { format } from '@config/format';
 import { language } from '@config/locale';
-import type { Summary } from '@domain/analysis/summary';
+import type { Summary } from '@domain/analysis';
 import type { Viewer } from '@domain/ledger/viewer';
 import type { Pattern } from '@domain/patterns/pattern';
 import { largestFirst } from '@domain/reports/costs';

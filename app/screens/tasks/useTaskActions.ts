@@ -12,11 +12,11 @@ import {
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecords } from '@hooks/useRecords';
+import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 import { tap } from '@libs/haptics';
 
-type SaveAll = ReturnType<typeof useRecords>['saveAll'];
+type SaveAll = ReturnType<typeof useRecordWriter>['saveAll'];
 
 type TaskActions = {
   /** Stores a task together with its successor, or neither. */
@@ -29,7 +29,7 @@ export const useTaskActions = (): TaskActions => {
   const { t } = useTranslation();
   const { tasks } = useLedger();
   const { today } = useViewer();
-  const { saveAll, now } = useRecords();
+  const { saveAll, now } = useRecordWriter();
   const { report } = useRecordActions();
   const { notify } = useFeedback();
   const format = useFormat();

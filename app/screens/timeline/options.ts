@@ -1,6 +1,6 @@
 import type { Option } from '@components';
 import { allRows, type Ledger } from '@domain/ledger/table';
-import { distinctLabels, foldLabel } from '@domain/text/fold';
+import { distinctLabels, foldLabel } from '@domain/fold';
 
 type Choice = Option<string | null>;
 

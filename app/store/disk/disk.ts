@@ -4,7 +4,7 @@ import type { Storage } from '@libs/storage/types';
 import { applyChanges } from '../ledger/apply';
 import { createSerial } from '../serial';
 import { NO_ACCOUNT } from '../slices/account';
-import type { Kept } from '../slices/opened';
+import type { PersistedState } from '../slices/opened';
 import { type Edit, NO_RECORDS } from '../slices/records';
 import { NO_SESSION, type SessionState } from '../slices/session';
 import {
@@ -23,11 +23,11 @@ import {
 
 export type Disk = {
   /** Reads the last session and its account. */
-  load(): Promise<Kept>;
+  load(): Promise<PersistedState>;
   /** Reads another session's account, to which writes then go. */
-  open(session: SessionState): Promise<Kept>;
+  open(session: SessionState): Promise<PersistedState>;
   /** Writes what differs from the last successful write, all or nothing. */
-  store(state: Kept): Promise<void>;
+  store(state: PersistedState): Promise<void>;
   /** The stored queue, which another browser tab may have added to. */
   readQueue(): Promise<Edit[]>;
 };
@@ -41,7 +41,7 @@ export const createDisk = (storage: Storage): Disk => {
   let storedSession: SessionState | null = null;
   let baseline: Baseline | null = null;
 
-  const open = async (session: SessionState): Promise<Kept> => {
+  const open = async (session: SessionState): Promise<PersistedState> => {
     const prefix = prefixOf(session);
     if (!prefix) {
       baseline = null;
@@ -56,7 +56,7 @@ export const createDisk = (storage: Storage): Disk => {
     return { session, account, records: { ...records, ledger } };
   };
 
-  const load = async (): Promise<Kept> => {
+  const load = async (): Promise<PersistedState> => {
     const text = await storage.get(SESSION_KEY);
     const session: SessionState = text ? JSON.parse(text) : NO_SESSION;
     let kept = await open(session);
@@ -71,7 +71,7 @@ export const createDisk = (storage: Storage): Disk => {
   const storeCheckpoint = async (
     entries: Entries,
     { prefix, fence, records: stored }: Baseline,
-    { ledger, queue, checkpoint }: Kept['records'],
+    { ledger, queue, checkpoint }: PersistedState['records'],
   ): Promise<string> => {
     const key = prefix + KEYS.checkpoint;
     const text = JSON.stringify({
@@ -92,7 +92,11 @@ export const createDisk = (storage: Storage): Disk => {
     return text;
   };
 
-  const store = async ({ session, account, records }: Kept): Promise<void> => {
+  const store = async ({
+    session,
+    account,
+    records,
+  }: PersistedState): Promise<void> => {
     if (!storedSession) {
       throw new Error('Nothing is written until the stored data has loaded');
     }

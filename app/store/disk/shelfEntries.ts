@@ -1,7 +1,12 @@
 import { ENTITY_PATHS } from '@domain/entities';
 import type { Ledger, Shelf, Table } from '@domain/ledger/table';
 
-import { patchBetween, type Row, StoredShelf, textOf } from '../ledger/shelves';
+import {
+  patchBetween,
+  type Identified,
+  StoredShelf,
+  textOf,
+} from '../ledger/shelves';
 
 /** Follows a shelf's key. */
 const PATCH = '/patch';
@@ -10,15 +15,16 @@ const PATCH = '/patch';
 const MOST_PATCHED = 1 / 4;
 
 /** For a shelf that is stored as a patch: the shelf whose text lies under it. */
-const bases = new WeakMap<Shelf<Row>, Shelf<Row>>();
+const bases = new WeakMap<Shelf<Identified>, Shelf<Identified>>();
 
 type Write = (path: string, text: string | null) => void;
 
 /** Takes texts by their paths, `<entity>/<shelf>`, and parses none. */
 export const readShelves = (texts: ReadonlyMap<string, string>): Ledger => {
-  const tables: Record<string, Record<string, Shelf<Row>>> = Object.fromEntries(
-    ENTITY_PATHS.map(entity => [entity, {}]),
-  );
+  const tables: Record<
+    string,
+    Record<string, Shelf<Identified>>
+  > = Object.fromEntries(ENTITY_PATHS.map(entity => [entity, {}]));
   texts.forEach((text, path) => {
     if (!path.endsWith(PATCH)) {
       const [entity, key] = path.split('/');
@@ -36,8 +42,8 @@ export const readShelves = (texts: ReadonlyMap<string, string>): Ledger => {
 const writeShelf = (
   write: Write,
   path: string,
-  stored: Shelf<Row> | undefined,
-  shelf: Shelf<Row> | undefined,
+  stored: Shelf<Identified> | undefined,
+  shelf: Shelf<Identified> | undefined,
 ): void => {
   const base = stored && (bases.get(stored) ?? stored);
   if (base && shelf) {
@@ -65,7 +71,10 @@ export const writeShelves = (
   ledger: Ledger,
 ): void => {
   for (const entity of ENTITY_PATHS) {
-    const [before, after]: Table<Row>[] = [stored[entity], ledger[entity]];
+    const [before, after]: Table<Identified>[] = [
+      stored[entity],
+      ledger[entity],
+    ];
     for (const key of before === after
       ? []
       : Object.keys({ ...before, ...after })) {

@@ -2,7 +2,7 @@ import type { AnyRecord, Entity } from '@domain/entities';
 import { type Shelf, shelfKeyOf } from '@domain/ledger/table';
 import type { Change } from '@domain/sync/wire';
 
-import { type Row, StoredShelf } from './shelves';
+import { type Identified, StoredShelf } from './shelves';
 
 /** Puts a record in the ledger, or with null removes it. */
 export type Put = Pick<Change, 'entity' | 'id' | 'record'>;
@@ -46,7 +46,7 @@ const listOf = (texts: string[]): string => {
 export const shelfOf = (
   rows: readonly AnyRecord[],
   puts: readonly Put[],
-): Shelf<Row> =>
+): Shelf<Identified> =>
   rows.length === 0 && puts.every(isText)
     ? new StoredShelf(listOf(puts.map(put => put.text)))
     : { rows: rows.concat(puts.map(put => put.record as AnyRecord)) };

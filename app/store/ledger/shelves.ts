@@ -1,17 +1,17 @@
 import { remember, type Shelf } from '@domain/ledger/table';
 
-export type Row = { id: string };
+export type Identified = { id: string };
 
-const ID_MARK = '"id":"';
+const ID_PREFIX = '"id":"';
 const ID_LENGTH = 36;
 
 /** How a shelf differs from an earlier one: the places of the rows that left, and the rows that follow. */
-type Patch = { gone: number[]; added: readonly Row[] };
+type Patch = { gone: number[]; added: readonly Identified[] };
 
 /** It is small because an edit keeps the other rows, and their order. */
 export const patchBetween = (
-  base: readonly Row[],
-  rows: readonly Row[],
+  base: readonly Identified[],
+  rows: readonly Identified[],
 ): Patch => {
   const gone: number[] = [];
   let kept = 0;
@@ -25,14 +25,17 @@ export const patchBetween = (
   return { gone, added: rows.slice(kept) };
 };
 
-const patched = (base: readonly Row[], { gone, added }: Patch): Row[] => {
+const patched = (
+  base: readonly Identified[],
+  { gone, added }: Patch,
+): Identified[] => {
   const places = new Set(gone);
   return base.filter((_, place) => !places.has(place)).concat(added);
 };
 
 /** A shelf as it was stored: its rows' text, or that of a patch to `base`. It is parsed when first read. */
-export class StoredShelf implements Shelf<Row> {
-  content: string | readonly Row[];
+export class StoredShelf implements Shelf<Identified> {
+  content: string | readonly Identified[];
   readonly base: StoredShelf | undefined;
 
   constructor(text: string, base?: StoredShelf) {
@@ -40,48 +43,50 @@ export class StoredShelf implements Shelf<Row> {
     this.base = base;
   }
 
-  get rows(): readonly Row[] {
+  get rows(): readonly Identified[] {
     if (typeof this.content === 'string') {
       const parsed = JSON.parse(this.content);
       this.content = this.base
         ? patched(this.base.rows, parsed)
-        : (parsed as Row[]);
+        : (parsed as Identified[]);
     }
     return this.content;
   }
 }
 
-const contentOf = (shelf: Shelf<Row>): string | readonly Row[] =>
+const contentOf = (shelf: Shelf<Identified>): string | readonly Identified[] =>
   shelf instanceof StoredShelf ? shelf.content : shelf.rows;
 
-const baseOf = (shelf: Shelf<Row>): StoredShelf | undefined =>
+const baseOf = (shelf: Shelf<Identified>): StoredShelf | undefined =>
   shelf instanceof StoredShelf ? shelf.base : undefined;
 
-export const textOf = (shelf: Shelf<Row>): string => {
+export const textOf = (shelf: Shelf<Identified>): string => {
   const content = baseOf(shelf) ? shelf.rows : contentOf(shelf);
   return typeof content === 'string' ? content : JSON.stringify(content);
 };
 
 /** Read from the text where possible. That also finds nested and removed ids, which does no harm. */
-const idsOf: (shelf: Shelf<Row>) => ReadonlySet<string> = remember(shelf => {
-  const content = contentOf(shelf);
-  if (typeof content !== 'string') {
-    return new Set(content.map(row => row.id));
-  }
-  const base = baseOf(shelf);
-  const ids = new Set(base && idsOf(base));
-  let at = content.indexOf(ID_MARK);
-  while (at >= 0) {
-    at += ID_MARK.length;
-    ids.add(content.slice(at, at + ID_LENGTH));
-    at = content.indexOf(ID_MARK, at);
-  }
-  return ids;
-});
+const idsOf: (shelf: Shelf<Identified>) => ReadonlySet<string> = remember(
+  shelf => {
+    const content = contentOf(shelf);
+    if (typeof content !== 'string') {
+      return new Set(content.map(row => row.id));
+    }
+    const base = baseOf(shelf);
+    const ids = new Set(base && idsOf(base));
+    let at = content.indexOf(ID_PREFIX);
+    while (at >= 0) {
+      at += ID_PREFIX.length;
+      ids.add(content.slice(at, at + ID_LENGTH));
+      at = content.indexOf(ID_PREFIX, at);
+    }
+    return ids;
+  },
+);
 
 /** False when a shelf holds none of the ids. It parses nothing. */
 export const mayHold = (
-  shelf: Shelf<Row>,
+  shelf: Shelf<Identified>,
   wanted: ReadonlySet<string>,
 ): boolean => {
   const held = idsOf(shelf);

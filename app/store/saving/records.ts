@@ -14,7 +14,7 @@ import {
 import { changeFor, nextStamp, recordFor } from './changes';
 import { foreseenRefusal } from './refusals';
 import type {
-  Records,
+  RecordWriter,
   SaveAllResult,
   SaveFailure,
   SaveResult,
@@ -31,10 +31,10 @@ const failed = (failure: SaveFailure): Unsaved => ({
   failure,
 });
 
-export const createRecords = (
+export const createRecordWriter = (
   { store, inTurn, flush }: Core,
   clock: () => number,
-): Records & { onSaved: Emitter<Edit[]>['listen'] } => {
+): RecordWriter & { onSaved: Emitter<Edit[]>['listen'] } => {
   const saved = createEmitter<Edit[]>();
   /** The stamps of this run's deletions, which an Undo has to pass. */
   const deletedAt = new Map<string, string>();

@@ -28,7 +28,7 @@ export type SaveResult<T> = { ok: true; record: T } | Unsaved;
 
 export type SaveAllResult = { ok: true; records: RecordOf<Entity>[] } | Unsaved;
 
-export type Records = {
+export type RecordWriter = {
   /** Fields that the draft leaves out keep their values. Resolves once stored on the device. */
   save<E extends Entity>(
     entity: E,

@@ -5,11 +5,11 @@ import type { RecordsState } from './records';
 import type { SessionState } from './session';
 
 /** The part of the state that is kept on the device. */
-export type Kept = {
+export type PersistedState = {
   session: SessionState;
   account: AccountState;
   records: RecordsState;
 };
 
 /** Replaces everything: on signing in or out, and on loading again. */
-export const opened = createAction<Kept>('opened');
+export const opened = createAction<PersistedState>('opened');

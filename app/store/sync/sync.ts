@@ -37,7 +37,7 @@ type SyncOptions = {
 };
 
 /** What came of one batch: the pages that arrived, and why a later one did not. */
-type Heard = {
+type BatchOutcome = {
   sent: readonly Edit[];
   answer?: Answer;
   at: number;
@@ -91,17 +91,17 @@ export const createSync = (
     session: SessionState,
     cursor: string | null,
     queue: readonly Edit[],
-  ): Promise<Heard> => {
+  ): Promise<BatchOutcome> => {
     const batch = nextBatch(queue);
     const callInSession: Client = request =>
       isOpen(session)
         ? call({ ...request, patience })
         : Promise.reject(signedOut());
-    const heard: Heard = { sent: batch.edits, at: 0 };
+    const outcome: BatchOutcome = { sent: batch.edits, at: 0 };
     await gatherPages({ call: callInSession, clock }, cursor, batch, answer =>
-      Object.assign(heard, { answer, at: clock() }),
-    ).catch(failure => Object.assign(heard, { failure }));
-    return heard;
+      Object.assign(outcome, { answer, at: clock() }),
+    ).catch(failure => Object.assign(outcome, { failure }));
+    return outcome;
   };
 
   const recordsNow = (): Promise<RecordsState> =>
@@ -113,9 +113,13 @@ export const createSync = (
   /** Takes each answer while the server works on the next batch, until none is left and no page follows. */
   const exchange = async (session: SessionState): Promise<void> => {
     const { queue, checkpoint } = await recordsNow();
-    let asked: Promise<Heard> | null = ask(session, checkpoint.cursor, queue);
+    let asked: Promise<BatchOutcome> | null = ask(
+      session,
+      checkpoint.cursor,
+      queue,
+    );
     while (asked) {
-      const { sent, answer, at, failure }: Heard = await asked;
+      const { sent, answer, at, failure }: BatchOutcome = await asked;
       asked = null;
       if (answer && !failure) {
         const rest = withoutEdits((await recordsNow()).queue, sent);

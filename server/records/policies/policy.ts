@@ -5,7 +5,7 @@ import type { Balance, RejectionReason } from '@domain/sync/wire';
 import type { Stored } from '../stored';
 
 /** What a policy may know, with the earlier changes of the same request applied. */
-export type Scene = {
+export type PolicyContext = {
   userId: string;
   partnerId: string | null;
   event: (id: string | null) => Stored<'events'> | undefined;
@@ -33,14 +33,18 @@ export type Policy<E extends Entity> = {
   /** Fills in what a caller may leave out. */
   complete?: (values: Record<string, unknown>) => Record<string, unknown>;
   /** Whether the owner's partner sees the record. */
-  isShared?: (record: RecordOf<E>, scene: Scene) => boolean;
+  isShared?: (record: RecordOf<E>, context: PolicyContext) => boolean;
   /** What a partner who sees the record may change. */
   partnerFields?: readonly (keyof RecordOf<E> & string)[];
-  refuse?: (write: Write<E>, scene: Scene) => RejectionReason | null;
+  refuse?: (write: Write<E>, context: PolicyContext) => RejectionReason | null;
   /** Sets the fields that the server decides on a write. */
-  adjust?: (record: RecordOf<E>, write: Write<E>, scene: Scene) => RecordOf<E>;
+  adjust?: (
+    record: RecordOf<E>,
+    write: Write<E>,
+    context: PolicyContext,
+  ) => RecordOf<E>;
   /** Sets the fields that follow from other records. */
-  follow?: (record: RecordOf<E>, scene: Scene) => RecordOf<E>;
+  follow?: (record: RecordOf<E>, context: PolicyContext) => RecordOf<E>;
   /** The fields that a tombstone keeps. None holds a user's text. */
   remains?: readonly (keyof RecordOf<E> & string)[];
 };

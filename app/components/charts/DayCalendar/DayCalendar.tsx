@@ -18,7 +18,7 @@ import { markTargets } from '../MarkTarget/MarkTarget';
 import { type Box, boxPath } from '../paths';
 import { Readout } from '../Readout/Readout';
 import { levelScale } from '../scale';
-import { type Scene, Surface } from '../Surface/Surface';
+import { type Drawing, Surface } from '../Surface/Surface';
 import { calendarLayout } from './layout';
 
 /** A day's `value` sets how large and strong its square is. */
@@ -71,7 +71,7 @@ export const DayCalendar = ({
   );
   const isMonth = monthOf(from) === monthOf(to);
 
-  const sceneAt = (width: number): Scene => {
+  const sceneAt = (width: number): Drawing => {
     const { height, size, months, days } = calendarLayout(
       { from, to },
       weekStart,
@@ -150,7 +150,7 @@ export const DayCalendar = ({
   return (
     <Stack gap={10}>
       {!isMonth && readout}
-      <Surface height={isMonth ? 240 : 400} sceneAt={sceneAt} />
+      <Surface height={isMonth ? 240 : 400} drawAt={sceneAt} />
       {isMonth && readout}
     </Stack>
   );

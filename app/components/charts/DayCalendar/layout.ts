@@ -39,10 +39,10 @@ export const calendarLayout = (
       top = layout.height + GUTTER;
     }
     const left = (index % across) * (width + GUTTER);
-    const lead = (weekdayOf(`${month}-01`) - weekStart + 7) % 7;
+    const offset = (weekdayOf(`${month}-01`) - weekStart + 7) % 7;
     layout.months.push({ month, left, top, width });
     for (let date = 1; date <= daysInMonth(month); date += 1) {
-      const place = lead + date - 1;
+      const place = offset + date - 1;
       const box = {
         left: left + (place % 7) * size,
         top: top + HEADING + Math.floor(place / 7) * size,

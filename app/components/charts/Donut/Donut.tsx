@@ -10,7 +10,7 @@ import { labelOf, type Mark, type Picking, usePicked } from '../mark';
 import { NearestTarget } from '../MarkTarget/NearestTarget';
 import { type Point, slicePath } from '../paths';
 import { Readout } from '../Readout/Readout';
-import { type Scene, Surface } from '../Surface/Surface';
+import { type Drawing, Surface } from '../Surface/Surface';
 import { styles } from './styles';
 
 export type Slice = Mark & { value: number; color: string };
@@ -34,7 +34,7 @@ export const Donut = ({
   let reached = 0;
   const ends = slices.map(({ value }) => (reached += value) / total);
 
-  const sceneAt = (width: number): Scene => {
+  const sceneAt = (width: number): Drawing => {
     const centre = { x: width / 2, y: SIZE / 2 };
     const pickAt = ({ x, y }: Point): void => {
       const turn =
@@ -77,7 +77,7 @@ export const Donut = ({
 
   return (
     <Stack gap={10}>
-      <Surface height={SIZE} sceneAt={sceneAt} />
+      <Surface height={SIZE} drawAt={sceneAt} />
       <View style={styles.keys}>
         {slices.map(slice => (
           <Touch

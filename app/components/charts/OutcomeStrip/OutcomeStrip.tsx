@@ -7,7 +7,7 @@ import { type Mark, type Picking, usePicked } from '../mark';
 import { markTargets } from '../MarkTarget/MarkTarget';
 import { circlePath } from '../paths';
 import { Readout } from '../Readout/Readout';
-import { type Scene, Surface } from '../Surface/Surface';
+import { type Drawing, Surface } from '../Surface/Surface';
 import { type Sign, SIGN_RADIUS, signShapes } from './signs';
 
 type OutcomeMark = Mark & { sign: Sign };
@@ -27,7 +27,7 @@ export const OutcomeStrip = <M extends OutcomeMark>({
   const { theme } = useUnistyles();
   const [picked, pick] = usePicked(marks, initialKey);
 
-  const sceneAt = (width: number): Scene => {
+  const sceneAt = (width: number): Drawing => {
     const across = Math.max(1, Math.floor(width / CELL));
     const size = width / across;
     const rows = Math.ceil(marks.length / across);
@@ -61,7 +61,7 @@ export const OutcomeStrip = <M extends OutcomeMark>({
 
   return (
     <Stack gap={10}>
-      <Surface height={theme.touch} sceneAt={sceneAt} />
+      <Surface height={theme.touch} drawAt={sceneAt} />
       <Readout mark={picked} open={open} steps={{ marks, pick }} />
     </Stack>
   );

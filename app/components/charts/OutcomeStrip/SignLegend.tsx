@@ -18,7 +18,7 @@ export const SignLegend = ({ items }: SignLegendProps): ReactNode => {
     <Stack gap={2}>
       <Surface
         height={HEIGHT}
-        sceneAt={width => ({
+        drawAt={width => ({
           height: HEIGHT,
           shapes: items.flatMap(({ sign }, index) =>
             signShapes(

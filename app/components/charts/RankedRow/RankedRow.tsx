@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../Icon/Icon';
+import { Icon } from '../../Icon';
 import { Stack } from '../../Stack/Stack';
 import { Text } from '../../Text/Text';
 import { Touch } from '../../Touch/Touch';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../../Icon/Icon';
+import { Icon } from '../../Icon';
 import { IconButton } from '../../IconButton/IconButton';
 import { Stack } from '../../Stack/Stack';
 import { Text } from '../../Text/Text';

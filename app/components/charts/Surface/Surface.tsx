@@ -9,33 +9,33 @@ import { Text } from '../../Text/Text';
 import { styles } from './styles';
 
 /** What a chart draws at a width, and the labels and targets that lie over it. */
-export type Scene = { height: number; shapes: Shape[]; overlay?: ReactNode };
+export type Drawing = { height: number; shapes: Shape[]; overlay?: ReactNode };
 
 type SurfaceProps = {
   /** Held free until the width is known. */
   height: number;
-  sceneAt: (width: number) => Scene;
+  drawAt: (width: number) => Drawing;
 };
 
-export const Surface = ({ height, sceneAt }: SurfaceProps): ReactNode => {
+export const Surface = ({ height, drawAt }: SurfaceProps): ReactNode => {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const scene = width > 0 ? sceneAt(width) : null;
+  const drawing = width > 0 ? drawAt(width) : null;
 
   return (
     <View
-      style={{ height: scene?.height ?? height }}
+      style={{ height: drawing?.height ?? height }}
       // A screen that is covered measures 0 in a browser, and keeps its drawing.
       onLayout={({ nativeEvent: { layout } }) =>
         layout.width > 0 && setWidth(Math.floor(layout.width))
       }>
-      {scene && (
+      {drawing && (
         <>
           <View style={styles.drawing}>
             <Drawing
               width={width}
-              height={scene.height}
-              shapes={scene.shapes}
+              height={drawing.height}
+              shapes={drawing.shapes}
               fallback={
                 <Text
                   variant="caption"
@@ -47,7 +47,7 @@ export const Surface = ({ height, sceneAt }: SurfaceProps): ReactNode => {
               }
             />
           </View>
-          {scene.overlay}
+          {drawing.overlay}
         </>
       )}
     </View>

@@ -18,7 +18,7 @@ import {
 import { LIMITS } from '@domain/limits';
 
 import { Stack } from '../../Stack/Stack';
-import { Stepper } from '../../Stepper/Stepper';
+import { Stepper } from '../../Stepper';
 import { Text } from '../../Text/Text';
 import { Touch } from '../../Touch/Touch';
 import { styles } from './styles';

@@ -4,7 +4,7 @@ import { format } from '@config/format';
 import type { Day } from '@domain/dates/days';
 
 import type { FieldProps } from '../Field/Field';
-import { PickerField } from '../PickerField/PickerField';
+import { PickerField } from '../PickerField';
 import { DayPicker } from './DayPicker';
 
 type DateFieldProps = FieldProps & {

@@ -8,7 +8,7 @@ import { readDay } from '@domain/dates/typed';
 import { LIMITS } from '@domain/limits';
 
 import { Sheet } from '../../Sheet/Sheet';
-import { TypedChoice } from '../TypedChoice/TypedChoice';
+import { TypedChoice } from '../TypedChoice';
 import { Calendar } from './Calendar';
 import { styles } from './styles';
 

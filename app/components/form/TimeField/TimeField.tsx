@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { format } from '@config/format';
 
 import type { FieldProps } from '../Field/Field';
-import { PickerField } from '../PickerField/PickerField';
+import { PickerField } from '../PickerField';
 import { TimePicker } from './TimePicker';
 
 type TimeFieldProps = FieldProps & {

@@ -10,7 +10,7 @@ import { Stack } from '../../Stack/Stack';
 import { Text } from '../../Text/Text';
 import { Touch } from '../../Touch/Touch';
 import { Field } from '../Field/Field';
-import { TypedChoice } from '../TypedChoice/TypedChoice';
+import { TypedChoice } from '../TypedChoice';
 import { styles } from './styles';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);

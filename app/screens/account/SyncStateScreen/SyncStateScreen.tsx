@@ -10,8 +10,8 @@ import { type Edit, type Rejection, useUnsentEdits } from '@hooks/useSyncState';
 import type { ScreenProps } from '@routes/types';
 
 import { describeEdit } from '../describeEdit';
-import { RejectedEdit } from '../RejectedEdit/RejectedEdit';
-import { SyncCard } from '../SyncCard/SyncCard';
+import { RejectedEdit } from '../RejectedEdit';
+import { SyncCard } from '../SyncCard';
 import { type Destination, destinationOf } from './reopen';
 
 type Item =

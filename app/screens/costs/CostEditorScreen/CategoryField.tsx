@@ -11,7 +11,7 @@ import {
   TextField,
 } from '@components';
 import { categoryKey } from '@domain/costs/categories';
-import { distinctLabels, foldLabel } from '@domain/text/fold';
+import { distinctLabels, foldLabel } from '@domain/fold';
 import { useCategories } from '@hooks/useCategories';
 import { usePreferences } from '@hooks/usePreferences';
 import { refusalText } from '@hooks/useRecordActions';

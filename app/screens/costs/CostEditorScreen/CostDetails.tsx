@@ -8,7 +8,7 @@ import type { Editor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 
-import { LinkField } from '../../links/LinkField/LinkField';
+import { LinkField } from '../../links/LinkField';
 import type { Link } from '../../links/links';
 import { PercentSplit } from './PercentSplit';
 import { PeriodSplit } from './PeriodSplit';

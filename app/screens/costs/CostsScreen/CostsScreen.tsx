@@ -26,8 +26,8 @@ import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
-import { CostMenu } from '../CostMenu/CostMenu';
-import { CostRow } from '../CostRow/CostRow';
+import { CostMenu } from '../CostMenu';
+import { CostRow } from '../CostRow';
 import { CostFilters } from './CostFilters';
 
 type Item = ({ type: 'day' } & CostDay) | { type: 'cost'; cost: Cost };

@@ -12,7 +12,7 @@ import type { ScreenProps } from '@routes/types';
 
 import { EventCostReport } from '../../insights/EventCostReport/EventCostReport';
 import { ContentsScreen } from '../../links/ContentsScreen/ContentsScreen';
-import { TotalFigure } from '../../links/TotalFigure/TotalFigure';
+import { TotalFigure } from '../../links/TotalFigure';
 import { SettlementPanel } from '../../partner/SettlementPanel/SettlementPanel';
 import { EventFacts } from './EventFacts';
 

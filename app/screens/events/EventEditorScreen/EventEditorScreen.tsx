@@ -17,7 +17,7 @@ import { allRows, findRow } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
-import { useRecords } from '@hooks/useRecords';
+import { useRecordWriter } from '@hooks/useRecordWriter';
 import type { ScreenProps } from '@routes/types';
 
 import { useGoalEffect } from '../../goals/useGoalEffect';
@@ -34,7 +34,7 @@ export const EventEditorScreen = ({
 }: ScreenProps<'EventEditor'>): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
-  const { now } = useRecords();
+  const { now } = useRecordWriter();
   const { partnerId, nameOf } = usePeople();
   const { notify } = useFeedback();
   const goalEffectOf = useGoalEffect();

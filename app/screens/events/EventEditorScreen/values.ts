@@ -2,7 +2,7 @@ import { type DateTime, localDateTime } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { LifeEvent } from '@domain/entities/event';
 import { splitTags } from '@domain/events/suggest';
-import { distinctLabels } from '@domain/text/fold';
+import { distinctLabels } from '@domain/fold';
 
 const MINUTE = 60_000;
 const USUAL_LENGTH = 120 * MINUTE;

@@ -28,8 +28,8 @@ import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
-import { CheckInRow } from '../CheckInRow/CheckInRow';
-import { PeriodBars } from '../PeriodBars/PeriodBars';
+import { CheckInRow } from '../CheckInRow';
+import { PeriodBars } from '../PeriodBars';
 import { useRuleText } from '../useRuleText';
 import { ClimbChart } from './ClimbChart';
 import { GoalCalendar } from './GoalCalendar';
@@ -50,7 +50,7 @@ const BARS = 12;
 const under = (title: string, items: Item[]): Item[] =>
   items.length > 0 ? [{ type: 'heading', key: title, title }, ...items] : [];
 
-const GoalPage = ({ stored }: GoalPageProps): ReactNode => {
+const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { notify } = useFeedback();
@@ -182,5 +182,5 @@ const GoalPage = ({ stored }: GoalPageProps): ReactNode => {
 export const GoalScreen = ({ route }: ScreenProps<'Goal'>): ReactNode => {
   const goal = findRow(useLedger().goals, route.params.id);
 
-  return goal ? <GoalPage stored={goal} /> : <Gone />;
+  return goal ? <GoalDetails stored={goal} /> : <Gone />;
 };

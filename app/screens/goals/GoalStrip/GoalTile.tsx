@@ -10,7 +10,7 @@ import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
 import { paceOf } from '@domain/goals/pace';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecords } from '@hooks/useRecords';
+import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 import { tap } from '@libs/haptics';
 
@@ -36,7 +36,7 @@ export const GoalTile = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { notify } = useFeedback();
-  const records = useRecords();
+  const records = useRecordWriter();
   const { report } = useRecordActions();
   const { today } = useViewer();
   const lastTap = useRef(-Infinity);

@@ -23,7 +23,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
 import { LOOKS } from '../marks';
-import { Starters } from '../Starters/Starters';
+import { Starters } from '../Starters';
 import { spanText } from '../words';
 import { GoalCard } from './GoalCard';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectChip, Stack, Segmented } from '@components';
 import { spendingOf } from '@domain/reports/spending';
 
-import { ScopeContext } from '../ScopeProvider/ScopeProvider';
+import { ScopeContext } from '../ScopeProvider';
 import { type Report, useBasis } from '../useReport';
 import { styles } from './styles';
 

@@ -8,7 +8,7 @@ import { decimalMark } from '@config/locale';
 import type { LifeEvent } from '@domain/entities/event';
 import { RATE_DECIMALS, rateOf, withRate } from '@domain/reports/rates';
 import { refusalText } from '@hooks/useRecordActions';
-import { useRecords } from '@hooks/useRecords';
+import { useRecordWriter } from '@hooks/useRecordWriter';
 
 type RateRowProps = {
   event: LifeEvent;
@@ -25,7 +25,7 @@ export const RateRow = ({
   isOwn,
 }: RateRowProps): ReactNode => {
   const { t } = useTranslation();
-  const records = useRecords();
+  const records = useRecordWriter();
   const [isOpen, setIsOpen] = useState(false);
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();

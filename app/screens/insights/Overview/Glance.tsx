@@ -8,8 +8,8 @@ import { pastEvents } from '@domain/reports/events';
 import { rangeOf } from '@domain/reports/period';
 import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
 
-import { Lead } from '../Lead/Lead';
-import { spendingLead } from '../spendingLead';
+import { Headline } from '../Headline';
+import { spendingHeadline } from '../spendingHeadline';
 import type { Report } from '../useReport';
 import { countText } from '../words';
 
@@ -19,7 +19,7 @@ type GlanceProps = { report: Report; summary: CostSummary };
 export const Glance = ({ report, summary }: GlanceProps): ReactNode => {
   const { t } = useTranslation();
   const { ledger, viewer, period } = report;
-  const { change, ahead, ...lead } = spendingLead(report, summary);
+  const { change, ahead, ...headline } = spendingHeadline(report, summary);
   const range = rangeOf(period);
   const { done } = ratesOf(
     sumTallies(talliesByMonth(ledger, viewer, range).values()),
@@ -36,7 +36,7 @@ export const Glance = ({ report, summary }: GlanceProps): ReactNode => {
   ];
 
   return (
-    <Lead {...lead} lines={[change, ahead]}>
+    <Headline {...headline} lines={[change, ahead]}>
       <Stack row wrap gap={14}>
         {facts.map(([icon, text]) => (
           <Stack key={icon} row gap={5}>
@@ -45,6 +45,6 @@ export const Glance = ({ report, summary }: GlanceProps): ReactNode => {
           </Stack>
         ))}
       </Stack>
-    </Lead>
+    </Headline>
   );
 };

@@ -8,11 +8,11 @@ import { shelvesOf } from '@domain/ledger/table';
 import { costSummary } from '@domain/reports/costs';
 
 import { ChartCard } from '../ChartCard/ChartCard';
-import { CompletionBars } from '../CompletionBars/CompletionBars';
-import { EventBars } from '../EventBars/EventBars';
-import { AddButton } from '../Nudge/Nudge';
-import { ReportHead } from '../ReportHead/ReportHead';
-import { SpendingBars } from '../SpendingBars/SpendingBars';
+import { CompletionBars } from '../CompletionBars';
+import { EventBars } from '../EventBars';
+import { AddButton } from '../Nudge';
+import { ReportHead } from '../ReportHead';
+import { SpendingBars } from '../SpendingBars';
 import { useReport } from '../useReport';
 import { countedName } from '../words';
 import { CategoryDonut } from './CategoryDonut';

@@ -9,10 +9,10 @@ import { type Contents, contentsOf } from '@domain/ledger/contents';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 
-import { CostRow } from '../../costs/CostRow/CostRow';
-import { EventRow } from '../../events/EventRow/EventRow';
+import { CostRow } from '../../costs/CostRow';
+import { EventRow } from '../../events/EventRow';
 import { TaskRow } from '../../tasks/TaskRow/TaskRow';
-import { WishRow } from '../../wishes/WishRow/WishRow';
+import { WishRow } from '../../wishes/WishRow';
 import type { Link } from '../links';
 import { type Item, itemsOf } from './items';
 

@@ -7,7 +7,7 @@ import { eventsOn } from '@domain/events/list';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { EventRow } from '../../events/EventRow/EventRow';
+import { EventRow } from '../../events/EventRow';
 
 export const TodaysEvents = (): ReactNode => {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import type { ShoppingItem } from '@domain/entities/pantry';
 import { labelOf } from '@domain/pantry/label';
 import { toggleBought } from '@domain/pantry/shopping';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecords } from '@hooks/useRecords';
+import { useRecordWriter } from '@hooks/useRecordWriter';
 import { tap } from '@libs/haptics';
 
 import { styles } from './styles';
@@ -21,7 +21,7 @@ export const ShoppingRow = ({ item }: ShoppingRowProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { notify } = useFeedback();
-  const { now } = useRecords();
+  const { now } = useRecordWriter();
   const { save } = useRecordActions();
   const { id, name } = item;
   const isBought = item.status === 'bought';

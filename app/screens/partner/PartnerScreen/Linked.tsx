@@ -8,7 +8,7 @@ import { useApi } from '@hooks/useApi';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 
-import { NotificationBanner } from '../../tasks/NotificationBanner/NotificationBanner';
+import { NotificationBanner } from '../../tasks/NotificationBanner';
 import { usePartnerCall } from './usePartnerCall';
 
 export const Linked = (): ReactNode => {

@@ -8,7 +8,7 @@ import { costsByEvent } from '@domain/ledger/links';
 import { balancesOf, settlementsOf } from '@domain/sharing/settlement';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecords } from '@hooks/useRecords';
+import { useRecordWriter } from '@hooks/useRecordWriter';
 
 import { Standings } from './Standings';
 
@@ -19,7 +19,7 @@ type SettlementPanelProps = { event: LifeEvent };
 export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
   const { t } = useTranslation();
   const { costs } = useLedger();
-  const { save } = useRecords();
+  const { save } = useRecordWriter();
   const { report } = useRecordActions();
   const [isResting, setIsResting] = useState(false);
   const settlements = settlementsOf(

@@ -20,9 +20,9 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
-import { InsightCard } from '../InsightCard/InsightCard';
+import { InsightCard } from '../InsightCard';
 import { summaryOf } from '../summary';
-import { SummarySheet } from '../SummarySheet/SummarySheet';
+import { SummarySheet } from '../SummarySheet';
 import { usePatterns } from '../usePatterns';
 import { useReview } from '../useReview';
 import { useAnalysis } from './useAnalysis';

@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 
 import { t } from 'i18next';
 
-import type { Summary } from '@domain/analysis/summary';
+import type { Summary } from '@domain/analysis';
 import { localDateTime } from '@domain/dates/days';
 import { useApi } from '@hooks/useApi';
 import { refusalText } from '@hooks/useRecordActions';
-import { useRecords } from '@hooks/useRecords';
+import { useRecordWriter } from '@hooks/useRecordWriter';
 import { ApiError } from '@services/api/errors';
 
 type State = {
@@ -35,7 +35,7 @@ export const useAnalysis = (): State & {
   analyse: (summary: Summary) => Promise<void>;
 } => {
   const api = useApi();
-  const records = useRecords();
+  const records = useRecordWriter();
   const [state, setState] = useState<State>({});
   const isRunning = useRef(false);
 

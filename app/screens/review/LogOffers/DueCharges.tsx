@@ -15,7 +15,7 @@ import { type Charge, dueCharges, nextPayment } from '@domain/patterns/charges';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecords } from '@hooks/useRecords';
+import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 import { tap } from '@libs/haptics';
 
@@ -34,7 +34,7 @@ export const DueCharges = (): ReactNode => {
   const { t } = useTranslation();
   const viewer = useViewer();
   const categories = useCategories();
-  const records = useRecords();
+  const records = useRecordWriter();
   const { report, remove } = useRecordActions();
   const { notify } = useFeedback();
   const [dismissed, dismiss] = useDismissed();

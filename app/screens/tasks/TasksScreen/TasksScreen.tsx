@@ -13,7 +13,7 @@ import {
 } from '@components';
 import type { ScreenProps } from '@routes/types';
 
-import { NotificationBanner } from '../NotificationBanner/NotificationBanner';
+import { NotificationBanner } from '../NotificationBanner';
 import { TaskRow } from '../TaskRow/TaskRow';
 import { type TaskItem, useTaskItems } from './useTaskItems';
 

@@ -26,7 +26,7 @@ import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { OnThisDay } from '../OnThisDay/OnThisDay';
+import { OnThisDay } from '../OnThisDay';
 import { type ListRow, rowsOf } from '../TimelineRow/rows';
 import { TimelineRow } from '../TimelineRow/TimelineRow';
 import { type Conditions, FilterSheet, useToggles } from './FilterSheet';

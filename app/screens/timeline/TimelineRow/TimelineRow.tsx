@@ -11,9 +11,9 @@ import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { CostRow } from '../../costs/CostRow/CostRow';
-import { EventRow } from '../../events/EventRow/EventRow';
-import { CheckInRow } from '../../goals/CheckInRow/CheckInRow';
+import { CostRow } from '../../costs/CostRow';
+import { EventRow } from '../../events/EventRow';
+import { CheckInRow } from '../../goals/CheckInRow';
 import { progressText } from '../../goals/words';
 import type { ListRow } from './rows';
 

@@ -10,7 +10,7 @@ import { usePeople } from '@hooks/usePeople';
 import { useViewer } from '@hooks/useViewer';
 
 import { linkName, linkOfRef } from '../../links/links';
-import { Decision } from '../Decision/Decision';
+import { Decision } from '../Decision';
 
 type PartnersWishProps = { wish: Wish };
 

@@ -19,7 +19,7 @@ import { useEditor } from '@hooks/useEditor';
 import { usePeople } from '@hooks/usePeople';
 import { useViewer } from '@hooks/useViewer';
 
-import { LinkField } from '../../links/LinkField/LinkField';
+import { LinkField } from '../../links/LinkField';
 import { linkOfRef, refOfLink } from '../../links/links';
 
 type WishFormProps = { wish?: Wish; draft?: Partial<Draft<'wishes'>> };

@@ -9,8 +9,8 @@ import { allRows } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
 
-import { Decision } from '../Decision/Decision';
-import { WishRow } from '../WishRow/WishRow';
+import { Decision } from '../Decision';
+import { WishRow } from '../WishRow';
 import { styles } from './styles';
 
 export const WishesScreen = ({

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
+import { useUnistyles } from 'react-native-unistyles';
+
+import type { Tone } from './Text/Text';
+
+export type IconName = IoniconsIconName;
+
+type IconProps = { name: IconName; size?: number; tone?: Tone };
+
+export const Icon = ({
+  name,
+  size = 22,
+  tone = 'text',
+}: IconProps): ReactNode => {
+  const { theme } = useUnistyles();
+  return (
+    <Ionicons name={name} size={size} color={theme.colors[tone]} aria-hidden />
+  );
+};

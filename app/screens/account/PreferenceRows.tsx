@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { currencyOptions, Group, OptionSheet, Row } from '@components';
+import { useFormat } from '@hooks/useFormat';
+import { usePreferences } from '@hooks/usePreferences';
+import { useRecordActions } from '@hooks/useRecordActions';
+
+import { NotificationSetting } from '../tasks/NotificationSetting';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
+export const PreferenceRows = (): ReactNode => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { currency, weekStart, update } = usePreferences();
+  const { report } = useRecordActions();
+  const [choosing, setChoosing] = useState<'currency' | 'weekStart'>();
+
+  const handleClose = (): void => setChoosing(undefined);
+
+  return (
+    <>
+      <Group>
+        <Row
+          flat
+          chevron
+          icon="cash-outline"
+          title={t('common.currency')}
+          value={currency}
+          onPress={() => setChoosing('currency')}
+        />
+        <Row
+          flat
+          chevron
+          icon="calendar-outline"
+          title={t('account.settings.weekStart')}
+          value={format.weekday(weekStart)}
+          onPress={() => setChoosing('weekStart')}
+        />
+        <NotificationSetting />
+      </Group>
+      {choosing === 'currency' && (
+        <OptionSheet
+          title={t('common.currency')}
+          options={currencyOptions(currency)}
+          value={currency}
+          onChange={value => update({ currency: value }).then(report)}
+          onClose={handleClose}
+        />
+      )}
+      {choosing === 'weekStart' && (
+        <OptionSheet
+          title={t('account.settings.weekStart')}
+          options={WEEKDAYS.map(value => ({
+            value,
+            label: format.weekday(value),
+          }))}
+          value={weekStart}
+          onChange={value => update({ weekStart: value }).then(report)}
+          onClose={handleClose}
+        />
+      )}
+    </>
+  );
+};

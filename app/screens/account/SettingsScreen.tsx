@@ -1,0 +1,138 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  Group,
+  Icon,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  useFeedback,
+} from '@components';
+import { useAccount } from '@hooks/useAccount';
+import { useSession } from '@hooks/useSession';
+import { useCountUnsent, useSyncSummary } from '@hooks/useSyncState';
+
+import { failureText } from './failures';
+import { PreferenceRows } from './PreferenceRows';
+import { syncText } from './syncText';
+
+export const SettingsScreen = (): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useAccount();
+  const { server, signOut } = useSession();
+  const summary = useSyncSummary();
+  const countUnsent = useCountUnsent();
+  const { confirm, notify } = useFeedback();
+
+  const askAndSignOut = async (): Promise<void> => {
+    const count = await countUnsent();
+    const isSure =
+      count === 0 ||
+      (await confirm({
+        title: t('account.settings.signOutTitle'),
+        message: t('account.settings.signOutHint', { count }),
+        confirmLabel: t('account.settings.signOutAnyway'),
+        danger: true,
+      }));
+    if (isSure) {
+      await signOut();
+    }
+  };
+
+  const handleSignOut = (): Promise<void> =>
+    askAndSignOut().catch(error => notify(failureText(error)));
+
+  return (
+    <Screen title={t('account.settings.title')}>
+      <Card tone="feature">
+        <Stack row>
+          <Icon name="person-circle-outline" size={32} />
+          <Text variant="heading">{user.displayName || t('common.you')}</Text>
+        </Stack>
+        <Stack gap={2}>
+          <Text>{user.email}</Text>
+          <Text variant="caption">{server?.replace(/^https?:\/\//, '')}</Text>
+        </Stack>
+      </Card>
+      <Group>
+        <Row
+          flat
+          chevron
+          icon="people-outline"
+          title={t('common.partner')}
+          subtitle={user.partnerName ?? t('account.settings.notLinked')}
+          onPress={() => navigation.navigate('Partner')}
+        />
+        <Row
+          flat
+          chevron
+          icon="sparkles-outline"
+          title={t('account.settings.subscription')}
+          subtitle={t(
+            user.subscriptionActive
+              ? 'account.settings.subscribed'
+              : 'account.settings.notSubscribed',
+          )}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      </Group>
+      <Section title={t('account.settings.preferences')}>
+        <PreferenceRows />
+      </Section>
+      <Section title={t('account.settings.data')}>
+        <Group>
+          <Row
+            flat
+            chevron
+            icon="sync-outline"
+            title={t('account.sync.title')}
+            subtitle={syncText(summary)}
+            subtitleTone={summary.rejected > 0 ? 'danger' : 'muted'}
+            onPress={() => navigation.navigate('SyncState')}
+          />
+          <Row
+            flat
+            chevron
+            icon="download-outline"
+            title={t('account.settings.export')}
+            onPress={() => navigation.navigate('Export')}
+          />
+        </Group>
+      </Section>
+      <Section title={t('account.settings.account')}>
+        <Group>
+          <Row
+            flat
+            chevron
+            icon="key-outline"
+            title={t(
+              `account.newPassword.${user.hasPassword ? 'change' : 'set'}`,
+            )}
+            onPress={() => navigation.navigate('Password')}
+          />
+          <Row
+            flat
+            icon="log-out-outline"
+            title={t('account.settings.signOut')}
+            onPress={handleSignOut}
+          />
+          <Row
+            flat
+            chevron
+            tone="danger"
+            icon="trash-outline"
+            title={t('account.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Group>
+      </Section>
+    </Screen>
+  );
+};

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@components';
+import type { Cost } from '@domain/entities/cost';
+import type { Money } from '@domain/money/currency';
+import { useCategories } from '@hooks/useCategories';
+import { useFormat } from '@hooks/useFormat';
+import { useLedger } from '@hooks/useLedger';
+import { usePeople } from '@hooks/usePeople';
+
+import { linkName } from '../links/links';
+
+type CostRowProps = {
+  cost: Cost;
+  /** What of the cost is counted here: "¥900 of ¥3,100". */
+  part?: Money & { approximate?: boolean };
+  showDate?: boolean;
+  showLink?: boolean;
+  trailing?: ReactNode;
+};
+
+export const CostRow = ({
+  cost,
+  part,
+  showDate = false,
+  showLink = true,
+  trailing,
+}: CostRowProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ledger = useLedger();
+  const format = useFormat();
+  const categories = useCategories();
+  const { me, nameOf } = usePeople();
+
+  const category = categories.label(cost.category);
+  const note = cost.note.trim();
+  const whole = format.money(cost.amount, cost.currency);
+  const shown = part
+    ? `${part.approximate ? '≈ ' : ''}${format.money(part.amount, part.currency)}`
+    : whole;
+  const details = [
+    showDate && format.day(cost.date),
+    note && category,
+    cost.payerId !== me && t('costs.paidBy', { name: nameOf(cost.payerId) }),
+    showLink && linkName(ledger, cost),
+  ];
+
+  return (
+    <Row
+      icon={categories.icon(cost.category)}
+      iconColor={categories.color(cost.category)}
+      title={note || category}
+      subtitle={details.filter(Boolean).join(' · ')}
+      value={shown}
+      valueNote={shown === whole ? undefined : t('costs.partOf', { whole })}
+      trailing={trailing}
+      onPress={() => navigation.navigate('CostEditor', { id: cost.id })}
+    />
+  );
+};

@@ -1,0 +1,139 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+
+import { Group, Row, Screen } from '@components';
+import { RankedRow } from '@components/charts';
+import { format } from '@config/format';
+import { costSummary } from '@domain/reports/costs';
+import { type Pace, paceOf } from '@domain/reports/pace';
+import type { Total } from '@domain/reports/spending';
+import { useCategories } from '@hooks/useCategories';
+
+import { ChartCard } from '../ChartCard/ChartCard';
+import { Headline } from '../Headline';
+import { ReportHead } from '../ReportHead';
+import { SpendingBars } from '../SpendingBars';
+import { spendingHeadline } from '../spendingHeadline';
+import { useReport } from '../useReport';
+import { amountText, changeBadge, changeSentence, rangeName } from '../words';
+import { PaceChart } from './PaceChart';
+
+const RANKINGS = [
+  { by: 'event', icon: 'calendar-outline' },
+  { by: 'project', icon: 'folder-outline' },
+  { by: 'cost', icon: 'podium-outline' },
+] as const;
+
+const paceSentences = (
+  { standing, running, usual, projection }: Pace,
+  spent: Total,
+): string[] => {
+  if (!standing) {
+    return [];
+  }
+  const { currency } = spent;
+  const when = running.length < usual.length ? 'running' : 'ended';
+  const amounts = {
+    usual: format.money(usual[usual.length - 1], currency),
+    projection: format.money(projection ?? 0, currency),
+  };
+  return [
+    standing.verdict === 'usual'
+      ? t(`insights.pace.usual.${when}`)
+      : changeSentence(standing, spent, t(`insights.pace.against.${when}`)),
+    t(
+      projection === null ? 'insights.pace.usually' : 'insights.pace.heading',
+      amounts,
+    ),
+  ];
+};
+
+export const CostReportScreen = (): ReactNode => {
+  const navigation = useNavigation();
+  const categories = useCategories();
+  const report = useReport();
+  const { ledger, viewer, period, counting } = report;
+
+  const summary = costSummary(ledger, viewer, period, counting);
+  const { spent, previous } = summary;
+  const pace =
+    period.unit === 'month'
+      ? paceOf(ledger, viewer, period.anchor, counting)
+      : null;
+  const hasPace =
+    pace && pace.running.length > 0 && (spent.amount > 0 || pace.months > 0);
+  const { change, ahead, ...headline } = spendingHeadline(report, summary);
+  const [top] = summary.categories;
+  const most =
+    top?.amount > 0 &&
+    t(top.share === 1 ? 'insights.costs.all' : 'insights.costs.most', {
+      category: categories.label(top.category),
+      percent: format.percent(top.share),
+    });
+  const sentences = pace ? paceSentences(pace, spent) : [];
+
+  return (
+    <Screen title={t('insights.costs.title')}>
+      <ReportHead report={report} hasMoney>
+        <Headline
+          {...headline}
+          lines={
+            sentences.length > 0
+              ? [...sentences, pace?.projection === null && ahead]
+              : [change || most, change && most, ahead]
+          }
+        />
+      </ReportHead>
+      {hasPace && <PaceChart report={report} pace={pace} spent={spent} />}
+      <ChartCard title={t('insights.costs.monthly')}>
+        <SpendingBars report={report} isStacked />
+      </ChartCard>
+      {summary.categories.length > 0 && (
+        <ChartCard
+          title={t('insights.costs.where')}
+          hint={
+            previous
+              ? t('insights.change.against', {
+                  other: rangeName(previous.range),
+                })
+              : undefined
+          }>
+          {summary.categories.map(row => (
+            <RankedRow
+              key={row.category}
+              title={categories.label(row.category)}
+              text={amountText(row.amount, row)}
+              share={row.amount / top.amount}
+              color={categories.color(row.category)}
+              note={t('insights.costs.ofTotal', {
+                percent: format.percent(row.share),
+              })}
+              sideNote={
+                row.change ? changeBadge(row.change, spent.currency) : undefined
+              }
+              onPress={() =>
+                navigation.navigate('CategoryReport', {
+                  category: row.category,
+                })
+              }
+            />
+          ))}
+        </ChartCard>
+      )}
+      <Group>
+        {RANKINGS.map(({ by, icon }) => (
+          <Row
+            key={by}
+            flat
+            chevron
+            icon={icon}
+            title={t(`insights.ranking.${by}`)}
+            onPress={() => navigation.navigate('CostRanking', { by })}
+          />
+        ))}
+      </Group>
+    </Screen>
+  );
+};

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { Stack } from '@components';
+import { RangeControl } from '@components/charts';
+
+import { CountingSwitch } from './CountingSwitch/CountingSwitch';
+import type { Report } from './useReport';
+
+type ReportHeadProps = {
+  report: Report;
+  /** Offers "My share" and the currency too. */
+  hasMoney?: boolean;
+  /** The Lead. */
+  children?: ReactNode;
+};
+
+export const ReportHead = ({
+  report,
+  hasMoney = false,
+  children,
+}: ReportHeadProps): ReactNode => (
+  <Stack gap={12}>
+    <RangeControl
+      period={report.period}
+      today={report.viewer.today}
+      onChange={period => report.choose({ period })}
+    />
+    {children}
+    {hasMoney && <CountingSwitch report={report} />}
+  </Stack>
+);

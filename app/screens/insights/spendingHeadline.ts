@@ -1,0 +1,44 @@
+import { t } from 'i18next';
+
+import { format } from '@config/format';
+import type { CostSummary } from '@domain/reports/costs';
+
+import type { Report } from './useReport';
+import {
+  amountText,
+  changeSentence,
+  countedName,
+  joined,
+  leftOutText,
+  rangeName,
+} from './words';
+
+type SpendingHeadline = {
+  caption: string;
+  figure: string;
+  aside: string;
+  change: string;
+  ahead: string;
+};
+
+/** The words with which every report of spending begins. */
+export const spendingHeadline = (
+  { period, viewer, counting }: Report,
+  { spent, previous, ahead }: CostSummary,
+): SpendingHeadline => ({
+  caption: joined(
+    countedName(period, viewer.today),
+    spent.isShared && t(`insights.basis.${counting.basis}`),
+  ),
+  figure: amountText(spent.amount, spent),
+  aside: leftOutText(spent),
+  change: previous
+    ? changeSentence(previous.change, spent, rangeName(previous.range))
+    : '',
+  ahead:
+    ahead > 0
+      ? t('insights.costs.ahead', {
+          amount: format.money(ahead, spent.currency),
+        })
+      : '',
+});

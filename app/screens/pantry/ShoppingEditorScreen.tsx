@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, numberFrom, numberText, TextField } from '@components';
+import { findRow } from '@domain/ledger/table';
+import { useEditor } from '@hooks/useEditor';
+import { useLedger } from '@hooks/useLedger';
+import type { ScreenProps } from '@routes/types';
+
+import { useItemSave } from './useItemSave';
+
+export const ShoppingEditorScreen = ({
+  route,
+}: ScreenProps<'ShoppingEditor'>): ReactNode => {
+  const { id, draft, found } = route.params ?? {};
+  const { t } = useTranslation();
+  const existing = findRow(useLedger()['shopping-items'], id);
+  const start = { ...existing, ...draft };
+  const editor = useEditor({
+    entity: 'shopping-items',
+    existing,
+    initial: {
+      name: start.name ?? '',
+      quantity: numberText(start.quantity ?? 1),
+    },
+    toDraft: ({ name, quantity }) => {
+      const { value, error } = numberFrom(quantity);
+      return error
+        ? { errors: { quantity: error } }
+        : { ...draft, name, quantity: value };
+    },
+    save: useItemSave('shopping-items', found),
+  });
+
+  return (
+    <FormScreen
+      title={t(id ? 'pantry.editItem' : 'pantry.shopping.new')}
+      editor={editor}>
+      <TextField
+        label={t('pantry.name')}
+        hint={found && t('pantry.foundHint')}
+        autoFocus={!start.name}
+        onSubmitEditing={editor.submit}
+        {...editor.field('name')}
+      />
+      <TextField
+        label={t('pantry.quantity')}
+        inputMode="numeric"
+        selectTextOnFocus
+        onSubmitEditing={editor.submit}
+        {...editor.field('quantity')}
+      />
+    </FormScreen>
+  );
+};

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  ListScreen,
+  Stack,
+  Text,
+  useFeedback,
+} from '@components';
+import type { ShoppingItem } from '@domain/entities/pantry';
+import { archiveBought, shoppingList } from '@domain/pantry/shopping';
+import { useLedger } from '@hooks/useLedger';
+import { useRecordActions } from '@hooks/useRecordActions';
+import { useRecordWriter } from '@hooks/useRecordWriter';
+import type { ScreenProps } from '@routes/types';
+
+import { ScanButton } from './ScanButton';
+import { ShoppingRow } from './ShoppingRow/ShoppingRow';
+
+export const ShoppingScreen = ({
+  navigation,
+}: ScreenProps<'Shopping'>): ReactNode => {
+  const { t } = useTranslation();
+  const { notify } = useFeedback();
+  const { saveAll } = useRecordWriter();
+  const { report } = useRecordActions();
+  const items = shoppingList(useLedger()['shopping-items']);
+  const bought = items.filter(item => item.status === 'bought');
+
+  const store = async (drafts: ShoppingItem[]): Promise<boolean> =>
+    report(
+      await saveAll(drafts.map(draft => ({ entity: 'shopping-items', draft }))),
+    );
+
+  const handleClear = async (): Promise<void> => {
+    if (await store(archiveBought(items))) {
+      notify(t('pantry.shopping.cleared', { count: bought.length }), {
+        label: t('common.undo'),
+        onPress: () => store(bought),
+      });
+    }
+  };
+
+  return (
+    <ListScreen
+      title={t('pantry.shopping.title')}
+      add={{
+        label: t('pantry.addItem'),
+        onPress: () => navigation.navigate('ShoppingEditor'),
+      }}
+      header={
+        <Stack>
+          <ScanButton target="shopping-items" />
+          {items.length > 0 && (
+            <Stack row wrap justify="space-between">
+              <Text tone="muted">
+                {t('pantry.shopping.left', {
+                  count: items.length - bought.length,
+                })}
+              </Text>
+              <Button
+                kind="plain"
+                label={t('pantry.shopping.clear')}
+                disabled={bought.length === 0}
+                onPress={handleClear}
+              />
+            </Stack>
+          )}
+        </Stack>
+      }
+      items={items}
+      keyOf={item => item.id}
+      renderItem={item => <ShoppingRow item={item} />}
+      empty={
+        <EmptyState
+          icon="cart-outline"
+          title={t('pantry.shopping.empty')}
+          hint={t('pantry.shopping.emptyHint')}
+        />
+      }
+    />
+  );
+};

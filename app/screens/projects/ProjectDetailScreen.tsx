@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Gone, IconButton, Stack, Text } from '@components';
+import { findRow } from '@domain/ledger/table';
+import { projectTotal } from '@domain/reports/spending';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+import type { ScreenProps } from '@routes/types';
+
+import { ContentsScreen } from '../links/ContentsScreen/ContentsScreen';
+import { TotalFigure } from '../links/TotalFigure';
+
+export const ProjectDetailScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'ProjectDetail'>): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const project = findRow(ledger.projects, route.params.id);
+  if (!project) {
+    return <Gone />;
+  }
+  const { id } = project;
+  const linked = { draft: { projectId: id } };
+
+  return (
+    <ContentsScreen
+      target={{ type: 'project', id }}
+      title={project.name}
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t('projects.edit')}
+          onPress={() => navigation.navigate('ProjectEditor', { id })}
+        />
+      }>
+      <Card tone="feature">
+        {project.archived && (
+          <Text variant="label">{t('projects.archived')}</Text>
+        )}
+        <TotalFigure
+          totalBy={basis => projectTotal(ledger, viewer, id, { basis })}
+        />
+      </Card>
+      <Stack row wrap>
+        <Button
+          kind="accent"
+          icon="add"
+          label={t('costs.add')}
+          onPress={() => navigation.navigate('CostEditor', linked)}
+        />
+        <Button
+          icon="add"
+          label={t('events.add')}
+          onPress={() => navigation.navigate('EventEditor', linked)}
+        />
+        <Button
+          icon="add"
+          label={t('events.addTask')}
+          onPress={() => navigation.navigate('TaskEditor', linked)}
+        />
+      </Stack>
+    </ContentsScreen>
+  );
+};

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Row, Stack, Text } from '@components';
+import { format } from '@config/format';
+import { spendingOf } from '@domain/reports/spending';
+import type { Review } from '@domain/review/review';
+import type { SpendingStory } from '@domain/review/spending';
+import { useCategories } from '@hooks/useCategories';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+
+import { StoryCard } from './StoryCard';
+import { causeText, comparisonText, totalText } from './storyWords';
+
+type SpendingCardsProps = { review: Review; spending: SpendingStory };
+
+export const SpendingCards = ({
+  review,
+  spending,
+}: SpendingCardsProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const categories = useCategories();
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const { spent, comparison, largest } = spending;
+  const { currency, byCategory, leftOut } = spent;
+  const movers = comparison?.movers ?? [];
+  const amountOf = (category: string): string =>
+    totalText(
+      spendingOf(ledger, viewer, { range: review.range, currency, category }),
+    );
+  const rows =
+    movers.length > 0
+      ? movers.map(({ category, change }) => ({
+          category,
+          value: format.signedMoney(change.difference, currency),
+          note: byCategory.has(category)
+            ? t('review.spending.inAll', { amount: amountOf(category) })
+            : t('review.spending.nothing'),
+        }))
+      : largest.map(({ category, share }) => ({
+          category,
+          value: amountOf(category),
+          note: format.percent(share),
+        }));
+
+  const handleOpen = (category?: string): void => {
+    // A category that fell to nothing has records only in the period before.
+    const range =
+      category && comparison && !byCategory.has(category)
+        ? comparison.range
+        : review.range;
+    navigation.navigate('Records', {
+      title: category ? categories.label(category) : t('review.spending.title'),
+      query: { of: 'costs', range, currency, category },
+    });
+  };
+
+  return (
+    <>
+      <StoryCard
+        tone="feature"
+        icon="wallet-outline"
+        title={t(`review.spending.${review.isUnfinished ? 'soFar' : 'title'}`)}
+        figure={totalText(spent)}
+        sentence={comparisonText(review, spending)}
+        onPress={() => handleOpen()}>
+        {leftOut.length > 0 && (
+          <Text variant="caption">
+            {t('review.spending.spentAlso', {
+              amounts: format.moneys(leftOut),
+            })}
+          </Text>
+        )}
+        {spent.isShared && (
+          <Text variant="caption">{t('review.spending.myShare')}</Text>
+        )}
+      </StoryCard>
+      <StoryCard
+        icon={movers.length > 0 ? 'swap-vertical-outline' : 'pie-chart-outline'}
+        title={t(`review.spending.${movers.length > 0 ? 'moved' : 'where'}`)}
+        sentence={causeText(spending, categories)}>
+        <Stack gap={0}>
+          {rows.map(({ category, value, note }) => (
+            <Row
+              key={category}
+              flat
+              icon={categories.icon(category)}
+              iconColor={categories.color(category)}
+              title={categories.label(category)}
+              subtitle={note}
+              value={value}
+              onPress={() => handleOpen(category)}
+            />
+          ))}
+        </Stack>
+      </StoryCard>
+    </>
+  );
+};

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState } from '@components';
+import { periodName } from '@components/charts';
+import type { ReviewPeriod } from '@domain/review/periods';
+
+import { EventCards } from './EventCards';
+import { AchievementCards } from './AchievementCards';
+import { SpendingCards } from './SpendingCards';
+import { useReview } from './useReview';
+
+type StoryProps = { period: ReviewPeriod };
+
+/** A period's review, card by card. */
+export const Story = ({ period }: StoryProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const review = useReview(period);
+  const { spending, events, range } = review;
+
+  if (review.isEmpty) {
+    return (
+      <EmptyState
+        icon="book-outline"
+        title={t('review.empty')}
+        hint={t('review.emptyHint', { period: periodName(period) })}>
+        <Button
+          label={t('review.addCost')}
+          onPress={() => navigation.navigate('CostEditor')}
+        />
+        <Button
+          label={t('review.addEvent')}
+          onPress={() => navigation.navigate('EventEditor')}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {spending && <SpendingCards review={review} spending={spending} />}
+      {events && <EventCards events={events} range={range} />}
+      <AchievementCards review={review} />
+      <Button
+        kind="main"
+        icon="share-outline"
+        label={t('review.share.open')}
+        onPress={() => navigation.navigate('ShareReview', { period })}
+      />
+    </>
+  );
+};

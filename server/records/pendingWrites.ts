@@ -1,0 +1,114 @@
+import type { Entity } from '@domain/entities';
+import type { Cost } from '@domain/entities/cost';
+
+import type { RecordRow } from '../database/tables';
+import type { Pair } from './pair';
+import { policyOf } from './policies';
+import type { PolicyContext } from './policies/policy';
+import { type Delivery, saveRows } from './saveRows';
+import { fromRow, type Stored, toRow } from './stored';
+
+export const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;
+
+/** The records that one transaction works on: read together, changed in memory, and written together. */
+export class PendingWrites implements PolicyContext {
+  readonly userId: string;
+  readonly partnerId: string | null;
+  readonly accountIds = new Set<string>();
+
+  private readonly rows = new Map<string, RecordRow>();
+  private readonly current = new Map<string, Stored>();
+  private readonly touched = new Map<string, Stored>();
+
+  constructor(
+    private readonly pair: Pair,
+    { isUnlinking } = { isUnlinking: false },
+  ) {
+    this.userId = pair.user.id;
+    this.partnerId = isUnlinking ? null : (pair.partner?.id ?? null);
+  }
+
+  /** Takes in rows that were read, and returns those that it did not hold yet. */
+  add(rows: RecordRow[]): Stored[] {
+    return rows
+      .filter(row => !this.rows.has(keyOf(row.entity, row.id)))
+      .map(row => {
+        const stored = fromRow(row);
+        this.rows.set(keyOf(row.entity, row.id), row);
+        this.current.set(keyOf(row.entity, row.id), stored);
+        return stored;
+      });
+  }
+
+  find<E extends Entity>(entity: E, id: string): Stored<E> | undefined {
+    return this.current.get(keyOf(entity, id)) as Stored<E> | undefined;
+  }
+
+  put(stored: Stored): void {
+    this.current.set(keyOf(stored.entity, stored.id), stored);
+    this.touched.set(keyOf(stored.entity, stored.id), stored);
+  }
+
+  event = (id: string | null): Stored<'events'> | undefined =>
+    id ? this.find('events', id) : undefined;
+
+  costsOn = (eventId: string): Cost[] =>
+    this.costs().flatMap(({ record }) =>
+      record?.eventId === eventId ? [record] : [],
+    );
+
+  isAccount = (id: string): boolean => this.accountIds.has(id);
+
+  /**
+   * Writes what changed, with what follows from it: who sees each record, and each cost's lock.
+   * `sent` holds, by key, the JSON that the user's device already has.
+   */
+  save(sent: ReadonlyMap<string, string> = new Map()): Promise<number> {
+    for (const cost of this.costs()) {
+      if (this.touched.has(keyOf('events', cost.record?.eventId ?? ''))) {
+        this.put(cost);
+      }
+    }
+    const deliveries: Delivery[] = [];
+    for (const [key, stored] of this.touched) {
+      const followed = this.followed(stored);
+      this.current.set(key, followed);
+      const row = toRow(followed);
+      const before = this.rows.get(key);
+      if (
+        row.body !== before?.body ||
+        row.guest_id !== before.guest_id ||
+        row.history !== before.history ||
+        row.updated_at !== before.updated_at
+      ) {
+        const isKnown = sent.get(key) === row.body;
+        deliveries.push({
+          row,
+          formerGuestId: before?.guest_id ?? null,
+          isKnown,
+        });
+      }
+    }
+    return saveRows(this.pair, deliveries);
+  }
+
+  private costs(): Stored<'costs'>[] {
+    return [...this.current.values()].filter(
+      ({ entity, ownerId }) =>
+        entity === 'costs' &&
+        (ownerId === this.userId || ownerId === this.pair.partner?.id),
+    ) as Stored<'costs'>[];
+  }
+
+  private followed(stored: Stored): Stored {
+    const { isShared, follow } = policyOf(stored.entity);
+    const { record, ownerId } = stored;
+    const other = ownerId === this.userId ? this.partnerId : this.userId;
+    return {
+      ...stored,
+      record: record && (follow?.(record, this) ?? record),
+      guestId:
+        this.partnerId && record && isShared?.(record, this) ? other : null,
+    };
+  }
+}
