@@ -55,6 +55,7 @@ export const buildApp = async (
     frameworkErrors: answerError,
   });
 
+  context.onError(err => app.log.warn({ err }, 'database error'));
   acceptJson(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(async () => {

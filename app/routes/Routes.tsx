@@ -7,6 +7,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import { Button, EmptyState, FeedbackProvider, Screen } from '@components';
 import { useSession } from '@hooks/useSession';
 import { useHiddenSplash } from '@libs/splash';
+import { logError } from '@libs/log';
 import { SignInScreen } from '@screens/account/SignInScreen/SignInScreen';
 import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
 
@@ -41,7 +42,11 @@ export const Routes = (): ReactNode => {
           <Button
             kind="accent"
             label={t('common.restart')}
-            onPress={() => reload().catch(() => {})}
+            onPress={() =>
+              reload().catch(error =>
+                logError('The stored data could not be read', error),
+              )
+            }
           />
         </EmptyState>
       </Screen>

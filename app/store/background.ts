@@ -1,3 +1,5 @@
+import { logError } from '@libs/log';
+
 /** Whatever is being drawn or tapped goes first. */
 const START_MS = 1_000;
 /** Leaves most of a frame free. */
@@ -12,8 +14,9 @@ export const inBackground = (
     while (steps.length > 0 && Date.now() < end) {
       try {
         steps.shift()?.();
-      } catch {
+      } catch (error) {
         // The screen that needs this step's result meets the error again, and shows it.
+        logError('A background step failed', error);
       }
     }
     if (steps.length > 0) {

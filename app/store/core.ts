@@ -7,6 +7,7 @@ import {
 import { persistReducer, persistStore } from 'redux-persist';
 
 import type { Storage } from '@libs/storage/types';
+import { logError } from '@libs/log';
 
 import { createDisk, type Disk } from './disk/disk';
 import { createSerial, type Serial } from './serial';
@@ -57,7 +58,8 @@ export const createCore = (storage: Storage): Core => {
       () => {
         isStored = true;
       },
-      () => {
+      error => {
+        logError('The records could not be stored', error);
         isStored = false;
       },
     );

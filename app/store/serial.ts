@@ -5,6 +5,7 @@ export const createSerial = (): Serial => {
   let last: Promise<unknown> = Promise.resolve();
   return job => {
     const result = last.then(job);
+    // The caller gets the error through `result`.
     last = result.catch(() => undefined);
     return result;
   };

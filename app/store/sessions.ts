@@ -1,7 +1,7 @@
 import type { Grant } from '@domain/sync/wire';
 import type { Storage } from '@libs/storage/types';
 import { type Client, createClient, type Keyring } from '@services/api/client';
-import { ApiError, signedOut } from '@services/api/errors';
+import { ApiError, logUnlessOffline, signedOut } from '@services/api/errors';
 import type { Api, Call } from '@services/api/transport';
 
 import type { Core } from './core';
@@ -124,7 +124,7 @@ export const createSessions = (
         method: 'POST',
         path: '/auth/logout',
         body,
-      }).catch(() => undefined);
+      }).catch(logUnlessOffline);
     },
 
     deleteAccount: async () => {

@@ -27,6 +27,7 @@ const derive: typeof scryptKey = (...input) => {
   const key = (lanes.shift() as Promise<unknown>).then(() =>
     scryptKey(...input),
   );
+  // The caller gets the error through `key`.
   lanes.push(key.catch(() => {}));
   return key;
 };

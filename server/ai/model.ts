@@ -90,10 +90,14 @@ export const askModel = async (
     .create({ model: AI_MODEL, messages: messagesOf(question) }, { signal })
     .catch(async (error: unknown) => {
       if (signal.aborted) {
-        throw new Refusal(424, 'aiTimeout', 'The AI endpoint took too long');
+        throw new Refusal(
+          424,
+          'aiTimeout',
+          'The AI endpoint took too long',
+        ).because(error);
       }
       await refund(context, limit);
-      throw failureOf(error);
+      throw failureOf(error).because(error);
     });
 
   const content: unknown = completion?.choices?.[0]?.message?.content;

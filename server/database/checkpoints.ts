@@ -10,7 +10,10 @@ type Log = { log: number; checkpointed: number };
  * Copies the write-ahead log into the database once writes pause. Left to itself, SQLite does
  * so inside whichever commit fills the log, and that request waits for it.
  */
-export const checkpointWhenIdle = (file: Sqlite.Database): void => {
+export const checkpointWhenIdle = (
+  file: Sqlite.Database,
+  onError: (error: unknown) => void,
+): void => {
   let pagesBefore = 0;
   const look = (): void => {
     const [{ log, checkpointed }] = file.pragma(
@@ -27,8 +30,9 @@ export const checkpointWhenIdle = (file: Sqlite.Database): void => {
     } else if (!file.inTransaction) {
       try {
         look();
-      } catch {
-        // On a full disk the log still holds everything, and the next write reports it.
+      } catch (error) {
+        // On a full disk the write-ahead log still holds everything.
+        onError(error);
       }
     }
   }, LOOK_MS).unref();

@@ -7,4 +7,6 @@ export type Database = {
   locksRows: boolean;
   /** Clears what deleted rows left behind in the database's files. */
   scrub: () => Promise<void>;
+  /** Tells of the errors that no query meets, such as an idle connection breaking. */
+  onError: (listener: (error: unknown) => void) => void;
 };

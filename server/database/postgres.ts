@@ -13,13 +13,17 @@ export const openPostgres = (connectionString: string): Database => {
     connectionTimeoutMillis: 20_000,
   });
   // A broken connection fails its query and leaves the pool; unheard, it would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', client => client.on('error', () => {}));
+  let report: ((error: unknown) => void) | undefined;
+  pool.on('error', error => report?.(error));
+  pool.on('connect', client => client.on('error', error => report?.(error)));
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   return {
     db,
     locksRows: true,
+    onError: listener => {
+      report = listener;
+    },
     scrub: async () => {
       await sql`vacuum users, records, media`.execute(db);
     },

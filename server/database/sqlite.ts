@@ -77,7 +77,8 @@ export const openSqlite = (filename: string): Database => {
   file.pragma('cache_size = -8000');
   file.pragma('wal_autocheckpoint = 8000');
 
-  checkpointWhenIdle(file);
+  let report: ((error: unknown) => void) | undefined;
+  checkpointWhenIdle(file, error => report?.(error));
 
   const settings = { database: reusingStatements(file) };
   const dialect = new SqliteDialect(settings);
@@ -88,6 +89,9 @@ export const openSqlite = (filename: string): Database => {
   return {
     db,
     locksRows: false,
+    onError: listener => {
+      report = listener;
+    },
     scrub: async () => {
       // A vacuum copies the whole database, which may not fit in memory.
       await sql`pragma temp_store = FILE`.execute(db);

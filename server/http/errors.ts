@@ -14,6 +14,12 @@ export class Refusal extends Error {
   ) {
     super(message);
   }
+
+  /** Names the error behind the refusal, which is logged and not sent. */
+  because(cause: unknown): this {
+    this.cause = cause;
+    return this;
+  }
 }
 
 export const notFound = (): Refusal =>
@@ -32,6 +38,9 @@ const sizeOf = (bytes: number): string =>
 
 const refusalOf = (error: FastifyError, request: FastifyRequest): Refusal => {
   if (error instanceof Refusal) {
+    if (error.cause) {
+      request.log.warn({ err: error.cause, req: request }, error.code);
+    }
     return error;
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {

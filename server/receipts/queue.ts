@@ -22,12 +22,17 @@ export const createQueue = (places: number, timeMs: number): Queue => {
       signal.throwIfAborted();
       return job(signal);
     });
+    // The caller gets the error through `result`.
     last = result.catch(() => {});
     try {
       return await result;
     } catch (error) {
       throw signal.aborted
-        ? new Refusal(424, 'aiTimeout', 'Reading the receipt took too long')
+        ? new Refusal(
+            424,
+            'aiTimeout',
+            'Reading the receipt took too long',
+          ).because(error)
         : error;
     } finally {
       taken -= 1;

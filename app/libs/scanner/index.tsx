@@ -1,3 +1,5 @@
+import { logError } from '@libs/log';
+
 import {
   type ReactElement,
   useEffect,
@@ -70,7 +72,10 @@ export const CameraView: Scanner['CameraView'] = props => {
       return;
     }
     const isAllowed =
-      canRequestPermission && (await requestPermission().catch(() => false));
+      canRequestPermission &&
+      (await requestPermission().catch(error =>
+        logError('The camera could not be asked for', error),
+      ));
     if (!isAllowed) {
       props.onFailure('denied');
     }

@@ -1,3 +1,5 @@
+import { logError } from '@libs/log';
+
 import { useEffect, useSyncExternalStore } from 'react';
 
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
@@ -38,7 +40,8 @@ const loadDrawing = async (): Promise<DrawingComponent> => {
 
 const load = (): void => {
   loading ??= loadDrawing()
-    .catch(() => {
+    .catch(error => {
+      logError('The charts could not be loaded', error);
       loading = null;
       return Unavailable;
     })

@@ -1,3 +1,5 @@
+import { logError } from '@libs/log';
+
 import type { Storage } from './types';
 
 /** A store such as MMKV, in which only a single key is written atomically. */
@@ -75,8 +77,9 @@ export const withJournal = (keys: KeyValues): Storage => {
     try {
       finish(moved);
       isTidy = true;
-    } catch {
+    } catch (error) {
       // The batch is safe in the journal: reads see it, and the next write finishes it.
+      logError('A write was left in the journal', error);
     }
   };
 

@@ -7,6 +7,7 @@ import { dayOf, localDateTime, timeOf } from '@domain/dates/days';
 import { useApi } from '@hooks/useApi';
 import { useFormat } from '@hooks/useFormat';
 import { type SyncSummary, useSyncSummary } from '@hooks/useSyncState';
+import { logUnlessOffline } from '@services/api/errors';
 
 import { syncText } from './syncText';
 
@@ -36,7 +37,7 @@ export const SyncCard = ({ syncedAt }: SyncCardProps): ReactNode => {
   const handleSync = async (): Promise<void> => {
     setIsSyncing(true);
     // The card's status tells of a failure.
-    await syncNow().catch(() => undefined);
+    await syncNow().catch(logUnlessOffline);
     setIsSyncing(false);
   };
 

@@ -23,6 +23,7 @@ import {
 } from '@domain/export/csv';
 import { useLedger } from '@hooks/useLedger';
 import { shareFile } from '@libs/shareFile';
+import { logError } from '@libs/log';
 
 export const ExportScreen = (): ReactNode => {
   const { t } = useTranslation();
@@ -49,7 +50,8 @@ export const ExportScreen = (): ReactNode => {
       const text = toCsv(ledger, entity, range);
       await shareFile({ name, type: 'text/csv', text });
       setState('idle');
-    } catch {
+    } catch (error) {
+      logError('The export failed', error);
       setState('failed');
     }
   };

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Screen, SwitchField, useFeedback } from '@components';
 import { keyOf } from '@domain/review/periods';
 import { shareCard } from '@libs/shareCard';
+import { logError } from '@libs/log';
 import type { ScreenProps } from '@routes/types';
 
 import { ShareCard } from './ShareCard/ShareCard';
@@ -26,7 +27,10 @@ export const ShareScreen = ({
     await shareCard(
       card.current as View,
       `review-${keyOf(review.period)}`,
-    ).catch(() => notify(t('review.share.failed')));
+    ).catch(error => {
+      logError('Sharing failed', error);
+      notify(t('review.share.failed'));
+    });
     setIsBusy(false);
   };
 

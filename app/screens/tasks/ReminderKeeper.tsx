@@ -10,6 +10,7 @@ import { useOpenOnPress } from '@hooks/useOpenOnPress';
 import { useSession } from '@hooks/useSession';
 import { useViewer } from '@hooks/useViewer';
 import { notifications } from '@libs/notifications';
+import { logError } from '@libs/log';
 
 import { usePermission } from './usePermission';
 
@@ -30,7 +31,7 @@ const schedule = (tasks: Ledger['tasks']): Promise<void> =>
       ),
     )
     // The next edit, or the next return to the app, tries again.
-    .catch(error => console.warn('Reminders could not be set', error));
+    .catch(error => logError('Reminders could not be set', error));
 
 const AccountReminders = (): ReactNode => {
   const { tasks } = useLedger();

@@ -1,3 +1,5 @@
+import { logError } from '@libs/log';
+
 type ApiErrorKind = 'offline' | 'timeout' | 'refused';
 
 /** A call that got no answer (`offline`, `timeout`), or one that the server `refused`. */
@@ -32,3 +34,10 @@ export const isTimeout = (error: unknown): boolean =>
 
 export const needsConnection = (error: unknown): boolean =>
   error instanceof ApiError && error.kind !== 'refused';
+
+/** For a call that no screen waits on. Being offline is no fault. */
+export const logUnlessOffline = (error: unknown): void => {
+  if (!needsConnection(error)) {
+    logError('A call in the background failed', error);
+  }
+};

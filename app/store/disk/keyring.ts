@@ -1,5 +1,6 @@
 import type { Storage } from '@libs/storage/types';
 import type { Keyring, Tokens } from '@services/api/client';
+import { logError } from '@libs/log';
 
 import { KEYS } from './format';
 
@@ -21,7 +22,8 @@ export const createKeyring = (storage: Storage, prefix: string): Keyring => {
           await storage.write({ entries, fence: { key, value } });
         }
         unstored = null;
-      } catch {
+      } catch (error) {
+        logError('The tokens could not be stored', error);
         unstored = tokens;
       }
     },

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { onReconnect } from '@libs/network';
+import { logUnlessOffline } from '@services/api/errors';
 
 import type { Phone } from '../phone';
 
@@ -11,8 +12,9 @@ const IDLE_TICKS = 3;
 /** Syncs now, after a save, on returning, on reconnecting, and now and then, until stopped. */
 export const keepSynced = (phone: Phone): (() => void) => {
   // A failure is in the store's `trouble`, and the queue waits for the next try.
-  const sync = (): Promise<void> => phone.sync().catch(() => undefined);
-  const wake = (): Promise<void> => phone.adoptEdits().then(sync, sync);
+  const sync = (): Promise<void> => phone.sync().catch(logUnlessOffline);
+  const wake = (): Promise<void> =>
+    phone.adoptEdits().catch(logUnlessOffline).then(sync);
 
   let ticks = 0;
   const timer = setInterval(() => {

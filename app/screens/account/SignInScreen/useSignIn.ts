@@ -13,6 +13,7 @@ import { useSession } from '@hooks/useSession';
 import { useSignInOptions } from '@hooks/useSignInOptions';
 import { buildConfig } from '@libs/buildConfig';
 import { platformSignIn } from '@libs/platformSignIn';
+import { logError } from '@libs/log';
 
 import { codeOf, failureText } from '../failures';
 import { type Errors, errorsOf, useAccountForm } from '../useAccountForm';
@@ -75,9 +76,10 @@ export const useSignIn = (): SignIn => {
       if (!address.ok) {
         return addressErrors();
       }
-      const identity = await platformSignIn
-        .identify(platform)
-        .catch(() => 'failed' as const);
+      const identity = await platformSignIn.identify(platform).catch(error => {
+        logError('Platform sign-in failed', error);
+        return 'failed' as const;
+      });
       if (identity === 'failed') {
         return { form: t('account.errors.platform') };
       }

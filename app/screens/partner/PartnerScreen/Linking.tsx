@@ -7,6 +7,7 @@ import { format } from '@config/format';
 import { localDateTime, timeOf } from '@domain/dates/days';
 import type { Invite } from '@domain/sync/wire';
 import { useApi } from '@hooks/useApi';
+import { logUnlessOffline } from '@services/api/errors';
 
 import { usePartnerCall } from './usePartnerCall';
 
@@ -23,7 +24,8 @@ export const Linking = (): ReactNode => {
   // While a code is on show, the link appears here soon after the other person enters it.
   useEffect(() => {
     const timer =
-      invite && setInterval(() => api.syncNow().catch(() => {}), WATCH_MS);
+      invite &&
+      setInterval(() => api.syncNow().catch(logUnlessOffline), WATCH_MS);
     return () => clearInterval(timer);
   }, [api, invite]);
 
