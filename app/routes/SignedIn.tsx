@@ -3,9 +3,9 @@ import type { ComponentType, ReactNode } from 'react';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { WeekStartContext } from '@components';
+import { ScopeProvider } from '@hooks/ScopeProvider';
 import { usePreferences } from '@hooks/usePreferences';
 import { useWarmUp } from '@hooks/useWarmUp';
-import { ScopeProvider } from '@screens/insights/ScopeProvider';
 import { PhotoUploader } from '@screens/receipts/PhotoUploader';
 import { WishNotices } from '@screens/wishes/WishNotices';
 

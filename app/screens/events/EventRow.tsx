@@ -4,14 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@components';
+import { KIND_ICONS } from '@components/eventKinds';
 import type { LifeEvent } from '@domain/entities/event';
 import { daysOfEvent } from '@domain/events/list';
 import { eventTotal } from '@domain/reports/spending';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
-
-import { KIND_ICONS } from './kinds';
 
 type EventRowProps = {
   event: LifeEvent;

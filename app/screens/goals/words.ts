@@ -1,14 +1,13 @@
 import { t } from 'i18next';
 
 import type { IconName } from '@components';
+import { amountText } from '@components/reportWords';
 import { format } from '@config/format';
 import { type DayRange, monthRange, monthOf } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
 import { NO_END } from '@domain/goals/periods';
 import type { Total } from '@domain/reports/spending';
-
-import { amountText } from '../insights/words';
 
 export const KIND_ICONS: Record<Goal['kind'], IconName> = {
   spend: 'wallet-outline',

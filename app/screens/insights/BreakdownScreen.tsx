@@ -4,16 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ListScreen, Strip } from '@components';
 import { RankedRow } from '@components/charts';
-import type { EventKind } from '@domain/entities/event';
-import { breakdownOf, type EventFigures } from '@domain/reports/events';
-import { rangeOf } from '@domain/reports/period';
-import type { ScreenProps } from '@routes/types';
-
-import { Headline } from './Headline';
-import { Nudge } from './Nudge';
-import { ReportHead } from './ReportHead';
-import { useKindColors } from './useKindColors';
-import { useReport } from './useReport';
 import {
   countedName,
   EVENT_MEASURES,
@@ -21,7 +11,17 @@ import {
   figureTexts,
   joined,
   valueName,
-} from './words';
+} from '@components/reportWords';
+import type { EventKind } from '@domain/entities/event';
+import { breakdownOf, type EventFigures } from '@domain/reports/events';
+import { rangeOf } from '@domain/reports/period';
+import { useReport } from '@hooks/useReport';
+import type { ScreenProps } from '@routes/types';
+
+import { Headline } from './Headline';
+import { Nudge } from './Nudge';
+import { ReportHead } from './ReportHead';
+import { useKindColors } from './useKindColors';
 
 const sizeOf = (group: EventFigures, measure: EventMeasure): number =>
   (measure === 'total' ? group.total.amount : group[measure]) ?? 0;

@@ -8,6 +8,7 @@ import { addMonths, monthOf } from '@domain/dates/days';
 import { costSummary, largestCosts } from '@domain/reports/costs';
 import { usualMonth } from '@domain/reports/pace';
 import { useCategories } from '@hooks/useCategories';
+import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
 
 import { CostRow } from '../costs/CostRow';
@@ -16,7 +17,6 @@ import { Headline } from './Headline';
 import { ReportHead } from './ReportHead';
 import { SpendingBars } from './SpendingBars';
 import { spendingHeadline } from './spendingHeadline';
-import { useReport } from './useReport';
 
 const LARGEST = 5;
 

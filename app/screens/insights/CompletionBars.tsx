@@ -5,6 +5,7 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { Text } from '@components';
 import { type Bar, BarChart } from '@components/charts';
+import { doneText, joined, layersText } from '@components/reportWords';
 import { format } from '@config/format';
 import { columnsOf, reachOf } from '@domain/reports/columns';
 import {
@@ -13,11 +14,10 @@ import {
   sumTallies,
   talliesByMonth,
 } from '@domain/reports/tasks';
+import type { Report } from '@hooks/useReport';
 
 import { focusOf, namesOf } from './columnMarks';
 import { Nudge } from './Nudge';
-import type { Report } from './useReport';
-import { doneText, joined, layersText } from './words';
 
 type CompletionBarsProps = { report: Report };
 

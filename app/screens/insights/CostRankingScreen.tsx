@@ -4,6 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@components';
 import { RankedRow } from '@components/charts';
+import {
+  amountText,
+  countedName,
+  leftOutText,
+  totalText,
+} from '@components/reportWords';
 import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
 import { daysOfEvent } from '@domain/events/list';
@@ -20,14 +26,13 @@ import {
   sumTotals,
   type Total,
 } from '@domain/reports/spending';
+import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
 
 import { CostRow } from '../costs/CostRow';
 import { Headline } from './Headline';
 import { Nudge } from './Nudge';
 import { ReportHead } from './ReportHead';
-import { useReport } from './useReport';
-import { amountText, countedName, leftOutText, totalText } from './words';
 
 type Rank = {
   id: string;

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@components';
 import { type Bar, BarChart } from '@components/charts';
+import { countText, layersText } from '@components/reportWords';
 import { EVENT_KINDS } from '@domain/entities/event';
 import { columnsOf, reachOf } from '@domain/reports/columns';
 import { eventsByMonth, pastEvents } from '@domain/reports/events';
 import { upTo } from '@domain/reports/period';
+import type { Report } from '@hooks/useReport';
 
 import { focusOf, namesOf, NUMBER_AXIS } from './columnMarks';
 import { Nudge } from './Nudge';
 import { useKindColors } from './useKindColors';
-import type { Report } from './useReport';
-import { countText, layersText } from './words';
 
 type EventBarsProps = { report: Report };
 

@@ -4,6 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen, SelectChip, Stack, Text } from '@components';
 import { RankedRow } from '@components/charts';
+import {
+  amountText,
+  joined,
+  starsText,
+  totalText,
+} from '@components/reportWords';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
 import { daysOfEvent } from '@domain/events/list';
@@ -21,7 +27,6 @@ import { EventsHeadline } from './EventsHeadline';
 import { Nudge } from './Nudge';
 import { ReportHead } from './ReportHead';
 import { useOwnRange } from './useOwnRange';
-import { amountText, joined, starsText, totalText } from './words';
 
 /** Events come newest first, and sorting is stable. */
 const ORDERS = {

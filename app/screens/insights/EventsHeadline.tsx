@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import {
+  countedName,
+  countText,
+  figureTexts,
+  joined,
+} from '@components/reportWords';
 import type { EventKind } from '@domain/entities/event';
 import type { EventFigures } from '@domain/reports/events';
+import type { Report } from '@hooks/useReport';
 
-import type { Report } from './useReport';
-import { countedName, countText, figureTexts, joined } from './words';
 import { Headline } from './Headline';
 
 type EventsHeadlineProps = {

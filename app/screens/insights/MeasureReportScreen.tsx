@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Group, Row, Screen } from '@components';
 import { type Bar, BarChart } from '@components/charts';
+import { countedName, countText, measureText } from '@components/reportWords';
 import { format } from '@config/format';
 import { columnsOf, reachOf } from '@domain/reports/columns';
 import {
@@ -13,6 +14,7 @@ import {
 } from '@domain/reports/dimensions';
 import { pastEvents } from '@domain/reports/events';
 import { rangeOf } from '@domain/reports/period';
+import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
 
 import { ChartCard } from './ChartCard/ChartCard';
@@ -20,8 +22,6 @@ import { focusOf, namesOf } from './columnMarks';
 import { Headline } from './Headline';
 import { Nudge } from './Nudge';
 import { ReportHead } from './ReportHead';
-import { useReport } from './useReport';
-import { countedName, countText, measureText } from './words';
 
 const MEASURE_AXIS = { format: format.compact, leastStep: 0.1 };
 

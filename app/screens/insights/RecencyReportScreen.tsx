@@ -4,6 +4,7 @@ import { t } from 'i18next';
 
 import { ListScreen, Segmented } from '@components';
 import { RankedRow } from '@components/charts';
+import { countText, joined, valueName } from '@components/reportWords';
 import { format } from '@config/format';
 import { dayOf } from '@domain/dates/days';
 import type { EventKind } from '@domain/entities/event';
@@ -15,7 +16,6 @@ import type { ScreenProps } from '@routes/types';
 
 import { Headline } from './Headline';
 import { Nudge } from './Nudge';
-import { countText, joined, valueName } from './words';
 
 const sinceText = ({ daysSince }: Recency): string =>
   daysSince < 2

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Stack } from '@components';
 import { RangeControl } from '@components/charts';
+import type { Report } from '@hooks/useReport';
 
 import { CountingSwitch } from './CountingSwitch/CountingSwitch';
-import type { Report } from './useReport';
 
 type ReportHeadProps = {
   report: Report;

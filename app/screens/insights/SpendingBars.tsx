@@ -10,17 +10,17 @@ import {
   type BarPart,
   type LegendItem,
 } from '@components/charts';
+import { layersText } from '@components/reportWords';
 import { format } from '@config/format';
 import { type Column, columnsOf, reachOf } from '@domain/reports/columns';
 import { largestFirst } from '@domain/reports/costs';
 import { upTo } from '@domain/reports/period';
 import { type Spending, spendingOf } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
+import type { Report } from '@hooks/useReport';
 
 import { focusOf, moneyAxis, namesOf } from './columnMarks';
 import { Nudge } from './Nudge';
-import type { Report } from './useReport';
-import { layersText } from './words';
 
 type SpendingBarsProps = {
   report: Report;

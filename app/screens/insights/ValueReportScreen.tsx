@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, Row, Screen, Section, Strip, Text } from '@components';
 import { DotChart } from '@components/charts';
+import { KIND_ICONS } from '@components/eventKinds';
+import { joined, starsText, totalText } from '@components/reportWords';
 import { format } from '@config/format';
 import { dayOf } from '@domain/dates/days';
 import { EVENT_KINDS, type EventKind } from '@domain/entities/event';
@@ -12,13 +14,11 @@ import { rangeOf } from '@domain/reports/period';
 import { bestValue, ratedEvents } from '@domain/reports/value';
 import type { ScreenProps } from '@routes/types';
 
-import { KIND_ICONS } from '../events/kinds';
 import { ChartCard } from './ChartCard/ChartCard';
 import { Headline } from './Headline';
 import { Nudge } from './Nudge';
 import { ReportHead } from './ReportHead';
 import { useOwnRange } from './useOwnRange';
-import { joined, starsText, totalText } from './words';
 
 const RATINGS = [5, 4, 3, 2, 1];
 const NAMED = 5;

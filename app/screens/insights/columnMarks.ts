@@ -1,10 +1,9 @@
 import type { Axis, ColumnMark } from '@components/charts';
+import { rangeName } from '@components/reportWords';
 import { format } from '@config/format';
 import { monthOf } from '@domain/dates/days';
 import type { Column } from '@domain/reports/columns';
-
-import type { Report } from './useReport';
-import { rangeName } from './words';
+import type { Report } from '@hooks/useReport';
 
 /** A month's or year's names, for its bar. */
 export const namesOf = ({

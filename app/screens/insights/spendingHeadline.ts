@@ -1,9 +1,5 @@
 import { t } from 'i18next';
 
-import { format } from '@config/format';
-import type { CostSummary } from '@domain/reports/costs';
-
-import type { Report } from './useReport';
 import {
   amountText,
   changeSentence,
@@ -11,7 +7,10 @@ import {
   joined,
   leftOutText,
   rangeName,
-} from './words';
+} from '@components/reportWords';
+import { format } from '@config/format';
+import type { CostSummary } from '@domain/reports/costs';
+import type { Report } from '@hooks/useReport';
 
 type SpendingHeadline = {
   caption: string;

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import type { Period } from '@domain/reports/period';
-
-import { type Report, useReport } from './useReport';
+import { type Report, useReport } from '@hooks/useReport';
 
 /** A report with a range of its own, all time at first, which leaves the others' range alone. */
 export const useOwnRange = (initial?: Period): Report => {

@@ -1,14 +1,13 @@
 import i18next from 'i18next';
 
 import type { Option } from '@components';
+import { KIND_ICONS } from '@components/eventKinds';
 import { format } from '@config/format';
 import { dayOf } from '@domain/dates/days';
 import type { Ref } from '@domain/entities/wish';
 import { latestEvents } from '@domain/events/list';
 import { eventOf } from '@domain/ledger/links';
 import { allRows, type Ledger, rowsById } from '@domain/ledger/table';
-
-import { KIND_ICONS } from '../events/kinds';
 
 export type Link = { eventId: string | null; projectId: string | null };
 

@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, Row, Stack } from '@components';
+import { joined, starsText } from '@components/reportWords';
 import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
 import type { EventStory } from '@domain/review/events';
 
-import { joined, starsText } from '../insights/words';
 import { StoryCard } from './StoryCard';
 import { highlightsOf, ratingText } from './storyWords';
 

@@ -2,10 +2,9 @@ import { type ReactElement, type ReactNode } from 'react';
 
 import { Screen, Stack } from '@components';
 import { RangeControl } from '@components/charts';
-
 import { REVIEW_UNITS, type ReviewPeriod } from '@domain/review/periods';
+import { useReport } from '@hooks/useReport';
 
-import { useReport } from '../insights/useReport';
 import { ReviewLinks } from './ReviewLinks';
 import { Story } from './Story';
 

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { periodName } from '@components/charts';
+import { changeSize } from '@components/reportWords';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { shiftPeriod } from '@domain/reports/period';
@@ -13,7 +14,6 @@ import type { SpendingStory } from '@domain/review/spending';
 import type { Categories } from '@hooks/useCategories';
 
 import { goalAmount, spanText } from '../goals/words';
-import { changeSize } from '../insights/words';
 
 type Highlight = {
   why: 'only' | 'both' | 'bestRated' | 'costliest';

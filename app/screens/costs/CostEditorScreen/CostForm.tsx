@@ -10,6 +10,7 @@ import {
   TextField,
   useFeedback,
 } from '@components';
+import { KIND_ICONS } from '@components/eventKinds';
 import {
   categoryOfNote,
   lastCurrencyOf,
@@ -25,7 +26,6 @@ import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { KIND_ICONS } from '../../events/kinds';
 import { useGoalEffect } from '../../goals/useGoalEffect';
 import type { Link } from '../../links/links';
 import { ReceiptField } from '../../receipts/ReceiptField/ReceiptField';

@@ -11,6 +11,7 @@ import {
   TextField,
   useFeedback,
 } from '@components';
+import { KIND_ICONS } from '@components/eventKinds';
 import { EVENT_KINDS } from '@domain/entities/event';
 import { suggest, vocabularyOf } from '@domain/events/suggest';
 import { allRows, findRow } from '@domain/ledger/table';
@@ -18,11 +19,10 @@ import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 import { useRecordWriter } from '@hooks/useRecordWriter';
+import { useSavedFor } from '@hooks/useSavedFor';
 import type { ScreenProps } from '@routes/types';
 
 import { useGoalEffect } from '../../goals/useGoalEffect';
-import { useSavedFor } from '../../log/useSavedFor';
-import { KIND_ICONS } from '../kinds';
 import { Stars } from '../Stars/Stars';
 import { DimensionsField } from './DimensionsField';
 import { MomentField } from './MomentField';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipsField, SelectField, SwitchField, TextField } from '@components';
+import { labelChoices, projectChoices } from '@components/choices';
 import { EVENT_KINDS } from '@domain/entities/event';
 import { vocabularyOf } from '@domain/events/suggest';
 import { routinesOf } from '@domain/tasks/outcome';
@@ -10,7 +11,6 @@ import { useCategories } from '@hooks/useCategories';
 import type { Editor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 
-import { labelChoices, projectChoices } from '../../timeline/options';
 import type { GoalValues } from './values';
 
 type ScopeFieldsProps = { editor: Editor<GoalValues>; isNew: boolean };

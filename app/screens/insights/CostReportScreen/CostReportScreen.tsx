@@ -5,19 +5,24 @@ import { t } from 'i18next';
 
 import { Group, Row, Screen } from '@components';
 import { RankedRow } from '@components/charts';
+import {
+  amountText,
+  changeBadge,
+  changeSentence,
+  rangeName,
+} from '@components/reportWords';
 import { format } from '@config/format';
 import { costSummary } from '@domain/reports/costs';
 import { type Pace, paceOf } from '@domain/reports/pace';
 import type { Total } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
+import { useReport } from '@hooks/useReport';
 
 import { ChartCard } from '../ChartCard/ChartCard';
 import { Headline } from '../Headline';
 import { ReportHead } from '../ReportHead';
 import { SpendingBars } from '../SpendingBars';
 import { spendingHeadline } from '../spendingHeadline';
-import { useReport } from '../useReport';
-import { amountText, changeBadge, changeSentence, rangeName } from '../words';
 import { PaceChart } from './PaceChart';
 
 const RANKINGS = [

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { type ColumnMark, type Line, LineChart } from '@components/charts';
+import { amountText } from '@components/reportWords';
 import { format } from '@config/format';
 import { monthRange } from '@domain/dates/days';
 import { MONTHS_TO_PROJECT, type Pace } from '@domain/reports/pace';
 import { daysOf } from '@domain/reports/period';
 import type { Total } from '@domain/reports/spending';
+import type { Report } from '@hooks/useReport';
 
 import { ChartCard } from '../ChartCard/ChartCard';
 import { moneyAxis } from '../columnMarks';
-import type { Report } from '../useReport';
-import { amountText } from '../words';
 
 type PaceChartProps = { report: Report; pace: Pace; spent: Total };
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectChip, Stack, Segmented } from '@components';
 import { spendingOf } from '@domain/reports/spending';
+import { ScopeContext } from '@hooks/ScopeProvider';
+import { type Report, useBasis } from '@hooks/useReport';
 
-import { ScopeContext } from '../ScopeProvider';
-import { type Report, useBasis } from '../useReport';
 import { styles } from './styles';
 
 type CountingSwitchProps = { report: Report };

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Bar, BarChart } from '@components/charts';
+import { rangeName } from '@components/reportWords';
 import { format } from '@config/format';
 import type { EventSlice } from '@domain/reports/eventCost';
 import type { Query } from '@domain/reports/query';
 
 import { moneyAxis } from '../columnMarks';
-import { rangeName } from '../words';
 
 type DayBarsProps = {
   slices: readonly EventSlice[];

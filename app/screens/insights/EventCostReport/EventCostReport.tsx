@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack, Text } from '@components';
 import { RankedRow } from '@components/charts';
+import { amountText, changeSentence } from '@components/reportWords';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
@@ -24,12 +25,11 @@ import {
 } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
+import { useBasis } from '@hooks/useReport';
 import { useViewer } from '@hooks/useViewer';
 
 import { ChartCard } from '../ChartCard/ChartCard';
 import { BasisSwitch } from '../CountingSwitch/CountingSwitch';
-import { useBasis } from '../useReport';
-import { amountText, changeSentence } from '../words';
 import { DayBars } from './DayBars';
 import { RateRow } from './RateRow';
 

@@ -5,13 +5,12 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { Text } from '@components';
 import { Donut, type Slice } from '@components/charts';
+import { amountText } from '@components/reportWords';
 import { largestFirst } from '@domain/reports/costs';
 import type { Conditions } from '@domain/reports/query';
 import { spendingOf } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
-
-import type { Report } from '../useReport';
-import { amountText } from '../words';
+import type { Report } from '@hooks/useReport';
 
 type CategoryDonutProps = { report: Report; query: Conditions };
 

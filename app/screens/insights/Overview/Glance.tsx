@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, type IconName, Stack, Text } from '@components';
+import { countText } from '@components/reportWords';
 import type { CostSummary } from '@domain/reports/costs';
 import { pastEvents } from '@domain/reports/events';
 import { rangeOf } from '@domain/reports/period';
 import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
+import type { Report } from '@hooks/useReport';
 
 import { Headline } from '../Headline';
 import { spendingHeadline } from '../spendingHeadline';
-import type { Report } from '../useReport';
-import { countText } from '../words';
 
 type GlanceProps = { report: Report; summary: CostSummary };
 

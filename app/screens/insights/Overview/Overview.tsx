@@ -4,8 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@components';
+import { countedName } from '@components/reportWords';
 import { shelvesOf } from '@domain/ledger/table';
 import { costSummary } from '@domain/reports/costs';
+import { useReport } from '@hooks/useReport';
 
 import { ChartCard } from '../ChartCard/ChartCard';
 import { CompletionBars } from '../CompletionBars';
@@ -13,8 +15,6 @@ import { EventBars } from '../EventBars';
 import { AddButton } from '../Nudge';
 import { ReportHead } from '../ReportHead';
 import { SpendingBars } from '../SpendingBars';
-import { useReport } from '../useReport';
-import { countedName } from '../words';
 import { CategoryDonut } from './CategoryDonut';
 import { Glance } from './Glance';
 import { Questions } from './Questions';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, Stack, Text, Touch } from '@components';
 import { monthOf } from '@domain/dates/days';
+import type { Report } from '@hooks/useReport';
 
-import type { Report } from '../useReport';
 import { styles } from './styles';
 
 type QuestionsProps = { report: Report };

@@ -2,6 +2,15 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import {
+  amountText,
+  countText,
+  doneText,
+  joined,
+  leftOutText,
+  measureText,
+  rangeName,
+} from '@components/reportWords';
 import { format } from '@config/format';
 import { rowsById } from '@domain/ledger/table';
 import { measureSums, sumWithin } from '@domain/reports/dimensions';
@@ -15,15 +24,6 @@ import { useViewer } from '@hooks/useViewer';
 
 import { goalAmount } from '../../goals/words';
 import { Headline } from '../Headline';
-import {
-  amountText,
-  countText,
-  doneText,
-  joined,
-  leftOutText,
-  measureText,
-  rangeName,
-} from '../words';
 
 type RecordsHeadlineProps = { title: string; query: Query; found: Found };
 

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListScreen, Row } from '@components';
+import { measureText } from '@components/reportWords';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { measureSums, sumWithin } from '@domain/reports/dimensions';
@@ -17,7 +18,6 @@ import { CostRow } from '../../costs/CostRow';
 import { EventRow } from '../../events/EventRow';
 import { CheckInRow } from '../../goals/CheckInRow';
 import { TaskRow } from '../../tasks/TaskRow/TaskRow';
-import { measureText } from '../words';
 import { RecordsHeadline, summedKey } from './RecordsHeadline';
 
 const idOf = ({ id }: { id: string }): string => id;

@@ -4,13 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { OutcomeStrip, type Sign } from '@components/charts';
+import { doneText, joined } from '@components/reportWords';
 import { format } from '@config/format';
 import { type Day, dayOf, type DayRange } from '@domain/dates/days';
 import { COUNTED_OUTCOMES, type RoutineHistory } from '@domain/reports/tasks';
 import { type Outcome, outcomeOf } from '@domain/tasks/outcome';
 
 import { ChartCard } from '../ChartCard/ChartCard';
-import { doneText, joined } from '../words';
 
 type RoutineCardProps = {
   routine: RoutineHistory;

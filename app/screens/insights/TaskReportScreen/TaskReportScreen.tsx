@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen, Section, Text } from '@components';
 import { SignLegend } from '@components/charts';
+import { countedName, doneText, joined } from '@components/reportWords';
 import { format } from '@config/format';
 import { rangeOf } from '@domain/reports/period';
 import {
@@ -12,13 +13,12 @@ import {
   sumTallies,
   talliesByMonth,
 } from '@domain/reports/tasks';
+import { useReport } from '@hooks/useReport';
 
 import { ChartCard } from '../ChartCard/ChartCard';
 import { CompletionBars } from '../CompletionBars';
 import { Headline } from '../Headline';
 import { ReportHead } from '../ReportHead';
-import { useReport } from '../useReport';
-import { countedName, doneText, joined } from '../words';
 import { RoutineCard, SIGNS } from './RoutineCard';
 
 const OUTCOMES = ['onTime', 'late', 'skipped', 'overdue'] as const;

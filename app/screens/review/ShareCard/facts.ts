@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
+import { isPercent } from '@components/reportWords';
 import { format } from '@config/format';
 import type { Review } from '@domain/review/review';
 import type { Categories } from '@hooks/useCategories';
 
-import { isPercent } from '../../insights/words';
 import { bestText, earlierName, ratingText, targetCounts } from '../storyWords';
 
 export type Fact = { label: string; value: string };

@@ -8,9 +8,9 @@ import { type Editor, useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { useRecordWriter } from '@hooks/useRecordWriter';
+import { useSavedFor } from '@hooks/useSavedFor';
 import { useViewer } from '@hooks/useViewer';
 
-import { useSavedFor } from '../../log/useSavedFor';
 import { useTaskActions } from '../useTaskActions';
 import { draftOf, SHOWN_AT, type TaskValues, valuesOf } from './form';
 

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, Field, Sheet, Stack } from '@components';
+import { labelChoices, projectChoices } from '@components/choices';
 import { vocabularyOf } from '@domain/events/suggest';
 import { TIMELINE_TYPES, type TimelineFilter } from '@domain/timeline/filter';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
-
-import { labelChoices, projectChoices } from '../options';
 
 export type Conditions = Pick<
   TimelineFilter,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, type IconName, Stack, Text } from '@components';
+import { KIND_ICONS } from '@components/eventKinds';
 import { format } from '@config/format';
 import { timeOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
@@ -12,8 +13,7 @@ import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 import { useRecordActions } from '@hooks/useRecordActions';
 
-import { KIND_ICONS } from '../kinds';
-import { Stars } from '../Stars/Stars';
+import { Stars } from '../../events/Stars/Stars';
 
 type EventFactsProps = { event: LifeEvent };
 

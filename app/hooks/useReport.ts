@@ -6,10 +6,10 @@ import type { Viewer } from '@domain/ledger/viewer';
 import type { Period } from '@domain/reports/period';
 import type { Basis, Counting } from '@domain/reports/query';
 import { leadingCurrency } from '@domain/reports/spending';
-import { useLedger } from '@hooks/useLedger';
-import { useViewer } from '@hooks/useViewer';
 
 import { type Choices, ScopeContext } from './ScopeProvider';
+import { useLedger } from './useLedger';
+import { useViewer } from './useViewer';
 
 export type Report = {
   ledger: Ledger;

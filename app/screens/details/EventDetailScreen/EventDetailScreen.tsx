@@ -11,9 +11,9 @@ import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
 import { EventCostReport } from '../../insights/EventCostReport/EventCostReport';
-import { ContentsScreen } from '../../links/ContentsScreen/ContentsScreen';
-import { TotalFigure } from '../../links/TotalFigure';
 import { SettlementPanel } from '../../partner/SettlementPanel/SettlementPanel';
+import { ContentsScreen } from '../ContentsScreen/ContentsScreen';
+import { TotalFigure } from '../TotalFigure';
 import { EventFacts } from './EventFacts';
 
 export const EventDetailScreen = ({

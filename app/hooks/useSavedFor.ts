@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { type DateTime, dayOf } from '@domain/dates/days';
-import { useFormat } from '@hooks/useFormat';
-import { useViewer } from '@hooks/useViewer';
+
+import { useFormat } from './useFormat';
+import { useViewer } from './useViewer';
 
 /** Log shows only today's events and tasks, so a new one on another day is confirmed in words. */
 export const useSavedFor = (): ((moment: DateTime) => string | null) => {

@@ -1,5 +1,6 @@
-import type { IconName } from '@components';
 import type { EventKind } from '@domain/entities/event';
+
+import type { IconName } from './Icon';
 
 export const KIND_ICONS: Record<EventKind, IconName> = {
   date: 'heart-outline',

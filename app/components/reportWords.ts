@@ -1,11 +1,10 @@
 import { t } from 'i18next';
 
-import { periodName } from '@components/charts';
 import { format } from '@config/format';
 import { type Day, type DayRange, monthOf } from '@domain/dates/days';
+import type { EventKind } from '@domain/entities/event';
 import type { Measure } from '@domain/reports/dimensions';
 import type { EventFigures, Facet, FacetValue } from '@domain/reports/events';
-import type { EventKind } from '@domain/entities/event';
 import {
   type Change,
   countedRange,
@@ -14,6 +13,8 @@ import {
 } from '@domain/reports/period';
 import type { Total } from '@domain/reports/spending';
 import type { TaskRates } from '@domain/reports/tasks';
+
+import { periodName } from './charts';
 
 type Part = string | false | null | undefined;
 

@@ -9,8 +9,8 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
-import { ContentsScreen } from '../links/ContentsScreen/ContentsScreen';
-import { TotalFigure } from '../links/TotalFigure';
+import { ContentsScreen } from './ContentsScreen/ContentsScreen';
+import { TotalFigure } from './TotalFigure';
 
 export const ProjectDetailScreen = ({
   navigation,

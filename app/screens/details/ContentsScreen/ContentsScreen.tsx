@@ -11,9 +11,9 @@ import { useLedger } from '@hooks/useLedger';
 
 import { CostRow } from '../../costs/CostRow';
 import { EventRow } from '../../events/EventRow';
+import type { Link } from '../../links/links';
 import { TaskRow } from '../../tasks/TaskRow/TaskRow';
 import { WishRow } from '../../wishes/WishRow';
-import type { Link } from '../links';
 import { type Item, itemsOf } from './items';
 
 /** Longer than the two lines of a screen's title, a full-width character counting as two. */

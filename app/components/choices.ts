@@ -1,6 +1,7 @@
-import type { Option } from '@components';
-import { allRows, type Ledger } from '@domain/ledger/table';
 import { distinctLabels, foldLabel } from '@domain/fold';
+import { allRows, type Ledger } from '@domain/ledger/table';
+
+import type { Option } from './option';
 
 type Choice = Option<string | null>;
 
