@@ -1,5 +1,5 @@
 import { distinctLabels, foldLabel } from '@domain/fold';
-import { allRows, type Ledger } from '@domain/ledger/table';
+import { allRecords, type Ledger } from '@domain/ledger/table';
 
 import type { Option } from './option';
 
@@ -17,7 +17,7 @@ export const labelChoices = (
   }));
 
 export const projectChoices = (projects: Ledger['projects']): Choice[] =>
-  [...allRows(projects)]
+  [...allRecords(projects)]
     .sort(
       (a, b) =>
         Number(a.archived) - Number(b.archived) || a.name.localeCompare(b.name),

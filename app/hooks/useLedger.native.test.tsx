@@ -5,7 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 
-import { allRows } from '@domain/ledger/table';
+import { allRecords } from '@domain/ledger/table';
 import { StoreProvider } from '@store/StoreProvider';
 
 import { signedInPhone } from '../testing/app';
@@ -18,7 +18,7 @@ it('re-renders a covered screen only when it returns', async () => {
   const navigation = createNavigationContainerRef();
   const seen = {};
   const Reader = ({ route }) => {
-    seen[route.name] = allRows(useLedger().projects).length;
+    seen[route.name] = allRecords(useLedger().projects).length;
     return null;
   };
   render(

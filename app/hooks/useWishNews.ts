@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 
 import i18next from 'i18next';
 
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { type NoticeKind, noticeOf } from '@domain/wishes/notices';
 import { createLocalPush, type Words } from '@services/push';
 import type { State } from '@store/core';
@@ -19,7 +19,7 @@ const wordsOf = (
   title: i18next.t(`wishes.notices.${kind}`, {
     name: account.user?.partnerName || i18next.t('common.partner'),
   }),
-  body: findRow(records.ledger.wishes, wishId)?.title ?? '',
+  body: findRecord(records.ledger.wishes, wishId)?.title ?? '',
 });
 
 /** Raises a notification for each wish or approval that sync brings, and tells the listener. */

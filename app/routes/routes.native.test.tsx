@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { t } from 'i18next';
 
 import { generateLife } from '@domain/demo/generate';
-import { allRows } from '@domain/ledger/table';
+import { allRecords } from '@domain/ledger/table';
 import { PARTNER } from '@domain/testing';
 import { en } from '@resources/strings/en';
 
@@ -92,7 +92,7 @@ describe.each(['empty', 'with records'])('%s', state => {
     'renders %s',
     async name => {
       const { ledger } = phone.store.getState().records;
-      const id = SHOWS[name] && allRows(ledger[SHOWS[name]]).at(-1)?.id;
+      const id = SHOWS[name] && allRecords(ledger[SHOWS[name]]).at(-1)?.id;
       await renderApp(phone);
       await open(name, PARAMS[name] ?? { id });
       await expectSoundScreen();

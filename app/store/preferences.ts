@@ -1,6 +1,6 @@
 import type { Draft } from '@domain/entities';
 import type { Preferences } from '@domain/entities/preferences';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import type { Region } from '@libs/device/region';
 
 import type { Core, State } from './core';
@@ -21,7 +21,7 @@ export const selectPreferences = ({
   records,
   session,
 }: State): Preferences | undefined =>
-  findRow(records.ledger.preferences, session.userId);
+  findRecord(records.ledger.preferences, session.userId);
 
 export const createPreferenceKeeper = (
   { store }: Core,

@@ -1,6 +1,6 @@
 import { type Day, dayOf, type DayRange, isWithin } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
-import { allRows, type Ledger, remember } from '../ledger/table';
+import { allRecords, type Ledger, remember } from '../ledger/table';
 
 export const daysOfEvent = (event: LifeEvent): DayRange => {
   const from = dayOf(event.startAt);
@@ -11,7 +11,7 @@ export const daysOfEvent = (event: LifeEvent): DayRange => {
 
 export const latestEvents = remember(
   (events: Ledger['events']): readonly LifeEvent[] =>
-    [...allRows(events)].sort((a, b) => (a.startAt < b.startAt ? 1 : -1)),
+    [...allRecords(events)].sort((a, b) => (a.startAt < b.startAt ? 1 : -1)),
 );
 
 /** What is under way or ahead, soonest first; then what is over, latest first. */
@@ -35,7 +35,7 @@ export const closestDayOf = (event: LifeEvent, today: Day): Day => {
 };
 
 export const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] =>
-  allRows(events).filter(
+  allRecords(events).filter(
     event => event.endAt >= day && isWithin(day, daysOfEvent(event)),
   );
 

@@ -11,10 +11,10 @@ import type { Cost } from '../entities/cost';
 import type { Task } from '../entities/task';
 import { isLocked } from '../ledger/links';
 import {
-  allRows,
+  allRecords,
   type Ledger,
-  rowsById,
-  rowsWithin,
+  recordsById,
+  recordsWithin,
   type Table,
 } from '../ledger/table';
 import { LIMITS } from '../limits';
@@ -57,7 +57,7 @@ const cellOf = (ledger: Ledger, column: string, value: unknown): unknown => {
   const target = LINKS[column];
   if (target && typeof value === 'string') {
     const table = ledger[target] as Table<AnyRecord>;
-    return rowsById(table).has(value) ? value : null;
+    return recordsById(table).has(value) ? value : null;
   }
   return value && typeof value === 'object' ? JSON.stringify(value) : value;
 };
@@ -66,17 +66,17 @@ export const hasDates = (entity: Entity): boolean =>
   ENTITIES[entity].dateField !== null;
 
 /** A range does not bound an entity without dates. */
-const recordsWithin = (
+const exportedWithin = (
   ledger: Ledger,
   entity: Entity,
   { from, to }: ExportRange,
 ): readonly AnyRecord[] =>
   hasDates(entity) && (from || to)
-    ? rowsWithin(ledger, entity, {
+    ? recordsWithin(ledger, entity, {
         from: from ?? `${LIMITS.firstYear}-01-01`,
         to: to ?? `${LIMITS.lastYear}-12-31`,
       })
-    : allRows(ledger[entity] as Table<AnyRecord>);
+    : allRecords(ledger[entity] as Table<AnyRecord>);
 
 /** What an export holds, in no set order: the records that the user can see in the app. */
 export const recordsToExport = (
@@ -84,7 +84,7 @@ export const recordsToExport = (
   entity: Entity,
   range: ExportRange,
 ): readonly AnyRecord[] =>
-  recordsWithin(ledger, entity, range).filter(
+  exportedWithin(ledger, entity, range).filter(
     record => entity !== 'tasks' || isVisible(ledger.tasks, record as Task),
   );
 

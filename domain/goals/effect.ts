@@ -3,7 +3,7 @@ import { dayOf, isWithin } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
-import { allRows, type Ledger } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { eventsOf } from '../reports/records';
 import { spendingOf } from '../reports/spending';
@@ -30,7 +30,7 @@ export const effectOf = (
   const spread = isCost && periodOf(saved);
   const day = spread && isWithin(viewer.today, spread) ? viewer.today : dated;
 
-  const effects = allRows(ledger.goals).flatMap(goal => {
+  const effects = allRecords(ledger.goals).flatMap(goal => {
     const period =
       !goal.archived &&
       goal.kind === (isCost ? 'spend' : 'events') &&

@@ -1,6 +1,6 @@
 import type { Day } from '../dates/days';
 import type { Goal } from '../entities/goal';
-import { allRows, type Ledger, remember } from '../ledger/table';
+import { allRecords, type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { inCurrency } from './counting';
 import { type GoalPeriod, periodsWithin } from './history';
@@ -24,7 +24,7 @@ const PERIOD_ORDER = { day: 0, week: 1, month: 2, year: 3, once: 4 };
 
 /** Every goal in a steady order: the most frequent first, then by title. */
 export const goalsOf = remember((goals: Ledger['goals']): readonly Goal[] =>
-  [...allRows(goals)].sort(
+  [...allRecords(goals)].sort(
     (a, b) =>
       PERIOD_ORDER[a.period] - PERIOD_ORDER[b.period] ||
       a.title.localeCompare(b.title),

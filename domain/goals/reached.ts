@@ -1,6 +1,6 @@
 import { type Day, type DayRange, isWithin } from '../dates/days';
 import type { Goal } from '../entities/goal';
-import { allRows, type Ledger } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { inCurrency } from './counting';
 import { type GoalPeriod, periodsWithin } from './history';
@@ -12,7 +12,7 @@ export const reachedWithin = (
   ledger: Ledger,
   viewer: Viewer,
   range: DayRange,
-  goals: readonly Goal[] = allRows(ledger.goals),
+  goals: readonly Goal[] = allRecords(ledger.goals),
 ): Reached[] =>
   goals.flatMap(goal =>
     periodsWithin(ledger, goal, viewer, range).flatMap(period =>

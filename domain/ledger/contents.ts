@@ -7,7 +7,7 @@ import type { Task } from '../entities/task';
 import type { Ref, Wish } from '../entities/wish';
 import { latestEvents } from '../events/list';
 import { costsByEvent, type Linked, projectOf } from './links';
-import { allRows, type Ledger, markedRows } from './table';
+import { allRecords, type Ledger, recordsIn } from './table';
 import { byDue, visibleTasks } from '../tasks/outcome';
 
 export type Contents = {
@@ -37,9 +37,11 @@ export const contentsOf = (ledger: Ledger, { type, id }: Ref): Contents => {
     tasks: visibleTasks(ledger.tasks)
       .filter(isLinked)
       .sort((a, b) => byDue(b, a)),
-    wishes: allRows(ledger.wishes).filter(
+    wishes: allRecords(ledger.wishes).filter(
       wish => wish.sourceRef?.id === id || wish.destRef?.id === id,
     ),
-    expiryItems: markedRows(ledger['expiry-items'], 'open').filter(isLinked),
+    expiryItems: recordsIn(ledger['expiry-items'], { kinds: ['open'] }).filter(
+      isLinked,
+    ),
   };
 };

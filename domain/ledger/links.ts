@@ -1,7 +1,7 @@
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Project } from '../entities/project';
-import { type Ledger, markedRows, remember, rowsById } from './table';
+import { type Ledger, recordsIn, remember, recordsById } from './table';
 
 export type Linked = { eventId?: string | null; projectId: string | null };
 
@@ -10,14 +10,14 @@ export const eventOf = (
   ledger: Pick<Ledger, 'events'>,
   { eventId }: Pick<Linked, 'eventId'>,
 ): LifeEvent | undefined =>
-  eventId ? rowsById(ledger.events).get(eventId) : undefined;
+  eventId ? recordsById(ledger.events).get(eventId) : undefined;
 
 /** A record with no project of its own counts toward its event's. */
 export const projectOf = (
   ledger: Pick<Ledger, 'events' | 'projects'>,
   record: Linked,
 ): Project | undefined => {
-  const projects = rowsById(ledger.projects);
+  const projects = recordsById(ledger.projects);
   return (
     projects.get(record.projectId ?? '') ??
     projects.get(eventOf(ledger, record)?.projectId ?? '')
@@ -28,7 +28,7 @@ export const projectOf = (
 export const costsByEvent = remember(
   (costs: Ledger['costs']): ReadonlyMap<string, readonly Cost[]> => {
     const groups = new Map<string, Cost[]>();
-    for (const cost of markedRows(costs, 'event', 'spread')) {
+    for (const cost of recordsIn(costs, { kinds: ['event', 'spread'] })) {
       if (cost.eventId) {
         const group = groups.get(cost.eventId) ?? [];
         groups.set(cost.eventId, group);

@@ -6,9 +6,10 @@ import {
   type ShelfKind,
   type RecordOf,
 } from '../entities';
+import { groupBy } from '../group';
 
 /**
- * The records of one month and mark, in no set order. A shelf never changes: an edit
+ * The records of one month and kind, in no set order. A shelf never changes: an edit
  * replaces it. The store parses `rows` on first use, so read only the shelves you need.
  */
 export type Shelf<T> = { readonly rows: readonly T[] };
@@ -57,47 +58,99 @@ const describeKeys = remember((table: Table<unknown>) =>
 export const shelvesOf = <T>(table: Table<T>): readonly ShelfEntry<T>[] =>
   describeKeys(table) as ShelfEntry<T>[];
 
-const flatten = remember((table: Table<unknown>) =>
-  shelvesOf(table).flatMap(({ shelf }) => shelf.rows),
+const shelvesByMonth = remember((table: Table<unknown>) =>
+  groupBy(shelvesOf(table), ({ month }) => month),
 );
 
-/** Reads every shelf: for the small tables, not for costs on a hot path. */
-export const allRows = <T>(table: Table<T>): readonly T[] =>
-  flatten(table) as T[];
+/** Narrows what is read of a table. Every condition given must hold. */
+export type Selection = {
+  month?: Month;
+  /** The whole of every month that it touches. */
+  range?: DayRange;
+  kinds?: readonly ShelfKind[];
+  /** `spread` records are taken whatever the range, since they also count in other months. */
+  withSpread?: boolean;
+};
 
-export const markedRows = <T>(table: Table<T>, ...kinds: ShelfKind[]): T[] =>
-  shelvesOf(table).flatMap(({ kind, shelf }) =>
-    kinds.includes(kind) ? shelf.rows : [],
+const select = <T>(
+  table: Table<T>,
+  { month, range, kinds, withSpread }: Selection,
+): readonly ShelfEntry<T>[] => {
+  const shelves = month
+    ? ((shelvesByMonth(table).get(month) ?? []) as ShelfEntry<T>[])
+    : shelvesOf(table);
+  const first = range && monthOf(range.from);
+  const last = range && monthOf(range.to);
+  return shelves.filter(
+    entry =>
+      (!kinds || kinds.includes(entry.kind)) &&
+      (!first ||
+        !last ||
+        (entry.month >= first && entry.month <= last) ||
+        (withSpread && entry.kind === 'spread')),
+  );
+};
+
+/** The selected records, oldest month first. */
+export const recordsIn = <T>(table: Table<T>, selection: Selection): T[] =>
+  ([] as T[]).concat(
+    ...select(table, selection).map(({ shelf }) => shelf.rows),
   );
 
+const flatten = remember((table: Table<unknown>) => recordsIn(table, {}));
+
+/** Reads the whole table: for the small ones, not for costs on a hot path. */
+export const allRecords = <T>(table: Table<T>): readonly T[] =>
+  flatten(table) as T[];
+
 /** The records whose date field falls in a range. */
-export const rowsWithin = <E extends Entity>(
+export const recordsWithin = <E extends Entity>(
   ledger: Ledger,
   entity: E,
   range: DayRange,
 ): RecordOf<E>[] =>
-  shelvesOf(ledger[entity] as Table<RecordOf<E>>)
-    .filter(
-      ({ month }) => month >= monthOf(range.from) && month <= monthOf(range.to),
-    )
-    .flatMap(({ shelf }) => shelf.rows)
-    .filter(record => isWithin(dayOfRecord(entity, record) ?? '', range));
+  recordsIn(ledger[entity] as Table<RecordOf<E>>, { range }).filter(record =>
+    isWithin(dayOfRecord(entity, record) ?? '', range),
+  );
+
+/** The months in which the selected records are dated, oldest first. It reads no record. */
+export const monthsWithRecords = (
+  table: Table<unknown>,
+  selection: Selection = {},
+): Month[] => [...new Set(select(table, selection).map(({ month }) => month))];
+
+/**
+ * Makes a reader of summaries, oldest month first. Each sums up the records of one month and
+ * kind, and is worked out again only once one of those changes.
+ */
+export const summarize = <T, Summary>(
+  summaryOf: (records: readonly T[], month: Month, kind: ShelfKind) => Summary,
+): ((table: Table<T>, selection?: Selection) => Summary[]) => {
+  const summaries = new WeakMap<Shelf<T>, Summary>();
+  return (table, selection = {}) =>
+    select(table, selection).map(({ shelf, month, kind }) => {
+      if (!summaries.has(shelf)) {
+        summaries.set(shelf, summaryOf(shelf.rows, month, kind));
+      }
+      return summaries.get(shelf) as Summary;
+    });
+};
 
 const indexShelf = remember(
   (shelf: Shelf<{ id: string }>) =>
-    new Map(shelf.rows.map(row => [row.id, row])),
+    new Map(shelf.rows.map(record => [record.id, record])),
 );
 
 /** Looks through the newest shelves first. A dead link finds nothing. */
-export const findRow = <T extends { id: string }>(
+export const findRecord = <T extends { id: string }>(
   table: Table<T>,
   id: string | null | undefined,
 ): T | undefined => {
   const shelves = id ? shelvesOf(table) : [];
   for (let index = shelves.length - 1; index >= 0; index -= 1) {
-    const row = indexShelf(shelves[index].shelf).get(id as string);
-    if (row) {
-      return row as T;
+    const record = indexShelf(shelves[index].shelf).get(id as string);
+    if (record) {
+      return record as T;
     }
   }
   return undefined;
@@ -105,11 +158,11 @@ export const findRow = <T extends { id: string }>(
 
 const indexTable = remember(
   (table: Table<{ id: string }>) =>
-    new Map(allRows(table).map(row => [row.id, row])),
+    new Map(allRecords(table).map(record => [record.id, record])),
 );
 
 /** For many look-ups in a small table, such as each cost's event. */
-export const rowsById = <T extends { id: string }>(
+export const recordsById = <T extends { id: string }>(
   table: Table<T>,
 ): ReadonlyMap<string, T> => indexTable(table) as Map<string, T>;
 

@@ -1,6 +1,6 @@
 import { addDays, type Day, daysBetween, monthOf } from '../dates/days';
 import type { ExpiryItem } from '../entities/pantry';
-import { type Ledger, markedRows, remember, shelvesOf } from '../ledger/table';
+import { type Ledger, recordsIn, remember, shelvesOf } from '../ledger/table';
 
 const SOON_DAYS = 3;
 
@@ -21,12 +21,14 @@ export const urgencyOf = (expiresOn: Day, today: Day): Urgency => {
 
 /** Soonest first. */
 export const activeItems = remember((items: Items): ExpiryItem[] =>
-  markedRows(items, 'open').sort(byDate),
+  recordsIn(items, { kinds: ['open'] }).sort(byDate),
 );
 
 /** Used and discarded items, latest first. */
 export const finishedItems = remember((items: Items): ExpiryItem[] =>
-  markedRows(items, '').sort(byDate).reverse(),
+  recordsIn(items, { kinds: [''] })
+    .sort(byDate)
+    .reverse(),
 );
 
 /** Active items that expire within three days or already have, soonest first. */

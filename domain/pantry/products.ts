@@ -1,5 +1,5 @@
 import type { Product } from '../entities/pantry';
-import { allRows, type Ledger, remember } from '../ledger/table';
+import { allRecords, type Ledger, remember } from '../ledger/table';
 import { codeKey, keysOf } from './barcode';
 
 /** What the catalogue knows of a product. */
@@ -11,14 +11,14 @@ export type CatalogueProduct = Pick<
 type Products = Ledger['products'];
 
 export const productsByName = remember((products: Products): Product[] =>
-  [...allRows(products)].sort((a, b) => a.name.localeCompare(b.name)),
+  [...allRecords(products)].sort((a, b) => a.name.localeCompare(b.name)),
 );
 
 /** Two phones can each add a code while offline; the later edit answers for it. */
 const byKey = remember(
   (products: Products) =>
     new Map(
-      [...allRows(products)]
+      [...allRecords(products)]
         .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt))
         .map(product => [codeKey(product.code), product]),
     ),

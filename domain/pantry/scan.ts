@@ -1,5 +1,5 @@
 import type { ExpiryItem, Product } from '../entities/pantry';
-import { findRow, type Ledger } from '../ledger/table';
+import { findRecord, type Ledger } from '../ledger/table';
 import { LIMITS } from '../limits';
 import { cleanCode, isMistyped } from './barcode';
 import { findProduct } from './products';
@@ -41,7 +41,7 @@ export const meaningOf = (
 ): ScanMeaning => {
   const itemId = itemIdIn(text);
   if (itemId) {
-    const item = findRow(ledger['expiry-items'], itemId);
+    const item = findRecord(ledger['expiry-items'], itemId);
     return item ? { kind: 'item', item } : refused('unknownItem');
   }
   const code = cleanCode(text);

@@ -1,11 +1,11 @@
 import type { DateTime } from '../dates/days';
 import type { ShoppingItem } from '../entities/pantry';
-import { type Ledger, markedRows, remember } from '../ledger/table';
+import { type Ledger, recordsIn, remember } from '../ledger/table';
 
 /** Open and bought items by name, so that a tap never moves one from under the finger. */
 export const shoppingList = remember(
   (items: Ledger['shopping-items']): ShoppingItem[] =>
-    markedRows(items, 'open').sort(
+    recordsIn(items, { kinds: ['open'] }).sort(
       (a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id),
     ),
 );

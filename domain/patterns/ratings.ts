@@ -2,7 +2,7 @@ import { sum } from 'simple-statistics';
 
 import { addDays } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
-import { type Ledger, rowsWithin } from '../ledger/table';
+import { type Ledger, recordsWithin } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { labelsOf } from '../reports/match';
 import type { Label, Search, Trial } from './pattern';
@@ -89,7 +89,7 @@ const echoes = ({ events }: Group, told: Group, total: number): boolean => {
 /** Tags, places and dimensions whose events rate above or below the other rated events. */
 export const searchRatings = (ledger: Ledger, { today }: Viewer): Search => {
   const range = { from: addDays(today, -DAYS), to: today };
-  const events = rowsWithin(ledger, 'events', range).filter(
+  const events = recordsWithin(ledger, 'events', range).filter(
     event => event.rating !== null,
   );
   const all = events.map(starsOf);

@@ -7,7 +7,7 @@ import type { LifeEvent } from '../entities/event';
 import {
   type Ledger,
   remember,
-  rowsById,
+  recordsById,
   type Shelf,
   type ShelfEntry,
 } from '../ledger/table';
@@ -120,7 +120,7 @@ export const pagesOf = (
   if (kept && kept.events === events) {
     return kept.pages;
   }
-  const byId = events && rowsById(events);
+  const byId = events && recordsById(events);
   const lines = shelf.rows.map(cost =>
     lineOf(cost, byId?.get(cost.eventId ?? ''), options),
   );

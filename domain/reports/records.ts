@@ -10,7 +10,7 @@ import type { LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { eventOf } from '../ledger/links';
-import { type Ledger, rowsWithin, shelvesOf } from '../ledger/table';
+import { type Ledger, recordsWithin, shelvesOf } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { isVisible, outcomeOf, seriesOf } from '../tasks/outcome';
 import { allOf, among, eventTest, projectTest, type Test } from './match';
@@ -44,7 +44,7 @@ const newestFirst = <T extends { id: string }>(
 /** An event counts on the day that it starts. To leave out planned ones, end the range today. */
 export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
   newestFirst(
-    rowsWithin(ledger, 'events', query.range ?? ALL_TIME),
+    recordsWithin(ledger, 'events', query.range ?? ALL_TIME),
     query,
     event => event.startAt,
     [
@@ -76,7 +76,7 @@ export const tasksOf = (
     return Boolean(event && isEvent?.(event));
   };
   return newestFirst(
-    done ? doneAround(ledger, range) : rowsWithin(ledger, 'tasks', range),
+    done ? doneAround(ledger, range) : recordsWithin(ledger, 'tasks', range),
     query,
     task => (done && task.doneAt) || task.dueAt,
     [
@@ -92,7 +92,7 @@ export const tasksOf = (
 
 export const entriesOf = (ledger: Ledger, query: Conditions): GoalEntry[] =>
   newestFirst(
-    rowsWithin(ledger, 'goal-entries', query.range ?? ALL_TIME),
+    recordsWithin(ledger, 'goal-entries', query.range ?? ALL_TIME),
     query,
     entry => entry.date,
     [query.goalId && (entry => entry.goalId === query.goalId)],

@@ -1,6 +1,6 @@
 import { addDays, type DayRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
-import { type Ledger, rowsWithin } from '../ledger/table';
+import { type Ledger, recordsWithin } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import {
   type CostedEvent,
@@ -33,7 +33,7 @@ const highest = <T>(
   );
 
 export const eventsBefore = (ledger: Ledger, range: DayRange): LifeEvent[] =>
-  rowsWithin(ledger, 'events', {
+  recordsWithin(ledger, 'events', {
     from: ALL_TIME.from,
     to: addDays(range.from, -1),
   });

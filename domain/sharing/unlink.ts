@@ -1,6 +1,6 @@
 import type { LifeEvent } from '../entities/event';
 import { costsByEvent } from '../ledger/links';
-import { allRows, type Ledger } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import { isShared } from './events';
 
 /** How many of the other person's records one stops seeing. */
@@ -17,13 +17,13 @@ export const unlinkEffect = (
   ledger: Pick<Ledger, 'events' | 'costs' | 'wishes'>,
   userId: string,
 ): UnlinkEffect => {
-  const events = allRows(ledger.events).filter(isShared);
+  const events = allRecords(ledger.events).filter(isShared);
   const costsOf = (event: LifeEvent) =>
     costsByEvent(ledger.costs).get(event.id) ?? [];
   const lossOf = (isLost: (record: { ownerId: string }) => boolean): Loss => ({
     events: events.filter(isLost).length,
     costs: events.flatMap(costsOf).filter(isLost).length,
-    wishes: allRows(ledger.wishes).filter(isLost).length,
+    wishes: allRecords(ledger.wishes).filter(isLost).length,
   });
   return {
     mine: lossOf(record => record.ownerId !== userId),

@@ -9,7 +9,7 @@ import {
   timeOf,
 } from '../dates/days';
 import { isOpen, type Task } from '../entities/task';
-import { findRow, type Ledger } from '../ledger/table';
+import { findRecord, type Ledger } from '../ledger/table';
 import { LIMITS } from '../limits';
 import { isUntouched, seriesOf } from './outcome';
 import { dueAtOn, nextDay, nextDayFrom } from './recurrence';
@@ -53,7 +53,7 @@ const storedSuccessor = (tasks: Tasks, task: Task): Task | undefined => {
   const near = Object.entries(tasks).filter(
     ([key]) => key >= from || key.endsWith(':open'),
   );
-  return findRow(Object.fromEntries(near), successorId(task.id));
+  return findRecord(Object.fromEntries(near), successorId(task.id));
 };
 
 /** Writes a task's successor, or withdraws it. One that the user has touched is left alone. */

@@ -2,7 +2,7 @@ import { type Day, dayOf } from '../dates/days';
 import { isOpen, type Task } from '../entities/task';
 import {
   type Ledger,
-  markedRows,
+  recordsIn,
   remember,
   type Shelf,
   shelvesOf,
@@ -44,7 +44,7 @@ export const byDue = (a: Task, b: Task): number =>
 
 /** Open tasks, soonest first. An untouched successor is hidden while its predecessor is open. */
 export const openTasks = remember((tasks: Tasks): readonly Task[] => {
-  const open = markedRows(tasks, 'open');
+  const open = recordsIn(tasks, { kinds: ['open'] });
   const ids = new Set<string | null>(open.map(task => task.id));
   return open
     .filter(task => !(isUntouched(task) && ids.has(task.previousId)))

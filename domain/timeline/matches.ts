@@ -13,10 +13,10 @@ import type { Goal, GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { type Reached, reachedWithin } from '../goals/reached';
 import {
-  allRows,
+  allRecords,
   type Ledger,
   remember,
-  rowsById,
+  recordsById,
   type Shelf,
   type ShelfEntry,
   shelvesOf,
@@ -109,8 +109,8 @@ export const scanTimeline = (
   }
   const { event, costs, task, goal } = predicatesOf(ledger, filter);
   const lens = { ...viewer, onDate: true };
-  const goals = rowsById(ledger.goals);
-  const reachable = allRows(ledger.goals).filter(
+  const goals = recordsById(ledger.goals);
+  const reachable = allRecords(ledger.goals).filter(
     row => goal?.(row) && !isToldByCheckIn(row),
   );
   const isShown = (entry: GoalEntry): boolean => {
@@ -141,7 +141,7 @@ export const scanTimeline = (
     };
     if (event) {
       const running = isFirst
-        ? allRows(ledger.events).filter(
+        ? allRecords(ledger.events).filter(
             row => row.startAt < range.from && row.endAt >= range.from,
           )
         : [];

@@ -1,8 +1,8 @@
 import { type Day, dayOf, daysInMonth } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import {
-  allRows,
-  findRow,
+  allRecords,
+  findRecord,
   type Ledger,
   remember,
   shelvesOf,
@@ -48,7 +48,7 @@ const eventsByDay = remember(
 const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] => {
   const found =
     eventsByDay(events).get(day) ??
-    allRows(events).filter(
+    allRecords(events).filter(
       row => row.endAt >= day && dayOf(row.startAt) <= day,
     );
   eventsByDay(events).set(day, found);
@@ -89,7 +89,7 @@ export const leadingMemory = (
     if (
       spent.amount > 0 ||
       entriesOf(ledger, { range }).some(row =>
-        findRow(ledger.goals, row.goalId),
+        findRecord(ledger.goals, row.goalId),
       ) ||
       tasksOf(ledger, viewer, { range, done: true }).length > 0
     ) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Gone, IconButton, Stack, Text } from '@components';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { projectTotal } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -19,7 +19,7 @@ export const ProjectDetailScreen = ({
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const project = findRow(ledger.projects, route.params.id);
+  const project = findRecord(ledger.projects, route.params.id);
   if (!project) {
     return <Gone />;
   }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@components';
 import type { GoalEntry } from '@domain/entities/goal';
 import { periodOn } from '@domain/goals/history';
-import { rowsById } from '@domain/ledger/table';
+import { recordsById } from '@domain/ledger/table';
 import { isToldByCheckIn } from '@domain/timeline/matches';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
@@ -29,7 +29,7 @@ export const CheckInRow = ({
   const format = useFormat();
   const ledger = useLedger();
   const viewer = useViewer();
-  const goal = rowsById(ledger.goals).get(entry.goalId);
+  const goal = recordsById(ledger.goals).get(entry.goalId);
   if (!goal) {
     return null;
   }

@@ -18,7 +18,7 @@ import type { Day } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { Goal, GoalEntry } from '@domain/entities/goal';
 import { checkInDayProblem, offeredCheckIn } from '@domain/goals/checkIn';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordWriter } from '@hooks/useRecordWriter';
@@ -136,10 +136,10 @@ export const CheckInScreen = ({
   route: { params },
 }: ScreenProps<'CheckIn'>): ReactNode => {
   const ledger = useLedger();
-  const existing = findRow(ledger['goal-entries'], params?.id);
+  const existing = findRecord(ledger['goal-entries'], params?.id);
   // Kept from the start, so that the form outlives the check-in that it deletes.
   const [start] = useState(existing ?? params?.draft ?? {});
-  const goal = findRow(ledger.goals, start.goalId);
+  const goal = findRecord(ledger.goals, start.goalId);
 
   return goal ? (
     <CheckInForm goal={goal} existing={existing} start={start} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Goal } from '@domain/entities/goal';
-import { rowsById } from '@domain/ledger/table';
+import { recordsById } from '@domain/ledger/table';
 import { routinesOf } from '@domain/tasks/outcome';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
@@ -23,7 +23,7 @@ export const useRuleText = (goal: Goal): RuleText => {
   const routine = seriesId
     ? routinesOf(ledger.tasks).find(row => row.seriesId === seriesId)
     : undefined;
-  const project = rowsById(ledger.projects).get(projectId ?? '')?.name;
+  const project = recordsById(ledger.projects).get(projectId ?? '')?.name;
   const name = category ? categories.label(category) : routine?.latest.title;
 
   const keyOf = () => {

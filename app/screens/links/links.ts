@@ -7,7 +7,7 @@ import { dayOf } from '@domain/dates/days';
 import type { Ref } from '@domain/entities/wish';
 import { latestEvents } from '@domain/events/list';
 import { eventOf } from '@domain/ledger/links';
-import { allRows, type Ledger, rowsById } from '@domain/ledger/table';
+import { allRecords, type Ledger, recordsById } from '@domain/ledger/table';
 
 export type Link = { eventId: string | null; projectId: string | null };
 
@@ -18,7 +18,7 @@ export const linkKey = (ledger: Targets, link: Link): string | null => {
   if (eventOf(ledger, link)) {
     return `event:${link.eventId}`;
   }
-  return rowsById(ledger.projects).has(link.projectId ?? '')
+  return recordsById(ledger.projects).has(link.projectId ?? '')
     ? `project:${link.projectId}`
     : null;
 };
@@ -34,7 +34,7 @@ export const linkFromKey = (key: string | null): Link => {
 /** The title of the event, or else the name of the project, that a record links to. */
 export const linkName = (ledger: Targets, link: Link): string | undefined =>
   eventOf(ledger, link)?.title ??
-  rowsById(ledger.projects).get(link.projectId ?? '')?.name;
+  recordsById(ledger.projects).get(link.projectId ?? '')?.name;
 
 /** Projects in use, then events from the latest back. The chosen one, `keep`, always stays. */
 export const linkOptions = (
@@ -45,7 +45,7 @@ export const linkOptions = (
     archivedToo,
   }: { keep?: string | null; unsettledOnly?: boolean; archivedToo?: boolean },
 ): Option<string | null>[] => [
-  ...allRows(ledger.projects)
+  ...allRecords(ledger.projects)
     .filter(
       project =>
         archivedToo || !project.archived || keep === `project:${project.id}`,

@@ -14,7 +14,7 @@ import {
   TextField,
 } from '@components';
 import { expiryItemSchema } from '@domain/entities/pantry';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { payloadOf } from '@domain/pantry/scan';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
@@ -30,7 +30,7 @@ export const ExpiryEditorScreen = ({
 }: ScreenProps<'ExpiryEditor'>): ReactNode => {
   const { id, draft, found } = route.params ?? {};
   const { t } = useTranslation();
-  const existing = findRow(useLedger()['expiry-items'], id);
+  const existing = findRecord(useLedger()['expiry-items'], id);
   const start = { ...existing, ...draft };
   const editor = useEditor({
     entity: 'expiry-items',

@@ -10,7 +10,7 @@ import {
   numberText,
   TextField,
 } from '@components';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { CODE_TYPES, likelyTypeOf } from '@domain/pantry/barcode';
 import { rivalOf } from '@domain/pantry/products';
 import { useEditor } from '@hooks/useEditor';
@@ -26,7 +26,7 @@ export const ProductEditorScreen = ({
   const { t } = useTranslation();
   const { products } = useLedger();
   const openItem = useOpenItem();
-  const existing = findRow(products, id);
+  const existing = findRecord(products, id);
   const start = { ...existing, ...draft };
   const editor = useEditor({
     entity: 'products',

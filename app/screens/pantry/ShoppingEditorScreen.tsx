@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, numberFrom, numberText, TextField } from '@components';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
@@ -15,7 +15,7 @@ export const ShoppingEditorScreen = ({
 }: ScreenProps<'ShoppingEditor'>): ReactNode => {
   const { id, draft, found } = route.params ?? {};
   const { t } = useTranslation();
-  const existing = findRow(useLedger()['shopping-items'], id);
+  const existing = findRecord(useLedger()['shopping-items'], id);
   const start = { ...existing, ...draft };
   const editor = useEditor({
     entity: 'shopping-items',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ListScreen, Row } from '@components';
 import { format } from '@config/format';
 import { projectOf } from '@domain/ledger/links';
-import { allRows } from '@domain/ledger/table';
+import { allRecords } from '@domain/ledger/table';
 import { totalsBy } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -25,7 +25,7 @@ export const ProjectsScreen = ({
       { basis: 'total', onDate: true },
       ({ cost }) => projectOf(ledger, cost)?.id,
     );
-    return [...allRows(ledger.projects)]
+    return [...allRecords(ledger.projects)]
       .sort(
         (a, b) =>
           Number(a.archived) - Number(b.archived) ||

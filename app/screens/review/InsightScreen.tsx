@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@components';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
 
@@ -14,7 +14,7 @@ export const InsightScreen = ({
   navigation,
 }: ScreenProps<'Insight'>): ReactNode => {
   const { t } = useTranslation();
-  const insight = findRow(useLedger().insights, route.params.id);
+  const insight = findRecord(useLedger().insights, route.params.id);
   return (
     <Screen title={t('review.analyse.savedTitle')}>
       {insight ? (

@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { addDays, dayOf, localDay, localInstant } from '@domain/dates/days';
-import { allRows } from '@domain/ledger/table';
+import { allRecords } from '@domain/ledger/table';
 import { check } from '@domain/tasks/changes';
 import { openTasks } from '@domain/tasks/outcome';
 import { dueAtOn } from '@domain/tasks/recurrence';
@@ -69,7 +69,7 @@ it('makes one completion and one successor of two phones’ checks', async () =>
     await other.sync();
     await phone.sync();
   });
-  expect(allRows(tasks()).map(({ doneAt }) => Boolean(doneAt))).toEqual([
+  expect(allRecords(tasks()).map(({ doneAt }) => Boolean(doneAt))).toEqual([
     true,
     true,
   ]);

@@ -43,7 +43,7 @@ const locate = (
   return places;
 };
 
-/** Like `findRow`, but it parses only the shelf that holds the record. */
+/** Like `findRecord`, but it parses only the shelf that holds the record. */
 export const findRecord = (
   ledger: Ledger,
   entity: Entity,

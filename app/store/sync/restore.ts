@@ -1,5 +1,5 @@
 import { type AnyRecord, type Entity, ENTITY_PATHS } from '@domain/entities';
-import { allRows, type Ledger, type Table } from '@domain/ledger/table';
+import { allRecords, type Ledger, type Table } from '@domain/ledger/table';
 
 import type { Edit } from '../slices/records';
 
@@ -13,7 +13,7 @@ export const editsToResend = (
   except: ReadonlySet<string>,
 ): Omit<Edit, 'key'>[] =>
   IN_ORDER.flatMap(entity =>
-    allRows(ledger[entity] as Table<AnyRecord>)
+    allRecords(ledger[entity] as Table<AnyRecord>)
       .filter(({ id, ownerId }) => ownerId === userId && !except.has(id))
       .map(record => {
         const { id, updatedAt } = record;

@@ -1,5 +1,5 @@
 import { ENTITY_PATHS } from '@domain/entities';
-import { allRows, findRow } from '@domain/ledger/table';
+import { allRecords, findRecord } from '@domain/ledger/table';
 import { aRecord } from '@domain/testing';
 import { withJournal } from '@libs/storage/journal';
 import { createApi } from '@services/api/transport';
@@ -68,11 +68,11 @@ export const openPhone = async (server, options = {}) => {
     line,
     state,
     draftOf,
-    rows: entity => byId(allRows(table(entity))),
-    find: (entity, id) => findRow(table(entity), id),
+    rows: entity => byId(allRecords(table(entity))),
+    find: (entity, id) => findRecord(table(entity), id),
     everything: () =>
       Object.fromEntries(
-        ENTITY_PATHS.map(entity => [entity, byId(allRows(table(entity)))]),
+        ENTITY_PATHS.map(entity => [entity, byId(allRecords(table(entity)))]),
       ),
     add: (entity, fields = {}) => saved(entity, draftOf(entity, fields)),
     edit: (entity, { id }, fields, saveOptions?) =>

@@ -1,5 +1,5 @@
 import type { Entity } from '@domain/entities';
-import { findRow, type Ledger, type Table } from '@domain/ledger/table';
+import { findRecord, type Ledger, type Table } from '@domain/ledger/table';
 import type { Change } from '@domain/sync/wire';
 import type { StackParams } from '@routes/types';
 
@@ -28,7 +28,9 @@ export const destinationOf = (
   ledger: Ledger,
   { entity, id, record, fields }: Change,
 ): Destination | null => {
-  const exists = Boolean(findRow(ledger[entity] as Table<{ id: string }>, id));
+  const exists = Boolean(
+    findRecord(ledger[entity] as Table<{ id: string }>, id),
+  );
   const name = EDITORS[entity];
   if (!name || (!record && !exists)) {
     return null;

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Gone } from '@components';
 import { lockOf } from '@domain/ledger/links';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
@@ -15,7 +15,7 @@ export const CostEditorScreen = ({
 }: ScreenProps<'CostEditor'>): ReactNode => {
   const ledger = useLedger();
   const { userId } = useViewer();
-  const cost = findRow(ledger.costs, params?.id);
+  const cost = findRecord(ledger.costs, params?.id);
   // Decided once: a form that is open keeps what was typed, and Save says what changed.
   const [opened] = useState(() => ({
     isGone: params?.id !== undefined && !cost && !params.draft,

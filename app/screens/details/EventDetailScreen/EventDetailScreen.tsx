@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Gone, IconButton, Stack } from '@components';
 import { closestDayOf } from '@domain/events/list';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { eventTotal } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -23,7 +23,7 @@ export const EventDetailScreen = ({
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const event = findRow(ledger.events, route.params.id);
+  const event = findRecord(ledger.events, route.params.id);
   if (!event) {
     return <Gone />;
   }

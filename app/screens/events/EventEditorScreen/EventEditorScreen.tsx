@@ -14,7 +14,7 @@ import {
 import { KIND_ICONS } from '@components/eventKinds';
 import { EVENT_KINDS } from '@domain/entities/event';
 import { suggest, vocabularyOf } from '@domain/events/suggest';
-import { allRows, findRow } from '@domain/ledger/table';
+import { allRecords, findRecord } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
@@ -39,7 +39,7 @@ export const EventEditorScreen = ({
   const { notify } = useFeedback();
   const goalEffectOf = useGoalEffect();
   const savedFor = useSavedFor();
-  const event = findRow(ledger.events, params?.id);
+  const event = findRecord(ledger.events, params?.id);
   const [initial] = useState(() =>
     valuesOf({ ...event, ...params?.draft }, now(), partnerId),
   );
@@ -57,7 +57,7 @@ export const EventEditorScreen = ({
   });
   const { values, field, set } = editor;
   const vocabulary = vocabularyOf(ledger.events);
-  const projects = allRows(ledger.projects).filter(
+  const projects = allRecords(ledger.projects).filter(
     project => !project.archived || project.id === values.projectId,
   );
 

@@ -19,7 +19,7 @@ import { type Goal, GOAL_KINDS, GOAL_PERIODS } from '@domain/entities/goal';
 import { trackRecordOf } from '@domain/goals/streaks';
 import { previewOf, suggestionFor } from '@domain/goals/suggest';
 import { targetNow, withTarget } from '@domain/goals/targets';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { routinesOf } from '@domain/tasks/outcome';
 import { type Editor, useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
@@ -42,7 +42,7 @@ export const GoalEditorScreen = ({
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const existing = findRow(ledger.goals, params?.id);
+  const existing = findRecord(ledger.goals, params?.id);
   const isNew = !params?.id;
 
   const fromDraft = (draft: Partial<Draft<'goals'>> = {}): GoalValues => {

@@ -21,7 +21,7 @@ import { archiveGoal, restoreGoal } from '@domain/goals/archive';
 import { type GoalPeriod, periodQuery } from '@domain/goals/history';
 import { reportOf } from '@domain/goals/overview';
 import { targetNow } from '@domain/goals/targets';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { entriesOf } from '@domain/reports/records';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
@@ -180,7 +180,7 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
 };
 
 export const GoalScreen = ({ route }: ScreenProps<'Goal'>): ReactNode => {
-  const goal = findRow(useLedger().goals, route.params.id);
+  const goal = findRecord(useLedger().goals, route.params.id);
 
   return goal ? <GoalDetails stored={goal} /> : <Gone />;
 };

@@ -12,7 +12,7 @@ import {
   rangeName,
 } from '@components/reportWords';
 import { format } from '@config/format';
-import { rowsById } from '@domain/ledger/table';
+import { recordsById } from '@domain/ledger/table';
 import { measureSums, sumWithin } from '@domain/reports/dimensions';
 import { ALL_TIME } from '@domain/reports/period';
 import type { Query } from '@domain/reports/query';
@@ -86,7 +86,7 @@ export const RecordsHeadline = ({
       return <Headline caption={caption} figure={count} lines={[rate]} />;
     }
     case 'goal-entries': {
-      const goal = rowsById(ledger.goals).get(query.goalId ?? '');
+      const goal = recordsById(ledger.goals).get(query.goalId ?? '');
       const sum =
         goal &&
         goalAmount(

@@ -12,7 +12,7 @@ import {
   Touch,
 } from '@components';
 import { PROJECT_COLORS } from '@config/theme';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
@@ -27,7 +27,7 @@ export const ProjectEditorScreen = ({
   route: { params },
 }: ScreenProps<'ProjectEditor'>): ReactNode => {
   const { t } = useTranslation();
-  const project = findRow(useLedger().projects, params?.id);
+  const project = findRecord(useLedger().projects, params?.id);
   const {
     name = '',
     color = PROJECT_COLORS.orange,

@@ -14,7 +14,7 @@ import {
 import { periodName } from '@components/charts';
 import { format } from '@config/format';
 import { dayOf, monthOf } from '@domain/dates/days';
-import { allRows } from '@domain/ledger/table';
+import { allRecords } from '@domain/ledger/table';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -47,7 +47,7 @@ export const AnalyseScreen = ({
     findings &&
     !isEmpty &&
     summaryOf(review, findings.patterns, viewer, categories);
-  const insights = [...allRows(useLedger().insights)].sort(
+  const insights = [...allRecords(useLedger().insights)].sort(
     (a, b) =>
       Date.parse(b.createdAt) - Date.parse(a.createdAt) ||
       Date.parse(b.updatedAt) - Date.parse(a.updatedAt),

@@ -17,7 +17,7 @@ import {
 } from '@components';
 import { addDays, type Day, localInstant } from '@domain/dates/days';
 import { isOpen } from '@domain/entities/task';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
@@ -36,7 +36,7 @@ export const TaskEditorScreen = ({
   const { t } = useTranslation();
   const { today } = useViewer();
   const { permission, turnOn } = usePermission();
-  const existing = findRow(useLedger().tasks, id);
+  const existing = findRecord(useLedger().tasks, id);
   const [isGone] = useState(Boolean(id) && !existing && !draft);
   const editor = useTaskEditor(existing, draft);
   const { values, field } = editor;

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
 import type { Task } from '@domain/entities/task';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { closedTasks, dueTasks, upcomingTasks } from '@domain/tasks/lists';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -45,7 +45,7 @@ export const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
   const items = useMemo((): TaskItem[] => {
     const itemsOf = (key: Group): TaskItem[] => {
       const rows = groups[key].flatMap(({ id }): TaskItem[] => {
-        const task = findRow(tasks, id);
+        const task = findRecord(tasks, id);
         return task ? [{ type: 'task', key: id, task }] : [];
       });
       return rows.length > 0

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Gone } from '@components';
-import { findRow } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
@@ -13,7 +13,7 @@ export const WishEditorScreen = ({
   route: { params },
 }: ScreenProps<'WishEditor'>): ReactNode => {
   const { userId } = useViewer();
-  const wish = findRow(useLedger().wishes, params?.id);
+  const wish = findRecord(useLedger().wishes, params?.id);
   const [isForm] = useState(
     wish ? wish.ownerId === userId : !params?.id || params.draft !== undefined,
   );

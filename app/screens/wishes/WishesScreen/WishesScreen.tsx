@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, Screen, Text } from '@components';
 import { WISH_PHASES } from '@domain/entities/wish';
-import { allRows } from '@domain/ledger/table';
+import { allRecords } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
 
@@ -17,7 +17,7 @@ export const WishesScreen = ({
   navigation,
 }: ScreenProps<'Wishes'>): ReactNode => {
   const { t } = useTranslation();
-  const wishes = allRows(useLedger().wishes);
+  const wishes = allRecords(useLedger().wishes);
   const width = Math.min(useWindowDimensions().width - 64, 280);
   const columns = WISH_PHASES.map(phase => ({
     phase,
