@@ -1,3 +1,5 @@
+import { ENTITIES } from '@domain/entities';
+import { currentRecord } from '@domain/entities/stored';
 import { newId } from '@domain/ids';
 
 import type { Edit } from './slices/records';
@@ -18,4 +20,19 @@ export const toFollow = (
     key: `${String(last + index + 1).padStart(PLACE_DIGITS, '0')}-${id}`,
     ...edit,
   }));
+};
+
+/** For showing and reopening. A waiting edit is sent as it was saved, or a default would overwrite a value. */
+export const withCurrentRecords = <T extends Edit>(edit: T): T => {
+  const { entity, record } = edit.change;
+  return entity in ENTITIES
+    ? {
+        ...edit,
+        change: {
+          ...edit.change,
+          record: record && currentRecord(entity, record),
+        },
+        ...(edit.removed && { removed: currentRecord(entity, edit.removed) }),
+      }
+    : edit;
 };

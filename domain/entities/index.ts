@@ -23,8 +23,8 @@ type Declaration<Schema extends z.ZodObject> = {
   /** The field that files a record under a month and bounds an export. */
   dateField: (keyof z.output<Schema> & string) | null;
   shelfKindOf?: (record: z.output<Schema>) => ShelfKind;
-  /** Has several writers, so each field is judged by its own stamp. */
-  byField?: true;
+  /** Fields that only make sense together: an edit of one writes them all. */
+  together?: (keyof z.output<Schema> & string)[][];
 };
 
 const declare = <Schema extends z.ZodObject>(
@@ -34,10 +34,15 @@ const declare = <Schema extends z.ZodObject>(
 /** Every entity, by its path. The store, sync, REST routes and export work from this table. */
 export const ENTITIES = {
   projects: declare({ schema: projectSchema, dateField: null }),
-  events: declare({ schema: eventSchema, dateField: 'startAt', byField: true }),
+  events: declare({
+    schema: eventSchema,
+    dateField: 'startAt',
+    together: [['startAt', 'endAt']],
+  }),
   costs: declare({
     schema: costSchema,
     dateField: 'date',
+    together: [['amount', 'currency', 'splits']],
     shelfKindOf: cost => {
       if (cost.splits.some(row => row.mode === 'period')) {
         return 'spread';
@@ -48,6 +53,7 @@ export const ENTITIES = {
   tasks: declare({
     schema: taskSchema,
     dateField: 'dueAt',
+    together: [['doneAt', 'skipped']],
     shelfKindOf: task => {
       if (task.doneAt && monthOf(task.doneAt) !== monthOf(task.dueAt)) {
         return 'spread';
@@ -55,10 +61,26 @@ export const ENTITIES = {
       return isOpen(task) ? 'open' : '';
     },
   }),
-  goals: declare({ schema: goalSchema, dateField: 'startsOn' }),
+  goals: declare({
+    schema: goalSchema,
+    dateField: 'startsOn',
+    together: [
+      ['kind', 'period', 'currency', 'unit', 'targets'],
+      ['startsOn', 'endsOn'],
+      ['archived', 'pauses'],
+    ],
+  }),
   'goal-entries': declare({ schema: goalEntrySchema, dateField: 'date' }),
-  wishes: declare({ schema: wishSchema, dateField: null, byField: true }),
-  products: declare({ schema: productSchema, dateField: null }),
+  wishes: declare({
+    schema: wishSchema,
+    dateField: null,
+    together: [['estCost', 'currency']],
+  }),
+  products: declare({
+    schema: productSchema,
+    dateField: null,
+    together: [['code', 'codeType']],
+  }),
   'expiry-items': declare({
     schema: expiryItemSchema,
     dateField: 'expiresOn',
@@ -67,14 +89,11 @@ export const ENTITIES = {
   'shopping-items': declare({
     schema: shoppingItemSchema,
     dateField: 'boughtAt',
+    together: [['status', 'boughtAt']],
     shelfKindOf: item => (item.status === 'archived' ? '' : 'open'),
   }),
   insights: declare({ schema: insightSchema, dateField: 'createdAt' }),
-  preferences: declare({
-    schema: preferencesSchema,
-    dateField: null,
-    byField: true,
-  }),
+  preferences: declare({ schema: preferencesSchema, dateField: null }),
 };
 
 export type Entity = keyof typeof ENTITIES;

@@ -58,7 +58,7 @@ export type Change = {
   updatedAt: DateTime;
   /** Null for a deletion. */
   record: AnyRecord | null;
-  /** For an entity judged by field: the ones that changed. All, when left out. */
+  /** The fields that changed. Left out, it stands for all that the record holds. */
   fields?: string[];
   /** Sent along with settling an event. */
   balances?: Balance[];

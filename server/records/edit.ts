@@ -25,6 +25,8 @@ export const editSchema = z.object({
 /** Without `updatedAt`, the server stamps it as the latest. */
 export type Edit = Omit<z.infer<typeof editSchema>, 'updatedAt'> & {
   updatedAt?: string;
+  /** As a PUT does: a field that the record leaves out is reset. */
+  replaces?: true;
   /** What is wrong with the change, apart from its record. */
   problem?: Problem;
 };

@@ -1,15 +1,19 @@
-import { ENTITIES } from '@domain/entities';
+import isEqual from 'fast-deep-equal';
+
 import type { Problem } from '@domain/entities/problems';
+import type { Values } from '@domain/entities/shape';
+import { keepOmitted } from '@domain/entities/stored';
+import { isDerivedStamp } from '@domain/sync/stamps';
 import type { ChangeResult, RejectionReason } from '@domain/sync/wire';
 
 import type { PendingWrites } from './pendingWrites';
 import type { Edit } from './edit';
 import { checkSent, policyOf } from './policies';
 import {
+  fieldStampOf,
   latestOf,
   MAX_AHEAD_MS,
   namedFields,
-  newerFields,
   type Stamp,
   stampOf,
   stampsAfter,
@@ -19,8 +23,6 @@ import { isSeenBy, type Stored } from './stored';
 export type Verdict = Omit<ChangeResult, 'entity' | 'id'>;
 
 type Moment = { now: number; restoredAt: number | null };
-
-type Values = Record<string, unknown>;
 
 const APPLIED: Verdict = { status: 'applied' };
 const SUPERSEDED: Verdict = { status: 'superseded' };
@@ -39,7 +41,7 @@ const pick = (values: Values, fields: readonly string[]): Values =>
   Object.fromEntries(fields.map(field => [field, values[field]]));
 
 const differ = (a: Values, b: Values, fields: string[]): boolean =>
-  fields.some(field => JSON.stringify(a[field]) !== JSON.stringify(b[field]));
+  fields.some(field => !isEqual(a[field], b[field]));
 
 /** Only a record from before the last restore can be one that the server had accepted. */
 const isResent = (edit: Edit, stamp: Stamp, { restoredAt }: Moment): boolean =>
@@ -68,40 +70,34 @@ const mayWrite = (
 
 /** The record that an edit asks for. `fields` are those that it writes into a stored one. */
 const valuesOf = (
-  edit: Edit,
+  { entity, replaces }: Edit,
   sent: Values,
-  stored: Stored | undefined,
+  before: Values | null,
   fields: string[] | null,
 ): Values => {
-  if (fields) {
-    return { ...stored?.record, ...pick(sent, fields) };
+  if (!before || !fields) {
+    return sent;
   }
-  // Bringing back a deleted record by a rename must not unsettle or reshare it either.
-  const remains = ENTITIES[edit.entity].byField && stored?.history.remains;
-  return remains
-    ? { ...sent, ...remains, ...pick(sent, namedFields(edit)) }
-    : sent;
+  const written = pick(sent, fields);
+  return {
+    ...before,
+    ...(replaces ? written : keepOmitted(entity, written, before)),
+  };
 };
 
-const storedAfter = (
+const historyAfter = (
   edit: Edit,
   stored: Stored | undefined,
-  head: Pick<Stored, 'ownerId' | 'updatedAt' | 'record'>,
-  stamp: Stamp,
-  fields: string[] | null,
-): Stored => {
-  const { entity, id } = edit;
-  const history: Stored['history'] = { ahead: stamp.ahead };
-  const { remains } = policyOf(entity);
-  if (!head.record) {
-    history.remains =
-      stored?.record && remains
-        ? pick(stored.record, remains)
-        : stored?.history.remains;
-  } else if (ENTITIES[entity].byField) {
-    history.stamps = stampsAfter(edit, stored, stamp, fields);
+  { stamp: { ahead, time }, updatedAt, fields }: Claim,
+): Stored['history'] => {
+  if (edit.record) {
+    const written = { fields: fields ?? namedFields(edit), time };
+    return { ahead, stamps: stampsAfter(edit, stored, written, updatedAt) };
   }
-  return { entity, id, guestId: stored?.guestId ?? null, history, ...head };
+  const remains = stored?.record
+    ? policyOf(edit.entity).remains?.(stored.record)
+    : stored?.history.remains;
+  return { ahead, remains };
 };
 
 /** An edit that is new enough to be looked at. */
@@ -127,7 +123,10 @@ const claimOf = (
     return null;
   }
   const isLatest = stamp.time > latestOf(stored);
-  if (!stored?.record || !edit.record || !ENTITIES[edit.entity].byField) {
+  if (!isLatest && (edit.replaces || isDerivedStamp(stamp.time))) {
+    return null;
+  }
+  if (!stored?.record || !edit.record) {
     return isLatest
       ? { stamp, updatedAt: stamp.text, fields: null, foreign: [] }
       : null;
@@ -135,7 +134,9 @@ const claimOf = (
   const allowed: readonly string[] = policyOf(edit.entity).partnerFields ?? [];
   const isWritable = (field: string): boolean =>
     stored.ownerId === userId || allowed.includes(field);
-  const newer = newerFields(edit, stored, stamp);
+  const newer = namedFields(edit).filter(
+    field => stamp.time > fieldStampOf(stored, field),
+  );
   const fields = newer.filter(isWritable);
   const foreign = newer.filter(field => !isWritable(field));
   const updatedAt = isLatest ? stamp.text : stored.updatedAt;
@@ -166,8 +167,9 @@ export const judge = (
   const { stamp, updatedAt, fields, foreign } = claim;
   const policy = policyOf(entity);
   const ownerId = stored?.ownerId ?? batch.userId;
+  const before = stored?.record ?? null;
   const values: Values | null = edit.record && {
-    ...valuesOf(edit, edit.record, stored, fields && fields.concat(foreign)),
+    ...valuesOf(edit, edit.record, before, fields && fields.concat(foreign)),
     id,
     ownerId,
     updatedAt,
@@ -176,7 +178,6 @@ export const judge = (
   if (checked && !checked.ok) {
     return malformed(checked.problems[0]);
   }
-  const before = stored?.record ?? null;
   const after = checked && checked.record;
   if (before && after && differ(before, after, foreign)) {
     return rejected('forbidden');
@@ -196,8 +197,8 @@ export const judge = (
     return rejected(reason);
   }
   const record = after && (policy.adjust?.(after, write, batch) ?? after);
-  batch.put(
-    storedAfter(edit, stored, { ownerId, updatedAt, record }, stamp, fields),
-  );
+  const guestId = stored?.guestId ?? null;
+  const history = historyAfter(edit, stored, claim);
+  batch.put({ entity, id, ownerId, guestId, updatedAt, record, history });
   return APPLIED;
 };

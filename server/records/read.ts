@@ -1,4 +1,5 @@
 import type { AnyRecord, Entity } from '@domain/entities';
+import { currentRecord } from '@domain/entities/stored';
 
 import type { Db } from '../database/tables';
 import { fromRow, type Stored } from './stored';
@@ -47,7 +48,7 @@ export const listRecords = async (
   return {
     records: rows
       .slice(0, PAGE_SIZE)
-      .map(row => JSON.parse(row.body as string)),
+      .map(row => currentRecord(entity, JSON.parse(row.body as string))),
     next: rows.length > PAGE_SIZE ? String(rows[PAGE_SIZE - 1].seq) : null,
   };
 };

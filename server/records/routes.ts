@@ -121,7 +121,14 @@ const entityRoutes = (
         verdicts: [verdict],
         batch,
       } = await writeEdits(context, userId, [
-        { entity, id: address.id, updatedAt, balances, record: body },
+        {
+          entity,
+          id: address.id,
+          updatedAt,
+          balances,
+          record: body,
+          replaces: true,
+        },
       ]);
       const copy = copyFor(userId, batch.find(entity, address.id));
       const isDone =

@@ -1,5 +1,8 @@
-import { ENTITIES, type Entity } from '@domain/entities';
+import type { z } from 'zod';
+
+import { ENTITIES } from '@domain/entities';
 import { recordFields } from '@domain/entities/fields';
+import { remember } from '@domain/ledger/table';
 import { LIMITS } from '@domain/limits';
 
 import type { Edit } from './edit';
@@ -41,40 +44,42 @@ export const stampOf = (
   };
 };
 
-/** Every field that an edit can write. */
-const fieldsOf = (entity: Entity): string[] =>
-  Object.keys(ENTITIES[entity].schema.shape).filter(
-    field => !(field in recordFields),
-  );
+export const fieldStampOf = (stored: Stored, field: string): number =>
+  stored.history.stamps?.[field] ?? latestOf(stored);
 
-export const namedFields = ({ entity, fields }: Edit): string[] =>
-  fieldsOf(entity).filter(field => !fields || fields.includes(field));
+const writableFields = remember((schema: z.ZodObject) =>
+  Object.keys(schema.shape).filter(field => !(field in recordFields)),
+);
 
-/** The fields of an edit that are newer than their stored stamps. */
-export const newerFields = (
-  edit: Edit,
-  stored: Stored,
-  stamp: Stamp,
-): string[] =>
-  namedFields(edit).filter(
-    field => stamp.time > (stored.history.stamps?.[field] ?? -Infinity),
+/** The fields that an edit asks to write: those that it both lists and holds. */
+export const namedFields = ({
+  entity,
+  record,
+  fields,
+  replaces,
+}: Edit): string[] =>
+  writableFields(ENTITIES[entity].schema).filter(
+    field =>
+      replaces ||
+      (record?.[field] !== undefined && (!fields || fields.includes(field))),
   );
 
 /** A field that came along unnamed is as old as the tombstone that it replaces, or older than any edit. */
 export const stampsAfter = (
   edit: Edit,
   stored: Stored | undefined,
-  stamp: Stamp,
-  fields: string[] | null,
-): Record<string, number> => {
-  const written = fields ?? namedFields(edit);
-  const unnamed = stored && !stored.record ? latestOf(stored) : 0;
-  return Object.fromEntries(
-    fieldsOf(edit.entity).map(field => [
-      field,
-      written.includes(field)
-        ? stamp.time
-        : (stored?.history.stamps?.[field] ?? unnamed),
-    ]),
-  );
+  written: { fields: string[]; time: number },
+  updatedAt: string,
+): Record<string, number> | undefined => {
+  const latest = Date.parse(updatedAt);
+  const older: [string, number][] = [];
+  for (const field of writableFields(ENTITIES[edit.entity].schema)) {
+    const time = written.fields.includes(field)
+      ? written.time
+      : ((stored && fieldStampOf(stored, field)) ?? 0);
+    if (time !== latest) {
+      older.push([field, time]);
+    }
+  }
+  return older.length > 0 ? Object.fromEntries(older) : undefined;
 };

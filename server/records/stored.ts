@@ -1,11 +1,12 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
+import { currentRecord } from '@domain/entities/stored';
 import { shelfKeyOf } from '@domain/ledger/table';
 
 import type { RecordRow } from '../database/tables';
 import { imageKeyOf } from './images';
 
 export type History<E extends Entity = Entity> = {
-  /** Each field's latest stamp, for an entity that is judged by field. */
+  /** The stamps of the fields that are older than the record's `updatedAt`. */
   stamps?: Record<string, number>;
   /** Stamps that were too far ahead and were replaced, so that a repeat is known. */
   ahead?: number[];
@@ -24,15 +25,26 @@ export type Stored<E extends Entity = Entity> = {
   history: History<E>;
 };
 
-export const fromRow = (row: RecordRow): Stored => ({
-  entity: row.entity,
-  id: row.id,
-  ownerId: row.owner_id,
-  guestId: row.guest_id,
-  updatedAt: row.updated_at,
-  record: row.body ? JSON.parse(row.body) : null,
-  history: row.history ? JSON.parse(row.history) : {},
-});
+export const fromRow = (row: RecordRow): Stored => {
+  const body = row.body ? JSON.parse(row.body) : null;
+  const record = body && currentRecord(row.entity, body);
+  const history: History = row.history ? JSON.parse(row.history) : {};
+  // Nobody has written a field that came after the row, so any edit of it is newer.
+  for (const field of record === body ? [] : Object.keys(record)) {
+    if (!(field in body)) {
+      history.stamps = { ...history.stamps, [field]: 0 };
+    }
+  }
+  return {
+    entity: row.entity,
+    id: row.id,
+    ownerId: row.owner_id,
+    guestId: row.guest_id,
+    updatedAt: row.updated_at,
+    record,
+    history,
+  };
+};
 
 export const toRow = (stored: Stored): RecordRow => {
   const cost = (

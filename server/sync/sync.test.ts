@@ -136,6 +136,53 @@ describe('edits by field', () => {
     });
   });
 
+  it('keeps a field that a change leaves out, resets it on null, and replaces it on PUT', async () => {
+    const cost = await phone.put('costs', { note: 'Tea', category: 'Food' });
+    const later = Date.parse(cost.updatedAt) + 1;
+    await phone.sync([
+      changeOf('costs', { id: cost.id, amount: 5, note: null }, later),
+    ]);
+    expect(phone.held.get(cost.id)).toMatchObject({
+      amount: 5,
+      note: '',
+      category: 'Food',
+    });
+    const { body } = await phone.call('PUT', `/costs/${cost.id}`, {
+      amount: 1,
+      currency: 'JPY',
+      date: cost.date,
+    });
+    expect(body.category).toBe('');
+  });
+
+  it('supersedes a derived change whole, after a real edit of one field or a deletion', async () => {
+    const [edited, deleted] = [phone.make('events'), phone.make('events')];
+    await phone.sync([
+      changeOf('events', edited, 1),
+      edit(edited, { place: 'Nara' }, T),
+      deletionOf('events', deleted, T),
+    ]);
+    const derived = [edited, deleted].map(event =>
+      changeOf('events', { ...event, title: 'Derived' }, 2),
+    );
+    expect(await send(tablet, ...derived)).toEqual([
+      'superseded',
+      'superseded',
+    ]);
+  });
+
+  it('brings a deleted record back whole, as the later edit has it', async () => {
+    const event = phone.make('events');
+    await phone.sync([
+      changeOf('events', { ...event, place: 'Nara' }, T),
+      deletionOf('events', event, T + 1),
+    ]);
+    const rename = edit({ ...event, rating: 4 }, { title: 'Back' }, T + 2);
+    await tablet.sync([rename]);
+    await phone.sync();
+    expect(phone.held.get(event.id)).toEqual(rename.record);
+  });
+
   it('creates whole a record that the server lacks', async () => {
     const event = phone.make('events', { place: 'Nara' });
     await phone.sync([edit(event, { title: 'New' }, T)]);

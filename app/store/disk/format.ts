@@ -1,12 +1,13 @@
 import type { Ledger } from '@domain/ledger/table';
 
-import { inQueueOrder } from '../queue';
+import { inQueueOrder, withCurrentRecords } from '../queue';
 import type { AccountState } from '../slices/account';
 import {
   type Checkpoint,
   type Edit,
   NO_RECORDS,
   type RecordsState,
+  type Rejection,
 } from '../slices/records';
 import type { SessionState } from '../slices/session';
 import { readShelves, writeShelves } from './shelfEntries';
@@ -83,7 +84,9 @@ export const readAccount = (
     records: {
       ledger: readShelves(new Map(under(entries, prefix + KEYS.shelves))),
       queue: readEdits(entries, prefix + KEYS.queue),
-      rejected: readEdits(entries, prefix + KEYS.rejected),
+      rejected: readEdits<Rejection>(entries, prefix + KEYS.rejected).map(
+        withCurrentRecords,
+      ),
       checkpoint: readCheckpoint(entries.get(prefix + KEYS.checkpoint)),
     },
   };

@@ -1,4 +1,4 @@
-import { ENTITY_PATHS } from '@domain/entities';
+import { type Entity, ENTITY_PATHS } from '@domain/entities';
 import type { Ledger, Shelf, Table } from '@domain/ledger/table';
 
 import {
@@ -26,11 +26,11 @@ export const readShelves = (texts: ReadonlyMap<string, string>): Ledger => {
     Record<string, Shelf<Identified>>
   > = Object.fromEntries(ENTITY_PATHS.map(entity => [entity, {}]));
   texts.forEach((text, path) => {
-    if (!path.endsWith(PATCH)) {
-      const [entity, key] = path.split('/');
-      const base = new StoredShelf(text);
+    const [entity, key] = path.split('/') as [Entity, string];
+    if (entity in tables && !path.endsWith(PATCH)) {
+      const base = new StoredShelf(entity, text);
       const patch = texts.get(path + PATCH);
-      tables[entity][key] = patch ? new StoredShelf(patch, base) : base;
+      tables[entity][key] = patch ? new StoredShelf(entity, patch, base) : base;
       if (patch) {
         bases.set(tables[entity][key], base);
       }

@@ -1,4 +1,5 @@
 import type { AnyRecord, Entity } from '@domain/entities';
+import { currentRecord } from '@domain/entities/stored';
 import { type Shelf, shelfKeyOf } from '@domain/ledger/table';
 import type { Change } from '@domain/sync/wire';
 
@@ -24,16 +25,20 @@ export class TextPut implements Put {
   }
 
   get record(): AnyRecord {
-    return (this.parsed ??= JSON.parse(this.text));
+    return (this.parsed ??= currentRecord(this.entity, JSON.parse(this.text)));
   }
 }
 
 const isText = (put: Put): put is TextPut => put instanceof TextPut;
 
+/** An edit that waited through an update, or an older server's copy, lacks the newer fields. */
+export const recordOf = ({ entity, record }: Put): AnyRecord | null =>
+  record && currentRecord(entity, record);
+
 /** The key of the shelf where a put leaves its record. Null for a removal. */
 export const destinationOf = (put: Put): string | null =>
   (isText(put) && put.shelfKey) ||
-  (put.record && shelfKeyOf(put.entity, put.record));
+  (put.record && shelfKeyOf(put.entity, recordOf(put) as AnyRecord));
 
 /** Brackets go on the first and last text, since adding them to the whole would copy it again. */
 const listOf = (texts: string[]): string => {
@@ -48,5 +53,5 @@ export const shelfOf = (
   puts: readonly Put[],
 ): Shelf<Identified> =>
   rows.length === 0 && puts.every(isText)
-    ? new StoredShelf(listOf(puts.map(put => put.text)))
-    : { rows: rows.concat(puts.map(put => put.record as AnyRecord)) };
+    ? new StoredShelf(puts[0].entity, listOf(puts.map(put => put.text)))
+    : { rows: rows.concat(puts.map(put => recordOf(put) as AnyRecord)) };

@@ -1,3 +1,5 @@
+import type { Entity } from '@domain/entities';
+import { currentRecord } from '@domain/entities/stored';
 import { remember, type Shelf } from '@domain/ledger/table';
 
 export type Identified = { id: string };
@@ -35,10 +37,12 @@ const patched = (
 
 /** A shelf as it was stored: its rows' text, or that of a patch to `base`. It is parsed when first read. */
 export class StoredShelf implements Shelf<Identified> {
+  readonly entity: Entity;
   content: string | readonly Identified[];
   readonly base: StoredShelf | undefined;
 
-  constructor(text: string, base?: StoredShelf) {
+  constructor(entity: Entity, text: string, base?: StoredShelf) {
+    this.entity = entity;
     this.content = text;
     this.base = base;
   }
@@ -46,9 +50,12 @@ export class StoredShelf implements Shelf<Identified> {
   get rows(): readonly Identified[] {
     if (typeof this.content === 'string') {
       const parsed = JSON.parse(this.content);
+      const rows = (this.base ? parsed.added : parsed).map((row: unknown) =>
+        currentRecord(this.entity, row),
+      );
       this.content = this.base
-        ? patched(this.base.rows, parsed)
-        : (parsed as Identified[]);
+        ? patched(this.base.rows, { gone: parsed.gone, added: rows })
+        : (rows as Identified[]);
     }
     return this.content;
   }

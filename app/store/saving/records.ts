@@ -1,4 +1,5 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
+import { isDerivedStamp } from '@domain/sync/stamps';
 import type { Change } from '@domain/sync/wire';
 
 import type { Core } from '../core';
@@ -22,9 +23,6 @@ import type {
   Unsaved,
 } from './types';
 
-/** Derived stamps count up from 1970 and never reach this. */
-const FIRST_REAL_STAMP = Date.UTC(1971, 0, 1);
-
 const failed = (failure: SaveFailure): Unsaved => ({
   ok: false,
   problems: [],
@@ -36,14 +34,14 @@ export const createRecordWriter = (
   clock: () => number,
 ): RecordWriter & { onSaved: Emitter<Edit[]>['listen'] } => {
   const saved = createEmitter<Edit[]>();
-  /** The stamps of this run's deletions, which an Undo has to pass. */
-  const deletedAt = new Map<string, string>();
+  /** What this run deleted, under the deletion's stamp, which an Undo has to pass. */
+  const deleted = new Map<string, AnyRecord>();
 
   const serverNow = (): number =>
     clock() + store.getState().account.clockOffset;
 
   const lastStamp = (id: string, previous: AnyRecord | undefined): number => {
-    const stamp = previous?.updatedAt ?? deletedAt.get(id);
+    const stamp = (previous ?? deleted.get(id))?.updatedAt;
     return stamp ? Date.parse(stamp) : 0;
   };
 
@@ -93,12 +91,17 @@ export const createRecordWriter = (
       const stored = id ? findRecord(state.ledger, entity, id) : undefined;
       const previous = drafted.get(entity + id) ?? stored;
       const last = lastStamp(id, previous);
-      if (options?.derived && previous && last >= FIRST_REAL_STAMP) {
+      if (options?.derived && previous && !isDerivedStamp(last)) {
         records.push(previous);
         continue;
       }
       const stamp = nextStamp(options?.derived ? 0 : serverNow(), last);
-      const checked = recordFor(saving, previous, account.user.id, stamp);
+      const checked = recordFor(
+        saving,
+        { previous, deleted: deleted.get(id) },
+        account.user.id,
+        stamp,
+      );
       if (!checked.ok) {
         return checked;
       }
@@ -137,7 +140,7 @@ export const createRecordWriter = (
     if (!(await enqueue([{ change, removed }], false))) {
       return failed('storage');
     }
-    deletedAt.set(id, updatedAt);
+    deleted.set(id, { ...removed, updatedAt });
     return { ok: true, record: removed as RecordOf<E> };
   };
 

@@ -74,6 +74,31 @@ describe('a recurring task checked on two offline phones', () => {
   });
 });
 
+describe('one cost edited on two offline phones', () => {
+  const merged = async (first, later) => {
+    const [a, b] = await twoPhones();
+    const cost = await a.add('costs', { amount: 4400, currency: 'USD' });
+    await syncAll(a, b);
+    await a.edit('costs', cost, first);
+    server.skip(60_000);
+    await b.edit('costs', cost, later);
+    await syncAll(b, a);
+    expect(a.everything()).toEqual(b.everything());
+    return a.find('costs', cost.id);
+  };
+
+  it('keeps a corrected amount under a later note', async () =>
+    expect(await merged({ amount: 4550 }, { note: 'Lunch' })).toMatchObject({
+      amount: 4550,
+      note: 'Lunch',
+    }));
+
+  it('never joins one phone’s amount to the other’s currency', async () =>
+    expect(
+      await merged({ amount: 6600, currency: 'JPY' }, { amount: 4550 }),
+    ).toMatchObject({ amount: 4550, currency: 'USD' }));
+});
+
 it('keeps a deletion from a phone 90 days offline, and undoes it on both', async () => {
   const [a, b] = await twoPhones();
   const cost = await a.add('costs');

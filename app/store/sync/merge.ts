@@ -1,6 +1,6 @@
 import { applyChanges, type Difference } from '../ledger/apply';
 import type { Put } from '../ledger/puts';
-import { toFollow } from '../queue';
+import { toFollow, withCurrentRecords } from '../queue';
 import {
   type Edit,
   type RecordsState,
@@ -21,7 +21,7 @@ const rejectionsOf = (
   sent.flatMap((edit, index) => {
     const { status, reason = 'invalid', problem } = results[index];
     return status === 'rejected'
-      ? [{ ...edit, reason, ...(problem && { problem }) }]
+      ? [{ ...withCurrentRecords(edit), reason, ...(problem && { problem }) }]
       : [];
   });
 

@@ -1,7 +1,9 @@
-import type { Cost } from '@domain/entities/cost';
+import type { Cost, Split } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
 import { isShared, seesEvent } from '@domain/sharing/events';
 
+import { fieldStampOf } from '../stamps';
+import type { Stored } from '../stored';
 import type { Policy, PolicyContext, Write } from './policy';
 
 /** A link to an event that is deleted, or that the cost's owner cannot see, is no link. */
@@ -36,7 +38,10 @@ const isLocked = (write: Write<'costs'>, context: PolicyContext): boolean =>
       return false;
     }
     // A cost that a restore lost is part of a settlement made after it.
-    const settledAt = context.event(event.id)?.history.stamps?.settled ?? 0;
+    const settledAt = fieldStampOf(
+      context.event(event.id) as Stored,
+      'settled',
+    );
     return !(write.isResent && write.stamp <= settledAt);
   });
 
@@ -59,5 +64,8 @@ export const costs: Policy<'costs'> = {
     const locked = linkedEvent(cost, context)?.settled ?? false;
     return locked === cost.locked ? cost : { ...cost, locked };
   },
-  remains: ['payerId', 'splits'],
+  remains: ({ payerId, splits }) => ({
+    payerId,
+    splits: splits.map(({ userId }) => ({ userId }) as Split),
+  }),
 };

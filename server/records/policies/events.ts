@@ -55,5 +55,4 @@ export const events: Policy<'events'> = {
     ...event,
     sharedWith: partnersOn(event, context),
   }),
-  remains: ['sharedWith', 'settled'],
 };

@@ -45,6 +45,6 @@ export type Policy<E extends Entity> = {
   ) => RecordOf<E>;
   /** Sets the fields that follow from other records. */
   follow?: (record: RecordOf<E>, context: PolicyContext) => RecordOf<E>;
-  /** The fields that a tombstone keeps. None holds a user's text. */
-  remains?: readonly (keyof RecordOf<E> & string)[];
+  /** What a tombstone keeps, to judge the record's return. Never a user's text or figures. */
+  remains?: (record: RecordOf<E>) => Partial<RecordOf<E>>;
 };

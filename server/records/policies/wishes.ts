@@ -25,5 +25,5 @@ export const wishes: Policy<'wishes'> = {
       : 'partnerApproves',
   adjust: (wish, { past, isResent }, { userId }) =>
     isResent ? wish : moveWish(userId, startOf(wish, past), wish.phase),
-  remains: PARTNER_WISH_FIELDS,
+  remains: ({ phase, approvedBy }) => ({ phase, approvedBy }),
 };
