@@ -1,69 +1,60 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   StackActions,
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import {
-  type DefaultValues,
-  type Path,
-  useForm,
-  useWatch,
-} from 'react-hook-form';
+import isEqual from 'fast-deep-equal';
 
-import type { Draft, Entity, RecordOf } from '@domain/entities';
+import {
+  type Draft,
+  ENTITIES,
+  type Entity,
+  type RecordOf,
+} from '@domain/entities';
 import { tap } from '@libs/haptics';
 
+import { type Errors, errorsOf, type Form, useForm } from './useForm';
 import { useKeyboardOnArrival } from './useKeyboardOnArrival';
 import { useLeaveGuard } from './useLeaveGuard';
 import { refusalText, useRecordActions } from './useRecordActions';
-import {
-  type SaveResult,
-  type Unsaved,
-  useRecordWriter,
-} from './useRecordWriter';
+import { type SaveResult, useRecordWriter } from './useRecordWriter';
 
-type Errors<Values> = Partial<Record<keyof Values, string>>;
+/** Every field of the record, under the values that the form keeps in its own way. */
+export type EditorValues<E extends Entity, Own> = Omit<RecordOf<E>, keyof Own> &
+  Own;
 
-type EditorOptions<E extends Entity, Values> = {
+type EditorOptions<E extends Entity, Own> = {
   entity: E;
-  /** The stored record, as it is now. Fields that the form does not give are kept from it. */
+  /** The stored record, as it is now. */
   existing: RecordOf<E> | undefined;
-  /** The form's own shape, typed text included. Read once. */
-  initial: Values;
-  /** The fields to save, or sentences for the values that cannot be read. */
-  toDraft: (values: Values) => Partial<Draft<E>> | { errors: Errors<Values> };
+  /** Only the values that are not the record's as they stand, such as typed numbers. Read once. */
+  initial?: Own;
+  /** The fields that those values stand for, or sentences for the ones that cannot be read. */
+  toDraft?: (
+    values: EditorValues<E, Own>,
+  ) => Partial<Draft<E>> | { errors: Errors<Own> };
   /** The form value that shows a problem, by the last or first name in the problem's path. */
-  shownAt?: Record<string, keyof Values>;
+  shownAt?: Record<string, keyof Own>;
   /** In place of the plain save, such as to write several records at once. */
   save?: (draft: Draft<E>) => Promise<SaveResult<RecordOf<E>>>;
   /** Runs after a save. The screen closes by itself unless this returns `'navigated'`. */
   onSaved?: (record: RecordOf<E>) => void | 'navigated';
 };
 
-export type Editor<Values> = {
-  values: Values;
-  /** Spread on a form control. */
-  field: <Name extends keyof Values>(
-    name: Name,
-  ) => {
-    value: Values[Name];
-    onChange: (value: Values[Name]) => void;
-    error?: string;
-  };
-  set: (patch: Partial<Values>) => void;
+export type Editor<Values> = Pick<
+  Form<Values>,
+  'values' | 'field' | 'set' | 'attempts' | 'error'
+> & {
   submit: () => Promise<void>;
   /** Deletes the stored record, with Undo. */
   remove?: () => Promise<void>;
-  attempts: number;
-  /** A refusal that belongs to no field. */
-  error?: string;
 };
 
 const paramsOf = (route: {
   params?: object;
-}): { id?: string; isUnsaved?: boolean } => route.params ?? {};
+}): { id?: string; draft?: object; isUnsaved?: boolean } => route.params ?? {};
 
 /** How many screens lie above the nearest one that is not about the record. */
 const pagesOf = (id: string, routes: readonly { params?: object }[]): number =>
@@ -72,29 +63,33 @@ const pagesOf = (id: string, routes: readonly { params?: object }[]): number =>
     [...routes].reverse().findIndex(route => paramsOf(route).id !== id),
   );
 
-/** The one form hook: validation, saving once, and the question before leaving edits. */
-export const useEditor = <E extends Entity, Values extends object>(
-  options: EditorOptions<E, Values>,
-): Editor<Values> => {
-  const { entity, existing, shownAt = {} } = options;
+/** Each field at its default. One that has none starts as empty text. */
+const blankOf = (entity: Entity): object =>
+  Object.fromEntries(
+    Object.entries(ENTITIES[entity].schema.shape).map(([name, field]) => {
+      const { data = '' } = field.safeParse(undefined);
+      return [name, data];
+    }),
+  );
+
+/** A form that saves a record, starting from the route's `draft`, and asks before edits are left. */
+export const useEditor = <E extends Entity, Own extends object = object>(
+  options: EditorOptions<E, Own>,
+): Editor<EditorValues<E, Own>> => {
+  type Values = EditorValues<E, Own>;
+  const { entity, existing, initial = {} } = options;
   const navigation = useNavigation();
+  const { draft: given, isUnsaved } = paramsOf(useRoute());
   const records = useRecordWriter();
   const actions = useRecordActions();
-  const [{ initial, existing: base }] = useState(options);
-  const form = useForm({
-    defaultValues: initial as DefaultValues<Record<string, unknown>>,
-  });
-  const values = useWatch({ control: form.control }) as Values;
-  const [errors, setErrors] = useState<Errors<Values>>({});
-  const [error, setError] = useState<string>();
-  const [attempts, setAttempts] = useState(0);
+  const [base] = useState(existing);
+  const [start] = useState(
+    () => ({ ...blankOf(entity), ...base, ...given, ...initial }) as Values,
+  );
+  const form = useForm(start);
   const [finish, setFinish] = useState<() => void>();
-  const isBusy = useRef(false);
 
-  const isEdited =
-    paramsOf(useRoute()).isUnsaved ||
-    JSON.stringify(values) !== JSON.stringify(initial);
-  useLeaveGuard(isEdited && !finish);
+  useLeaveGuard((isUnsaved || form.isEdited) && !finish);
   useKeyboardOnArrival();
 
   // Leaves a render after the guard is lifted, so that native screens know of it too.
@@ -102,58 +97,30 @@ export const useEditor = <E extends Entity, Values extends object>(
     finish?.();
   }, [finish]);
 
-  const set = (patch: Partial<Values>): void => {
-    Object.entries(patch).forEach(([name, value]) =>
-      form.setValue(name as Path<Record<string, unknown>>, value),
+  const save = async (values: Values): Promise<Errors<Values> | void> => {
+    const converted = options.toDraft?.(values) ?? {};
+    if ('errors' in converted) {
+      return converted.errors as Errors<Values>;
+    }
+    // A field that was left alone keeps what sync has brought since the form opened.
+    const plain = Object.entries(values).filter(
+      ([name, value]) =>
+        name in ENTITIES[entity].schema.shape &&
+        (name in initial || !isEqual(value, start[name as keyof Values])),
     );
-    setError(undefined);
-    setErrors(
-      shown =>
-        Object.fromEntries(
-          Object.entries(shown).filter(([name]) => !(name in patch)),
-        ) as Errors<Values>,
-    );
-  };
-
-  const refuse = (found: Errors<Values>, other?: string): void => {
-    isBusy.current = false;
-    setErrors(found);
-    setError(other);
-    setAttempts(count => count + 1);
-  };
-
-  const showRefusal = (refusal: Unsaved): void => {
-    const found: Errors<Values> = {};
-    let other =
-      refusal.problems.length === 0 ? refusalText(refusal) : undefined;
-    for (const problem of refusal.problems) {
-      const path = problem.field.split('.');
-      const name =
-        shownAt[path[path.length - 1]] ?? shownAt[path[0]] ?? path[0];
-      const text = refusalText({ ok: false, problems: [problem] });
-      if (name in initial) {
-        found[name as keyof Values] ??= text;
-      } else {
-        other ??= text;
-      }
-    }
-    refuse(found, other);
-  };
-
-  const submit = async (): Promise<void> => {
-    if (isBusy.current) {
-      return;
-    }
-    isBusy.current = true;
-    const fields = options.toDraft(form.getValues() as Values);
-    if ('errors' in fields) {
-      return refuse(fields.errors as Errors<Values>);
-    }
-    const draft = { ...existing, ...fields } as Draft<E>;
+    const draft = {
+      ...(existing ?? base),
+      ...given,
+      ...Object.fromEntries(plain),
+      ...converted,
+    } as Draft<E>;
     const result = await (options.save?.(draft) ??
       records.save(entity, draft, { base }));
     if (!result.ok) {
-      return showRefusal(result);
+      return {
+        root: result.failure && refusalText(result),
+        ...errorsOf(result.problems, options.shownAt),
+      } as Errors<Values>;
     }
     tap();
     setFinish(() => () => {
@@ -164,29 +131,18 @@ export const useEditor = <E extends Entity, Values extends object>(
   };
 
   const remove = async (record: RecordOf<E>): Promise<void> => {
-    if (isBusy.current) {
-      return;
+    if (await actions.remove(entity, record)) {
+      const pages = pagesOf(record.id, navigation.getState()?.routes ?? []);
+      setFinish(() => () => navigation.dispatch(StackActions.pop(pages)));
     }
-    isBusy.current = true;
-    if (!(await actions.remove(entity, record))) {
-      isBusy.current = false;
-      return;
-    }
-    const pages = pagesOf(record.id, navigation.getState()?.routes ?? []);
-    setFinish(() => () => navigation.dispatch(StackActions.pop(pages)));
   };
 
+  const attempt: Form<Values>['attempt'] = async action =>
+    finish ? undefined : form.attempt(action);
+
   return {
-    values,
-    field: name => ({
-      value: values[name],
-      onChange: value => set({ [name]: value } as unknown as Partial<Values>),
-      error: errors[name],
-    }),
-    set,
-    submit,
-    remove: existing && (() => remove(existing)),
-    attempts,
-    error,
+    ...form,
+    submit: () => attempt(save),
+    remove: existing && (() => attempt(() => remove(existing))),
   };
 };

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, Screen, Text, useFeedback } from '@components';
 import { useAccount } from '@hooks/useAccount';
+import { useForm } from '@hooks/useForm';
 import { useSession } from '@hooks/useSession';
 import type { ScreenProps } from '@routes/types';
-
-import { useAccountForm } from './useAccountForm';
 
 export const DeleteAccountScreen = ({
   navigation,
@@ -16,7 +15,7 @@ export const DeleteAccountScreen = ({
   const { email, partnerId, partnerName } = useAccount();
   const { deleteAccount } = useSession();
   const { confirm } = useFeedback();
-  const form = useAccountForm({});
+  const form = useForm({});
 
   const handleDelete = async (): Promise<void> => {
     const isSure = await confirm({
@@ -26,7 +25,7 @@ export const DeleteAccountScreen = ({
       danger: true,
     });
     if (isSure) {
-      await form.attempt(deleteAccount);
+      await form.attempt(() => deleteAccount());
     }
   };
 

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Screen, Text, useFeedback } from '@components';
 import { passwordChangeSchema } from '@domain/accounts/credentials';
+import { problemsOf } from '@domain/entities/problems';
+import { codeOf } from '@hooks/failures';
 import { useAccount } from '@hooks/useAccount';
 import { useApi } from '@hooks/useApi';
+import { errorsOf, useForm } from '@hooks/useForm';
 import type { ScreenProps } from '@routes/types';
 
-import { codeOf } from './failures';
 import { PasswordField } from './PasswordField/PasswordField';
-import { errorsOf, useAccountForm } from './useAccountForm';
 
 export const PasswordScreen = ({
   navigation,
@@ -20,14 +21,14 @@ export const PasswordScreen = ({
   const { hasPassword } = useAccount();
   const { call } = useApi();
   const { notify } = useFeedback();
-  const form = useAccountForm({ currentPassword: '', newPassword: '' });
+  const form = useForm({ currentPassword: '', newPassword: '' });
   const next = useRef<TextInput>(null);
 
   const handleSubmit = (): Promise<void> =>
-    form.attempt(async () => {
-      const { data, error } = passwordChangeSchema.safeParse(form.values);
+    form.attempt(async values => {
+      const { data, error } = passwordChangeSchema.safeParse(values);
       if (!data) {
-        return errorsOf(error);
+        return errorsOf(problemsOf(error));
       }
       try {
         await call('POST', '/account/password', data);

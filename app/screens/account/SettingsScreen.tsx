@@ -14,11 +14,11 @@ import {
   Text,
   useFeedback,
 } from '@components';
+import { failureText } from '@hooks/failures';
 import { useAccount } from '@hooks/useAccount';
 import { useSession } from '@hooks/useSession';
 import { useCountUnsent, useSyncSummary } from '@hooks/useSyncState';
 
-import { failureText } from './failures';
 import { PreferenceRows } from './PreferenceRows';
 import { syncText } from './syncText';
 

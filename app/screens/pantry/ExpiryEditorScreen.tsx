@@ -36,22 +36,20 @@ export const ExpiryEditorScreen = ({
     entity: 'expiry-items',
     existing,
     initial: {
-      name: start.name ?? '',
       expiresOn: start.expiresOn ?? null,
       quantity: numberText(start.quantity ?? 1),
-      status: start.status ?? 'active',
       link: {
         eventId: start.eventId ?? null,
         projectId: start.projectId ?? null,
       },
     },
-    toDraft: ({ name, expiresOn, quantity, status, link }) => {
+    toDraft: ({ expiresOn, quantity, link }) => {
       const { value, error } = numberFrom(quantity);
       if (error || !expiresOn) {
         const noDate = expiresOn ? undefined : t('pantry.expiry.noDate');
         return { errors: { quantity: error, expiresOn: noDate } };
       }
-      return { ...draft, name, expiresOn, quantity: value, status, ...link };
+      return { quantity: value, ...link };
     },
     save: useItemSave('expiry-items', found),
   });

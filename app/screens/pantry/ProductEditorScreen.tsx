@@ -32,13 +32,9 @@ export const ProductEditorScreen = ({
     entity: 'products',
     existing,
     initial: {
-      code: start.code ?? '',
       /** Follows the code until one is chosen. */
       codeType: start.codeType ?? null,
-      name: start.name ?? '',
-      brand: start.brand ?? '',
       shelfLifeDays: numberText(start.shelfLifeDays),
-      category: start.category ?? '',
     },
     toDraft: ({ shelfLifeDays, codeType, ...texts }) => {
       const rival = rivalOf(products, texts.code, existing);
@@ -48,8 +44,6 @@ export const ProductEditorScreen = ({
         return { errors: { code, shelfLifeDays: days?.error } };
       }
       return {
-        ...draft,
-        ...texts,
         codeType: codeType ?? likelyTypeOf(texts.code),
         shelfLifeDays: days?.value ?? null,
       };

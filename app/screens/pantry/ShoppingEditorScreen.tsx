@@ -20,15 +20,10 @@ export const ShoppingEditorScreen = ({
   const editor = useEditor({
     entity: 'shopping-items',
     existing,
-    initial: {
-      name: start.name ?? '',
-      quantity: numberText(start.quantity ?? 1),
-    },
-    toDraft: ({ name, quantity }) => {
+    initial: { quantity: numberText(start.quantity ?? 1) },
+    toDraft: ({ quantity }) => {
       const { value, error } = numberFrom(quantity);
-      return error
-        ? { errors: { quantity: error } }
-        : { ...draft, name, quantity: value };
+      return error ? { errors: { quantity: error } } : { quantity: value };
     },
     save: useItemSave('shopping-items', found),
   });

@@ -7,7 +7,7 @@ import { styles } from './styles';
 
 export type FieldProps = { label?: string; hint?: string; error?: string };
 
-/** What `useEditor().field(name)` gives a control. */
+/** What `useForm().field(name)` gives a control. */
 export type ControlProps<Value> = FieldProps & {
   label: string;
   value: Value;

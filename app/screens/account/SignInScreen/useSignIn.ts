@@ -8,20 +8,20 @@ import {
   readServerAddress,
   type ServerAddress,
 } from '@domain/accounts/serverAddress';
+import { problemsOf } from '@domain/entities/problems';
 import type { Platform as Vendor, SignInOptions } from '@domain/sync/wire';
+import { codeOf, failureText } from '@hooks/failures';
+import { type Errors, errorsOf, type Form, useForm } from '@hooks/useForm';
 import { useSession } from '@hooks/useSession';
 import { useSignInOptions } from '@hooks/useSignInOptions';
 import { buildConfig } from '@libs/buildConfig';
-import { platformSignIn } from '@libs/platformSignIn';
 import { logError } from '@libs/log';
+import { platformSignIn } from '@libs/platformSignIn';
 
-import { codeOf, failureText } from '../failures';
-import { type Errors, errorsOf, useAccountForm } from '../useAccountForm';
-
-type Name = 'server' | 'displayName' | 'email' | 'password';
+type Values = Record<'server' | 'displayName' | 'email' | 'password', string>;
 
 type SignIn = {
-  form: ReturnType<typeof useAccountForm<Name>>;
+  form: Form<Values>;
   /** A browser talks to the server that the page came from. */
   asksForServer: boolean;
   /** Call when the address has been typed, so that no half-typed one is asked. */
@@ -32,7 +32,7 @@ type SignIn = {
   continueWith: (vendor: Vendor) => Promise<void>;
 };
 
-const FIELD_OF_CODE: Record<string, Name> = {
+const FIELD_OF_CODE: Record<string, keyof Values> = {
   wrongPassword: 'password',
   emailTaken: 'email',
 };
@@ -41,7 +41,7 @@ export const useSignIn = (): SignIn => {
   const { t } = useTranslation();
   const session = useSession();
   const asksForServer = Platform.OS !== 'web';
-  const form = useAccountForm<Name>({
+  const form = useForm<Values>({
     server: session.server ?? buildConfig.defaultServer,
     displayName: '',
     email: session.email,
@@ -54,7 +54,7 @@ export const useSignIn = (): SignIn => {
   const [server, setServer] = useState(typedServer);
   const options = useSignInOptions(server);
 
-  const addressErrors = (): Errors<Name> =>
+  const addressErrors = (): Errors<Values> =>
     address.ok ? {} : { server: t(`account.errors.${address.code}`) };
 
   const submit = (isNew: boolean): Promise<void> =>
@@ -62,12 +62,15 @@ export const useSignIn = (): SignIn => {
       const schema = isNew ? registrationSchema : loginSchema;
       const { data, error } = schema.safeParse(form.values);
       if (!data || !address.ok) {
-        return { ...errorsOf(error), ...addressErrors() };
+        return {
+          ...errorsOf(error ? problemsOf(error) : []),
+          ...addressErrors(),
+        };
       }
       setServer(address.url);
       const path = isNew ? '/auth/register' : '/auth/login';
       return session.signIn(address.url, path, data).catch(failure => ({
-        [FIELD_OF_CODE[codeOf(failure) ?? ''] ?? 'form']: failureText(failure),
+        [FIELD_OF_CODE[codeOf(failure) ?? ''] ?? 'root']: failureText(failure),
       }));
     });
 
@@ -81,7 +84,7 @@ export const useSignIn = (): SignIn => {
         return 'failed' as const;
       });
       if (identity === 'failed') {
-        return { form: t('account.errors.platform') };
+        return { root: t('account.errors.platform') };
       }
       return identity
         ? session.signIn(address.url, '/auth/platform', {

@@ -73,6 +73,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       ),
   });
   const { values, set } = editor;
+  const [firstNote] = useState(values.note);
   const linked = eventOf(ledger, values.link);
   const offered = [
     ...new Set([
@@ -176,9 +177,9 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         {...editor.field('note')}
         label={t('costs.note')}
         placeholder={t('costs.notePlaceholder')}
-        multiline={initial.note.includes('\n') || initial.note.length > 60}
+        multiline={firstNote.includes('\n') || firstNote.length > 60}
         suggestions={
-          values.note === initial.note
+          values.note === firstNote
             ? []
             : notesLike(ledger.costs, values.note, 5)
         }

@@ -1,36 +1,32 @@
 import { amountFrom, amountText, numberFrom, numberText } from '@components';
 import { periodOf } from '@domain/costs/prorate';
 import { lastCurrencyOf } from '@domain/costs/suggest';
-import type { Day, DayRange } from '@domain/dates/days';
+import type { DayRange } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { Cost, Split } from '@domain/entities/cost';
 import type { Ledger } from '@domain/ledger/table';
 import type { Viewer } from '@domain/ledger/viewer';
+import type { EditorValues } from '@hooks/useEditor';
 
 import type { Link } from '../../links/links';
 
 export type PercentRow = { userId: string | null; percent: string };
 
-export type CostValues = {
+type OwnValues = Pick<Cost, 'currency' | 'date' | 'category' | 'payerId'> & {
   amount: string;
-  currency: string;
-  date: Day;
-  category: string;
-  note: string;
-  payerId: string;
   link: Link;
   percents: PercentRow[];
   period: DayRange | null;
-  imagePath: string | null;
-  source: Cost['source'];
 };
+
+export type CostValues = EditorValues<'costs', OwnValues>;
 
 export const valuesOf = (
   ledger: Ledger,
   viewer: Viewer,
   cost: Partial<Draft<'costs'>>,
   likeliestCategory: string,
-): CostValues => {
+): OwnValues => {
   const currency =
     cost.currency ??
     lastCurrencyOf(ledger.costs, cost.eventId) ??
@@ -41,7 +37,6 @@ export const valuesOf = (
     currency,
     date: cost.date ?? viewer.today,
     category: cost.category ?? likeliestCategory,
-    note: cost.note ?? '',
     payerId: cost.payerId ?? viewer.userId,
     link: { eventId: cost.eventId ?? null, projectId: cost.projectId ?? null },
     percents: splits
@@ -51,8 +46,6 @@ export const valuesOf = (
         percent: numberText(row.percent),
       })),
     period: periodOf({ splits }),
-    imagePath: cost.imagePath ?? null,
-    source: cost.source ?? 'manual',
   };
 };
 
@@ -92,12 +85,11 @@ export const draftOf = ({
   percents,
   period,
   note,
-  ...rest
+  currency,
 }: CostValues): Partial<Draft<'costs'>> | { errors: { amount: string } } => {
-  const amount = amountFrom(typed, rest.currency);
+  const amount = amountFrom(typed, currency);
   return amount.error === undefined
     ? {
-        ...rest,
         ...link,
         amount: amount.value,
         note: note.trim(),

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -40,13 +40,10 @@ export const EventEditorScreen = ({
   const goalEffectOf = useGoalEffect();
   const savedFor = useSavedFor();
   const event = findRecord(ledger.events, params?.id);
-  const [initial] = useState(() =>
-    valuesOf({ ...event, ...params?.draft }, now(), partnerId),
-  );
   const editor = useEditor({
     entity: 'events',
     existing: event,
-    initial,
+    initial: valuesOf({ ...event, ...params?.draft }, now(), partnerId),
     toDraft: draftOf,
     onSaved: saved => {
       const notice = !event && (goalEffectOf(saved) ?? savedFor(saved.startAt));

@@ -3,6 +3,7 @@ import type { Draft } from '@domain/entities';
 import type { LifeEvent } from '@domain/entities/event';
 import { splitTags } from '@domain/events/suggest';
 import { distinctLabels } from '@domain/fold';
+import type { EditorValues } from '@hooks/useEditor';
 
 const MINUTE = 60_000;
 const USUAL_LENGTH = 120 * MINUTE;
@@ -12,17 +13,10 @@ export type Tags = { chosen: string[]; typed: string };
 
 type EventValues = Pick<
   LifeEvent,
-  | 'title'
-  | 'kind'
-  | 'startAt'
-  | 'endAt'
-  | 'place'
-  | 'rating'
-  | 'dimensions'
-  | 'projectId'
-  | 'sharedWith'
+  'kind' | 'startAt' | 'endAt' | 'sharedWith'
 > & { tags: Tags };
 
+/** What the form starts differently from the record, or keeps in its own way. */
 export const valuesOf = (
   event: Partial<Draft<'events'>>,
   now: number,
@@ -32,15 +26,10 @@ export const valuesOf = (
   const usualEnd = localDateTime(Date.parse(startAt) + USUAL_LENGTH);
   const endOfDay = `${startAt.slice(0, 11)}23:59:00${usualEnd.slice(19)}`;
   return {
-    title: event.title ?? '',
     kind: event.kind ?? 'date',
     startAt,
     endAt: event.endAt ?? (usualEnd < endOfDay ? usualEnd : endOfDay),
-    place: event.place ?? '',
-    rating: event.rating ?? null,
     tags: { chosen: event.tags ?? [], typed: '' },
-    dimensions: event.dimensions ?? [],
-    projectId: event.projectId ?? null,
     // A reopened edit may name a former partner.
     sharedWith: event.sharedWith?.filter(id => id === partnerId) ?? [],
   };
@@ -67,8 +56,9 @@ export const movedStart = (
 export const allTags = ({ chosen, typed }: Tags): string[] =>
   distinctLabels([...chosen, ...splitTags(typed)]);
 
-export const draftOf = (values: EventValues): Partial<Draft<'events'>> => ({
-  ...values,
+export const draftOf = (
+  values: EditorValues<'events', EventValues>,
+): Partial<Draft<'events'>> => ({
   place: values.place.trim(),
   tags: allTags(values.tags),
   dimensions: values.dimensions

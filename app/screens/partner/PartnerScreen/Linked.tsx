@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Text, useFeedback } from '@components';
 import { type Loss, unlinkEffect } from '@domain/sharing/unlink';
 import { useApi } from '@hooks/useApi';
+import { useForm } from '@hooks/useForm';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 
 import { NotificationBanner } from '../../tasks/NotificationBanner';
-import { usePartnerCall } from './usePartnerCall';
+import { linkFailureText } from './linkFailureText';
 
 export const Linked = (): ReactNode => {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export const Linked = (): ReactNode => {
   const ledger = useLedger();
   const { me, partnerId, nameOf } = usePeople();
   const { confirm } = useFeedback();
-  const { run, isBusy, error } = usePartnerCall();
+  const { attempt, isBusy, error } = useForm({});
   const name = nameOf(partnerId);
 
   const describe = (loss: Loss): string =>
@@ -25,6 +26,13 @@ export const Linked = (): ReactNode => {
       .filter(kind => loss[kind] > 0)
       .map(kind => t(`partner.lost.${kind}`, { count: loss[kind] }))
       .join(t('partner.comma'));
+
+  const unlink = async (): Promise<void> => {
+    // Waiting edits go first, while they may still name the partner.
+    await api.syncNow();
+    await api.call('DELETE', '/partner');
+    await api.syncNow();
+  };
 
   const handleUnlink = async (): Promise<void> => {
     const { mine, theirs, unsettled } = unlinkEffect(ledger, me);
@@ -45,12 +53,9 @@ export const Linked = (): ReactNode => {
       danger: true,
     });
     if (isSure) {
-      await run(async () => {
-        // Waiting edits go first, while they may still name the partner.
-        await api.syncNow();
-        await api.call('DELETE', '/partner');
-        await api.syncNow();
-      });
+      await attempt(() =>
+        unlink().catch(failure => ({ root: linkFailureText(failure) })),
+      );
     }
   };
 

@@ -7,19 +7,19 @@ import { format } from '@config/format';
 import { localDateTime, timeOf } from '@domain/dates/days';
 import type { Invite } from '@domain/sync/wire';
 import { useApi } from '@hooks/useApi';
+import { useForm } from '@hooks/useForm';
 import { logUnlessOffline } from '@services/api/errors';
 
-import { usePartnerCall } from './usePartnerCall';
+import { linkFailureText } from './linkFailureText';
 
 const WATCH_MS = 3_000;
 
 export const Linking = (): ReactNode => {
   const { t } = useTranslation();
   const api = useApi();
-  const inviting = usePartnerCall();
-  const joining = usePartnerCall();
+  const inviting = useForm({});
+  const joining = useForm({ code: '' });
   const [invite, setInvite] = useState<Invite>();
-  const [code, setCode] = useState('');
 
   // While a code is on show, the link appears here soon after the other person enters it.
   useEffect(() => {
@@ -30,15 +30,19 @@ export const Linking = (): ReactNode => {
   }, [api, invite]);
 
   const handleInvite = (): Promise<void> =>
-    inviting.run(async () =>
-      setInvite(await api.call<Invite>('POST', '/partner/invites')),
+    inviting.attempt(() =>
+      api
+        .call<Invite>('POST', '/partner/invites')
+        .then(setInvite, failure => ({ root: linkFailureText(failure) })),
     );
 
   const handleJoin = (): Promise<void> =>
-    joining.run(async () => {
-      await api.call('POST', '/partner', { code });
-      await api.syncNow();
-    });
+    joining.attempt(values =>
+      api
+        .call('POST', '/partner', values)
+        .then(() => api.syncNow())
+        .catch(failure => ({ code: linkFailureText(failure) })),
+    );
 
   const expiry = invite && localDateTime(new Date(invite.expiresAt));
 
@@ -75,9 +79,7 @@ export const Linking = (): ReactNode => {
           label={t('partner.code')}
           autoCapitalize="characters"
           autoCorrect={false}
-          value={code}
-          error={joining.error}
-          onChange={setCode}
+          {...joining.field('code')}
           onSubmitEditing={handleJoin}
         />
         <Button

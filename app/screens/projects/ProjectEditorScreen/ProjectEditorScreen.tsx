@@ -28,16 +28,11 @@ export const ProjectEditorScreen = ({
 }: ScreenProps<'ProjectEditor'>): ReactNode => {
   const { t } = useTranslation();
   const project = findRecord(useLedger().projects, params?.id);
-  const {
-    name = '',
-    color = PROJECT_COLORS.orange,
-    archived = false,
-  } = { ...project, ...params?.draft };
+  const { color = PROJECT_COLORS.orange } = { ...project, ...params?.draft };
   const editor = useEditor({
     entity: 'projects',
     existing: project,
-    initial: { name, color, archived },
-    toDraft: values => values,
+    initial: { color },
   });
 
   return (

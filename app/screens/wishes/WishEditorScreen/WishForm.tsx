@@ -37,8 +37,6 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
     entity: 'wishes',
     existing: wish,
     initial: {
-      title: given.title ?? '',
-      note: given.note ?? '',
       estCost: amountText(given.estCost, currency),
       currency,
       /** Null leaves the phase alone, since the partner may decide while this is open. */
@@ -54,8 +52,8 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
         return { errors: { estCost: estimate.error } };
       }
       return {
-        ...(phase && (wish ? moveWish(me, wish, phase) : { phase })),
-        ...values,
+        phase: phase ?? wish?.phase,
+        ...(phase && wish && moveWish(me, wish, phase)),
         estCost: estimate?.value ?? null,
         sourceRef: refOfLink(values.sourceRef),
         destRef: refOfLink(values.destRef),

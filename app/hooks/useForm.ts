@@ -1,0 +1,105 @@
+import { useRef, useState } from 'react';
+
+import {
+  type FieldValues,
+  useForm as useHookForm,
+  useWatch,
+} from 'react-hook-form';
+
+import type { Problem } from '@domain/entities/problems';
+
+import { failureText } from './failures';
+import { refusalText } from './useRecordActions';
+
+/** Sentences by field; `root` holds one that belongs to no field. */
+export type Errors<Values> = Partial<Record<keyof Values | 'root', string>>;
+
+export type Form<Values> = {
+  values: Values;
+  /** Spread on a form control. */
+  field: <Name extends keyof Values>(
+    name: Name,
+  ) => {
+    value: Values[Name];
+    onChange: (value: Values[Name]) => void;
+    error?: string;
+  };
+  set: (patch: Partial<Values>) => void;
+  isEdited: boolean;
+  /** Runs one action at a time, and shows the errors that it returns or throws. */
+  attempt: (
+    action: (values: Values) => Promise<Errors<Values> | void>,
+  ) => Promise<void>;
+  attempts: number;
+  isBusy: boolean;
+  /** A refusal that belongs to no field on the page. */
+  error?: string;
+  clearErrors: () => void;
+};
+
+/** The first problem of each field. `shownAt` names a field by the last or first name in a problem's path. */
+export const errorsOf = (
+  problems: readonly Problem[],
+  shownAt: Record<string, PropertyKey> = {},
+): Errors<FieldValues> =>
+  Object.fromEntries(
+    [...problems].reverse().map(problem => {
+      const path = problem.field.split('.');
+      return [
+        shownAt[path[path.length - 1]] ?? shownAt[path[0]] ?? path[0],
+        refusalText({ ok: false, problems: [problem] }),
+      ];
+    }),
+  );
+
+/** The state of every form. `initial` is read once. */
+export const useForm = <Values extends object>(
+  initial: Values,
+): Form<Values> => {
+  const form = useHookForm<FieldValues>({ defaultValues: initial });
+  const { errors, isDirty, isSubmitting, submitCount } = form.formState;
+  const values = useWatch({ control: form.control }) as Values;
+  const [shown] = useState(() => new Set<PropertyKey>());
+  const isRunning = useRef(false);
+
+  const set: Form<Values>['set'] = patch => {
+    form.setValues(patch, { shouldDirty: true });
+    form.clearErrors([...Object.keys(patch), 'root']);
+  };
+
+  return {
+    values,
+    set,
+    field: name => {
+      shown.add(name);
+      return {
+        value: values[name],
+        onChange: value => set({ [name]: value } as object),
+        error: errors[name as string]?.message as string | undefined,
+      };
+    },
+    isEdited: isDirty,
+    attempt: async action => {
+      if (isRunning.current) {
+        return;
+      }
+      isRunning.current = true;
+      form.clearErrors();
+      await form.handleSubmit(async typed => {
+        const found = await action(typed as Values).catch(failure => ({
+          root: failureText(failure),
+        }));
+        for (const [name, message] of Object.entries(found ?? {})) {
+          if (message) {
+            form.setError(shown.has(name) ? name : 'root', { message });
+          }
+        }
+      })();
+      isRunning.current = false;
+    },
+    attempts: submitCount,
+    isBusy: isSubmitting,
+    error: errors.root?.message,
+    clearErrors: () => form.clearErrors(),
+  };
+};
