@@ -11,7 +11,7 @@ import {
   type Period,
   rangeOf,
 } from '@domain/reports/period';
-import type { Total } from '@domain/reports/spending';
+import { hasMoney, type Total } from '@domain/money/total';
 import type { TaskRates } from '@domain/reports/tasks';
 
 import { periodName } from './charts';
@@ -47,7 +47,7 @@ export const amountText = (
   amount: number,
   { currency, approximate }: Pick<Total, 'currency' | 'approximate'>,
 ): string =>
-  `${approximate && amount > 0 ? '≈\u00a0' : ''}${format.money(amount, currency)}`;
+  `${approximate && amount !== 0 ? '≈\u00a0' : ''}${format.money(amount, currency)}`;
 
 /** `and €340`, or nothing. */
 export const leftOutText = ({ leftOut }: Total): string =>
@@ -57,7 +57,7 @@ export const leftOutText = ({ leftOut }: Total): string =>
 
 /** `¥8,000 and €340`, or nothing where nothing was paid. */
 export const totalText = (total: Total): string =>
-  total.amount > 0 || total.leftOut.length > 0 ? format.total(total) : '';
+  hasMoney(total) ? format.total(total) : '';
 
 /** Not a rise from zero, nor a change that would read 0%. */
 export const isPercent = (ratio: number | null): ratio is number =>

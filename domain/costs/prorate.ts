@@ -8,7 +8,7 @@ import {
   overlap,
 } from '../dates/days';
 import type { Cost } from '../entities/cost';
-import { shareOut } from '../money/shareOut';
+import { roundHalfUp, shareOut } from '../money/shareOut';
 
 /** What falls on one month's days of a period. */
 export type MonthPart = { month: Month; days: DayRange; amount: number };
@@ -40,7 +40,7 @@ export const partWithin = (part: MonthPart, range: DayRange): number => {
     return 0;
   }
   const after = (count: number): number =>
-    Math.round((part.amount * count) / lengthOf(part.days));
+    roundHalfUp((part.amount * count) / lengthOf(part.days));
   return (
     after(daysBetween(part.days.from, days.to) + 1) -
     after(daysBetween(part.days.from, days.from))

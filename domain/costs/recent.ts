@@ -1,6 +1,13 @@
-import type { Month } from '../dates/days';
+import { sum } from 'simple-statistics';
+
 import type { Cost } from '../entities/cost';
-import { type Ledger, remember, type Shelf, shelvesOf } from '../ledger/table';
+import {
+  type Ledger,
+  monthsWithRecords,
+  type Selection,
+  summarize,
+} from '../ledger/table';
+import { ALL_TIME } from '../reports/period';
 
 type Costs = Ledger['costs'];
 
@@ -15,37 +22,25 @@ export const newestFirst = (a: Cost, b: Cost): number => {
   return isTimed(b) - isTimed(a) || (a.id < b.id ? 1 : -1);
 };
 
-/** Each month's shelves, newest month first. */
-export const costMonths = remember(
-  (costs: Costs): ReadonlyMap<Month, readonly Shelf<Cost>[]> => {
-    const months = new Map<Month, Shelf<Cost>[]>();
-    for (const { month, shelf } of [...shelvesOf(costs)].reverse()) {
-      months.set(month, [...(months.get(month) ?? []), shelf]);
-    }
-    return months;
-  },
-);
+const countsOf = summarize((costs: readonly Cost[]) => costs.length);
 
-/** The newest whole months' shelves that hold `count` costs between them. */
-export const recentShelves = (costs: Costs, count: number): Shelf<Cost>[] => {
-  const recent: Shelf<Cost>[] = [];
-  let held = 0;
-  for (const shelves of costMonths(costs).values()) {
-    if (held >= count) {
-      break;
-    }
-    recent.push(...shelves);
-    held += shelves.reduce((sum, shelf) => sum + shelf.rows.length, 0);
+/** Selects the newest whole months that hold `count` costs between them. */
+export const recentMonths = (costs: Costs, count: number): Selection => {
+  const months = monthsWithRecords(costs);
+  let first = months.length;
+  for (let held = 0; held < count && first > 0;) {
+    first -= 1;
+    held += sum(countsOf(costs, { month: months[first] }));
   }
-  return recent;
+  return { range: { ...ALL_TIME, from: `${months[first]}-01` } };
 };
 
-const sorted = remember((shelf: Shelf<Cost>) =>
-  [...shelf.rows].sort(newestFirst),
+const sorted = summarize((costs: readonly Cost[]) =>
+  [...costs].sort(newestFirst),
 );
 
 export const latestCosts = (costs: Costs, count: number): Cost[] =>
-  recentShelves(costs, count)
-    .flatMap(shelf => sorted(shelf).slice(0, count))
+  sorted(costs, recentMonths(costs, count))
+    .flatMap(newest => newest.slice(0, count))
     .sort(newestFirst)
     .slice(0, count);

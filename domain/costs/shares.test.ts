@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { addDays } from '../dates/days';
 import { checkRecord } from '../entities';
 import { aRecord, ME, PARTNER, percentRow, periodRow } from '../testing';
+import { shareOut } from '../money/shareOut';
 import { monthParts, partWithin } from './prorate';
 import { owedBy, sharesOf } from './shares';
 
@@ -104,4 +105,11 @@ it.each([
   expect(
     checkRecord('costs', { ...aRecord('costs'), ...fields }).problems[0].code,
   ).toBe(code);
+});
+
+it('shares and spreads a negative amount as the opposite of its positive', () => {
+  expect(shareOut(-1001, [1, 1])).toEqual([-501, -500]);
+  const days = { from: '2027-03-01', to: '2027-03-02' };
+  const first = { from: days.from, to: days.from };
+  expect(partWithin({ month: '2027-03', days, amount: -5 }, first)).toBe(-3);
 });

@@ -8,6 +8,10 @@ export type Share = { userId: string | null; amount: number };
 type Shared = Pick<Cost, 'amount' | 'ownerId' | 'splits'>;
 type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
 
+/** What a cost counts for in its own currency. Totals, shares and settlement all start here. */
+export const countedAmount = (cost: Pick<Cost, 'amount'>): number =>
+  cost.amount;
+
 /** By percent rows; else equally on a shared event, its owner first; else all the cost's owner's. */
 export const sharesOf = (cost: Shared, event: Party | undefined): Share[] => {
   const rows = cost.splits.filter(row => row.mode === 'percent');
@@ -20,7 +24,7 @@ export const sharesOf = (cost: Shared, event: Party | undefined): Share[] => {
   const weights = people.map((_, index) =>
     rows.length > 0 ? basisPoints(rows[index].percent ?? 0) : 1,
   );
-  return shareOut(cost.amount, weights).map((amount, index) => ({
+  return shareOut(countedAmount(cost), weights).map((amount, index) => ({
     userId: people[index],
     amount,
   }));
@@ -33,7 +37,7 @@ export const owedBy = (
   event: Party | undefined,
 ): number => {
   if (cost.splits.length === 0 && !event) {
-    return cost.ownerId === userId ? cost.amount : 0;
+    return cost.ownerId === userId ? countedAmount(cost) : 0;
   }
   return sharesOf(cost, event).reduce(
     (sum, share) => (share.userId === userId ? sum + share.amount : sum),

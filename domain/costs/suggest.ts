@@ -2,11 +2,11 @@ import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
 import { eventsUnderWay } from '../events/list';
 import { costsByEvent, eventOf } from '../ledger/links';
-import { type Ledger, remember, type Shelf } from '../ledger/table';
+import { type Ledger, recordsIn, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { foldLabel } from '../fold';
 import { categoryKey } from './categories';
-import { newestFirst, recentShelves } from './recent';
+import { newestFirst, recentMonths } from './recent';
 
 /** How many of the latest costs the habits are read from, so that a long ledger is no slower. */
 const CATEGORY_SAMPLE = 300;
@@ -20,22 +20,23 @@ export const rankCategories = (
   const uses = new Map(
     known.map(name => [categoryKey(name), { name, count: 0 }]),
   );
-  for (const shelf of recentShelves(costs, CATEGORY_SAMPLE)) {
-    for (const { category } of shelf.rows) {
-      const key = categoryKey(category);
-      const use = uses.get(key) ?? { name: category.trim(), count: 0 };
-      uses.set(key, use);
-      use.count += 1;
-    }
+  for (const { category } of recordsIn(
+    costs,
+    recentMonths(costs, CATEGORY_SAMPLE),
+  ).reverse()) {
+    const key = categoryKey(category);
+    const use = uses.get(key) ?? { name: category.trim(), count: 0 };
+    uses.set(key, use);
+    use.count += 1;
   }
   return [...uses.values()]
     .sort((a, b) => b.count - a.count)
     .map(use => use.name);
 };
 
-const byNote = remember((shelf: Shelf<Cost>) => {
+const byNote = summarize((costs: readonly Cost[]) => {
   const latest = new Map<string, Cost>();
-  for (const cost of shelf.rows) {
+  for (const cost of costs) {
     const key = foldLabel(cost.note);
     const other = latest.get(key);
     if (key && (!other || newestFirst(cost, other) < 0)) {
@@ -50,12 +51,12 @@ export const categoryOfNote = (
   costs: Ledger['costs'],
   note: string,
 ): string | undefined => {
-  const shelves = recentShelves(costs, NOTE_SAMPLE);
+  const recent = byNote(costs, recentMonths(costs, NOTE_SAMPLE));
   const words = foldLabel(note).split(' ');
   for (let count = words.length; count > 0; count -= 1) {
     const key = words.slice(0, count).join(' ');
-    const [latest] = shelves
-      .flatMap(shelf => byNote(shelf).get(key) ?? [])
+    const [latest] = recent
+      .flatMap(notes => notes.get(key) ?? [])
       .sort(newestFirst);
     if (latest) {
       return latest.category;
@@ -72,8 +73,9 @@ export const notesLike = (
 ): string[] => {
   const start = foldLabel(typed);
   const notes = new Map<string, string>();
-  for (const shelf of start ? recentShelves(costs, NOTE_SAMPLE) : []) {
-    for (const [key, { note }] of byNote(shelf)) {
+  const recent = start ? byNote(costs, recentMonths(costs, NOTE_SAMPLE)) : [];
+  for (const latest of recent.reverse()) {
+    for (const [key, { note }] of latest) {
       if (
         key !== start &&
         key.startsWith(start) &&

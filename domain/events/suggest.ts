@@ -1,5 +1,6 @@
 import { type Ledger, remember } from '../ledger/table';
 import { foldLabel, foldSearch } from '../fold';
+import { groupBy } from '../group';
 import { latestEvents } from './list';
 
 const SHOWN = 8;
@@ -30,17 +31,13 @@ export type Vocabulary = {
 export const vocabularyOf = remember((table: Ledger['events']): Vocabulary => {
   const events = latestEvents(table);
   const dimensions = events.flatMap(event => event.dimensions);
-  const values = new Map<string, string[]>();
-  for (const { key, value } of dimensions) {
-    if (!values.get(foldLabel(key))?.push(value)) {
-      values.set(foldLabel(key), [value]);
-    }
-  }
+  const byKey = groupBy(dimensions, ({ key }) => foldLabel(key));
   return {
     tags: byUse(events.flatMap(event => event.tags)),
     places: byUse(events.map(event => event.place)),
     keys: byUse(dimensions.map(({ key }) => key)),
-    valuesOf: key => byUse(values.get(foldLabel(key)) ?? []),
+    valuesOf: key =>
+      byUse(byKey.get(foldLabel(key))?.map(({ value }) => value) ?? []),
   };
 });
 

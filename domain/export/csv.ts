@@ -7,6 +7,7 @@ import {
   ENTITIES,
   type Entity,
 } from '../entities';
+import { countedAmount } from '../costs/shares';
 import type { Cost } from '../entities/cost';
 import type { Task } from '../entities/task';
 import { isLocked } from '../ledger/links';
@@ -50,7 +51,7 @@ const columnsOf = (entity: Entity): string[] => {
 
 const derivedFields = (ledger: Ledger, cost: Cost): object => ({
   locked: isLocked(ledger, cost),
-  amountDecimal: toDecimal(cost.amount, cost.currency),
+  amountDecimal: toDecimal(countedAmount(cost), cost.currency),
 });
 
 const cellOf = (ledger: Ledger, column: string, value: unknown): unknown => {

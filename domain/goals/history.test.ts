@@ -278,7 +278,7 @@ describe('on a generated life', () => {
             from: day,
             to: day,
           });
-          const { rows } = recordsOf(
+          const { records: rows } = recordsOf(
             ledger,
             viewer,
             periodQuery(goal, viewer, one),

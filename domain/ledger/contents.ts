@@ -1,4 +1,3 @@
-import { filterCosts } from '../costs/list';
 import { newestFirst } from '../costs/recent';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
@@ -25,12 +24,7 @@ export const contentsOf = (ledger: Ledger, { type, id }: Ref): Contents => {
     (isEvent ? record.eventId : projectOf(ledger, record)?.id) === id;
   const costs = isEvent
     ? [...(costsByEvent(ledger.costs).get(id) ?? [])]
-    : filterCosts(ledger, {
-        month: null,
-        category: null,
-        eventId: null,
-        projectId: id,
-      });
+    : allRecords(ledger.costs).filter(isLinked);
   return {
     events: isEvent ? [] : latestEvents(ledger.events).filter(isLinked),
     costs: costs.sort(newestFirst),

@@ -1,6 +1,7 @@
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Project } from '../entities/project';
+import { groupBy } from '../group';
 import { type Ledger, recordsIn, remember, recordsById } from './table';
 
 export type Linked = { eventId?: string | null; projectId: string | null };
@@ -26,17 +27,11 @@ export const projectOf = (
 
 /** Each event's costs, by the event's id. */
 export const costsByEvent = remember(
-  (costs: Ledger['costs']): ReadonlyMap<string, readonly Cost[]> => {
-    const groups = new Map<string, Cost[]>();
-    for (const cost of recordsIn(costs, { kinds: ['event', 'spread'] })) {
-      if (cost.eventId) {
-        const group = groups.get(cost.eventId) ?? [];
-        groups.set(cost.eventId, group);
-        group.push(cost);
-      }
-    }
-    return groups;
-  },
+  (costs: Ledger['costs']): ReadonlyMap<string, readonly Cost[]> =>
+    groupBy(
+      recordsIn(costs, { kinds: ['event', 'spread'] }),
+      cost => cost.eventId,
+    ),
 );
 
 export const isLocked = (ledger: Pick<Ledger, 'events'>, cost: Cost): boolean =>

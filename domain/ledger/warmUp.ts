@@ -1,6 +1,6 @@
-import { pagesOf } from '../reports/lines';
-import { notesOn } from '../timeline/filter';
-import { type Ledger, shelvesOf, type Table } from './table';
+import { linesByMonth } from '../reports/lines';
+import { notesOf } from '../timeline/filter';
+import { type Ledger, monthsWithRecords, shelvesOf, type Table } from './table';
 import type { Viewer } from './viewer';
 
 /**
@@ -11,7 +11,6 @@ export const warmUpSteps = (
   ledger: Ledger,
   viewer: Viewer,
 ): (() => unknown)[] => {
-  const lens = { ...viewer, onDate: false };
   const tables: Table<unknown>[] = Object.values(ledger);
   return [
     ...tables.flatMap(shelvesOf).map(
@@ -19,9 +18,12 @@ export const warmUpSteps = (
         () =>
           shelf.rows,
     ),
-    ...shelvesOf(ledger.costs).flatMap(entry => [
-      () => pagesOf(ledger, entry, lens),
-      () => notesOn(entry.shelf),
+    ...monthsWithRecords(ledger.costs).flatMap(month => [
+      () => linesByMonth(ledger, viewer, { month }),
+      () =>
+        linesByMonth(ledger, { ...viewer, onDate: true }, { month }).map(
+          ({ costs }) => notesOf(costs),
+        ),
     ]),
   ];
 };

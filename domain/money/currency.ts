@@ -17,12 +17,3 @@ export const toDecimal = (amount: number, currency: string): string => {
   const digits = digitsOf(currency);
   return (amount / 10 ** digits).toFixed(digits);
 };
-
-/** One sum for each currency, in the order in which they first appear. */
-export const sumByCurrency = (parts: readonly Money[]): Money[] => {
-  const sums = new Map<string, number>();
-  for (const { amount, currency } of parts) {
-    sums.set(currency, (sums.get(currency) ?? 0) + amount);
-  }
-  return [...sums].map(([currency, amount]) => ({ amount, currency }));
-};

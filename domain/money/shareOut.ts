@@ -1,11 +1,19 @@
+/** Rounds a half away from zero, so that an amount and its opposite cancel out. */
+export const roundHalfUp = (value: number): number =>
+  value < 0 ? 0 - Math.round(-value) : Math.round(value);
+
 /**
  * Shares out an amount by whole-number weights: each part is rounded half up and
- * never more than what is left, and the last part takes the rest.
+ * never more than what is left, and the last part takes the rest. A negative amount has
+ * the parts of its opposite, negated.
  */
 export const shareOut = (
   amount: number,
   weights: readonly number[],
 ): number[] => {
+  if (amount < 0) {
+    return shareOut(-amount, weights).map(part => 0 - part);
+  }
   const total = weights.reduce((sum, weight) => sum + weight, 0);
   let left = amount;
   return weights.map((weight, index) => {

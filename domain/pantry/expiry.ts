@@ -1,6 +1,7 @@
-import { addDays, type Day, daysBetween, monthOf } from '../dates/days';
+import { addDays, type Day, daysBetween } from '../dates/days';
 import type { ExpiryItem } from '../entities/pantry';
-import { type Ledger, recordsIn, remember, shelvesOf } from '../ledger/table';
+import { type Ledger, recordsIn, remember } from '../ledger/table';
+import { ALL_TIME } from '../reports/period';
 
 const SOON_DAYS = 3;
 
@@ -33,10 +34,8 @@ export const finishedItems = remember((items: Items): ExpiryItem[] =>
 
 /** Active items that expire within three days or already have, soonest first. */
 export const expiringSoon = (items: Items, today: Day): ExpiryItem[] => {
-  const lastMonth = monthOf(addDays(today, SOON_DAYS));
-  return shelvesOf(items)
-    .filter(({ kind, month }) => kind === 'open' && month <= lastMonth)
-    .flatMap(({ shelf }) => shelf.rows)
+  const range = { ...ALL_TIME, to: addDays(today, SOON_DAYS) };
+  return recordsIn(items, { range, kinds: ['open'] })
     .filter(item => urgencyOf(item.expiresOn, today) !== 'later')
     .sort(byDate);
 };

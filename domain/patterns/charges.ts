@@ -1,5 +1,6 @@
 import { categoryKey } from '../costs/categories';
 import { periodOf } from '../costs/prorate';
+import { countedAmount } from '../costs/shares';
 import {
   addDays,
   addMonths,
@@ -10,10 +11,11 @@ import {
 } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
-import { type Ledger, remember, type Shelf, shelvesOf } from '../ledger/table';
+import { groupBy } from '../group';
+import { type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { foldLabel } from '../fold';
-import type { Pattern } from './pattern';
+import type { Charge, Pattern } from './pattern';
 
 /** `slack` is the days that a payment may stray by; `least`, the payments needed. */
 const CADENCES = {
@@ -21,23 +23,7 @@ const CADENCES = {
   week: { days: 7, slack: 1, least: 6, perYear: 52 },
 };
 
-type Cadence = keyof typeof CADENCES;
-
-/** A cost that comes back on a schedule. */
-export type Charge = {
-  /** The same for as long as its currency, category and note are. */
-  key: string;
-  cadence: Cadence;
-  /** Oldest first. */
-  costs: readonly Cost[];
-  latest: Cost;
-  /** A bill whose amount differs each time. */
-  varies: boolean;
-  /** The price; the average when it varies. */
-  amount: number;
-  yearly: number;
-  dueOn: Day;
-};
+type Cadence = Charge['cadence'];
 
 const MOST_IN_A_MONTH = 6;
 const LEAST_IF_VARYING = 6;
@@ -45,24 +31,10 @@ const LEAST_IF_UNNAMED = 4;
 const DUE_LOOKBACK_MONTHS = 4;
 const OFFERED_DAYS = 10;
 
-const groupBy = (
-  costs: readonly Cost[],
-  keyOf: (cost: Cost) => string,
-): Map<string, Cost[]> => {
-  const groups = new Map<string, Cost[]>();
-  for (const cost of costs) {
-    const key = keyOf(cost);
-    if (!groups.get(key)?.push(cost)) {
-      groups.set(key, [cost]);
-    }
-  }
-  return groups;
-};
-
 /** Costs by owner, currency, category and note. Those with no note are also filed by amount. */
-const seriesOn = remember((shelf: Shelf<Cost>) => {
+const seriesOf = summarize((all: readonly Cost[]) => {
   const spellings = groupBy(
-    shelf.rows.filter(cost => !cost.eventId),
+    all.filter(cost => !cost.eventId && countedAmount(cost) > 0),
     cost => `${cost.ownerId}${cost.currency}${cost.category}\n${cost.note}`,
   );
   return [...spellings.values()].flatMap(costs => {
@@ -71,10 +43,10 @@ const seriesOn = remember((shelf: Shelf<Cost>) => {
     const byAmount = note.trim()
       ? []
       : groupBy(costs, cost => `${key}\n${cost.amount}`);
-    return [[key, costs] as const, ...byAmount].map(([name, rows]) => ({
+    return [[key, costs] as const, ...byAmount].map(([name, series]) => ({
       ownerId,
       key: name,
-      costs: rows,
+      costs: series,
     }));
   });
 });
@@ -153,18 +125,17 @@ export const chargesSince = (
 ): Charge[] => {
   // Null marks a series that is too frequent to be a charge.
   const series = new Map<string, Cost[] | null>();
-  for (const { month, kind, shelf } of shelvesOf(table)) {
-    if (kind === 'event' || month < monthOf(from) || month > monthOf(today)) {
-      continue;
-    }
-    for (const { ownerId, key, costs } of seriesOn(shelf)) {
-      const earlier = series.get(key);
-      if (ownerId === userId && earlier !== null) {
-        series.set(
-          key,
-          costs.length > MOST_IN_A_MONTH ? null : (earlier ?? []).concat(costs),
-        );
-      }
+  const found = seriesOf(table, {
+    range: { from, to: today },
+    kinds: ['', 'spread'],
+  });
+  for (const { ownerId, key, costs } of found.flat()) {
+    const earlier = series.get(key);
+    if (ownerId === userId && earlier !== null) {
+      series.set(
+        key,
+        costs.length > MOST_IN_A_MONTH ? null : (earlier ?? []).concat(costs),
+      );
     }
   }
   const charges: Charge[] = [];
@@ -219,7 +190,7 @@ export const chargePatterns = (charge: Charge, today: Day): Pattern[] => {
   ];
 };
 
-/** Charges of a fixed price that fell due lately and are not logged. Reads five months of shelves. */
+/** Charges of a fixed price that fell due lately and are not logged. Reads five months. */
 export const dueCharges = (
   table: Ledger['costs'],
   viewer: Viewer,

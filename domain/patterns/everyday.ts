@@ -54,6 +54,7 @@ export const everydayOf = (
   forEachCounted(ledger, viewer, { range, onDate: true }, (line, amount) => {
     const { cost, category, event } = line;
     if (
+      amount < 0 ||
       event?.kind === 'trip' ||
       repeating.has(cost) ||
       (cost.splits.length > 0 && periodOf(cost))

@@ -36,7 +36,7 @@ describe('on the demo', () => {
     }),
   );
   const { patterns } = findPatterns(ledger, viewer);
-  const rowsOf = pattern => recordsOf(ledger, viewer, pattern.query).rows;
+  const behind = pattern => recordsOf(ledger, viewer, pattern.query).records;
   const first = kind => patterns.find(pattern => pattern.kind === kind);
 
   it('finds every kind', () => {
@@ -53,14 +53,14 @@ describe('on the demo', () => {
 
   it('leads to the records that make up the evidence', () => {
     const weekday = first('weekday');
-    const spent = rowsOf(weekday).reduce((sum, row) => sum + row.amount, 0);
+    const spent = behind(weekday).reduce((sum, row) => sum + row.amount, 0);
     expect(Math.round(spent / weekday.weeks)).toBe(weekday.average);
-    expect(rowsOf(first('rating'))).toHaveLength(first('rating').count);
-    expect(rowsOf(first('routine'))).toHaveLength(first('routine').due);
-    expect(rowsOf(first('outlier'))).toMatchObject([
+    expect(behind(first('rating'))).toHaveLength(first('rating').count);
+    expect(behind(first('routine'))).toHaveLength(first('routine').due);
+    expect(behind(first('outlier'))).toMatchObject([
       { amount: first('outlier').amount },
     ]);
-    expect(rowsOf(first('charge'))).toHaveLength(
+    expect(behind(first('charge'))).toHaveLength(
       first('charge').charge.costs.length,
     );
   });

@@ -1,9 +1,25 @@
 import type { Day, Weekday } from '../dates/days';
+import type { Cost } from '../entities/cost';
 import type { Query } from '../reports/query';
-import type { Charge } from './charges';
 
 /** A tag, a place, or one value of a dimension. */
 export type Label = Pick<Query, 'tag' | 'place' | 'dimension'>;
+
+/** A cost that comes back on a schedule. */
+export type Charge = {
+  /** The same for as long as its currency, category and note are. */
+  key: string;
+  cadence: 'month' | 'week';
+  /** Oldest first. */
+  costs: readonly Cost[];
+  latest: Cost;
+  /** A bill whose amount differs each time. */
+  varies: boolean;
+  /** The price; the average when it varies. */
+  amount: number;
+  yearly: number;
+  dueOn: Day;
+};
 
 type Finding =
   | {

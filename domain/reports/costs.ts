@@ -1,9 +1,9 @@
 import { newestFirst } from '../costs/recent';
-import { addDays, type DayRange } from '../dates/days';
+import { addDays, type DayRange, monthOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Project } from '../entities/project';
 import { projectOf } from '../ledger/links';
-import type { Ledger } from '../ledger/table';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import {
   type Change,
@@ -14,13 +14,13 @@ import {
   rangeOf,
 } from './period';
 import type { Conditions, Counting } from './query';
+import { hasMoney, type Total } from '../money/total';
 import {
   type CostPart,
   costPartOf,
   forEachCost,
   type Spending,
   spendingOf,
-  type Total,
   totalsBy,
 } from './spending';
 
@@ -64,8 +64,10 @@ export const costSummary = (
   const compares =
     earlier &&
     before &&
-    (before.amount > 0 ||
-      Object.keys(ledger.costs).some(shelf => shelf < earlier.to));
+    (before.amount !== 0 ||
+      monthsWithRecords(ledger.costs).some(
+        month => month <= monthOf(earlier.to),
+      ));
   const amounts = new Map(spent.byCategory);
   before?.byCategory.forEach((_, category) =>
     amounts.set(category, amounts.get(category) ?? 0),
@@ -93,7 +95,7 @@ export const costSummary = (
 
 const ranked = <Key>(totals: Map<Key, Total>): [Key, Total][] =>
   [...totals]
-    .filter(([, total]) => total.amount > 0 || total.leftOut.length > 0)
+    .filter(([, total]) => hasMoney(total))
     .sort((a, b) => b[1].amount - a[1].amount);
 
 export const totalsByEvent = (

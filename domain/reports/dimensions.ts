@@ -6,6 +6,7 @@ import {
   monthOf,
 } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
+import { groupBy } from '../group';
 import { labelsOf } from './match';
 
 export type Measure = { value: number; unit: string };
@@ -22,7 +23,7 @@ export type Dimension = {
 export type MeasureSum = {
   unit: string;
   months: Set<Month>;
-  rows: { event: LifeEvent; value: number }[];
+  values: { event: LifeEvent; value: number }[];
 };
 
 const GROUPED = /^([-+]?[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?) ?(\D*)$/;
@@ -74,33 +75,28 @@ export const measureSums = (
   key: string,
 ): MeasureSum[] => {
   const measures = events.flatMap(event =>
-    labelsOf(event).dimensions.flatMap(row => {
-      const measure = row.key === key && measureOf(row.value);
+    labelsOf(event).dimensions.flatMap(dimension => {
+      const measure = dimension.key === key && measureOf(dimension.value);
       return measure ? [{ event, ...measure }] : [];
     }),
   );
   const units = [...new Set(measures.map(({ unit }) => unit).filter(Boolean))];
-  const sums = new Map<string, MeasureSum>();
-  for (const { event, value, ...measure } of measures) {
-    const unit = units.length === 1 ? units[0] : measure.unit;
-    const sum: MeasureSum = sums.get(unit) ?? {
+  return Array.from(
+    groupBy(measures, ({ unit }) => (units.length === 1 ? units[0] : unit)),
+    ([unit, values]) => ({
       unit,
-      months: new Set(),
-      rows: [],
-    };
-    sums.set(unit, sum);
-    sum.months.add(monthOf(event.startAt));
-    sum.rows.push({ event, value });
-  }
-  return [...sums.values()].sort((a, b) => b.rows.length - a.rows.length);
+      months: new Set(values.map(({ event }) => monthOf(event.startAt))),
+      values,
+    }),
+  ).sort((a, b) => b.values.length - a.values.length);
 };
 
 /** The sum for the events that start in a range, and their ids. */
 export const sumWithin = (
-  { unit, rows }: MeasureSum,
+  { unit, values }: MeasureSum,
   range: DayRange,
 ): Measure & { ids: string[] } => {
-  const within = rows.filter(({ event }) =>
+  const within = values.filter(({ event }) =>
     isWithin(dayOf(event.startAt), range),
   );
   return {

@@ -15,7 +15,8 @@ import { costedEvents, isCostKnown } from './events';
 import { typicalOf } from './pace';
 import { daysOf, ALL_TIME } from './period';
 import type { Counting } from './query';
-import { eventTotal, spendingOf, type Total } from './spending';
+import type { Total } from '../money/total';
+import { eventTotal, spendingOf } from './spending';
 
 const MOST_DAYS = 45;
 
@@ -61,7 +62,7 @@ export const slicesOf = (
   });
   const after = slice('after', { from: addDays(days.to, 1), to: ALL_TIME.to });
   return [before, ...during, after].filter(
-    part => part.amount > 0 || (part !== before && part !== after),
+    part => part.amount !== 0 || (part !== before && part !== after),
   );
 };
 

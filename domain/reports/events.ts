@@ -3,6 +3,7 @@ import { mean } from 'simple-statistics';
 import { dayNumber, type Month, monthOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { daysOfEvent } from '../events/list';
+import { groupBy } from '../group';
 import { type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { labelsOf } from './match';
@@ -10,7 +11,8 @@ import { typicalOf } from './pace';
 import { ALL_TIME, upTo } from './period';
 import type { Conditions, Counting } from './query';
 import { eventsOf } from './records';
-import { emptyTotal, sumTotals, type Total, totalsBy } from './spending';
+import { emptyTotal, sumTotals, type Total } from '../money/total';
+import { totalsBy } from './spending';
 
 /** An event with all that it cost, whenever that was paid. */
 export type CostedEvent = { event: LifeEvent; cost: Total };
@@ -129,23 +131,22 @@ const valuesOf = (event: LifeEvent, facet: Facet): FacetValue[] => {
 };
 
 /** Groups by a facet, largest group first. An event with two tags is in two groups. */
-export const groupBy = <Row extends { event: LifeEvent }>(
-  rows: readonly Row[],
+export const groupByFacet = <Member extends { event: LifeEvent }>(
+  members: readonly Member[],
   facet: Facet,
-): (FacetValue & { rows: Row[] })[] => {
-  const groups = new Map<string, FacetValue & { rows: Row[] }>();
-  for (const row of rows) {
-    for (const value of valuesOf(row.event, facet)) {
-      const group = groups.get(value.key);
-      if (!group && value.key) {
-        groups.set(value.key, { ...value, rows: [row] });
-      } else if (group && group.rows[group.rows.length - 1] !== row) {
-        group.rows.push(row);
-      }
-    }
-  }
-  return [...groups.values()].sort((a, b) => b.rows.length - a.rows.length);
-};
+): (FacetValue & { members: Member[] })[] =>
+  Array.from(
+    groupBy(
+      members.flatMap(member =>
+        valuesOf(member.event, facet).map(value => ({ member, value })),
+      ),
+      ({ value }) => value.key || null,
+    ).values(),
+    group => ({
+      ...group[0].value,
+      members: [...new Set(group.map(({ member }) => member))],
+    }),
+  ).sort((a, b) => b.members.length - a.members.length);
 
 export const breakdownOf = (
   ledger: Ledger,
@@ -153,22 +154,14 @@ export const breakdownOf = (
   facet: Facet,
   query: Counting & Pick<Conditions, 'range'>,
 ): (FacetValue & EventFigures)[] =>
-  groupBy(costedEvents(ledger, viewer, query), facet).map(
-    ({ rows, ...value }) => ({
+  groupByFacet(costedEvents(ledger, viewer, query), facet).map(
+    ({ members, ...value }) => ({
       ...value,
-      ...figuresOf(rows, query.currency ?? viewer.currency),
+      ...figuresOf(members, query.currency ?? viewer.currency),
     }),
   );
 
 /** Events by the month in which they start. */
 export const eventsByMonth = (
   events: readonly LifeEvent[],
-): Map<Month, LifeEvent[]> => {
-  const months = new Map<Month, LifeEvent[]>();
-  for (const event of events) {
-    if (!months.get(monthOf(event.startAt))?.push(event)) {
-      months.set(monthOf(event.startAt), [event]);
-    }
-  }
-  return months;
-};
+): Map<Month, LifeEvent[]> => groupBy(events, event => monthOf(event.startAt));

@@ -1,16 +1,18 @@
 import { categoryKey } from '../costs/categories';
 import { monthParts, periodOf } from '../costs/prorate';
-import { owedBy } from '../costs/shares';
-import type { DayRange, Month } from '../dates/days';
+import { countedAmount, owedBy } from '../costs/shares';
+import { type DayRange, type Month, monthOf } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
+import { groupBy } from '../group';
 import {
   type Ledger,
-  remember,
   recordsById,
-  type Shelf,
-  type ShelfEntry,
+  type Selection,
+  summarize,
 } from '../ledger/table';
+import { addToTotal, type Total } from '../money/total';
+import type { Basis } from './query';
 import { convert, rateOf } from './rates';
 
 /** An amount of one category, by both bases. */
@@ -30,23 +32,29 @@ export type Line = Sum & {
   days: DayRange | null;
 };
 
-/** What a shelf puts into one month, cost by cost and summed. */
-export type MonthLines = { month: Month; lines: Line[]; sums: Sum[] };
+/** What some `costs` put into one month, cost by cost and summed. */
+export type MonthLines = {
+  month: Month;
+  costs: readonly Cost[];
+  /** In the order of `costs`, unless they are spread. */
+  lines: Line[];
+  sums: Sum[];
+};
 
 /** Who counts, in which currency, and whether prorating is set aside. */
-type CountingOptions = { userId: string; currency: string; onDate: boolean };
+type Counter = { userId: string; currency: string; onDate?: boolean };
 
 /** A whole cost. It is shared, then converted, and only then spread, so its parts add up. */
 export const lineOf = (
   cost: Cost,
   event: LifeEvent | undefined,
-  { userId, currency }: Pick<CountingOptions, 'userId' | 'currency'>,
+  { userId, currency }: Counter,
 ): Line => {
   const line: Line = {
     category: categoryKey(cost.category),
     currency: cost.currency,
     mine: owedBy(userId, cost, event),
-    total: cost.amount,
+    total: countedAmount(cost),
     approximate: false,
     cost,
     event,
@@ -65,71 +73,93 @@ export const lineOf = (
   return line;
 };
 
-const sumsOf = (lines: readonly Line[]): Sum[] => {
-  const categories = new Map<string, Sum[]>();
+/** Adds each line to a total: by the viewer's share, unless `basis` says otherwise. */
+export const addLines = (
+  total: Total,
+  lines: readonly Line[],
+  basis: Basis = 'mine',
+): Total => {
+  for (const line of lines) {
+    total.isShared ||= line.mine !== line.total;
+    addToTotal(total, line[basis], line);
+  }
+  return total;
+};
+
+/** One sum for each category and currency. Most lines are in `usual`, and need no key built. */
+const sumsOf = (lines: readonly Line[], usual: string): Sum[] => {
+  const sums = new Map<string, Sum>();
   for (const { category, currency, mine, total, approximate } of lines) {
-    const sums = categories.get(category);
-    let sum = sums?.[0];
-    if (sum && sum.currency !== currency) {
-      sum = sums?.find(other => other.currency === currency);
-    }
+    const key = currency === usual ? category : `${currency}\n${category}`;
+    const sum = sums.get(key);
     if (sum) {
       sum.mine += mine;
       sum.total += total;
       sum.approximate ||= approximate;
     } else {
-      const first = { category, currency, mine, total, approximate };
-      categories.set(category, [...(sums ?? []), first]);
+      sums.set(key, { category, currency, mine, total, approximate });
     }
   }
-  return [...categories.values()].flat();
+  return [...sums.values()];
 };
 
-const spreadOut = (lines: readonly Line[]): Map<Month, Line[]> => {
-  const months = new Map<Month, Line[]>();
-  for (const line of lines) {
-    const period = periodOf(line.cost) as DayRange;
-    const totals = monthParts(line.total, period);
-    const mine =
-      line.mine === line.total ? totals : monthParts(line.mine, period);
-    totals.forEach(({ month, days, amount }, index) => {
-      const page = months.get(month) ?? [];
-      months.set(month, page);
-      page.push({ ...line, days, total: amount, mine: mine[index].amount });
-    });
-  }
-  return months;
-};
-
-type CachedMonths = { events: Ledger['events'] | null; pages: MonthLines[] };
-
-const cacheFor = remember((_: Shelf<Cost>) => new Map<string, CachedMonths>());
-
-/** A shelf's pages. They outlive any edit elsewhere, and those of plain costs any event's too. */
-export const pagesOf = (
-  ledger: Pick<Ledger, 'events'>,
-  { month, kind, shelf }: ShelfEntry<Cost>,
-  options: CountingOptions,
-): MonthLines[] => {
-  const spreads = kind === 'spread' && !options.onDate;
-  const events = kind ? ledger.events : null;
-  const key = kind
-    ? `${options.userId} ${options.currency} ${spreads}`
-    : options.userId;
-  const kept = cacheFor(shelf).get(key);
-  if (kept && kept.events === events) {
-    return kept.pages;
-  }
-  const byId = events && recordsById(events);
-  const lines = shelf.rows.map(cost =>
-    lineOf(cost, byId?.get(cost.eventId ?? ''), options),
-  );
-  const months = spreads ? spreadOut(lines) : new Map([[month, lines]]);
-  const pages = [...months].map(([pageMonth, pageLines]) => ({
-    month: pageMonth,
-    lines: pageLines,
-    sums: sumsOf(pageLines),
+/** A prorated cost's line for each month of its period. */
+const spreadOut = (line: Line): Line[] => {
+  const period = periodOf(line.cost) as DayRange;
+  const totals = monthParts(line.total, period);
+  const mine =
+    line.mine === line.total ? totals : monthParts(line.mine, period);
+  return totals.map(({ days, amount }, index) => ({
+    ...line,
+    days,
+    total: amount,
+    mine: mine[index].amount,
   }));
-  cacheFor(shelf).set(key, { events, pages });
-  return pages;
 };
+
+type Counted = { events: Ledger['events'] | null; months: MonthLines[] };
+
+const countedSoFar = summarize((costs: readonly Cost[], month, kind) => ({
+  costs,
+  month,
+  kind,
+  counted: new Map<string, Counted>(),
+}));
+
+/** The lines of the selected costs. They outlive any edit in another month, and those of plain costs any event's too. */
+export const linesByMonth = (
+  ledger: Pick<Ledger, 'costs' | 'events'>,
+  counter: Counter,
+  selection: Selection,
+): MonthLines[] =>
+  countedSoFar(ledger.costs, selection).flatMap(
+    ({ costs, month, kind, counted }) => {
+      const spreads = kind === 'spread' && !counter.onDate;
+      const events = kind ? ledger.events : null;
+      const key = `${counter.userId} ${counter.currency} ${spreads}`;
+      const known = counted.get(key);
+      if (known && known.events === events) {
+        return known.months;
+      }
+      const byId = events && recordsById(events);
+      const whole = costs.map(cost =>
+        lineOf(cost, byId?.get(cost.eventId ?? ''), counter),
+      );
+      const months = Array.from(
+        spreads
+          ? groupBy(
+              whole.flatMap(spreadOut),
+              ({ days }) => days && monthOf(days.from),
+            )
+          : new Map([[month, whole]]),
+        ([of, lines]) => ({
+          month: of,
+          costs,
+          lines,
+          sums: sumsOf(lines, counter.currency),
+        }),
+      );
+      counted.set(key, { events, months });
+      return months;
+    },
+  );

@@ -1,8 +1,10 @@
 import { categoryKey } from '../costs/categories';
+import { weekdayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { type Linked, projectOf } from '../ledger/links';
 import { type Ledger, remember } from '../ledger/table';
 import { foldLabel } from '../fold';
+import type { Line } from './lines';
 import type { Conditions } from './query';
 
 export type Test<T> = (subject: T) => boolean;
@@ -51,7 +53,7 @@ export const eventTest = (query: Conditions): Test<LifeEvent> | null => {
     key &&
       (event =>
         labelsOf(event).dimensions.some(
-          row => row.key === key && (!value || row.value === value),
+          held => held.key === key && (!value || held.value === value),
         )),
   ]);
 };
@@ -76,5 +78,25 @@ export const categoryTest = (query: Conditions): Test<string> | null => {
   return allOf<string>([
     only && (key => key === only),
     except && (key => !except.includes(key)),
+  ]);
+};
+
+/** What a query asks of a cost, its range aside, or null if it asks nothing. */
+export const costTest = (
+  ledger: Pick<Ledger, 'events' | 'projects'>,
+  query: Conditions,
+): Test<Line> | null => {
+  const { ids, projectId, weekday } = query;
+  const isCategory = categoryTest(query) ?? undefined;
+  const isEvent = eventTest(query) ?? undefined;
+  const isListed = ids && among(ids);
+  const isProject = projectId && projectTest(ledger, projectId);
+  return allOf<Line>([
+    isCategory && (line => isCategory(line.category)),
+    isEvent && (line => Boolean(line.event && isEvent(line.event))),
+    isListed && (line => isListed(line.cost)),
+    isProject && (line => isProject(line.cost)),
+    weekday !== undefined &&
+      (line => Boolean(line.days) || weekdayOf(line.cost.date) === weekday),
   ]);
 };

@@ -57,7 +57,7 @@ const earlierMonths = (
       range: { from, to },
     }).byMonth.keys(),
   ];
-  // Older shelves are read only if one of the last six months is empty.
+  // Older months are read only if one of the last six months is empty.
   const latest = filledSince(`${addMonths(next, -USUAL_MONTHS)}-01`);
   return (latest.length < USUAL_MONTHS ? filledSince(ALL_TIME.from) : latest)
     .sort()

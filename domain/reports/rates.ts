@@ -1,5 +1,6 @@
 import type { LifeEvent } from '../entities/event';
 import { digitsOf } from '../money/currency';
+import { roundHalfUp } from '../money/shareOut';
 
 type Rates = LifeEvent['rates'];
 
@@ -22,7 +23,7 @@ export const convert = (
   from: string,
   to: string,
   rate: number,
-): number => Math.round(amount * rate * 10 ** (digitsOf(to) - digitsOf(from)));
+): number => roundHalfUp(amount * rate * 10 ** (digitsOf(to) - digitsOf(from)));
 
 /** Sets the rate between two currencies, or with null removes it. */
 export const withRate = (

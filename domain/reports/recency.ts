@@ -2,7 +2,7 @@ import { dayNumber } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type FacetValue, groupBy, pastEvents, spanOf } from './events';
+import { type FacetValue, groupByFacet, pastEvents, spanOf } from './events';
 import { typicalOf } from './pace';
 
 export type Recency = FacetValue & {
@@ -19,13 +19,13 @@ export const recencyOf = (
   viewer: Viewer,
   by: 'kind' | 'tag',
 ): Recency[] =>
-  groupBy(
+  groupByFacet(
     pastEvents(ledger, viewer, {}).map(event => ({ event })),
     { by },
-  ).map(({ rows, ...value }) => {
+  ).map(({ members, ...value }) => {
     const gaps: number[] = [];
-    let last = rows[rows.length - 1].event;
-    for (const { event } of rows.reverse()) {
+    let last = members[members.length - 1].event;
+    for (const { event } of members.reverse()) {
       const [start, end] = spanOf(event);
       const reached = spanOf(last)[1];
       if (start > reached) {

@@ -1,16 +1,9 @@
-import {
-  type Day,
-  dayOf,
-  type DayRange,
-  monthOf,
-  isWithin,
-  weekdayOf,
-} from '../dates/days';
+import { type Day, dayOf, isWithin, weekdayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { eventOf } from '../ledger/links';
-import { type Ledger, recordsWithin, shelvesOf } from '../ledger/table';
+import { type Ledger, recordsWithin, recordsIn } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { isVisible, outcomeOf, seriesOf } from '../tasks/outcome';
 import { allOf, among, eventTest, projectTest, type Test } from './match';
@@ -19,24 +12,24 @@ import type { Conditions, Query } from './query';
 import { type CostPart, costPartsOf } from './spending';
 
 export type Found =
-  | { of: 'costs'; rows: CostPart[] }
-  | { of: 'events'; rows: LifeEvent[] }
-  | { of: 'tasks'; rows: Task[] }
-  | { of: 'goal-entries'; rows: GoalEntry[] };
+  | { of: 'costs'; records: CostPart[] }
+  | { of: 'events'; records: LifeEvent[] }
+  | { of: 'tasks'; records: Task[] }
+  | { of: 'goal-entries'; records: GoalEntry[] };
 
 const newestFirst = <T extends { id: string }>(
-  rows: readonly T[],
+  records: readonly T[],
   { ids, weekday }: Conditions,
-  momentOf: (row: T) => Day,
+  momentOf: (record: T) => Day,
   tests: Parameters<typeof allOf<T>>[0],
 ): T[] => {
   const test = allOf<T>([
     ids && among(ids),
     weekday !== undefined &&
-      (row => weekdayOf(dayOf(momentOf(row))) === weekday),
+      (record => weekdayOf(dayOf(momentOf(record))) === weekday),
     ...tests,
   ]);
-  return (test ? rows.filter(test) : [...rows]).sort((a, b) =>
+  return (test ? records.filter(test) : [...records]).sort((a, b) =>
     momentOf(a) < momentOf(b) ? 1 : -Number(momentOf(a) > momentOf(b)),
   );
 };
@@ -53,16 +46,6 @@ export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
     ],
   );
 
-/** A task done in another month than it was due is marked, so the rest are found by their month. */
-const doneAround = (ledger: Ledger, { from, to }: DayRange): Task[] =>
-  shelvesOf(ledger.tasks)
-    .filter(
-      ({ month, kind }) =>
-        kind === 'spread' ||
-        (!kind && month >= monthOf(from) && month <= monthOf(to)),
-    )
-    .flatMap(({ shelf }) => shelf.rows);
-
 /** By the day that they are due, or with `done` the day that they were done. */
 export const tasksOf = (
   ledger: Ledger,
@@ -76,7 +59,13 @@ export const tasksOf = (
     return Boolean(event && isEvent?.(event));
   };
   return newestFirst(
-    done ? doneAround(ledger, range) : recordsWithin(ledger, 'tasks', range),
+    done
+      ? recordsIn(ledger.tasks, {
+          range,
+          kinds: ['', 'spread'],
+          withSpread: true,
+        })
+      : recordsWithin(ledger, 'tasks', range),
     query,
     task => (done && task.doneAt) || task.dueAt,
     [
@@ -106,12 +95,12 @@ export const recordsOf = (
 ): Found => {
   switch (query.of) {
     case 'costs':
-      return { of: query.of, rows: costPartsOf(ledger, viewer, query) };
+      return { of: query.of, records: costPartsOf(ledger, viewer, query) };
     case 'events':
-      return { of: query.of, rows: eventsOf(ledger, query) };
+      return { of: query.of, records: eventsOf(ledger, query) };
     case 'tasks':
-      return { of: query.of, rows: tasksOf(ledger, viewer, query) };
+      return { of: query.of, records: tasksOf(ledger, viewer, query) };
     case 'goal-entries':
-      return { of: query.of, rows: entriesOf(ledger, query) };
+      return { of: query.of, records: entriesOf(ledger, query) };
   }
 };

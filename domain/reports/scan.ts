@@ -8,10 +8,10 @@ import {
   overlap,
   weekdayOf,
 } from '../dates/days';
-import { type Ledger, shelvesOf } from '../ledger/table';
+import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type Line, type MonthLines, pagesOf, type Sum } from './lines';
-import { allOf, among, categoryTest, eventTest, projectTest } from './match';
+import { type Line, linesByMonth, type MonthLines, type Sum } from './lines';
+import { categoryTest, costTest, eventTest } from './match';
 import { ALL_TIME, daysOf } from './period';
 import type { Conditions } from './query';
 
@@ -31,7 +31,7 @@ export const countedDays = (
 
 /**
  * Visits what a query counts, in every currency. Where `visitSum` is given and a
- * page counts whole, its few sums are visited in place of its many lines.
+ * month counts whole, its few sums are visited in place of its many lines.
  */
 export const scanCosts = (
   ledger: Ledger,
@@ -40,23 +40,14 @@ export const scanCosts = (
   visitLine: Visit<Line>,
   visitSum?: Visit<Sum>,
 ): void => {
-  const { range = ALL_TIME, ids, projectId, weekday } = query;
-  const lens = {
-    userId: viewer.userId,
-    currency: query.currency ?? viewer.currency,
-    onDate: Boolean(query.onDate),
-  };
+  const { range = ALL_TIME, weekday, onDate } = query;
+  const isCounted = costTest(ledger, query);
   const isCategory = categoryTest(query);
-  const isEvent = eventTest(query);
-  const isListed = ids && among(ids);
-  const isProject = projectId && projectTest(ledger, projectId);
-  const isLine = allOf<Line>([
-    isEvent ? line => Boolean(line.event && isEvent(line.event)) : undefined,
-    isListed && (line => isListed(line.cost)),
-    isProject && (line => isProject(line.cost)),
-    weekday !== undefined &&
-      (line => Boolean(line.days) || weekdayOf(line.cost.date) === weekday),
-  ]);
+  const asksBeyondCategory = costTest(ledger, {
+    ...query,
+    category: undefined,
+    exceptCategories: undefined,
+  });
 
   const first = monthOf(range.from);
   const last = monthOf(range.to);
@@ -73,10 +64,10 @@ export const scanCosts = (
         );
   };
 
-  const scanPage = ({ month, lines, sums }: MonthLines): void => {
+  const scanMonth = ({ month, lines, sums }: MonthLines): void => {
     const isCut =
       (cutsFirst && month === first) || (cutsLast && month === last);
-    if (visitSum && !isLine && !isCut) {
+    if (visitSum && !asksBeyondCategory && !isCut) {
       for (const sum of sums) {
         if (!isCategory || isCategory(sum.category)) {
           visitSum(sum, month, sum.mine, sum.total);
@@ -85,10 +76,7 @@ export const scanCosts = (
       return;
     }
     for (const line of lines) {
-      if (
-        (isCategory && !isCategory(line.category)) ||
-        (isLine && !isLine(line))
-      ) {
+      if (isCounted && !isCounted(line)) {
         continue;
       }
       const { days, mine, total, cost } = line;
@@ -101,16 +89,15 @@ export const scanCosts = (
     }
   };
 
-  for (const entry of shelvesOf(ledger.costs)) {
-    const reaches =
-      (entry.kind === 'spread' && !lens.onDate) ||
-      (entry.month >= first && entry.month <= last);
-    if (reaches && (entry.kind || !isEvent)) {
-      for (const page of pagesOf(ledger, entry, lens)) {
-        if (page.month >= first && page.month <= last) {
-          scanPage(page);
-        }
-      }
-    }
-  }
+  linesByMonth(
+    ledger,
+    { ...viewer, currency: query.currency ?? viewer.currency, onDate },
+    {
+      range,
+      withSpread: !onDate,
+      kinds: eventTest(query) ? ['event', 'spread'] : undefined,
+    },
+  )
+    .filter(({ month }) => month >= first && month <= last)
+    .forEach(scanMonth);
 };

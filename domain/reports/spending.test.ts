@@ -11,10 +11,10 @@ import {
   periodRow,
 } from '../testing';
 import { upTo } from './period';
+import { inPaidCurrency } from '../money/total';
 import {
   costPartsOf,
   eventTotal,
-  inPaidCurrency,
   leadingCurrency,
   projectTotal,
   spendingByDay,

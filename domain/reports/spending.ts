@@ -2,24 +2,22 @@ import { partWithin } from '../costs/prorate';
 import { type Day, type DayRange, type Month, monthRange } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
+import { groupBy } from '../group';
 import { costsByEvent } from '../ledger/links';
-import { type Ledger, shelvesOf } from '../ledger/table';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Money } from '../money/currency';
-import { type Line, lineOf, type Sum } from './lines';
+import {
+  addToTotal,
+  emptyTotal,
+  inPaidCurrency,
+  type Total,
+} from '../money/total';
+import { addLines, type Line, lineOf, type Sum } from './lines';
 import type { Basis, Conditions, Counting } from './query';
 import { countedDays, scanCosts } from './scan';
 
-export type Total = Money & {
-  /** Part of it was converted by an event's rate. */
-  approximate: boolean;
-  /** What it leaves out, for want of a rate. */
-  leftOut: Money[];
-  /** "My share" and "Total" differ. */
-  isShared: boolean;
-};
-
-/** The maps hold only what is above zero, in no set order. Categories are by `categoryKey`. */
+/** The maps hold only what has costs, in no set order. Categories are by `categoryKey`. */
 export type Spending = Total & {
   byMonth: Map<Month, number>;
   byCategory: Map<string, number>;
@@ -38,39 +36,18 @@ export const addTo = <Key>(
   sums.set(key, (sums.get(key) ?? 0) + amount);
 };
 
-export const emptyTotal = (currency: string): Total => ({
-  amount: 0,
-  currency,
-  approximate: false,
-  leftOut: [],
-  isShared: false,
-});
-
 /** Adds to a total, and answers with what its amount grew by. */
 const count = (
   into: Total,
   basis: Basis | undefined,
-  { currency, approximate }: Pick<Sum, 'currency' | 'approximate'>,
+  sum: Sum,
   mine: number,
   total: number,
 ): number => {
   const amount = basis === 'total' ? total : mine;
   into.isShared ||= mine !== total;
-  if (amount === 0) {
-    return 0;
-  }
-  if (currency === into.currency) {
-    into.amount += amount;
-    into.approximate ||= approximate;
-    return amount;
-  }
-  const other = into.leftOut.find(money => money.currency === currency);
-  if (other) {
-    other.amount += amount;
-  } else {
-    into.leftOut.push({ amount, currency });
-  }
-  return 0;
+  addToTotal(into, amount, sum);
+  return sum.currency === into.currency ? amount : 0;
 };
 
 /** A query's total, by month and by category. For "so far", end its range today (`upTo`). */
@@ -88,7 +65,7 @@ export const spendingOf = (
   };
   const visit = (sum: Sum, month: Month, mine: number, total: number): void => {
     const amount = count(spending, query.basis, sum, mine, total);
-    if (amount > 0) {
+    if (amount !== 0) {
       let categories = spending.byMonthAndCategory.get(month);
       if (!categories) {
         categories = new Map();
@@ -130,27 +107,6 @@ export const totalsBy = <Key>(
   return totals;
 };
 
-export const sumTotals = (
-  totals: readonly Total[],
-  currency: string,
-): Total => {
-  const sum = emptyTotal(currency);
-  for (const total of totals) {
-    sum.isShared ||= total.isShared;
-    for (const money of [total, ...total.leftOut]) {
-      const { approximate } = total;
-      count(
-        sum,
-        'total',
-        { currency: money.currency, approximate },
-        money.amount,
-        money.amount,
-      );
-    }
-  }
-  return sum;
-};
-
 /** Visits each line that adds to a query's total. */
 export const forEachCounted = (
   ledger: Ledger,
@@ -162,7 +118,7 @@ export const forEachCounted = (
   const isWhole = query.basis === 'total';
   scanCosts(ledger, viewer, query, (line, month, mine, total) => {
     const amount = isWhole ? total : mine;
-    if (amount > 0 && line.currency === currency) {
+    if (amount !== 0 && line.currency === currency) {
       visit(line, amount, month);
     }
   });
@@ -186,7 +142,7 @@ export const spendingByDay = (
     };
     for (const day of countedDays(line.days, query)) {
       const part = partWithin(whole, { from: day, to: day });
-      if (part > 0) {
+      if (part !== 0) {
         addTo(byDay, day, part);
       }
     }
@@ -223,13 +179,11 @@ export const costPartsOf = (
   viewer: Viewer,
   query: Conditions,
 ): CostPart[] => {
-  const byDate = new Map<Day, CostPart[]>();
-  forEachCost(ledger, viewer, query, (line, amount) => {
-    const part = costPartOf(line, amount);
-    if (!byDate.get(line.cost.date)?.push(part)) {
-      byDate.set(line.cost.date, [part]);
-    }
-  });
+  const parts: CostPart[] = [];
+  forEachCost(ledger, viewer, query, (line, amount) =>
+    parts.push(costPartOf(line, amount)),
+  );
+  const byDate = groupBy(parts, ({ cost }) => cost.date);
   return [...byDate.keys()]
     .sort()
     .reverse()
@@ -242,15 +196,14 @@ export const eventTotal = (
   viewer: Viewer,
   event: LifeEvent,
   { basis, currency = viewer.currency }: Counting = {},
-): Total => {
-  const total = emptyTotal(currency);
-  const lens = { userId: viewer.userId, currency };
-  for (const cost of costsByEvent(ledger.costs).get(event.id) ?? []) {
-    const line = lineOf(cost, event, lens);
-    count(total, basis, line, line.mine, line.total);
-  }
-  return total;
-};
+): Total =>
+  addLines(
+    emptyTotal(currency),
+    (costsByEvent(ledger.costs).get(event.id) ?? []).map(cost =>
+      lineOf(cost, event, { ...viewer, currency }),
+    ),
+    basis,
+  );
 
 /** A project's own costs and those of its events. */
 export const projectTotal = (
@@ -260,20 +213,12 @@ export const projectTotal = (
   options: Counting = {},
 ): Total => spendingOf(ledger, viewer, { ...options, projectId, onDate: true });
 
-/** Lets the first other currency lead a total that has nothing in its own: "€340", not "¥0 and €340". */
-export const inPaidCurrency = (total: Total): Total => {
-  const [first, ...rest] = total.leftOut;
-  return total.amount === 0 && first
-    ? { ...total, ...first, leftOut: rest }
-    : total;
-};
-
 /** The viewer's currency if any cost counts in it, else another that was paid in. The newest month usually tells. */
 export const leadingCurrency = (ledger: Ledger, viewer: Viewer): string => {
-  const [newest] = shelvesOf(ledger.costs).slice(-1);
+  const [newest] = monthsWithRecords(ledger.costs).slice(-1);
   const spentIn = (range?: DayRange): Total =>
     spendingOf(ledger, viewer, { basis: 'total', onDate: true, range });
-  return newest && spentIn(monthRange(newest.month)).amount > 0
+  return newest && spentIn(monthRange(newest)).amount !== 0
     ? viewer.currency
     : inPaidCurrency(spentIn()).currency;
 };

@@ -6,9 +6,9 @@ const LIKED = 4;
 
 /** The events that have both a rating and a known cost. */
 export const ratedEvents = (events: readonly CostedEvent[]): RatedEvent[] =>
-  events.flatMap(row =>
-    row.event.rating !== null && isCostKnown(row)
-      ? [{ ...row, rating: row.event.rating }]
+  events.flatMap(costed =>
+    costed.event.rating !== null && isCostKnown(costed)
+      ? [{ ...costed, rating: costed.event.rating }]
       : [],
   );
 

@@ -5,7 +5,7 @@ import type { Viewer } from '../ledger/viewer';
 import {
   type CostedEvent,
   figuresOf,
-  groupBy,
+  groupByFacet,
   pastEvents,
 } from '../reports/events';
 import { labelsOf } from '../reports/match';
@@ -24,11 +24,11 @@ export type EventStory = {
 };
 
 const highest = <T>(
-  rows: readonly T[],
-  scoreOf: (row: T) => number,
+  items: readonly T[],
+  scoreOf: (item: T) => number,
 ): T | null =>
-  rows.reduce<T | null>(
-    (best, row) => (scoreOf(row) > (best ? scoreOf(best) : 0) ? row : best),
+  items.reduce<T | null>(
+    (best, item) => (scoreOf(item) > (best ? scoreOf(best) : 0) ? item : best),
     null,
   );
 
@@ -64,9 +64,11 @@ export const eventStory = (
     rating,
     bestRated: highest(events, event => event.rating ?? 0),
     costliest: highest(costed, ({ cost }) => cost.amount),
-    newPlaces: groupBy(unknown, { by: 'place' }).map(({ label, rows }) => ({
-      place: label,
-      ids: rows.map(({ event }) => event.id),
-    })),
+    newPlaces: groupByFacet(unknown, { by: 'place' }).map(
+      ({ label, members }) => ({
+        place: label,
+        ids: members.map(({ event }) => event.id),
+      }),
+    ),
   };
 };

@@ -1,7 +1,11 @@
 import { addMonths, type Day, type Month, monthOf } from '../dates/days';
 import { type AnyRecord, dayOfRecord, type Entity } from '../entities';
-import { type Ledger, shelvesOf, type Table } from '../ledger/table';
-
+import {
+  type Ledger,
+  monthsWithRecords,
+  recordsIn,
+  type Table,
+} from '../ledger/table';
 import { type Period, rangeOf } from '../reports/period';
 
 export const REVIEW_UNITS = ['month', 'year'] as const;
@@ -11,25 +15,22 @@ export type ReviewPeriod = Period & { unit: (typeof REVIEW_UNITS)[number] };
 const LOGGED = ['costs', 'events', 'tasks', 'goal-entries'] as const;
 const OFFERED_DAYS = 7;
 
-/** The day of an entity's earliest record. Reads only the first shelves. */
+/** The day of an entity's earliest record. Reads only its month. */
 export const firstDayOf = (ledger: Ledger, entity: Entity): Day | null => {
-  const shelves = shelvesOf(ledger[entity] as Table<AnyRecord>);
-  const first = shelves.find(({ shelf }) => shelf.rows.length > 0);
-  return (
-    shelves
-      .filter(({ month }) => month === first?.month)
-      .flatMap(({ shelf }) => shelf.rows.map(row => dayOfRecord(entity, row)))
-      .sort()[0] ?? null
-  );
+  const table = ledger[entity] as Table<AnyRecord>;
+  const [month] = monthsWithRecords(table);
+  return month
+    ? recordsIn(table, { month })
+        .map(record => dayOfRecord(entity, record))
+        .sort()[0]
+    : null;
 };
 
-/** The months in which anything is dated, oldest first. Reads no rows. */
+/** The months in which anything is dated, open tasks aside. */
 const loggedMonths = (ledger: Ledger): Month[] =>
   LOGGED.flatMap(entity =>
-    shelvesOf<unknown>(ledger[entity])
-      .filter(({ kind }) => kind !== 'open')
-      .map(({ month }) => month),
-  ).sort();
+    monthsWithRecords(ledger[entity], { kinds: ['', 'event', 'spread'] }),
+  );
 
 /** `2026` or `2026-12`. */
 export const keyOf = ({ unit, anchor }: ReviewPeriod): string =>

@@ -3,7 +3,8 @@ import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { costSummary } from '../reports/costs';
 import type { Change } from '../reports/period';
-import { inPaidCurrency, type Spending, spendingOf } from '../reports/spending';
+import { inPaidCurrency } from '../money/total';
+import { type Spending, spendingOf } from '../reports/spending';
 import { firstDayOf, type ReviewPeriod } from './periods';
 
 const MOST_CATEGORIES = 3;

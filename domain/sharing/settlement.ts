@@ -1,4 +1,4 @@
-import { sharesOf } from '../costs/shares';
+import { countedAmount, sharesOf } from '../costs/shares';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Balance } from '../sync/wire';
@@ -39,7 +39,7 @@ const standingsOf = (event: Party, costs: readonly Cost[]): Standing[] => {
   };
   [event.ownerId, ...event.sharedWith].forEach(userId => add(userId, 0, 0));
   for (const cost of costs) {
-    add(cost.payerId, cost.amount, 0);
+    add(cost.payerId, countedAmount(cost), 0);
     sharesOf(cost, event).forEach(share => add(share.userId, 0, share.amount));
   }
   return [...people.values()];

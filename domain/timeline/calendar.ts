@@ -8,18 +8,19 @@ import {
 import { daysOfEvent } from '../events/list';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { addLines } from '../reports/lines';
 import { daysOf } from '../reports/period';
-import { addTo, emptyTotal, type Total } from '../reports/spending';
+import { emptyTotal, type Total } from '../money/total';
+import { addTo } from '../reports/spending';
 import type { TimelineFilter, TimelineType } from './filter';
 import { daysCovered, scanTimeline } from './matches';
-import { addCosts } from './timeline';
 
 export const SHADES = ['spending', 'events', 'activity'] as const;
 
 export type Shade = (typeof SHADES)[number];
 
 type YearCalendar = {
-  /** The viewer's share of the day's costs, its events, or all its rows in the timeline. */
+  /** The viewer's share of the day's costs, its events, or all its items in the timeline. */
   values: Map<Day, number>;
   spent: Total;
   /** Each once, however many days it marks. */
@@ -46,25 +47,25 @@ export const calendarOf = (
   const range = daysCovered(ofYear, viewer);
   const values = new Map<Day, number>();
   const calendar = { values, spent: emptyTotal(viewer.currency), events: 0 };
-  const mark = (moment: string): void => addTo(values, dayOf(moment), 1);
+  const count = (moment: string): void => addTo(values, dayOf(moment), 1);
 
   scanTimeline(ledger, viewer, ofYear, matches => {
-    addCosts(calendar.spent, matches.costs);
+    addLines(calendar.spent, matches.costs);
     for (const { cost, currency, mine } of matches.costs) {
       if (shade === 'activity') {
-        mark(cost.date);
-      } else if (currency === viewer.currency && mine > 0) {
+        count(cost.date);
+      } else if (currency === viewer.currency && mine !== 0) {
         addTo(values, cost.date, mine);
       }
     }
     for (const event of matches.events) {
       const days = daysOfEvent(event);
-      daysOf(overlap(days, range) as DayRange).forEach(mark);
+      daysOf(overlap(days, range) as DayRange).forEach(count);
       calendar.events += days.from >= range.from ? 1 : 0;
     }
-    matches.tasks.forEach(task => mark(task.doneAt as string));
-    matches.checkIns.forEach(entry => mark(entry.date));
-    matches.reached.forEach(({ day }) => mark(day));
+    matches.tasks.forEach(task => count(task.doneAt as string));
+    matches.checkIns.forEach(entry => count(entry.date));
+    matches.reached.forEach(({ day }) => count(day));
     return true;
   });
   return calendar;

@@ -5,9 +5,9 @@ import type { LifeEvent } from '../entities/event';
 import type { Goal, GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { eventOf } from '../ledger/links';
-import { type Ledger, remember, type Shelf } from '../ledger/table';
-import type { Line } from '../reports/lines';
-import { allOf, categoryOf, eventTest, projectTest } from '../reports/match';
+import { type Ledger, remember } from '../ledger/table';
+import type { Line, MonthLines } from '../reports/lines';
+import { categoryOf, costTest, eventTest, projectTest } from '../reports/match';
 import { foldLabel, foldSearch } from '../fold';
 
 export const TIMELINE_TYPES = ['events', 'costs', 'tasks', 'goals'] as const;
@@ -30,7 +30,7 @@ export type TimelineFilter = {
 /** What a filter lets through. A null leaves a whole type out. */
 type Predicates = {
   event: ((event: LifeEvent) => boolean) | null;
-  costs: ((shelf: Shelf<Cost>, lines: Line[]) => Line[]) | null;
+  costs: ((month: MonthLines) => Line[]) | null;
   task: ((task: Task) => boolean) | null;
   goal: ((goal: Goal, entry?: GoalEntry) => boolean) | null;
 };
@@ -66,10 +66,10 @@ const titleText = remember(({ title }: { title: string }) => foldSearch(title));
 
 const entryText = remember(({ note }: GoalEntry) => foldSearch(note));
 
-/** A shelf's notes, folded in one go and in the order of its rows. */
-export const notesOn = remember((shelf: Shelf<Cost>) =>
+/** The costs' notes, folded in one go and in their order. */
+export const notesOf = remember((costs: readonly Cost[]) =>
   foldSearch(
-    shelf.rows.map(({ note }) => note.replace(/\n/g, ' ')).join('\n'),
+    costs.map(({ note }) => note.replace(/\n/g, ' ')).join('\n'),
   ).split('\n'),
 );
 
@@ -115,35 +115,32 @@ export const predicatesOf = (
     searches.length === 1
       ? searches[0]
       : (line: Line, note: string) => searches.every(test => test(line, note));
-  const costTest = allOf<Line>([
-    category && (line => line.category === category),
-    tag && (line => hasTag(line.event)),
-    inProject !== null && (line => inProject(line.cost)),
-  ]);
+  const passes = costTest(ledger, { category, tag, projectId });
 
-  const costs: Predicates['costs'] = (shelf, lines) => {
-    const notes = words.length > 0 && notesOn(shelf);
+  const costs: Predicates['costs'] = ({ costs: all, lines }) => {
+    const notes = words.length > 0 && notesOf(all);
     const found = notes
       ? lines.filter((line, index) => search(line, notes[index]))
       : lines;
-    return costTest ? found.filter(costTest) : found;
+    return passes ? found.filter(passes) : found;
   };
-  const event: Predicates['event'] = row =>
-    (words.length === 0 || says(eventText(row))) &&
-    hasTag(row) &&
-    (!inProject || inProject(row));
-  const task: Predicates['task'] = row =>
-    (words.length === 0 || says(titleText(row))) &&
-    (!tag || hasTag(eventOf(ledger, row))) &&
-    (!inProject || inProject(row));
-  const goal: Predicates['goal'] = (row, entry) =>
+  const event: Predicates['event'] = record =>
+    (words.length === 0 || says(eventText(record))) &&
+    hasTag(record) &&
+    (!inProject || inProject(record));
+  const task: Predicates['task'] = record =>
+    (words.length === 0 || says(titleText(record))) &&
+    (!tag || hasTag(eventOf(ledger, record))) &&
+    (!inProject || inProject(record));
+  const goal: Predicates['goal'] = (record, entry) =>
     (words.length === 0 ||
-      says(`${titleText(row)}\n${entry ? entryText(entry) : ''}`)) &&
-    (!projectId || row.filter.projectId === projectId) &&
-    (!tag || foldLabel(row.filter.tag ?? '') === foldLabel(tag)) &&
+      says(`${titleText(record)}\n${entry ? entryText(entry) : ''}`)) &&
+    (!projectId || record.filter.projectId === projectId) &&
+    (!tag || foldLabel(record.filter.tag ?? '') === foldLabel(tag)) &&
     (!category ||
       Boolean(
-        row.filter.category && categoryKey(row.filter.category) === category,
+        record.filter.category &&
+        categoryKey(record.filter.category) === category,
       ));
 
   return {

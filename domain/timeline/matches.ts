@@ -12,18 +12,19 @@ import type { LifeEvent } from '../entities/event';
 import type { Goal, GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { type Reached, reachedWithin } from '../goals/reached';
+import { groupBy } from '../group';
 import {
   allRecords,
   type Ledger,
-  remember,
+  monthsWithRecords,
   recordsById,
-  type Shelf,
-  type ShelfEntry,
-  shelvesOf,
+  recordsIn,
+  remember,
+  summarize,
   type Table,
 } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type Line, pagesOf } from '../reports/lines';
+import { type Line, linesByMonth } from '../reports/lines';
 import { ALL_TIME, upTo } from '../reports/period';
 import { predicatesOf, type TimelineFilter } from './filter';
 
@@ -36,43 +37,13 @@ export type Matches = {
   reached: Reached[];
 };
 
-export const groupBy = <T>(
-  rows: readonly T[],
-  keyOf: (row: T) => string,
-): Map<string, T[]> => {
-  const groups = new Map<string, T[]>();
-  for (const row of rows) {
-    const key = keyOf(row);
-    if (!groups.get(key)?.push(row)) {
-      groups.set(key, [row]);
-    }
-  }
-  return groups;
-};
-
-const indexMonths = remember((table: Table<unknown>) =>
-  groupBy(shelvesOf(table), ({ month }) => month),
-);
-
-const shelvesIn = <T>(table: Table<T>, month: Month): ShelfEntry<T>[] =>
-  (indexMonths(table).get(month) ?? []) as ShelfEntry<T>[];
-
-const rowsIn = <T>(table: Table<T>, month: Month): T[] =>
-  shelvesIn(table, month).flatMap(({ shelf }) => shelf.rows);
-
-const finishedOn = remember((shelf: Shelf<Task>) => [
-  ...groupBy(
-    shelf.rows.filter(task => task.doneAt),
-    task => monthOf(task.doneAt as string),
-  ),
+const finished = summarize((tasks: readonly Task[]) => [
+  ...groupBy(tasks, task => task.doneAt && monthOf(task.doneAt)),
 ]);
 
-/** Tasks are shelved by when they were due, and shown by when they were done. */
+/** Tasks are dated by when they were due, and shown by when they were done. */
 const finishedByMonth = remember((tasks: Ledger['tasks']) =>
-  groupBy(
-    shelvesOf(tasks).flatMap(({ shelf }) => finishedOn(shelf)),
-    ([month]) => month,
-  ),
+  groupBy(finished(tasks).flat(), ([month]) => month),
 );
 
 /** The days that a filter covers. Nothing after today has been done. */
@@ -82,11 +53,11 @@ export const daysCovered = (filter: TimelineFilter, viewer: Viewer): DayRange =>
 /** The first month with anything in it. Reads no cost or event. */
 export const firstMonthOf = (ledger: Ledger): Month | undefined =>
   [ledger.costs, ledger.events, ledger.goals, ledger['goal-entries']]
-    .flatMap((table: Table<unknown>) => shelvesOf(table)[0]?.month ?? [])
+    .flatMap((table: Table<unknown>) => monthsWithRecords(table)[0] ?? [])
     .concat([...finishedByMonth(ledger.tasks).keys()])
     .sort()[0];
 
-/** The check-in's own row says that it met a daily goal. */
+/** The check-in's own item says that it met a daily goal. */
 export const isToldByCheckIn = (goal: Goal): boolean =>
   goal.kind === 'checkIn' && goal.period === 'day';
 
@@ -108,10 +79,10 @@ export const scanTimeline = (
     return;
   }
   const { event, costs, task, goal } = predicatesOf(ledger, filter);
-  const lens = { ...viewer, onDate: true };
+  const counter = { ...viewer, onDate: true };
   const goals = recordsById(ledger.goals);
   const reachable = allRecords(ledger.goals).filter(
-    row => goal?.(row) && !isToldByCheckIn(row),
+    record => goal?.(record) && !isToldByCheckIn(record),
   );
   const isShown = (entry: GoalEntry): boolean => {
     const owner = goals.get(entry.goalId);
@@ -122,8 +93,10 @@ export const scanTimeline = (
   for (const month of monthsOf(logged).reverse()) {
     const isFirst = month === monthOf(range.from);
     const isCut = isFirst || month === monthOf(range.to);
-    const inRange = <T>(rows: T[], momentOf: (row: T) => string): T[] =>
-      isCut ? rows.filter(row => isWithin(dayOf(momentOf(row)), range)) : rows;
+    const inRange = <T>(records: T[], momentOf: (record: T) => string): T[] =>
+      isCut
+        ? records.filter(record => isWithin(dayOf(momentOf(record)), range))
+        : records;
 
     const year = month.slice(0, 4);
     if (reached.year !== year) {
@@ -142,29 +115,33 @@ export const scanTimeline = (
     if (event) {
       const running = isFirst
         ? allRecords(ledger.events).filter(
-            row => row.startAt < range.from && row.endAt >= range.from,
+            record => record.startAt < range.from && record.endAt >= range.from,
           )
         : [];
-      matches.events = inRange(rowsIn(ledger.events, month), row => row.startAt)
+      matches.events = inRange(
+        recordsIn(ledger.events, { month }),
+        record => record.startAt,
+      )
         .concat(running)
         .filter(event);
     }
     if (costs) {
-      const shelves = shelvesIn(ledger.costs, month).map(entry =>
-        costs(entry.shelf, pagesOf(ledger, entry, lens)[0].lines),
+      const lines = matches.costs.concat(
+        ...linesByMonth(ledger, counter, { month }).map(costs),
       );
-      const lines = matches.costs.concat(...shelves);
       matches.costs = inRange(lines, line => line.cost.date);
     }
     if (task) {
       const done = (finishedByMonth(ledger.tasks).get(month) ?? []).flatMap(
-        ([, rows]) => rows.filter(task),
+        ([, records]) => records.filter(task),
       );
-      matches.tasks = inRange(done, row => row.doneAt as string);
+      matches.tasks = inRange(done, record => record.doneAt as string);
     }
     if (goal) {
-      const entries = rowsIn(ledger['goal-entries'], month).filter(isShown);
-      matches.checkIns = inRange(entries, row => row.date);
+      const entries = recordsIn(ledger['goal-entries'], { month }).filter(
+        isShown,
+      );
+      matches.checkIns = inRange(entries, record => record.date);
     }
     if (!visit(matches)) {
       return;

@@ -5,12 +5,13 @@ import {
   findRecord,
   type Ledger,
   remember,
-  shelvesOf,
+  monthsWithRecords,
   type Table,
 } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { entriesOf, tasksOf } from '../reports/records';
-import { inPaidCurrency, spendingOf, type Total } from '../reports/spending';
+import { inPaidCurrency, type Total } from '../money/total';
+import { spendingOf } from '../reports/spending';
 import { type TimelineDay, timelineOf } from './timeline';
 
 type Memory = { day: Day; yearsAgo: number } & (
@@ -25,7 +26,7 @@ const anniversaries = (ledger: Ledger, today: Day): Day[] => {
     ledger.tasks,
     ledger['goal-entries'],
   ]
-    .flatMap((table: Table<unknown>) => shelvesOf(table)[0]?.month ?? [])
+    .flatMap((table: Table<unknown>) => monthsWithRecords(table)[0] ?? [])
     .sort();
   const isLastOfShortFebruary =
     today.endsWith('-02-28') && daysInMonth(today.slice(0, 7)) === 28;
@@ -49,7 +50,7 @@ const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] => {
   const found =
     eventsByDay(events).get(day) ??
     allRecords(events).filter(
-      row => row.endAt >= day && dayOf(row.startAt) <= day,
+      record => record.endAt >= day && dayOf(record.startAt) <= day,
     );
   eventsByDay(events).set(day, found);
   return found;
@@ -63,7 +64,7 @@ export const onThisDay = (ledger: Ledger, viewer: Viewer): TimelineDay[] =>
 
 /**
  * The one thing from this date to lead with: the best-rated event of any earlier year, or
- * else the latest year with any record. It stops there, so Log reads few old shelves.
+ * else the latest year with any record. It stops there, so Log reads few old months.
  */
 export const leadingMemory = (
   ledger: Ledger,
@@ -87,9 +88,9 @@ export const leadingMemory = (
       spendingOf(ledger, viewer, { range, onDate: true }),
     );
     if (
-      spent.amount > 0 ||
-      entriesOf(ledger, { range }).some(row =>
-        findRecord(ledger.goals, row.goalId),
+      spent.amount !== 0 ||
+      entriesOf(ledger, { range }).some(record =>
+        findRecord(ledger.goals, record.goalId),
       ) ||
       tasksOf(ledger, viewer, { range, done: true }).length > 0
     ) {

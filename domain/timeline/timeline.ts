@@ -3,12 +3,13 @@ import type { LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import type { Reached } from '../goals/reached';
+import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import type { Line } from '../reports/lines';
-import { emptyTotal, type Total } from '../reports/spending';
+import { addLines, type Line } from '../reports/lines';
+import { emptyTotal, type Total } from '../money/total';
 import { isNarrowed, type TimelineFilter } from './filter';
-import { daysCovered, groupBy, type Matches, scanTimeline } from './matches';
+import { daysCovered, type Matches, scanTimeline } from './matches';
 
 export type TimelineItem = { key: string; day: Day } & (
   | { type: 'event'; event: LifeEvent }
@@ -24,27 +25,8 @@ export type Timeline = {
   /** Newest first. */
   days: TimelineDay[];
   hasMore: boolean;
-  /** Every match, listed or not. Null when nothing narrows the timeline. */
+  /** Every match, listed or not. Null when nothing naritems the timeline. */
   summary: { count: number; spent: Total } | null;
-};
-
-/** Adds the viewer's share of each cost to a total. */
-export const addCosts = (total: Total, lines: readonly Line[]): Total => {
-  for (const { currency, mine, total: whole, approximate } of lines) {
-    total.isShared ||= mine !== whole;
-    if (currency === total.currency) {
-      total.amount += mine;
-      total.approximate ||= approximate;
-    } else if (mine > 0) {
-      const other = total.leftOut.find(money => money.currency === currency);
-      if (other) {
-        other.amount += mine;
-      } else {
-        total.leftOut.push({ amount: mine, currency });
-      }
-    }
-  }
-  return total;
 };
 
 const countOf = ({
@@ -60,8 +42,8 @@ const countOf = ({
   checkIns.length +
   reached.length;
 
-const latestFirst = <T>(rows: T[], momentOf: (row: T) => string): T[] =>
-  [...rows].sort(
+const latestFirst = <T>(items: T[], momentOf: (item: T) => string): T[] =>
+  [...items].sort(
     (a, b) =>
       Number(momentOf(a) < momentOf(b)) - Number(momentOf(a) > momentOf(b)),
   );
@@ -106,7 +88,7 @@ const daysOf = (items: TimelineItem[], viewer: Viewer): TimelineDay[] =>
     ([day, ofDay]) => ({
       day,
       items: ofDay,
-      spent: addCosts(
+      spent: addLines(
         emptyTotal(viewer.currency),
         ofDay.flatMap(item => (item.type === 'cost' ? [item.line] : [])),
       ),
@@ -131,7 +113,7 @@ export const timelineOf = (
     const count = countOf(matches);
     if (summary) {
       summary.count += count;
-      addCosts(summary.spent, matches.costs);
+      addLines(summary.spent, matches.costs);
     }
     if (count > 0 && listed < wanted) {
       months.push(daysOf(itemsOf(matches, from), viewer));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { Basis } from '@domain/reports/query';
-import type { Total } from '@domain/reports/spending';
+import type { Total } from '@domain/money/total';
 
 type TotalFigureProps = { totalBy: (basis: Basis) => Total };
 

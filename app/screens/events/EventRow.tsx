@@ -7,6 +7,7 @@ import { Row } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
 import type { LifeEvent } from '@domain/entities/event';
 import { daysOfEvent } from '@domain/events/list';
+import { hasMoney } from '@domain/money/total';
 import { eventTotal } from '@domain/reports/spending';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
@@ -24,7 +25,7 @@ export const EventRow = ({ event, value }: EventRowProps): ReactNode => {
   const format = useFormat();
   const total = eventTotal(useLedger(), useViewer(), event, { basis: 'total' });
   const days = daysOfEvent(event);
-  const hasCosts = total.amount > 0 || total.leftOut.length > 0;
+  const hasCosts = hasMoney(total);
   const figure = value ?? (hasCosts ? format.total(total) : undefined);
   const rating = event.rating ? `★ ${event.rating}` : undefined;
   const details = [

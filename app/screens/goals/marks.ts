@@ -9,7 +9,8 @@ import { type GoalPeriod, periodQuery } from '@domain/goals/history';
 import type { Outcome } from '@domain/goals/outcome';
 import type { Ledger } from '@domain/ledger/table';
 import type { Viewer } from '@domain/ledger/viewer';
-import { spendingOf, type Total } from '@domain/reports/spending';
+import type { Total } from '@domain/money/total';
+import { spendingOf } from '@domain/reports/spending';
 import type { StackParams } from '@routes/types';
 
 import { periodName, progressText } from './words';

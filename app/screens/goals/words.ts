@@ -7,7 +7,7 @@ import { type DayRange, monthRange, monthOf } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
 import { NO_END } from '@domain/goals/periods';
-import type { Total } from '@domain/reports/spending';
+import type { Total } from '@domain/money/total';
 
 export const KIND_ICONS: Record<Goal['kind'], IconName> = {
   spend: 'wallet-outline',

@@ -20,12 +20,8 @@ import {
 } from '@domain/reports/costs';
 import { countedRange } from '@domain/reports/period';
 import type { Conditions } from '@domain/reports/query';
-import {
-  inPaidCurrency,
-  spendingOf,
-  sumTotals,
-  type Total,
-} from '@domain/reports/spending';
+import { inPaidCurrency, sumTotals, type Total } from '@domain/money/total';
+import { spendingOf } from '@domain/reports/spending';
 import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
 

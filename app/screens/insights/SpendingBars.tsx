@@ -12,6 +12,7 @@ import {
 } from '@components/charts';
 import { layersText } from '@components/reportWords';
 import { format } from '@config/format';
+import { hasMoney } from '@domain/money/total';
 import { type Column, columnsOf, reachOf } from '@domain/reports/columns';
 import { largestFirst } from '@domain/reports/costs';
 import { upTo } from '@domain/reports/period';
@@ -108,7 +109,7 @@ export const SpendingBars = ({
               ]),
           )
         : undefined,
-      query: whole.amount > 0 || whole.leftOut.length > 0 ? query : undefined,
+      query: hasMoney(whole) ? query : undefined,
       parts: partsOf(column, whole),
       target: hasUsual ? usual : null,
     };

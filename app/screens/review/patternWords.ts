@@ -5,8 +5,7 @@ import { format } from '@config/format';
 import { owedBy } from '@domain/costs/shares';
 import type { Cost } from '@domain/entities/cost';
 import type { Viewer } from '@domain/ledger/viewer';
-import type { Charge } from '@domain/patterns/charges';
-import type { Label, Pattern } from '@domain/patterns/pattern';
+import type { Charge, Label, Pattern } from '@domain/patterns/pattern';
 import type { Categories } from '@hooks/useCategories';
 
 import { ratingText } from './storyWords';

@@ -5,7 +5,7 @@ import { changeSize } from '@components/reportWords';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { shiftPeriod } from '@domain/reports/period';
-import type { Total } from '@domain/reports/spending';
+import type { Total } from '@domain/money/total';
 import type { Best } from '@domain/review/bests';
 import type { EventStory } from '@domain/review/events';
 import type { GoalTally } from '@domain/review/goals';

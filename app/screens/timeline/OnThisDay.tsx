@@ -25,7 +25,7 @@ export const OnThisDay = (): ReactNode => {
         .filter(Boolean)
         .join(' · ');
     }
-    return memory.spent.amount > 0
+    return memory.spent.amount !== 0
       ? t('timeline.youSpent', { amount: format.total(memory.spent) })
       : t('timeline.seeWhatYouDid');
   };

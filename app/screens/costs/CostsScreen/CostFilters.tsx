@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { SelectChip, Stack } from '@components';
 import { format } from '@config/format';
 import type { CostFilter } from '@domain/costs/list';
-import { costMonths } from '@domain/costs/recent';
 import { rankCategories } from '@domain/costs/suggest';
+import { monthsWithRecords } from '@domain/ledger/table';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 
@@ -30,10 +30,12 @@ export const CostFilters = ({
     return {
       months: [
         all,
-        ...[...costMonths(ledger.costs).keys()].map(month => ({
-          value: month,
-          label: format.month(month),
-        })),
+        ...monthsWithRecords(ledger.costs)
+          .reverse()
+          .map(month => ({
+            value: month,
+            label: format.month(month),
+          })),
       ],
       categories: [
         all,

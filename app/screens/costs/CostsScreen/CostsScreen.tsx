@@ -11,15 +11,12 @@ import {
   SwipeToDelete,
   Text,
 } from '@components';
-import {
-  type CostDay,
-  type CostFilter,
-  costsByDay,
-  filterCosts,
-} from '@domain/costs/list';
+import { type CostFilter, costsByDay, filterCosts } from '@domain/costs/list';
+import type { Day } from '@domain/dates/days';
 import type { Cost } from '@domain/entities/cost';
 import { lockOf } from '@domain/ledger/links';
-import { sumByCurrency } from '@domain/money/currency';
+import { emptyTotal } from '@domain/money/total';
+import { addLines, type Line } from '@domain/reports/lines';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
@@ -30,7 +27,8 @@ import { CostMenu } from '../CostMenu';
 import { CostRow } from '../CostRow';
 import { CostFilters } from './CostFilters';
 
-type Item = ({ type: 'day' } & CostDay) | { type: 'cost'; cost: Cost };
+type Item =
+  { type: 'day'; day: Day; lines: Line[] } | { type: 'cost'; cost: Cost };
 
 const PAGE = 200;
 const NO_FILTER: CostFilter = {
@@ -45,7 +43,7 @@ export const CostsScreen = ({
 }: ScreenProps<'Costs'>): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
-  const { userId } = useViewer();
+  const viewer = useViewer();
   const format = useFormat();
   const { remove } = useRecordActions();
   const [filter, setFilter] = useState(NO_FILTER);
@@ -53,21 +51,24 @@ export const CostsScreen = ({
   const isFiltered = Object.values(filter).some(value => value !== null);
 
   const costs = useMemo(
-    () => filterCosts(ledger, filter, count),
-    [ledger, filter, count],
+    () => filterCosts(ledger, viewer, filter, count),
+    [ledger, viewer, filter, count],
   );
   const items = useMemo(
     () =>
-      costsByDay(costs).flatMap((day): Item[] => [
-        { type: 'day', ...day },
-        ...day.costs.map((cost): Item => ({ type: 'cost', cost })),
+      [...costsByDay(costs)].flatMap(([day, lines]): Item[] => [
+        { type: 'day', day, lines },
+        ...lines.map(({ cost }): Item => ({ type: 'cost', cost })),
       ]),
     [costs],
   );
   const matches = useMemo(
-    () => (isFiltered ? filterCosts(ledger, filter) : []),
-    [ledger, filter, isFiltered],
+    () => (isFiltered ? filterCosts(ledger, viewer, filter) : []),
+    [ledger, viewer, filter, isFiltered],
   );
+
+  const totalText = (lines: readonly Line[]): string =>
+    format.total(addLines(emptyTotal(viewer.currency), lines, 'total'));
 
   const handleAdd = (): void => navigation.navigate('CostEditor');
 
@@ -76,14 +77,14 @@ export const CostsScreen = ({
       return (
         <ListHeading
           title={format.day(item.day)}
-          value={format.moneys(item.totals)}
+          value={totalText(item.lines)}
         />
       );
     }
     const row = (
       <CostRow cost={item.cost} trailing={<CostMenu cost={item.cost} />} />
     );
-    return lockOf(ledger, userId, item.cost) ? (
+    return lockOf(ledger, viewer.userId, item.cost) ? (
       row
     ) : (
       <SwipeToDelete onDelete={() => remove('costs', item.cost)}>
@@ -111,9 +112,7 @@ export const CostsScreen = ({
               <Text variant="label">
                 {t('costs.matches', { count: matches.length })}
               </Text>
-              <Text variant="figure">
-                {format.moneys(sumByCurrency(matches))}
-              </Text>
+              <Text variant="figure">{totalText(matches)}</Text>
             </Card>
           )}
         </>

@@ -14,7 +14,7 @@ import {
 import { format } from '@config/format';
 import { costSummary } from '@domain/reports/costs';
 import { type Pace, paceOf } from '@domain/reports/pace';
-import type { Total } from '@domain/reports/spending';
+import type { Total } from '@domain/money/total';
 import { useCategories } from '@hooks/useCategories';
 import { useReport } from '@hooks/useReport';
 
@@ -68,7 +68,7 @@ export const CostReportScreen = (): ReactNode => {
       ? paceOf(ledger, viewer, period.anchor, counting)
       : null;
   const hasPace =
-    pace && pace.running.length > 0 && (spent.amount > 0 || pace.months > 0);
+    pace && pace.running.length > 0 && (spent.amount !== 0 || pace.months > 0);
   const { change, ahead, ...headline } = spendingHeadline(report, summary);
   const [top] = summary.categories;
   const most =

@@ -9,7 +9,7 @@ import { format } from '@config/format';
 import { monthRange } from '@domain/dates/days';
 import { MONTHS_TO_PROJECT, type Pace } from '@domain/reports/pace';
 import { daysOf } from '@domain/reports/period';
-import type { Total } from '@domain/reports/spending';
+import type { Total } from '@domain/money/total';
 import type { Report } from '@hooks/useReport';
 
 import { ChartCard } from '../ChartCard/ChartCard';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type Bar, BarChart } from '@components/charts';
 import { rangeName } from '@components/reportWords';
 import { format } from '@config/format';
+import { hasMoney } from '@domain/money/total';
 import type { EventSlice } from '@domain/reports/eventCost';
 import type { Query } from '@domain/reports/query';
 
@@ -45,10 +46,7 @@ export const DayBars = ({ slices, query }: DayBarsProps): ReactNode => {
     ...namesOf(slice),
     key: slice.range.from,
     text: format.total(slice),
-    query:
-      slice.amount > 0 || slice.leftOut.length > 0
-        ? { ...query, range: slice.range }
-        : undefined,
+    query: hasMoney(slice) ? { ...query, range: slice.range } : undefined,
     parts: [{ value: slice.amount }],
   }));
   const dearest = slices.reduce((most, slice) =>

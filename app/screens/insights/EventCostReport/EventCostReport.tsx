@@ -18,11 +18,8 @@ import {
   standingOf,
 } from '@domain/reports/eventCost';
 import { changeOf } from '@domain/reports/period';
-import {
-  eventTotal,
-  inPaidCurrency,
-  spendingOf,
-} from '@domain/reports/spending';
+import { inPaidCurrency } from '@domain/money/total';
+import { eventTotal, spendingOf } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useBasis } from '@hooks/useReport';
@@ -118,7 +115,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
           ))}
         </ChartCard>
       )}
-      {slices.length > 1 && total.amount > 0 && (
+      {slices.length > 1 && total.amount !== 0 && (
         <ChartCard
           title={t('insights.event.perDay')}
           hint={

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@components';
 import { countedName } from '@components/reportWords';
-import { shelvesOf } from '@domain/ledger/table';
+import { monthsWithRecords } from '@domain/ledger/table';
 import { costSummary } from '@domain/reports/costs';
 import { useReport } from '@hooks/useReport';
 
@@ -34,7 +34,7 @@ export const Overview = ({ header }: OverviewProps): ReactNode => {
 
   if (
     [ledger.costs, ledger.events, ledger.tasks].every(
-      table => shelvesOf<unknown>(table).length === 0,
+      table => monthsWithRecords(table).length === 0,
     )
   ) {
     return (

@@ -45,7 +45,7 @@ export const RecordsHeadline = ({
   const days =
     range.from > ALL_TIME.from && range.to < ALL_TIME.to && rangeName(range);
   const caption = days && days !== title ? days : undefined;
-  const count = countText(found.of, found.rows.length);
+  const count = countText(found.of, found.records.length);
 
   switch (found.of) {
     case 'costs': {
@@ -65,7 +65,7 @@ export const RecordsHeadline = ({
       );
     }
     case 'events': {
-      const sums = measureSums(found.rows, summedKey(query) ?? '');
+      const sums = measureSums(found.records, summedKey(query) ?? '');
       const sum = joined(
         ...sums.map(each => measureText(sumWithin(each, range))),
       );
@@ -78,7 +78,7 @@ export const RecordsHeadline = ({
       );
     }
     case 'tasks': {
-      const rates = ratesOf(tallyOf(found.rows, viewer.today));
+      const rates = ratesOf(tallyOf(found.records, viewer.today));
       const rate =
         !query.done &&
         rates.completion !== null &&
@@ -91,7 +91,7 @@ export const RecordsHeadline = ({
         goal &&
         goalAmount(
           goal,
-          found.rows.reduce((total, entry) => total + entry.value, 0),
+          found.records.reduce((total, entry) => total + entry.value, 0),
         );
       return (
         <Headline

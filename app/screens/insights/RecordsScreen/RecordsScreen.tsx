@@ -82,7 +82,7 @@ export const RecordsScreen = ({
       return (
         <ListScreen
           {...page}
-          items={found.rows}
+          items={found.records}
           keyOf={part => part.cost.id}
           renderItem={part => <CostRow cost={part.cost} part={part} showDate />}
         />
@@ -91,7 +91,7 @@ export const RecordsScreen = ({
       return (
         <ListScreen
           {...page}
-          items={found.rows}
+          items={found.records}
           keyOf={idOf}
           renderItem={eventRow}
         />
@@ -100,7 +100,7 @@ export const RecordsScreen = ({
       return (
         <ListScreen
           {...page}
-          items={found.rows}
+          items={found.records}
           keyOf={idOf}
           renderItem={task => <TaskRow task={task} />}
         />
@@ -109,7 +109,7 @@ export const RecordsScreen = ({
       return (
         <ListScreen
           {...page}
-          items={found.rows}
+          items={found.records}
           keyOf={idOf}
           renderItem={entry => <CheckInRow entry={entry} showDate />}
         />

@@ -11,7 +11,8 @@ import {
   useFeedback,
 } from '@components';
 import { format } from '@config/format';
-import { type Charge, dueCharges, nextPayment } from '@domain/patterns/charges';
+import { dueCharges, nextPayment } from '@domain/patterns/charges';
+import type { Charge } from '@domain/patterns/pattern';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';

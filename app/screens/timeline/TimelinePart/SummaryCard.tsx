@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Stack, Stepper, Text } from '@components';
 import { format } from '@config/format';
 import { addDays, type Day } from '@domain/dates/days';
-import { inPaidCurrency } from '@domain/reports/spending';
+import { inPaidCurrency } from '@domain/money/total';
 import type { Timeline } from '@domain/timeline/timeline';
 import { useViewer } from '@hooks/useViewer';
 
@@ -43,9 +43,9 @@ export const SummaryCard = ({
       {count > 0 && (
         <Stack gap={0} role="status" align={day ? 'center' : 'flex-start'}>
           <Text variant="heading">
-            {total.amount > 0 ? format.total(total) : found}
+            {total.amount !== 0 ? format.total(total) : found}
           </Text>
-          {total.amount > 0 && (
+          {total.amount !== 0 && (
             <Text variant="caption">{`${basis} · ${found}`}</Text>
           )}
         </Stack>

@@ -6,7 +6,8 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { ListHeading, Row } from '@components';
 import type { LifeEvent } from '@domain/entities/event';
-import { eventTotal, inPaidCurrency } from '@domain/reports/spending';
+import { inPaidCurrency } from '@domain/money/total';
+import { eventTotal } from '@domain/reports/spending';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -42,7 +43,7 @@ export const TimelineRow = ({ row }: TimelineRowProps): ReactNode => {
       return (
         <ListHeading
           title={format.day(row.day)}
-          value={spent.amount > 0 ? format.total(spent) : undefined}
+          value={spent.amount !== 0 ? format.total(spent) : undefined}
         />
       );
     }
