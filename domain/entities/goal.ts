@@ -15,6 +15,17 @@ import {
 export const GOAL_KINDS = ['spend', 'events', 'tasks', 'checkIn'] as const;
 export const GOAL_PERIODS = ['day', 'week', 'month', 'year', 'once'] as const;
 
+const name = z.string().max(LIMITS.name);
+
+const filter = z.object({
+  category: name.nullish(),
+  tag: name.nullish(),
+  eventKind: z.enum(EVENT_KINDS).nullish(),
+  eventId: id.nullish(),
+  projectId: id.nullish(),
+  seriesId: id.nullish(),
+});
+
 export const goalSchema = z
   .object({
     ...recordFields,
@@ -23,18 +34,21 @@ export const goalSchema = z
     period: z.enum(GOAL_PERIODS),
     startsOn: day,
     endsOn: day.nullable().default(null),
-    filter: z
-      .object({
-        category: z.string().max(LIMITS.name).nullish(),
-        tag: z.string().max(LIMITS.name).nullish(),
-        eventKind: z.enum(EVENT_KINDS).nullish(),
-        projectId: id.nullish(),
-        seriesId: id.nullish(),
-      })
-      .default({}),
+    filter: filter.default({}),
+    /** Earlier filters, oldest first. Each holds for the periods that ended before it was replaced. */
+    pastFilters: z
+      .array(
+        filter.extend({
+          replacedOn: day,
+          /** The names that `category` stood for, once a renaming or merging has changed them. */
+          categoryNames: z.array(name).max(1_000).nullish(),
+        }),
+      )
+      .max(1_000)
+      .default([]),
     /** With a currency, targets and check-ins are in its minor units. */
     currency: currency.nullable().default(null),
-    unit: z.string().max(LIMITS.name).nullable().default(null),
+    unit: name.nullable().default(null),
     targets: z
       .array(
         z.object({ from: day, value: z.number().min(0).max(LIMITS.amount) }),

@@ -1,7 +1,14 @@
-import { type Day, dayOf } from '../dates/days';
+import {
+  addDays,
+  type Day,
+  dayOf,
+  type DayRange,
+  overlap,
+} from '../dates/days';
 import type { Goal } from '../entities/goal';
+import { NO_END } from './periods';
 
-export type Pause = Goal['pauses'][number];
+type Pause = Goal['pauses'][number];
 
 /** `archived` decides. Where a caller set it and not `pauses`, the day of that write stands in. */
 export const pausesOf = (goal: Goal): Pause[] => {
@@ -16,6 +23,20 @@ export const pausesOf = (goal: Goal): Pause[] => {
 
 export const archivedOn = (goal: Goal): Day | null =>
   pausesOf(goal).find(({ to }) => to === null)?.from ?? null;
+
+/** The days that count neither way. The day of archiving and the day of resuming both count. */
+export const pausedDays = (goal: Goal): DayRange[] =>
+  pausesOf(goal)
+    .map(({ from, to }) => ({
+      from: addDays(from, 1),
+      to: to ? addDays(to, -1) : NO_END,
+    }))
+    .filter(({ from, to }) => from <= to);
+
+export const partsWithin = (
+  ranges: readonly DayRange[],
+  within: DayRange,
+): DayRange[] => ranges.flatMap(range => overlap(range, within) ?? []);
 
 export const archiveGoal = (goal: Goal, today: Day): Goal =>
   goal.archived

@@ -1,26 +1,33 @@
-import { type Day, monthOf } from '../dates/days';
+import { type Day, type DayRange, isWithin, monthRange } from '../dates/days';
 import type { Goal, GoalEntry } from '../entities/goal';
-import { type Ledger, shelvesOf } from '../ledger/table';
+import { groupBy } from '../group';
+import { type Ledger, monthsWithRecords, summarize } from '../ledger/table';
+import { pausedDays } from './archive';
+
+const entriesByGoal = summarize((entries: readonly GoalEntry[]) =>
+  groupBy(entries, entry => entry.goalId),
+);
+
+export const checkInsWithin = (
+  ledger: Ledger,
+  { id }: Pick<Goal, 'id'>,
+  range: DayRange,
+): GoalEntry[] =>
+  entriesByGoal(ledger['goal-entries'], { range })
+    .flatMap(groups => groups.get(id) ?? [])
+    .filter(({ date }) => isWithin(date, range));
 
 const isLater = (a: GoalEntry, b: GoalEntry): boolean =>
   a.date === b.date ? a.updatedAt > b.updatedAt : a.date > b.date;
 
-/** The value of the latest check-in that added something. Older shelves are read only until one is found. */
+/** The value of the latest check-in that added something. Older months are read only until one is found. */
 export const lastCheckIn = (ledger: Ledger, goal: Goal): number | null => {
-  const shelves = shelvesOf(ledger['goal-entries']);
-  for (let index = shelves.length - 1; index >= 0; index -= 1) {
-    const { month, shelf } = shelves[index];
-    if (month < monthOf(goal.startsOn)) {
-      break;
-    }
-    let last: GoalEntry | undefined;
-    for (const entry of shelf.rows) {
-      if (entry.goalId === goal.id && entry.value > 0) {
-        last = !last || isLater(entry, last) ? entry : last;
-      }
-    }
-    if (last) {
-      return last.value;
+  for (const month of monthsWithRecords(ledger['goal-entries']).reverse()) {
+    const added = checkInsWithin(ledger, goal, monthRange(month)).filter(
+      ({ value }) => value > 0,
+    );
+    if (added.length > 0) {
+      return added.reduce((a, b) => (isLater(b, a) ? b : a)).value;
     }
   }
   return null;
@@ -30,14 +37,17 @@ export const lastCheckIn = (ledger: Ledger, goal: Goal): number | null => {
 export const offeredCheckIn = (ledger: Ledger, goal: Goal): number | null =>
   lastCheckIn(ledger, goal) ?? (goal.currency || goal.unit ? null : 1);
 
-/** Why a check-in on a day could not count. One before the start moves the start back. */
+/** Why a check-in on a day could not count. One before the start counts: see `withDatesOfRecords`. */
 export const checkInDayProblem = (
   goal: Goal,
   day: Day,
   today: Day,
-): 'future' | 'afterEnd' | null => {
+): 'future' | 'afterEnd' | 'archived' | null => {
   if (day > today) {
     return 'future';
+  }
+  if (pausedDays(goal).some(days => isWithin(day, days))) {
+    return 'archived';
   }
   return goal.endsOn && day > goal.endsOn ? 'afterEnd' : null;
 };

@@ -1,13 +1,14 @@
-import { type Day, dayOf, type DayRange, monthOf } from '../dates/days';
-import type { Cost } from '../entities/cost';
+import { type Day, dayOf, type DayRange } from '../dates/days';
 import type { Goal } from '../entities/goal';
-import { type Ledger, remember, type Shelf, shelvesOf } from '../ledger/table';
+import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Query } from '../reports/query';
-import { entriesOf, eventsOf, tasksOf } from '../reports/records';
+import { eventsOf, tasksOf } from '../reports/records';
 import { addTo, spendingByDay } from '../reports/spending';
+import { checkInsWithin } from './checkIn';
+import type { Filter } from './filters';
 
-type Counted = Pick<Goal, 'id' | 'kind' | 'filter' | 'currency'>;
+type Counted = Pick<Goal, 'id' | 'kind' | 'currency'> & { filter: Filter };
 
 /** A goal as it is shown: a limit always has a currency, and a count of events or tasks never. */
 export const inCurrency = (goal: Goal, viewer: Viewer): Goal => {
@@ -26,11 +27,13 @@ export const queryOf = (
   viewer: Viewer,
   range: DayRange,
 ): Query => {
-  const { category, tag, eventKind, projectId, seriesId } = goal.filter;
+  const { category, categoryNames } = goal.filter;
+  const { tag, eventKind, eventId, projectId, seriesId } = goal.filter;
   const linked = {
     range,
     tag: tag || undefined,
     eventKind: eventKind ?? undefined,
+    eventId: eventId ?? undefined,
     projectId: projectId ?? undefined,
   };
   switch (goal.kind) {
@@ -38,7 +41,9 @@ export const queryOf = (
       return {
         ...linked,
         of: 'costs',
-        category: category || undefined,
+        ...(categoryNames
+          ? { categoryNames }
+          : { category: category || undefined }),
         currency: goal.currency ?? viewer.currency,
         basis: 'mine',
       };
@@ -77,27 +82,25 @@ export const amountsByDay = (
       addTo(amounts, dayOf(task.doneAt ?? task.dueAt), 1);
     }
   } else {
-    for (const entry of entriesOf(ledger, query)) {
-      addTo(amounts, entry.date, entry.value);
+    for (const { date, value } of checkInsWithin(ledger, goal, range)) {
+      addTo(amounts, date, value);
     }
   }
   return amounts;
 };
 
-const datesOn = remember((shelf: Shelf<Cost>) => [
-  ...new Set(shelf.rows.map(cost => cost.date)),
-]);
-
-/** The days with a cost of any kind, in the months that a range touches, oldest first. */
-export const daysWithCosts = (ledger: Ledger, range: DayRange): Day[] => {
-  const first = monthOf(range.from);
-  const last = monthOf(range.to);
-  return shelvesOf(ledger.costs)
-    .flatMap(({ month, shelf }) =>
-      month >= first && month <= last ? datesOn(shelf) : [],
-    )
-    .sort();
-};
+/** The days of a range on which a goal's routine was skipped, oldest first. */
+export const skippedDays = (
+  ledger: Ledger,
+  { kind, filter: { seriesId } }: Counted,
+  viewer: Viewer,
+  range: DayRange,
+): Day[] =>
+  kind === 'tasks' && seriesId
+    ? tasksOf(ledger, viewer, { range, seriesId, outcomes: ['skipped'] })
+        .map(task => dayOf(task.dueAt))
+        .reverse()
+    : [];
 
 /** Check-ins may have decimals: 0.1 and 0.7 must reach 0.8. */
 export const tidy = (sum: number): number => Math.round(sum * 1e6) / 1e6;

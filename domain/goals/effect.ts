@@ -40,7 +40,7 @@ export const effectOf = (
     }
     const query = { ...periodQuery(goal, viewer, period), ids: [saved.id] };
     const counts = isCost
-      ? spendingOf(ledger, viewer, query).amount > 0
+      ? spendingOf(ledger, viewer, query).amount !== 0
       : eventsOf(ledger, query).length > 0;
     const isCurrent = isWithin(viewer.today, period.range);
     return counts

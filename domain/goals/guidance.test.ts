@@ -5,6 +5,7 @@ import { effectOf } from './effect';
 import { currentPeriod } from './history';
 import { paceOf } from './pace';
 import { previewOf, suggestionFor } from './suggest';
+import { events } from './testing';
 
 const viewer = aViewer({ today: '2027-04-11' });
 const aGoal = (kind, value, fields = {}) =>
@@ -33,11 +34,56 @@ describe('pace', () => {
   });
 
   it.each([
-    [2, 'onPace'],
+    [2, 'unpaced'],
     [3, 'offPace'],
   ])('owes no part of an event: none of %i is %s', (target, standing) => {
     expect(pace(aGoal('events', target), {}).standing).toBe(standing);
   });
+
+  it.each([
+    ['2027-04-01', 1, 0, 'unpaced'],
+    ['2027-04-30', 1, 0, 'offPace'],
+    ['2027-04-11', 2, 1, 'onPace'],
+  ])(
+    'on %s with a target of %i and %i done is %s',
+    (today, target, done, standing) => {
+      const goal = aGoal('events', target);
+      const ledger = ledgerOf({
+        events: events(...Array(done).fill('2027-04-01')),
+      });
+      const period = currentPeriod(ledger, goal, aViewer({ today }));
+      expect(paceOf(goal, period).standing).toBe(standing);
+    },
+  );
+
+  it('allows for costs that are already logged for later in the period', () => {
+    const goal = aGoal('spend', 18_000, { startsOn: '2027-03-01' });
+    const ledger = ledgerOf({
+      costs: [aCost('2027-03-02', 1000), aCost('2027-03-25', 12_000)],
+    });
+    const { perDay, daysLeft } = paceOf(
+      goal,
+      currentPeriod(ledger, goal, aViewer()),
+    );
+    expect([Math.floor(perDay), daysLeft]).toEqual([294, 17]);
+  });
+
+  it.each([
+    [100, 'noRate'],
+    [30_001, 'over'],
+  ])(
+    'with euros that have no rate, and %i spent, is %s',
+    (amount, standing) => {
+      const costs = [
+        aCost('2027-04-02', amount),
+        aCost('2027-04-03', 500, { currency: 'EUR' }),
+      ];
+      expect(pace(aGoal('spend', 30_000), { costs })).toMatchObject({
+        standing,
+        perDay: null,
+      });
+    },
+  );
 
   it.each([
     [110, '2027-04-30'],

@@ -17,29 +17,7 @@ import { currentPeriod, periodQuery, periodsWithin } from './history';
 import { reachedWithin } from './reached';
 import { trackRecordOf } from './streaks';
 import { withTarget } from './targets';
-
-const aGoal = (kind, period, startsOn, value, fields = {}) =>
-  aRecord('goals', {
-    kind,
-    period,
-    startsOn,
-    targets: [{ from: startsOn, value }],
-    ...fields,
-  });
-const costs = (...rows) =>
-  rows.map(([date, amount, fields]) =>
-    aRecord('costs', { date, amount, ...fields }),
-  );
-const events = (...days) =>
-  days.map(day => aRecord('events', { startAt: `${day}T10:00:00+09:00` }));
-const entries = (goal, ...rows) => ({
-  'goal-entries': rows.map(([date, value]) =>
-    aRecord('goal-entries', { goalId: goal.id, date, value }),
-  ),
-});
-const history = (goal, records, viewer = {}) =>
-  periodsWithin(ledgerOf(records), goal, aViewer(viewer));
-const outcomes = (...args) => history(...args).map(row => row.outcome);
+import { aGoal, costs, entries, events, history, outcomes } from './testing';
 
 describe('streaks', () => {
   it.each([
@@ -244,6 +222,7 @@ describe('archiving', () => {
   it.each([
     ['2027-02-05', 'missed'],
     ['2027-02-15', 'partial'],
+    ['2027-02-25', 'missed'],
   ])('reads a limit exceeded on %s as %s', (date, outcome) => {
     const limit = aGoal('spend', 'month', '2027-02-01', 500);
     const back = restoreGoal(archiveGoal(limit, '2027-02-10'), '2027-02-20');

@@ -1,114 +1,193 @@
-import { type Day, type DayRange, overlap } from '../dates/days';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  isWithin,
+  overlap,
+} from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { ALL_TIME } from '../reports/period';
 import type { Query } from '../reports/query';
-import { archivedOn, type Pause, pausesOf } from './archive';
-import { amountsByDay, daysWithCosts, queryOf, tidy } from './counting';
+import { spendingOf, type Total } from '../reports/spending';
+import { archivedOn, partsWithin, pausedDays, pausesOf } from './archive';
+import { costFinder, foreignFinder } from './costDays';
+import { amountsByDay, queryOf, skippedDays, tidy } from './counting';
+import { withDatesOfRecords } from './dates';
+import { type Filter, filterFor } from './filters';
 import { type Outcome, outcomeOfLimit, outcomeOfMinimum } from './outcome';
-import { lifeOf, NO_END, spansOver } from './periods';
+import { lifeOf, NO_END, spanAt, spansOver } from './periods';
 import { targetFor } from './targets';
 
-export type GoalPeriod = {
+type Conversion = Pick<Total, 'approximate' | 'leftOut'>;
+
+export type GoalPeriod = Conversion & {
   /** The days of the period that the goal covers. */
   range: DayRange;
-  /** Those of them that have come: what `value` sums. */
+  /** Those of them that have come. `value` sums them, but for the `paused` ones. */
   counted: DayRange;
+  paused: DayRange[];
+  filter: Filter;
   target: number;
   value: number;
+  /** For today's period of a limit: what is already logged for its later days. */
+  ahead: Total | null;
   outcome: Outcome;
   /** For a met period: the day that it reached its target, or for a limit its last day. */
   reachedOn: Day | null;
 };
 
-/** The days that a goal has been counted on so far, if it has begun. */
-const daysSoFar = (goal: Goal, today: Day): DayRange | null => {
-  const archived = archivedOn(goal) ?? today;
-  return overlap(lifeOf(goal), {
-    from: goal.startsOn,
-    to: archived < today ? archived : today,
+/** A whole period, and what the goal covers of it. */
+type Frame = Pick<GoalPeriod, 'range' | 'counted'> & { span: DayRange };
+
+const EXACT: Conversion = { approximate: false, leftOut: [] };
+
+/** Names the records behind a period's value. */
+export const periodQuery = (
+  goal: Goal,
+  viewer: Viewer,
+  {
+    filter,
+    counted,
+    paused,
+  }: Pick<GoalPeriod, 'filter' | 'counted' | 'paused'>,
+): Query => ({
+  ...queryOf({ ...goal, filter }, viewer, counted),
+  ...(paused.length > 0 && { exceptDays: paused }),
+});
+
+const framesOf = (goal: Goal, viewer: Viewer, within: DayRange): Frame[] => {
+  const life = lifeOf(goal);
+  const archived = archivedOn(goal) ?? viewer.today;
+  const last = archived < viewer.today ? archived : viewer.today;
+  const soFar = overlap(life, { from: life.from, to: last });
+  const asked = soFar && overlap(soFar, within);
+  return (asked ? spansOver(goal, asked, viewer.weekStart) : []).map(span => {
+    const isWhole = span.from >= life.from && span.to <= life.to;
+    const range = isWhole ? span : (overlap(span, life) as DayRange);
+    const counted = range.to > last ? { from: range.from, to: last } : range;
+    return { span, range, counted };
   });
 };
 
-/** The day of archiving and the day of restoring both count as active. */
-const swallows = ({ from, to }: Pause, days: DayRange): boolean =>
-  from < days.from && days.to < (to ?? NO_END);
-
-const touches = ({ from, to }: Pause, days: DayRange): boolean =>
-  from <= days.to && days.from < (to ?? NO_END);
-
-/**
- * A goal's periods that touch a range, oldest first, each judged whole. It reads the
- * records of those periods only.
- */
-export const periodsWithin = (
+/** Judges consecutive periods that share a filter, in one pass over their records. */
+const judge = (
   ledger: Ledger,
   goal: Goal,
   viewer: Viewer,
-  within: DayRange = ALL_TIME,
+  filter: Filter,
+  frames: Frame[],
 ): GoalPeriod[] => {
-  const soFar = daysSoFar(goal, viewer.today);
-  const asked = soFar && overlap(soFar, within);
-  if (!soFar || !asked) {
-    return [];
-  }
-  const spans = spansOver(goal, asked, viewer.weekStart);
-  const whole = { from: spans[0].from, to: spans[spans.length - 1].to };
-  const read = overlap(whole, soFar) as DayRange;
-  const isLimit = goal.kind === 'spend';
-  const amounts = amountsByDay(ledger, goal, viewer, read);
+  const { today } = viewer;
+  const read = {
+    from: frames[0].counted.from,
+    to: frames[frames.length - 1].counted.to,
+  };
+  const filtered = { ...goal, filter };
+  const amounts = amountsByDay(ledger, filtered, viewer, read);
   const days = [...amounts.keys()].sort();
-  const costDays = isLimit ? daysWithCosts(ledger, read) : [];
-  const life = lifeOf(goal);
+  const skips = skippedDays(ledger, filtered, viewer, read);
+  const limit = goal.kind === 'spend' && {
+    hasCosts: costFinder(ledger, read),
+    hasForeign: foreignFinder(ledger, viewer, queryOf(filtered, viewer, read)),
+  };
   const pauses = pausesOf(goal);
+  const uncounted = pausedDays(goal);
   const archived = archivedOn(goal);
   let next = 0;
-  let nextCost = 0;
+  let nextSkip = 0;
 
-  return spans.map(span => {
-    const isWhole = span.from >= life.from && span.to <= life.to;
-    const range = isWhole ? span : (overlap(span, life) as DayRange);
-    const counted =
-      range.to > soFar.to ? { from: range.from, to: soFar.to } : range;
-    const target = targetFor(goal.targets, span);
-    const paused =
-      pauses.length > 0
-        ? pauses.filter(pause => touches(pause, range))
-        : pauses;
-
+  return frames.map(({ span, range, counted }) => {
+    const target = targetFor(goal.targets, range);
+    const paused = partsWithin(uncounted, counted);
     let value = 0;
-    let whilePaused = 0;
     let crossedOn: Day | null = null;
     for (; next < days.length && days[next] <= counted.to; next += 1) {
       const day = days[next];
-      const amount = amounts.get(day) as number;
-      value = tidy(value + amount);
-      crossedOn = value >= target ? (crossedOn ?? day) : null;
-      for (const pause of paused) {
-        whilePaused += swallows(pause, { from: day, to: day }) ? amount : 0;
+      if (!paused.some(pause => isWithin(day, pause))) {
+        value = tidy(value + (amounts.get(day) as number));
+        crossedOn = value >= target ? (crossedOn ?? day) : null;
       }
     }
-    while (costDays[nextCost] < counted.from) {
-      nextCost += 1;
+    let skipped = 0;
+    for (; skips[nextSkip] <= counted.to; nextSkip += 1) {
+      skipped += 1;
     }
 
-    const outcome = paused.some(pause => swallows(pause, range))
-      ? 'paused'
-      : (isLimit ? outcomeOfLimit : outcomeOfMinimum)({
-          target,
-          value,
-          whilePaused,
-          hasEnded: range.to < viewer.today,
-          hasCosts: costDays[nextCost] <= counted.to,
-          startedLate: range.from > span.from,
-          interrupted: range.to < span.to || paused.length > 0,
-          abandoned: archived !== null && archived <= range.to,
-        });
-    const day = isLimit ? range.to : crossedOn;
-    const reachedOn = outcome === 'met' ? day : null;
-    return { range, counted, target, value, outcome, reachedOn };
+    const spentOn = (some: DayRange): Total =>
+      spendingOf(
+        ledger,
+        viewer,
+        periodQuery(goal, viewer, { filter, counted: some, paused }),
+      );
+    const { approximate, leftOut } =
+      limit && limit.hasForeign(counted) ? spentOn(counted) : EXACT;
+    const facts = {
+      target,
+      value,
+      hasEnded: range.to < today,
+      startedLate: range.from > span.from,
+      endedEarly: range.to < span.to,
+      interrupted:
+        paused.length > 0 ||
+        pauses.some(
+          ({ from, to }) => from <= range.to && range.to < (to ?? NO_END),
+        ) ||
+        (archived !== null && archived <= range.to),
+      abandoned: archived !== null && archived <= range.to,
+    };
+    const isPaused = paused.some(
+      ({ from, to }) => from === counted.from && to === counted.to,
+    );
+    const judged = limit
+      ? outcomeOfLimit(facts, limit.hasCosts(counted), leftOut)
+      : outcomeOfMinimum(facts, skipped);
+    const outcome = isPaused ? 'paused' : judged;
+    const day = limit ? range.to : crossedOn;
+    return {
+      range,
+      counted,
+      paused,
+      filter,
+      target,
+      value,
+      approximate,
+      leftOut,
+      ahead:
+        limit && !facts.abandoned && range.to > today
+          ? spentOn({ from: addDays(today, 1), to: range.to })
+          : null,
+      outcome,
+      reachedOn: outcome === 'met' ? day : null,
+    };
   });
+};
+
+/**
+ * A goal's periods that touch a range, oldest first, each judged whole. It reads the
+ * records of those periods only, and for the goal's first any check-ins before it.
+ */
+export const periodsWithin = (
+  ledger: Ledger,
+  stored: Goal,
+  viewer: Viewer,
+  within: DayRange = ALL_TIME,
+): GoalPeriod[] => {
+  const reachesStart =
+    within.from <= stored.startsOn ||
+    spanAt(stored, within.from, viewer.weekStart).from <= stored.startsOn;
+  const goal = reachesStart ? withDatesOfRecords(ledger, stored) : stored;
+  const groups = new Map<Filter, Frame[]>();
+  for (const frame of framesOf(goal, viewer, within)) {
+    const filter = filterFor(goal, frame.range);
+    if (!groups.get(filter)?.push(frame)) {
+      groups.set(filter, [frame]);
+    }
+  }
+  return [...groups].flatMap(([filter, frames]) =>
+    judge(ledger, goal, viewer, filter, frames),
+  );
 };
 
 /** The period that holds a day, if the goal was counted on that day. */
@@ -127,10 +206,3 @@ export const currentPeriod = (
   viewer: Viewer,
 ): GoalPeriod | null =>
   goal.archived ? null : periodOn(ledger, goal, viewer, viewer.today);
-
-/** Names the records behind a period's value. */
-export const periodQuery = (
-  goal: Goal,
-  viewer: Viewer,
-  period: GoalPeriod,
-): Query => queryOf(goal, viewer, period.counted);

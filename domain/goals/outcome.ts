@@ -1,49 +1,69 @@
 /**
- * `noData`: a spending period with no cost of any kind. `partial`: not met, but the goal
- * covered only part of the period. `paused`: the goal was in the archive throughout.
+ * `noData`: a spending period with no cost of any kind. `noRate`: money with no rate could
+ * decide it. `partial`: undecided, as the goal covered only part of the period. `skipped`:
+ * short only by days on which its routine was skipped. `paused`: in the archive throughout.
  */
 export type Outcome =
-  'met' | 'missed' | 'open' | 'noData' | 'partial' | 'paused';
+  | 'met'
+  | 'missed'
+  | 'open'
+  | 'noData'
+  | 'noRate'
+  | 'partial'
+  | 'skipped'
+  | 'paused';
 
-export type Facts = {
+type Facts = {
   target: number;
   value: number;
-  /** The part of `value` that dates from days in the archive. */
-  whilePaused: number;
   hasEnded: boolean;
-  hasCosts: boolean;
   /** The goal began after the period did. */
   startedLate: boolean;
-  /** The goal ended before the period did, or spent some of it in the archive. */
+  /** The goal ended before the period did. */
+  endedEarly: boolean;
+  /** Some of the period was spent in the archive. */
   interrupted: boolean;
   /** The goal went into the archive during the period and is still there. */
   abandoned: boolean;
 };
 
-export const outcomeOfMinimum = (facts: Facts): Outcome => {
+export const outcomeOfMinimum = (facts: Facts, skipped: number): Outcome => {
   if (facts.value >= facts.target) {
     return 'met';
   }
-  if (facts.abandoned) {
+  if (!facts.hasEnded) {
+    return facts.abandoned ? 'partial' : 'open';
+  }
+  if (facts.startedLate || facts.endedEarly || facts.interrupted) {
     return 'partial';
   }
-  if (!facts.hasEnded) {
-    return 'open';
-  }
-  return facts.startedLate || facts.interrupted ? 'partial' : 'missed';
+  return facts.value + skipped >= facts.target ? 'skipped' : 'missed';
 };
 
-export const outcomeOfLimit = (facts: Facts): Outcome => {
-  if (facts.value > facts.target) {
-    const isExcused =
-      facts.startedLate || facts.value - facts.whilePaused <= facts.target;
-    return isExcused ? 'partial' : 'missed';
+/** Whether money with no rate could put a value on the other side of its limit. Refunds are negative. */
+export const couldOverturn = (
+  { value, target }: Pick<Facts, 'value' | 'target'>,
+  leftOut: readonly { amount: number }[],
+): boolean =>
+  leftOut.some(({ amount }) => (value > target ? amount < 0 : amount > 0));
+
+export const outcomeOfLimit = (
+  facts: Facts,
+  hasCosts: boolean,
+  leftOut: readonly { amount: number }[],
+): Outcome => {
+  const isUnsure = couldOverturn(facts, leftOut);
+  if (facts.value > facts.target && !isUnsure) {
+    return facts.startedLate ? 'partial' : 'missed';
   }
-  if (facts.abandoned) {
-    return 'partial';
-  }
-  if (!facts.hasEnded) {
+  if (!facts.hasEnded && !facts.abandoned) {
     return 'open';
   }
-  return facts.hasCosts ? 'met' : 'noData';
+  if (facts.interrupted) {
+    return 'partial';
+  }
+  if (isUnsure) {
+    return 'noRate';
+  }
+  return hasCosts ? 'met' : 'noData';
 };

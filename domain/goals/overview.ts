@@ -3,6 +3,7 @@ import type { Goal } from '../entities/goal';
 import { allRecords, type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { inCurrency } from './counting';
+import { withDatesOfRecords } from './dates';
 import { type GoalPeriod, periodsWithin } from './history';
 import { type Pace, paceOf } from './pace';
 import { lifeOf } from './periods';
@@ -49,7 +50,7 @@ export const reportOf = (
   goal: Goal,
   viewer: Viewer,
 ): GoalReport => {
-  const state = stateOf(goal, viewer.today);
+  const state = stateOf(withDatesOfRecords(ledger, goal), viewer.today);
   const periods = periodsWithin(ledger, goal, viewer);
   const latest = periods[periods.length - 1];
   const pace = state === 'active' ? paceOf(goal, latest) : null;
@@ -64,5 +65,15 @@ export const reportOf = (
   };
 };
 
-export const isOnTrack = ({ pace }: GoalReport): boolean =>
-  pace !== null && pace.standing !== 'over' && pace.standing !== 'offPace';
+/** How many of the active goals are on track, among those of which that can be told. */
+export const onTrackOf = (
+  reports: readonly GoalReport[],
+): { count: number; total: number } => {
+  const standings = reports.flatMap(({ pace }) =>
+    pace && pace.standing !== 'noRate' ? pace.standing : [],
+  );
+  const behind = standings.filter(
+    each => each === 'over' || each === 'offPace',
+  );
+  return { count: standings.length - behind.length, total: standings.length };
+};

@@ -1,24 +1,31 @@
 import { addDays, type Day, daysBetween, lengthOf } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { tidy } from './counting';
+import { isBudget } from './dates';
 import type { GoalPeriod } from './history';
+import { couldOverturn } from './outcome';
 import { NO_END } from './periods';
 
-export type Standing = 'reached' | 'over' | 'onPace' | 'offPace' | 'unpaced';
+/** `unpaced`: neither ahead nor behind can be claimed. `noRate`: money with no rate could decide. */
+type Standing =
+  'reached' | 'over' | 'onPace' | 'offPace' | 'unpaced' | 'noRate';
 
 export type Pace = {
   standing: Standing;
   /** What is still to do or to spend; negative past the target. */
   left: number;
-  /** Today included; null with no end date. */
+  /** Today included, or for a budget the event's days to come; null with no end date. */
   daysLeft: number | null;
-  /** `left`, spread over those days. */
+  /** `left`, less what is already logged for later, spread over those days. */
   perDay: number | null;
-  /** The share of the period gone by the end of today, where it has several days and an end. */
+  /** The share of the period gone by the end of today, where an even pace makes sense. */
   elapsed: number | null;
   /** For a one-off goal: when it gets there, going on as it has so far. */
   likelyOn: Day | null;
 };
+
+/** Half an event is never owed, but most of one is. */
+const MOST_OF_ONE = 0.75;
 
 const likelyFinish = (period: GoalPeriod, left: number): Day | null => {
   const today = period.counted.to;
@@ -28,38 +35,78 @@ const likelyFinish = (period: GoalPeriod, left: number): Day | null => {
     : null;
 };
 
-const standingOf = (goal: Goal, period: GoalPeriod): Standing => {
-  const { range, counted, target, value } = period;
-  if (goal.kind === 'spend' ? value > target : value >= target) {
-    return goal.kind === 'spend' ? 'over' : 'reached';
+const leavesOut = ({ leftOut, ahead }: GoalPeriod): boolean =>
+  leftOut.length > 0 || Boolean(ahead?.leftOut.length);
+
+/** The days of a period that count, in all and up to today. */
+const daysOf = ({ range, counted, paused }: GoalPeriod): [number, number] => {
+  const idle = paused.reduce((sum, days) => sum + lengthOf(days), 0);
+  return [lengthOf(range) - idle, lengthOf(counted) - idle];
+};
+
+const standingOfLimit = (period: GoalPeriod, isPaced: boolean): Standing => {
+  const { target, value, leftOut, ahead } = period;
+  if (value > target && !couldOverturn(period, leftOut)) {
+    return 'over';
   }
-  if (range.to === NO_END || range.from === range.to) {
+  if (leavesOut(period)) {
+    return 'noRate';
+  }
+  const free = target - (ahead?.amount ?? 0);
+  if (!isPaced) {
+    return value > free ? 'offPace' : 'unpaced';
+  }
+  const [all, gone] = daysOf(period);
+  return value <= (free * gone) / all ? 'onPace' : 'offPace';
+};
+
+const standingOfMinimum = (
+  goal: Goal,
+  period: GoalPeriod,
+  isPaced: boolean,
+): Standing => {
+  const { target, value } = period;
+  if (value >= target) {
+    return 'reached';
+  }
+  if (!isPaced) {
     return 'unpaced';
   }
-  const due = (days: number): number => (target * days) / lengthOf(range);
-  if (goal.kind === 'spend') {
-    return value <= due(lengthOf(counted)) ? 'onPace' : 'offPace';
+  const [all, gone] = daysOf(period);
+  // Today is not over, so only the days before it are owed.
+  const owed = (target * (gone - 1)) / all;
+  if (goal.kind === 'checkIn' ? value < owed : owed - value >= MOST_OF_ONE) {
+    return 'offPace';
   }
-  // Today is not over, and half an event is never owed.
-  const owed = due(lengthOf(counted) - 1);
-  const isBehind = value < (goal.kind === 'checkIn' ? owed : Math.floor(owed));
-  return isBehind ? 'offPace' : 'onPace';
+  return value > 0 && value >= owed && gone < all ? 'onPace' : 'unpaced';
 };
 
 /** How the current period stands against an even pace through its days. */
 export const paceOf = (goal: Goal, period: GoalPeriod): Pace => {
-  const { range, counted } = period;
+  const { range, counted, ahead } = period;
   const left = tidy(period.target - period.value);
+  const free = left - (ahead?.amount ?? 0);
+  const waits = isBudget(goal) && goal.startsOn > counted.to;
   const daysLeft =
-    range.to === NO_END ? null : daysBetween(counted.to, range.to) + 1;
-  const isPaced = daysLeft !== null && range.from !== range.to;
-  const isProject = goal.period === 'once' && goal.kind !== 'spend';
+    range.to === NO_END
+      ? null
+      : lengthOf({ from: waits ? goal.startsOn : counted.to, to: range.to });
+  const isPaced =
+    daysLeft !== null && range.from !== range.to && !isBudget(goal);
+  const isLimit = goal.kind === 'spend';
+  const [all, gone] = daysOf(period);
   return {
-    standing: standingOf(goal, period),
+    standing: isLimit
+      ? standingOfLimit(period, isPaced)
+      : standingOfMinimum(goal, period, isPaced),
     left,
     daysLeft,
-    perDay: daysLeft !== null && left > 0 ? left / daysLeft : null,
-    elapsed: isPaced ? lengthOf(counted) / lengthOf(range) : null,
-    likelyOn: isProject ? likelyFinish(period, left) : null,
+    perDay:
+      daysLeft !== null && free > 0 && !leavesOut(period)
+        ? free / daysLeft
+        : null,
+    elapsed: isPaced ? gone / all : null,
+    likelyOn:
+      goal.period === 'once' && !isLimit ? likelyFinish(period, left) : null,
   };
 };

@@ -97,3 +97,15 @@ export const startOfPeriodsAgo = (
       return today;
   }
 };
+
+/** The first day that lies in no closed period: an edit of the goal reaches the days from there on. */
+export const openSince = (
+  goal: Schedule,
+  today: Day,
+  weekStart: Weekday,
+): Day => {
+  const { from } = spanAt(goal, today, weekStart);
+  const afterEnd =
+    goal.endsOn && goal.endsOn < today && addDays(goal.endsOn, 1);
+  return afterEnd && afterEnd > from ? afterEnd : from;
+};

@@ -1,32 +1,47 @@
 import type { Outcome } from './outcome';
 
+type Judged = { outcome: Outcome };
+
 export type TrackRecord = {
   current: number;
   best: number;
   met: number;
   missed: number;
+  /** Periods that wait for a rate. With any, the streaks are the least that they can be. */
+  unsure: number;
   /** Met periods among the decided ones, from 0 to 1; null until one is decided. */
   share: number | null;
 };
 
-/** Only a met period adds to a streak, and only a missed one breaks it. */
-export const trackRecordOf = (
-  periods: readonly { outcome: Outcome }[],
-): TrackRecord => {
-  let current = 0;
-  let best = 0;
-  let met = 0;
-  let missed = 0;
-  for (const { outcome } of periods) {
-    if (outcome === 'met') {
-      met += 1;
-      current += 1;
-      best = Math.max(best, current);
-    } else if (outcome === 'missed') {
-      missed += 1;
-      current = 0;
+/** A period that could turn out missed is not counted across. */
+const endsStreak = ({ outcome }: Judged): boolean =>
+  outcome === 'missed' || outcome === 'noRate';
+
+/** The met periods of each streak, oldest first. The last is the current one, and may be empty. */
+export const streaksOf = <P extends Judged>(periods: readonly P[]): P[][] => {
+  const streaks: P[][] = [[]];
+  for (const period of periods) {
+    const streak = streaks[streaks.length - 1];
+    if (period.outcome === 'met') {
+      streak.push(period);
+    } else if (endsStreak(period) && streak.length > 0) {
+      streaks.push([]);
     }
   }
-  const decided = met + missed;
-  return { current, best, met, missed, share: decided ? met / decided : null };
+  return streaks;
+};
+
+export const trackRecordOf = (periods: readonly Judged[]): TrackRecord => {
+  const lengths = streaksOf(periods).map(streak => streak.length);
+  const [met, missed, unsure] = (['met', 'missed', 'noRate'] as const).map(
+    wanted => periods.filter(({ outcome }) => outcome === wanted).length,
+  );
+  return {
+    current: lengths[lengths.length - 1],
+    best: lengths.reduce((a, b) => Math.max(a, b)),
+    met,
+    missed,
+    unsure,
+    share: met + missed > 0 ? met / (met + missed) : null,
+  };
 };

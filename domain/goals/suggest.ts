@@ -38,8 +38,10 @@ export const previewOf = (
       targets: [{ from, value: target }],
       archived: false,
       pauses: [],
+      pastFilters: [],
     },
     viewer,
+    { from, to: viewer.today },
   );
   const first = periods.findIndex(period => hadRecords(period, goal));
   return first < 0 ? [] : periods.slice(first);
@@ -47,13 +49,17 @@ export const previewOf = (
 
 export type Suggestion = { target: number; usual: number };
 
-/** The usual (median) recent period, rounded to two figures; null with too little to go by. */
+/** The usual (median) recent period, rounded to two figures; null with too little to go by, or money left out. */
 export const suggestionFor = (
   ledger: Ledger,
   goal: Goal,
   viewer: Viewer,
 ): Suggestion | null => {
-  const values = previewOf(ledger, goal, viewer, 1)
+  const periods = previewOf(ledger, goal, viewer, 1);
+  if (periods.some(({ leftOut }) => leftOut.length > 0)) {
+    return null;
+  }
+  const values = periods
     .filter(({ outcome }) => outcome !== 'noData')
     .map(({ value }) => value);
   const usual = values.length > 0 ? median(values) : 0;

@@ -1,7 +1,7 @@
 import type { DayRange } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { Viewer } from '../ledger/viewer';
-import { type Schedule, spanAt } from './periods';
+import { openSince, type Schedule, spanAt } from './periods';
 
 type Targets = Goal['targets'];
 
@@ -26,7 +26,8 @@ export const targetNow = (
   { today, weekStart }: Viewer,
 ): number => {
   const day = today < goal.startsOn ? goal.startsOn : today;
-  return targetFor(goal.targets, spanAt(goal, day, weekStart));
+  const span = spanAt(goal, day, weekStart);
+  return targetFor(goal.targets, span.to < day ? { ...span, to: day } : span);
 };
 
 /** A new target applies from the current period on; past periods keep theirs. */
@@ -38,7 +39,7 @@ export const withTarget = (
   if (goal.targets.length > 0 && targetNow(goal, viewer) === value) {
     return goal.targets;
   }
-  const { from } = spanAt(goal, viewer.today, viewer.weekStart);
+  const from = openSince(goal, viewer.today, viewer.weekStart);
   const past = goal.targets.filter(target => target.from < from);
   if (from <= goal.startsOn || goal.targets.length === 0) {
     return [{ from: goal.startsOn, value }];

@@ -6,11 +6,9 @@ import { useUnistyles } from 'react-native-unistyles';
 import { BarChart } from '@components/charts';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
-import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { axisOf, LOOKS, periodMark, spentIn, ticksOf } from './marks';
-import { progressText } from './words';
+import { axisOf, LOOKS, periodMark, ticksOf } from './marks';
 
 type PeriodBarsProps = {
   goal: Goal;
@@ -26,11 +24,9 @@ export const PeriodBars = ({
 }: PeriodBarsProps): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;
-  const ledger = useLedger();
   const viewer = useViewer();
   const bars = periods.map(period => ({
     ...periodMark(goal, viewer, period),
-    text: progressText(goal, period, spentIn(ledger, goal, viewer, period)),
     ...ticksOf(goal.period, period.range.from),
     parts: [
       {

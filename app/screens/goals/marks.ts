@@ -7,10 +7,7 @@ import type { Day } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import { type GoalPeriod, periodQuery } from '@domain/goals/history';
 import type { Outcome } from '@domain/goals/outcome';
-import type { Ledger } from '@domain/ledger/table';
 import type { Viewer } from '@domain/ledger/viewer';
-import type { Total } from '@domain/money/total';
-import { spendingOf } from '@domain/reports/spending';
 import type { StackParams } from '@routes/types';
 
 import { periodName, progressText } from './words';
@@ -29,20 +26,11 @@ export const LOOKS: Record<Outcome, Look> = {
   missed: { sign: 'bad', icon: 'close-circle-outline', tone: 'danger' },
   open: { sign: 'open', icon: 'ellipse-outline', tone: 'accent' },
   noData: UNDECIDED,
+  noRate: { ...UNDECIDED, icon: 'help-circle' },
   partial: UNDECIDED,
+  skipped: UNDECIDED,
   paused: UNDECIDED,
 };
-
-/** What a spending period adds up to, with what it converts and leaves out. */
-export const spentIn = (
-  ledger: Ledger,
-  goal: Goal,
-  viewer: Viewer,
-  period: GoalPeriod,
-): Total | null =>
-  goal.kind === 'spend'
-    ? spendingOf(ledger, viewer, periodQuery(goal, viewer, period))
-    : null;
 
 export const periodMark = (
   goal: Goal,

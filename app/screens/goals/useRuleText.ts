@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Goal } from '@domain/entities/goal';
-import { recordsById } from '@domain/ledger/table';
+import { findRecord, recordsById } from '@domain/ledger/table';
 import { routinesOf } from '@domain/tasks/outcome';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
@@ -9,7 +9,7 @@ import { useLedger } from '@hooks/useLedger';
 import { goalAmount, perText } from './words';
 
 type RuleText = {
-  /** What the goal counts, by name: its category, routine, tag or project. */
+  /** What the goal counts, by name: its category, routine, event, tag or project. */
   subject: string | undefined;
   /** `Spend at most ¥30,000 a month on Eating out` */
   sentence: (target: number) => string;
@@ -19,11 +19,12 @@ export const useRuleText = (goal: Goal): RuleText => {
   const { t } = useTranslation();
   const ledger = useLedger();
   const categories = useCategories();
-  const { category, seriesId, tag, projectId } = goal.filter;
+  const { category, seriesId, tag, eventId, projectId } = goal.filter;
   const routine = seriesId
     ? routinesOf(ledger.tasks).find(row => row.seriesId === seriesId)
     : undefined;
   const project = recordsById(ledger.projects).get(projectId ?? '')?.name;
+  const event = findRecord(ledger.events, eventId)?.title;
   const name = category ? categories.label(category) : routine?.latest.title;
 
   const keyOf = () => {
@@ -37,7 +38,7 @@ export const useRuleText = (goal: Goal): RuleText => {
   };
 
   return {
-    subject: name || tag || project,
+    subject: name || event || tag || project,
     sentence: target =>
       [
         t(`goals.rule.${keyOf()}`, {
@@ -46,6 +47,7 @@ export const useRuleText = (goal: Goal): RuleText => {
           amount: goalAmount(goal, target),
           per: perText(goal),
         }),
+        event,
         tag && `#${tag}`,
         project,
       ]

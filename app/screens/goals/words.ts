@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 
 import type { IconName } from '@components';
-import { amountText } from '@components/reportWords';
 import { format } from '@config/format';
 import { type DayRange, monthRange, monthOf } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
+import type { GoalReport } from '@domain/goals/overview';
 import { NO_END } from '@domain/goals/periods';
-import type { Total } from '@domain/money/total';
+import type { Sum } from '@domain/goals/sum';
 
 export const KIND_ICONS: Record<Goal['kind'], IconName> = {
   spend: 'wallet-outline',
@@ -41,32 +41,44 @@ export const goalAmount = (goal: Goal, count: number): string => {
     : t(`goals.counts.${nounOf(goal)}`, { value, count });
 };
 
-/** `12 of 20 km`. With what was `spent`, it marks a rate and names other currencies. */
-export const progressText = (
-  goal: Goal,
-  period: GoalPeriod,
-  spent?: Total | null,
-): string =>
-  t(spent?.leftOut.length ? 'goals.progressWithout' : 'goals.progress', {
-    leftOut: format.moneys(spent?.leftOut ?? []),
-    value: spent
-      ? amountText(period.value, spent)
-      : bareAmount(goal, period.value),
+const marked = (
+  text: string,
+  { approximate }: Pick<Sum, 'approximate'>,
+): string => (approximate ? `≈\u00a0${text}` : text);
+
+/** `12 km` or `≈ ¥4,200 and $20.00`: all that was counted, and what has no rate. */
+export const countedText = (goal: Goal, counted: Sum): string =>
+  goal.kind === 'spend' && goal.currency
+    ? format.total({
+        ...counted,
+        amount: Math.round(counted.value),
+        currency: goal.currency,
+      })
+    : goalAmount(goal, counted.value);
+
+/** `12 of 20 km`. It marks a rate, and names money that has none. */
+export const progressText = (goal: Goal, period: GoalPeriod): string =>
+  t(period.leftOut.length > 0 ? 'goals.progressWithout' : 'goals.progress', {
+    leftOut: format.moneys(period.leftOut),
+    value: marked(bareAmount(goal, period.value), period),
     target: goal.unit
       ? goalAmount(goal, period.target)
       : bareAmount(goal, period.target),
   });
 
-const gapOf = (goal: Goal, { target, value }: GoalPeriod): string => {
-  const gap = Math.abs(target - value);
+const gapOf = (goal: Goal, period: GoalPeriod): string => {
+  const gap = Math.abs(period.target - period.value);
   return goal.currency || goal.unit || nounOf(goal) !== 'time'
-    ? goalAmount(goal, gap)
+    ? marked(goalAmount(goal, gap), period)
     : t('goals.timesLeft', { value: format.number(gap) });
 };
 
 /** `¥4,200 left`, `8 km to go` or `Reached`. */
 export const standingText = (goal: Goal, period: GoalPeriod): string => {
   const amount = gapOf(goal, period);
+  if (period.leftOut.length > 0) {
+    return t('goals.standing.spent', { amount: countedText(goal, period) });
+  }
   if (goal.kind === 'spend') {
     const isOver = period.value > period.target;
     return t(`goals.standing.${isOver ? 'over' : 'left'}`, { amount });
@@ -88,19 +100,15 @@ export const standingNowText = (goal: Goal, period: GoalPeriod): string => {
 };
 
 export const outcomeText = (goal: Goal, period: GoalPeriod): string =>
-  period.outcome === 'missed'
+  period.outcome === 'missed' && period.leftOut.length === 0
     ? t(goal.kind === 'spend' ? 'goals.overBy' : 'goals.shortBy', {
         amount: gapOf(goal, period),
       })
     : t(`goals.outcomes.${period.outcome}`);
 
 /** `12 of 20 km · Missed by 8 km` */
-export const resultText = (
-  goal: Goal,
-  period: GoalPeriod,
-  spent?: Total | null,
-): string =>
-  `${progressText(goal, period, spent)} · ${outcomeText(goal, period)}`;
+export const resultText = (goal: Goal, period: GoalPeriod): string =>
+  `${progressText(goal, period)} · ${outcomeText(goal, period)}`;
 
 const rangeName = ({ period }: Goal, range: DayRange): string => {
   const month = monthRange(monthOf(range.from));
@@ -125,6 +133,15 @@ export const periodName = (
 /** `3 weeks` */
 export const spanText = ({ period }: Goal, count: number): string =>
   period === 'once' ? String(count) : t(`goals.spans.${period}`, { count });
+
+/** `3 weeks`, or `3 weeks or more` while money with no rate could lengthen it. */
+export const streakText = (
+  { goal, record }: Pick<GoalReport, 'goal' | 'record'>,
+  count: number,
+): string =>
+  record.unsure > 0
+    ? t('goals.orMore', { span: spanText(goal, count) })
+    : spanText(goal, count);
 
 /** `a month`, or `by Jun 30, 2027`. */
 export const perText = ({ period, endsOn }: Goal): string =>

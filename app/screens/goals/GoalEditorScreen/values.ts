@@ -100,6 +100,7 @@ export const goalOf = (
     targets: [],
     archived: false,
     pauses: [],
+    pastFilters: [],
     ...existing,
     title: values.title.trim(),
     kind,

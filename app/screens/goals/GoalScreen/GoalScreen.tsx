@@ -33,6 +33,7 @@ import { PeriodBars } from '../PeriodBars';
 import { useRuleText } from '../useRuleText';
 import { ClimbChart } from './ClimbChart';
 import { GoalCalendar } from './GoalCalendar';
+import { GoalNotices } from './GoalNotices';
 import { PeriodRow } from './PeriodRow';
 import { ProgressCard } from './ProgressCard';
 import { StreakFigures } from './StreakFigures';
@@ -148,6 +149,7 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
               action={{ label: t('goals.restore'), onPress: handleRestore }}
             />
           )}
+          <GoalNotices report={report} />
           {state === 'upcoming' && (
             <EmptyState
               icon="flag-outline"

@@ -6,10 +6,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Icon, Row } from '@components';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
-import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { LOOKS, recordsParams, spentIn } from '../marks';
+import { LOOKS, recordsParams } from '../marks';
 import { periodName, resultText } from '../words';
 import { styles } from './styles';
 
@@ -18,14 +17,13 @@ type PeriodRowProps = { goal: Goal; period: GoalPeriod };
 /** A past period against the target that it had. It leads to the records that counted. */
 export const PeriodRow = ({ goal, period }: PeriodRowProps): ReactNode => {
   const navigation = useNavigation();
-  const ledger = useLedger();
   const viewer = useViewer();
   const { icon, tone } = LOOKS[period.outcome];
 
   return (
     <Row
       title={periodName(goal, period)}
-      subtitle={resultText(goal, period, spentIn(ledger, goal, viewer, period))}
+      subtitle={resultText(goal, period)}
       trailing={
         <View style={styles.outcome}>
           <Icon name={icon} tone={tone} size={26} />

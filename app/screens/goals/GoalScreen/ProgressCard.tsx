@@ -8,10 +8,9 @@ import { format } from '@config/format';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
 import type { Pace } from '@domain/goals/pace';
-import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { recordsParams, spentIn } from '../marks';
+import { recordsParams } from '../marks';
 import { Meter } from '../Meter/Meter';
 import {
   goalAmount,
@@ -34,8 +33,8 @@ const standingOf = (goal: Goal, { standing }: Pace): string | null => {
 
 /** What is left per day; a count that comes to under one a day is told by its days alone. */
 const remainderOf = (goal: Goal, pace: Pace): string | null => {
-  const { perDay, daysLeft: count, elapsed, standing } = pace;
-  if (count === null || elapsed === null || standing === 'reached') {
+  const { perDay, daysLeft: count, standing } = pace;
+  if (count === null || goal.period === 'day' || standing === 'reached') {
     return null;
   }
   const isCount = !goal.currency && !goal.unit;
@@ -55,22 +54,20 @@ export const ProgressCard = ({
   pace,
 }: ProgressCardProps): ReactNode => {
   const navigation = useNavigation();
-  const ledger = useLedger();
   const viewer = useViewer();
-  const spent = spentIn(ledger, goal, viewer, period);
+  const { ahead } = period;
   const standing = pace && standingOf(goal, pace);
   const notes = [
+    ahead &&
+      (ahead.amount > 0 || ahead.leftOut.length > 0) &&
+      t('goals.pace.ahead', { amount: format.total(ahead) }),
     pace && remainderOf(goal, pace),
     pace?.likelyOn &&
       t('goals.pace.likely', { date: format.date(pace.likelyOn) }),
     period.reachedOn &&
       goal.period !== 'day' &&
-      !spent &&
+      goal.kind !== 'spend' &&
       t('goals.pace.reachedOn', { date: format.date(period.reachedOn) }),
-    spent?.leftOut.length &&
-      t('goals.leftOut', {
-        amounts: format.moneys(spent.leftOut),
-      }),
   ].filter(Boolean);
 
   return (
@@ -94,9 +91,7 @@ export const ProgressCard = ({
       </Stack>
       <Meter isFeature period={period} pace={pace?.elapsed} />
       <Stack row wrap justify="space-between" gap={4}>
-        <Text variant="strong">
-          {progressText(goal, period, spent && { ...spent, leftOut: [] })}
-        </Text>
+        <Text variant="strong">{progressText(goal, period)}</Text>
         {!!standing && <Text variant="strong">{standing}</Text>}
       </Stack>
       {notes.map(note => (

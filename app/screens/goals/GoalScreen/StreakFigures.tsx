@@ -6,18 +6,16 @@ import { Card, Icon, type IconName, Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { GoalReport } from '@domain/goals/overview';
 
-import { spanText } from '../words';
+import { streakText } from '../words';
 
 type StreakFiguresProps = { report: GoalReport };
 
-export const StreakFigures = ({
-  report: { goal, record },
-}: StreakFiguresProps): ReactNode => {
+export const StreakFigures = ({ report }: StreakFiguresProps): ReactNode => {
   const { t } = useTranslation();
-  const { current, best, met, missed, share } = record;
+  const { current, best, met, missed, share } = report.record;
   const figures: [IconName, string, string][] = [
-    ['flame-outline', spanText(goal, current), t('goals.streak')],
-    ['trophy-outline', spanText(goal, best), t('goals.best')],
+    ['flame-outline', streakText(report, current), t('goals.streak')],
+    ['trophy-outline', streakText(report, best), t('goals.best')],
     [
       'checkmark-done-outline',
       share === null ? '–' : format.percent(share),

@@ -41,8 +41,11 @@ export const GoalCard = ({
     if (pace) {
       return standingNowText(goal, latest);
     }
-    return isOnce
-      ? resultText(goal, latest)
+    if (isOnce) {
+      return resultText(goal, latest);
+    }
+    return record.share === null
+      ? t('goals.noResult')
       : t('goals.metIn', {
           met: record.met,
           span: spanText(goal, record.met + record.missed),

@@ -16,7 +16,7 @@ import { SignLegend } from '@components/charts';
 import {
   type GoalReport,
   goalsOf,
-  isOnTrack,
+  onTrackOf,
   reportOf,
 } from '@domain/goals/overview';
 import { useLedger } from '@hooks/useLedger';
@@ -24,7 +24,7 @@ import { useViewer } from '@hooks/useViewer';
 
 import { LOOKS } from '../marks';
 import { Starters } from '../Starters';
-import { spanText } from '../words';
+import { streakText } from '../words';
 import { GoalCard } from './GoalCard';
 
 type GoalsPartProps = { header: ReactElement };
@@ -47,6 +47,7 @@ export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
   const [active, upcoming, ended, archived] = (
     ['active', 'upcoming', 'ended', 'archived'] as const
   ).map(state => reports.filter(report => report.state === state));
+  const onTrack = onTrackOf(active);
   const repeating = active.filter(({ goal }) => goal.period !== 'once');
   const [leader] = [...repeating].sort(
     (a, b) => b.record.current - a.record.current,
@@ -59,20 +60,15 @@ export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
         onPress: () => navigation.navigate('GoalEditor'),
       }}>
       {header}
-      {active.length > 0 && (
+      {onTrack.total > 0 && (
         <Card tone="feature">
-          <Text variant="title">
-            {t('goals.onTrack', {
-              count: active.filter(isOnTrack).length,
-              total: active.length,
-            })}
-          </Text>
+          <Text variant="title">{t('goals.onTrack', onTrack)}</Text>
           {leader && (
             <Text>
               {leader.record.current > 1
                 ? t('goals.longestStreak', {
                     title: leader.goal.title,
-                    span: spanText(leader.goal, leader.record.current),
+                    span: streakText(leader, leader.record.current),
                   })
                 : t('goals.noStreak')}
             </Text>

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@components';
+import { format } from '@config/format';
+import type { GoalReport } from '@domain/goals/overview';
+import { lossOf } from '@domain/goals/subject';
+import { sumOf } from '@domain/goals/sum';
+import { useLedger } from '@hooks/useLedger';
+
+type GoalNoticesProps = { report: GoalReport };
+
+/** What keeps a goal from counting all that it should, and the way to mend it. */
+export const GoalNotices = ({
+  report: { goal, state, periods },
+}: GoalNoticesProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ledger = useLedger();
+  const loss = state === 'active' && lossOf(ledger, goal);
+  const { leftOut } = sumOf(periods);
+
+  return (
+    <>
+      {loss && (
+        <Banner
+          text={t(`goals.lost.${loss}`)}
+          action={{
+            label: t('goals.lost.choose'),
+            onPress: () => navigation.navigate('GoalEditor', { id: goal.id }),
+          }}
+        />
+      )}
+      {leftOut.length > 0 && (
+        <Banner
+          text={t('goals.leftOut', { amounts: format.moneys(leftOut) })}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,50 @@
+import { periodOf } from '../costs/prorate';
+import type { DayRange } from '../dates/days';
+import type { Cost } from '../entities/cost';
+import { type Ledger, summarize } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import type { Query } from '../reports/query';
+import { scanCosts } from '../reports/scan';
+
+const daysOfCosts = summarize((costs: readonly Cost[]): DayRange[] => [
+  ...[...new Set(costs.map(cost => cost.date))].map(day => ({
+    from: day,
+    to: day,
+  })),
+  ...costs.flatMap(cost => periodOf(cost) ?? []),
+]);
+
+/** Tells whether any of some ranges touches another. Ask it about ranges in the order of time. */
+const toucher = (ranges: DayRange[]): ((range: DayRange) => boolean) => {
+  ranges.sort((a, b) => (a.from < b.from ? -1 : Number(a.from > b.from)));
+  let next = 0;
+  let reach = '';
+  return ({ from, to }) => {
+    for (; next < ranges.length && ranges[next].from <= to; next += 1) {
+      reach = ranges[next].to > reach ? ranges[next].to : reach;
+    }
+    return reach >= from;
+  };
+};
+
+/** For the periods of a range, oldest first: whether a cost of any kind, or a share of one, falls in it. */
+export const costFinder = (
+  ledger: Ledger,
+  range: DayRange,
+): ((period: DayRange) => boolean) =>
+  toucher(daysOfCosts(ledger.costs, { range, withSpread: true }).flat());
+
+/** For the periods of a query's range, oldest first: whether it counts a cost paid in another currency. */
+export const foreignFinder = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Query,
+): ((period: DayRange) => boolean) => {
+  const found: DayRange[] = [];
+  scanCosts(ledger, viewer, query, ({ cost, days }) => {
+    if (cost.currency !== query.currency) {
+      found.push(days ?? { from: cost.date, to: cost.date });
+    }
+  });
+  return toucher(found);
+};

@@ -1,0 +1,50 @@
+import { periodOf } from '../costs/prorate';
+import { type Day, dayOf } from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import type { Goal } from '../entities/goal';
+import { costsByEvent } from '../ledger/links';
+import type { Ledger } from '../ledger/table';
+import { ALL_TIME } from '../reports/period';
+import { checkInsWithin } from './checkIn';
+
+/** A budget is a one-off limit on one event. */
+export const isBudget = ({ kind, period, filter }: Goal): boolean =>
+  kind === 'spend' && period === 'once' && Boolean(filter.eventId);
+
+/** What makes a goal an event's budget. */
+export const budgetFor = (
+  event: LifeEvent,
+): Pick<Goal, 'kind' | 'period' | 'filter' | 'startsOn' | 'endsOn'> => ({
+  kind: 'spend',
+  period: 'once',
+  filter: { eventId: event.id },
+  startsOn: dayOf(event.startAt),
+  endsOn: dayOf(event.endAt),
+});
+
+const budgetDays = (ledger: Ledger, { filter }: Goal): Day[] =>
+  (costsByEvent(ledger.costs).get(filter.eventId ?? '') ?? []).flatMap(cost => {
+    const spread = periodOf(cost);
+    return spread ? [spread.from, spread.to] : cost.date;
+  });
+
+/**
+ * A goal with the dates that its records need: an early check-in brings the start forward,
+ * and a budget takes in a flight paid beforehand and a bill that came after. Never store it,
+ * so that correcting the record puts the goal back as it was.
+ */
+export const withDatesOfRecords = (ledger: Ledger, goal: Goal): Goal => {
+  let { startsOn, endsOn } = goal;
+  if (goal.kind === 'checkIn') {
+    const before = { from: ALL_TIME.from, to: startsOn };
+    for (const { date } of checkInsWithin(ledger, goal, before)) {
+      startsOn = date < startsOn ? date : startsOn;
+    }
+  } else if (isBudget(goal)) {
+    for (const day of budgetDays(ledger, goal)) {
+      startsOn = day < startsOn ? day : startsOn;
+      endsOn = endsOn && day > endsOn ? day : endsOn;
+    }
+  }
+  return { ...goal, startsOn, endsOn };
+};
