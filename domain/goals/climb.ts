@@ -1,52 +1,78 @@
-import { type Day, lengthOf } from '../dates/days';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  lengthOf,
+  overlap,
+} from '../dates/days';
 import type { Goal } from '../entities/goal';
-import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { tidy } from './counting';
-import { type GoalPeriod, periodsWithin } from './history';
+import { isBudget } from './dates';
+import type { GoalPeriod } from './history';
 import { NO_END, spansOver } from './periods';
+import { type Step, startOfStep, stepFor } from './steps';
+import { daysCounted } from './sum';
 
-type Step = {
+type Point = {
   day: Day;
   /** Everything up to that day; null for a day that has yet to come. */
   total: number | null;
-  /** Where an even pace would be, or with no deadline the target. */
-  even: number;
+  /** For a one-off goal: where an even pace would be, or with none its target. */
+  aim: number | null;
 };
 
-const unitFor = (days: number): Goal['period'] => {
-  if (days <= 31) {
-    return 'day';
+const MOST_POINTS = 24;
+const LEAST_DAYS = 7;
+
+export const hasEvenPace = (goal: Goal): boolean =>
+  goal.period === 'once' && goal.endsOn !== null && !isBudget(goal);
+
+/** A goal's days so far, up to a one-off goal's deadline, and never so few that a line has no room. */
+const daysShown = (goal: Goal, periods: readonly GoalPeriod[]): DayRange => {
+  const { from, to } = daysCounted(periods);
+  const { range } = periods[0];
+  if (goal.period === 'once' && range.to !== NO_END) {
+    return range;
   }
-  if (days <= 140) {
-    return 'week';
-  }
-  return days <= 1_100 ? 'month' : 'year';
+  const least = addDays(from, LEAST_DAYS - 1);
+  return { from, to: to > least ? to : least };
 };
 
-/** A one-off goal's running total, in steps that suit its length. */
+/** A goal's running total over its whole life, in steps that suit its length. */
 export const climbOf = (
-  ledger: Ledger,
   goal: Goal,
-  viewer: Viewer,
-  { range, counted, target }: GoalPeriod,
-): { unit: Goal['period']; steps: Step[] } => {
-  const hasDeadline = range.to !== NO_END;
-  const shown = hasDeadline ? range : counted;
-  const stepped = { ...goal, period: unitFor(lengthOf(shown)) };
-  const past = periodsWithin(ledger, stepped, viewer);
-  let total = 0;
-  const steps = spansOver(stepped, shown, viewer.weekStart).map(
-    ({ to }, index) => {
-      const day = past[index]?.counted.to ?? (to < shown.to ? to : shown.to);
-      const gone = lengthOf({ from: shown.from, to: day }) / lengthOf(shown);
-      total = tidy(total + (past[index]?.value ?? 0));
-      return {
-        day,
-        total: past[index] ? total : null,
-        even: hasDeadline ? target * gone : target,
-      };
-    },
+  periods: readonly GoalPeriod[],
+  { weekStart }: Viewer,
+): { step: Step; points: Point[] } => {
+  const counted = daysCounted(periods);
+  const shown = daysShown(goal, periods);
+  const step = stepFor(shown, MOST_POINTS);
+  const period = step === 'quarter' ? 'month' : step;
+  const spans = spansOver({ ...goal, period }, shown, weekStart);
+  const ends = new Map(
+    spans.map(span => [
+      startOfStep(step, span.from, weekStart),
+      (overlap(span, shown) as DayRange).to,
+    ]),
   );
-  return { unit: stepped.period, steps };
+  const added = periods.flatMap(each => each.added);
+  const { target } = periods[0];
+  let next = 0;
+  let total = 0;
+  const points = Array.from(ends, ([start, end]): Point => {
+    const hasCome = start <= counted.to;
+    const day = hasCome && end > counted.to ? counted.to : end;
+    for (; next < added.length && added[next].day <= day; next += 1) {
+      total = tidy(total + added[next].amount);
+    }
+    const gone = lengthOf({ from: shown.from, to: day }) / lengthOf(shown);
+    const aim = hasEvenPace(goal) ? target * gone : target;
+    return {
+      day,
+      total: hasCome ? total : null,
+      aim: goal.period === 'once' ? aim : null,
+    };
+  });
+  return { step, points };
 };

@@ -184,9 +184,16 @@ it("draws a one-off goal's running total up to today, and the pace to its deadli
     ],
   });
   const period = currentPeriod(ledger, goal, viewer);
-  const { steps } = climbOf(ledger, goal, viewer, period);
-  expect(steps.map(({ total }) => total)).toEqual([50, 50, 30, 30, null, null]);
-  expect(steps.map(({ even }) => Math.round(even))).toEqual([
+  const { points } = climbOf(goal, [period], viewer);
+  expect(points.map(({ total }) => total)).toEqual([
+    50,
+    50,
+    30,
+    30,
+    null,
+    null,
+  ]);
+  expect(points.map(({ aim }) => Math.round(aim))).toEqual([
     31, 59, 90, 101, 151, 181,
   ]);
 });

@@ -8,9 +8,10 @@ import {
 import type { Goal } from '../entities/goal';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import type { Total } from '../money/total';
 import { ALL_TIME } from '../reports/period';
 import type { Query } from '../reports/query';
-import { spendingOf, type Total } from '../reports/spending';
+import { spendingOf } from '../reports/spending';
 import { archivedOn, partsWithin, pausedDays, pausesOf } from './archive';
 import { costFinder, foreignFinder } from './costDays';
 import { amountsByDay, queryOf, skippedDays, tidy } from './counting';
@@ -31,6 +32,8 @@ export type GoalPeriod = Conversion & {
   filter: Filter;
   target: number;
   value: number;
+  /** What each day added to `value`, oldest first. */
+  added: { day: Day; amount: number }[];
   /** For today's period of a limit: what is already logged for its later days. */
   ahead: Total | null;
   outcome: Outcome;
@@ -101,12 +104,15 @@ const judge = (
   return frames.map(({ span, range, counted }) => {
     const target = targetFor(goal.targets, range);
     const paused = partsWithin(uncounted, counted);
+    const added: GoalPeriod['added'] = [];
     let value = 0;
     let crossedOn: Day | null = null;
     for (; next < days.length && days[next] <= counted.to; next += 1) {
       const day = days[next];
       if (!paused.some(pause => isWithin(day, pause))) {
-        value = tidy(value + (amounts.get(day) as number));
+        const amount = amounts.get(day) as number;
+        added.push({ day, amount });
+        value = tidy(value + amount);
         crossedOn = value >= target ? (crossedOn ?? day) : null;
       }
     }
@@ -152,6 +158,7 @@ const judge = (
       filter,
       target,
       value,
+      added,
       approximate,
       leftOut,
       ahead:

@@ -132,7 +132,7 @@ describe('days in the archive', () => {
       viewer,
       currentPeriod(ledger, resumed, viewer),
     );
-    expect(recordsOf(ledger, viewer, query).rows).toMatchObject([
+    expect(recordsOf(ledger, viewer, query).records).toMatchObject([
       { amount: 300 },
     ]);
   });

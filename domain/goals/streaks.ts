@@ -18,7 +18,7 @@ const endsStreak = ({ outcome }: Judged): boolean =>
   outcome === 'missed' || outcome === 'noRate';
 
 /** The met periods of each streak, oldest first. The last is the current one, and may be empty. */
-export const streaksOf = <P extends Judged>(periods: readonly P[]): P[][] => {
+const streaksOf = <P extends Judged>(periods: readonly P[]): P[][] => {
   const streaks: P[][] = [[]];
   for (const period of periods) {
     const streak = streaks[streaks.length - 1];
@@ -45,3 +45,20 @@ export const trackRecordOf = (periods: readonly Judged[]): TrackRecord => {
     share: met + missed > 0 ? met / (met + missed) : null,
   };
 };
+
+type Streak<P> = { periods: P[]; isCurrent: boolean };
+
+/** The longest streaks, longest first and the later of two equal ones first. */
+export const bestStreaks = <P extends Judged>(
+  periods: readonly P[],
+  most: number,
+): Streak<P>[] =>
+  streaksOf(periods)
+    .map((streak, index, all) => ({
+      periods: streak,
+      isCurrent: index === all.length - 1,
+    }))
+    .filter(streak => streak.periods.length > 0)
+    .reverse()
+    .sort((a, b) => b.periods.length - a.periods.length)
+    .filter(({ isCurrent }, rank) => rank < most || isCurrent);

@@ -1,6 +1,13 @@
+import type { DayRange } from '../dates/days';
+import type { Goal } from '../entities/goal';
 import { groupBy } from '../group';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import type { Query } from '../reports/query';
+import { recordsOf } from '../reports/records';
+import { partsWithin } from './archive';
 import { tidy } from './counting';
-import type { GoalPeriod } from './history';
+import { type GoalPeriod, periodQuery } from './history';
 
 export type Sum = Pick<GoalPeriod, 'value' | 'approximate' | 'leftOut'>;
 
@@ -19,3 +26,65 @@ export const sumOf = (periods: readonly Sum[]): Sum => ({
     }),
   ),
 });
+
+/** The days that consecutive periods counted. */
+export const daysCounted = (periods: readonly GoalPeriod[]): DayRange => ({
+  from: periods[0].counted.from,
+  to: periods[periods.length - 1].counted.to,
+});
+
+/** Names the records that a goal's periods counted in a range of days. */
+export type QueryWithin = (range: DayRange) => Query;
+
+/** No one filter holds across a change of filter, so there the records are named one by one. */
+export const queriesOver = (
+  ledger: Ledger,
+  goal: Goal,
+  viewer: Viewer,
+  periods: readonly GoalPeriod[],
+): QueryWithin => {
+  const allPaused = periods.flatMap(({ paused }) => paused);
+  const queryIn = (filter: GoalPeriod['filter'], counted: DayRange): Query =>
+    periodQuery(goal, viewer, {
+      filter,
+      counted,
+      paused: partsWithin(allPaused, counted),
+    });
+  const eras = Array.from(
+    groupBy(periods, ({ filter }) => filter),
+    ([filter, some]) => ({ filter, days: daysCounted(some) }),
+  );
+  const ids =
+    eras.length < 2
+      ? []
+      : eras.flatMap(({ filter, days }) =>
+          recordsOf(ledger, viewer, queryIn(filter, days)).records.map(found =>
+            'cost' in found ? found.cost.id : found.id,
+          ),
+        );
+  return range => {
+    const era = eras.find(
+      ({ days }) => days.from <= range.from && range.to <= days.to,
+    );
+    return era ? queryIn(era.filter, range) : { ...queryIn({}, range), ids };
+  };
+};
+
+/** How far a limit's finished periods stayed under it together; negative for over. Null without grounds. */
+export const marginOf = (
+  goal: Goal,
+  periods: readonly GoalPeriod[],
+): (Sum & { count: number }) | null => {
+  const finished = periods.filter(
+    ({ range, counted, outcome }) =>
+      range.to === counted.to &&
+      (outcome === 'met' || outcome === 'missed' || outcome === 'noRate'),
+  );
+  const spent = sumOf(finished);
+  const allowed = finished.reduce((sum, { target }) => sum + target, 0);
+  return goal.kind === 'spend' &&
+    finished.length > 1 &&
+    spent.leftOut.length === 0
+    ? { ...spent, value: allowed - spent.value, count: finished.length }
+    : null;
+};

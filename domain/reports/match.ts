@@ -1,5 +1,5 @@
 import { categoryKey } from '../costs/categories';
-import { weekdayOf } from '../dates/days';
+import { type Day, isWithin, weekdayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { type Linked, projectOf } from '../ledger/links';
 import { type Ledger, remember } from '../ledger/table';
@@ -81,12 +81,24 @@ export const categoryTest = (query: Conditions): Test<string> | null => {
   ]);
 };
 
+/** What a query asks of a day, its range aside, or null if it asks nothing. */
+export const dayTest = ({
+  weekday,
+  exceptDays,
+}: Conditions): Test<Day> | null =>
+  allOf<Day>([
+    weekday !== undefined && (day => weekdayOf(day) === weekday),
+    exceptDays && (day => !exceptDays.some(days => isWithin(day, days))),
+  ]);
+
 /** What a query asks of a cost, its range aside, or null if it asks nothing. */
 export const costTest = (
   ledger: Pick<Ledger, 'events' | 'projects'>,
   query: Conditions,
 ): Test<Line> | null => {
-  const { ids, projectId, weekday } = query;
+  const { ids, projectId } = query;
+  const names = query.categoryNames?.map(categoryKey);
+  const isDay = dayTest(query) ?? undefined;
   const isCategory = categoryTest(query) ?? undefined;
   const isEvent = eventTest(query) ?? undefined;
   const isListed = ids && among(ids);
@@ -96,7 +108,7 @@ export const costTest = (
     isEvent && (line => Boolean(line.event && isEvent(line.event))),
     isListed && (line => isListed(line.cost)),
     isProject && (line => isProject(line.cost)),
-    weekday !== undefined &&
-      (line => Boolean(line.days) || weekdayOf(line.cost.date) === weekday),
+    names && (line => names.includes(categoryKey(line.cost.category))),
+    isDay && (line => Boolean(line.days) || isDay(line.cost.date)),
   ]);
 };

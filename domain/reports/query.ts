@@ -12,6 +12,8 @@ export type Basis = 'mine' | 'total';
 export type Query = {
   of: 'costs' | 'events' | 'tasks' | 'goal-entries';
   range?: DayRange;
+  /** Days of the range that do not count. */
+  exceptDays?: DayRange[];
   ids?: string[];
   /** Costs: counted in this currency (default: the viewer's), by their event's rate if need be. */
   currency?: string;
@@ -20,6 +22,8 @@ export type Query = {
   /** Costs: count each once, on its date, rather than by prorated shares. */
   onDate?: true;
   category?: string;
+  /** Costs that hold any of these names themselves, whatever those have been renamed to since. */
+  categoryNames?: string[];
   exceptCategories?: string[];
   weekday?: Weekday;
   eventId?: string;

@@ -1,4 +1,4 @@
-import { type Day, dayOf, isWithin, weekdayOf } from '../dates/days';
+import { type Day, dayOf, isWithin } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
@@ -6,7 +6,14 @@ import { eventOf } from '../ledger/links';
 import { type Ledger, recordsWithin, recordsIn } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { isVisible, outcomeOf, seriesOf } from '../tasks/outcome';
-import { allOf, among, eventTest, projectTest, type Test } from './match';
+import {
+  allOf,
+  among,
+  dayTest,
+  eventTest,
+  projectTest,
+  type Test,
+} from './match';
 import { ALL_TIME } from './period';
 import type { Conditions, Query } from './query';
 import { type CostPart, costPartsOf } from './spending';
@@ -19,14 +26,14 @@ export type Found =
 
 const newestFirst = <T extends { id: string }>(
   records: readonly T[],
-  { ids, weekday }: Conditions,
+  query: Conditions,
   momentOf: (record: T) => Day,
   tests: Parameters<typeof allOf<T>>[0],
 ): T[] => {
+  const isDay = dayTest(query) ?? undefined;
   const test = allOf<T>([
-    ids && among(ids),
-    weekday !== undefined &&
-      (record => weekdayOf(dayOf(momentOf(record))) === weekday),
+    query.ids && among(query.ids),
+    isDay && (record => isDay(dayOf(momentOf(record)))),
     ...tests,
   ]);
   return (test ? records.filter(test) : [...records]).sort((a, b) =>

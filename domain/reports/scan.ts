@@ -6,12 +6,11 @@ import {
   type Month,
   monthOf,
   overlap,
-  weekdayOf,
 } from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { type Line, linesByMonth, type MonthLines, type Sum } from './lines';
-import { categoryTest, costTest, eventTest } from './match';
+import { categoryTest, costTest, dayTest, eventTest } from './match';
 import { ALL_TIME, daysOf } from './period';
 import type { Conditions } from './query';
 
@@ -19,14 +18,11 @@ import type { Conditions } from './query';
 type Visit<T> = (item: T, month: Month, mine: number, total: number) => void;
 
 /** The days of a spread line that a query counts. */
-export const countedDays = (
-  days: DayRange,
-  { range = ALL_TIME, weekday }: Conditions,
-): Day[] => {
-  const within = overlap(days, range);
-  return (within ? daysOf(within) : []).filter(
-    day => weekday === undefined || weekdayOf(day) === weekday,
-  );
+export const countedDays = (days: DayRange, query: Conditions): Day[] => {
+  const within = overlap(days, query.range ?? ALL_TIME);
+  const all = within ? daysOf(within) : [];
+  const isDay = dayTest(query);
+  return isDay ? all.filter(isDay) : all;
 };
 
 /**
@@ -40,7 +36,8 @@ export const scanCosts = (
   visitLine: Visit<Line>,
   visitSum?: Visit<Sum>,
 ): void => {
-  const { range = ALL_TIME, weekday, onDate } = query;
+  const { range = ALL_TIME, onDate } = query;
+  const picksDays = dayTest(query) !== null;
   const isCounted = costTest(ledger, query);
   const isCategory = categoryTest(query);
   const asksBeyondCategory = costTest(ledger, {
@@ -56,7 +53,7 @@ export const scanCosts = (
 
   const partOf = (month: Month, days: DayRange, amount: number): number => {
     const part = { month, days, amount };
-    return weekday === undefined
+    return !picksDays
       ? partWithin(part, range)
       : countedDays(days, query).reduce(
           (sum, day) => sum + partWithin(part, { from: day, to: day }),
@@ -80,7 +77,7 @@ export const scanCosts = (
         continue;
       }
       const { days, mine, total, cost } = line;
-      if (days && (isCut || weekday !== undefined)) {
+      if (days && (isCut || picksDays)) {
         const parts = [mine, total].map(whole => partOf(month, days, whole));
         visitLine(line, month, parts[0], parts[1]);
       } else if (!isCut || (cost.date >= range.from && cost.date <= range.to)) {

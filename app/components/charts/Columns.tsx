@@ -40,6 +40,8 @@ type ColumnsProps<M extends ColumnMark> = Picking<M> & {
   height?: number;
   legend?: readonly LegendItem[];
   draw: (grid: Grid, picked: number) => Shape[];
+  /** Words that lie on the drawing. */
+  annotate?: (grid: Grid) => ReactNode;
 };
 
 const TOP = 8;
@@ -54,6 +56,7 @@ export const Columns = <M extends ColumnMark>({
   height = 180,
   legend = [],
   draw,
+  annotate,
   initialKey,
   open,
 }: ColumnsProps<M>): ReactNode => {
@@ -140,6 +143,7 @@ export const Columns = <M extends ColumnMark>({
               box={under(index, 1)}
             />
           )),
+        annotate?.(grid),
         markTargets(
           marks.map((mark, index) => ({
             mark,

@@ -4,25 +4,33 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import type { Shape } from '@libs/skia';
 
+import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
 import { type Axis, type ColumnMark, Columns, type Grid } from './Columns';
 import type { Picking } from './mark';
-import { circlePath, linePath } from './paths';
+import { circlePath, curvePath, linePath, type Point } from './paths';
 
 export type Line = {
   label: string;
   color: string;
   /** A solid line is the subject: it is shaded, and the picked point sits on it. */
   look: 'line' | 'dashed' | 'dotted';
+  isSmooth?: boolean;
   /** One for each mark, or null where the line has no point. */
   values: readonly (number | null)[];
 };
 
+/** A named point of the first line, at the mark with that index. */
+type Pin = { index: number; text: string };
+
 type LineChartProps<M extends ColumnMark> = Picking<M> & {
   marks: readonly M[];
   lines: readonly Line[];
+  pins?: readonly Pin[];
   axis: Axis;
   height?: number;
 };
+
+const PIN_GAP = 9;
 
 const DASHES: Record<Line['look'], Shape['dash']> = {
   line: undefined,
@@ -32,12 +40,13 @@ const DASHES: Record<Line['look'], Shape['dash']> = {
 
 export const LineChart = <M extends ColumnMark>({
   lines,
+  pins = [],
   ...rest
 }: LineChartProps<M>): ReactNode => {
   const { colors } = useUnistyles().theme;
 
   const shapesOf = (
-    { values, color, look }: Line,
+    { values, color, look, isSmooth }: Line,
     { x, y }: Grid,
     picked: number,
   ): Shape[] => {
@@ -45,7 +54,7 @@ export const LineChart = <M extends ColumnMark>({
       value === null ? [] : [{ x: x(index), y: y(value), index }],
     );
     const stroke = {
-      path: linePath(...points),
+      path: (isSmooth ? curvePath : linePath)(...points),
       color,
       stroke: look === 'dashed' ? 1.5 : 3,
       dash: DASHES[look],
@@ -57,11 +66,7 @@ export const LineChart = <M extends ColumnMark>({
     const dot = points.find(({ index }) => index === picked) ?? last;
     return [
       {
-        path: linePath(
-          ...points,
-          { ...last, y: y(0) },
-          { ...points[0], y: y(0) },
-        ),
+        path: `${stroke.path}V${y(0)}H${points[0].x}Z`,
         color,
         opacity: 0.15,
       },
@@ -71,14 +76,50 @@ export const LineChart = <M extends ColumnMark>({
     ];
   };
 
+  // Of the pins that share a mark, the last is shown.
+  const shown = pins.filter(({ index }, at) => pins[at + 1]?.index !== index);
+  const placeOf = ({ index }: Pin, { x, y }: Grid): Point => ({
+    x: x(index),
+    y: y(lines[0].values[index] ?? 0),
+  });
+
+  // A rising line leaves room above and to its left, and near the axis to its right.
+  const labelOf = (pin: Pin, grid: Grid): ReactNode => {
+    const { x, y } = placeOf(pin, grid);
+    const width = widthOfLabels([pin.text]);
+    const fitsLeft = x - width - PIN_GAP > grid.x(-0.5);
+    return (
+      <AxisLabel
+        key={pin.index}
+        isBold
+        text={pin.text}
+        tone="text"
+        align={fitsLeft ? 'right' : 'left'}
+        box={{
+          left: fitsLeft ? x - width - PIN_GAP : x + PIN_GAP,
+          top: fitsLeft ? y - 15 : y,
+          width,
+        }}
+      />
+    );
+  };
+
   return (
     <Columns
       {...rest}
       values={lines.flatMap(line => line.values.map(value => value ?? 0))}
       legend={lines.length > 1 ? lines : []}
-      draw={(grid, picked) =>
-        [...lines].reverse().flatMap(line => shapesOf(line, grid, picked))
-      }
+      annotate={grid => shown.map(pin => labelOf(pin, grid))}
+      draw={(grid, picked) => [
+        ...[...lines].reverse().flatMap(line => shapesOf(line, grid, picked)),
+        ...shown.flatMap(pin => {
+          const path = circlePath(placeOf(pin, grid), 4.5);
+          return [
+            { path, color: colors.gold },
+            { path, color: colors.accentText, stroke: 1.5 },
+          ];
+        }),
+      ]}
     />
   );
 };

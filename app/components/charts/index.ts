@@ -1,4 +1,5 @@
 export { type Bar, BarChart, type BarPart } from './BarChart';
+export { ChartCard } from './ChartCard/ChartCard';
 export type { Axis, ColumnMark } from './Columns';
 export { DayCalendar, type DayValue } from './DayCalendar/DayCalendar';
 export { Donut, type Slice } from './Donut/Donut';
@@ -11,3 +12,5 @@ export { SignLegend } from './OutcomeStrip/SignLegend';
 export type { Sign } from './OutcomeStrip/signs';
 export { periodName, RangeControl } from './RangeControl/RangeControl';
 export { RankedRow } from './RankedRow/RankedRow';
+export { SpanChart } from './SpanChart';
+export { type YearCell, YearGrid } from './YearGrid';

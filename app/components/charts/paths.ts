@@ -48,3 +48,29 @@ export const slicePath = (
       .join('');
   return `M${at(outer, from)}${edge(outer, to, 1)}L${at(inner, to)}${edge(inner, from, 0)}Z`;
 };
+
+/** A smooth line through points from left to right. It overshoots none of them. */
+export const curvePath = (...points: Point[]): string => {
+  const slopeAfter = (index: number): number | undefined => {
+    const [from, to] = [points[index], points[index + 1]];
+    return from && to ? (to.y - from.y) / (to.x - from.x) : undefined;
+  };
+  const slopes = points.map((_, index) => {
+    const after = slopeAfter(index) ?? slopeAfter(index - 1) ?? 0;
+    const before = slopeAfter(index - 1) ?? after;
+    return before * after > 0 ? (2 * before * after) / (before + after) : 0;
+  });
+  return points
+    .map(({ x, y }, index) => {
+      const last = points[index - 1];
+      if (!last) {
+        return `M${x} ${y}`;
+      }
+      const third = (x - last.x) / 3;
+      return (
+        `C${last.x + third} ${last.y + third * slopes[index - 1]} ` +
+        `${x - third} ${y - third * slopes[index]} ${x} ${y}`
+      );
+    })
+    .join('');
+};

@@ -21,7 +21,6 @@ import { checkInDayProblem, offeredCheckIn } from '@domain/goals/checkIn';
 import { findRecord } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
-import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
@@ -42,7 +41,6 @@ const CheckInForm = ({
 }: CheckInFormProps): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
-  const records = useRecordWriter();
   const { today } = useViewer();
   const { currency, unit, endsOn } = goal;
   const offered = start.value ?? offeredCheckIn(ledger, goal) ?? undefined;
@@ -75,18 +73,6 @@ const CheckInForm = ({
       }
       const signed = sign < 0 ? -Math.abs(value) : value;
       return { goalId: goal.id, value: signed, date, note: note.trim() };
-    },
-    save: async draft => {
-      if (draft.date >= goal.startsOn) {
-        return records.save('goal-entries', draft);
-      }
-      const result = await records.saveAll([
-        { entity: 'goal-entries', draft },
-        { entity: 'goals', draft: { ...goal, startsOn: draft.date } },
-      ]);
-      return result.ok
-        ? { ok: true, record: result.records[0] as GoalEntry }
-        : result;
     },
   });
   const { field, values } = editor;

@@ -7,6 +7,7 @@ import type { Day } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import { type GoalPeriod, periodQuery } from '@domain/goals/history';
 import type { Outcome } from '@domain/goals/outcome';
+import type { Step } from '@domain/goals/steps';
 import type { Viewer } from '@domain/ledger/viewer';
 import type { StackParams } from '@routes/types';
 
@@ -56,16 +57,21 @@ export const recordsParams = (
   query: periodQuery(goal, viewer, period),
 });
 
+/** Beyond this many weeks, an axis names months rather than dates. */
+const MOST_DATED_WEEKS = 20;
+
+/** What the foot of a chart of `count` steps says under the one at a day. */
 export const ticksOf = (
-  period: Goal['period'],
+  step: Step,
   day: Day,
+  count: number,
 ): Pick<ColumnMark, 'tick' | 'era'> => {
-  if (period === 'year') {
+  if (step === 'year') {
     return { tick: day.slice(0, 4) };
   }
-  return period === 'month'
-    ? { tick: format.monthShort(day), era: day.slice(0, 4) }
-    : { tick: String(Number(day.slice(8))), era: format.monthShort(day) };
+  return step === 'day' || (step === 'week' && count <= MOST_DATED_WEEKS)
+    ? { tick: String(Number(day.slice(8))), era: format.monthShort(day) }
+    : { tick: format.monthShort(day), era: day.slice(0, 4) };
 };
 
 export const axisOf = ({ currency }: Goal): Axis => ({

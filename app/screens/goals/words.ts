@@ -134,6 +134,12 @@ export const periodName = (
 export const spanText = ({ period }: Goal, count: number): string =>
   period === 'once' ? String(count) : t(`goals.spans.${period}`, { count });
 
+/** `Met in 9 of 12 weeks` */
+export const metInText = (goal: Goal, met: number, of: number): string =>
+  of === 0
+    ? t('goals.noResult')
+    : t('goals.metIn', { met, span: spanText(goal, of) });
+
 /** `3 weeks`, or `3 weeks or more` while money with no rate could lengthen it. */
 export const streakText = (
   { goal, record }: Pick<GoalReport, 'goal' | 'record'>,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Section } from '@components';
+import { ChartCard } from '@components/charts';
 import { format } from '@config/format';
 import { addMonths, monthOf } from '@domain/dates/days';
 import { costSummary, largestCosts } from '@domain/reports/costs';
@@ -12,7 +13,6 @@ import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
 
 import { CostRow } from '../costs/CostRow';
-import { ChartCard } from './ChartCard/ChartCard';
 import { Headline } from './Headline';
 import { ReportHead } from './ReportHead';
 import { SpendingBars } from './SpendingBars';

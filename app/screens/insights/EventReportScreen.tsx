@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group, Row, Screen, Section, Text } from '@components';
+import { ChartCard } from '@components/charts';
 import { type Dimension, dimensionsOf } from '@domain/reports/dimensions';
 import { costedEvents, figuresOf, pastEvents } from '@domain/reports/events';
 import { rangeOf } from '@domain/reports/period';
 import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
 
-import { ChartCard } from './ChartCard/ChartCard';
 import { EventBars } from './EventBars';
 import { EventsHeadline } from './EventsHeadline';
 import { ReportHead } from './ReportHead';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group, Row, Screen } from '@components';
-import { type Bar, BarChart } from '@components/charts';
+import { type Bar, BarChart, ChartCard } from '@components/charts';
 import { countedName, countText, measureText } from '@components/reportWords';
 import { format } from '@config/format';
 import { columnsOf, reachOf } from '@domain/reports/columns';
@@ -17,7 +17,6 @@ import { rangeOf } from '@domain/reports/period';
 import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
 
-import { ChartCard } from './ChartCard/ChartCard';
 import { focusOf, namesOf } from './columnMarks';
 import { Headline } from './Headline';
 import { Nudge } from './Nudge';

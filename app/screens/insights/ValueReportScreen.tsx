@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, Row, Screen, Section, Strip, Text } from '@components';
-import { DotChart } from '@components/charts';
+import { ChartCard, DotChart } from '@components/charts';
 import { KIND_ICONS } from '@components/eventKinds';
 import { joined, starsText, totalText } from '@components/reportWords';
 import { format } from '@config/format';
@@ -14,7 +14,6 @@ import { rangeOf } from '@domain/reports/period';
 import { bestValue, ratedEvents } from '@domain/reports/value';
 import type { ScreenProps } from '@routes/types';
 
-import { ChartCard } from './ChartCard/ChartCard';
 import { Headline } from './Headline';
 import { Nudge } from './Nudge';
 import { ReportHead } from './ReportHead';

@@ -8,7 +8,7 @@ import { styles } from './styles';
 export type LegendItem = {
   label: string;
   color: string;
-  look?: 'fill' | 'faded' | 'line' | 'dashed' | 'dotted';
+  look?: 'fill' | 'faded' | 'ring' | 'dot' | 'line' | 'dashed' | 'dotted';
 };
 
 type LegendProps = { items: readonly LegendItem[] };
@@ -20,8 +20,8 @@ export const Legend = ({ items }: LegendProps): ReactNode =>
     <View style={styles.legend}>
       {items.map(({ label, color, look = 'fill' }) => (
         <Stack key={label} row gap={5} style={styles.item}>
-          {look === 'fill' || look === 'faded' ? (
-            <View style={styles.swatch(color, look === 'faded')} />
+          {look !== 'line' && look !== 'dashed' && look !== 'dotted' ? (
+            <View style={styles.swatch(color, look)} />
           ) : (
             <Stack row gap={3}>
               {STROKES[look].map((width, index) => (

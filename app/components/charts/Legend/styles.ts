@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native-unistyles';
 export const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 2 },
   item: { maxWidth: '100%' },
-  swatch: (backgroundColor: string, isFaded: boolean) => ({
-    width: 10,
-    height: 10,
+  swatch: (color: string, look: 'fill' | 'faded' | 'ring' | 'dot') => ({
+    width: look === 'dot' ? 6 : 10,
+    height: look === 'dot' ? 6 : 10,
     borderRadius: 3,
-    backgroundColor,
-    opacity: isFaded ? 0.35 : 1,
+    borderWidth: look === 'ring' ? 1 : 0,
+    borderColor: color,
+    backgroundColor: look === 'ring' ? 'transparent' : color,
+    opacity: look === 'faded' ? 0.35 : 1,
   }),
   stroke: (backgroundColor: string, width: number) => ({
     width,

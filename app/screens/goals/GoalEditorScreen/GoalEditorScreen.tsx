@@ -16,9 +16,11 @@ import {
 } from '@components';
 import type { Draft } from '@domain/entities';
 import { type Goal, GOAL_KINDS, GOAL_PERIODS } from '@domain/entities/goal';
+import { dateThatCutsThePast, reviseGoal } from '@domain/goals/revise';
 import { trackRecordOf } from '@domain/goals/streaks';
 import { previewOf, suggestionFor } from '@domain/goals/suggest';
-import { targetNow, withTarget } from '@domain/goals/targets';
+import { queriesOver } from '@domain/goals/sum';
+import { targetNow } from '@domain/goals/targets';
 import { findRecord } from '@domain/ledger/table';
 import { routinesOf } from '@domain/tasks/outcome';
 import { type Editor, useEditor } from '@hooks/useEditor';
@@ -32,7 +34,13 @@ import { useRuleText } from '../useRuleText';
 import { KIND_ICONS, spanText } from '../words';
 import { NarrowingFields, ScopeFields } from './ScopeFields';
 import { TargetField } from './TargetField';
-import { goalOf, type GoalValues, targetFrom, valuesOf } from './values';
+import {
+  changesForKind,
+  goalOf,
+  type GoalValues,
+  targetFrom,
+  valuesOf,
+} from './values';
 
 /** A goal's kind, period and currency are set once: its past targets mean nothing in others. */
 export const GoalEditorScreen = ({
@@ -68,18 +76,30 @@ export const GoalEditorScreen = ({
       if (target.error !== undefined) {
         return { errors: { target: target.error } };
       }
-      const { kind, period, endsOn, filter, currency, unit } = goal;
-      return {
-        kind,
-        period,
+      const edited = {
+        ...goal,
         startsOn,
-        endsOn,
-        filter,
-        currency,
-        unit,
         title: goal.title || defaultTitle(goal),
-        targets: withTarget({ ...goal, startsOn }, target.value, viewer),
       };
+      if (!existing) {
+        const targets = [{ from: startsOn, value: target.value }];
+        const { title, kind, period, endsOn, filter, currency, unit } = edited;
+        return {
+          title,
+          kind,
+          period,
+          startsOn,
+          endsOn,
+          filter,
+          currency,
+          unit,
+          targets,
+        };
+      }
+      const cut = dateThatCutsThePast(ledger, existing, edited, viewer);
+      return cut
+        ? { errors: { [cut]: t('goals.editor.cutsPast') } }
+        : reviseGoal(ledger, existing, edited, target.value, viewer);
     },
     onSaved: ({ id }) => {
       if (isNew) {
@@ -134,8 +154,7 @@ export const GoalEditorScreen = ({
             label={t('goals.editor.kind')}
             hint={t(`goals.kindHints.${values.kind}`)}
             onChange={kind =>
-              kind !== values.kind &&
-              set({ kind, target: '', eventKind: null, tag: null })
+              kind !== values.kind && set(changesForKind(values, kind))
             }
             options={GOAL_KINDS.map(value => ({
               value,
@@ -180,7 +199,12 @@ export const GoalEditorScreen = ({
       )}
       {met + missed > 0 && (
         <Card>
-          <PeriodBars goal={goal} periods={preview} height={140} />
+          <PeriodBars
+            goal={goal}
+            periods={preview}
+            queryWithin={queriesOver(ledger, goal, viewer, preview)}
+            height={140}
+          />
           {offersHistory && (
             <SwitchField
               {...field('withHistory')}
@@ -202,7 +226,7 @@ export const GoalEditorScreen = ({
         placeholder={t('goals.editor.noEnd')}
         onClear={() => set({ endsOn: null })}
       />
-      <NarrowingFields editor={editor} />
+      <NarrowingFields editor={editor} isNew={isNew} />
       {values.kind !== 'checkIn' && nameField}
     </FormScreen>
   );

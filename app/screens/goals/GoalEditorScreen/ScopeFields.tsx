@@ -1,11 +1,23 @@
 import type { ReactNode } from 'react';
 
+import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { ChipsField, SelectField, SwitchField, TextField } from '@components';
+import {
+  ChipsField,
+  type Option,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '@components';
 import { labelChoices, projectChoices } from '@components/choices';
+import { format } from '@config/format';
+import { dayOf } from '@domain/dates/days';
 import { EVENT_KINDS } from '@domain/entities/event';
+import { latestEvents } from '@domain/events/list';
 import { vocabularyOf } from '@domain/events/suggest';
+import { budgetFor } from '@domain/goals/dates';
+import { findRecord } from '@domain/ledger/table';
 import { routinesOf } from '@domain/tasks/outcome';
 import { useCategories } from '@hooks/useCategories';
 import type { Editor } from '@hooks/useEditor';
@@ -14,6 +26,16 @@ import { useLedger } from '@hooks/useLedger';
 import type { GoalValues } from './values';
 
 type ScopeFieldsProps = { editor: Editor<GoalValues>; isNew: boolean };
+
+const EVENTS_OFFERED = 50;
+
+type Choices = Option<string | null>[];
+
+/** A chosen record that is gone still shows, so that it is not taken for "any". */
+const orDeleted = (choices: Choices, chosen: string | null): Choices =>
+  chosen && !choices.some(({ value }) => value === chosen)
+    ? [...choices, { value: chosen, label: i18next.t('goals.editor.gone') }]
+    : choices;
 
 /** What a goal of each kind counts. */
 export const ScopeFields = ({
@@ -61,10 +83,13 @@ export const ScopeFields = ({
           hint={routines.length > 0 ? undefined : t('goals.editor.noRoutines')}
           options={[
             { value: null, label: t('goals.editor.anyTask') },
-            ...routines.map(({ seriesId, latest }) => ({
-              value: seriesId,
-              label: latest.title,
-            })),
+            ...orDeleted(
+              routines.map(({ seriesId, latest }) => ({
+                value: seriesId,
+                label: latest.title,
+              })),
+              values.seriesId,
+            ),
           ]}
         />
       );
@@ -91,22 +116,56 @@ export const ScopeFields = ({
   }
 };
 
-/** Narrows a goal to one tag or project, where the log has any. */
+/** Narrows a goal to one event, tag or project, where the log has any. */
 export const NarrowingFields = ({
-  editor: { field, values },
-}: Pick<ScopeFieldsProps, 'editor'>): ReactNode => {
+  editor: { field, set, values },
+  isNew,
+}: ScopeFieldsProps): ReactNode => {
   const { t } = useTranslation();
   const { events, projects } = useLedger();
   const known = vocabularyOf(events).tags;
   const tags = labelChoices(known, values.tag);
-  const named = projectChoices(projects);
+  const named = orDeleted(projectChoices(projects), values.projectId);
+  const outings = orDeleted(
+    latestEvents(events)
+      .filter(
+        ({ id }, index) => index < EVENTS_OFFERED || id === values.eventId,
+      )
+      .map(({ id, title, startAt }) => ({
+        value: id,
+        label: `${title} · ${format.date(dayOf(startAt))}`,
+      })),
+    values.eventId,
+  );
   const any = { value: null, label: t('goals.editor.any') };
   if (values.kind === 'checkIn') {
     return null;
   }
 
+  const handleEvent = (eventId: string | null): void => {
+    const event = isNew && findRecord(events, eventId);
+    if (event) {
+      const { period, startsOn, endsOn } = budgetFor(event);
+      set({ period, startsOn, endsOn });
+    }
+    set({ eventId });
+  };
+
   return (
     <>
+      {values.kind === 'spend' && outings.length > 0 && (
+        <SelectField
+          {...field('eventId')}
+          label={t('goals.editor.event')}
+          hint={
+            values.eventId && values.period === 'once'
+              ? t('goals.editor.eventHint')
+              : undefined
+          }
+          options={[any, ...outings]}
+          onChange={handleEvent}
+        />
+      )}
       {tags.length > 0 && (values.kind !== 'tasks' || values.tag !== null) && (
         <SelectField
           {...field('tag')}
@@ -114,7 +173,7 @@ export const NarrowingFields = ({
           options={[any, ...tags]}
         />
       )}
-      {(named.length > 0 || values.projectId !== null) && (
+      {named.length > 0 && (
         <SelectField
           {...field('projectId')}
           label={t('common.project')}

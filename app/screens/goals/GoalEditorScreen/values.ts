@@ -16,11 +16,14 @@ export type GoalValues = Pick<Goal, 'title' | 'kind' | 'period' | 'endsOn'> & {
   category: string | null;
   eventKind: EventKind | null;
   tag: string | null;
+  eventId: string | null;
   projectId: string | null;
   seriesId: string | null;
   /** Null until one is chosen: the goal then starts with its history, or with today's period. */
   startsOn: Day | null;
   withHistory: boolean;
+  /** The name that the form began with, or took from a starter. */
+  givenTitle: string;
 };
 
 const currencyIn = (values: GoalValues): string | null =>
@@ -49,14 +52,28 @@ export const valuesOf = (
     category: goal.filter?.category || null,
     eventKind: goal.filter?.eventKind ?? null,
     tag: goal.filter?.tag || null,
+    eventId: goal.filter?.eventId ?? null,
     projectId: goal.filter?.projectId ?? null,
     seriesId: goal.filter?.seriesId ?? null,
     startsOn: goal.startsOn ?? null,
     endsOn: goal.endsOn ?? null,
     withHistory: true,
+    givenTitle: goal.title ?? '',
   };
   return { ...values, target: typedFigure(target, currencyIn(values)) };
 };
+
+/** What another kind makes of a form: the target goes, and so does a name that the user did not type. */
+export const changesForKind = (
+  { title, givenTitle }: GoalValues,
+  kind: Goal['kind'],
+): Partial<GoalValues> => ({
+  kind,
+  title: title === givenTitle ? '' : title,
+  target: '',
+  eventKind: null,
+  tag: null,
+});
 
 /** A limit may be 0, to spend nothing; any other target is above it. */
 export const targetFrom = (
@@ -73,9 +90,10 @@ export const targetFrom = (
 };
 
 const filterOf = (values: GoalValues): Goal['filter'] => {
-  const { kind, category, eventKind, tag, projectId, seriesId } = values;
+  const { kind, category, eventKind, tag, eventId, projectId, seriesId } =
+    values;
   const conditions = {
-    spend: { category, eventKind, tag, projectId },
+    spend: { category, eventKind, tag, eventId, projectId },
     events: { eventKind, tag, projectId },
     tasks: { seriesId, eventKind, tag, projectId },
     checkIn: {},

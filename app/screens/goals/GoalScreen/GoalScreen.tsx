@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
-  Card,
   EmptyState,
   Gone,
   IconButton,
@@ -20,6 +19,7 @@ import type { Goal, GoalEntry } from '@domain/entities/goal';
 import { archiveGoal, restoreGoal } from '@domain/goals/archive';
 import { type GoalPeriod, periodQuery } from '@domain/goals/history';
 import { reportOf } from '@domain/goals/overview';
+import { queriesOver } from '@domain/goals/sum';
 import { targetNow } from '@domain/goals/targets';
 import { findRecord } from '@domain/ledger/table';
 import { entriesOf } from '@domain/reports/records';
@@ -29,16 +29,19 @@ import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
 import { CheckInRow } from '../CheckInRow';
-import { PeriodBars } from '../PeriodBars';
 import { useRuleText } from '../useRuleText';
-import { ClimbChart } from './ClimbChart';
-import { GoalCalendar } from './GoalCalendar';
 import { GoalNotices } from './GoalNotices';
+import { KeepingCard } from './KeepingCard';
 import { PeriodRow } from './PeriodRow';
+import { PeriodsCard } from './PeriodsCard';
 import { ProgressCard } from './ProgressCard';
 import { StreakFigures } from './StreakFigures';
+import { StreaksCard } from './StreaksCard';
+import { TotalCard } from './TotalCard';
+import { YearCard } from './YearCard';
 
 type Item = { key: string } & (
+  | { type: (typeof DRAWINGS)[number] }
   | { type: 'heading'; title: string }
   | { type: 'entry'; entry: GoalEntry }
   | { type: 'period'; period: GoalPeriod }
@@ -46,7 +49,8 @@ type Item = { key: string } & (
 
 type GoalPageProps = { stored: Goal };
 
-const BARS = 12;
+const DRAWINGS = ['total', 'periods', 'keeping', 'streaks', 'year'] as const;
+const ONE_OFF_DRAWINGS = ['total', 'year'] as const;
 
 const under = (title: string, items: Item[]): Item[] =>
   items.length > 0 ? [{ type: 'heading', key: title, title }, ...items] : [];
@@ -66,13 +70,27 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
   const rule = useRuleText(goal);
   const isOnce = goal.period === 'once';
 
-  const items = useMemo(() => {
+  const isBlank = periods.length <= 1 && !periods[0]?.added.length;
+  // Kept here, since the list recycles the drawings that scroll out of sight.
+  const [range, setRange] = useState<number>();
+  const [yearsBack, setYearsBack] = useState(0);
+  const history = useMemo(
+    () => ({
+      report,
+      queryWithin: queriesOver(ledger, report.goal, viewer, report.periods),
+    }),
+    [ledger, report, viewer],
+  );
+
+  const items = useMemo((): Item[] => {
+    const drawings = isOnce ? ONE_OFF_DRAWINGS : DRAWINGS;
     const entries =
       latest && goal.kind === 'checkIn'
         ? entriesOf(ledger, periodQuery(goal, viewer, latest))
         : [];
     const past = isOnce ? [] : periods.slice(0, pace ? -1 : undefined);
     return [
+      ...(isBlank ? [] : drawings.map(type => ({ type, key: type }))),
       ...under(
         t('goals.checkIn.list'),
         entries.map(entry => ({ type: 'entry', key: entry.id, entry })),
@@ -84,7 +102,7 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
           .map(period => ({ type: 'period', key: period.range.from, period })),
       ),
     ];
-  }, [t, ledger, viewer, goal, periods, latest, pace, isOnce]);
+  }, [t, ledger, viewer, goal, periods, latest, pace, isOnce, isBlank]);
 
   const handleRestore = (): Promise<boolean> =>
     save('goals', restoreGoal(stored, viewer.today));
@@ -96,13 +114,30 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
   };
 
   const renderItem = (item: Item): ReactElement => {
-    if (item.type === 'heading') {
-      return <ListHeading title={item.title} />;
+    switch (item.type) {
+      case 'total':
+        return <TotalCard {...history} />;
+      case 'periods':
+        return <PeriodsCard {...history} range={range} onRange={setRange} />;
+      case 'keeping':
+        return <KeepingCard {...history} />;
+      case 'streaks':
+        return <StreaksCard {...history} />;
+      case 'year':
+        return (
+          <YearCard
+            {...history}
+            yearsBack={yearsBack}
+            onYearsBack={setYearsBack}
+          />
+        );
+      case 'heading':
+        return <ListHeading title={item.title} />;
+      case 'entry':
+        return <CheckInRow entry={item.entry} showDate />;
+      case 'period':
+        return <PeriodRow goal={goal} period={item.period} />;
     }
-    if (item.type === 'entry') {
-      return <CheckInRow entry={item.entry} showDate />;
-    }
-    return <PeriodRow goal={goal} period={item.period} />;
   };
 
   return (
@@ -160,17 +195,8 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
           {latest && (pace || isOnce) && (
             <ProgressCard goal={goal} period={latest} pace={pace} />
           )}
-          {latest && isOnce && <ClimbChart goal={goal} period={latest} />}
           {latest && !isOnce && <StreakFigures report={report} />}
-          {latest && goal.period === 'day' && (
-            <GoalCalendar goal={goal} periods={periods} />
-          )}
-          {goal.period !== 'day' && periods.length > 1 && (
-            <Card>
-              <PeriodBars goal={goal} periods={periods.slice(-BARS)} />
-            </Card>
-          )}
-          {periods.length === 1 && latest?.value === 0 && (
+          {latest && isBlank && (
             <Text tone="muted" align="center">
               {t(`goals.kindHints.${goal.kind}`)}
             </Text>

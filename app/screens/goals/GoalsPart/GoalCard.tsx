@@ -13,7 +13,13 @@ import { useViewer } from '@hooks/useViewer';
 
 import { LOOKS, periodMark } from '../marks';
 import { Meter } from '../Meter/Meter';
-import { KIND_ICONS, resultText, spanText, standingNowText } from '../words';
+import {
+  KIND_ICONS,
+  metInText,
+  resultText,
+  spanText,
+  standingNowText,
+} from '../words';
 import { styles } from './styles';
 
 type GoalCardProps = { report: GoalReport };
@@ -41,15 +47,9 @@ export const GoalCard = ({
     if (pace) {
       return standingNowText(goal, latest);
     }
-    if (isOnce) {
-      return resultText(goal, latest);
-    }
-    return record.share === null
-      ? t('goals.noResult')
-      : t('goals.metIn', {
-          met: record.met,
-          span: spanText(goal, record.met + record.missed),
-        });
+    return isOnce
+      ? resultText(goal, latest)
+      : metInText(goal, record.met, record.met + record.missed);
   };
 
   return (

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 
 import { Group, Row, Screen } from '@components';
-import { RankedRow } from '@components/charts';
+import { ChartCard, RankedRow } from '@components/charts';
 import {
   amountText,
   changeBadge,
@@ -18,7 +18,6 @@ import type { Total } from '@domain/money/total';
 import { useCategories } from '@hooks/useCategories';
 import { useReport } from '@hooks/useReport';
 
-import { ChartCard } from '../ChartCard/ChartCard';
 import { Headline } from '../Headline';
 import { ReportHead } from '../ReportHead';
 import { SpendingBars } from '../SpendingBars';

@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { type ColumnMark, type Line, LineChart } from '@components/charts';
+import {
+  ChartCard,
+  type ColumnMark,
+  type Line,
+  LineChart,
+} from '@components/charts';
 import { amountText } from '@components/reportWords';
 import { format } from '@config/format';
 import { monthRange } from '@domain/dates/days';
@@ -12,7 +17,6 @@ import { daysOf } from '@domain/reports/period';
 import type { Total } from '@domain/money/total';
 import type { Report } from '@hooks/useReport';
 
-import { ChartCard } from '../ChartCard/ChartCard';
 import { moneyAxis } from '../columnMarks';
 
 type PaceChartProps = { report: Report; pace: Pace; spent: Total };

@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Stack, Text } from '@components';
-import { RankedRow } from '@components/charts';
+import { ChartCard, RankedRow } from '@components/charts';
 import { amountText, changeSentence } from '@components/reportWords';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
@@ -25,7 +25,6 @@ import { useLedger } from '@hooks/useLedger';
 import { useBasis } from '@hooks/useReport';
 import { useViewer } from '@hooks/useViewer';
 
-import { ChartCard } from '../ChartCard/ChartCard';
 import { BasisSwitch } from '../CountingSwitch/CountingSwitch';
 import { DayBars } from './DayBars';
 import { RateRow } from './RateRow';

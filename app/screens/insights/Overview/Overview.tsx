@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@components';
+import { ChartCard } from '@components/charts';
 import { countedName } from '@components/reportWords';
 import { monthsWithRecords } from '@domain/ledger/table';
 import { costSummary } from '@domain/reports/costs';
 import { useReport } from '@hooks/useReport';
 
-import { ChartCard } from '../ChartCard/ChartCard';
 import { CompletionBars } from '../CompletionBars';
 import { EventBars } from '../EventBars';
 import { AddButton } from '../Nudge';

@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OutcomeStrip, type Sign } from '@components/charts';
+import { ChartCard, OutcomeStrip, type Sign } from '@components/charts';
 import { doneText, joined } from '@components/reportWords';
 import { format } from '@config/format';
 import { type Day, dayOf, type DayRange } from '@domain/dates/days';
 import { COUNTED_OUTCOMES, type RoutineHistory } from '@domain/reports/tasks';
 import { type Outcome, outcomeOf } from '@domain/tasks/outcome';
-
-import { ChartCard } from '../ChartCard/ChartCard';
 
 type RoutineCardProps = {
   routine: RoutineHistory;

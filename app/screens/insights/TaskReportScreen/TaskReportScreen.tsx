@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen, Section, Text } from '@components';
-import { SignLegend } from '@components/charts';
+import { ChartCard, SignLegend } from '@components/charts';
 import { countedName, doneText, joined } from '@components/reportWords';
 import { format } from '@config/format';
 import { rangeOf } from '@domain/reports/period';
@@ -15,7 +15,6 @@ import {
 } from '@domain/reports/tasks';
 import { useReport } from '@hooks/useReport';
 
-import { ChartCard } from '../ChartCard/ChartCard';
 import { CompletionBars } from '../CompletionBars';
 import { Headline } from '../Headline';
 import { ReportHead } from '../ReportHead';

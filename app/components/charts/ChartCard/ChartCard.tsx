@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, Icon, Stack, Text, Touch } from '@components';
+import { Card, Icon, Stack, Text, Touch } from '../..';
 
 import { styles } from './styles';
 
@@ -9,7 +9,7 @@ type ChartCardProps = {
   hint?: string;
   /** Makes the title a way to the full report. */
   link?: { label: string; onPress: () => void };
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 export const ChartCard = ({

@@ -1,0 +1,76 @@
+import {
+  addMonths,
+  type Day,
+  type DayRange,
+  lengthOf,
+  monthOf,
+  startOfWeek,
+  type Weekday,
+} from '../dates/days';
+import type { Goal } from '../entities/goal';
+import { groupBy } from '../group';
+import type { GoalPeriod } from './history';
+import { daysCounted } from './sum';
+
+const DAYS_IN = { day: 1, week: 7, month: 30.5, quarter: 91.5, year: 366 };
+
+/** What one bar or point of a chart stands for. */
+export type Step = keyof typeof DAYS_IN;
+
+const STEPS = Object.keys(DAYS_IN) as Step[];
+
+/** The finest step, from `finest` up, that cuts a range into about `most` pieces or fewer. */
+export const stepFor = (
+  range: DayRange,
+  most: number,
+  finest: Step = 'day',
+): Step =>
+  STEPS.slice(STEPS.indexOf(finest)).find(
+    step => lengthOf(range) / DAYS_IN[step] <= most,
+  ) ?? 'year';
+
+export const startOfStep = (step: Step, day: Day, weekStart: Weekday): Day => {
+  switch (step) {
+    case 'day':
+      return day;
+    case 'week':
+      return startOfWeek(day, weekStart);
+    case 'month':
+      return `${monthOf(day)}-01`;
+    case 'quarter':
+      return `${addMonths(day, -((Number(day.slice(5, 7)) - 1) % 3))}-01`;
+    case 'year':
+      return `${day.slice(0, 4)}-01-01`;
+  }
+};
+
+/** Periods in groups few enough to draw. Each joins the step in which it begins. */
+export const groupPeriods = (
+  { period }: Goal,
+  periods: readonly GoalPeriod[],
+  most: number,
+  weekStart: Weekday,
+): { step: Step; groups: GoalPeriod[][] } => {
+  const own = period === 'once' ? 'year' : period;
+  const step =
+    periods.length <= most ? own : stepFor(daysCounted(periods), most, own);
+  const groups = groupBy(periods, ({ range }) =>
+    step === own ? range.from : startOfStep(step, range.from, weekStart),
+  );
+  return { step, groups: [...groups.values()] };
+};
+
+/** How many of its latest periods a goal's chart can be narrowed to. */
+const RANGES = {
+  day: [30, 365],
+  week: [12, 52],
+  month: [12, 36],
+  year: [10],
+  once: [],
+};
+
+/** The ranges on offer, in periods and shortest first. `Infinity` is the goal's whole life. */
+export const rangesOf = ({ period }: Goal, count: number): number[] => [
+  ...RANGES[period].filter(length => length < count),
+  Infinity,
+];
