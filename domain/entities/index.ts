@@ -25,6 +25,11 @@ type Declaration<Schema extends z.ZodObject> = {
   shelfKindOf?: (record: z.output<Schema>) => ShelfKind;
   /** Fields that only make sense together: an edit of one writes them all. */
   together?: (keyof z.output<Schema> & string)[][];
+  /**
+   * Features, by name, that an older app would show wrongly, each with a test for the records
+   * that use it. Such an app is told to update when it comes to one.
+   */
+  requires?: Record<string, (record: z.output<Schema>) => boolean>;
 };
 
 const declare = <Schema extends z.ZodObject>(

@@ -7,17 +7,17 @@ export type Field = {
   name: string;
   /** Undefined when it has none. */
   defaultValue: unknown;
-  /** The values that an enum allows. */
-  options: readonly string[];
+  /** The values of an enum, and null where that is allowed. */
+  options: readonly unknown[];
   /** The fields of its object, or of each row of its list. */
   inner: readonly Field[];
 };
 
-/** The schema inside any defaults, nulls and lists. */
-const coreOf = (schema: z.ZodType): z.ZodType =>
+/** A schema, then each one inside its defaults, nulls and lists. */
+const layersOf = (schema: z.ZodType): z.ZodType[] =>
   'unwrap' in schema
-    ? coreOf((schema as z.ZodArray<z.ZodType>).unwrap())
-    : schema;
+    ? [schema, ...layersOf((schema as z.ZodArray<z.ZodType>).unwrap())]
+    : [schema];
 
 const shapes = new WeakMap<z.ZodObject, readonly Field[]>();
 
@@ -25,12 +25,18 @@ export const shapeOf = (schema: z.ZodObject): readonly Field[] => {
   let fields = shapes.get(schema);
   if (!fields) {
     fields = Object.entries(schema.shape).map(([name, field]) => {
-      const core = coreOf(field);
+      const layers = layersOf(field);
+      const core = layers[layers.length - 1];
       return {
         name,
         defaultValue:
           field instanceof z.ZodDefault ? field.parse(undefined) : undefined,
-        options: core instanceof z.ZodEnum ? core.options.map(String) : [],
+        options: [
+          ...(core instanceof z.ZodEnum ? core.options : []),
+          ...(layers.some(layer => layer instanceof z.ZodNullable)
+            ? [null]
+            : []),
+        ],
         inner: core instanceof z.ZodObject ? shapeOf(core) : [],
       };
     });

@@ -1,4 +1,4 @@
-import { Migrator } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
 
 import { initial } from './migrations/0001-initial';
 import { leftovers } from './migrations/0002-leftovers';
@@ -11,12 +11,25 @@ const MIGRATIONS = {
   '0003-shelves': shelves,
 };
 
+const isFromNewerRelease = (db: Db): Promise<boolean> =>
+  sql<{ name: string }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`
+    .execute(db)
+    .then(
+      ({ rows }) => rows.some(({ name }) => !(name in MIGRATIONS)),
+      // The migration's own error says more about a database that cannot be read.
+      () => false,
+    );
+
 export const migrate = async (db: Db): Promise<void> => {
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: async () => MIGRATIONS },
   }).migrateToLatest();
   if (error) {
-    throw error;
+    throw (await isFromNewerRelease(db))
+      ? new Error(
+          'The data is from a newer release of Life Organizer. Run that release or a later one; nothing was changed.',
+        )
+      : error;
   }
 };

@@ -11,11 +11,19 @@ import { copyFor, isSeenBy } from '../records/stored';
 import { writeEdits, type Written } from '../records/write';
 import { readPage } from './feed';
 import type { Layout } from './layouts';
+import { refuseOldApp } from './oldApps';
 
 type Cursor = { epoch: string; seq: number };
 
 /** A change that names what it is about. The rest of it may be wrong. */
 type Named = { entity: string; id: string };
+
+type SyncRequest = {
+  cursor: Cursor | null;
+  changes: Named[];
+  /** The required features that the app knows. Null for another program, which gets every record. */
+  knows: string[] | null;
+};
 
 /** For each record that was not written as asked: the copy that the caller may see, else a null record. */
 const correctionsOf = (
@@ -47,8 +55,7 @@ const correctionsOf = (
 export const exchange = async (
   context: Context,
   userId: string,
-  cursor: Cursor | null,
-  changes: Named[],
+  { cursor, changes, knows }: SyncRequest,
   layout: Layout,
 ): Promise<
   Pick<SyncAnswer, 'cursor' | 'more'> & { body: Readable | string }
@@ -77,6 +84,9 @@ export const exchange = async (
     after = written.echo.upTo;
   }
   const page = await readPage(context.db, layout, [userId, after, user.seq]);
+  if (knows) {
+    await refuseOldApp(context.db, knows, [userId, after, page.upTo]);
+  }
 
   const serverTime = new Date(context.now()).toISOString();
   const answer: SyncAnswer = {

@@ -12,7 +12,7 @@ const PAGE_BYTES = 2 ** 20;
 /** It is read in parts, since V8 frees a small text soon and lets large ones pile up. */
 const PART_SPAN = 250;
 
-type Stretch = [userId: string, after: number, upTo: number];
+export type Stretch = [userId: string, after: number, upTo: number];
 
 type Page = {
   /** Runs of changes, in the layout asked for. */

@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { dateTime } from '@domain/entities/fields';
 import { LIMITS } from '@domain/limits';
-import { NEXT_CURSOR } from '@domain/sync/wire';
+import { knownFields } from '@domain/sync/versions';
+import { NEXT_CURSOR, SYNC_LINES } from '@domain/sync/wire';
 
 import { userSchema } from '../accounts/users';
 import type { Context } from '../context';
@@ -29,6 +30,8 @@ const isNamed = (change: unknown): boolean => {
 const changeSchema = editSchema.extend({
   record: z.looseObject({}).nullable(),
 });
+
+const knows = z.array(z.string()).max(100).optional();
 
 const answerSchema = z.object({
   results: z.array(
@@ -59,6 +62,14 @@ const answerSchema = z.object({
 
 export const syncRoutes = (app: FastifyInstance, context: Context): void => {
   route(app, {
+    method: 'GET',
+    url: '/sync/fields',
+    summary: 'The entities and fields that this server can store',
+    answer: z.record(z.string(), z.array(z.string())),
+    handler: async () => knownFields(),
+  });
+
+  route(app, {
     method: 'POST',
     url: '/sync',
     summary: 'Send queued edits, and get what changed since the cursor',
@@ -68,14 +79,16 @@ export const syncRoutes = (app: FastifyInstance, context: Context): void => {
       changes: z
         .array(z.custom<{ entity: string; id: string }>(isNamed))
         .default([]),
+      knows,
     }),
     describedBody: z.object({
       cursor: z.string().nullable(),
       changes: z.array(changeSchema).max(LIMITS.syncChanges),
+      knows,
     }),
     answer: answerSchema,
-    handler: async ({ userId, body: { cursor, changes }, request, reply }) => {
-      if (changes.length > LIMITS.syncChanges) {
+    handler: async ({ userId, body, request, reply }) => {
+      if (body.changes.length > LIMITS.syncChanges) {
         throw new Refusal(
           413,
           'tooLarge',
@@ -83,7 +96,14 @@ export const syncRoutes = (app: FastifyInstance, context: Context): void => {
         );
       }
       const layout = layoutFor(request.headers.accept);
-      const answer = await exchange(context, userId, cursor, changes, layout);
+      // The 1.1 app asks for lines, and names no feature.
+      const unnamed = layout.mediaType === SYNC_LINES ? [] : null;
+      const answer = await exchange(
+        context,
+        userId,
+        { ...body, knows: body.knows ?? unnamed },
+        layout,
+      );
       if (answer.more) {
         reply.header(NEXT_CURSOR, answer.cursor);
       }

@@ -15,8 +15,9 @@ export const SyncBanner = (): ReactNode => {
   const summary = useSyncSummary();
   const { status, waiting, rejected, isDownloaded } = summary;
   const isStuck = status === 'offline' || status === 'server';
+  const needsUpdate = status === 'oldServer' || status === 'oldApp';
 
-  if (status === 'storage' || rejected > 0) {
+  if (status === 'storage' || needsUpdate || rejected > 0) {
     return (
       <Banner
         isError

@@ -17,6 +17,8 @@ const ICONS: Record<SyncSummary['status'], IconName> = {
   storage: 'alert-circle-outline',
   offline: 'cloud-offline-outline',
   server: 'cloud-offline-outline',
+  oldServer: 'arrow-up-circle-outline',
+  oldApp: 'arrow-up-circle-outline',
   downloading: 'cloud-download-outline',
   syncing: 'cloud-upload-outline',
   upToDate: 'cloud-done-outline',
@@ -30,7 +32,7 @@ export const SyncCard = ({ syncedAt }: SyncCardProps): ReactNode => {
   const [isSyncing, setIsSyncing] = useState(false);
   const { status } = summary;
   const isStuck =
-    status === 'storage' || status === 'offline' || status === 'server';
+    status !== 'downloading' && status !== 'syncing' && status !== 'upToDate';
   const needsReview = !isStuck && summary.rejected > 0;
   const last = syncedAt !== null && localDateTime(syncedAt);
 

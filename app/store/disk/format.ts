@@ -1,4 +1,6 @@
+import { ENTITY_PATHS } from '@domain/entities';
 import type { Ledger } from '@domain/ledger/table';
+import FIELDS_1_1 from '@domain/sync/fields-1.1.json';
 
 import { inQueueOrder, withCurrentRecords } from '../queue';
 import type { AccountState } from '../slices/account';
@@ -59,11 +61,20 @@ const readCheckpoint = (text: string | undefined): Checkpoint => {
   if (!text) {
     return NO_RECORDS.checkpoint;
   }
-  const { version, cursor, isDownloaded } = JSON.parse(text);
+  const {
+    version,
+    cursor,
+    isDownloaded,
+    entities = Object.keys(FIELDS_1_1),
+  } = JSON.parse(text);
   if (version > FORMAT_VERSION) {
     throw new Error(`A newer app stored this data, in format ${version}`);
   }
-  return { cursor, isDownloaded };
+  return {
+    cursor,
+    isDownloaded,
+    entities: ENTITY_PATHS.filter(entity => entities.includes(entity)),
+  };
 };
 
 export const readAccount = (

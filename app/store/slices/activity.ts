@@ -3,13 +3,13 @@ import { REHYDRATE, type RehydrateAction } from 'redux-persist';
 
 import { opened } from './opened';
 
-export type SyncTrouble = 'offline' | 'server';
+export type SyncTrouble = 'offline' | 'server' | 'oldServer' | 'oldApp';
 
 export type ActivityState = {
   load: 'loading' | 'failed' | 'ready';
   /** The last write to the device failed. */
   cannotStore: boolean;
-  /** Why the last sync failed. */
+  /** Why the last sync failed, or left edits waiting. */
   trouble: SyncTrouble | null;
   syncedAt: number | null;
 };

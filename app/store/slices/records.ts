@@ -1,6 +1,6 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 
-import type { AnyRecord } from '@domain/entities';
+import { type AnyRecord, ENTITY_PATHS } from '@domain/entities';
 import type { Problem } from '@domain/entities/problems';
 import { ledgerOf } from '@domain/ledger/build';
 import type { Ledger } from '@domain/ledger/table';
@@ -20,7 +20,12 @@ export type Edit = {
 export type Rejection = Edit & { reason: RejectionReason; problem?: Problem };
 
 /** How far the ledger has synced. Shelves are stored whenever this is replaced. */
-export type Checkpoint = { cursor: string | null; isDownloaded: boolean };
+export type Checkpoint = {
+  cursor: string | null;
+  isDownloaded: boolean;
+  /** The entities that the app knew while the cursor moved. It passed over any others. */
+  entities: readonly string[];
+};
 
 export type RecordsState = {
   /** The server's records, with the queue's edits laid over them. */
@@ -34,7 +39,7 @@ export const NO_RECORDS: RecordsState = {
   ledger: ledgerOf({}),
   queue: [],
   rejected: [],
-  checkpoint: { cursor: null, isDownloaded: false },
+  checkpoint: { cursor: null, isDownloaded: false, entities: ENTITY_PATHS },
 };
 
 /** The very same queue, when there is nothing to take out. */

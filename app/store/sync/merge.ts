@@ -71,7 +71,12 @@ export const mergeAnswer = (
   const rejected =
     rejections.length > 0 ? state.rejected.concat(rejections) : state.rejected;
   return {
-    records: { ledger, queue, rejected, checkpoint: { cursor, isDownloaded } },
+    records: {
+      ledger,
+      queue,
+      rejected,
+      checkpoint: { ...state.checkpoint, cursor, isDownloaded },
+    },
     pulled,
   };
 };

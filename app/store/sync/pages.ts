@@ -1,3 +1,4 @@
+import { requiredFeatures } from '@domain/sync/versions';
 import { NEXT_CURSOR, SYNC_LINES } from '@domain/sync/wire';
 import type { Client } from '@services/api/client';
 import { ApiError } from '@services/api/errors';
@@ -22,6 +23,7 @@ export const gatherPages = async (
   const pages = new Map<string, Promise<Answer>>();
   let lastText = Promise.resolve('');
   const end = clock() + STEP_MS;
+  const knows = JSON.stringify(requiredFeatures().map(({ name }) => name));
   const hasRoom = (): boolean => pages.size < STEP_PAGES && clock() < end;
 
   const ask = async (
@@ -31,7 +33,7 @@ export const gatherPages = async (
     const answer = await call<Answer>({
       method: 'POST',
       path: '/sync',
-      json: `{"cursor":${JSON.stringify(cursor)},"changes":${json}}`,
+      json: `{"cursor":${JSON.stringify(cursor)},"knows":${knows},"changes":${json}}`,
       reader: { accept: SYNC_LINES, read },
     });
     if (answer?.results?.length !== edits.length) {

@@ -1,9 +1,9 @@
 import type { State } from '../core';
+import type { SyncTrouble } from '../slices/activity';
 
 export type SyncSummary = {
   /** The most pressing thing to say. */
-  status:
-    'storage' | 'offline' | 'server' | 'downloading' | 'syncing' | 'upToDate';
+  status: 'storage' | SyncTrouble | 'downloading' | 'syncing' | 'upToDate';
   waiting: number;
   rejected: number;
   isDownloaded: boolean;

@@ -1,11 +1,21 @@
+import { ENTITY_PATHS } from '@domain/entities';
 import type { Client } from '@services/api/client';
-import { isTimeout, needsConnection, signedOut } from '@services/api/errors';
+import {
+  ApiError,
+  isTimeout,
+  needsConnection,
+  signedOut,
+} from '@services/api/errors';
 
 import type { Core } from '../core';
 import { createEmitter, type Emitter } from '../emitter';
 import type { Difference } from '../ledger/apply';
 import { serverHeard } from '../slices/account';
-import { syncFailed, syncSucceeded } from '../slices/activity';
+import {
+  syncFailed,
+  syncSucceeded,
+  type SyncTrouble,
+} from '../slices/activity';
 import {
   type Edit,
   editsQueued,
@@ -18,6 +28,7 @@ import type { SessionState } from '../slices/session';
 import type { Answer } from './answer';
 import { nextBatch } from './batch';
 import { mergeAnswer } from './merge';
+import { createOutbox, type Outbox } from './outbox';
 import { gatherPages } from './pages';
 
 export type Sync = {
@@ -43,6 +54,21 @@ type BatchOutcome = {
   at: number;
   failure?: unknown;
 };
+
+/** One sync, which ends with its session. */
+type Run = { session: SessionState; call: Client; outbox: Outbox };
+
+const troubleOf = (error: unknown): SyncTrouble => {
+  if (needsConnection(error)) {
+    return 'offline';
+  }
+  return error instanceof ApiError && error.code === 'appTooOld'
+    ? 'oldApp'
+    : 'server';
+};
+
+const hasUnsent = ({ outbox }: Run, queue: readonly Edit[]): boolean =>
+  queue.some(edit => !outbox.isHeld(edit));
 
 /** Each timeout doubles the wait, up to this many times, or a slow line would never bring a page. */
 const MOST_PATIENCE = 8;
@@ -88,33 +114,31 @@ export const createSync = (
     });
 
   const ask = async (
-    session: SessionState,
+    run: Run,
     cursor: string | null,
     queue: readonly Edit[],
   ): Promise<BatchOutcome> => {
-    const batch = nextBatch(queue);
-    const callInSession: Client = request =>
-      isOpen(session)
-        ? call({ ...request, patience })
-        : Promise.reject(signedOut());
-    const outcome: BatchOutcome = { sent: batch.edits, at: 0 };
-    await gatherPages({ call: callInSession, clock }, cursor, batch, answer =>
-      Object.assign(outcome, { answer, at: clock() }),
-    ).catch(failure => Object.assign(outcome, { failure }));
+    const outcome: BatchOutcome = { sent: [], at: 0 };
+    try {
+      const batch = nextBatch(await run.outbox.next(queue));
+      outcome.sent = batch.edits;
+      await gatherPages({ call: run.call, clock }, cursor, batch, answer =>
+        Object.assign(outcome, { answer, at: clock() }),
+      );
+    } catch (failure) {
+      outcome.failure = failure;
+    }
     return outcome;
   };
 
   const recordsNow = (): Promise<RecordsState> =>
     inTurn(() => store.getState().records);
 
-  const hasQueue = async (): Promise<boolean> =>
-    (await recordsNow()).queue.length > 0;
-
   /** Takes each answer while the server works on the next batch, until none is left and no page follows. */
-  const exchange = async (session: SessionState): Promise<void> => {
+  const exchange = async (run: Run): Promise<void> => {
     const { queue, checkpoint } = await recordsNow();
     let asked: Promise<BatchOutcome> | null = ask(
-      session,
+      run,
       checkpoint.cursor,
       queue,
     );
@@ -123,15 +147,15 @@ export const createSync = (
       asked = null;
       if (answer && !failure) {
         const rest = withoutEdits((await recordsNow()).queue, sent);
-        if (answer.more || rest.length > 0) {
+        if (answer.more || hasUnsent(run, rest)) {
           // The connection comes free, and the request leaves, before storing holds the thread.
           await pause();
-          asked = ask(session, answer.cursor, rest);
+          asked = ask(run, answer.cursor, rest);
           await pause();
         }
       }
       if (answer) {
-        await take(session, sent, answer, at);
+        await take(run.session, sent, answer, at);
       }
       if (failure) {
         throw failure;
@@ -139,20 +163,54 @@ export const createSync = (
     }
   };
 
-  const catchUp = async (session: SessionState): Promise<void> => {
+  const catchUp = async (run: Run): Promise<void> => {
     do {
-      await exchange(session);
-    } while (await hasQueue());
+      await exchange(run);
+    } while (hasUnsent(run, (await recordsNow()).queue));
   };
 
-  const run = async (): Promise<void> => {
+  /** After an update that brought new entities, starts the feed again, and tells whether it did. */
+  const rewind = (session: SessionState): Promise<boolean> =>
+    inTurn(async () => {
+      const { records } = store.getState();
+      const { checkpoint } = records;
+      if (
+        !isOpen(session) ||
+        checkpoint.entities.length === ENTITY_PATHS.length
+      ) {
+        return false;
+      }
+      store.dispatch(
+        recordsMerged({
+          ...records,
+          checkpoint: { ...checkpoint, cursor: null, entities: ENTITY_PATHS },
+        }),
+      );
+      await flush();
+      return true;
+    });
+
+  const syncOnce = async (): Promise<void> => {
     const { session, records } = store.getState();
+    const callInSession: Client = request =>
+      isOpen(session)
+        ? call({ ...request, patience })
+        : Promise.reject(signedOut());
+    const run = {
+      session,
+      call: callInSession,
+      outbox: createOutbox(callInSession),
+    };
     try {
-      await catchUp(session);
+      // The old cursor goes first, since it is what shows that the server was restored.
+      await catchUp(run);
+      if (await rewind(session)) {
+        await catchUp(run);
+      }
       if (!records.checkpoint.isDownloaded && isOpen(session)) {
         await onDownloaded();
-        if (await hasQueue()) {
-          await catchUp(session);
+        if (hasUnsent(run, (await recordsNow()).queue)) {
+          await catchUp(run);
         }
       }
       patience = 1;
@@ -161,14 +219,15 @@ export const createSync = (
         patience = Math.min(patience * 2, MOST_PATIENCE);
       }
       if (isOpen(session)) {
-        store.dispatch(
-          syncFailed(needsConnection(error) ? 'offline' : 'server'),
-        );
+        store.dispatch(syncFailed(troubleOf(error)));
       }
       throw error;
     }
     if (isOpen(session)) {
-      store.dispatch(syncSucceeded(clock()));
+      const isHolding = store.getState().records.queue.some(run.outbox.isHeld);
+      store.dispatch(
+        isHolding ? syncFailed('oldServer') : syncSucceeded(clock()),
+      );
       synced.emit();
     }
   };
@@ -177,7 +236,7 @@ export const createSync = (
     if (!next) {
       next = running.then(() => {
         next = null;
-        return run();
+        return syncOnce();
       });
       running = next.catch(() => undefined);
     }

@@ -86,6 +86,12 @@ export const account = {
       'You can keep logging. It is sent once the server can be reached.',
     server: 'The server had a problem',
     serverHint: 'Your edits are safe here, and the app keeps trying.',
+    oldServer: 'The server needs updating',
+    oldServerHint:
+      'It is too old to store some of your edits. They are safe on this device, and are sent once it is updated.',
+    oldApp: 'This app needs updating',
+    oldAppHint:
+      'It is too old to show some of your records correctly. Your edits are safe, and syncing goes on after the update.',
     storage: 'This device cannot store changes',
     storageHint: 'Free some space, then try again.',
     last: 'Last synced: {{day}}, {{time}}',
