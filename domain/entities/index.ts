@@ -25,6 +25,8 @@ type Declaration<Schema extends z.ZodObject> = {
   shelfKindOf?: (record: z.output<Schema>) => ShelfKind;
   /** Fields that only make sense together: an edit of one writes them all. */
   together?: (keyof z.output<Schema> & string)[][];
+  /** The same in one direction: an edit of the key writes these too. */
+  alsoWrites?: Record<string, (keyof z.output<Schema> & string)[]>;
   /**
    * Features, by name, that an older app would show wrongly, each with a test for the records
    * that use it. Such an app is told to update when it comes to one.
@@ -58,7 +60,8 @@ export const ENTITIES = {
   tasks: declare({
     schema: taskSchema,
     dateField: 'dueAt',
-    together: [['doneAt', 'skipped']],
+    // A skip leaves `doneAt` alone, so that a done day beats a skip from another device.
+    alsoWrites: { doneAt: ['skipped'] },
     shelfKindOf: task => {
       if (task.doneAt && monthOf(task.doneAt) !== monthOf(task.dueAt)) {
         return 'spread';

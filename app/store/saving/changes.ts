@@ -21,15 +21,17 @@ const changedFields = (
   before: Values,
   after: Values,
 ): string[] => {
-  const groups: string[][] = ENTITIES[entity].together ?? [];
-  const differs = (field: string): boolean =>
-    field in after && !isEqual(before[field], after[field]);
-  return Object.keys(after).filter(
-    field =>
-      !(field in recordFields) &&
-      (differs(field) ||
-        groups.some(group => group.includes(field) && group.some(differs))),
-  );
+  const { together = [], alsoWrites = {} } = ENTITIES[entity];
+  const groups: string[][] = together;
+  const fields = Object.keys(after).filter(field => !(field in recordFields));
+  const written = fields
+    .filter(field => !isEqual(before[field], after[field]))
+    .flatMap(field => [
+      field,
+      ...groups.filter(group => group.includes(field)).flat(),
+      ...(alsoWrites[field] ?? []),
+    ]);
+  return fields.filter(field => written.includes(field));
 };
 
 /** The later of now and just after the record's last stamp. */
