@@ -22,17 +22,12 @@ export const toFollow = (
   }));
 };
 
-/** For showing and reopening. A waiting edit is sent as it was saved, or a default would overwrite a value. */
+/** A copy of a stored edit, for showing. The edit is sent as it was saved, or a default would overwrite a value. */
 export const withCurrentRecords = <T extends Edit>(edit: T): T => {
-  const { entity, record } = edit.change;
-  return entity in ENTITIES
-    ? {
-        ...edit,
-        change: {
-          ...edit.change,
-          record: record && currentRecord(entity, record),
-        },
-        ...(edit.removed && { removed: currentRecord(entity, edit.removed) }),
-      }
-    : edit;
+  const copy: T = JSON.parse(JSON.stringify(edit));
+  const { entity, record } = copy.change;
+  for (const stored of entity in ENTITIES ? [record, copy.removed] : []) {
+    stored && currentRecord(entity, stored);
+  }
+  return copy;
 };

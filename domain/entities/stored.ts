@@ -3,9 +3,9 @@ import isEqual from 'fast-deep-equal';
 import { ENTITIES, type Entity, type RecordOf } from '.';
 import { type Field, shapeOf, type Values } from './shape';
 
-type Fill = (stored: unknown) => unknown;
+type Fill = (values: Values) => void;
 
-/** Plain loops, and no copy of what is complete: every record passes through here when it is read. */
+/** Plain loops and no copies, since every record passes through here when it is read. */
 const fillerOf = (fields: readonly Field[]): Fill => {
   const defaulted = fields.filter(field => field.defaultValue !== undefined);
   const names = defaulted.map(field => field.name);
@@ -13,48 +13,38 @@ const fillerOf = (fields: readonly Field[]): Fill => {
     .filter(field => field.inner.length > 0)
     .map(({ name, inner }) => ({ name, fill: fillerOf(inner) }));
 
-  const fillObject = (stored: Values): Values => {
-    let values = stored;
+  return values => {
     for (let at = 0; at < names.length; at += 1) {
-      if (stored[names[at]] === undefined) {
-        values = values === stored ? { ...stored } : values;
+      if (values[names[at]] === undefined) {
         values[names[at]] = defaulted[at].defaultValue;
       }
     }
     for (let at = 0; at < nested.length; at += 1) {
-      const { name, fill } = nested[at];
-      const value = values[name] && fill(values[name]);
-      if (value !== values[name]) {
-        values = { ...values, [name]: value };
+      const value = values[nested[at].name];
+      if (Array.isArray(value)) {
+        value.forEach(nested[at].fill);
+      } else if (value) {
+        nested[at].fill(value as Values);
       }
     }
-    return values;
-  };
-
-  return stored => {
-    if (!Array.isArray(stored)) {
-      return fillObject(stored as Values);
-    }
-    const rows = stored.length > 0 ? stored.map(fillObject) : stored;
-    return rows === stored || rows.every((row, at) => row === stored[at])
-      ? stored
-      : rows;
   };
 };
 
 const fillers: Partial<Record<Entity, Fill>> = {};
 
 /**
- * Turns what any release stored into a record of this one. A field that it lacks, at any depth,
- * gets its default, and one that this release does not know stays. Nothing is validated.
+ * Turns what any release stored, just parsed, into a record of this one, in place. A field that
+ * it lacks, at any depth, gets its default, and an unknown one stays. Nothing is validated.
  */
 export const currentRecord = <E extends Entity>(
   entity: E,
-  stored: unknown,
-): RecordOf<E> =>
+  parsed: unknown,
+): RecordOf<E> => {
   (fillers[entity] ??= fillerOf(shapeOf(ENTITIES[entity].schema)))(
-    stored,
-  ) as RecordOf<E>;
+    parsed as Values,
+  );
+  return parsed as RecordOf<E>;
+};
 
 const isObject = (value: unknown): value is Values =>
   typeof value === 'object' && value !== null && !Array.isArray(value);

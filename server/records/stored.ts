@@ -27,13 +27,12 @@ export type Stored<E extends Entity = Entity> = {
 
 export const fromRow = (row: RecordRow): Stored => {
   const body = row.body ? JSON.parse(row.body) : null;
+  const storedCount = body ? Object.keys(body).length : 0;
   const record = body && currentRecord(row.entity, body);
   const history: History = row.history ? JSON.parse(row.history) : {};
-  // Nobody has written a field that came after the row, so any edit of it is newer.
-  for (const field of record === body ? [] : Object.keys(record)) {
-    if (!(field in body)) {
-      history.stamps = { ...history.stamps, [field]: 0 };
-    }
+  // Nobody has written a field that was just filled in, so any edit of it is newer.
+  for (const field of Object.keys(record ?? {}).slice(storedCount)) {
+    history.stamps = { ...history.stamps, [field]: 0 };
   }
   return {
     entity: row.entity,

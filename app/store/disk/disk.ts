@@ -2,6 +2,7 @@ import { newId } from '@domain/ids';
 import type { Storage } from '@libs/storage/types';
 
 import { applyChanges } from '../ledger/apply';
+import { withCurrentRecords } from '../queue';
 import { createSerial } from '../serial';
 import { NO_ACCOUNT } from '../slices/account';
 import type { PersistedState } from '../slices/opened';
@@ -49,7 +50,7 @@ export const createDisk = (storage: Storage): Disk => {
     }
     const entries = await storage.list(prefix);
     const { account, records } = readAccount(entries, prefix);
-    const waiting = records.queue.map(edit => edit.change);
+    const waiting = records.queue.map(edit => withCurrentRecords(edit).change);
     const ledger = applyChanges(records.ledger, waiting);
     const fence = entries.get(prefix + KEYS.checkpoint);
     baseline = { account, records, prefix, fence };

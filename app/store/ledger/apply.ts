@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { AnyRecord, Entity } from '@domain/entities';
 import type { Ledger, Shelf, Table } from '@domain/ledger/table';
 
-import { destinationOf, type Put, recordOf, shelfOf } from './puts';
+import { destinationOf, type Put, shelfOf } from './puts';
 import { mayHold } from './shelves';
 
 type Place = { key: string; record: AnyRecord };
@@ -80,7 +80,7 @@ const applyToTable = (
   const unchanged = new Set<Put>();
   places.forEach(({ key, record }, id) => {
     const put = puts.get(id) as Put;
-    if (isEqual(record, recordOf(put))) {
+    if (isEqual(record, put.record)) {
       unchanged.add(put);
     } else {
       leaving.add(record);
@@ -91,7 +91,7 @@ const applyToTable = (
     puts.forEach((put, id) => {
       const before = places.get(id)?.record ?? null;
       if (before !== put.record && !unchanged.has(put)) {
-        onChange({ entity, before, after: recordOf(put) });
+        onChange({ entity, before, after: put.record });
       }
     });
   }

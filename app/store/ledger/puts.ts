@@ -31,14 +31,10 @@ export class TextPut implements Put {
 
 const isText = (put: Put): put is TextPut => put instanceof TextPut;
 
-/** An edit that waited through an update, or an older server's copy, lacks the newer fields. */
-export const recordOf = ({ entity, record }: Put): AnyRecord | null =>
-  record && currentRecord(entity, record);
-
 /** The key of the shelf where a put leaves its record. Null for a removal. */
 export const destinationOf = (put: Put): string | null =>
   (isText(put) && put.shelfKey) ||
-  (put.record && shelfKeyOf(put.entity, recordOf(put) as AnyRecord));
+  (put.record && shelfKeyOf(put.entity, put.record));
 
 /** Brackets go on the first and last text, since adding them to the whole would copy it again. */
 const listOf = (texts: string[]): string => {
@@ -54,4 +50,4 @@ export const shelfOf = (
 ): Shelf<Identified> =>
   rows.length === 0 && puts.every(isText)
     ? new StoredShelf(puts[0].entity, listOf(puts.map(put => put.text)))
-    : { rows: rows.concat(puts.map(put => recordOf(put) as AnyRecord)) };
+    : { rows: rows.concat(puts.map(put => put.record as AnyRecord)) };

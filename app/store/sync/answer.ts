@@ -1,4 +1,5 @@
-import type { Entity } from '@domain/entities';
+import { ENTITIES, type Entity } from '@domain/entities';
+import { currentRecord } from '@domain/entities/stored';
 import type { SyncAnswer } from '@domain/sync/wire';
 
 import { type Put, TextPut } from '../ledger/puts';
@@ -9,6 +10,11 @@ export type Answer = Omit<SyncAnswer, 'changes'> & { changes: Put[] };
 export const readAnswer = (text: string): Answer => {
   const lastLine = text.trimEnd().lastIndexOf('\n') + 1;
   const answer: Answer = JSON.parse(text.slice(lastLine));
+  for (const { entity, record } of answer.changes) {
+    if (record && entity in ENTITIES) {
+      currentRecord(entity, record);
+    }
+  }
   let at = 0;
   const upTo = (mark: string): string => {
     const from = at;

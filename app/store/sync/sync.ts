@@ -10,6 +10,7 @@ import {
 import type { Core } from '../core';
 import { createEmitter, type Emitter } from '../emitter';
 import type { Difference } from '../ledger/apply';
+import { withCurrentRecords } from '../queue';
 import { serverHeard } from '../slices/account';
 import {
   syncFailed,
@@ -251,7 +252,9 @@ export const createSync = (
       const edits = stored.filter(edit => !own.has(edit.key));
       if (edits.length > 0) {
         store.dispatch(editsQueued(edits));
-        store.dispatch(editsStored({ edits, areNew: false }));
+        store.dispatch(
+          editsStored({ edits: edits.map(withCurrentRecords), areNew: false }),
+        );
         await flush();
       }
     });
