@@ -37,9 +37,15 @@ jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   DocumentDirectoryPath: '/documents',
   ...Object.fromEntries(
-    ['copyFile', 'exists', 'mkdir', 'readFile', 'unlink', 'writeFile'].map(
-      name => [name, jest.fn(async () => {})],
-    ),
+    [
+      'appendFile',
+      'copyFile',
+      'exists',
+      'mkdir',
+      'readFile',
+      'unlink',
+      'writeFile',
+    ].map(name => [name, jest.fn(async () => {})]),
   ),
 }));
 jest.mock('react-native-share', () => ({
@@ -51,10 +57,8 @@ jest.mock('react-native-view-shot', () => ({
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   useCameraPermission: jest.fn(() => ({ hasPermission: true })),
+  useObjectOutput: options => options,
   VisionCamera: { requestCameraPermission: jest.fn(async () => true) },
-}));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: options => options,
 }));
 jest.mock('@invertase/react-native-apple-authentication', () => ({
   appleAuth: {

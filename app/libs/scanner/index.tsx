@@ -9,23 +9,9 @@ import {
 import { AppState, Linking, StyleSheet } from 'react-native';
 
 import { Camera, useCameraPermission } from 'react-native-vision-camera';
-import {
-  type TargetBarcodeFormat,
-  useBarcodeScannerOutput,
-} from 'react-native-vision-camera-barcode-scanner';
 
 import type { CameraViewProps, Scanner } from './types';
-
-/** A constant, since a new array would rebuild the camera session. */
-const FORMATS: TargetBarcodeFormat[] = [
-  'ean-13',
-  'ean-8',
-  'upc-a',
-  'upc-e',
-  'code-128',
-  'code-39',
-  'qr-code',
-];
+import { useCodeOutput } from './useCodeOutput';
 
 const watchAppState = (listener: () => void): (() => void) => {
   const subscription = AppState.addEventListener('change', listener);
@@ -34,22 +20,10 @@ const watchAppState = (listener: () => void): (() => void) => {
 
 const isInFront = (): boolean => AppState.currentState === 'active';
 
-/** Not the package's `CodeScanner`: that throws while it has no back camera. */
 const Preview = ({ onScan, onFailure }: CameraViewProps): ReactElement => {
   const isActive = useSyncExternalStore(watchAppState, isInFront);
   const onError = (): void => onFailure('unavailable');
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: FORMATS,
-    onBarcodeScanned: codes => {
-      for (const { format, rawValue = '' } of codes) {
-        onScan({
-          source: format === 'qr-code' ? 'qr' : 'barcode',
-          text: rawValue,
-        });
-      }
-    },
-    onError,
-  });
+  const output = useCodeOutput(onScan, onError);
 
   return (
     <Camera

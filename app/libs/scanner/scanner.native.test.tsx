@@ -4,10 +4,13 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import { Camera, useCameraPermission } from 'react-native-vision-camera';
 
 import { CameraView } from '.';
+import { useCodeOutput as androidOutput } from './useCodeOutput.ts';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   useCameraPermission: jest.fn(),
+  useObjectOutput: options => options,
+  isScannedCode: object => 'value' in object,
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: options => options,
@@ -43,16 +46,28 @@ it.each([
   expect(Camera).not.toHaveBeenCalled();
 });
 
-it('tells QR codes from barcodes', () => {
+const SCANS = [
+  [{ source: 'barcode', text: '04252614' }],
+  [{ source: 'qr', text: '' }],
+];
+
+it('tells QR codes from barcodes on iOS', () => {
   const { onScan } = show('authorized');
-  camera().outputs[0].onBarcodeScanned([
+  camera().outputs[0].onObjectsScanned([
+    { type: 'upc-e', value: '04252614' },
+    { type: 'face' },
+    { type: 'qr', value: undefined },
+  ]);
+  expect(onScan.mock.calls).toEqual(SCANS);
+});
+
+it('tells QR codes from barcodes on Android', () => {
+  const onScan = jest.fn();
+  androidOutput(onScan).onBarcodeScanned([
     { format: 'upc-e', rawValue: '04252614' },
     { format: 'qr-code', rawValue: undefined },
   ]);
-  expect(onScan.mock.calls).toEqual([
-    [{ source: 'barcode', text: '04252614' }],
-    [{ source: 'qr', text: '' }],
-  ]);
+  expect(onScan.mock.calls).toEqual(SCANS);
 });
 
 it('reports a camera that will not start', () => {
