@@ -6,7 +6,9 @@ import { AppRegistry } from 'react-native';
 
 import { App } from './App';
 import { name } from './app.json';
+import { followTimeZone } from './app/libs/device/timeZone';
 import { listenForPresses } from './app/libs/notifications';
 
+followTimeZone();
 listenForPresses();
 AppRegistry.registerComponent(name, () => App);

@@ -1,4 +1,6 @@
-import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import { offsetAt } from './zone';
 
 /** A calendar day, `2027-01-31`. It never shifts with the time zone, and sorts as text. */
 export type Day = string;
@@ -11,9 +13,10 @@ export type DayRange = { from: Day; to: Day };
 /** 0 is Sunday. */
 export type Weekday = number;
 
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
-// Days are counted in UTC: date-fns works in local time, which is slower and has gaps.
+// Days are counted in UTC, since local time is slower and has gaps.
 /** Days since 1970-01-01. */
 export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
 
@@ -56,9 +59,9 @@ export const addMonths = (month: Month, count: number): Month => {
 };
 
 export const daysInMonth = (month: Month): number =>
-  new Date(
-    Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0),
-  ).getUTCDate();
+  getDaysInMonth(
+    new Date(Number(month.slice(0, 4)), Number(month.slice(5, 7)) - 1, 15),
+  );
 
 export const monthRange = (month: Month): DayRange => ({
   from: `${month}-01`,
@@ -83,19 +86,32 @@ export const overlap = (a: DayRange, b: DayRange): DayRange | null => {
   return from <= to ? { from, to } : null;
 };
 
+/** An instant as the device's clock shows it, with its offset. */
+export const localDateTime = (instant: Date | number): DateTime => {
+  const offset = offsetAt(Number(instant));
+  const clock = new Date(Number(instant) + offset * MINUTE_MS).toISOString();
+  const size = new Date(Math.abs(offset) * MINUTE_MS).toISOString();
+  return `${clock.slice(0, 19)}${offset < 0 ? '-' : '+'}${timeOf(size)}`;
+};
+
 /** The day that the device's calendar shows at an instant. */
 export const localDay = (instant: Date | number): Day =>
-  format(instant, 'yyyy-MM-dd');
+  dayOf(localDateTime(instant));
 
-/** An instant as the device's clock shows it, with its offset. */
-export const localDateTime = (instant: Date | number): DateTime =>
-  format(instant, "yyyy-MM-dd'T'HH:mm:ssxxx");
-
-/** A wall-clock time on a day, as an instant in the device's zone. */
+/**
+ * A wall-clock time on a day, as an instant in the device's zone. As with `Date`, a time that the
+ * clocks skip or repeat is read by the offset before their change.
+ */
 export const localInstant = (day: Day, time: string = '00:00'): Date => {
-  const [year, month, date] = day.split('-').map(Number);
   const [hours, minutes] = time.split(':').map(Number);
-  return new Date(year, month - 1, date, hours, minutes);
+  const clock = Date.parse(day) + (hours * 60 + minutes) * MINUTE_MS;
+  const before = offsetAt(clock - DAY_MS);
+  const after = offsetAt(clock + DAY_MS);
+  const fits = (offset: number): boolean =>
+    offsetAt(clock - offset * MINUTE_MS) === offset;
+  const offset =
+    before === after || fits(before) || !fits(after) ? before : after;
+  return new Date(clock - offset * MINUTE_MS);
 };
 
 export const dateTimeAt = (day: Day, time: string): DateTime =>
