@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { createLocalJWKSet, exportJWK, generateKeyPair, SignJWT } from 'jose';
 
 import { PASSWORD, startServer } from '../testing';
@@ -27,7 +29,7 @@ afterEach(() => server.close());
 const signIn = async (
   platform,
   claims = {},
-  { key = keys.privateKey, to = server } = {},
+  { key = keys.privateKey, to = server, nonce } = {},
 ) => {
   const idToken = await new SignJWT({
     iss: ISSUERS[platform],
@@ -40,7 +42,8 @@ const signIn = async (
   })
     .setProtectedHeader({ alg: 'RS256' })
     .sign(key);
-  return (await to.call('POST', '/auth/platform', { platform, idToken })).body;
+  return (await to.call('POST', '/auth/platform', { platform, idToken, nonce }))
+    .body;
 };
 
 it.each(['apple', 'google'])(
@@ -66,6 +69,21 @@ it.each([
   { email_verified: 'false' },
 ])('refuses a token with %p', async claims => {
   expect((await signIn('google', claims)).error).toBe('badIdToken');
+});
+
+it('takes Apple’s token only with the nonce that it was made for', async () => {
+  const claims = { nonce: createHash('sha256').update('once').digest('hex') };
+  for (const nonce of [undefined, '', 'twice', claims.nonce]) {
+    expect((await signIn('apple', claims, { nonce })).error).toBe('badIdToken');
+  }
+  expect((await signIn('apple', {}, { nonce: 'once' })).error).toBe(
+    'badIdToken',
+  );
+  expect((await signIn('apple', claims, { nonce: 'once' })).user).toBeDefined();
+});
+
+it('takes Google’s token with a nonce that the app never saw', async () => {
+  expect((await signIn('google', { nonce: 'its own' })).user).toBeDefined();
 });
 
 it('refuses a token signed by another key', async () => {

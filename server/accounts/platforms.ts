@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { errors, jwtVerify } from 'jose';
 import { z } from 'zod';
 
@@ -22,6 +24,7 @@ export const platformSchema = z.enum(['apple', 'google']);
 export const platformSignInSchema = z.object({
   platform: platformSchema,
   idToken: z.string().max(8_192),
+  nonce: z.string().max(256).optional(),
   displayName,
 });
 
@@ -73,12 +76,23 @@ const claimsOf = async (context: Context, { platform, idToken }: SignIn) => {
   }
 };
 
+/**
+ * Apple's token holds the hash of a nonce that only the phone knows, so a leaked token is of no use
+ * alone. Google's may hold one that its library keeps to itself.
+ */
+const fitsNonce = ({ platform, nonce }: SignIn, claim: unknown): boolean =>
+  platform !== 'apple' ||
+  claim === (nonce && createHash('sha256').update(nonce).digest('hex'));
+
 /** Accounts are found by the platform's own id for the person. An e-mail that is taken is refused, never joined. */
 export const userOfIdToken = async (
   context: Context,
   signIn: SignIn,
 ): Promise<string> => {
   const claims = await claimsOf(context, signIn);
+  if (!fitsNonce(signIn, claims.nonce)) {
+    throw badToken('The ID token was not made for this nonce');
+  }
   const identity = { platform: signIn.platform, subject: String(claims.sub) };
   return context.db.transaction().execute(async db => {
     const known = await db

@@ -18,12 +18,13 @@ const identityOf = (
 
 const withApple = async (): Promise<Identity | null> => {
   try {
-    const { identityToken, fullName } = await appleAuth.performRequest({
+    const { identityToken, fullName, nonce } = await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
       // The library's guide asks for the name before the e-mail.
       requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
     });
-    return identityOf(identityToken, fullName?.givenName);
+    // The library makes the nonce, and Apple puts its hash in the token.
+    return { ...identityOf(identityToken, fullName?.givenName), nonce };
   } catch (error) {
     if ((error as { code?: string }).code === appleAuth.Error.CANCELED) {
       return null;

@@ -18,12 +18,20 @@ it.each([
 
 it('gives Apple’s token, nothing when cancelled, and throws otherwise', async () => {
   appleAuth.performRequest
-    .mockResolvedValueOnce({ identityToken: 'jwt', fullName: null })
+    .mockResolvedValueOnce({
+      identityToken: 'jwt',
+      fullName: null,
+      nonce: 'once',
+    })
     .mockRejectedValueOnce({ code: '1001' })
     .mockRejectedValueOnce({ code: '1004' });
 
   const identify = () => platformSignIn.identify('apple');
-  expect(await identify()).toEqual({ idToken: 'jwt', displayName: null });
+  expect(await identify()).toEqual({
+    idToken: 'jwt',
+    displayName: null,
+    nonce: 'once',
+  });
   expect(await identify()).toBeNull();
   await expect(identify()).rejects.toEqual({ code: '1004' });
 });
