@@ -1,4 +1,4 @@
-import { getLocales } from 'react-native-localize';
+import { getLocales, getNumberFormatSettings } from 'react-native-localize';
 
 const locales = getLocales();
 const spoken = locales.find(({ languageCode }) =>
@@ -12,11 +12,14 @@ export const language: 'en' | 'ja' =
 /** Dates hold words, so they follow the app's language. */
 export const dateLocale: string = spoken?.languageTag ?? 'en-GB';
 
-/** Numbers follow the device, whatever its language. */
-export const numberLocale: string = locales[0].languageTag;
+/** The mark on the device's keypad. The user may have chosen one that their language does not use. */
+export const decimalMark: string =
+  getNumberFormatSettings().decimalSeparator === ',' ? ',' : '.';
 
-export const decimalMark: string = (1.5)
-  .toLocaleString(numberLocale)
-  .includes(',')
-  ? ','
-  : '.';
+const [{ languageTag }] = locales;
+const usesComma = (1.5).toLocaleString(languageTag).includes(',');
+const localeOfMark = decimalMark === ',' ? 'en-DE' : 'en-US';
+
+/** Numbers follow the device, whatever its language, and are shown with the mark that is typed. */
+export const numberLocale: string =
+  usesComma === (decimalMark === ',') ? languageTag : localeOfMark;

@@ -1,11 +1,16 @@
 import { data } from 'currency-codes';
 
-const DIGITS = new Map(data.map(({ code, digits }) => [code, digits]));
+/** The Caribbean guilder came into use in 2025, after the package's list was made. */
+const NEWER = [{ code: 'XCG', digits: 2 }];
+
+const DIGITS = new Map(
+  [...data, ...NEWER].map(({ code, digits }) => [code, digits]),
+);
 
 /** An amount in a currency's ISO 4217 minor units. */
 export type Money = { amount: number; currency: string };
 
-export const CURRENCIES: readonly string[] = [...DIGITS.keys()];
+export const CURRENCIES: readonly string[] = [...DIGITS.keys()].sort();
 
 export const isCurrency = (code: string): boolean => DIGITS.has(code);
 
