@@ -1,6 +1,19 @@
 /** Takes away what Node has and Hermes lacks, so that using it fails here as it would on a phone. */
 const MISSING = [
-  [globalThis, ['crypto', 'structuredClone']],
+  [
+    globalThis,
+    [
+      'crypto',
+      'FinalizationRegistry',
+      'Iterator',
+      'ReadableStream',
+      'structuredClone',
+      'TextDecoder',
+    ],
+  ],
+  [Array, ['fromAsync']],
+  [Map, ['groupBy']],
+  [Object, ['groupBy']],
   [Array.prototype, ['toSorted']],
   [
     Intl,

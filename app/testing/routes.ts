@@ -1,4 +1,6 @@
 import { localDay } from '@domain/dates/days';
+import { allRows } from '@domain/ledger/table';
+import { en } from '@resources/strings/en';
 
 export const TABS = ['Log', 'Events', 'Lists', 'Insights', 'Settings'];
 
@@ -37,3 +39,22 @@ export const PARAMS = {
   Records: { title: 'Records', query: { of: 'costs', range, currency: 'JPY' } },
   Scan: { target: 'expiry-items' },
 };
+
+/** What to open a route with: its own parameters, or the last record of the kind that it shows. */
+export const paramsOf = (name, ledger) =>
+  PARAMS[name] ?? {
+    id: SHOWS[name] && allRows(ledger[SHOWS[name]]).at(-1)?.id,
+  };
+
+/** The user's own part of a generated life, for `saveAll`. */
+export const savingsOf = (life, userId) =>
+  Object.entries(life).flatMap(([entity, records]) =>
+    records
+      .filter(record => record.ownerId === userId)
+      .map(draft => ({ entity, draft })),
+  );
+
+/** The error screen, a missing value, or a string's key in place of its text. */
+export const FAULT = new RegExp(
+  `${en.common.crashed}|undefined|NaN|{{|^(${Object.keys(en).join('|')})\\.(?!csv)\\w`,
+);

@@ -1,0 +1,160 @@
+/* global print, ErrorUtils */
+/** Runs on Hermes, after `engine.js` and `nativeSide.js`: see `run.ts`. */
+import '../../index';
+
+import { AppRegistry } from 'react-native';
+
+import { StackActions } from '@react-navigation/native';
+
+import { generateLife } from '@domain/demo/generate';
+import { allRows } from '@domain/ledger/table';
+import { storage } from '@libs/storage';
+import { SCREENS } from '@routes/screens';
+import { ApiError } from '@services/api/errors';
+import { createPhone } from '@store/phone';
+
+import { name as appName } from '../../app.json';
+import {
+  FAULT,
+  paramsOf,
+  savingsOf,
+  TABS,
+  today,
+} from '../../app/testing/routes';
+import { answers, PARTNER_ID, USER_ID } from './answers';
+import { find, press, settle, shownTexts } from './screen';
+
+const report = result => print(JSON.stringify(result));
+
+let errors = [];
+console.error = (...parts) =>
+  errors.push(parts.map(part => part?.stack ?? part).join(' '));
+ErrorUtils.setGlobalHandler(console.error);
+
+const step = async (name, act) => {
+  try {
+    await act();
+    await settle();
+  } catch (error) {
+    console.error(error);
+  }
+  const faults = shownTexts().filter(text => FAULT.test(text));
+  report({
+    step: name,
+    problems: [...errors, ...faults.map(text => `Shows "${text}"`)],
+  });
+  errors = [];
+};
+
+const expect = (isTrue, problem) => isTrue || errors.push(problem);
+
+/** A server that signs anyone in, and is then out of reach. */
+const api = async (_server, { path }) => {
+  if (path !== '/auth/register') {
+    throw new ApiError('offline');
+  }
+  const now = new Date().toISOString();
+  return {
+    accessToken: 'access',
+    refreshToken: 'refresh',
+    serverTime: now,
+    user: {
+      id: USER_ID,
+      email: 'you@example.com',
+      displayName: 'You',
+      partnerId: null,
+      createdAt: now,
+    },
+  };
+};
+
+const openPhone = () =>
+  createPhone({
+    api,
+    storage,
+    clock: Date.now,
+    region: { currency: 'JPY', weekStart: 1 },
+  });
+
+const ledgerIn = phone => phone.store.getState().records.ledger;
+
+const navigation = () =>
+  find(
+    props => props.route?.name === 'Home' && props.navigation,
+    'the Home route',
+  ).navigation;
+
+const visitRoutes = async phone => {
+  for (const screen of TABS) {
+    await step(`The ${screen} tab`, () =>
+      navigation().navigate('Home', { screen }),
+    );
+  }
+  await step('Back to Log', () =>
+    navigation().navigate('Home', { screen: TABS[0] }),
+  );
+  for (const name of Object.keys(SCREENS).filter(key => key !== 'Home')) {
+    await step(name, async () => {
+      const before = shownTexts().length;
+      navigation().dispatch(
+        StackActions.push(name, paramsOf(name, ledgerIn(phone))),
+      );
+      await settle();
+      expect(shownTexts().length > before, 'It shows no text');
+    });
+    navigation().dispatch(StackActions.popToTop());
+    await settle();
+  }
+};
+
+const saveCost = async () => {
+  const count = phone =>
+    allRows(ledgerIn(phone).costs).filter(cost => cost.amount === 98_815)
+      .length;
+  navigation().dispatch(StackActions.push('CostEditor'));
+  await settle();
+  find(
+    props => props.onChangeText && props['aria-label'] === 'Amount',
+    'the Amount field',
+  ).onChangeText('98765+50');
+  await settle();
+  await press('Save');
+  const restarted = openPhone();
+  await restarted.ready;
+  expect(count(restarted) === 1, 'The cost is not in storage');
+};
+
+const main = async () => {
+  report({ answers: answers() });
+  const phone = openPhone();
+  await step('Sign-in', async () => {
+    AppRegistry.runApplication(appName, {
+      rootTag: 1,
+      initialProps: { phone },
+      fabric: true,
+    });
+    await settle();
+    find(props => props.secureTextEntry, 'the password field');
+  });
+  await step('An empty account', () =>
+    phone.signIn('https://example.com', '/auth/register', {}),
+  );
+  await step('Saving a year of records', async () => {
+    const life = generateLife({
+      seed: 1,
+      today,
+      userId: USER_ID,
+      partnerId: PARTNER_ID,
+      years: 1,
+    });
+    const saved = await phone.saveAll(savingsOf(life, USER_ID));
+    expect(saved.ok, JSON.stringify(saved));
+  });
+  await step('Saving a cost', saveCost);
+  await visitRoutes(phone);
+};
+
+main().then(
+  () => report({ isDone: true }),
+  error => print(error.stack),
+);
