@@ -1,8 +1,11 @@
 import { localDay } from '@domain/dates/days';
-import { allRows } from '@domain/ledger/table';
+import { allRecords } from '@domain/ledger/table';
 import { en } from '@resources/strings/en';
 
 export const TABS = ['Log', 'Events', 'Lists', 'Insights', 'Settings'];
+
+/** The parts of a tab besides the one that it opens on. */
+export const PARTS = { Insights: ['Timeline', 'Goals', 'Review'] };
 
 /** The entity whose record a route shows. */
 export const SHOWS = {
@@ -43,7 +46,7 @@ export const PARAMS = {
 /** What to open a route with: its own parameters, or the last record of the kind that it shows. */
 export const paramsOf = (name, ledger) =>
   PARAMS[name] ?? {
-    id: SHOWS[name] && allRows(ledger[SHOWS[name]]).at(-1)?.id,
+    id: SHOWS[name] && allRecords(ledger[SHOWS[name]]).at(-1)?.id,
   };
 
 /** The user's own part of a generated life, for `saveAll`. */

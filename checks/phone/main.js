@@ -7,7 +7,7 @@ import { AppRegistry } from 'react-native';
 import { StackActions } from '@react-navigation/native';
 
 import { generateLife } from '@domain/demo/generate';
-import { allRows } from '@domain/ledger/table';
+import { allRecords } from '@domain/ledger/table';
 import { storage } from '@libs/storage';
 import { SCREENS } from '@routes/screens';
 import { ApiError } from '@services/api/errors';
@@ -17,12 +17,13 @@ import { name as appName } from '../../app.json';
 import {
   FAULT,
   paramsOf,
+  PARTS,
   savingsOf,
   TABS,
   today,
 } from '../../app/testing/routes';
 import { answers, PARTNER_ID, USER_ID } from './answers';
-import { find, press, settle, shownTexts } from './screen';
+import { find, press, settle, shownTexts, viewsOf } from './screen';
 
 const report = result => print(JSON.stringify(result));
 
@@ -31,6 +32,8 @@ console.error = (...parts) =>
   errors.push(parts.map(part => part?.stack ?? part).join(' '));
 ErrorUtils.setGlobalHandler(console.error);
 
+let hasDrawn = false;
+
 const step = async (name, act) => {
   try {
     await act();
@@ -38,6 +41,7 @@ const step = async (name, act) => {
   } catch (error) {
     console.error(error);
   }
+  hasDrawn ||= viewsOf('SkiaPictureView').length > 0;
   const faults = shownTexts().filter(text => FAULT.test(text));
   report({
     step: name,
@@ -85,14 +89,14 @@ const navigation = () =>
   ).navigation;
 
 const visitRoutes = async phone => {
-  for (const screen of TABS) {
-    await step(`The ${screen} tab`, () =>
-      navigation().navigate('Home', { screen }),
+  for (const tab of TABS) {
+    await step(`The ${tab} tab`, () =>
+      navigation().navigate('Home', { screen: tab }),
     );
+    for (const part of PARTS[tab] ?? []) {
+      await step(`${tab}, ${part}`, () => press('radio', part));
+    }
   }
-  await step('Back to Log', () =>
-    navigation().navigate('Home', { screen: TABS[0] }),
-  );
   for (const name of Object.keys(SCREENS).filter(key => key !== 'Home')) {
     await step(name, async () => {
       const before = shownTexts().length;
@@ -109,7 +113,7 @@ const visitRoutes = async phone => {
 
 const saveCost = async () => {
   const count = phone =>
-    allRows(ledgerIn(phone).costs).filter(cost => cost.amount === 98_815)
+    allRecords(ledgerIn(phone).costs).filter(cost => cost.amount === 98_815)
       .length;
   navigation().dispatch(StackActions.push('CostEditor'));
   await settle();
@@ -118,7 +122,7 @@ const saveCost = async () => {
     'the Amount field',
   ).onChangeText('98765+50');
   await settle();
-  await press('Save');
+  await press('button', 'Save');
   const restarted = openPhone();
   await restarted.ready;
   expect(count(restarted) === 1, 'The cost is not in storage');
@@ -152,6 +156,7 @@ const main = async () => {
   });
   await step('Saving a cost', saveCost);
   await visitRoutes(phone);
+  await step('Charts', () => expect(hasDrawn, 'No chart reached Skia'));
 };
 
 main().then(

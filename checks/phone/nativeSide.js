@@ -103,12 +103,12 @@
       props: Object.assign({}, view.props, props),
     });
   const fabric = {
-    createNode: (tag, type, _root, props, handle) => ({
+    createNode: (tag, type, _root, props, fiber) => ({
       tag,
       type,
       props,
       children: [],
-      fiber: () => handle,
+      fiber,
     }),
     cloneNodeWithNewChildren: view => copy(view, []),
     cloneNodeWithNewProps: (view, props) => copy(view, view.children, props),

@@ -8,21 +8,15 @@ const flatten = views =>
 
 const allViews = () => flatten(mountedViews());
 
-export const shownTexts = () =>
-  allViews()
-    .filter(view => view.type === 'RCTRawText')
-    .map(view => view.props.text);
+export const viewsOf = type => allViews().filter(view => view.type === type);
 
-/** The props of the topmost component that matches. */
-export const find = (matches, description) => {
-  const seen = new Set();
-  for (const view of allViews().reverse()) {
-    for (
-      let fiber = view.fiber();
-      fiber && !seen.has(fiber);
-      fiber = fiber.return
-    ) {
-      seen.add(fiber);
+export const shownTexts = () =>
+  viewsOf('RCTRawText').map(view => view.props.text);
+
+/** The props of the topmost component that matches, among those that hold the views. */
+export const find = (matches, description, views = allViews()) => {
+  for (const view of views.reverse()) {
+    for (let fiber = view.fiber; fiber; fiber = fiber.return) {
       if (fiber.memoizedProps && matches(fiber.memoizedProps)) {
         return fiber.memoizedProps;
       }
@@ -39,20 +33,20 @@ export const settle = async () => {
     await runTimers(300);
     for (const view of allViews().filter(({ tag }) => !laidOut.has(tag))) {
       laidOut.add(view.tag);
-      view
-        .fiber()
-        .memoizedProps?.onLayout?.({
-          nativeEvent: { layout: LAYOUT },
-          persist() {},
-        });
+      view.fiber.memoizedProps?.onLayout?.({
+        nativeEvent: { layout: LAYOUT },
+        persist() {},
+      });
     }
   }
 };
 
-export const press = async label => {
+export const press = async (role, text) => {
+  const views = viewsOf('RCTRawText').filter(view => view.props.text === text);
   find(
-    props => props.onPress && props.label === label,
-    `the ${label} button`,
+    props => props.role === role && props.onPress,
+    `a ${role} "${text}"`,
+    views,
   ).onPress();
   await settle();
 };
