@@ -2,7 +2,6 @@ import { type ReactNode, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { useUnistyles } from 'react-native-unistyles';
 
@@ -24,19 +23,15 @@ export const App = ({ phone }: AppProps): ReactNode => {
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
 
   return (
-    <GestureHandlerRootView>
-      <I18nextProvider i18n={i18next}>
-        <PaperProvider theme={paperTheme}>
-          <StatusBar
-            barStyle={theme.isDark ? 'light-content' : 'dark-content'}
-          />
-          <ErrorBoundary onError={hideSplash}>
-            <StoreProvider phone={phone}>
-              <Routes />
-            </StoreProvider>
-          </ErrorBoundary>
-        </PaperProvider>
-      </I18nextProvider>
-    </GestureHandlerRootView>
+    <I18nextProvider i18n={i18next}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+        <ErrorBoundary onError={hideSplash}>
+          <StoreProvider phone={phone}>
+            <Routes />
+          </StoreProvider>
+        </ErrorBoundary>
+      </PaperProvider>
+    </I18nextProvider>
   );
 };

@@ -17,4 +17,6 @@ export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-US',
   timezoneId: 'Asia/Tokyo',
+  // It would copy the whole build for each test, and hide requests from `page.route`.
+  serviceWorkers: 'block' as const,
 };

@@ -6,6 +6,7 @@ import {
   input,
   openTab,
   pickDay,
+  relaunch,
   seed,
   startNew,
   syncNow,
@@ -132,7 +133,7 @@ test('two dates a month, archived and resumed without a miss', async ({
   await button(page, 'Archive').click();
   await expect(button(page, 'Resume')).toBeVisible();
   await page.clock.setSystemTime(at('2027-07-10'));
-  await page.reload();
+  await relaunch(page);
   await openTab(page, 'Insights');
   await choose(page, 'Goals');
   await button(page, 'Archived (1)').click();

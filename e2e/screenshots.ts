@@ -6,7 +6,7 @@ import { seedDemo } from '../domain/demo/seed';
 import { LAUNCH, PHONE } from './browser';
 import { goTo, whenStill } from './inspect';
 import { PASSWORD, startServer } from './server';
-import { button, input, openTab, signIn, startNew } from './steps';
+import { button, input, openTab, relaunch, signIn, startNew } from './steps';
 
 const GAP = 24;
 const SCALE = 1.5;
@@ -55,7 +55,7 @@ const draw = async (browser, url, colorScheme) => {
   ];
   const screens = [];
   for (const show of PICTURES[colorScheme]) {
-    await page.reload();
+    await relaunch(page);
     await page.getByRole('tablist').waitFor();
     await show(page);
     await page.waitForLoadState('networkidle');

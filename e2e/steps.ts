@@ -42,6 +42,12 @@ export const signIn = async (page, url, { email }, password = PASSWORD) => {
   await expect(page.getByRole('tablist')).toBeVisible();
 };
 
+/** Loads the page again at Log, where a plain reload would keep the open screens. */
+export const relaunch = async page => {
+  await page.evaluate(() => window.sessionStorage.clear());
+  await page.reload();
+};
+
 /** Makes the app sync, as it does on reconnecting. */
 export const syncNow = async page => {
   const synced = page.waitForResponse(response =>

@@ -37,6 +37,14 @@ const ANDROID = [
   ['drawable', 'ic_notification', 24, { art: 'silhouette', share: 0.96 }],
 ];
 
+/** A maskable icon is cut down to a circle of 80% at most. */
+const WEB = [
+  ['apple-touch-icon', 180],
+  ['icon-192', 192, { radius: 0.2 }],
+  ['icon-512', 512, { radius: 0.2 }],
+  ['icon-maskable', 512, { share: 0.58 }],
+];
+
 for (const [density, scale] of Object.entries(DENSITIES)) {
   for (const [kind, name, dp, options] of ANDROID) {
     await draw(`android/app/src/main/res/${kind}-${density}/${name}.png`, {
@@ -49,4 +57,7 @@ await draw('ios/LifeOrganizer/Images.xcassets/AppIcon.appiconset/icon.png', {
   ...ON_CREAM,
   size: 1024,
 });
+for (const [name, size, options] of WEB) {
+  await draw(`web/public/${name}.png`, { ...ON_CREAM, ...options, size });
+}
 await copyFile(fromRoot('assets/mark.svg'), fromRoot('web/public/icon.svg'));

@@ -6,8 +6,17 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
+    <meta
+      name="theme-color"
+      media="(prefers-color-scheme: light)"
+      content="#fff2d9" />
+    <meta
+      name="theme-color"
+      media="(prefers-color-scheme: dark)"
+      content="#1b140d" />
     <title>Life Organizer</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       html,
       body,
@@ -15,9 +24,30 @@
         height: 100%;
         margin: 0;
       }
-      body {
+      html {
         overflow: hidden;
-        background: light-dark(#fff2d9, #1b140d);
+        overscroll-behavior: none;
+        background: #fff2d9;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #1b140d;
+        }
+      }
+      /* viewport.ts fits it to what a keyboard leaves. Containment makes sheets keep within it. */
+      body {
+        position: fixed;
+        width: 100%;
+        contain: strict;
+        background: inherit;
+      }
+      #bootsplash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-items: center;
+        background: inherit;
+        pointer-events: none;
       }
       #root {
         display: flex;
@@ -32,6 +62,9 @@
   </head>
   <body>
     <main id="root"></main>
+    <div id="bootsplash">
+      <img src="/icon.svg" alt="" width="100" height="100" />
+    </div>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

@@ -6,12 +6,14 @@ import ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url
 import { enableScreens } from 'react-native-screens';
 
 import { language } from '@config/locale';
+import { startWorker } from '@libs/install/worker.web';
 
 import { App } from '../App';
 import { keepFocus } from './keyboard/keepFocus';
 import { offerUndo } from './keyboard/offerUndo';
 import { orderRows } from './keyboard/orderRows';
 import { splitStyleSheet } from './styleTags';
+import { fitViewport } from './viewport';
 
 // Takes the tabs that are not in view out of the keyboard's reach, as on a phone.
 enableScreens();
@@ -19,6 +21,8 @@ keepFocus();
 offerUndo();
 orderRows();
 splitStyleSheet();
+fitViewport();
+startWorker();
 document.documentElement.lang = language;
 document.fonts.add(new FontFace('Ionicons', `url(${ionicons})`));
 

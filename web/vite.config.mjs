@@ -1,9 +1,13 @@
 import { fileURLToPath } from 'node:url';
+import { constants } from 'node:zlib';
 
 import { defineConfig } from 'vite';
+import { compression, defineAlgorithm } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 
 import aliases from '../aliases.js';
+import { manifest } from './manifest.mjs';
 
 /** Our own source, and the libraries that hold worklets or take our styles. */
 const NEEDS_BABEL =
@@ -34,6 +38,15 @@ const skiaAssets = {
   }),
 };
 
+/** Importing one component must not bring all of them to the sign-in screen. */
+const looseComponents = {
+  name: 'loose-components',
+  transform: {
+    filter: { id: /\/app\/components\// },
+    handler: () => ({ moduleSideEffects: false }),
+  },
+};
+
 export default defineConfig({
   root: import.meta.dirname,
   base: '/app/',
@@ -43,6 +56,29 @@ export default defineConfig({
       babel: id => ({ plugins: NEEDS_BABEL.test(id) ? BABEL_PLUGINS : [] }),
     }),
     skiaAssets,
+    looseComponents,
+    VitePWA({
+      manifest,
+      injectRegister: false,
+      includeManifestIcons: false,
+      workbox: {
+        // The build's files and nothing else, so no API call is ever answered from a cache.
+        globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,wasm,ttf}'],
+        maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+        clientsClaim: true,
+        inlineWorkboxRuntime: true,
+      },
+    }),
+    compression({
+      include: /^assets\//,
+      // Brotli's highest levels would add half a minute to a build.
+      algorithms: [
+        defineAlgorithm('gzip', { level: 6 }),
+        defineAlgorithm('brotliCompress', {
+          params: { [constants.BROTLI_PARAM_QUALITY]: 6 },
+        }),
+      ],
+    }),
   ],
   build: {
     rolldownOptions: {

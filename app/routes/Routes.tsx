@@ -1,67 +1,85 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useUnistyles } from 'react-native-unistyles';
 
 import { Button, EmptyState, FeedbackProvider, Screen } from '@components';
 import { useSession } from '@hooks/useSession';
-import { useHiddenSplash } from '@libs/splash';
 import { logError } from '@libs/log';
+import { notifications } from '@libs/notifications';
+import { useHiddenSplash } from '@libs/splash';
 import { SignInScreen } from '@screens/account/SignInScreen/SignInScreen';
-import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
 
-import { linking } from './linking';
-import { SignedIn } from './SignedIn';
+import { useSignedInCode } from './useSignedInCode';
 
+type FailureProps = { title: string; hint: string; onRestart: () => void };
+
+const Failure = ({ title, hint, onRestart }: FailureProps): ReactNode => {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState icon="bandage-outline" title={title} hint={hint}>
+        <Button kind="accent" label={t('common.restart')} onPress={onRestart} />
+      </EmptyState>
+    </Screen>
+  );
+};
+
+/** Whatever this imports is sent to a browser before the sign-in form shows. */
 export const Routes = (): ReactNode => {
   const { t } = useTranslation();
   const { status, userId, reload } = useSession();
-  const { theme } = useUnistyles();
-  const navigationTheme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: theme.isDark,
-      colors: { ...DefaultTheme.colors, background: theme.colors.page },
-    }),
-    [theme],
-  );
-  useHiddenSplash(status !== 'loading');
+  const { SignedIn, retry } = useSignedInCode(status === 'signedIn');
+  const isLoading =
+    status === 'loading' || (status === 'signedIn' && !SignedIn && !retry);
+  useHiddenSplash(!isLoading);
 
-  if (status === 'loading') {
-    return null;
+  // Not when the screens unmount, which also happens when Android closes the activity.
+  useEffect(() => {
+    if (status === 'signedOut') {
+      notifications.clear();
+    }
+  }, [status]);
+
+  if (isLoading) {
+    // Under the splash at a launch; seen only after signing in on a slow connection.
+    return (
+      status === 'signedIn' && (
+        <Screen>
+          <EmptyState
+            icon="cloud-download-outline"
+            title={t('install.fetching')}
+          />
+        </Screen>
+      )
+    );
   }
   if (status === 'failed') {
     return (
-      <Screen>
-        <EmptyState
-          icon="bandage-outline"
-          title={t('common.loadFailed')}
-          hint={t('common.loadFailedHint')}>
-          {/* Another failure leaves this screen up. */}
-          <Button
-            kind="accent"
-            label={t('common.restart')}
-            onPress={() =>
-              reload().catch(error =>
-                logError('The stored data could not be read', error),
-              )
-            }
-          />
-        </EmptyState>
-      </Screen>
+      <Failure
+        title={t('common.loadFailed')}
+        hint={t('common.loadFailedHint')}
+        // Another failure leaves this screen up.
+        onRestart={() =>
+          reload().catch(error =>
+            logError('The stored data could not be read', error),
+          )
+        }
+      />
+    );
+  }
+  if (userId && retry) {
+    return (
+      <Failure
+        title={t('common.needsConnection')}
+        hint={t('install.notFetched')}
+        onRestart={retry}
+      />
     );
   }
   // Keyed, so that no screen, question or Undo passes from one account to the next.
   return (
     <FeedbackProvider key={userId}>
-      <NavigationContainer
-        theme={navigationTheme}
-        linking={linking}
-        documentTitle={{ formatter: () => t('common.appName') }}>
-        {status === 'signedIn' ? <SignedIn /> : <SignInScreen />}
-        <ReminderKeeper />
-      </NavigationContainer>
+      {userId && SignedIn ? <SignedIn userId={userId} /> : <SignInScreen />}
     </FeedbackProvider>
   );
 };

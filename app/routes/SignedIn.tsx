@@ -1,16 +1,27 @@
-import type { ComponentType, ReactNode } from 'react';
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+} from 'react';
 
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useUnistyles } from 'react-native-unistyles';
 
 import { WeekStartContext } from '@components';
 import { ScopeProvider } from '@hooks/ScopeProvider';
 import { usePreferences } from '@hooks/usePreferences';
 import { useWarmUp } from '@hooks/useWarmUp';
 import { PhotoUploader } from '@screens/receipts/PhotoUploader';
+import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
 import { WishNotices } from '@screens/wishes/WishNotices';
 
+import { OnceShown } from './OnceShown';
 import { SCREENS } from './screens';
 import type { StackParams } from './types';
+import { usePlace } from './usePlace';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -22,22 +33,47 @@ const screens = (Object.keys(SCREENS) as (keyof StackParams)[]).map(name => (
   />
 ));
 
+const layOut = ({ children }: { children: ReactNode }): ReactElement => (
+  <OnceShown>{children}</OnceShown>
+);
+
+const KEEP_TITLE = { enabled: false };
+
 /** Every screen of an account, and what works in the background for it. */
-export const SignedIn = (): ReactNode => {
+export const SignedIn = ({ userId }: { userId: string }): ReactNode => {
   const { weekStart } = usePreferences();
+  const { theme } = useUnistyles();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: theme.isDark,
+      colors: { ...DefaultTheme.colors, background: theme.colors.page },
+    }),
+    [theme],
+  );
+  const place = usePlace(userId);
   useWarmUp();
 
   return (
-    <WeekStartContext value={weekStart}>
-      <ScopeProvider>
-        <Stack.Navigator
-          initialRouteName="Home"
-          screenOptions={{ headerShown: false }}>
-          {screens}
-        </Stack.Navigator>
-      </ScopeProvider>
-      <PhotoUploader />
-      <WishNotices />
-    </WeekStartContext>
+    <GestureHandlerRootView>
+      <NavigationContainer
+        {...place}
+        theme={navigationTheme}
+        documentTitle={KEEP_TITLE}>
+        <WeekStartContext value={weekStart}>
+          <ScopeProvider>
+            <Stack.Navigator
+              initialRouteName="Home"
+              screenLayout={layOut}
+              screenOptions={{ headerShown: false }}>
+              {screens}
+            </Stack.Navigator>
+          </ScopeProvider>
+          <PhotoUploader />
+          <WishNotices />
+          <ReminderKeeper />
+        </WeekStartContext>
+      </NavigationContainer>
+    </GestureHandlerRootView>
   );
 };

@@ -24,8 +24,10 @@ export const serveWebApp = async (
     root,
     prefix: '/app/',
     cacheControl: false,
+    preCompressed: true,
     setHeaders: (response, file) => {
       response.setHeader('content-security-policy', CONTENT_POLICY);
+      response.setHeader('vary', 'accept-encoding');
       response.setHeader(
         'cache-control',
         file.startsWith(hashedAssets)

@@ -77,7 +77,7 @@ export const FormScreen = ({
         </>
       }>
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-        <View ref={content} style={styles.content(false)}>
+        <View ref={content} testID="editor" style={styles.content(false)}>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </ScrollView>

@@ -7,7 +7,6 @@ import type { Ledger } from '@domain/ledger/table';
 import { planReminders } from '@domain/tasks/reminders';
 import { useLedger } from '@hooks/useLedger';
 import { useOpenOnPress } from '@hooks/useOpenOnPress';
-import { useSession } from '@hooks/useSession';
 import { useViewer } from '@hooks/useViewer';
 import { notifications } from '@libs/notifications';
 import { logError } from '@libs/log';
@@ -33,7 +32,8 @@ const schedule = (tasks: Ledger['tasks']): Promise<void> =>
     // The next edit, or the next return to the app, tries again.
     .catch(error => logError('Reminders could not be set', error));
 
-const AccountReminders = (): ReactNode => {
+/** Keeps the device's reminders in step with the account's tasks. */
+export const ReminderKeeper = (): ReactNode => {
   const { tasks } = useLedger();
   const { today } = useViewer();
   const { permission, isPunctual } = usePermission();
@@ -51,20 +51,4 @@ const AccountReminders = (): ReactNode => {
   useOpenOnPress('taskId');
 
   return null;
-};
-
-/**
- * Keeps the device's reminders in step with the account's tasks. It watches the session rather
- * than its own unmounting, which also happens when Android closes the activity.
- */
-export const ReminderKeeper = (): ReactNode => {
-  const { status } = useSession();
-
-  useEffect(() => {
-    if (status === 'signedOut') {
-      notifications.clear();
-    }
-  }, [status]);
-
-  return status === 'signedIn' && <AccountReminders />;
 };

@@ -5,6 +5,7 @@ import { dataExport } from './dataExport';
 import { events } from './events';
 import { goals } from './goals';
 import { insights } from './insights';
+import { install } from './install';
 import { log } from './log';
 import { pantry } from './pantry';
 import { partner } from './partner';
@@ -24,6 +25,7 @@ export const ja = {
   events,
   goals,
   insights,
+  install,
   log,
   pantry,
   partner,
