@@ -29,7 +29,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{app,checks,domain,server}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{app,checks,domain,server,web}/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.native\\.test\\.'],
       transform: {
         '\\.[mt]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }],

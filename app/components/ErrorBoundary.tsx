@@ -1,3 +1,5 @@
+import { logError } from '@libs/log';
+
 import { Component, type ReactNode } from 'react';
 
 import i18next from 'i18next';
@@ -19,7 +21,8 @@ export class ErrorBoundary extends Component<
     return { hasFailed: true };
   }
 
-  componentDidCatch(): void {
+  componentDidCatch(error: Error): void {
+    logError('A screen crashed', error);
     this.props.onError();
   }
 

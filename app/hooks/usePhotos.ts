@@ -1,30 +1,8 @@
-import { useMemo } from 'react';
-
-import type { ReceiptDraft } from '@domain/receipts/draft';
-import { imagePicker } from '@libs/imagePicker';
-import { createPhotos, type Photos } from '@services/receipts/photos';
-import { readReceipt, type ReadRequest } from '@services/receipts/read';
+import type { Photos } from '@store/photos';
 
 import { usePhone } from './usePhone';
 
-type AccountPhotos = Photos & {
-  read(request: ReadRequest): Promise<ReceiptDraft>;
-};
+export { isUnusable } from '@store/photos';
 
-/** The account's receipt photos. It keeps its identity. */
-export const usePhotos = (): AccountPhotos => {
-  const { call, device, store, now } = usePhone();
-
-  return useMemo(() => {
-    const photos = createPhotos({
-      call,
-      device: {
-        ...device,
-        keys: () => Object.keys(store.getState().account.device),
-      },
-      toFormFile: imagePicker.toFormFile,
-      now,
-    });
-    return { ...photos, read: request => readReceipt(call, photos, request) };
-  }, [call, device, store, now]);
-};
+/** The account's photos. It keeps its identity. */
+export const usePhotos = (): Photos => usePhone().photos;

@@ -14,7 +14,6 @@ import { WeekStartContext } from '@components';
 import { ScopeProvider } from '@hooks/ScopeProvider';
 import { usePreferences } from '@hooks/usePreferences';
 import { useWarmUp } from '@hooks/useWarmUp';
-import { PhotoUploader } from '@screens/receipts/PhotoUploader';
 import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
 import { WishNotices } from '@screens/wishes/WishNotices';
 
@@ -69,7 +68,6 @@ export const SignedIn = ({ userId }: { userId: string }): ReactNode => {
               {screens}
             </Stack.Navigator>
           </ScopeProvider>
-          <PhotoUploader />
           <WishNotices />
           <ReminderKeeper />
         </WeekStartContext>

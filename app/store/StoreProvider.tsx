@@ -13,6 +13,7 @@ import { localDay } from '@domain/dates/days';
 import { deviceRegion } from '@libs/device';
 import { storage } from '@libs/storage';
 import { createApi } from '@services/api/transport';
+import { files } from '@libs/files';
 
 import { PhoneContext, TodayContext } from './context';
 import { createPhone, type Phone } from './phone';
@@ -33,6 +34,7 @@ const openThisPhone = (): Phone =>
   (thisPhone ??= createPhone({
     api: createApi((input, init) => fetch(input, init)),
     storage,
+    files,
     clock: () => Date.now(),
     region: deviceRegion(),
   }));

@@ -1,8 +1,10 @@
 import type { Region } from '@libs/device/region';
+import type { Files } from '@libs/files/types';
 import type { Storage } from '@libs/storage/types';
 import type { Api } from '@services/api/transport';
 
 import { type Core, createCore } from './core';
+import { createPhotos, type Photos } from './photos';
 import { createPreferenceKeeper, type PreferenceKeeper } from './preferences';
 import { createRecordWriter } from './saving/records';
 import { createSessions, type Sessions } from './sessions';
@@ -13,6 +15,7 @@ import { createSync, type Sync } from './sync/sync';
 type PhoneOptions = {
   api: Api;
   storage: Storage;
+  files: Files;
   clock: () => number;
   region: Region;
 };
@@ -31,6 +34,7 @@ export type Phone = Pick<Core, 'store' | 'ready'> &
   Sessions &
   Sync & {
     device: DeviceStorage;
+    photos: Photos;
     discardRejection(key: string): Promise<boolean>;
   };
 
@@ -66,6 +70,13 @@ export const createPhone = (options: PhoneOptions): Phone => {
     ...sessions,
     ...records,
     ...sync,
+    photos: createPhotos(core, {
+      call: sessions.call,
+      files: options.files,
+      clock,
+      onSaved: records.onSaved,
+      onSynced: sync.onSynced,
+    }),
     device: {
       get: <T>(key: string) => store.getState().account.device[key] as T,
       set,

@@ -1,8 +1,11 @@
+import { photoPathOf } from '@domain/photos';
 import type { Grant } from '@domain/sync/wire';
 import type { Storage } from '@libs/storage/types';
 import { type Client, createClient, type Keyring } from '@services/api/client';
 import { ApiError, logUnlessOffline, signedOut } from '@services/api/errors';
 import type { Api, Call } from '@services/api/transport';
+import type { Files } from '@libs/files/types';
+import { logError } from '@libs/log';
 
 import type { Core } from './core';
 import { KEYS, prefixOf } from './disk/format';
@@ -23,7 +26,12 @@ export type Sessions = {
   reload(): Promise<void>;
 };
 
-type SessionOptions = { api: Api; storage: Storage; clock: () => number };
+type SessionOptions = {
+  api: Api;
+  storage: Storage;
+  files: Files;
+  clock: () => number;
+};
 
 type Connection = { session: SessionState; keyring: Keyring; client: Client };
 
@@ -32,7 +40,7 @@ const DOWNLOADED = [KEYS.tokens, KEYS.account, KEYS.checkpoint, KEYS.shelves];
 
 export const createSessions = (
   { store, disk, ready, inTurn, flush }: Core,
-  { api, storage, clock }: SessionOptions,
+  { api, storage, files, clock }: SessionOptions,
 ): Sessions => {
   let connection: Connection | null = null;
 
@@ -62,6 +70,9 @@ export const createSessions = (
         store.dispatch(opened(await disk.open(closed)));
         await flush();
       }
+      await files
+        .remove(photoPathOf(session.userId as string, ''))
+        .catch(error => logError('Photos could not be removed', error));
     });
 
   const connect = (): Connection => {

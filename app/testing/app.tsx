@@ -9,6 +9,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { withJournal } from '@libs/storage/journal';
 import { createApi } from '@services/api/transport';
+import { memoryFiles } from '@store/testing/files';
 import { createPhone } from '@store/phone';
 
 import { App } from '../../App';
@@ -29,6 +30,7 @@ afterAll(() => server.kill());
 /** The real store on an empty MMKV, talking to the real server. */
 export const aPhone = () =>
   createPhone({
+    files: memoryFiles(),
     api: createApi(fetch),
     storage: withJournal(createMMKV({ id: randomUUID() })),
     clock: Date.now,

@@ -42,6 +42,7 @@ jest.mock('react-native-fs', () => ({
       'copyFile',
       'exists',
       'mkdir',
+      'readdir',
       'readFile',
       'unlink',
       'writeFile',

@@ -22,6 +22,8 @@ type Declaration<Schema extends z.ZodObject> = {
   schema: Schema;
   /** The field that files a record under a month and bounds an export. */
   dateField: (keyof z.output<Schema> & string) | null;
+  /** The field that holds a photo's path. Upload, visibility and clearing up follow from it. */
+  photoField?: keyof z.output<Schema> & string;
   shelfKindOf?: (record: z.output<Schema>) => ShelfKind;
   /** Fields that only make sense together: an edit of one writes them all. */
   together?: (keyof z.output<Schema> & string)[][];
@@ -50,6 +52,7 @@ export const ENTITIES = {
     schema: costSchema,
     dateField: 'date',
     together: [['amount', 'currency', 'splits']],
+    photoField: 'imagePath',
     shelfKindOf: cost => {
       if (cost.splits.some(row => row.mode === 'period')) {
         return 'spread';

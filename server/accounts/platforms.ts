@@ -72,7 +72,11 @@ const claimsOf = async (context: Context, { platform, idToken }: SignIn) => {
     throw error instanceof errors.JOSEError &&
       !(error instanceof errors.JWKSTimeout)
       ? badToken('The ID token is not valid for this app')
-      : new Refusal(424, 'platformUnreachable', `Could not reach ${platform}`);
+      : new Refusal(
+          424,
+          'platformUnreachable',
+          `Could not reach ${platform}`,
+        ).because(error);
   }
 };
 

@@ -3,12 +3,14 @@ import { DEFAULT_MIGRATION_TABLE, Migrator, sql } from 'kysely';
 import { initial } from './migrations/0001-initial';
 import { leftovers } from './migrations/0002-leftovers';
 import { shelves } from './migrations/0003-shelves';
+import { positions } from './migrations/0004-positions';
 import type { Db } from './tables';
 
 const MIGRATIONS = {
   '0001-initial': initial,
   '0002-leftovers': leftovers,
   '0003-shelves': shelves,
+  '0004-positions': positions,
 };
 
 const isFromNewerRelease = (db: Db): Promise<boolean> =>

@@ -1,9 +1,4 @@
-import type {
-  Compilable,
-  CompiledQuery,
-  DialectAdapter,
-  QueryResult,
-} from 'kysely';
+import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
 import { LruMap } from 'toad-cache';
 
 import { remember } from '@domain/ledger/table';
@@ -26,10 +21,11 @@ export const prepared = <Values extends readonly unknown[], Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): ((db: Db, values: Values) => Promise<QueryResult<Row>>) => {
   const queriesFor = remember(
-    (_dialect: DialectAdapter) => new LruMap<CompiledQuery<Row>>(KEPT_SIZES),
+    (_dialect: object) => new LruMap<CompiledQuery<Row>>(KEPT_SIZES),
   );
   return (db, values) => {
-    const queries = queriesFor(db.getExecutor().adapter);
+    // Each dialect has its own class of introspector, which a transaction shares.
+    const queries = queriesFor(db.introspection.constructor);
     let query = queries.get(values.length);
     if (!query) {
       const slots: unknown = values.map((_, place) => new Slot(place));

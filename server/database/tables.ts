@@ -34,7 +34,7 @@ export type RecordRow = {
   history: string | null;
   /** A cost's event. */
   event_id: string | null;
-  /** A cost's `imagePath`, as JSON. */
+  /** The path of the record's photo, as JSON. */
   image_key: string | null;
   /** Where a device files the record. Null leaves that to the device. */
   shelf: string | null;
@@ -73,7 +73,7 @@ export type Tables = {
     bytes: Buffer;
     created_at: Instant;
   };
-  /** Images that no cost holds, and when that was first seen. */
+  /** Images that no record holds, and when that was first seen. */
   loose_media: { path: string; since: Instant };
   /** Refresh tokens whose account was deleted. They name no one. */
   orphan_tokens: { token_hash: string; expires_at: Instant };

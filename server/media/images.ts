@@ -29,26 +29,57 @@ export const openImage = async (bytes: Buffer): Promise<Sharp> => {
   });
 };
 
-/** Decodes the whole image and returns its media type, whatever its sender called it. */
-export const checkImage = async (bytes: Buffer): Promise<string> => {
+const refuseUnreadable = (error: Error): never => {
+  throw /pixel limit/.test(error.message)
+    ? new Refusal(
+        413,
+        'tooLarge',
+        `An image can have ${MEGAPIXELS} megapixels at most`,
+      )
+    : notAnImage();
+};
+
+const typeOf = (bytes: Buffer): string => {
   const start = bytes.toString('hex', 0, 12);
   const type = SIGNATURES.find(([, hex]) => hex.test(start))?.[0];
   if (!type) {
     throw notAnImage();
   }
+  return type;
+};
+
+/** Decodes the whole image and returns its media type, whatever its sender called it. */
+export const checkImage = async (bytes: Buffer): Promise<string> => {
+  const type = typeOf(bytes);
   const image = await openImage(bytes);
   await image
     .resize(32, 32, { fit: 'fill' })
     .raw()
     .toBuffer()
-    .catch((error: Error) => {
-      throw /pixel limit/.test(error.message)
-        ? new Refusal(
-            413,
-            'tooLarge',
-            `An image can have ${MEGAPIXELS} megapixels at most`,
-          )
-        : notAnImage();
-    });
+    .catch(refuseUnreadable);
   return type;
+};
+
+/** The tag that points to EXIF's GPS data, in either byte order. */
+const GPS_TAGS = ['8825', '2588'];
+
+/** PNG chunks that can hold a position. They may follow the pixels, where sharp does not look. */
+const PNG_METADATA = ['eXIf', 'iTXt', 'zTXt', 'tEXt'];
+
+/** Encodes an image again, upright and without metadata, if that could say where it was taken. */
+export const withoutPosition = async (bytes: Buffer): Promise<Buffer> => {
+  const isPng = typeOf(bytes) === 'image/png';
+  const image = await openImage(bytes);
+  const { exif, xmp, iptc, format } = await image
+    .metadata()
+    .catch(refuseUnreadable);
+  const mayHavePosition = isPng
+    ? PNG_METADATA.some(chunk => bytes.includes(chunk))
+    : xmp || iptc || GPS_TAGS.some(tag => exif?.includes(tag, 0, 'hex'));
+  return mayHavePosition
+    ? image
+        .toFormat(format, isPng ? {} : { quality: 90 })
+        .toBuffer()
+        .catch(refuseUnreadable)
+    : bytes;
 };

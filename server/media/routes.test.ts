@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { LIMITS } from '@domain/limits';
-import { photoPathOf } from '@domain/receipts/photos';
+import sharp from 'sharp';
 
+import { LIMITS } from '@domain/limits';
+import { photoPathOf } from '@domain/photos';
+
+import { positions } from '../database/migrations/0004-positions';
 import { startServer } from '../testing';
 import { aBlankImage, upload } from './testing';
 
@@ -122,4 +125,50 @@ it("bounds each account's photos, and still takes a repeat", async () => {
   } finally {
     await small.close();
   }
+});
+
+describe.each(['jpeg', 'png', 'webp'])('a %s with a GPS position', format => {
+  const taken = () =>
+    aBlankImage(40, 60)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 41/1 0/1' } })
+      .withMetadata({ orientation: 6 })
+      .toFormat(format)
+      .toBuffer();
+
+  const expectClean = async path => {
+    const { body } = await me.call('GET', `/media/${path}`);
+    const metadata = await sharp(body).metadata();
+    expect(metadata).toMatchObject({ format, width: 60, height: 40 });
+    expect(metadata.exif).toBeUndefined();
+  };
+
+  it('is stored upright and without it', async () => {
+    await expectClean((await upload(me, await taken())).body.path);
+  });
+
+  it('loses it on an upgrade', async () => {
+    const { path } = (await upload(me, png)).body;
+    const { db } = server.context;
+    await db
+      .updateTable('media')
+      .set({ bytes: await taken() })
+      .where('path', '=', path)
+      .execute();
+    await positions.up(db);
+    await expectClean(path);
+  });
+});
+
+it('removes an image for its uploader alone, and only while no record holds it', async () => {
+  const { path } = (await upload(me, png)).body;
+  const remove = async user =>
+    (await user.call('DELETE', `/media/${path}`)).status;
+  expect(await remove(await server.register())).toBe(404);
+  const cost = await me.put('costs', { imagePath: path });
+  expect(await remove(me)).toBe(404);
+  expect(await statusFor(me, path)).toBe(200);
+
+  await me.put('costs', { ...cost, imagePath: null });
+  expect(await remove(me)).toBe(204);
+  expect(await statusFor(me, path)).toBe(404);
 });

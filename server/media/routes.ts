@@ -6,13 +6,13 @@ import { z } from 'zod';
 
 import { id } from '@domain/entities/fields';
 import { LIMITS } from '@domain/limits';
-import { photoPathOf } from '@domain/receipts/photos';
+import { photoPathOf } from '@domain/photos';
 
 import type { Context } from '../context';
 import { Refusal } from '../http/errors';
 import { route } from '../http/route';
-import { checkImage } from './images';
-import { readImage, storeImage } from './stored';
+import { checkImage, withoutPosition } from './images';
+import { readImage, removeImage, storeImage } from './stored';
 import { keepSweeping } from './sweep';
 
 const noFile = (): Refusal =>
@@ -23,8 +23,11 @@ const noFile = (): Refusal =>
   );
 
 const receiveFile = async (request: FastifyRequest): Promise<Buffer> => {
-  const part = await request.file().catch(() => undefined);
-  const bytes = await part?.toBuffer().catch(() => undefined);
+  const note = (err: unknown): undefined => {
+    request.log.info({ err }, 'upload unreadable');
+  };
+  const part = await request.file().catch(note);
+  const bytes = await part?.toBuffer().catch(note);
   // `toBuffer` does not always reject when the limit falls in the last chunk.
   if (part?.file.truncated) {
     const size = LIMITS.imageBytes / 2 ** 20;
@@ -60,7 +63,7 @@ export const mediaRoutes = async (
         path,
         owner_id: userId,
         content_type: await checkImage(bytes),
-        bytes,
+        bytes: await withoutPosition(bytes),
         created_at: context.now(),
       });
       return { path };
@@ -70,7 +73,7 @@ export const mediaRoutes = async (
   route(app, {
     method: 'GET',
     url: '/media/:path',
-    summary: 'An image, for its uploader and for whoever sees its cost',
+    summary: 'An image, for its uploader and for whoever sees its record',
     params: z.object({ path: z.string() }),
     produces: 'image/*',
     answer: z.file(),
@@ -81,5 +84,13 @@ export const mediaRoutes = async (
         .header('content-security-policy', "default-src 'none'; sandbox");
       return image.bytes;
     },
+  });
+
+  route(app, {
+    method: 'DELETE',
+    url: '/media/:path',
+    summary: 'Remove an image of your own that no record holds',
+    params: z.object({ path: z.string() }),
+    handler: ({ params, userId }) => removeImage(context, userId, params.path),
   });
 };

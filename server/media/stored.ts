@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/tables';
@@ -52,4 +52,40 @@ export const storeImage = (
       .values(image)
       .onConflict(conflict => conflict.column('path').doNothing())
       .execute();
+  });
+
+/** The images that no record of their owner's holds. */
+export const looseImages = (
+  db: Db,
+): SelectQueryBuilder<Tables, 'media', { path: string }> => {
+  const holders = db
+    .selectFrom('records')
+    .select('records.id')
+    // A stored path has no character that JSON escapes.
+    .where('image_key', '=', sql<string>`'"' || media.path || '"'`)
+    .where('records.owner_id', '=', sql.ref<string>('media.owner_id'));
+  return db
+    .selectFrom('media')
+    .select('media.path')
+    .where(eb => eb.not(eb.exists(holders)));
+};
+
+/** Removes a user's own loose image. Any other is refused as a missing one is. */
+export const removeImage = (
+  context: Context,
+  userId: string,
+  path: string,
+): Promise<void> =>
+  withPair(context, userId, async ({ db }) => {
+    const own = looseImages(db)
+      .where('owner_id', '=', userId)
+      .where('path', '=', path);
+    if (!PATH.test(path) || !(await own.executeTakeFirst())) {
+      throw new Refusal(
+        404,
+        'notFound',
+        'You have no image at this path that is free of records',
+      );
+    }
+    await db.deleteFrom('media').where('path', '=', path).execute();
   });

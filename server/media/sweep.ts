@@ -1,25 +1,16 @@
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 
 import type { Context } from '../context';
+import { looseImages } from './stored';
 
 const DAY_MS = 86_400_000;
 
-/** Long enough for Undo, and for a cost that waits on a phone that is offline. */
+/** Long enough for Undo, and for a record that waits on a phone that is offline. */
 const GRACE_MS = 30 * DAY_MS;
 
-/** Notes which images no cost of their owner's holds, and removes those that have stayed so. */
+/** Notes which images no record of their owner's holds, and removes those that have stayed so. */
 export const sweepImages = async ({ db, now }: Context): Promise<void> => {
-  const held = db
-    .selectFrom('records')
-    .select('records.id')
-    // A stored path has no character that JSON escapes.
-    .where('image_key', '=', sql<string>`'"' || media.path || '"'`)
-    .where('records.owner_id', '=', sql.ref<string>('media.owner_id'));
-  const loose = db
-    .selectFrom('media')
-    .select('media.path')
-    .where(eb => eb.not(eb.exists(held)));
+  const loose = looseImages(db);
 
   await db.deleteFrom('loose_media').where('path', 'not in', loose).execute();
   await db

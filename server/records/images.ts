@@ -3,7 +3,7 @@ import type { Db } from '../database/tables';
 /** As JSON, since PostgreSQL refuses some characters that a path could be given. */
 export const imageKeyOf = (path: string): string => JSON.stringify(path);
 
-/** An image is seen by whoever uploaded it, and by whoever sees a cost of theirs that holds it. */
+/** An image is seen by whoever uploaded it, and by whoever sees a record of theirs that holds it. */
 export const maySeeImage = async (
   db: Db,
   userId: string,

@@ -1,6 +1,7 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
 import { currentRecord } from '@domain/entities/stored';
 import { shelfKeyOf } from '@domain/ledger/table';
+import { photoOf } from '@domain/photos';
 
 import type { RecordRow } from '../database/tables';
 import { imageKeyOf } from './images';
@@ -49,6 +50,7 @@ export const toRow = (stored: Stored): RecordRow => {
   const cost = (
     stored.entity === 'costs' ? stored.record : null
   ) as RecordOf<'costs'> | null;
+  const photo = photoOf(stored.entity, stored.record);
   const history = JSON.stringify(stored.history);
   return {
     entity: stored.entity,
@@ -58,7 +60,7 @@ export const toRow = (stored: Stored): RecordRow => {
     seq: 0,
     updated_at: stored.updatedAt,
     event_id: cost?.eventId ?? null,
-    image_key: cost?.imagePath ? imageKeyOf(cost.imagePath) : null,
+    image_key: photo && imageKeyOf(photo),
     shelf: stored.record && shelfKeyOf(stored.entity, stored.record),
     history: history === '{}' ? null : history,
     body: stored.record && JSON.stringify(stored.record),

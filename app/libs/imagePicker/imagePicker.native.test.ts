@@ -28,10 +28,3 @@ it('opens the camera only once it is allowed', async () => {
   launchCamera.mockResolvedValueOnce({ errorCode: 'camera_unavailable' });
   expect(await imagePicker.pick('camera')).toEqual({ problem: 'noCamera' });
 });
-
-it("gives FormData the type that Android's networking requires", () => {
-  expect(imagePicker.toFormFile(photo)).toMatchObject({
-    uri: photo,
-    type: 'image/jpeg',
-  });
-});

@@ -46,12 +46,4 @@ export const imagePicker: ImagePicker = {
       ? { photo: `data:${mediaType};base64,${base64}` }
       : { problem: PROBLEMS[errorCode ?? 'others'] };
   },
-
-  // React Native's FormData takes a file as `{uri, name, type}`, and reads data URIs.
-  toFormFile: uri =>
-    ({
-      uri,
-      name: 'receipt',
-      type: uri.slice('data:'.length, uri.indexOf(';')),
-    }) as unknown as Blob,
 };

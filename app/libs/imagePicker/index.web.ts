@@ -44,9 +44,4 @@ export const imagePicker: ImagePicker = {
         )
       : null;
   },
-
-  toFormFile: photo =>
-    new Blob([
-      Uint8Array.from(atob(photo.split(',')[1]), byte => byte.charCodeAt(0)),
-    ]),
 };

@@ -2,7 +2,7 @@ export type PhotoSource = 'camera' | 'library';
 
 export type PickProblem = 'cameraDenied' | 'noCamera' | 'notAnImage';
 
-/** A photo is a data URI, so that it can be shown, kept on the device and sent as it is. */
+/** A photo is a data URI, until it is kept as a file. */
 export type Picked = { photo: string } | { problem: PickProblem };
 
 export type ImagePicker = {
@@ -10,8 +10,6 @@ export type ImagePicker = {
   sources: readonly PhotoSource[];
   /** Null when the user cancels. */
   pick(source: PhotoSource): Promise<Picked | null>;
-  /** A photo as the value of a FormData field. */
-  toFormFile(photo: string): Blob;
 };
 
 /** Enough for a long receipt's print, at well under a megabyte. */

@@ -33,11 +33,16 @@ export const SettingsScreen = (): ReactNode => {
 
   const askAndSignOut = async (): Promise<void> => {
     const count = await countUnsent();
+    const { waitingPhotos } = summary;
+    const message =
+      count > 0
+        ? t('account.settings.signOutHint', { count })
+        : t('account.settings.signOutPhotosHint', { count: waitingPhotos });
     const isSure =
-      count === 0 ||
+      count + waitingPhotos === 0 ||
       (await confirm({
         title: t('account.settings.signOutTitle'),
-        message: t('account.settings.signOutHint', { count }),
+        message,
         confirmLabel: t('account.settings.signOutAnyway'),
         danger: true,
       }));

@@ -13,8 +13,9 @@ export const SyncBanner = (): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useSyncSummary();
-  const { status, waiting, rejected, isDownloaded } = summary;
-  const isStuck = status === 'offline' || status === 'server';
+  const { status, waiting, waitingPhotos, rejected, isDownloaded } = summary;
+  const isStuck =
+    status === 'offline' || status === 'server' || status === 'photosFull';
   const needsUpdate = status === 'oldServer' || status === 'oldApp';
 
   if (status === 'storage' || needsUpdate || rejected > 0) {
@@ -29,7 +30,7 @@ export const SyncBanner = (): ReactNode => {
       />
     );
   }
-  if (isDownloaded && !(isStuck && waiting > 0)) {
+  if (isDownloaded && !(isStuck && waiting + waitingPhotos > 0)) {
     return null;
   }
   return (

@@ -21,6 +21,8 @@ const ICONS: Record<SyncSummary['status'], IconName> = {
   oldApp: 'arrow-up-circle-outline',
   downloading: 'cloud-download-outline',
   syncing: 'cloud-upload-outline',
+  photos: 'cloud-upload-outline',
+  photosFull: 'alert-circle-outline',
   upToDate: 'cloud-done-outline',
 };
 
@@ -32,7 +34,10 @@ export const SyncCard = ({ syncedAt }: SyncCardProps): ReactNode => {
   const [isSyncing, setIsSyncing] = useState(false);
   const { status } = summary;
   const isStuck =
-    status !== 'downloading' && status !== 'syncing' && status !== 'upToDate';
+    status !== 'downloading' &&
+    status !== 'syncing' &&
+    status !== 'photos' &&
+    status !== 'upToDate';
   const needsReview = !isStuck && summary.rejected > 0;
   const last = syncedAt !== null && localDateTime(syncedAt);
 

@@ -6,6 +6,7 @@ import type { SyncSummary } from '@hooks/useSyncState';
 export const syncText = ({
   status,
   waiting,
+  waitingPhotos,
   rejected,
 }: SyncSummary): string => {
   if (status !== 'storage' && rejected > 0) {
@@ -13,6 +14,12 @@ export const syncText = ({
   }
   if ((status === 'offline' || status === 'server') && waiting > 0) {
     return i18next.t('account.sync.waiting', { count: waiting });
+  }
+  if (
+    status === 'photos' ||
+    (waitingPhotos > 0 && ['offline', 'server', 'photosFull'].includes(status))
+  ) {
+    return i18next.t('account.sync.photos', { count: waitingPhotos });
   }
   return i18next.t(`account.sync.${status}`);
 };

@@ -6,6 +6,7 @@ import { createApi } from '@services/api/transport';
 
 import { PASSWORD } from '../../../server/testing';
 import { createPhone } from '../phone';
+import { memoryFiles } from './files';
 import { memoryKeys } from './keys';
 
 export { memoryKeys };
@@ -21,6 +22,7 @@ const byId = rows => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
 export const openPhone = async (server, options = {}) => {
   const {
     keys = memoryKeys(),
+    files = memoryFiles(),
     line = { state: 'up', skewMs: 0, calls: [] },
     region = { currency: 'JPY', weekStart: 0 },
     timeoutMs,
@@ -43,6 +45,7 @@ export const openPhone = async (server, options = {}) => {
   const phone = createPhone({
     api: createApi(send, timeoutMs),
     storage: withJournal(keys),
+    files,
     clock: () => server.now() + line.skewMs,
     region,
   });
@@ -65,6 +68,7 @@ export const openPhone = async (server, options = {}) => {
   return {
     ...phone,
     keys,
+    files,
     line,
     state,
     draftOf,
@@ -81,9 +85,14 @@ export const openPhone = async (server, options = {}) => {
       phone.signIn(server.url, '/auth/login', { email, password }),
     /** Kills the app and opens it again, on what was stored at this moment. */
     restart: () =>
-      openPhone(server, { ...options, line, keys: memoryKeys(keys.map) }),
+      openPhone(server, {
+        ...options,
+        line,
+        files,
+        keys: memoryKeys(keys.map),
+      }),
     /** A second browser tab on the same storage. */
-    openTab: () => openPhone(server, { keys }),
+    openTab: () => openPhone(server, { keys, files }),
   };
 };
 

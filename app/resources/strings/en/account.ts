@@ -54,6 +54,10 @@ export const account = {
       '{{count}} edit has not reached the server. It stays on this device, and is sent only when you sign in here again.',
     signOutHint_other:
       '{{count}} edits have not reached the server. They stay on this device, and are sent only when you sign in here again.',
+    signOutPhotosHint_one:
+      '{{count}} photo has not reached the server. It stays on this device, and is sent only when you sign in here again.',
+    signOutPhotosHint_other:
+      '{{count}} photos have not reached the server. They stay on this device, and are sent only when you sign in here again.',
     signOutAnyway: 'Sign out anyway',
   },
   newPassword: {
@@ -97,6 +101,11 @@ export const account = {
     last: 'Last synced: {{day}}, {{time}}',
     waiting_one: '{{count}} edit is waiting to sync',
     waiting_other: '{{count}} edits are waiting to sync',
+    photos_one: '{{count}} photo is waiting to upload',
+    photos_other: '{{count}} photos are waiting to upload',
+    photosFull: 'The server has no room for your photos',
+    photosFullHint:
+      'They stay on this device until it has. Ask whoever runs your server.',
     rejected_one: '{{count}} edit was not accepted',
     rejected_other: '{{count}} edits were not accepted',
     review: 'Review',

@@ -1,17 +1,7 @@
 export const receipts = {
   fromPhoto: 'From photo',
   reading: 'Reading the receipt…',
-  tryAgain: 'Try again',
-  openSettings: 'Open settings',
-  sources: { camera: 'Take a photo', library: 'Choose a photo' },
-  photo: {
-    name: 'Receipt photo',
-    open: 'Enlarge the photo',
-    remove: 'Remove the photo',
-    loading: 'Loading the photo',
-    offline: 'Needs connection to show the photo.',
-    missing: 'The photo has not arrived from the device that took it.',
-  },
+  photo: 'Receipt photo',
   status: {
     read: 'Filled in from the photo. Check it, then save.',
     noAmount: 'The total could not be read. Enter it, check the rest and save.',
@@ -27,14 +17,6 @@ export const receipts = {
     limit:
       'You have reached today’s limit for AI. The photo is attached, so you can enter the cost yourself.',
     full: 'Your server has no room for more of your photos: ask whoever runs it. This one stays on your device, and you can enter the cost yourself.',
-    notAnImage:
-      'That file is not a readable image. Choose a JPEG or PNG photo.',
-    tooLarge: 'That image is over 10 MB. Choose a smaller one.',
-    notStored:
-      'This device could not store the photo. Free some space and try again.',
-    cameraDenied:
-      'The camera is not allowed. Allow it in settings, or choose a photo.',
-    noCamera: 'This device has no camera. Choose a photo instead.',
   },
   paywall: {
     title: 'Subscription',

@@ -61,6 +61,10 @@ export const account: typeof english = {
       '{{count}}件の変更がサーバーに届いていません。この端末に残り、次にこの端末でログインしたときに送信されます。',
     signOutHint_other:
       '{{count}}件の変更がサーバーに届いていません。この端末に残り、次にこの端末でログインしたときに送信されます。',
+    signOutPhotosHint_one:
+      '{{count}}枚の写真がサーバーに届いていません。この端末に残り、次にこの端末でログインしたときに送信されます。',
+    signOutPhotosHint_other:
+      '{{count}}枚の写真がサーバーに届いていません。この端末に残り、次にこの端末でログインしたときに送信されます。',
     signOutAnyway: 'ログアウトする',
   },
   newPassword: {
@@ -103,6 +107,11 @@ export const account: typeof english = {
     last: '最終同期：{{day}} {{time}}',
     waiting_one: '{{count}}件の変更が同期待ちです',
     waiting_other: '{{count}}件の変更が同期待ちです',
+    photos_one: '{{count}}枚の写真が送信待ちです',
+    photos_other: '{{count}}枚の写真が送信待ちです',
+    photosFull: 'サーバーに写真の空き容量がありません',
+    photosFullHint:
+      '空きができるまで、写真はこの端末に残ります。管理者にご相談ください。',
     rejected_one: '{{count}}件の変更が反映されませんでした',
     rejected_other: '{{count}}件の変更が反映されませんでした',
     review: '確認する',

@@ -9,6 +9,7 @@ import { install } from './install';
 import { log } from './log';
 import { pantry } from './pantry';
 import { partner } from './partner';
+import { photos } from './photos';
 import { problems } from './problems';
 import { projects } from './projects';
 import { receipts } from './receipts';
@@ -29,6 +30,7 @@ export const ja = {
   log,
   pantry,
   partner,
+  photos,
   problems,
   projects,
   receipts,

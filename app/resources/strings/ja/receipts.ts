@@ -3,17 +3,7 @@ import type { receipts as english } from '../en/receipts';
 export const receipts: typeof english = {
   fromPhoto: '写真から入力',
   reading: 'レシートを読み取り中…',
-  tryAgain: '再試行',
-  openSettings: '設定を開く',
-  sources: { camera: '写真を撮る', library: '写真を選ぶ' },
-  photo: {
-    name: 'レシートの写真',
-    open: '写真を拡大',
-    remove: '写真を外す',
-    loading: '写真を読み込み中',
-    offline: '写真の表示には接続が必要です。',
-    missing: '撮影した端末から写真がまだ届いていません。',
-  },
+  photo: 'レシートの写真',
   status: {
     read: '写真から入力しました。確認して保存してください。',
     noAmount: '合計を読み取れませんでした。金額を入力して保存してください。',
@@ -28,13 +18,6 @@ export const receipts: typeof english = {
       'レシートを読み取れませんでした。写真を添付したまま手入力できます。',
     limit: '本日のAIの利用上限に達しました。写真を添付したまま手入力できます。',
     full: 'サーバーの写真の保存容量がいっぱいです。管理者にご相談ください。この写真は端末に残り、添付したまま手入力できます。',
-    notAnImage: '画像として読み込めません。JPEGかPNGの写真を選んでください。',
-    tooLarge: '画像が10 MBを超えています。小さい画像を選んでください。',
-    notStored:
-      '写真を端末に保存できませんでした。空き容量を増やしてお試しください。',
-    cameraDenied:
-      'カメラが許可されていません。設定で許可するか、写真を選んでください。',
-    noCamera: 'この端末ではカメラを使えません。写真を選んでください。',
   },
   paywall: {
     title: 'プラン',

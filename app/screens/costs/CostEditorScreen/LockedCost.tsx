@@ -12,7 +12,7 @@ import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 
-import { ReceiptPhoto } from '../../receipts/ReceiptPhoto/ReceiptPhoto';
+import { Photo } from '../../photos/Photo/Photo';
 import { LockBanner } from './LockBanner';
 
 type LockedCostProps = { cost: Cost; lock: 'settled' | 'forbidden' };
@@ -53,7 +53,9 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
           <Row flat title={t('costs.spread')} value={format.range(period)} />
         )}
       </Group>
-      {!!cost.imagePath && <ReceiptPhoto imagePath={cost.imagePath} />}
+      {!!cost.imagePath && (
+        <Photo path={cost.imagePath} name={t('receipts.photo')} />
+      )}
     </Screen>
   );
 };

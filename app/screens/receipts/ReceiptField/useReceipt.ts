@@ -5,12 +5,11 @@ import { useNavigation } from '@react-navigation/native';
 import { numberLocale } from '@config/locale';
 import type { Cost } from '@domain/entities/cost';
 import type { ReceiptDraft } from '@domain/receipts/draft';
-import { useAccount } from '@hooks/useAccount';
 import { useBilling } from '@hooks/useBilling';
-import { usePhotos } from '@hooks/usePhotos';
-import type { Picked, PickProblem } from '@libs/imagePicker/types';
-import type { ApiError } from '@services/api/errors';
-import { isUnusable } from '@services/receipts/photos';
+import { usePhone } from '@hooks/usePhone';
+import { isUnusable, usePhotos } from '@hooks/usePhotos';
+import { type ApiError, logUnlessOffline } from '@services/api/errors';
+import { readReceipt } from '@services/readReceipt';
 
 type ReadFields = Partial<Pick<Cost, keyof ReceiptDraft>>;
 
@@ -19,15 +18,14 @@ export type OnRead = (fields: ReadFields & Pick<Cost, 'imagePath'>) => void;
 
 type Reading = 'read' | 'noAmount' | 'noDate' | 'nothing';
 type Failure = 'offline' | 'timeout' | 'limit' | 'full' | 'failed';
-type Refusal = PickProblem | 'tooLarge' | 'notStored';
+type Refusal = 'notAnImage' | 'tooLarge';
 
 export type Status = Reading | Failure | Refusal | 'reading';
 
 type Receipt = {
   status: Status | null;
-  attach(picked: Picked): Promise<void>;
-  read(path: string): Promise<void>;
-  remove(): void;
+  /** Null takes the photo off. */
+  attach(path: string | null): void;
 };
 
 const readingOf = ({ amount, date }: ReadFields): Reading => {
@@ -61,7 +59,7 @@ const fieldsOf = (draft: ReceiptDraft): ReadFields =>
 /** Attaches a photo at once, so that it outlasts any failure, then has it read. */
 export const useReceipt = (currency: string, onRead: OnRead): Receipt => {
   const navigation = useNavigation();
-  const account = useAccount();
+  const { call } = usePhone();
   const billing = useBilling();
   const photos = usePhotos();
   const [status, setStatus] = useState<Status | null>(null);
@@ -88,17 +86,15 @@ export const useReceipt = (currency: string, onRead: OnRead): Receipt => {
     setStatus(failureOf(error));
     if (error.code === 'subscriptionRequired') {
       // The phone's copy of the account is out of date.
-      billing.restore().catch(() => undefined);
+      billing.restore().catch(logUnlessOffline);
       navigation.navigate('Paywall');
     }
   };
 
   const read = async (path: string): Promise<void> => {
-    wanted.current = path;
-    setStatus('reading');
     try {
       const request = { path, currency, locale: numberLocale };
-      const fields = fieldsOf(await photos.read(request));
+      const fields = fieldsOf(await readReceipt(call, photos.upload, request));
       if (wanted.current === path) {
         latest.current({ ...fields, imagePath: path });
         setStatus(readingOf(fields));
@@ -112,22 +108,13 @@ export const useReceipt = (currency: string, onRead: OnRead): Receipt => {
 
   return {
     status,
-    read,
-    attach: async picked => {
-      if ('problem' in picked) {
-        return setStatus(picked.problem);
+    attach: path => {
+      wanted.current = path;
+      setStatus(path ? 'reading' : null);
+      onRead({ imagePath: path });
+      if (path) {
+        read(path);
       }
-      const path = await photos.keep(account.id, picked.photo);
-      if (!path) {
-        return setStatus('notStored');
-      }
-      latest.current({ imagePath: path });
-      await read(path);
-    },
-    remove: () => {
-      wanted.current = null;
-      setStatus(null);
-      onRead({ imagePath: null });
     },
   };
 };

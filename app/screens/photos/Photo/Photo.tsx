@@ -10,13 +10,13 @@ import { needsConnection } from '@services/api/errors';
 
 import { styles } from './styles';
 
-type ReceiptPhotoProps = { imagePath: string };
+type PhotoProps = { path: string; name: string };
 
 type Loaded =
   { uri: string; shape: number } | { problem: 'offline' | 'missing' };
 
-/** A cost's photo, from the device or the server. A tap shows it at full width. */
-export const ReceiptPhoto = ({ imagePath }: ReceiptPhotoProps): ReactNode => {
+/** A record's photo, from the device or the server. A tap shows it at full width. */
+export const Photo = ({ path, name }: PhotoProps): ReactNode => {
   const { t } = useTranslation();
   const { theme } = useUnistyles();
   const photos = usePhotos();
@@ -28,7 +28,7 @@ export const ReceiptPhoto = ({ imagePath }: ReceiptPhotoProps): ReactNode => {
     let isCurrent = true;
     const show = (result: Loaded): unknown => isCurrent && setLoaded(result);
     setLoaded(null);
-    photos.load(imagePath).then(
+    photos.load(path).then(
       uri =>
         Image.getSize(
           uri,
@@ -41,13 +41,13 @@ export const ReceiptPhoto = ({ imagePath }: ReceiptPhotoProps): ReactNode => {
     return () => {
       isCurrent = false;
     };
-  }, [photos, imagePath, attempt]);
+  }, [photos, path, attempt]);
 
   if (!loaded) {
     return (
       <View style={styles.frame}>
         <ActivityIndicator
-          aria-label={t('receipts.photo.loading')}
+          aria-label={t('photos.loading')}
           color={theme.colors.accentText}
         />
       </View>
@@ -57,9 +57,9 @@ export const ReceiptPhoto = ({ imagePath }: ReceiptPhotoProps): ReactNode => {
     return (
       <Banner
         icon="image-outline"
-        text={t(`receipts.photo.${loaded.problem}`)}
+        text={t(`photos.${loaded.problem}`)}
         action={{
-          label: t('receipts.tryAgain'),
+          label: t('photos.tryAgain'),
           onPress: () => setAttempt(attempt + 1),
         }}
       />
@@ -68,20 +68,17 @@ export const ReceiptPhoto = ({ imagePath }: ReceiptPhotoProps): ReactNode => {
   const image = {
     source: { uri: loaded.uri },
     resizeMode: 'contain',
-    accessibilityLabel: t('receipts.photo.name'),
+    accessibilityLabel: name,
   } as const;
   return (
     <>
       <Touch
-        aria-label={t('receipts.photo.open')}
+        aria-label={t('photos.open')}
         onPress={() => setIsOpen(true)}
         style={styles.frame}>
         <Image {...image} style={styles.image} />
       </Touch>
-      <Sheet
-        title={t('receipts.photo.name')}
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}>
+      <Sheet title={name} visible={isOpen} onClose={() => setIsOpen(false)}>
         <View style={styles.large(loaded.shape)}>
           <Image {...image} style={styles.image} />
         </View>

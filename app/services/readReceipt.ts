@@ -1,16 +1,15 @@
 import { LIMITS } from '@domain/limits';
 import type { ReceiptDraft } from '@domain/receipts/draft';
 
-import type { Client } from '../api/client';
-import { ApiError } from '../api/errors';
-import type { Photos } from './photos';
+import type { Client } from './api/client';
+import { ApiError } from './api/errors';
 
-export type ReadRequest = { path: string; currency: string; locale: string };
+type ReadRequest = { path: string; currency: string; locale: string };
 
 /** Uploads a kept photo and has it read, giving up after 30 s for the two together. */
 export const readReceipt = (
   call: Client,
-  photos: Photos,
+  upload: (path: string) => Promise<void>,
   body: ReadRequest,
 ): Promise<ReceiptDraft> =>
   new Promise((resolve, reject) => {
@@ -18,8 +17,7 @@ export const readReceipt = (
       () => reject(new ApiError('timeout')),
       LIMITS.requestMs,
     );
-    photos
-      .upload(body.path)
+    upload(body.path)
       .then(() =>
         call<ReceiptDraft>({ method: 'POST', path: '/ai/receipt', body }),
       )
