@@ -151,6 +151,49 @@ test.describe('a subscriber', () => {
       .toBe(200);
   });
 
+  test('leaves no photo on the server after discarding the form', async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await open(owner);
+    await startNew(page, 'Cost');
+    const [upload] = await Promise.all([
+      page.waitForResponse('**/media?*'),
+      choosePhoto(page),
+    ]);
+    const url = `/media/${(await upload.json()).path}`;
+    await expect(input(page, 'Amount')).toHaveValue('20.35');
+    expect((await owner.call('GET', url)).status).toBe(200);
+
+    await page.getByRole('button', { name: /^(Back|Close|Cancel)$/ }).click();
+    await button(page, 'Discard').click();
+    await expect
+      .poll(async () => (await owner.call('GET', url)).status)
+      .toBe(404);
+  });
+
+  test('is asked before signing out with a photo that the server refused', async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await open(owner);
+    await page.route('**/media?*', route =>
+      route.fulfill({ status: 413, json: { error: 'photosFull' } }),
+    );
+    await startNew(page, 'Cost');
+    await choosePhoto(page);
+    await input(page, 'Amount').fill('640');
+    await button(page, 'Save').click();
+    await openTab(page, 'Settings');
+    await expect(
+      page.getByRole('button', { name: /1 photo is waiting/ }),
+    ).toBeVisible();
+    await button(page, 'Sign out').click();
+    await expect(page.getByText('1 photo has not reached')).toBeVisible();
+  });
+
   test('gets an empty form with the photo after 30 seconds', async ({
     page,
     owner,

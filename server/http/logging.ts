@@ -16,9 +16,9 @@ export const loggerOptions = (
       method: request.method,
       url: request.routeOptions?.url,
     }),
-    err: (error: FastifyError) => ({
+    err: (error: FastifyError & { status?: number }) => ({
       type: error.name,
-      message: error.code ?? '',
+      message: String(error.code ?? error.status ?? ''),
       stack: (error.stack ?? '')
         .replace(error.message, '')
         .split('\n')

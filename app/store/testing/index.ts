@@ -11,6 +11,9 @@ import { memoryKeys } from './keys';
 
 export { memoryKeys };
 
+// These tests fail disks and lines on purpose.
+jest.mock('@libs/log');
+
 export const DAY_MS = 86_400_000;
 
 const byId = rows => [...rows].sort((a, b) => (a.id < b.id ? -1 : 1));
