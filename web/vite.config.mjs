@@ -7,6 +7,7 @@ import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 
 import aliases from '../aliases.js';
+import { iconFont } from './iconFont.mjs';
 import { manifest } from './manifest.mjs';
 
 /** Our own source, and the libraries that hold worklets or take our styles. */
@@ -57,6 +58,7 @@ export default defineConfig({
     }),
     skiaAssets,
     looseComponents,
+    iconFont,
     VitePWA({
       manifest,
       injectRegister: false,
