@@ -1,3 +1,4 @@
+import { alphabetically } from '@domain/alphabet';
 import { distinctLabels, foldLabel } from '@domain/fold';
 import { allRecords, type Ledger } from '@domain/ledger/table';
 
@@ -20,6 +21,7 @@ export const projectChoices = (projects: Ledger['projects']): Choice[] =>
   [...allRecords(projects)]
     .sort(
       (a, b) =>
-        Number(a.archived) - Number(b.archived) || a.name.localeCompare(b.name),
+        Number(a.archived) - Number(b.archived) ||
+        alphabetically(a.name, b.name),
     )
     .map(({ id, name }) => ({ value: id, label: name }));

@@ -1,3 +1,4 @@
+import { alphabetically } from '../alphabet';
 import type { Day } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { allRecords, type Ledger, remember } from '../ledger/table';
@@ -28,7 +29,7 @@ export const goalsOf = remember((goals: Ledger['goals']): readonly Goal[] =>
   [...allRecords(goals)].sort(
     (a, b) =>
       PERIOD_ORDER[a.period] - PERIOD_ORDER[b.period] ||
-      a.title.localeCompare(b.title),
+      alphabetically(a.title, b.title),
   ),
 );
 

@@ -1,3 +1,4 @@
+import { alphabetically } from '../alphabet';
 import { addDays, type Day, daysBetween } from '../dates/days';
 import type { ExpiryItem } from '../entities/pantry';
 import { type Ledger, recordsIn, remember } from '../ledger/table';
@@ -10,7 +11,7 @@ type Items = Ledger['expiry-items'];
 type Urgency = 'past' | 'soon' | 'later';
 
 const byDate = (a: ExpiryItem, b: ExpiryItem): number =>
-  daysBetween(b.expiresOn, a.expiresOn) || a.name.localeCompare(b.name);
+  daysBetween(b.expiresOn, a.expiresOn) || alphabetically(a.name, b.name);
 
 /** An item is still good on its expiry day. */
 export const urgencyOf = (expiresOn: Day, today: Day): Urgency => {

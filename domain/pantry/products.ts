@@ -1,3 +1,4 @@
+import { alphabetically } from '../alphabet';
 import type { Product } from '../entities/pantry';
 import { allRecords, type Ledger, remember } from '../ledger/table';
 import { codeKey, keysOf } from './barcode';
@@ -11,7 +12,7 @@ export type CatalogueProduct = Pick<
 type Products = Ledger['products'];
 
 export const productsByName = remember((products: Products): Product[] =>
-  [...allRecords(products)].sort((a, b) => a.name.localeCompare(b.name)),
+  [...allRecords(products)].sort((a, b) => alphabetically(a.name, b.name)),
 );
 
 /** Two phones can each add a code while offline; the later edit answers for it. */

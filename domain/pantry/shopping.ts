@@ -1,3 +1,4 @@
+import { alphabetically } from '../alphabet';
 import type { DateTime } from '../dates/days';
 import type { ShoppingItem } from '../entities/pantry';
 import { type Ledger, recordsIn, remember } from '../ledger/table';
@@ -6,7 +7,7 @@ import { type Ledger, recordsIn, remember } from '../ledger/table';
 export const shoppingList = remember(
   (items: Ledger['shopping-items']): ShoppingItem[] =>
     recordsIn(items, { kinds: ['open'] }).sort(
-      (a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id),
+      (a, b) => alphabetically(a.name, b.name) || alphabetically(a.id, b.id),
     ),
 );
 

@@ -3,6 +3,7 @@ import i18next from 'i18next';
 import type { Option } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
 import { format } from '@config/format';
+import { alphabetically } from '@domain/alphabet';
 import { dayOf } from '@domain/dates/days';
 import type { Ref } from '@domain/entities/wish';
 import { latestEvents } from '@domain/events/list';
@@ -50,7 +51,7 @@ export const linkOptions = (
       project =>
         archivedToo || !project.archived || keep === `project:${project.id}`,
     )
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort((a, b) => alphabetically(a.name, b.name))
     .map(project => ({
       value: `project:${project.id}`,
       label: project.name,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListScreen, Row } from '@components';
 import { format } from '@config/format';
+import { alphabetically } from '@domain/alphabet';
 import { projectOf } from '@domain/ledger/links';
 import { allRecords } from '@domain/ledger/table';
 import { totalsBy } from '@domain/reports/spending';
@@ -29,7 +30,7 @@ export const ProjectsScreen = ({
       .sort(
         (a, b) =>
           Number(a.archived) - Number(b.archived) ||
-          a.name.localeCompare(b.name),
+          alphabetically(a.name, b.name),
       )
       .map(project => ({ project, total: totals.get(project.id) }));
   }, [ledger, viewer]);
