@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { Button } from '../Button/Button';
 import { useFeedback } from '../Feedback/Feedback';
 import { RevealContext } from '../form/reveal';
 import { IconButton } from '../IconButton/IconButton';
+import { Scroller } from '../Scroller';
 import { Shell } from './Shell';
 import { styles } from './styles';
 
@@ -76,11 +77,11 @@ export const FormScreen = ({
           />
         </>
       }>
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+      <Scroller ref={scroller}>
         <View ref={content} testID="editor" style={styles.content(false)}>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
-      </ScrollView>
+      </Scroller>
     </Shell>
   );
 };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
+import { Scroller } from '../Scroller';
 import { Shell, type ShellProps } from './Shell';
 import { styles } from './styles';
 
@@ -14,11 +14,9 @@ export const Screen = ({
 }: ScreenProps): ReactNode => (
   <Shell {...shell}>
     {scroll ? (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content(Boolean(shell.add))}>
+      <Scroller contentContainerStyle={styles.content(Boolean(shell.add))}>
         {children}
-      </ScrollView>
+      </Scroller>
     ) : (
       children
     )}

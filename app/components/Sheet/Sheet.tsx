@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../IconButton/IconButton';
 import { Overlay } from '../Overlay';
+import { Scroller } from '../Scroller';
 import { Stack } from '../Stack/Stack';
 import { Text } from '../Text/Text';
 import { styles } from './styles';
@@ -50,11 +51,9 @@ export const Sheet = ({
             />
           </Stack>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
+            <Scroller contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </Scroller>
           ) : (
             children
           )}

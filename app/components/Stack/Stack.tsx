@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FlexStyle, View, type ViewProps } from 'react-native';
 
+import { Announcement, needsAnnouncing } from '../Announcement';
 import { styles } from './styles';
 
 type StackProps = ViewProps & {
@@ -22,6 +23,7 @@ export const Stack = ({
   align = row ? 'center' : 'stretch',
   justify = 'flex-start',
   style,
+  children,
   ...rest
 }: StackProps): ReactNode => (
   <View
@@ -30,6 +32,10 @@ export const Stack = ({
       grow && styles.grow,
       style,
     ]}
-    {...rest}
-  />
+    {...rest}>
+    {children}
+    {needsAnnouncing(rest) && (
+      <Announcement atOnce={rest.role === 'alert'}>{children}</Announcement>
+    )}
+  </View>
 );

@@ -6,6 +6,7 @@ import {
 
 import type { Theme } from '@config/theme';
 
+import { Announcement, needsAnnouncing } from '../Announcement';
 import { styles } from './styles';
 
 export type Tone = keyof Theme['colors'];
@@ -22,6 +23,7 @@ export const Text = ({
   tone = 'text',
   align = 'left',
   style,
+  children,
   ...rest
 }: TextProps): ReactNode => (
   <NativeText
@@ -29,6 +31,10 @@ export const Text = ({
       variant === 'title' || variant === 'figure' ? 1.3 : 2
     }
     style={[styles[variant], styles.ink(tone, align), style]}
-    {...rest}
-  />
+    {...rest}>
+    {children}
+    {needsAnnouncing(rest) && (
+      <Announcement atOnce={rest.role === 'alert'}>{children}</Announcement>
+    )}
+  </NativeText>
 );

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,10 @@ type TypedChoiceProps = {
   error: string;
   onChoose: (value: string) => void;
 };
+
+/** Android lacks iOS's keypad of digits and marks. Its own has `-` and `.`, and both are read. */
+const KEYPAD =
+  Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 /** Lets a picker's day or time be typed. */
 export const TypedChoice = ({
@@ -46,7 +51,7 @@ export const TypedChoice = ({
             selectTextOnFocus
             aria-label={label}
             placeholder={label}
-            keyboardType="numbers-and-punctuation"
+            keyboardType={KEYPAD}
             autoCorrect={false}
             invalid={refused === text}
             value={text}

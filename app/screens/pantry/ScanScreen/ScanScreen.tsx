@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,10 @@ import type { ScreenProps } from '@routes/types';
 import { Viewfinder } from '../Viewfinder/Viewfinder';
 import { ScanStatus } from './ScanStatus';
 import { useScan } from './useScan';
+
+/** Codes are mostly digits. Android's keyboard with a row of them is the one for passwords. */
+const KEYPAD =
+  Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
 
 export const ScanScreen = (props: ScreenProps<'Scan'>): ReactNode => {
   const { t } = useTranslation();
@@ -40,7 +44,7 @@ export const ScanScreen = (props: ScreenProps<'Scan'>): ReactNode => {
                 ? t(`pantry.scan.refusals.${state.reason}`)
                 : undefined
             }
-            keyboardType="numbers-and-punctuation"
+            keyboardType={KEYPAD}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"
