@@ -5,7 +5,7 @@ import { parse } from 'csv-parse/sync';
 
 import { localDateTime } from '../domain/dates/days';
 import { type Task, taskSchema } from '../domain/entities/task';
-import { successorOf } from '../domain/tasks/changes';
+import { successorOf } from '../domain/tasks/occurrence';
 import { dueAtOn } from '../domain/tasks/recurrence';
 
 type Row = Record<string, string>;

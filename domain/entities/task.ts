@@ -3,13 +3,16 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import {
   dateTime,
+  day,
   fails,
   link,
   linkFields,
+  optionalText,
   recordFields,
   requiredText,
 } from './fields';
 
+/** A yearly rule is stored as `monthly`, with an interval of 12. */
 export const recurrenceSchema = z
   .object({
     type: z.enum(['daily', 'weekly', 'monthly', 'everyNDays']),
@@ -42,11 +45,27 @@ export const taskSchema = z.object({
   seriesId: link,
   /** The occurrence that this one was spawned from. */
   previousId: link,
-  /** Passed over by "Skip to today": neither done nor open. */
+  /** Passed over on purpose. `doneAt` beats it. */
   skipped: z.boolean().default(false),
+  /** Still to do when its routine went on to a later day. `doneAt` and `skipped` beat it. */
+  missed: z.boolean().default(false),
+  /** Its routine was ended before its turn, so it is shown nowhere. It is `skipped` too. */
+  ended: z.boolean().default(false),
+  /** The day that its routine gave it, wherever it was moved since. Null stands for the day of `dueAt`. */
+  scheduledOn: day.nullable().default(null),
+  /** The occurrence that last moved the schedule back. Later ids derive from it, as their days may have had one. */
+  scheduleId: link,
+  /** Has no day and is never overdue. `dueAt` then only files it. */
+  undated: z.boolean().default(false),
+  note: optionalText(LIMITS.note),
 });
 
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 export type Task = z.infer<typeof taskSchema>;
 
-export const isOpen = (task: Task): boolean => !task.doneAt && !task.skipped;
+/** Done or skipped. */
+export const isFinished = (task: Task): boolean =>
+  Boolean(task.doneAt) || task.skipped;
+
+export const isOpen = (task: Task): boolean =>
+  !isFinished(task) && !task.missed;

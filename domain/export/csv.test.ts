@@ -130,11 +130,14 @@ it('applies no range to records that have no date', () => {
 it.each([ALL, { from: '1900-01-01', to: null }])(
   'leaves out the successors that the app hides, within %j',
   range => {
-    const open = aRecord('tasks');
-    const done = aRecord('tasks', { doneAt: open.dueAt });
+    const recurrence = { type: 'daily' };
+    const open = aRecord('tasks', { recurrence });
+    const done = aRecord('tasks', { recurrence, doneAt: open.dueAt });
     const after = ({ id }, fields = {}) =>
       aRecord('tasks', {
+        seriesId: id,
         previousId: id,
+        dueAt: '2027-03-02T09:00:00+09:00',
         updatedAt: '1970-01-01T00:00:00.001Z',
         ...fields,
       });

@@ -20,7 +20,7 @@ import {
 } from '../ledger/table';
 import { LIMITS } from '../limits';
 import { toDecimal } from '../money/currency';
-import { isVisible } from '../tasks/outcome';
+import { isVisible } from '../tasks/stored';
 
 /** Both ends are included, and either may be left open. */
 export type ExportRange = { from: Day | null; to: Day | null };

@@ -3,8 +3,9 @@ import type { Goal } from '../entities/goal';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Query } from '../reports/query';
-import { eventsOf, tasksOf } from '../reports/records';
+import { countedOn, eventsOf, tasksOf } from '../reports/records';
 import { addTo, spendingByDay } from '../reports/spending';
+import { routineDays } from '../tasks/routines';
 import { checkInsWithin } from './checkIn';
 import type { Filter } from './filters';
 
@@ -79,7 +80,7 @@ export const amountsByDay = (
     }
   } else if (goal.kind === 'tasks') {
     for (const task of tasksOf(ledger, viewer, query)) {
-      addTo(amounts, dayOf(task.doneAt ?? task.dueAt), 1);
+      addTo(amounts, countedOn(task, query), 1);
     }
   } else {
     for (const { date, value } of checkInsWithin(ledger, goal, range)) {
@@ -97,9 +98,9 @@ export const skippedDays = (
   range: DayRange,
 ): Day[] =>
   kind === 'tasks' && seriesId
-    ? tasksOf(ledger, viewer, { range, seriesId, outcomes: ['skipped'] })
-        .map(task => dayOf(task.dueAt))
-        .reverse()
+    ? routineDays(ledger.tasks, viewer.today, seriesId, range)
+        .filter(({ state }) => state === 'skipped')
+        .map(({ day }) => day)
     : [];
 
 /** Check-ins may have decimals: 0.1 and 0.7 must reach 0.8. */

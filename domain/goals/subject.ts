@@ -1,6 +1,6 @@
 import type { Goal } from '../entities/goal';
 import { findRecord, type Ledger } from '../ledger/table';
-import { routinesOf } from '../tasks/outcome';
+import { routinesOf } from '../tasks/routines';
 
 type Loss = 'routineGone' | 'routineEnded' | 'eventGone' | 'projectGone';
 

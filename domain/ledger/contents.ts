@@ -1,4 +1,5 @@
 import { newestFirst } from '../costs/recent';
+import type { Day } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { ExpiryItem } from '../entities/pantry';
@@ -7,7 +8,8 @@ import type { Ref, Wish } from '../entities/wish';
 import { latestEvents } from '../events/list';
 import { costsByEvent, type Linked, projectOf } from './links';
 import { allRecords, type Ledger, recordsIn } from './table';
-import { byDue, visibleTasks } from '../tasks/outcome';
+import { listedTasks } from '../tasks/lists';
+import { byDue } from '../tasks/outcome';
 
 export type Contents = {
   events: LifeEvent[];
@@ -18,7 +20,11 @@ export type Contents = {
 };
 
 /** Everything that is linked to an event, or to a project and its events. */
-export const contentsOf = (ledger: Ledger, { type, id }: Ref): Contents => {
+export const contentsOf = (
+  ledger: Ledger,
+  { type, id }: Ref,
+  today: Day,
+): Contents => {
   const isEvent = type === 'event';
   const isLinked = (record: Linked): boolean =>
     (isEvent ? record.eventId : projectOf(ledger, record)?.id) === id;
@@ -28,7 +34,7 @@ export const contentsOf = (ledger: Ledger, { type, id }: Ref): Contents => {
   return {
     events: isEvent ? [] : latestEvents(ledger.events).filter(isLinked),
     costs: costs.sort(newestFirst),
-    tasks: visibleTasks(ledger.tasks)
+    tasks: listedTasks(ledger.tasks, today)
       .filter(isLinked)
       .sort((a, b) => byDue(b, a)),
     wishes: allRecords(ledger.wishes).filter(

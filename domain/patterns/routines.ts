@@ -1,8 +1,12 @@
-import { addDays, dayOf } from '../dates/days';
-import type { Task } from '../entities/task';
+import { addDays } from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { outcomeOf, routinesOf } from '../tasks/outcome';
+import { COUNTED_OUTCOMES } from '../reports/tasks';
+import {
+  type RoutineDay,
+  routineDays,
+  runningRoutines,
+} from '../tasks/routines';
 import { DAYS } from './everyday';
 import type { Search, Trial } from './pattern';
 import { fewerHits } from './statistics';
@@ -12,33 +16,35 @@ const MOST_RECENT = 40;
 const LEAST_DUE = 6;
 const LEAST_DROP = 0.25;
 
-/** Running routines that are done on their day less often than they were. */
-export const searchRoutines = (ledger: Ledger, { today }: Viewer): Search => {
-  const [from, recentFrom] = [
-    addDays(today, -DAYS),
-    addDays(today, -RECENT_DAYS),
-  ];
-  const keptOf = (tasks: readonly Task[]): number =>
-    tasks.filter(task => outcomeOf(task, today) === 'onTime').length;
+const keptOf = (days: readonly RoutineDay[]): number =>
+  days.filter(({ outcome }) => outcome === 'onTime').length;
 
-  const trials = routinesOf(ledger.tasks).flatMap(
-    ({ occurrences, latest, ended }): Trial[] => {
-      const past = occurrences.filter(
-        task => task.dueAt >= from && task.dueAt < today,
+/** Running routines that are done on their day less often than they were. Skipped days count neither way. */
+export const searchRoutines = (
+  { tasks }: Ledger,
+  { today }: Viewer,
+): Search => {
+  const range = { from: addDays(today, -DAYS), to: addDays(today, -1) };
+  const recentFrom = addDays(today, -RECENT_DAYS);
+
+  const trials = runningRoutines(tasks).flatMap(
+    ({ seriesId, latest }): Trial[] => {
+      const past = routineDays(tasks, today, seriesId, range).filter(
+        ({ outcome }) => COUNTED_OUTCOMES.includes(outcome),
       );
-      const recent = past
-        .filter(task => task.dueAt >= recentFrom)
-        .slice(-MOST_RECENT);
+      const from = past[past.length - MOST_RECENT]?.day ?? recentFrom;
+      const recent = past.filter(({ day }) => day >= from && day >= recentFrom);
       const [due, dueBefore] = [recent.length, past.length - recent.length];
-      if (ended || Math.min(due, dueBefore) < LEAST_DUE) {
+      if (Math.min(due, dueBefore) < LEAST_DUE) {
         return [];
       }
       const kept = keptOf(recent);
       const keptBefore = keptOf(past) - kept;
       const query = {
         of: 'tasks' as const,
-        ids: recent.map(task => task.id),
-        range: { from: dayOf(recent[0].dueAt), to: today },
+        seriesId,
+        outcomes: COUNTED_OUTCOMES,
+        range: { ...range, from: recent[0].day },
       };
       return [
         {

@@ -38,7 +38,7 @@ export type Query = {
   place?: string;
   dimension?: { key: string; value?: string };
   seriesId?: string;
-  /** Tasks: only finished ones, by the day on which they were done. */
+  /** Tasks: only finished ones, by the day on which they were done, or with `seriesId` the routine's day. */
   done?: true;
   outcomes?: Outcome[];
   goalId?: string;

@@ -1,11 +1,14 @@
-import { type Day, dayOf, isWithin } from '../dates/days';
+import { type Day, dayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { eventOf } from '../ledger/links';
-import { type Ledger, recordsWithin, recordsIn } from '../ledger/table';
+import { type Ledger, recordsWithin } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { isVisible, outcomeOf, seriesOf } from '../tasks/outcome';
+import { tasksDueWithin } from '../tasks/lists';
+import { outcomeOf } from '../tasks/outcome';
+import { routineDays } from '../tasks/routines';
+import { doneWithin } from '../tasks/stored';
 import {
   allOf,
   among,
@@ -53,33 +56,42 @@ export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
     ],
   );
 
-/** By the day that they are due, or with `done` the day that they were done. */
+const tasksWithin = (
+  { tasks }: Ledger,
+  today: Day,
+  { range = ALL_TIME, done, seriesId }: Conditions,
+): Task[] => {
+  if (!done) {
+    return tasksDueWithin(tasks, today, range, seriesId);
+  }
+  return seriesId
+    ? routineDays(tasks, today, seriesId, range)
+        .filter(({ state }) => state === 'done')
+        .map(({ task }) => task())
+    : doneWithin(tasks, range);
+};
+
+/** The day on which a query counts a task. */
+export const countedOn = (task: Task, { done, seriesId }: Conditions): Day =>
+  dayOf((done && !seriesId && task.doneAt) || task.dueAt);
+
 export const tasksOf = (
   ledger: Ledger,
   { today }: Viewer,
   query: Conditions,
 ): Task[] => {
-  const { range = ALL_TIME, done, outcomes, seriesId, projectId } = query;
+  const { outcomes, projectId } = query;
   const isEvent = eventTest(query);
   const hasEvent: Test<Task> = task => {
     const event = eventOf(ledger, task);
     return Boolean(event && isEvent?.(event));
   };
   return newestFirst(
-    done
-      ? recordsIn(ledger.tasks, {
-          range,
-          kinds: ['', 'spread'],
-          withSpread: true,
-        })
-      : recordsWithin(ledger, 'tasks', range),
+    tasksWithin(ledger, today, query),
     query,
-    task => (done && task.doneAt) || task.dueAt,
+    task => countedOn(task, query),
     [
-      done && (task => !!task.doneAt && isWithin(dayOf(task.doneAt), range)),
-      !done && (task => isVisible(ledger.tasks, task)),
       outcomes && (task => outcomes.includes(outcomeOf(task, today))),
-      seriesId && (task => seriesOf(task) === seriesId),
       projectId && projectTest(ledger, projectId),
       isEvent !== null && hasEvent,
     ],

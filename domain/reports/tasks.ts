@@ -1,40 +1,66 @@
 import {
-  type DayRange,
+  type Day,
   dayOf,
-  isWithin,
+  type DayRange,
   type Month,
   monthOf,
 } from '../dates/days';
 import type { Task } from '../entities/task';
-import { type Ledger, remember, type Shelf, shelvesOf } from '../ledger/table';
+import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { type Outcome, outcomeOf } from '../tasks/outcome';
 import {
-  closedOn,
-  openTasks,
-  type Outcome,
-  outcomeOf,
   type Routine,
+  type RoutineDay,
+  routineDays,
   routinesOf,
-} from '../tasks/outcome';
+  unsettledOf,
+} from '../tasks/routines';
+import { type Closed, closedIn, doneWithin, openOf } from '../tasks/stored';
 
 type Tally = Record<Outcome, number>;
 
 export type TaskRates = {
   done: number;
-  /** Done or overdue: skipped tasks and those not yet due count neither way. */
+  /** Done, overdue or missed. Tasks that are skipped, not yet due or without a day count neither way. */
   counted: number;
   completion: number | null;
   /** Of those done. */
   onTime: number | null;
 };
 
-export type RoutineHistory = Routine & { rates: TaskRates };
+export type RoutineHistory = Routine & {
+  days: RoutineDay[];
+  tally: Tally;
+  rates: TaskRates;
+};
 
 /** The outcomes that the completion rate is made of. */
-export const COUNTED_OUTCOMES: Outcome[] = ['onTime', 'late', 'overdue'];
+export const COUNTED_OUTCOMES: Outcome[] = [
+  'onTime',
+  'late',
+  'overdue',
+  'missed',
+];
+
+const countOutcomes = (outcomes: readonly Outcome[]): Tally => {
+  const tally: Tally = {
+    onTime: 0,
+    late: 0,
+    skipped: 0,
+    overdue: 0,
+    missed: 0,
+    open: 0,
+    undated: 0,
+  };
+  for (const outcome of outcomes) {
+    tally[outcome] += 1;
+  }
+  return tally;
+};
 
 export const sumTallies = (tallies: Iterable<Tally | undefined>): Tally => {
-  const sum: Tally = { onTime: 0, late: 0, skipped: 0, overdue: 0, open: 0 };
+  const sum = countOutcomes([]);
   for (const tally of tallies) {
     for (const outcome of Object.keys(sum) as Outcome[]) {
       sum[outcome] += tally?.[outcome] ?? 0;
@@ -43,72 +69,72 @@ export const sumTallies = (tallies: Iterable<Tally | undefined>): Tally => {
   return sum;
 };
 
-export const tallyOf = (tasks: readonly Task[], today: string): Tally => {
-  const tally = sumTallies([]);
-  for (const task of tasks) {
-    tally[outcomeOf(task, today)] += 1;
-  }
-  return tally;
-};
+export const tallyOf = (tasks: readonly Task[], today: Day): Tally =>
+  countOutcomes(tasks.map(task => outcomeOf(task, today)));
 
 // A closed task's outcome does not depend on the day.
-const closedTally = remember((shelf: Shelf<Task>) =>
-  tallyOf(closedOn(shelf), ''),
-);
+const closedTally = remember(({ tasks }: Closed) => tallyOf(tasks, ''));
 
 /** Outcomes by the month in which the tasks were due, for the months of a range. */
 export const talliesByMonth = (
-  ledger: Ledger,
+  { tasks }: Ledger,
   { today }: Viewer,
   range: DayRange,
 ): Map<Month, Tally> => {
-  const months = new Map<Month, Tally>();
-  const add = (month: Month, tally: () => Tally): void => {
-    if (month >= monthOf(range.from) && month <= monthOf(range.to)) {
-      months.set(month, sumTallies([months.get(month), tally()]));
+  const months = new Map(
+    monthsWithRecords(tasks, { range, kinds: ['', 'spread'] }).map(month => [
+      month,
+      { ...closedTally(closedIn(tasks, month)) },
+    ]),
+  );
+  const add = (day: Day, outcome: Outcome): void => {
+    const month = monthOf(day);
+    if (
+      COUNTED_OUTCOMES.includes(outcome) &&
+      month >= monthOf(range.from) &&
+      month <= monthOf(range.to)
+    ) {
+      const tally = months.get(month) ?? countOutcomes([]);
+      tally[outcome] += 1;
+      months.set(month, tally);
     }
   };
-  for (const { month, kind, shelf } of shelvesOf(ledger.tasks)) {
-    if (kind !== 'open') {
-      add(month, () => closedTally(shelf));
-    }
+  for (const task of openOf(tasks).single) {
+    add(dayOf(task.dueAt), outcomeOf(task, today));
   }
-  for (const task of openTasks(ledger.tasks)) {
-    if (outcomeOf(task, today) === 'overdue') {
-      add(monthOf(task.dueAt), () => tallyOf([task], today));
-    }
+  for (const days of unsettledOf(tasks, today).values()) {
+    days.forEach(({ day, outcome }) => add(day, outcome));
   }
   return months;
 };
 
-export const ratesOf = ({ onTime, late, overdue }: Tally): TaskRates => {
-  const done = onTime + late;
-  const counted = done + overdue;
+/** How many tasks were finished in a range. Only the completion rate goes by the due day. */
+export const countDone = ({ tasks }: Ledger, range: DayRange): number =>
+  doneWithin(tasks, range).length;
+
+export const ratesOf = (tally: Tally): TaskRates => {
+  const done = tally.onTime + tally.late;
+  const counted = done + tally.overdue + tally.missed;
   return {
     done,
     counted,
     completion: counted > 0 ? done / counted : null,
-    onTime: done > 0 ? onTime / done : null,
+    onTime: done > 0 ? tally.onTime / done : null,
   };
 };
 
-/** Each routine with its occurrences in a range that have an outcome, oldest first. */
+/** Each routine with its days in a range that have an outcome, oldest first. */
 export const routineHistories = (
-  ledger: Ledger,
+  { tasks }: Ledger,
   { today }: Viewer,
   range: DayRange,
 ): RoutineHistory[] =>
-  routinesOf(ledger.tasks)
+  routinesOf(tasks)
     .map(routine => {
-      const occurrences = routine.occurrences.filter(
-        task =>
-          isWithin(dayOf(task.dueAt), range) &&
-          outcomeOf(task, today) !== 'open',
+      const days = routineDays(tasks, today, routine.seriesId, range).filter(
+        ({ state }) => state !== 'toCome',
       );
-      return {
-        ...routine,
-        occurrences,
-        rates: ratesOf(tallyOf(occurrences, today)),
-      };
+      const tally = countOutcomes(days.map(({ outcome }) => outcome));
+      return { ...routine, days, tally, rates: ratesOf(tally) };
     })
-    .filter(({ occurrences }) => occurrences.length > 0);
+    .filter(({ days }) => days.length > 0);

@@ -2,12 +2,7 @@ import type { DayRange } from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { rangeOf, upTo } from '../reports/period';
-import {
-  ratesOf,
-  routineHistories,
-  sumTallies,
-  talliesByMonth,
-} from '../reports/tasks';
+import { countDone, routineHistories } from '../reports/tasks';
 import { type Best, eventBest, goalBests, spendingBest } from './bests';
 import { type EventStory, eventStory } from './events';
 import { goalPasts, goalTallies, type GoalTally } from './goals';
@@ -49,17 +44,15 @@ export const reviewOf = (
   const pasts = goalPasts(ledger, viewer, range);
   const goals = goalTallies(pasts);
   const routines = routineHistories(ledger, viewer, range)
-    .map(({ seriesId, latest, rates, occurrences }) => ({
+    .map(({ seriesId, latest, rates, tally }) => ({
       seriesId,
       title: latest.title,
-      kept: Math.round(rates.done * (rates.onTime ?? 0)),
+      kept: tally.onTime,
       due: rates.counted,
-      skipped: occurrences.length - rates.counted,
+      skipped: tally.skipped,
     }))
     .sort((a, b) => b.kept / (b.due || 1) - a.kept / (a.due || 1));
-  const tasksDone = ratesOf(
-    sumTallies(talliesByMonth(ledger, viewer, range).values()),
-  ).done;
+  const tasksDone = countDone(ledger, range);
 
   return {
     period,

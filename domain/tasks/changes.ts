@@ -1,101 +1,250 @@
-import { v5 as uuidFrom } from 'uuid';
-
-import {
-  addMonths,
-  type DateTime,
-  type Day,
-  dayOf,
-  monthOf,
-  timeOf,
-} from '../dates/days';
+import { addDays, type DateTime, type Day, dayOf, timeOf } from '../dates/days';
 import { isOpen, type Task } from '../entities/task';
-import { findRecord, type Ledger } from '../ledger/table';
-import { LIMITS } from '../limits';
-import { isUntouched, seriesOf } from './outcome';
-import { dueAtOn, nextDay, nextDayFrom } from './recurrence';
+import {
+  bySchedule,
+  dayAfter,
+  isUntouched,
+  scheduledDay,
+  seriesOf,
+} from './occurrence';
+import { dueAtOn } from './recurrence';
+import { occurrenceAfter, routineDays, unsettledDays } from './routines';
+import { closedAround, openOf, since, type Tasks } from './stored';
 
-type Tasks = Ledger['tasks'];
+/** With `before`, the user's edit of a task. Without, a record that the app derives, stamped in 1970. */
+type TaskWrite = { task: Task; before?: Task };
 
-/** `derived` marks an untouched successor, whose stamp counts up from 1970. */
-export type TaskWrite = { task: Task; derived: boolean };
-
-const SUCCESSOR_NAMESPACE = '6f1d0c52-8a47-4b3e-9c15-2e7a90d4b8f3';
-
-/** Two phones that check the same task make the same successor. */
-export const successorId = (id: string): string =>
-  uuidFrom(id, SUCCESSOR_NAMESPACE);
-
-/** The occurrence after a task, on the day `earliest` or later. */
-export const successorOf = (task: Task, earliest?: Day): Task | null => {
-  if (!task.recurrence) {
-    return null;
-  }
-  const due = dayOf(task.dueAt);
-  const day = earliest
-    ? nextDayFrom(due, task.recurrence, earliest)
-    : nextDay(due, task.recurrence);
-  return Number(day.slice(0, 4)) > LIMITS.lastYear
-    ? null
-    : {
-        ...task,
-        id: successorId(task.id),
-        dueAt: dueAtOn(day, timeOf(task.dueAt)),
-        doneAt: null,
-        skipped: false,
-        seriesId: seriesOf(task),
-        previousId: task.id,
-      };
+export type TaskChange = {
+  /** To be stored all or not at all, in order. */
+  writes: TaskWrite[];
+  /** The day on which the routine is then next due. */
+  next: Day | null;
 };
 
-/** Looks among the open tasks and from a month before the task on, never through all history. */
-const storedSuccessor = (tasks: Tasks, task: Task): Task | undefined => {
-  const from = addMonths(monthOf(task.dueAt), -1);
-  const near = Object.entries(tasks).filter(
-    ([key]) => key >= from || key.endsWith(':open'),
+/** Which task is changed, and when. */
+export type Subject = { tasks: Tasks; today: Day; task: Task };
+
+type Patch = Partial<Task>;
+
+type Occurrence = { task: Task; stored: Task | undefined };
+
+/** The subject, and its routine's unsettled days through `until`. */
+const occurrencesOf = (
+  { tasks, today, task }: Subject,
+  until: Day,
+): Occurrence[] => {
+  const latest = openOf(tasks).routines.get(seriesOf(task) ?? '');
+  const all = (latest ? unsettledDays(latest, today, until) : [])
+    .filter(({ day, stored }) => stored || day <= until)
+    .map(({ task: taskOf, stored }) => ({ task: taskOf(), stored }));
+  return all.some(other => other.task.id === task.id)
+    ? all
+    : [...all, { task, stored: task }];
+};
+
+// A record is made first and edited after, so that only the edited fields get the user's stamp.
+const writesOf = ({ task, stored }: Occurrence, patch?: Patch): TaskWrite[] => {
+  const made = stored ? [] : [{ task }];
+  if (patch) {
+    const after = { ...task, ...patch };
+    const seriesId = seriesOf(task) ?? seriesOf(after);
+    return [...made, { task: { ...after, seriesId }, before: stored ?? task }];
+  }
+  if (stored && stored.missed !== task.missed) {
+    return [isUntouched(stored) ? { task } : { task, before: stored }];
+  }
+  return made;
+};
+
+/**
+ * Patches a task and others of its routine. The days that the routine has missed are stored
+ * along with it, and so is the next occurrence once no later one is open.
+ */
+const change = (
+  subject: Subject,
+  patchOf: (task: Task) => Patch | undefined,
+): TaskChange => {
+  const { tasks, today, task } = subject;
+  const seriesId = seriesOf(task);
+  const { last, hidden = [] } =
+    openOf(tasks).routines.get(seriesId ?? '') ?? {};
+  const [, until] = [today, scheduledDay(task)].sort();
+  const occurrences = occurrencesOf(subject, until)
+    .sort((a, b) => bySchedule(a.task, b.task))
+    .map(each => ({ ...each, patch: patchOf(each.task) }));
+  const writes = occurrences.flatMap(each => writesOf(each, each.patch));
+  const after = occurrences.map(each => ({ ...each.task, ...each.patch }));
+
+  const tip = after[after.length - 1];
+  const goesOn = seriesId ? Boolean(last) : isOpen(task);
+  const day = goesOn && !isOpen(tip) && !tip.ended && dayAfter(tip);
+  if (day) {
+    const successor = occurrenceAfter(hidden, tip, day);
+    writes.push({ task: successor });
+    after.push(successor);
+  }
+  // A deletion would be stamped now, and no occurrence from 1970 could ever replace it.
+  const open = after.filter(isOpen);
+  if (!open.some(({ id }) => id === last?.id)) {
+    writes.push(
+      ...hidden
+        .filter(isUntouched)
+        .filter(({ id }) => !after.some(other => other.id === id))
+        .map(other => ({ task: { ...other, skipped: true } })),
+    );
+  }
+  const [next = null] = open.map(({ dueAt }) => dayOf(dueAt)).sort();
+  return { writes, next };
+};
+
+const changeOne = (subject: Subject, patch: Patch): TaskChange =>
+  change(subject, ({ id }) => (id === subject.task.id ? patch : undefined));
+
+/** `doneAt` says when. A missed day that is ticked afterwards was done on that day. */
+export const check = (subject: Subject, doneAt: DateTime): TaskChange =>
+  changeOne(subject, { doneAt, skipped: false, missed: false });
+
+const SKIPPED: Patch = { doneAt: null, skipped: true, missed: false };
+
+export const skip = (subject: Subject): TaskChange =>
+  changeOne(subject, SKIPPED);
+
+/** Skips every day that a routine has fallen behind by. */
+export const skipToToday = (subject: Subject): TaskChange =>
+  change(subject, task =>
+    dayOf(task.dueAt) < subject.today ? SKIPPED : undefined,
   );
-  return findRecord(Object.fromEntries(near), successorId(task.id));
+
+/** A past day is missed if a later one has come, or if its routine has ended. */
+const reopened = ({ tasks, today, task }: Subject): Patch => {
+  const seriesId = seriesOf(task);
+  const range = { from: addDays(dayOf(task.dueAt), 1), to: today };
+  const missed =
+    seriesId !== null &&
+    range.from <= today &&
+    (routineDays(tasks, today, seriesId, range).length > 0 ||
+      (task.recurrence !== null &&
+        !openOf(tasks).routines.get(seriesId)?.last));
+  return { doneAt: null, skipped: false, ended: false, missed };
 };
-
-/** Writes a task's successor, or withdraws it. One that the user has touched is left alone. */
-const succeed = (tasks: Tasks, task: Task, next: Task | null): TaskWrite[] => {
-  const stored = storedSuccessor(tasks, task);
-  if (stored && !isUntouched(stored)) {
-    return [];
-  }
-  // A deletion would be stamped now, and no successor from 1970 could ever replace it.
-  const successor = next ?? (stored && { ...stored, skipped: true });
-  return successor ? [{ task: successor, derived: true }] : [];
-};
-
-const edit = (task: Task, fields: Partial<Task>): TaskWrite => ({
-  task: { ...task, seriesId: seriesOf(task), ...fields },
-  derived: false,
-});
-
-export const check = (
-  tasks: Tasks,
-  task: Task,
-  doneAt: DateTime,
-): TaskWrite[] => [
-  edit(task, { doneAt, skipped: false }),
-  ...succeed(tasks, task, successorOf(task)),
-];
 
 /** Deletes nothing: an untouched successor is hidden for as long as the task is open. */
-export const uncheck = (task: Task): TaskWrite[] => [
-  edit(task, { doneAt: null, skipped: false }),
-];
+export const uncheck = (subject: Subject): TaskChange =>
+  changeOne(subject, reopened(subject));
 
-/** Passes over an overdue routine's missed days, to its first from today on. */
-export const skipToToday = (
-  tasks: Tasks,
-  task: Task,
-  today: Day,
-): TaskWrite[] => [
-  edit(task, { skipped: true }),
-  ...succeed(tasks, task, successorOf(task, today)),
-];
+const ENDED: Patch = { skipped: true, ended: true };
 
-/** Deleting a routine's open task ends it, so the successor that it hides must go first. */
-export const beforeDeleting = (tasks: Tasks, task: Task): TaskWrite[] =>
-  isOpen(task) ? succeed(tasks, task, null) : [];
+/** Ends the routine of any of its tasks. Its history stays, and so do the days that it missed. */
+export const endRoutine = (subject: Subject): TaskChange => {
+  const { tasks, today, task } = subject;
+  const latest = openOf(tasks).routines.get(seriesOf(task) ?? '');
+  const days = latest ? unsettledDays(latest, today) : [];
+  const coming = days.find(({ day }) => day >= today)?.task() ?? task;
+  return change({ ...subject, task: coming }, other => {
+    if (!isOpen(other)) {
+      return undefined;
+    }
+    return dayOf(other.dueAt) < today ? { missed: true } : ENDED;
+  });
+};
+
+/** The schedule restarts from a day, though never before an earlier occurrence. */
+const rescheduled = (subject: Subject, day: Day): Patch => {
+  const { tasks, today, task } = subject;
+  const was = scheduledDay(task);
+  if (day >= was) {
+    return { scheduledOn: day };
+  }
+  const taken = closedAround(tasks, since(day))
+    .flatMap(({ bySeries }) => bySeries.get(seriesOf(task) ?? '') ?? [])
+    .concat(occurrencesOf(subject, today).map(other => other.task))
+    .map(scheduledDay)
+    .filter(other => other < was)
+    .map(other => addDays(other, 1));
+  return { scheduledOn: [day, ...taken].sort().pop(), scheduleId: task.id };
+};
+
+const INHERITED = [
+  'title',
+  'note',
+  'recurrence',
+  'reminderTime',
+  'eventId',
+  'projectId',
+] as const;
+
+/**
+ * Saves the fields of a task that were edited. Later occurrences follow an open one, but keep
+ * their days unless `movesLater` says that the schedule restarts from its due day.
+ */
+export const edit = (
+  subject: Subject,
+  edited: Patch,
+  movesLater: boolean = false,
+): TaskChange => {
+  const { task } = subject;
+  const { dueAt, doneAt, recurrence } = { ...task, ...edited };
+  const patch: Patch = {
+    ...edited,
+    ...(doneAt && { skipped: false, missed: false }),
+    ...(task.doneAt && !doneAt && reopened(subject)),
+    ...(edited.skipped && SKIPPED),
+  };
+  if (seriesOf(task) && dayOf(dueAt) !== dayOf(task.dueAt)) {
+    patch.scheduledOn = scheduledDay(task);
+    if (dayOf(dueAt) >= subject.today) {
+      patch.missed = false;
+    }
+  }
+  if (seriesOf(task) && movesLater) {
+    Object.assign(patch, rescheduled(subject, dayOf(dueAt)));
+  }
+  const inherited = Object.fromEntries(
+    INHERITED.filter(field => field in edited).map(field => [
+      field,
+      edited[field],
+    ]),
+  );
+  const follows = (other: Task): boolean =>
+    isOpen(task) &&
+    isOpen(other) &&
+    bySchedule(task, other) < 0 &&
+    Object.keys(inherited).length > 0;
+  return change(subject, other => {
+    if (other.id === task.id) {
+      return patch;
+    }
+    return follows(other) ? (recurrence ? inherited : ENDED) : undefined;
+  });
+};
+
+/** Whether a task can move to tomorrow, which it cannot if its routine is due again by then. */
+export const canPostpone = (task: Task, today: Day): boolean => {
+  const next = dayAfter(task);
+  return !next || next > addDays(today, 1);
+};
+
+export const moveTo = (subject: Subject, day: Day): TaskChange =>
+  edit(subject, { dueAt: dueAtOn(day, timeOf(subject.task.dueAt)) });
+
+/** Takes back the user's part of a change. What the app derived stays, unseen where it no longer holds. */
+export const undo = ({ writes }: TaskChange): TaskChange => ({
+  writes: writes.flatMap(({ task, before }) =>
+    before ? [{ task: before, before: task }] : [],
+  ),
+  next: null,
+});
+
+type TaskSaving = {
+  entity: 'tasks';
+  draft: Task;
+  options: { base: Task } | { derived: true };
+};
+
+/** A change as the store takes it. An edit writes only the fields that it changed. */
+export const savingsOf = ({ writes }: TaskChange): TaskSaving[] =>
+  writes.map(({ task, before }) => ({
+    entity: 'tasks',
+    draft: task,
+    options: before ? { base: before } : { derived: true },
+  }));

@@ -1,44 +1,114 @@
-import { addMonths, type Day, dayOf, monthOf } from '../dates/days';
-import type { Task } from '../entities/task';
-import { type Ledger, remember, type Shelf, shelvesOf } from '../ledger/table';
-import { byDue, closedOn, openTasks } from './outcome';
+import {
+  addMonths,
+  type Day,
+  dayOf,
+  type DayRange,
+  isWithin,
+  monthOf,
+} from '../dates/days';
+import { isFinished, type Task } from '../entities/task';
+import { findRecord, remember } from '../ledger/table';
+import { scheduledDay, seriesOf } from './occurrence';
+import { byDue, compare } from './outcome';
+import { type RoutineDay, unsettledOf } from './routines';
+import { type Closed, closedAround, openOf, since, type Tasks } from './stored';
 
-type Tasks = Ledger['tasks'];
+/** A routine lists its first day that is still to do. A second shows only if it has come, or was moved. */
+const listedOf = (days: readonly RoutineDay[], today: Day): Task[] =>
+  days
+    .filter(({ outcome }) => outcome !== 'missed')
+    .filter(
+      ({ day, stored }, index) =>
+        index === 0 || day <= today || (stored && scheduledDay(stored) !== day),
+    )
+    .map(({ task }) => task());
 
-/** Today's and overdue tasks that are still open. */
-export const dueTasks = (tasks: Tasks, today: Day): Task[] =>
-  openTasks(tasks).filter(task => dayOf(task.dueAt) <= today);
+/** What is still to do, soonest first. */
+export const openTasks = (tasks: Tasks, today: Day): Task[] =>
+  [...unsettledOf(tasks, today).values()]
+    .flatMap(days => listedOf(days, today))
+    .concat(openOf(tasks).single)
+    .sort(byDue);
 
-export const upcomingTasks = (tasks: Tasks, today: Day): Task[] =>
-  openTasks(tasks).filter(task => dayOf(task.dueAt) > today);
+export type OpenGroup = 'today' | 'upcoming' | 'anytime';
+
+/** Overdue tasks are among today's. */
+export const groupOf = (task: Task, today: Day): OpenGroup => {
+  if (task.undated) {
+    return 'anytime';
+  }
+  return dayOf(task.dueAt) <= today ? 'today' : 'upcoming';
+};
 
 /** What is due, with what was due lately and done today, so that a checked row stays in its place. */
 export const agendaOf = (tasks: Tasks, today: Day): Task[] => {
-  const from = addMonths(monthOf(today), -1);
-  const doneToday = shelvesOf(tasks)
-    .filter(({ month }) => month >= from)
-    .flatMap(({ shelf }) => closedOn(shelf))
+  const lately = since(`${addMonths(monthOf(today), -1)}-01`);
+  const doneToday = closedAround(tasks, lately).flatMap(closed =>
+    closed.tasks.filter(({ doneAt }) => doneAt?.startsWith(today)),
+  );
+  return [...openTasks(tasks, today), ...doneToday]
+    .filter(task => groupOf(task, today) === 'today')
+    .sort(byDue);
+};
+
+/** How many days a task's routine has missed since the user last attended to it. */
+export const daysBehind = (tasks: Tasks, today: Day, task: Task): number =>
+  (unsettledOf(tasks, today).get(seriesOf(task) ?? '') ?? []).filter(
+    ({ outcome }) => outcome === 'missed',
+  ).length;
+
+/** Every task that was due in a range, with the days that routines have missed, in no set order. */
+export const tasksDueWithin = (
+  tasks: Tasks,
+  today: Day,
+  range: DayRange,
+  seriesId?: string,
+): Task[] => {
+  const missed = Array.from(unsettledOf(tasks, today))
+    .flatMap(([id, days]) => (!seriesId || id === seriesId ? days : []))
+    .filter(({ outcome, day }) => outcome === 'missed' && isWithin(day, range))
+    .map(({ task }) => task());
+  return closedAround(tasks, range)
+    .flatMap(closed => closed.tasks)
+    .concat(missed, openTasks(tasks, today))
     .filter(
-      ({ doneAt, dueAt }) =>
-        doneAt && dayOf(doneAt) === today && dayOf(dueAt) <= today,
+      task =>
+        isWithin(dayOf(task.dueAt), range) &&
+        (!seriesId || seriesOf(task) === seriesId),
     );
-  return [...dueTasks(tasks, today), ...doneToday].sort(byDue);
+};
+
+/** A task as it stands. A routine's day may have no record yet, or one that does not say it was missed. */
+export const findTask = (
+  tasks: Tasks,
+  today: Day,
+  id: string | undefined,
+): Task | undefined => {
+  const hasId = (task: Task): boolean => task.id === id;
+  const listed = id ? openTasks(tasks, today).find(hasId) : undefined;
+  if (listed || !id) {
+    return listed;
+  }
+  const stored = findRecord(tasks, id);
+  const day = [...unsettledOf(tasks, today).values()]
+    .flat()
+    .find(other => (stored ? other.stored === stored : hasId(other.task())));
+  return day ? day.task() : stored;
 };
 
 const closedAt = (task: Task): string => task.doneAt ?? task.dueAt;
 
 const latestFirst = (a: Task, b: Task): number =>
-  Number(closedAt(a) < closedAt(b)) - Number(closedAt(a) > closedAt(b)) ||
-  byDue(b, a);
+  compare(closedAt(b), closedAt(a)) || byDue(b, a);
 
-const latestOn = remember((shelf: Shelf<Task>) =>
-  [...closedOn(shelf)].sort(latestFirst),
+const finishedIn = remember(({ tasks }: Closed) =>
+  tasks.filter(isFinished).sort(latestFirst),
 );
 
 /** The `count` tasks that were done or skipped last. */
 export const closedTasks = (tasks: Tasks, count: number): Task[] =>
-  shelvesOf(tasks).reduceRight<Task[]>((kept, { shelf }) => {
-    const rows = latestOn(shelf);
+  closedAround(tasks).reduceRight<Task[]>((kept, closed) => {
+    const rows = finishedIn(closed);
     const isAllOlder =
       rows.length === 0 ||
       (kept.length === count && latestFirst(kept[count - 1], rows[0]) < 0);
@@ -46,3 +116,7 @@ export const closedTasks = (tasks: Tasks, count: number): Task[] =>
       ? kept
       : [...kept, ...rows].sort(latestFirst).slice(0, count);
   }, []);
+
+/** What is done, skipped or still to do, in no set order. Reads all history. */
+export const listedTasks = (tasks: Tasks, today: Day): Task[] =>
+  closedAround(tasks).flatMap(finishedIn).concat(openTasks(tasks, today));

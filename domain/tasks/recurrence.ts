@@ -8,6 +8,7 @@ import {
   type Month,
   monthOf,
   startOfWeek,
+  weekdayOf,
 } from '../dates/days';
 import type { Recurrence } from '../entities/task';
 
@@ -47,17 +48,36 @@ export const nextDay = (after: Day, rule: Recurrence): Day => {
   }
 };
 
-/** The first due day after `after` that is not before `earliest`. */
-export const nextDayFrom = (
-  after: Day,
-  rule: Recurrence,
-  earliest: Day,
-): Day => {
-  let day = nextDay(after, rule);
-  while (day < earliest) {
-    day = nextDay(day, rule);
+/** The due days after `after`, up to and including `last`. */
+export const daysThrough = (after: Day, rule: Recurrence, last: Day): Day[] => {
+  const days: Day[] = [];
+  for (let day = nextDay(after, rule); day <= last; day = nextDay(day, rule)) {
+    days.push(day);
   }
-  return day;
+  return days;
+};
+
+/** Once a year on a day's date. The month is that of the day from which the rule counts. */
+export const yearlyOn = (day: Day): Recurrence => ({
+  type: 'monthly',
+  interval: 12,
+  weekdays: [],
+  monthDay: Number(day.slice(8)),
+});
+
+export const isYearly = ({ type, interval }: Recurrence): boolean =>
+  type === 'monthly' && interval === 12;
+
+/** A rule that names one weekday or one day of the month, made to name that of `day`. */
+export const ruleMovedTo = (day: Day, rule: Recurrence): Recurrence => {
+  if (rule.type === 'monthly') {
+    return firstDay(day, rule) === day
+      ? rule
+      : { ...rule, monthDay: Number(day.slice(8)) };
+  }
+  return rule.type === 'weekly' && rule.weekdays.length === 1
+    ? { ...rule, weekdays: [weekdayOf(day)] }
+    : rule;
 };
 
 /** The first day, from `day` on, that suits a rule's weekdays or day of the month. */

@@ -1,51 +1,42 @@
-import { type Day, dayOf, localDay, localInstant } from '../dates/days';
-import type { Recurrence, Task } from '../entities/task';
-import type { Ledger } from '../ledger/table';
-import { openTasks, seriesOf } from './outcome';
-import { nextDayFrom, nextDays } from './recurrence';
+import { addDays, dayOf, localDay, localInstant } from '../dates/days';
+import type { Task } from '../entities/task';
+import { unsettledDays } from './routines';
+import { openOf, type Tasks } from './stored';
 
 export type PlannedReminder = { task: Task; at: number };
 
-/** A routine keeps reminding this many times while the app stays closed. */
+/** A routine keeps reminding this many times, for up to a year, while the app stays closed. */
 const REPEATS_AHEAD = 14;
-
-/** The task's own day, then the routine's coming days, which have no record yet. */
-const reminderDays = (
-  due: Day,
-  recurrence: Recurrence | null,
-  today: Day,
-): Day[] => {
-  if (!recurrence) {
-    return [due];
-  }
-  const next = nextDayFrom(due, recurrence, today);
-  return [due, next, ...nextDays(next, recurrence, REPEATS_AHEAD - 1)];
-};
+const DAYS_AHEAD = 366;
 
 /**
  * The reminders that should exist, soonest first: the next `limit`, and those already raised
  * for tasks still open. Times are the device's, so a reminder follows its owner abroad.
  */
 export const planReminders = (
-  tasks: Ledger['tasks'],
+  tasks: Tasks,
   now: number,
   limit: number,
 ): PlannedReminder[] => {
   const today = localDay(now);
-  const open = openTasks(tasks);
-  // Unchecking an old occurrence leaves a routine two open tasks. Only the last looks ahead.
-  const lastOf = new Map(open.map(task => [seriesOf(task), task]));
-  const all = open
-    .flatMap(task => {
-      const time = task.reminderTime;
-      const rule = lastOf.get(seriesOf(task)) === task ? task.recurrence : null;
-      return time
-        ? reminderDays(dayOf(task.dueAt), rule, today).map(day => ({
+  const { single, routines } = openOf(tasks);
+  const all = [...routines.values()]
+    .filter(({ records }) => records.some(task => task.reminderTime))
+    .flatMap(latest =>
+      unsettledDays(latest, today, addDays(today, DAYS_AHEAD))
+        .filter(({ outcome }) => outcome !== 'missed')
+        .slice(0, 1 + REPEATS_AHEAD)
+        .map(({ task }) => task()),
+    )
+    .concat(single)
+    .flatMap(task =>
+      task.reminderTime && !task.undated
+        ? {
             task,
-            at: localInstant(day, time).getTime(),
-          }))
-        : [];
-    })
+            at: localInstant(dayOf(task.dueAt), task.reminderTime).getTime(),
+          }
+        : [],
+    )
     .sort((a, b) => a.at - b.at);
   return all.slice(0, all.filter(({ at }) => at <= now).length + limit);
 };

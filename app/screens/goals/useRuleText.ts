@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Goal } from '@domain/entities/goal';
 import { findRecord, recordsById } from '@domain/ledger/table';
-import { routinesOf } from '@domain/tasks/outcome';
+import { routinesOf } from '@domain/tasks/routines';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, Stack, Text } from '@components';
 import { RankedRow } from '@components/charts';
+import { COUNTED_OUTCOMES } from '@domain/reports/tasks';
 import type { Review } from '@domain/review/review';
 
 import { StoryCard } from './StoryCard';
@@ -73,7 +74,7 @@ export const AchievementCards = ({
                       of: 'tasks',
                       seriesId,
                       range,
-                      outcomes: ['onTime', 'late', 'skipped', 'overdue'],
+                      outcomes: [...COUNTED_OUTCOMES, 'skipped'],
                     },
                   })
                 }

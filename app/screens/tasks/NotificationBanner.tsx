@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components';
-import { openTasks } from '@domain/tasks/outcome';
+import { openTasks } from '@domain/tasks/lists';
 import { useAccount } from '@hooks/useAccount';
 import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
 
 import { usePermission } from './usePermission';
 
@@ -14,7 +15,8 @@ export const NotificationBanner = (): ReactNode => {
   const { t } = useTranslation();
   const { permission, turnOn } = usePermission();
   const { partnerId } = useAccount();
-  const open = openTasks(useLedger().tasks);
+  const { today } = useViewer();
+  const open = openTasks(useLedger().tasks, today);
 
   const isDenied =
     permission === 'denied' && (open.length > 0 || partnerId !== null);

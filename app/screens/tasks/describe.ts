@@ -4,12 +4,20 @@ import { format } from '@config/format';
 import { type Day, dayOf, type Weekday } from '@domain/dates/days';
 import type { Recurrence, Task } from '@domain/entities/task';
 import { outcomeOf } from '@domain/tasks/outcome';
+import { isYearly } from '@domain/tasks/recurrence';
 
 export const weekFrom = (weekStart: Weekday): Weekday[] =>
   Array.from({ length: 7 }, (_, index) => (weekStart + index) % 7);
 
-/** `Every Mon, Thu` */
-export const ruleText = (rule: Recurrence, weekStart: Weekday): string => {
+/** `Every Mon, Thu`. `from` is one of the rule's days. */
+export const ruleText = (
+  rule: Recurrence,
+  from: Day,
+  weekStart: Weekday,
+): string => {
+  if (isYearly(rule)) {
+    return t('tasks.rule.year', { day: format.monthDay(from) });
+  }
   const { interval } = rule;
   const isEach = interval === 1;
   if (rule.type === 'weekly') {
@@ -42,7 +50,10 @@ export const standingOf = (
   }
   const outcome = outcomeOf(task, today);
   const due = dayText(dayOf(task.dueAt));
-  if (outcome === 'skipped' || outcome === 'overdue') {
+  if (outcome === 'undated') {
+    return [];
+  }
+  if (outcome === 'skipped' || outcome === 'overdue' || outcome === 'missed') {
     return [t(`tasks.${outcome}`), due];
   }
   return [task.reminderTime ? `${due} ${format.time(task.reminderTime)}` : due];

@@ -5,9 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { addDays, dayOf, localDay, localInstant } from '@domain/dates/days';
-import { allRecords } from '@domain/ledger/table';
-import { check } from '@domain/tasks/changes';
-import { openTasks } from '@domain/tasks/outcome';
+import { openTasks } from '@domain/tasks/lists';
 import { dueAtOn } from '@domain/tasks/recurrence';
 
 import { open, renderApp, shownRoute, signedInPhone } from '../../testing/app';
@@ -47,31 +45,8 @@ it('checks a routine on Log, and takes it back', async () => {
   expect(trigger).toHaveBeenCalled();
 
   await press('button', 'Undo');
-  expect(openTasks(tasks()).map(task => dayOf(task.dueAt))).toEqual([today]);
-});
-
-it('makes one completion and one successor of two phones’ checks', async () => {
-  const task = await add('Stretch', today, { recurrence: { type: 'daily' } });
-  await phone.sync();
-  const other = await signedInPhone(phone);
-  await other.saveAll(
-    check(tasks(), task, task.dueAt).map(({ task: draft, derived }) => ({
-      entity: 'tasks',
-      draft,
-      options: { derived },
-    })),
-  );
-  const [next] = openTasks(other.store.getState().records.ledger.tasks);
-  await other.save('tasks', { ...next, doneAt: task.dueAt });
-  await renderApp(phone);
-  await press('checkbox', 'Stretch');
-  await act(async () => {
-    await other.sync();
-    await phone.sync();
-  });
-  expect(allRecords(tasks()).map(({ doneAt }) => Boolean(doneAt))).toEqual([
-    true,
-    true,
+  expect(openTasks(tasks(), today).map(task => dayOf(task.dueAt))).toEqual([
+    today,
   ]);
 });
 

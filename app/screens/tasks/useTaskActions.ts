@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@components';
-import { dayOf, localDateTime } from '@domain/dates/days';
-import { isOpen, type Task } from '@domain/entities/task';
+import { addDays, dayOf, localDateTime } from '@domain/dates/days';
+import { isFinished, isOpen, type Task } from '@domain/entities/task';
 import {
   check,
+  endRoutine,
+  moveTo,
+  savingsOf,
+  skip,
   skipToToday,
-  type TaskWrite,
+  type Subject,
+  type TaskChange,
   uncheck,
+  undo,
 } from '@domain/tasks/changes';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
@@ -16,15 +22,21 @@ import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 import { tap } from '@libs/haptics';
 
-type SaveAll = ReturnType<typeof useRecordWriter>['saveAll'];
+/** Resolves to whether it was saved. Any day of a routine is a task: see `routineDays`. */
+type Action = (task: Task) => Promise<boolean>;
 
 type TaskActions = {
-  /** Stores a task together with its successor, or neither. */
-  write: (writes: TaskWrite[], base?: Task) => ReturnType<SaveAll>;
-  toggle: (task: Task) => Promise<void>;
-  skip: (task: Task) => Promise<void>;
+  /** Checks a task as of now, a missed one as of its own day, or takes a check or skip back. */
+  toggle: Action;
+  /** Checks a task as of its own day, or as of now if that has not passed. */
+  tick: Action;
+  skip: Action;
+  skipToToday: Action;
+  postpone: Action;
+  end: Action;
 };
 
+/** What a tap does to a task. Each says what it did, and offers Undo. */
 export const useTaskActions = (): TaskActions => {
   const { t } = useTranslation();
   const { tasks } = useLedger();
@@ -34,42 +46,56 @@ export const useTaskActions = (): TaskActions => {
   const { notify } = useFeedback();
   const format = useFormat();
 
-  const write: TaskActions['write'] = (writes, base) =>
-    saveAll(
-      writes.map(({ task, derived }) => ({
-        entity: 'tasks',
-        draft: task,
-        options: { derived, base },
-      })),
+  const subject = (task: Task): Subject => ({ tasks, today, task });
+
+  const save = async (change: TaskChange): Promise<boolean> =>
+    report(await saveAll(savingsOf(change)));
+
+  const act = async (change: TaskChange, message: string): Promise<boolean> => {
+    tap();
+    const isSaved = await save(change);
+    if (isSaved) {
+      notify(message, {
+        label: t('common.undo'),
+        onPress: () => save(undo(change)),
+      });
+    }
+    return isSaved;
+  };
+
+  const close = (
+    task: Task,
+    change: TaskChange,
+    how: 'done' | 'skipped',
+  ): Promise<boolean> =>
+    act(
+      change,
+      isOpen(task) && change.next
+        ? t(`tasks.${how}Next`, { day: format.day(change.next) })
+        : t(`tasks.${how}`),
     );
 
-  // Undo may come after an edit, so it writes only what unchecking changes.
-  const reopen = async (task: Task): Promise<void> => {
-    report(await write(uncheck(task), task));
-  };
+  const checkAt = (task: Task, doneAt: string): Promise<boolean> =>
+    close(task, check(subject(task), doneAt), 'done');
 
-  const close = async (
-    writes: TaskWrite[],
-    how: 'done' | 'skipped',
-  ): Promise<void> => {
-    const [closed, next] = writes.map(({ task }) => task);
-    tap();
-    if (report(await write(writes))) {
-      notify(
-        next && isOpen(next)
-          ? t(`tasks.${how}Next`, { day: format.day(dayOf(next.dueAt)) })
-          : t(`tasks.${how}`),
-        { label: t('common.undo'), onPress: () => reopen(closed) },
-      );
-    }
-  };
+  const tick: Action = task =>
+    checkAt(
+      task,
+      dayOf(task.dueAt) < today ? task.dueAt : localDateTime(now()),
+    );
 
   return {
-    write,
-    toggle: task =>
-      isOpen(task)
-        ? close(check(tasks, task, localDateTime(now())), 'done')
-        : reopen(task),
-    skip: task => close(skipToToday(tasks, task, today), 'skipped'),
+    tick,
+    toggle: task => {
+      if (isFinished(task)) {
+        return save(uncheck(subject(task)));
+      }
+      return task.missed ? tick(task) : checkAt(task, localDateTime(now()));
+    },
+    skip: task => close(task, skip(subject(task)), 'skipped'),
+    skipToToday: task => close(task, skipToToday(subject(task)), 'skipped'),
+    postpone: task =>
+      act(moveTo(subject(task), addDays(today, 1)), t('tasks.postponed')),
+    end: task => act(endRoutine(subject(task)), t('tasks.ended')),
   };
 };

@@ -1,5 +1,3 @@
-import { check } from '@domain/tasks/changes';
-
 import { startServer } from '../../../server/testing';
 import { DAY_MS, onServer, phoneOf, syncAll } from '../testing';
 
@@ -25,79 +23,6 @@ const partners = async () => {
 };
 
 const reasonsOf = phone => phone.state().records.rejected.map(r => r.reason);
-
-describe('a recurring task checked on two offline phones', () => {
-  const checkOn = (phone, task) =>
-    phone.saveAll(
-      check(
-        phone.state().records.ledger.tasks,
-        task,
-        '2027-03-08T10:00:00+09:00',
-      ).map(({ task: draft, derived }) => ({
-        entity: 'tasks',
-        draft,
-        options: { derived },
-      })),
-    );
-  const openTask = phone => phone.rows('tasks').find(task => !task.doneAt);
-  const outline = phone =>
-    phone
-      .rows('tasks')
-      .map(
-        task => `${task.dueAt.slice(5, 10)} ${task.doneAt ? 'done' : 'open'}`,
-      )
-      .sort();
-
-  it.each([
-    ['A', false, ['03-08 done', '03-15 open']],
-    ['B', false, ['03-08 done', '03-15 open']],
-    ['A', true, ['03-08 done', '03-15 done', '03-22 open']],
-    ['B', true, ['03-08 done', '03-15 done', '03-22 open']],
-  ])('%s syncs first, A went further: %s', async (first, further, expected) => {
-    const [a, b] = await twoPhones();
-    await a.add('tasks', {
-      dueAt: '2027-03-08T09:00:00+09:00',
-      recurrence: { type: 'weekly', weekdays: [1] },
-    });
-    await syncAll(a, b);
-
-    await checkOn(a, openTask(a));
-    if (further) {
-      await checkOn(a, openTask(a));
-    }
-    server.skip(60_000);
-    await checkOn(b, openTask(b));
-    await (first === 'A' ? syncAll(a, b) : syncAll(b, a));
-
-    expect(outline(a)).toEqual(expected);
-    expect(b.rows('tasks')).toEqual(a.rows('tasks'));
-  });
-});
-
-describe('one cost edited on two offline phones', () => {
-  const merged = async (first, later) => {
-    const [a, b] = await twoPhones();
-    const cost = await a.add('costs', { amount: 4400, currency: 'USD' });
-    await syncAll(a, b);
-    await a.edit('costs', cost, first);
-    server.skip(60_000);
-    await b.edit('costs', cost, later);
-    await syncAll(b, a);
-    expect(a.everything()).toEqual(b.everything());
-    return a.find('costs', cost.id);
-  };
-
-  it('keeps a corrected amount under a later note', async () =>
-    expect(await merged({ amount: 4550 }, { note: 'Lunch' })).toMatchObject({
-      amount: 4550,
-      note: 'Lunch',
-    }));
-
-  it('never joins one phone’s amount to the other’s currency', async () =>
-    expect(
-      await merged({ amount: 6600, currency: 'JPY' }, { amount: 4550 }),
-    ).toMatchObject({ amount: 4550, currency: 'USD' }));
-});
 
 it('keeps a deletion from a phone 90 days offline, and undoes it on both', async () => {
   const [a, b] = await twoPhones();

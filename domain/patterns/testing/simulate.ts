@@ -115,9 +115,9 @@ const tasksOf = (chance: Chance, { slip }: Plant): object[] =>
     const usual = slips ? 0.9 : chance.between(60, 95) / 100;
     return DAYS.flatMap((day, age) => {
       const isKept = chance.happens(slips && age <= 91 ? slip.to : usual);
-      const skipped = age > 0 && !isKept && chance.happens(0.5);
+      const missed = age > 0 && !isKept && chance.happens(0.5);
       const doneAt =
-        age > 0 && !skipped
+        age > 0 && !missed
           ? `${DAYS[age - Number(!isKept)]}T20:00:00+09:00`
           : null;
       const series = `every ${every}`;
@@ -127,7 +127,7 @@ const tasksOf = (chance: Chance, { slip }: Plant): object[] =>
             title: series,
             seriesId: series,
             dueAt: `${day}T09:00:00+09:00`,
-            skipped,
+            missed,
             doneAt,
           };
     });

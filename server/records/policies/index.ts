@@ -13,12 +13,14 @@ import { costs } from './costs';
 import { events } from './events';
 import type { Policy } from './policy';
 import { preferences } from './preferences';
+import { tasks } from './tasks';
 import { wishes } from './wishes';
 
 const POLICIES: { [E in Entity]?: Policy<E> } = {
   costs,
   events,
   preferences,
+  tasks,
   wishes,
 };
 

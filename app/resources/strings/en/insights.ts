@@ -280,6 +280,7 @@ export const insights = {
     doneOf: '{{done}} of {{counted}} done',
     onTime: '{{percent}} on time',
     skipped: '{{number}} skipped, which count neither way',
+    onTheirDay: '{{kept}} of {{counted}} done on their day',
     noneDue: 'None due',
     ended: 'Ended',
     lastShown: 'Last {{number}} shown',
@@ -289,7 +290,9 @@ export const insights = {
     late: 'Late',
     skipped: 'Skipped',
     overdue: 'Overdue',
+    missed: 'Missed',
     open: 'To do',
+    undated: 'No day',
   },
   records: {
     empty: 'No records here',

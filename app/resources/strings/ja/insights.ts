@@ -284,6 +284,7 @@ export const insights: typeof english = {
     doneOf: '{{counted}}件中{{done}}件完了',
     onTime: '期限内{{percent}}',
     skipped: 'スキップ{{number}}件は達成率に含みません',
+    onTheirDay: '{{counted}}件中{{kept}}件を期日までに完了',
     noneDue: '対象なし',
     ended: '終了',
     lastShown: '直近{{number}}回を表示',
@@ -293,7 +294,9 @@ export const insights: typeof english = {
     late: '遅れて完了',
     skipped: 'スキップ',
     overdue: '期限切れ',
+    missed: '未実施',
     open: '未完了',
+    undated: '期日なし',
   },
   records: {
     empty: '記録はありません',

@@ -8,6 +8,7 @@ import type { Ref } from '@domain/entities/wish';
 import { type Contents, contentsOf } from '@domain/ledger/contents';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
 
 import { CostRow } from '../../costs/CostRow';
 import { EventRow } from '../../events/EventRow';
@@ -39,12 +40,13 @@ export const ContentsScreen = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useLedger();
+  const { today } = useViewer();
   const format = useFormat();
 
   const [unfolded, setUnfolded] = useState<(keyof Contents)[]>([]);
   const contents = useMemo(
-    () => contentsOf(ledger, { type, id }),
-    [ledger, type, id],
+    () => contentsOf(ledger, { type, id }, today),
+    [ledger, type, id, today],
   );
   const items = useMemo(
     () => itemsOf(contents, unfolded),

@@ -22,7 +22,7 @@ import { previewOf, suggestionFor } from '@domain/goals/suggest';
 import { queriesOver } from '@domain/goals/sum';
 import { targetNow } from '@domain/goals/targets';
 import { findRecord } from '@domain/ledger/table';
-import { routinesOf } from '@domain/tasks/outcome';
+import { routinesOf } from '@domain/tasks/routines';
 import { type Editor, useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';

@@ -18,7 +18,7 @@ import { latestEvents } from '@domain/events/list';
 import { vocabularyOf } from '@domain/events/suggest';
 import { budgetFor } from '@domain/goals/dates';
 import { findRecord } from '@domain/ledger/table';
-import { routinesOf } from '@domain/tasks/outcome';
+import { routinesOf } from '@domain/tasks/routines';
 import { useCategories } from '@hooks/useCategories';
 import type { Editor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';

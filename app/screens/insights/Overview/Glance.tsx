@@ -7,7 +7,7 @@ import { countText } from '@components/reportWords';
 import type { CostSummary } from '@domain/reports/costs';
 import { pastEvents } from '@domain/reports/events';
 import { rangeOf } from '@domain/reports/period';
-import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
+import { countDone } from '@domain/reports/tasks';
 import type { Report } from '@hooks/useReport';
 
 import { Headline } from '../Headline';
@@ -21,9 +21,7 @@ export const Glance = ({ report, summary }: GlanceProps): ReactNode => {
   const { ledger, viewer, period } = report;
   const { change, ahead, ...headline } = spendingHeadline(report, summary);
   const range = rangeOf(period);
-  const { done } = ratesOf(
-    sumTallies(talliesByMonth(ledger, viewer, range).values()),
-  );
+  const done = countDone(ledger, range);
   const facts: [IconName, string][] = [
     [
       'calendar-outline',

@@ -78,12 +78,19 @@ export const RecordsHeadline = ({
       );
     }
     case 'tasks': {
-      const rates = ratesOf(tallyOf(found.records, viewer.today));
-      const rate =
-        !query.done &&
-        rates.completion !== null &&
-        joined(format.percent(rates.completion), doneText(rates));
-      return <Headline caption={caption} figure={count} lines={[rate]} />;
+      const tally = tallyOf(found.records, viewer.today);
+      const rates = ratesOf(tally);
+      const lines =
+        query.done || rates.completion === null
+          ? []
+          : [
+              joined(format.percent(rates.completion), doneText(rates)),
+              t('insights.tasks.onTheirDay', {
+                kept: format.number(tally.onTime),
+                counted: format.number(rates.counted),
+              }),
+            ];
+      return <Headline caption={caption} figure={count} lines={lines} />;
     }
     case 'goal-entries': {
       const goal = recordsById(ledger.goals).get(query.goalId ?? '');

@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { ChartCard, OutcomeStrip, type Sign } from '@components/charts';
 import { doneText, joined } from '@components/reportWords';
 import { format } from '@config/format';
-import { type Day, dayOf, type DayRange } from '@domain/dates/days';
+import type { DayRange } from '@domain/dates/days';
 import { COUNTED_OUTCOMES, type RoutineHistory } from '@domain/reports/tasks';
-import { type Outcome, outcomeOf } from '@domain/tasks/outcome';
+import type { Outcome } from '@domain/tasks/outcome';
 
 type RoutineCardProps = {
   routine: RoutineHistory;
   range: DayRange;
-  today: Day;
 };
 
 export const SIGNS: Record<Outcome, Sign> = {
@@ -21,7 +20,9 @@ export const SIGNS: Record<Outcome, Sign> = {
   late: 'late',
   skipped: 'none',
   overdue: 'bad',
+  missed: 'bad',
   open: 'open',
+  undated: 'open',
 };
 
 /** A month of a daily routine shows whole. A longer history shows its end. */
@@ -29,15 +30,13 @@ const WHOLE = 31;
 const LATEST = 30;
 
 export const RoutineCard = ({
-  routine: { seriesId, latest, occurrences, rates, ended },
+  routine: { seriesId, latest, days, rates, ended },
   range,
-  today,
 }: RoutineCardProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title } = latest;
-  const shown =
-    occurrences.length > WHOLE ? occurrences.slice(-LATEST) : occurrences;
+  const shown = days.length > WHOLE ? days.slice(-LATEST) : days;
 
   const openAll = (): void =>
     navigation.navigate('Records', {
@@ -58,20 +57,16 @@ export const RoutineCard = ({
         rates.onTime !== null &&
           t('insights.tasks.onTime', { percent: format.percent(rates.onTime) }),
         ended && t('insights.tasks.ended'),
-        shown !== occurrences &&
-          t('insights.tasks.lastShown', { number: LATEST }),
+        shown !== days && t('insights.tasks.lastShown', { number: LATEST }),
       )}
       link={{ label: t('insights.chart.records'), onPress: openAll }}>
       <OutcomeStrip
-        marks={shown.map(task => {
-          const outcome = outcomeOf(task, today);
-          return {
-            key: task.id,
-            title: format.fullDate(dayOf(task.dueAt)),
-            text: t(`insights.outcomes.${outcome}`),
-            sign: SIGNS[outcome],
-          };
-        })}
+        marks={shown.map(({ day, outcome, task }) => ({
+          key: task().id,
+          title: format.fullDate(day),
+          text: t(`insights.outcomes.${outcome}`),
+          sign: SIGNS[outcome],
+        }))}
         open={{
           label: t('insights.open'),
           onPress: ({ key }) => navigation.navigate('TaskEditor', { id: key }),

@@ -20,7 +20,7 @@ import { Headline } from '../Headline';
 import { ReportHead } from '../ReportHead';
 import { RoutineCard, SIGNS } from './RoutineCard';
 
-const OUTCOMES = ['onTime', 'late', 'skipped', 'overdue'] as const;
+const OUTCOMES = ['onTime', 'late', 'skipped', 'missed'] as const;
 
 export const TaskReportScreen = (): ReactNode => {
   const { t } = useTranslation();
@@ -80,9 +80,7 @@ export const TaskReportScreen = (): ReactNode => {
       empty={<Text tone="muted">{t('insights.empty.routines')}</Text>}
       items={routines}
       keyOf={routine => routine.seriesId}
-      renderItem={routine => (
-        <RoutineCard routine={routine} range={range} today={viewer.today} />
-      )}
+      renderItem={routine => <RoutineCard routine={routine} range={range} />}
     />
   );
 };

@@ -2,33 +2,62 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { ChipsField, Field, Stack, Text, Touch } from '@components';
+import {
+  ChipsField,
+  Field,
+  Stack,
+  SwitchField,
+  Text,
+  Touch,
+} from '@components';
 import type { Weekday } from '@domain/dates/days';
+import type { Task } from '@domain/entities/task';
+import { aimOf } from '@domain/tasks/habit';
+import { scheduledDay } from '@domain/tasks/occurrence';
 import { nextDays } from '@domain/tasks/recurrence';
-import type { Editor } from '@hooks/useEditor';
 import { useFormat } from '@hooks/useFormat';
 import { useViewer } from '@hooks/useViewer';
 
 import { weekFrom } from '../describe';
 import { CountField } from './CountField';
-import { repeatValues, ruleOf, type TaskValues, withDue } from './form';
+import {
+  repeatValues,
+  ruleOf,
+  type TaskEditor,
+  type TaskValues,
+  withRule,
+} from './form';
 import { styles } from './styles';
 
-type RepeatFieldsProps = { editor: Editor<TaskValues> };
+type RepeatFieldsProps = { editor: TaskEditor; existing: Task | undefined };
 
-const REPEATS = ['none', 'daily', 'weekly', 'monthly', 'everyNDays'] as const;
+const REPEATS = [
+  'none',
+  'daily',
+  'weekly',
+  'monthly',
+  'yearly',
+  'everyNDays',
+] as const;
 
-/** The five ways to repeat, each with its own fields and the days that it leads to. */
-export const RepeatFields = ({ editor }: RepeatFieldsProps): ReactNode => {
+/** The ways to repeat, each with its own fields and the days that it leads to. */
+export const RepeatFields = ({
+  editor,
+  existing,
+}: RepeatFieldsProps): ReactNode => {
   const { t } = useTranslation();
   const { weekStart } = useViewer();
   const format = useFormat();
   const { values, field } = editor;
   const { repeat, weekdays } = values;
   const rule = ruleOf(values);
+  const from =
+    existing && !values.movesLater
+      ? scheduledDay(existing)
+      : (values.due ?? values.start);
 
   const change = (patch: Partial<TaskValues>): void =>
-    editor.set(withDue(values, patch));
+    editor.set(withRule(values, patch));
 
   const toggle = (weekday: Weekday): void =>
     change({
@@ -90,18 +119,22 @@ export const RepeatFields = ({ editor }: RepeatFieldsProps): ReactNode => {
           }
         />
       )}
-      {repeat !== 'none' && repeat !== 'daily' && (
+      {repeat !== 'none' && repeat !== 'daily' && repeat !== 'yearly' && (
         <CountField
           {...field('interval')}
+          onChange={interval => change({ interval })}
           label={t(`tasks.editor.interval.${repeat}`)}
         />
       )}
       {rule && (
         <Text variant="caption" tone="muted">
           {t('tasks.editor.then', {
-            days: nextDays(values.due, rule, 3).map(format.day).join(' · '),
+            days: nextDays(from, rule, 3).map(format.day).join(' · '),
           })}
         </Text>
+      )}
+      {!existing && rule && aimOf(rule) && (
+        <SwitchField {...field('hasGoal')} label={t('tasks.editor.hasGoal')} />
       )}
     </Stack>
   );

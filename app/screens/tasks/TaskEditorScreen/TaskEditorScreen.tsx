@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
   Button,
-  Chip,
   DateField,
   FormScreen,
   Gone,
@@ -15,19 +14,18 @@ import {
   TextField,
   TimeField,
 } from '@components';
-import { addDays, type Day, localInstant } from '@domain/dates/days';
-import { isOpen } from '@domain/entities/task';
-import { findRecord } from '@domain/ledger/table';
+import { dayOf, localInstant } from '@domain/dates/days';
+import { isFinished, isOpen } from '@domain/entities/task';
+import { findTask } from '@domain/tasks/lists';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
 import { LinkField } from '../../links/LinkField';
 import { askPermission, usePermission } from '../usePermission';
+import { DueFields } from './DueFields';
 import { RepeatFields } from './RepeatFields';
 import { useTaskEditor } from './useTaskEditor';
-
-const NEAR_DAYS = ['today', 'tomorrow'] as const;
 
 export const TaskEditorScreen = ({
   route,
@@ -36,7 +34,11 @@ export const TaskEditorScreen = ({
   const { t } = useTranslation();
   const { today } = useViewer();
   const { permission, turnOn } = usePermission();
-  const existing = findRecord(useLedger().tasks, id);
+  const { tasks } = useLedger();
+  const existing = useMemo(
+    () => findTask(tasks, today, id),
+    [tasks, today, id],
+  );
   const [isGone] = useState(Boolean(id) && !existing && !draft);
   const editor = useTaskEditor(existing, draft);
   const { values, field } = editor;
@@ -44,11 +46,10 @@ export const TaskEditorScreen = ({
 
   const isPending = !existing || isOpen(existing);
   const hasPassed =
+    due !== null &&
     reminderTime !== null &&
     values.repeat === 'none' &&
     localInstant(due, reminderTime) < new Date();
-
-  const setDue = (day: Day): void => editor.set({ due: day, start: day });
 
   const setReminder = (time: string): void => {
     editor.set({ reminderTime: time });
@@ -56,7 +57,13 @@ export const TaskEditorScreen = ({
   };
 
   const markDone = (): void => {
-    editor.set({ doneOn: values.doneOn ?? today });
+    const day = existing?.missed ? dayOf(existing.dueAt) : today;
+    editor.set({ doneOn: values.doneOn ?? day });
+    editor.submit();
+  };
+
+  const skip = (): void => {
+    editor.set({ skipped: true });
     editor.submit();
   };
 
@@ -70,7 +77,7 @@ export const TaskEditorScreen = ({
       editor={editor}
       actions={
         existing &&
-        isPending && (
+        !isFinished(existing) && (
           <IconButton
             icon="checkmark-circle-outline"
             label={t('tasks.editor.markDone')}
@@ -85,29 +92,10 @@ export const TaskEditorScreen = ({
         autoFocus={!id}
         returnKeyType="done"
       />
-      <Stack>
-        <DateField
-          {...field('due')}
-          onChange={setDue}
-          label={t('tasks.editor.due')}
-        />
-        {isPending && (
-          <Stack row wrap role="radiogroup" aria-label={t('tasks.editor.due')}>
-            {NEAR_DAYS.map((name, offset) => (
-              <Chip
-                key={name}
-                role="radio"
-                label={t(`common.${name}`)}
-                selected={due === addDays(today, offset)}
-                onPress={() => setDue(addDays(today, offset))}
-              />
-            ))}
-          </Stack>
-        )}
-      </Stack>
-      {isPending && (
+      <DueFields editor={editor} existing={existing} />
+      {isPending && <RepeatFields editor={editor} existing={existing} />}
+      {isPending && due && (
         <>
-          <RepeatFields editor={editor} />
           <TimeField
             {...field('reminderTime')}
             onChange={setReminder}
@@ -129,6 +117,7 @@ export const TaskEditorScreen = ({
         </>
       )}
       <LinkField {...field('link')} />
+      <TextField {...field('note')} label={t('tasks.editor.note')} multiline />
       {existing && (
         <DateField
           {...field('doneOn')}
@@ -139,21 +128,21 @@ export const TaskEditorScreen = ({
           )}
         />
       )}
-      {isPending &&
-        existing?.recurrence &&
-        existing.seriesId &&
-        editor.remove && (
-          <Stack gap={0} align="center">
-            <Button
-              kind="danger"
-              label={t('tasks.editor.end')}
-              onPress={editor.remove}
-            />
-            <Text variant="caption" tone="muted" align="center">
-              {t('tasks.editor.endHint')}
-            </Text>
-          </Stack>
-        )}
+      {existing?.recurrence && !isFinished(existing) && (
+        <Button kind="plain" label={t('tasks.editor.skip')} onPress={skip} />
+      )}
+      {editor.end && (
+        <Stack gap={0} align="center">
+          <Button
+            kind="danger"
+            label={t('tasks.editor.end')}
+            onPress={editor.end}
+          />
+          <Text variant="caption" tone="muted" align="center">
+            {t('tasks.editor.endHint')}
+          </Text>
+        </Stack>
+      )}
     </FormScreen>
   );
 };

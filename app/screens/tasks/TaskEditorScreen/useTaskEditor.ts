@@ -1,68 +1,104 @@
 import { useState } from 'react';
 
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
+import { useTranslation } from 'react-i18next';
+
 import { useFeedback } from '@components';
 import { checkRecord, type Draft } from '@domain/entities';
-import { isOpen, type Task } from '@domain/entities/task';
-import { beforeDeleting, check } from '@domain/tasks/changes';
-import { type Editor, useEditor } from '@hooks/useEditor';
+import { isFinished, isOpen, type Task } from '@domain/entities/task';
+import { newId } from '@domain/ids';
+import { edit, savingsOf } from '@domain/tasks/changes';
+import { goalFor } from '@domain/tasks/habit';
+import { runningRoutines } from '@domain/tasks/routines';
+import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
-import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecordWriter } from '@hooks/useRecordWriter';
+import { type SaveResult, useRecordWriter } from '@hooks/useRecordWriter';
 import { useSavedFor } from '@hooks/useSavedFor';
 import { useViewer } from '@hooks/useViewer';
 
 import { useTaskActions } from '../useTaskActions';
-import { draftOf, SHOWN_AT, type TaskValues, valuesOf } from './form';
+import { draftOf, SHOWN_AT, type TaskEditor, valuesOf } from './form';
 
-/** `useEditor`, with a routine's successor kept in step on saving and deleting. */
+const editedFields = (base: Task, saved: Task): Partial<Task> =>
+  Object.fromEntries(
+    Object.entries(saved).filter(
+      ([name, value]) => !isEqual(value, base[name as keyof Task]),
+    ),
+  );
+
+/** `useEditor`, with the rest of a routine kept in step. `end` is there while the routine runs. */
 export const useTaskEditor = (
   existing: Task | undefined,
   draft: Partial<Draft<'tasks'>> = {},
-): Editor<TaskValues> => {
+): TaskEditor & { end?: () => Promise<void> } => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { tasks } = useLedger();
   const { today } = useViewer();
   const records = useRecordWriter();
-  const { report } = useRecordActions();
-  const { write } = useTaskActions();
+  const actions = useTaskActions();
   const { notify } = useFeedback();
   const savedFor = useSavedFor();
   const [base] = useState(existing);
 
-  const editor = useEditor({
+  const saveNew = async (given: Draft<'tasks'>): Promise<SaveResult<Task>> => {
+    const task = { ...given, id: given.id ?? newId() };
+    const goal = editor.values.hasGoal && goalFor(task);
+    const result = await records.saveAll([
+      { entity: 'tasks', draft: task },
+      ...(goal ? [{ entity: 'goals' as const, draft: goal }] : []),
+    ]);
+    return result.ok ? { ok: true, record: result.records[0] as Task } : result;
+  };
+
+  const save = async (given: Draft<'tasks'>): Promise<SaveResult<Task>> => {
+    if (!base || !existing) {
+      return saveNew(given);
+    }
+    const checked = checkRecord('tasks', given);
+    if (!checked.ok) {
+      return checked;
+    }
+    const change = edit(
+      { tasks, today, task: existing },
+      editedFields(base, checked.record),
+      editor.values.movesLater,
+    );
+    const result = await records.saveAll(savingsOf(change));
+    return result.ok ? checked : result;
+  };
+
+  const editor: TaskEditor = useEditor({
     entity: 'tasks',
     existing,
     initial: valuesOf({ ...existing, ...draft }, today),
-    toDraft: values => ({
-      ...draft,
-      ...draftOf(values, existing, records.now()),
-    }),
+    toDraft: values => draftOf(values, base, records.now()),
     shownAt: SHOWN_AT,
-    onSaved: saved => {
-      const notice = !base && savedFor(saved.dueAt);
-      if (notice) {
+    save,
+    onSaved: ({ undated, dueAt }) => {
+      const notice = undated ? t('tasks.savedUndated') : savedFor(dueAt);
+      if (!base && notice) {
         notify(notice);
       }
     },
-    save: async edited => {
-      if (!edited.doneAt || !existing || !isOpen(existing)) {
-        return records.save('tasks', edited, { base });
-      }
-      // Giving an open task its day done checks it.
-      const checked = checkRecord('tasks', edited);
-      if (!checked.ok) {
-        return checked;
-      }
-      const result = await write(check(tasks, checked.record, edited.doneAt));
-      return result.ok ? checked : result;
-    },
   });
 
-  const remove = async (task: Task): Promise<void> => {
-    const writes = beforeDeleting(tasks, task);
-    if (writes.length === 0 || report(await write(writes))) {
-      await editor.remove?.();
+  if (!existing?.seriesId) {
+    return editor;
+  }
+  const end = async (): Promise<void> => {
+    if (await actions.end(existing)) {
+      navigation.goBack();
     }
   };
-
-  return { ...editor, remove: existing && (() => remove(existing)) };
+  const isRunning = runningRoutines(tasks).some(
+    ({ seriesId }) => seriesId === existing.seriesId,
+  );
+  return {
+    ...editor,
+    end: isRunning || isOpen(existing) ? end : undefined,
+    // A day that is still to do, or was missed, is the schedule's: it is skipped, or its routine ended.
+    remove: isFinished(existing) ? editor.remove : undefined,
+  };
 };

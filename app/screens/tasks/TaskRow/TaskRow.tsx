@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Row, Text, Touch } from '@components';
-import { isOpen, type Task } from '@domain/entities/task';
+import { IconButton, Row, Stack, Text, Touch } from '@components';
+import { isFinished, isOpen, type Task } from '@domain/entities/task';
+import { canPostpone } from '@domain/tasks/changes';
+import { daysBehind, groupOf } from '@domain/tasks/lists';
+import { scheduledDay } from '@domain/tasks/occurrence';
 import { outcomeOf } from '@domain/tasks/outcome';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
@@ -24,46 +27,74 @@ export const TaskRow = ({ task, showLink = true }: TaskRowProps): ReactNode => {
   const ledger = useLedger();
   const { today, weekStart } = useViewer();
   const format = useFormat();
-  const { toggle, skip } = useTaskActions();
+  const actions = useTaskActions();
 
-  const isOverdue = outcomeOf(task, today) === 'overdue';
-  const closedAs = task.doneAt ? 'done' : 'skipped';
+  const { title, recurrence } = task;
+  const outcome = outcomeOf(task, today);
+  const isDue = isOpen(task) && groupOf(task, today) === 'today';
+  const behind = isDue ? daysBehind(ledger.tasks, today, task) : 0;
+  const isBehind = behind > 0 || (outcome === 'overdue' && recurrence !== null);
+  const finishedAs = task.doneAt ? 'done' : 'skipped';
   const details = [
     ...standingOf(task, today, format.day),
-    task.recurrence && ruleText(task.recurrence, weekStart),
+    behind > 0 && t('tasks.behind', { count: behind }),
+    recurrence && ruleText(recurrence, scheduledDay(task), weekStart),
     showLink && linkName(ledger, task),
+    task.note.trim().split('\n')[0],
   ];
 
   return (
     <Row
-      title={task.title}
+      title={title}
       subtitle={details.filter(Boolean).join(' · ')}
-      subtitleTone={isOverdue ? 'danger' : 'muted'}
-      struck={!isOpen(task)}
+      subtitleTone={
+        outcome === 'overdue' || outcome === 'missed' ? 'danger' : 'muted'
+      }
+      struck={isFinished(task)}
       onPress={() => navigation.navigate('TaskEditor', { id: task.id })}
       leading={
         <CheckCircle
           key={task.id}
-          label={task.title}
-          state={isOpen(task) ? 'open' : closedAs}
-          onPress={() => toggle(task)}
+          label={title}
+          state={isFinished(task) ? finishedAs : 'open'}
+          onPress={() => actions.toggle(task)}
         />
       }
       trailing={
-        isOverdue &&
-        task.recurrence && (
-          <Touch
-            aria-label={t('tasks.skipNamed', { title: task.title })}
-            onPress={() => skip(task)}
-            style={styles.skip}>
-            <Text
-              variant="label"
-              tone="accentText"
-              align="center"
-              maxFontSizeMultiplier={1.2}>
-              {t('tasks.skip')}
-            </Text>
-          </Touch>
+        isDue && (
+          <Stack row gap={0}>
+            {isBehind && (
+              <Touch
+                aria-label={t('tasks.skipNamed', { title })}
+                onPress={() => actions.skipToToday(task)}
+                style={styles.skip}>
+                <Text
+                  variant="label"
+                  tone="accentText"
+                  align="center"
+                  maxFontSizeMultiplier={1.2}>
+                  {t('tasks.skip')}
+                </Text>
+              </Touch>
+            )}
+            {canPostpone(task, today) ? (
+              <IconButton
+                icon="arrow-redo-outline"
+                tone="muted"
+                label={t('tasks.postponeNamed', { title })}
+                onPress={() => actions.postpone(task)}
+              />
+            ) : (
+              !isBehind && (
+                <IconButton
+                  icon="play-skip-forward-outline"
+                  tone="muted"
+                  label={t('tasks.skipTodayNamed', { title })}
+                  onPress={() => actions.skip(task)}
+                />
+              )
+            )}
+          </Stack>
         )
       }
     />

@@ -3,12 +3,18 @@ import { useEffect, useMemo, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
 import type { Task } from '@domain/entities/task';
+import { groupBy } from '@domain/group';
 import { findRecord } from '@domain/ledger/table';
-import { closedTasks, dueTasks, upcomingTasks } from '@domain/tasks/lists';
+import {
+  closedTasks,
+  groupOf,
+  type OpenGroup,
+  openTasks,
+} from '@domain/tasks/lists';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-type Group = 'today' | 'upcoming' | 'done';
+type Group = OpenGroup | 'done';
 
 export type TaskItem =
   | { type: 'heading'; key: Group; count: number }
@@ -20,7 +26,7 @@ const PAGE = 50;
 /** A checked row shows its tick before it moves, so the next row never slides under a finger. */
 const REGROUP_MS = 500;
 
-/** The rows of Today, Upcoming and Done. Done grows a page at a time. */
+/** The rows of Today, Upcoming, Anytime and Done. Done grows a page at a time. */
 export const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
   const { tasks } = useLedger();
   const { today } = useViewer();
@@ -34,26 +40,26 @@ export const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
   }, [tasks, delay]);
 
   const groups = useMemo(
-    () => ({
-      today: dueTasks(grouped, today),
-      upcoming: upcomingTasks(grouped, today),
-      done: closedTasks(grouped, doneCount),
-    }),
+    () =>
+      groupBy(openTasks(grouped, today), (task): Group =>
+        groupOf(task, today),
+      ).set('done', closedTasks(grouped, doneCount)),
     [grouped, today, doneCount],
   );
 
   const items = useMemo((): TaskItem[] => {
     const itemsOf = (key: Group): TaskItem[] => {
-      const rows = groups[key].flatMap(({ id }): TaskItem[] => {
-        const task = findRecord(tasks, id);
-        return task ? [{ type: 'task', key: id, task }] : [];
-      });
+      const rows = (groups.get(key) ?? []).map((task): TaskItem => ({
+        type: 'task',
+        key: task.id,
+        task: (grouped !== tasks && findRecord(tasks, task.id)) || task,
+      }));
       return rows.length > 0
         ? [{ type: 'heading', key, count: rows.length }, ...rows]
         : [];
     };
     const due = itemsOf('today');
-    const rest = [...itemsOf('upcoming'), ...itemsOf('done')];
+    const rest = (['upcoming', 'anytime', 'done'] as const).flatMap(itemsOf);
     return due.length === 0 && rest.length > 0
       ? [
           { type: 'heading', key: 'today', count: 0 },
@@ -61,7 +67,10 @@ export const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
           ...rest,
         ]
       : [...due, ...rest];
-  }, [groups, tasks]);
+  }, [groups, grouped, tasks]);
 
-  return { items, showMore: () => setDoneCount(groups.done.length + PAGE) };
+  return {
+    items,
+    showMore: () => setDoneCount((groups.get('done')?.length ?? 0) + PAGE),
+  };
 };

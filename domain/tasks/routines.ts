@@ -1,0 +1,216 @@
+import {
+  addDays,
+  type Day,
+  dayOf,
+  type DayRange,
+  isWithin,
+} from '../dates/days';
+import { isOpen, type Task } from '../entities/task';
+import { remember } from '../ledger/table';
+import { dayAfter, occurrenceOn, scheduledDay } from './occurrence';
+import { compare, type Outcome, outcomeOf } from './outcome';
+import { daysThrough } from './recurrence';
+import { closedAround, type Latest, openOf, type Tasks } from './stored';
+
+export type DayState = 'done' | 'skipped' | 'missed' | 'toCome';
+
+/** One occurrence of a routine, whether or not it has a record yet. */
+export type RoutineDay = {
+  /** The day that it is due. */
+  day: Day;
+  state: DayState;
+  /** The state in more detail. */
+  outcome: Outcome;
+  stored: Task | undefined;
+  /** The occurrence as it stands, to show or to change. Making one takes time, so it waits to be asked. */
+  task: () => Task;
+};
+
+const STATES: Record<Outcome, DayState> = {
+  onTime: 'done',
+  late: 'done',
+  skipped: 'skipped',
+  overdue: 'missed',
+  missed: 'missed',
+  open: 'toCome',
+  undated: 'toCome',
+};
+
+/** How far past today a routine's days are listed. */
+const DAYS_AHEAD = 62;
+
+/** Bounds what a routine that was dated far back by mistake has to catch up on. */
+const MOST_MISSED = 1_000;
+
+const byDay = (a: RoutineDay, b: RoutineDay): number => compare(a.day, b.day);
+
+// A closed task's outcome does not depend on the day.
+const closedDay = remember((task: Task): RoutineDay => {
+  const outcome = outcomeOf(task, '');
+  return {
+    day: dayOf(task.dueAt),
+    state: STATES[outcome],
+    outcome,
+    stored: task,
+    task: () => task,
+  };
+});
+
+/** An occurrence after `previous`. It takes over the record that waits unseen for its day. */
+export const occurrenceAfter = (
+  hidden: readonly Task[],
+  previous: Task,
+  day: Day,
+): Task => {
+  const task = occurrenceOn(previous, day);
+  const waiting = hidden.find(other => scheduledDay(other) === day);
+  return waiting ? { ...task, id: waiting.id } : task;
+};
+
+const daysAfter = remember(() => new Map<Day, Day[]>());
+
+/** The days that a routine's last record leads to, through `until`, and the one after them. */
+const unstoredDays = (last: Task | undefined, until: Day): Day[] => {
+  if (!last?.recurrence) {
+    return [];
+  }
+  const known = daysAfter(last);
+  if (!known.has(until)) {
+    const days = daysThrough(scheduledDay(last), last.recurrence, until);
+    const next = dayAfter({
+      ...last,
+      scheduledOn: days[days.length - 1] ?? scheduledDay(last),
+    });
+    known.set(until, days.concat(next ?? []));
+  }
+  return known.get(until) as Day[];
+};
+
+/**
+ * A routine's days that are not closed in storage, by due day: its open records, the days that
+ * follow them through `until`, and one more. Of those that have come, only the latest is not missed.
+ */
+export const unsettledDays = (
+  { records, last, hidden }: Latest,
+  today: Day,
+  until: Day = today,
+): RoutineDay[] => {
+  const unstored = unstoredDays(last, until);
+  const past = unstored.filter(day => day < today).length;
+  const days = [
+    ...records.map(stored => ({ day: dayOf(stored.dueAt), stored })),
+    ...unstored
+      .slice(Math.max(0, past - MOST_MISSED))
+      .map(day => ({ day, stored: undefined })),
+  ].sort((a, b) => compare(a.day, b.day));
+  const latest = days.filter(({ day }) => day <= today).pop();
+
+  return days
+    .filter(({ stored }) => !stored || isOpen(stored))
+    .map(entry => {
+      const { day, stored } = entry;
+      const missed = day < today && entry !== latest;
+      const pending = day < today ? 'overdue' : 'open';
+      const outcome = missed ? 'missed' : pending;
+      let task = missed ? undefined : stored;
+      return {
+        day,
+        state: STATES[outcome],
+        outcome,
+        stored,
+        task: () =>
+          (task ??= {
+            ...(stored ?? occurrenceAfter(hidden, last as Task, day)),
+            missed,
+          }),
+      };
+    });
+};
+
+const unsettledByToday = remember(
+  () => new Map<Day, ReadonlyMap<string, RoutineDay[]>>(),
+);
+
+/** `unsettledDays` of every routine that has something open. */
+export const unsettledOf = (
+  tasks: Tasks,
+  today: Day,
+): ReadonlyMap<string, readonly RoutineDay[]> => {
+  const known = unsettledByToday(tasks);
+  if (!known.has(today)) {
+    known.set(
+      today,
+      new Map(
+        Array.from(openOf(tasks).routines, ([seriesId, latest]) => [
+          seriesId,
+          unsettledDays(latest, today),
+        ]),
+      ),
+    );
+  }
+  return known.get(today) as ReadonlyMap<string, RoutineDay[]>;
+};
+
+/**
+ * The one truth of a routine: each of its days in a range, oldest first. A day to which another
+ * occurrence was moved is listed once for each. Days to come are listed for two months.
+ */
+export const routineDays = (
+  tasks: Tasks,
+  today: Day,
+  seriesId: string,
+  range: DayRange,
+): RoutineDay[] => {
+  const latest = openOf(tasks).routines.get(seriesId);
+  const [until] = [range.to, addDays(today, DAYS_AHEAD)].sort();
+  return closedAround(tasks, range)
+    .flatMap(({ bySeries }) => bySeries.get(seriesId) ?? [])
+    .map(closedDay)
+    .concat(
+      latest ? unsettledDays(latest, today, until > today ? until : today) : [],
+    )
+    .filter(({ day }) => isWithin(day, range))
+    .sort(byDay);
+};
+
+export type Routine = {
+  seriesId: string;
+  /** The last occurrence, whose title and recurrence stand for the routine. */
+  latest: Task;
+  /** No more days will come. */
+  ended: boolean;
+};
+
+const byTitle = (a: Routine, b: Routine): number =>
+  compare(a.latest.title, b.latest.title) || compare(a.seriesId, b.seriesId);
+
+/** The routines that have not ended, by title. Reads no history. */
+export const runningRoutines = remember((tasks: Tasks): readonly Routine[] =>
+  Array.from(openOf(tasks).routines)
+    .flatMap(([seriesId, { last }]) =>
+      last ? [{ seriesId, latest: last, ended: false }] : [],
+    )
+    .sort(byTitle),
+);
+
+/** Every routine, running ones first, then by title. Reads all history. */
+export const routinesOf = remember((tasks: Tasks): readonly Routine[] => {
+  const lasts = new Map<string, Task>();
+  for (const { bySeries } of closedAround(tasks)) {
+    bySeries.forEach((records, seriesId) =>
+      lasts.set(seriesId, records[records.length - 1]),
+    );
+  }
+  openOf(tasks).routines.forEach(({ records, last }, seriesId) =>
+    last
+      ? lasts.delete(seriesId)
+      : lasts.set(seriesId, lasts.get(seriesId) ?? records[0]),
+  );
+  return runningRoutines(tasks).concat(
+    Array.from(lasts, ([seriesId, latest]) => ({
+      seriesId,
+      latest,
+      ended: true,
+    })).sort(byTitle),
+  );
+});
