@@ -8,6 +8,7 @@ import { StackActions } from '@react-navigation/native';
 
 import { generateLife } from '@domain/demo/generate';
 import { allRecords } from '@domain/ledger/table';
+import { files } from '@libs/files';
 import { storage } from '@libs/storage';
 import { SCREENS } from '@routes/screens';
 import { ApiError } from '@services/api/errors';
@@ -74,6 +75,7 @@ const api = async (_server, { path }) => {
 
 const openPhone = () =>
   createPhone({
+    files,
     api,
     storage,
     clock: Date.now,
