@@ -41,6 +41,26 @@ module.exports = [
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
+  {
+    files: ['{app,domain}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'localeCompare',
+          message: 'Use `alphabetically` from domain/alphabet.',
+        },
+        ...['getDate', 'getDay', 'getHours', 'setDate', 'setHours'].map(
+          property => ({
+            property,
+            message:
+              'Use domain/dates/days: on Hermes, Date keeps the zone in which it started.',
+          }),
+        ),
+      ],
+    },
+  },
   forbid(['app/screens/**'], above('screens')),
   forbid(['app/hooks/**'], above('hooks')),
   forbid(['app/components/**'], above('libs'), ['^react-redux$']),

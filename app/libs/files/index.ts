@@ -15,7 +15,7 @@ export const files: Files = {
   uriOf,
 
   write: async (name, dataUri) => {
-    await RNFS.mkdir(FOLDER);
+    await RNFS.mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
     await RNFS.writeFile(pathOf(name), dataUri.split(',')[1], 'base64');
   },
 
