@@ -31,6 +31,8 @@ const light = {
     muted: '#5C4B38',
     placeholder: '#80705C',
     good: '#1B6134',
+    /** `good` as an area of a chart, where the colour of text would be heavy. */
+    goodFill: '#44964F',
     danger: '#A11D14',
     onDanger: '#FFFFFF',
     scrim: 'rgba(0, 0, 0, 0.4)',
@@ -82,6 +84,7 @@ const dark: Theme = {
     muted: '#D2C0A8',
     placeholder: '#A39279',
     good: '#8FDBA5',
+    goodFill: '#6DBE73',
     danger: '#FFADA3',
     onDanger: '#000000',
     scrim: 'rgba(0, 0, 0, 0.6)',

@@ -22,7 +22,7 @@ type Point = {
   aim: number | null;
 };
 
-const MOST_POINTS = 24;
+const MOST_POINTS = { once: 24, repeating: 45 };
 const LEAST_DAYS = 7;
 
 export const hasEvenPace = (goal: Goal): boolean =>
@@ -47,7 +47,10 @@ export const climbOf = (
 ): { step: Step; points: Point[] } => {
   const counted = daysCounted(periods);
   const shown = daysShown(goal, periods);
-  const step = stepFor(shown, MOST_POINTS);
+  const step = stepFor(
+    shown,
+    MOST_POINTS[goal.period === 'once' ? 'once' : 'repeating'],
+  );
   const period = step === 'quarter' ? 'month' : step;
   const spans = spansOver({ ...goal, period }, shown, weekStart);
   const ends = new Map(

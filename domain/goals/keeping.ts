@@ -13,9 +13,15 @@ export type Keeping = {
   before: Stretch | null;
 };
 
-/** How many results a point looks back on. */
-const LOOK_BACK = { day: 30, week: 12, month: 6, year: 3, once: 1 };
-const MOST_POINTS = 24;
+/** How many results a point looks back on: more in a long life, so that none falls between two points. */
+const LOOK_BACKS = {
+  day: [30, 90, 365],
+  week: [12, 26, 52],
+  month: [6, 12],
+  year: [3],
+  once: [1],
+};
+const MOST_POINTS = 18;
 
 /** Fewer results than this make no share worth drawing. */
 export const LEAST_RESULTS = 3;
@@ -28,13 +34,14 @@ export const keepingOf = (
   const results = periods.filter(
     ({ outcome }) => outcome === 'met' || outcome === 'missed',
   );
-  const length = LOOK_BACK[goal.period];
+  const stride = Math.ceil(results.length / MOST_POINTS);
+  const length =
+    LOOK_BACKS[goal.period].find(each => each >= 1.5 * stride) ?? 2 * stride;
   const upTo = (count: number): Stretch => {
     const some = results.slice(Math.max(0, count - length), count);
     const met = some.filter(({ outcome }) => outcome === 'met').length;
     return { days: daysCounted(some), met, of: some.length };
   };
-  const stride = Math.ceil(results.length / MOST_POINTS);
   const line: Stretch[] = [];
   for (let count = results.length; count >= LEAST_RESULTS; count -= stride) {
     line.unshift(upTo(count));

@@ -17,7 +17,7 @@ export type Milestones = {
   next: number | null;
 };
 
-const MOST_PASSED = 4;
+const MOST_PASSED = 5;
 const LEAST_SPACING = 5;
 
 /** The least round distance at which a value has passed only a few milestones. */

@@ -1,18 +1,21 @@
 import { alphabetically } from '../alphabet';
-import type { Day } from '../dates/days';
+import { addDays, type Day, isWithin } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { allRecords, type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { ALL_TIME } from '../reports/period';
 import { inCurrency } from './counting';
 import { withDatesOfRecords } from './dates';
 import { type GoalPeriod, periodsWithin } from './history';
 import { type Pace, paceOf } from './pace';
-import { lifeOf } from './periods';
-import { type TrackRecord, trackRecordOf } from './streaks';
+import { lifeOf, startOfPeriodsAgo } from './periods';
 
 type GoalState = 'active' | 'upcoming' | 'ended' | 'archived';
 
-const stateOf = (goal: Goal, today: Day): GoalState => {
+const stateOf = (ledger: Ledger, stored: Goal, today: Day): GoalState => {
+  const goal = isWithin(today, lifeOf(stored))
+    ? stored
+    : withDatesOfRecords(ledger, stored);
   if (goal.archived) {
     return 'archived';
   }
@@ -42,28 +45,58 @@ export type GoalReport = {
   latest: GoalPeriod | undefined;
   /** Only while the goal is active. */
   pace: Pace | null;
-  record: TrackRecord;
 };
 
-/** A goal's whole history. It reads every shelf since the goal began, so it is not for Log. */
+const reportOn = (
+  goal: Goal,
+  state: GoalState,
+  periods: GoalPeriod[],
+  viewer: Viewer,
+): GoalReport => {
+  const latest = periods[periods.length - 1];
+  const pace = state === 'active' ? paceOf(goal, latest) : null;
+  return { goal: inCurrency(goal, viewer), state, periods, latest, pace };
+};
+
+/** A goal's whole history. It reads every month since the goal began, so it is not for Log. */
 export const reportOf = (
   ledger: Ledger,
   goal: Goal,
   viewer: Viewer,
+): GoalReport =>
+  reportOn(
+    goal,
+    stateOf(ledger, goal, viewer.today),
+    periodsWithin(ledger, goal, viewer),
+    viewer,
+  );
+
+/** As many periods as the widest page has signs for. */
+const RECENT = 20;
+
+/** For a list of goals: an active one is read back only to its recent periods and the start of its streak. */
+export const recentReportOf = (
+  ledger: Ledger,
+  goal: Goal,
+  viewer: Viewer,
 ): GoalReport => {
-  const state = stateOf(withDatesOfRecords(ledger, goal), viewer.today);
-  const periods = periodsWithin(ledger, goal, viewer);
-  const latest = periods[periods.length - 1];
-  const pace = state === 'active' ? paceOf(goal, latest) : null;
-  const record = trackRecordOf(periods);
-  return {
-    goal: inCurrency(goal, viewer),
-    state,
-    periods,
-    latest,
-    pace,
-    record,
-  };
+  const { today, weekStart } = viewer;
+  const state = stateOf(ledger, goal, today);
+  let periods: GoalPeriod[] = [];
+  let to = today;
+  for (let count = RECENT; state === 'active'; count *= 2) {
+    const from = startOfPeriodsAgo(goal.period, count, today, weekStart);
+    if (goal.period === 'once' || from <= goal.startsOn) {
+      break;
+    }
+    periods = periodsWithin(ledger, goal, viewer, { from, to }).concat(periods);
+    if (periods.some(({ outcome }) => outcome === 'missed')) {
+      return reportOn(goal, state, periods, viewer);
+    }
+    to = addDays(from, -1);
+  }
+  const rest = periodsWithin(ledger, goal, viewer, { ...ALL_TIME, to });
+  return reportOn(goal, state, rest.concat(periods), viewer);
 };
 
 /** How many of the active goals are on track, among those of which that can be told. */

@@ -44,21 +44,29 @@ export const startOfStep = (step: Step, day: Day, weekStart: Weekday): Day => {
   }
 };
 
-/** Periods in groups few enough to draw. Each joins the step in which it begins. */
-export const groupPeriods = (
+const MOST_BARS = 80;
+
+/** What one bar of a chart of some periods stands for. */
+export const stepOfBars = (
   { period }: Goal,
   periods: readonly GoalPeriod[],
-  most: number,
-  weekStart: Weekday,
-): { step: Step; groups: GoalPeriod[][] } => {
+): Step => {
   const own = period === 'once' ? 'year' : period;
-  const step =
-    periods.length <= most ? own : stepFor(daysCounted(periods), most, own);
-  const groups = groupBy(periods, ({ range }) =>
-    step === own ? range.from : startOfStep(step, range.from, weekStart),
-  );
-  return { step, groups: [...groups.values()] };
+  return periods.length <= MOST_BARS
+    ? own
+    : stepFor(daysCounted(periods), MOST_BARS, own);
 };
+
+/** Each period joins the step in which it begins. */
+export const groupPeriods = (
+  periods: readonly GoalPeriod[],
+  step: Step,
+  weekStart: Weekday,
+): GoalPeriod[][] => [
+  ...groupBy(periods, ({ range }) =>
+    startOfStep(step, range.from, weekStart),
+  ).values(),
+];
 
 /** How many of its latest periods a goal's chart can be narrowed to. */
 const RANGES = {

@@ -2,13 +2,14 @@ import type { Outcome } from './outcome';
 
 type Judged = { outcome: Outcome };
 
+/** `isLeast`: money with no rate could make it longer. */
+export type StreakLength = { count: number; isLeast: boolean };
+
 export type TrackRecord = {
   current: number;
   best: number;
   met: number;
   missed: number;
-  /** Periods that wait for a rate. With any, the streaks are the least that they can be. */
-  unsure: number;
   /** Met periods among the decided ones, from 0 to 1; null until one is decided. */
   share: number | null;
 };
@@ -33,7 +34,7 @@ const streaksOf = <P extends Judged>(periods: readonly P[]): P[][] => {
 
 export const trackRecordOf = (periods: readonly Judged[]): TrackRecord => {
   const lengths = streaksOf(periods).map(streak => streak.length);
-  const [met, missed, unsure] = (['met', 'missed', 'noRate'] as const).map(
+  const [met, missed] = (['met', 'missed'] as const).map(
     wanted => periods.filter(({ outcome }) => outcome === wanted).length,
   );
   return {
@@ -41,14 +42,29 @@ export const trackRecordOf = (periods: readonly Judged[]): TrackRecord => {
     best: lengths.reduce((a, b) => Math.max(a, b)),
     met,
     missed,
-    unsure,
     share: met + missed > 0 ? met / (met + missed) : null,
+  };
+};
+
+/** The current and the best streak, as far as they can be claimed. */
+export const streakLengths = (
+  periods: readonly Judged[],
+): Record<'current' | 'best', StreakLength> => {
+  const sure = trackRecordOf(periods);
+  const atBest = trackRecordOf(
+    periods.map(each =>
+      each.outcome === 'noRate' ? { outcome: 'met' } : each,
+    ),
+  );
+  return {
+    current: { count: sure.current, isLeast: atBest.current > sure.current },
+    best: { count: sure.best, isLeast: atBest.best > sure.best },
   };
 };
 
 type Streak<P> = { periods: P[]; isCurrent: boolean };
 
-/** The longest streaks, longest first and the later of two equal ones first. */
+/** The longest streaks, longest first, and the current one. Single periods show only for want of better. */
 export const bestStreaks = <P extends Judged>(
   periods: readonly P[],
   most: number,
@@ -61,4 +77,9 @@ export const bestStreaks = <P extends Judged>(
     .filter(streak => streak.periods.length > 0)
     .reverse()
     .sort((a, b) => b.periods.length - a.periods.length)
-    .filter(({ isCurrent }, rank) => rank < most || isCurrent);
+    .filter(
+      (streak, rank) =>
+        streak.isCurrent ||
+        rank === 0 ||
+        (rank < most && streak.periods.length > 1),
+    );

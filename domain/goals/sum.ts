@@ -1,4 +1,4 @@
-import type { DayRange } from '../dates/days';
+import type { Day, DayRange } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
@@ -74,10 +74,11 @@ export const queriesOver = (
 export const marginOf = (
   goal: Goal,
   periods: readonly GoalPeriod[],
+  today: Day,
 ): (Sum & { count: number }) | null => {
   const finished = periods.filter(
-    ({ range, counted, outcome }) =>
-      range.to === counted.to &&
+    ({ range, outcome }) =>
+      range.to < today &&
       (outcome === 'met' || outcome === 'missed' || outcome === 'noRate'),
   );
   const spent = sumOf(finished);

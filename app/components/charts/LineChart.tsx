@@ -87,7 +87,7 @@ export const LineChart = <M extends ColumnMark>({
   const labelOf = (pin: Pin, grid: Grid): ReactNode => {
     const { x, y } = placeOf(pin, grid);
     const width = widthOfLabels([pin.text]);
-    const fitsLeft = x - width - PIN_GAP > grid.x(-0.5);
+    const fitsLeft = x - width > grid.x(-0.5);
     return (
       <AxisLabel
         key={pin.index}

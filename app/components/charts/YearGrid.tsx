@@ -34,6 +34,8 @@ type YearGridProps = Picking<YearCell> & {
   cells: readonly YearCell[];
   /** Days with something on them. The more, the larger the dot. */
   dots: readonly { day: Day; amount: number }[];
+  /** Of the filled cells. */
+  color: string;
   legend: readonly LegendItem[];
 };
 
@@ -51,6 +53,7 @@ export const YearGrid = ({
   range,
   cells,
   dots,
+  color,
   legend,
   initialKey = cells[cells.length - 1]?.key,
   open,
@@ -127,7 +130,7 @@ export const YearGrid = ({
           opacity: 0.4,
         },
         { path: pathOf(({ look }) => look === 'plain'), color: colors.well },
-        { path: pathOf(({ look }) => look === 'filled'), color: colors.good },
+        { path: pathOf(({ look }) => look === 'filled'), color },
         {
           path: pathOf(({ look }) => look === 'outlined', 0.5),
           color: colors.danger,
@@ -138,8 +141,8 @@ export const YearGrid = ({
         { path: dotsPath(false), color: colors.muted },
         {
           path: pathOf(mark => mark === picked, -1.5),
-          color: colors.accent,
-          stroke: 2,
+          color: colors.text,
+          stroke: 1.5,
         },
       ],
       overlay: [

@@ -7,7 +7,7 @@ import { type Bar, BarChart, type Mark } from '@components/charts';
 import { rangeName } from '@components/reportWords';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
-import { groupPeriods } from '@domain/goals/steps';
+import { groupPeriods, stepOfBars } from '@domain/goals/steps';
 import { trackRecordOf } from '@domain/goals/streaks';
 import { daysCounted, type QueryWithin, sumOf } from '@domain/goals/sum';
 import { groupBy } from '@domain/group';
@@ -23,9 +23,13 @@ type PeriodBarsProps = {
   height?: number;
 };
 
-const MOST_BARS = 80;
-const EXPLAINED = ['met', 'missed', 'open'] as const;
-const LAYERS = ['good', 'danger', 'accent', 'placeholder'] as const;
+/** From the axis outward, each with its name in the legend. */
+const LAYERS = [
+  { tone: LOOKS.met.tone, name: 'goals.outcomes.met' },
+  { tone: LOOKS.missed.tone, name: 'goals.outcomes.missed', isFaded: true },
+  { tone: LOOKS.open.tone, name: 'goals.outcomes.open' },
+  { tone: LOOKS.partial.tone, name: 'goals.undecided' },
+] as const;
 
 /** A bar for each period under the line of the target that it had, or of many a bar for each few. */
 export const PeriodBars = ({
@@ -37,12 +41,8 @@ export const PeriodBars = ({
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;
   const viewer = useViewer();
-  const { step, groups } = groupPeriods(
-    goal,
-    periods,
-    MOST_BARS,
-    viewer.weekStart,
-  );
+  const step = stepOfBars(goal, periods);
+  const groups = groupPeriods(periods, step, viewer.weekStart);
 
   const groupMark = (group: GoalPeriod[]): Mark => {
     const days = daysCounted(group);
@@ -62,20 +62,20 @@ export const PeriodBars = ({
         ? periodMark(goal, viewer, group[0])
         : groupMark(group)),
       ...ticksOf(step, group[0].range.from, groups.length),
-      parts: LAYERS.map(tone => ({
-        value: sumOf(layers.get(tone) ?? []).value,
-        color: colors[tone],
-        isFaded: tone === LOOKS.missed.tone,
+      parts: LAYERS.map(layer => ({
+        ...layer,
+        value: sumOf(layers.get(layer.tone) ?? []).value,
+        color: colors[layer.tone],
       })),
       target: group.reduce((sum, { target }) => sum + target, 0),
     };
   });
-  const legend = EXPLAINED.filter(outcome =>
-    periods.some(period => period.outcome === outcome),
-  ).map(outcome => ({
-    label: t(`goals.outcomes.${outcome}`),
-    color: colors[LOOKS[outcome].tone],
-    look: outcome === 'missed' ? ('faded' as const) : undefined,
+  const legend = LAYERS.filter((_, index) =>
+    bars.some(({ parts }) => parts[index].value !== 0),
+  ).map(layer => ({
+    label: t(layer.name),
+    color: colors[layer.tone],
+    look: 'isFaded' in layer ? ('faded' as const) : undefined,
   }));
 
   return (

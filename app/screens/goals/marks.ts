@@ -23,7 +23,7 @@ const UNDECIDED: Look = {
 
 /** How an outcome is drawn, the same everywhere. */
 export const LOOKS: Record<Outcome, Look> = {
-  met: { sign: 'good', icon: 'checkmark-circle', tone: 'good' },
+  met: { sign: 'good', icon: 'checkmark-circle', tone: 'goodFill' },
   missed: { sign: 'bad', icon: 'close-circle-outline', tone: 'danger' },
   open: { sign: 'open', icon: 'ellipse-outline', tone: 'accent' },
   noData: UNDECIDED,
@@ -39,7 +39,10 @@ export const periodMark = (
   period: GoalPeriod,
 ): Mark => ({
   key: period.range.from,
-  title: `${periodName(goal, period)} · ${t(`goals.outcomes.${period.outcome}`)}`,
+  title:
+    period.outcome === 'open'
+      ? t(`goals.current.${goal.period}`)
+      : `${periodName(goal, period)} · ${t(`goals.outcomes.${period.outcome}`)}`,
   text: progressText(goal, period),
   query: periodQuery(goal, viewer, period),
 });

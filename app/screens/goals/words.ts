@@ -5,8 +5,8 @@ import { format } from '@config/format';
 import { type DayRange, monthRange, monthOf } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
-import type { GoalReport } from '@domain/goals/overview';
 import { NO_END } from '@domain/goals/periods';
+import type { StreakLength } from '@domain/goals/streaks';
 import type { Sum } from '@domain/goals/sum';
 
 export const KIND_ICONS: Record<Goal['kind'], IconName> = {
@@ -142,10 +142,10 @@ export const metInText = (goal: Goal, met: number, of: number): string =>
 
 /** `3 weeks`, or `3 weeks or more` while money with no rate could lengthen it. */
 export const streakText = (
-  { goal, record }: Pick<GoalReport, 'goal' | 'record'>,
-  count: number,
+  goal: Goal,
+  { count, isLeast }: StreakLength,
 ): string =>
-  record.unsure > 0
+  isLeast
     ? t('goals.orMore', { span: spanText(goal, count) })
     : spanText(goal, count);
 

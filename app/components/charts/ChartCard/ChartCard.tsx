@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Card, Icon, Stack, Text, Touch } from '../..';
-
+import { Card } from '../../Card/Card';
+import { Icon } from '../../Icon';
+import { Stack } from '../../Stack/Stack';
+import { Text } from '../../Text/Text';
+import { Touch } from '../../Touch/Touch';
 import { styles } from './styles';
 
 type ChartCardProps = {

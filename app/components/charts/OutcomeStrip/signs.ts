@@ -23,7 +23,7 @@ export const signShapes = (
   switch (sign) {
     case 'good':
       return [
-        { path: disc, color: colors.good },
+        { path: disc, color: colors.goodFill },
         glyph('m-4.5 0.5l3 3l6 -7', colors.surface),
       ];
     case 'late':

@@ -5,12 +5,14 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { ChartCard, LineChart } from '@components/charts';
 import { format } from '@config/format';
+import { lengthOf } from '@domain/dates/days';
 import { keepingOf, LEAST_RESULTS, type Stretch } from '@domain/goals/keeping';
-import { stepFor } from '@domain/goals/steps';
 
 import { ticksOf } from '../marks';
-import { metInText, spanText } from '../words';
+import { spanText } from '../words';
 import type { HistoryProps } from './history';
+
+const MOST_DATED_DAYS = 270;
 
 const shareOf = ({ met, of }: Stretch): number => met / of;
 
@@ -28,10 +30,9 @@ export const KeepingCard = ({
     const span = spanText(goal, LEAST_RESULTS);
     return <ChartCard title={title} hint={t('goals.keeping.soon', { span })} />;
   }
-  const step = stepFor(
-    { from: line[0].days.to, to: now.days.to },
-    line.length * 2,
-  );
+  const drawn = lengthOf({ from: line[0].days.to, to: now.days.to });
+  const isDated = goal.period !== 'month' && drawn <= MOST_DATED_DAYS;
+  const step = goal.period === 'year' ? 'year' : isDated ? 'day' : 'month';
   const trendOf = ({ met }: Stretch) => {
     if (met === now.met) {
       return 'level';
@@ -54,14 +55,14 @@ export const KeepingCard = ({
         marks={line.map(({ days, met, of }) => ({
           key: days.to,
           title: format.range(days),
-          text: metInText(goal, met, of),
+          text: t('goals.shareMet', { met, total: of }),
           query: queryWithin(days),
           ...ticksOf(step, days.to, line.length),
         }))}
         lines={[
           {
             label: title,
-            color: colors.good,
+            color: colors.goodFill,
             look: 'line',
             isSmooth: true,
             values: line.map(shareOf),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Segmented, Stack } from '@components';
 import { ChartCard } from '@components/charts';
-import { rangesOf } from '@domain/goals/steps';
+import { rangesOf, stepOfBars } from '@domain/goals/steps';
 
 import { PeriodBars } from '../PeriodBars';
 import { spanText } from '../words';
@@ -25,9 +25,10 @@ export const PeriodsCard = ({
   const { t } = useTranslation();
   const ranges = rangesOf(goal, periods.length);
   const shown = ranges.find(each => each === range) ?? ranges[0];
+  const latest = periods.slice(-shown);
 
   return (
-    <ChartCard title={t(`goals.byPeriod.${goal.period}`)}>
+    <ChartCard title={t(`goals.byPeriod.${stepOfBars(goal, latest)}`)}>
       {ranges.length > 1 && (
         <Stack row>
           <Segmented
@@ -45,11 +46,7 @@ export const PeriodsCard = ({
           />
         </Stack>
       )}
-      <PeriodBars
-        goal={goal}
-        periods={periods.slice(-shown)}
-        queryWithin={queryWithin}
-      />
+      <PeriodBars goal={goal} periods={latest} queryWithin={queryWithin} />
     </ChartCard>
   );
 };

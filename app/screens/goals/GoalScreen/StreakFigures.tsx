@@ -5,23 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { Card, Icon, type IconName, Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { GoalReport } from '@domain/goals/overview';
+import { streakLengths, trackRecordOf } from '@domain/goals/streaks';
 
 import { streakText } from '../words';
 
 type StreakFiguresProps = { report: GoalReport };
 
-export const StreakFigures = ({ report }: StreakFiguresProps): ReactNode => {
+export const StreakFigures = ({
+  report: { goal, periods },
+}: StreakFiguresProps): ReactNode => {
   const { t } = useTranslation();
-  const { current, best, met, missed, share } = report.record;
+  const { met, missed, share } = trackRecordOf(periods);
+  const { current, best } = streakLengths(periods);
   const figures: [IconName, string, string][] = [
-    ['flame-outline', streakText(report, current), t('goals.streak')],
-    ['trophy-outline', streakText(report, best), t('goals.best')],
+    ['flame-outline', streakText(goal, current), t('goals.streak')],
+    ['trophy-outline', streakText(goal, best), t('goals.best')],
     [
       'checkmark-done-outline',
       share === null ? '–' : format.percent(share),
       share === null
         ? t('goals.noResult')
-        : t('goals.shareMet', { met, total: met + missed }),
+        : t('goals.shareMet', {
+            met: format.number(met),
+            total: format.number(met + missed),
+          }),
     ],
   ];
 

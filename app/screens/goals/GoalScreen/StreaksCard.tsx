@@ -39,13 +39,17 @@ export const StreaksCard = ({
       color: isRunning ? colors.accent : colors.gold,
     };
   });
+  const [from] = spans.map(({ days }) => days.from).sort();
 
   return (
     <ChartCard
       title={t('goals.streaks.title')}
       hint={spans.length > 0 ? undefined : t('goals.streaks.soon')}>
       {spans.length > 0 && (
-        <SpanChart range={daysCounted(periods)} spans={spans} />
+        <SpanChart
+          range={{ from, to: daysCounted(periods).to }}
+          spans={spans}
+        />
       )}
     </ChartCard>
   );

@@ -29,7 +29,7 @@ export const TotalCard = ({
   const viewer = useViewer();
   const { from, to } = daysCounted(periods);
   const sum = sumOf(periods);
-  const margin = marginOf(goal, periods);
+  const margin = marginOf(goal, periods, viewer.today);
   const milestones = milestonesOf(goal, periods);
   const { step, points } = climbOf(goal, periods, viewer);
   const isOnce = goal.period === 'once';
@@ -39,9 +39,18 @@ export const TotalCard = ({
     milestones?.measure === 'periodsMet'
       ? t('goals.total.periodsMet', { span: spanText(goal, value) })
       : goalAmount(goal, value);
+  const pinText = (value: number): string => {
+    if (isLimit) {
+      return t('goals.total.met', { number: value });
+    }
+    return goal.currency
+      ? format.compactMoney(value, goal.currency)
+      : nameOf(value);
+  };
   const pins = (milestones?.passed ?? []).map(({ value, day }) => ({
     index: points.findIndex(point => point.day >= day),
-    text: nameOf(value),
+    text: pinText(value),
+    name: nameOf(value),
     day,
   }));
   const marks = points.map(({ day, total }, index) => {
@@ -62,7 +71,7 @@ export const TotalCard = ({
           .filter(pin => pin.index === index)
           .map(pin =>
             t('goals.total.passed', {
-              name: pin.text,
+              name: pin.name,
               date: format.date(pin.day),
             }),
           ),
@@ -124,7 +133,7 @@ export const TotalCard = ({
           <Icon name="flag" size={18} tone="accentText" />
           <Text variant="label">
             {t('goals.total.passed', {
-              name: last.text,
+              name: last.name,
               date: format.date(last.day),
             })}
           </Text>

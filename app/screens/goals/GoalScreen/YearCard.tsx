@@ -66,7 +66,7 @@ export const YearCard = ({
     ? added.map(({ day, amount, period }) => ({
         key: day,
         days: { from: day, to: day },
-        look: 'plain',
+        look: 'filled',
         title: format.fullDate(day),
         text: countedText(goal, { ...period, value: amount, leftOut: [] }),
         query: queryWithin({ from: day, to: day }),
@@ -76,16 +76,22 @@ export const YearCard = ({
         days: period.range,
         look: CELL_LOOKS[period.outcome] ?? 'plain',
       }));
-  const outcomes: LegendItem[] = [
-    { label: t('goals.outcomes.met'), color: colors.good },
+  const monthText = (day: string): string =>
+    t('insights.range.shown.month', {
+      year: day.slice(0, 4),
+      month: format.monthShort(day),
+    });
+  const legend: LegendItem[] = [
+    { label: t('goals.outcomes.met'), color: colors.goodFill },
     { label: t('goals.outcomes.missed'), color: colors.danger, look: 'ring' },
+    { label: t('goals.logged'), color: colors.muted, look: 'dot' },
   ];
 
   return (
     <ChartCard title={t('goals.calendar')}>
       {(yearsBack > 0 || first > began) && (
         <Stepper
-          title={`${format.month(range.from)} – ${format.month(last)}`}
+          title={`${monthText(range.from)} – ${monthText(last)}`}
           back={{
             label: t('insights.range.back.year'),
             disabled: first <= began,
@@ -100,13 +106,11 @@ export const YearCard = ({
       <YearGrid
         range={range}
         cells={cells}
+        color={isByDay ? colors.accent : colors.goodFill}
         dots={added.filter(
           ({ period }) => goal.period !== 'day' || period.outcome !== 'met',
         )}
-        legend={[
-          ...(isByDay ? [] : outcomes),
-          { label: t('goals.logged'), color: colors.muted, look: 'dot' },
-        ]}
+        legend={isByDay ? [] : legend}
       />
     </ChartCard>
   );

@@ -9,6 +9,7 @@ import { Badge, Card, Icon, Stack, Text, Touch } from '@components';
 import { OutcomeStrip } from '@components/charts';
 import { format } from '@config/format';
 import type { GoalReport } from '@domain/goals/overview';
+import { streakLengths, trackRecordOf } from '@domain/goals/streaks';
 import { useViewer } from '@hooks/useViewer';
 
 import { LOOKS, periodMark } from '../marks';
@@ -17,8 +18,8 @@ import {
   KIND_ICONS,
   metInText,
   resultText,
-  spanText,
   standingNowText,
+  streakText,
 } from '../words';
 import { styles } from './styles';
 
@@ -28,7 +29,7 @@ const CARD_PADDING = 18;
 const SIGN_WIDTH = 30;
 
 export const GoalCard = ({
-  report: { goal, periods, latest, pace, record },
+  report: { goal, periods, latest, pace },
 }: GoalCardProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,6 +39,8 @@ export const GoalCard = ({
   const fitting = Math.floor(
     (page - 2 * (theme.gutter + CARD_PADDING)) / SIGN_WIDTH,
   );
+  const record = trackRecordOf(periods);
+  const streak = streakLengths(periods).current;
   const isOnce = goal.period === 'once';
 
   const status = (): string => {
@@ -67,16 +70,19 @@ export const GoalCard = ({
               {status()}
             </Text>
           </Stack>
-          {pace && !isOnce && record.current > 0 && (
+          {pace && !isOnce && streak.count > 0 && (
             <Stack
               row
               gap={2}
               role="img"
               aria-label={t('goals.streakOf', {
-                span: spanText(goal, record.current),
+                span: streakText(goal, streak),
               })}>
               <Icon name="flame" size={18} tone="accent" />
-              <Text variant="strong">{format.number(record.current)}</Text>
+              <Text variant="strong">
+                {format.number(streak.count)}
+                {streak.isLeast && '+'}
+              </Text>
             </Stack>
           )}
           <Icon name="chevron-forward" size={18} tone="muted" />

@@ -7,9 +7,8 @@ import {
   Button,
   Card,
   EmptyState,
-  Screen,
-  Section,
-  Stack,
+  ListHeading,
+  ListScreen,
   Text,
 } from '@components';
 import { SignLegend } from '@components/charts';
@@ -17,8 +16,9 @@ import {
   type GoalReport,
   goalsOf,
   onTrackOf,
-  reportOf,
+  recentReportOf,
 } from '@domain/goals/overview';
+import { streakLengths } from '@domain/goals/streaks';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
@@ -31,8 +31,20 @@ type GoalsPartProps = { header: ReactElement };
 
 const EXPLAINED = ['met', 'missed', 'open'] as const;
 
-const cardsOf = (reports: GoalReport[]): ReactNode =>
-  reports.map(report => <GoalCard key={report.goal.id} report={report} />);
+type Item = { key: string } & (
+  | { type: 'goal'; report: GoalReport }
+  | { type: 'heading'; title: string }
+  | { type: 'legend' }
+);
+
+const cardsOf = (reports: GoalReport[], title?: string): Item[] => [
+  ...(title && reports.length > 0
+    ? [{ type: 'heading', key: title, title } as const]
+    : []),
+  ...reports.map(
+    report => ({ type: 'goal', key: report.goal.id, report }) as const,
+  ),
+];
 
 export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
   const { t } = useTranslation();
@@ -41,7 +53,8 @@ export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
   const viewer = useViewer();
   const [showsArchived, setShowsArchived] = useState(false);
   const reports = useMemo(
-    () => goalsOf(ledger.goals).map(goal => reportOf(ledger, goal, viewer)),
+    () =>
+      goalsOf(ledger.goals).map(goal => recentReportOf(ledger, goal, viewer)),
     [ledger, viewer],
   );
   const [active, upcoming, ended, archived] = (
@@ -49,72 +62,96 @@ export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
   ).map(state => reports.filter(report => report.state === state));
   const onTrack = onTrackOf(active);
   const repeating = active.filter(({ goal }) => goal.period !== 'once');
-  const [leader] = [...repeating].sort(
-    (a, b) => b.record.current - a.record.current,
-  );
+  const [leader] = repeating
+    .map(({ goal, periods }) => ({
+      goal,
+      streak: streakLengths(periods).current,
+    }))
+    .sort((a, b) => b.streak.count - a.streak.count);
+
+  const items: Item[] = [
+    ...cardsOf([...active, ...upcoming]),
+    ...(repeating.length > 0
+      ? [{ type: 'legend', key: 'legend' } as const]
+      : []),
+    ...cardsOf(ended, t('goals.states.ended')),
+    ...cardsOf(showsArchived ? archived : [], t('goals.states.archived')),
+  ];
+
+  const renderItem = (item: Item): ReactElement => {
+    switch (item.type) {
+      case 'goal':
+        // Keyed, so that a recycled card does not keep another goal's picked period.
+        return <GoalCard key={item.key} report={item.report} />;
+      case 'heading':
+        return <ListHeading title={item.title} />;
+      case 'legend':
+        return (
+          <SignLegend
+            items={[
+              ...EXPLAINED.map(outcome => ({
+                sign: LOOKS[outcome].sign,
+                label: t(`goals.outcomes.${outcome}`),
+              })),
+              { sign: LOOKS.noData.sign, label: t('goals.notCounted') },
+            ]}
+          />
+        );
+    }
+  };
 
   return (
-    <Screen
+    <ListScreen
       add={{
         label: t('goals.add'),
         onPress: () => navigation.navigate('GoalEditor'),
-      }}>
-      {header}
-      {onTrack.total > 0 && (
-        <Card tone="feature">
-          <Text variant="title">{t('goals.onTrack', onTrack)}</Text>
-          {leader && (
-            <Text>
-              {leader.record.current > 1
-                ? t('goals.longestStreak', {
-                    title: leader.goal.title,
-                    span: streakText(leader, leader.record.current),
-                  })
-                : t('goals.noStreak')}
-            </Text>
+      }}
+      items={items}
+      keyOf={item => item.key}
+      typeOf={item => item.type}
+      renderItem={renderItem}
+      header={
+        <>
+          {header}
+          {onTrack.total > 0 && (
+            <Card tone="feature">
+              <Text variant="title">{t('goals.onTrack', onTrack)}</Text>
+              {leader && (
+                <Text>
+                  {leader.streak.count > 1
+                    ? t('goals.longestStreak', {
+                        title: leader.goal.title,
+                        span: streakText(leader.goal, leader.streak),
+                      })
+                    : t('goals.noStreak')}
+                </Text>
+              )}
+            </Card>
           )}
-        </Card>
-      )}
-      {active.length + upcoming.length > 0 ? (
-        <Stack gap={10}>{cardsOf([...active, ...upcoming])}</Stack>
-      ) : (
-        <EmptyState
-          icon="flag-outline"
-          title={t(
-            reports.length > 0 ? 'goals.noneActive' : 'goals.emptyTitle',
+          {active.length + upcoming.length === 0 && (
+            <EmptyState
+              icon="flag-outline"
+              title={t(
+                reports.length > 0 ? 'goals.noneActive' : 'goals.emptyTitle',
+              )}
+              hint={t('goals.emptyHint')}>
+              <Starters
+                onPick={draft => navigation.navigate('GoalEditor', { draft })}
+              />
+            </EmptyState>
           )}
-          hint={t('goals.emptyHint')}>
-          <Starters
-            onPick={draft => navigation.navigate('GoalEditor', { draft })}
-          />
-        </EmptyState>
-      )}
-      {repeating.length > 0 && (
-        <SignLegend
-          items={[
-            ...EXPLAINED.map(outcome => ({
-              sign: LOOKS[outcome].sign,
-              label: t(`goals.outcomes.${outcome}`),
-            })),
-            { sign: LOOKS.noData.sign, label: t('goals.notCounted') },
-          ]}
-        />
-      )}
-      {ended.length > 0 && (
-        <Section title={t('goals.states.ended')}>{cardsOf(ended)}</Section>
-      )}
-      {archived.length > 0 &&
-        (showsArchived ? (
-          <Section title={t('goals.states.archived')}>
-            {cardsOf(archived)}
-          </Section>
-        ) : (
+        </>
+      }
+      after={
+        archived.length > 0 &&
+        !showsArchived && (
           <Button
             icon="archive-outline"
             label={t('goals.showArchived', { count: archived.length })}
             onPress={() => setShowsArchived(true)}
           />
-        ))}
-    </Screen>
+        )
+      }
+    />
   );
 };
