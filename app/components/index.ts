@@ -38,6 +38,7 @@ export { Sheet } from './Sheet/Sheet';
 export { Stack } from './Stack/Stack';
 export { Strip } from './Strip/Strip';
 export { Text, type Tone } from './Text/Text';
+export { shieldLastTap } from './Touch/DoubleTapShield';
 export { Touch } from './Touch/Touch';
 export { Gone } from './Gone';
 export { SwipeToDelete } from './SwipeToDelete/SwipeToDelete';

@@ -18,6 +18,7 @@ import { tap } from '@libs/haptics';
 import { type Errors, errorsOf, type Form, useForm } from './useForm';
 import { useKeyboardOnArrival } from './useKeyboardOnArrival';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useKeptValues, useRestoredValues } from './useOpenForms';
 import { refusalText, useRecordActions } from './useRecordActions';
 import { type SaveResult, useRecordWriter } from './useRecordWriter';
 
@@ -72,7 +73,7 @@ const blankOf = (entity: Entity): object =>
     }),
   );
 
-/** A form that saves a record, starting from the route's `draft`, and asks before edits are left. */
+/** A form that saves a record, starting from the route's `draft`, and loses no edit without asking. */
 export const useEditor = <E extends Entity, Own extends object = object>(
   options: EditorOptions<E, Own>,
 ): Editor<EditorValues<E, Own>> => {
@@ -86,10 +87,26 @@ export const useEditor = <E extends Entity, Own extends object = object>(
   const [start] = useState(
     () => ({ ...blankOf(entity), ...base, ...given, ...initial }) as Values,
   );
-  const form = useForm(start);
+  const form = useForm({ ...start, ...useRestoredValues() });
   const [finish, setFinish] = useState<() => void>();
 
-  useLeaveGuard((isUnsaved || form.isEdited) && !finish);
+  const enteredIn = (
+    values: Values,
+    withInitial: boolean,
+  ): [string, unknown][] =>
+    Object.entries(values).filter(
+      ([name, value]) =>
+        (withInitial && name in initial) ||
+        !isEqual(value, start[name as keyof Values]),
+    );
+
+  const hasEdits =
+    !finish && (isUnsaved || enteredIn(form.values, false).length > 0);
+  useLeaveGuard(hasEdits);
+  // A new record keeps its first values too, since they come from the day and hour.
+  useKeptValues(
+    hasEdits ? Object.fromEntries(enteredIn(form.values, !base)) : null,
+  );
   useKeyboardOnArrival();
 
   // Leaves a render after the guard is lifted, so that native screens know of it too.
@@ -103,10 +120,8 @@ export const useEditor = <E extends Entity, Own extends object = object>(
       return converted.errors as Errors<Values>;
     }
     // A field that was left alone keeps what sync has brought since the form opened.
-    const plain = Object.entries(values).filter(
-      ([name, value]) =>
-        name in ENTITIES[entity].schema.shape &&
-        (name in initial || !isEqual(value, start[name as keyof Values])),
+    const plain = enteredIn(values, true).filter(
+      ([name]) => name in ENTITIES[entity].schema.shape,
     );
     const draft = {
       ...(existing ?? base),

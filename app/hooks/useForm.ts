@@ -25,7 +25,6 @@ export type Form<Values> = {
     error?: string;
   };
   set: (patch: Partial<Values>) => void;
-  isEdited: boolean;
   /** Runs one action at a time, and shows the errors that it returns or throws. */
   attempt: (
     action: (values: Values) => Promise<Errors<Values> | void>,
@@ -57,13 +56,13 @@ export const useForm = <Values extends object>(
   initial: Values,
 ): Form<Values> => {
   const form = useHookForm<FieldValues>({ defaultValues: initial });
-  const { errors, isDirty, isSubmitting, submitCount } = form.formState;
+  const { errors, isSubmitting, submitCount } = form.formState;
   const values = useWatch({ control: form.control }) as Values;
   const [shown] = useState(() => new Set<PropertyKey>());
   const isRunning = useRef(false);
 
   const set: Form<Values>['set'] = patch => {
-    form.setValues(patch, { shouldDirty: true });
+    form.setValues(patch);
     form.clearErrors([...Object.keys(patch), 'root']);
   };
 
@@ -78,7 +77,6 @@ export const useForm = <Values extends object>(
         error: errors[name as string]?.message as string | undefined,
       };
     },
-    isEdited: isDirty,
     attempt: async action => {
       if (isRunning.current) {
         return;

@@ -1,12 +1,9 @@
-import { useEffect } from 'react';
-
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@components';
-import { guardUnload } from '@libs/unload';
 
-/** Asks before a screen with unsaved edits is left, by any way back or by a reload. */
+/** Asks before a screen with unsaved edits is left, by any way back. */
 export const useLeaveGuard = (isEdited: boolean): void => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,5 +21,4 @@ export const useLeaveGuard = (isEdited: boolean): void => {
       navigation.dispatch(data.action);
     }
   });
-  useEffect(() => (isEdited ? guardUnload() : undefined), [isEdited]);
 };

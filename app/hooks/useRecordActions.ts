@@ -18,6 +18,9 @@ export const refusalText = ({
         limit: problem?.limit,
       });
 
+const deletedText = (count: number): string =>
+  i18next.t('common.deletedSeveral', { number: count });
+
 type RecordActions = {
   /** Whether a write went through; if not, a snackbar says why. */
   report: (result: { ok: true } | Unsaved) => boolean;
@@ -52,6 +55,7 @@ export const useRecordActions = (): RecordActions => {
           notify(i18next.t('common.deleted'), {
             label: i18next.t('common.undo'),
             onPress: () => save(entity, record as Draft<typeof entity>),
+            textForAll: deletedText,
           });
         }
         return isRemoved;

@@ -36,10 +36,13 @@ export const useCountUnsent = (): (() => Promise<number>) => {
   };
 };
 
+export const useRejections = (): readonly Rejection[] =>
+  useSelector((state: State) => state.records.rejected);
+
 export const useUnsentEdits = (): UnsentEdits => {
   const { discardRejection, onSaved } = usePhone();
   const waiting = useSelector((state: State) => state.records.queue);
-  const rejected = useSelector((state: State) => state.records.rejected);
+  const rejected = useRejections();
   const syncedAt = useSelector((state: State) => state.activity.syncedAt);
   const stopWatching = useRef<() => void>(undefined);
 

@@ -22,6 +22,21 @@ const UNITS = new RegExp(`^${UNIT}\\s*|\\s*${UNIT}$`, 'g');
 /** Groups of three, or the Indian groups of two before the last three. */
 const GROUPED = /^[1-9]\d{0,2}(?:(?:_\d{3})+|(?:_\d{2})+_\d{3})$/;
 
+/** A factor, such as a tax rate, may be finer than the amount that it makes. */
+const FACTOR_DIGITS = 6;
+
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode keeps each script's digits in a run from 0 to 9, and some runs touch. */
+const latinDigit = (character: string): string => {
+  const code = character.codePointAt(0) as number;
+  let count = 0;
+  while (DIGIT.test(String.fromCodePoint(code - count))) {
+    count += 1;
+  }
+  return count === 0 ? character : String((count - 1) % 10);
+};
+
 const refuse = (problem: TypedProblem): Typed => ({ ok: false, problem });
 
 /** Where a figure's decimal mark is, or -1 if all its marks group thousands. */
@@ -74,8 +89,13 @@ const readSum = (
   if (text.length > MAX_LENGTH) {
     return refuse('tooLarge');
   }
-  const plain = text
-    .normalize('NFKC')
+  const plain = [...text.normalize('NFKC')]
+    .map(latinDigit)
+    .join('')
+    // Arabic marks, and the invisible ones that set the direction of writing.
+    .replace(/\u066b/g, decimalMark)
+    .replace(/\u066c/g, "'")
+    .replace(/[\u061c\u200e\u200f]/g, '')
     .toLowerCase()
     .replace(/[−–ー]/g, '-')
     .replace(/’/g, "'")
@@ -89,22 +109,26 @@ const readSum = (
   if (!plain) {
     return refuse('empty');
   }
-  const scale = 10 ** digits;
   let total = 0;
   for (const term of plain.split(/(?=[+-])/)) {
-    let product = term.startsWith('-') ? -scale : scale;
-    for (const factor of term.replace(/^[+-]/, '').split(/[*x×]/)) {
+    const factors = term.replace(/^[+-]/, '').split(/[*x×]/);
+    const decimals =
+      factors.length > 1 ? Math.max(digits, FACTOR_DIGITS) : digits;
+    let product = 10 ** digits;
+    for (const factor of factors) {
       const figure = readFigure(
         factor.trim().replace(UNITS, ''),
-        digits,
+        decimals,
         decimalMark,
       );
       if (!figure.ok) {
         return figure;
       }
-      product = Math.round((product * figure.value) / scale);
+      product *= figure.value / 10 ** decimals;
     }
-    total += product;
+    // Fifteen digits leave out the noise of binary fractions, so that a half rounds up.
+    const rounded = Math.round(Number(product.toPrecision(15)));
+    total += term.startsWith('-') ? -rounded : rounded;
   }
   return Number.isSafeInteger(total)
     ? { ok: true, value: total }

@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react';
 
+import { DoubleTapShield } from '../Touch/DoubleTapShield';
 import { Confirm, type Question } from './Confirm';
 import { type Notice, Toast } from './Toast';
 
@@ -24,6 +25,24 @@ const FeedbackContext = createContext<Feedback | null>(null);
 export const useFeedback = (): Feedback =>
   useContext(FeedbackContext) as Feedback;
 
+const joined = (shown: Notice | null, next: Notice): Notice => {
+  const { action } = next;
+  if (!action?.textForAll || shown?.action?.textForAll !== action.textForAll) {
+    return next;
+  }
+  const count = shown.count + 1;
+  const onPress = (): void => {
+    action.onPress();
+    shown.action?.onPress();
+  };
+  return {
+    ...next,
+    count,
+    text: action.textForAll(count),
+    action: { ...action, onPress },
+  };
+};
+
 type FeedbackProviderProps = { children: ReactNode };
 
 export const FeedbackProvider = ({
@@ -32,9 +51,12 @@ export const FeedbackProvider = ({
   const [notice, setNotice] = useState<Notice | null>(null);
   const [asked, setAsked] = useState<Asked | null>(null);
   const feedback = useMemo<Feedback>(() => {
-    let count = 0;
+    let key = 0;
     return {
-      notify: (text, action) => setNotice({ text, action, key: (count += 1) }),
+      notify: (text, action) => {
+        const next = { text, action, key: (key += 1), count: 1 };
+        setNotice(shown => joined(shown, next));
+      },
       hush: () => setNotice(shown => (shown?.action ? shown : null)),
       confirm: question =>
         new Promise(answer => setAsked({ ...question, answer })),
@@ -58,6 +80,7 @@ export const FeedbackProvider = ({
           }
         />
       )}
+      <DoubleTapShield />
       {asked && <Confirm question={asked} onAnswer={handleAnswer} />}
     </FeedbackContext>
   );

@@ -10,7 +10,13 @@ import { styles } from './styles';
 export type Notice = {
   key: number;
   text: string;
-  action?: { label: string; onPress: () => void };
+  action?: {
+    label: string;
+    onPress: () => void;
+    /** Words for several of these in a row, which then share one snackbar and one tap. */
+    textForAll?: (count: number) => string;
+  };
+  count: number;
 };
 
 type ToastProps = { notice: Notice; onDismiss: () => void };

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { noteTap } from './DoubleTapShield';
 import { styles } from './styles';
 
 /** True inside a row that is being swiped: a browser takes the end of a swipe for a tap. */
@@ -20,6 +21,11 @@ type TouchProps = Omit<PressableProps, 'style'> & {
 /** A button with no look of its own, which dims while pressed. */
 export const Touch = ({ style, onPress, ...rest }: TouchProps): ReactNode => {
   const isSwiping = useContext(SwipingContext);
+
+  const handlePress = (event: GestureResponderEvent): void => {
+    noteTap(event);
+    onPress?.(event);
+  };
 
   // In a browser, Space presses only buttons; radios, checkboxes, switches and tabs need it too.
   const handleKey = (event: GestureResponderEvent & { key: string }): void => {
@@ -35,7 +41,7 @@ export const Touch = ({ style, onPress, ...rest }: TouchProps): ReactNode => {
     <Pressable
       {...(isChoice && { onKeyDown: handleKey })}
       role="button"
-      onPress={isSwiping ? undefined : onPress}
+      onPress={isSwiping ? undefined : handlePress}
       style={({ pressed }) => [
         styles.touch,
         style,

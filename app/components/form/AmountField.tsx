@@ -43,6 +43,7 @@ export const AmountField = ({
             aria-label={field.label}
             inputMode="decimal"
             autoFocus={autoFocus}
+            selectTextOnFocus
             invalid={Boolean(field.error)}
             value={value}
             onChangeText={onChange}

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Stack, Text } from '@components';
 import { useCategories } from '@hooks/useCategories';
-import { refusalText } from '@hooks/useRecordActions';
 import type { Rejection } from '@hooks/useSyncState';
 
-import { describeEdit } from './describeEdit';
+import { describeEdit, reasonOf } from './describeEdit';
 
 type RejectedEditProps = {
   rejection: Rejection;
@@ -22,7 +21,6 @@ export const RejectedEdit = ({
   onDiscard,
 }: RejectedEditProps): ReactNode => {
   const { t } = useTranslation();
-  const { problem, reason } = rejection;
   const description = describeEdit(rejection, useCategories());
   const name = description.title;
 
@@ -30,11 +28,7 @@ export const RejectedEdit = ({
     <Card>
       <Row flat {...description} />
       <Text variant="label" tone="danger">
-        {refusalText({
-          ok: false,
-          problems: problem ? [problem] : [],
-          failure: reason,
-        })}
+        {reasonOf(rejection)}
       </Text>
       <Stack row wrap justify="flex-end">
         <Button

@@ -3,7 +3,8 @@ import i18next from 'i18next';
 import { format } from '@config/format';
 import { type AnyRecord, dayOfRecord } from '@domain/entities';
 import type { Categories } from '@hooks/useCategories';
-import type { Edit } from '@hooks/useSyncState';
+import { refusalText } from '@hooks/useRecordActions';
+import type { Edit, Rejection } from '@hooks/useSyncState';
 
 type Description = { title: string; subtitle: string; value?: string };
 
@@ -26,6 +27,13 @@ const actionOf = ({
   }
   return 'saved';
 };
+
+export const reasonOf = ({ problem, reason }: Rejection): string =>
+  refusalText({
+    ok: false,
+    problems: problem ? [problem] : [],
+    failure: reason,
+  });
 
 /** Says what an unsent edit is, as the props of a Row. */
 export const describeEdit = (

@@ -31,6 +31,8 @@ export const common = {
   partner: 'Partner',
   others: 'Someone else',
   deleted: 'Deleted',
+  deletedSeveral: '{{number}} deleted',
+  refused: 'Not saved: {{name}}. {{reason}}',
   needsConnection: 'Needs connection',
   storageFailed:
     'Not saved: this device could not store it. Free some space and try again.',

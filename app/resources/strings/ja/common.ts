@@ -33,6 +33,8 @@ export const common: typeof english = {
   partner: 'パートナー',
   others: 'その他の人',
   deleted: '削除しました',
+  deletedSeveral: '{{number}}件を削除しました',
+  refused: '「{{name}}」は保存されませんでした。{{reason}}',
   needsConnection: '接続が必要です',
   storageFailed:
     '保存できませんでした。端末の空き容量を増やして、もう一度お試しください。',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListHeading, ListScreen, Row, useFeedback } from '@components';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
+import { usePeople } from '@hooks/usePeople';
 import { type Edit, type Rejection, useUnsentEdits } from '@hooks/useSyncState';
 import type { ScreenProps } from '@routes/types';
 
@@ -36,6 +37,7 @@ export const SyncStateScreen = ({
   const { t } = useTranslation();
   const categories = useCategories();
   const ledger = useLedger();
+  const people = usePeople();
   const { confirm, notify } = useFeedback();
   const { waiting, rejected, syncedAt, discard, markReopened } =
     useUnsentEdits();
@@ -64,7 +66,7 @@ export const SyncStateScreen = ({
     if (item.type === 'waiting') {
       return <Row {...describeEdit(item.edit, categories)} />;
     }
-    const to = destinationOf(ledger, item.edit.change);
+    const to = destinationOf(ledger, people, item.edit.change);
     return (
       <RejectedEdit
         rejection={item.edit}

@@ -1,5 +1,6 @@
 import type { Entity } from '@domain/entities';
 import { findRecord, type Ledger, type Table } from '@domain/ledger/table';
+import { type People, withinReach } from '@domain/sharing/reach';
 import type { Change } from '@domain/sync/wire';
 import type { StackParams } from '@routes/types';
 
@@ -26,6 +27,7 @@ const NOT_DRAFTED = ['id', 'ownerId', 'updatedAt', 'locked', 'settled'];
 /** Where a rejected change can be made again. A record that is gone reopens as a new one. */
 export const destinationOf = (
   ledger: Ledger,
+  people: People,
   { entity, id, record, fields }: Change,
 ): Destination | null => {
   const exists = Boolean(
@@ -41,8 +43,9 @@ export const destinationOf = (
   const isDrafted = (field: string): boolean =>
     !NOT_DRAFTED.includes(field) &&
     (!exists || !fields || fields.includes(field));
+  const allowed = record && withinReach(ledger, people, entity, record);
   const draft = Object.fromEntries(
-    Object.entries(record ?? {}).filter(([field]) => isDrafted(field)),
+    Object.entries(allowed ?? {}).filter(([field]) => isDrafted(field)),
   );
   return {
     name,

@@ -56,6 +56,8 @@ export const AmountCard = ({
     [currency, viewer.currency],
   );
   const { value: amount, error: fault } = amountFrom(value, currency);
+  // An amount that is only offered is typed over, not added to.
+  const [isOffered, setIsOffered] = useState(autoFocus && value !== '');
   const [pausedAt, setPausedAt] = useState(value);
 
   useEffect(() => {
@@ -79,6 +81,8 @@ export const AmountCard = ({
               placeholder="0"
               inputMode="decimal"
               autoFocus={autoFocus}
+              selectTextOnFocus={isOffered}
+              onBlur={() => setIsOffered(false)}
               invalid={Boolean(error)}
               maxFontSizeMultiplier={1.3}
               value={value}

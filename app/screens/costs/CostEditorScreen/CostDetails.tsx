@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { amountFrom, Banner, Button, ChipsField, Stack } from '@components';
@@ -28,8 +29,11 @@ export const CostDetails = ({
   const ledger = useLedger();
   const { me, partnerId, nameOf } = usePeople();
   const { payerId, link, percents, period, currency, date } = editor.values;
+  // A refused cost may reopen with another payer or link, which must be seen.
+  const isReopened = 'isUnsaved' in (useRoute().params ?? {});
   const [isUnfolded, setIsUnfolded] = useState(
-    payerId !== me ||
+    isReopened ||
+      payerId !== me ||
       link.projectId !== null ||
       percents.length > 0 ||
       period !== null,

@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 
+import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,6 +18,7 @@ import {
   notesLike,
   rankCategories,
 } from '@domain/costs/suggest';
+import type { Day } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
 import { eventsUnderWay } from '@domain/events/list';
@@ -35,7 +37,7 @@ import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
 import { DayChips } from './DayChips';
 import { LockBanner } from './LockBanner';
-import { draftOf, valuesOf } from './values';
+import { draftOf, monthFrom, valuesOf } from './values';
 
 type CostFormProps = { cost?: Cost; draft?: Partial<Draft<'costs'>> };
 
@@ -49,11 +51,6 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
   const given = { ...cost, ...draft };
   const [ranked] = useState(() => rankCategories(ledger.costs, categories.all));
   const [initial] = useState(() => valuesOf(ledger, viewer, given, ranked[0]));
-  // A guess never overrides what the user chose.
-  const chosen = useRef({
-    category: given.category !== undefined,
-    currency: given.currency !== undefined,
-  });
   const editor = useEditor({
     entity: 'costs',
     existing: cost,
@@ -74,10 +71,17 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
   });
   const { values, set } = editor;
   const [firstNote] = useState(values.note);
+  // A guess never overrides what the user chose.
+  const chosen = useRef({
+    category:
+      given.category !== undefined || values.category !== initial.category,
+    currency:
+      given.currency !== undefined || values.currency !== initial.currency,
+  });
   const linked = eventOf(ledger, values.link);
   const offered = [
     ...new Set([
-      ...(linked ? [linked] : []),
+      ...[eventOf(ledger, initial.link), linked].flatMap(event => event ?? []),
       ...eventsUnderWay(ledger.events, values.date),
     ]),
   ];
@@ -108,14 +112,35 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
   const handleLink = (link: Link): void =>
     set({
       link,
-      ...(!chosen.current.currency && {
-        currency: lastCurrencyOf(ledger.costs, link.eventId) ?? viewer.currency,
-      }),
+      ...(!chosen.current.currency &&
+        !values.amount.trim() && {
+          currency:
+            lastCurrencyOf(ledger.costs, link.eventId) ?? viewer.currency,
+        }),
+    });
+
+  // Unticking leads back to the link that the form opened with.
+  const handleEvent = (id: string): void => {
+    const first = initial.link.eventId === id ? null : initial.link.eventId;
+    handleLink({ ...values.link, eventId: id === linked?.id ? first : id });
+  };
+
+  // A period that is still as it was offered follows the date.
+  const handleDate = (date: Day): void =>
+    set({
+      date,
+      ...(!initial.period &&
+        isEqual(values.period, monthFrom(values.date)) && {
+          period: monthFrom(date),
+        }),
     });
 
   const handleReceipt: OnRead = ({ amount, ...read }) => {
     chosen.current.category ||= read.category !== undefined;
     chosen.current.currency ||= read.currency !== undefined;
+    if (read.date) {
+      handleDate(read.date);
+    }
     set({
       ...read,
       source: read.imagePath ? 'photo' : 'manual',
@@ -157,12 +182,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
               icon={event === linked ? 'checkmark' : KIND_ICONS[event.kind]}
               label={t('costs.partOfEvent', { title: event.title })}
               selected={event === linked}
-              onPress={() =>
-                handleLink({
-                  eventId: event === linked ? null : event.id,
-                  projectId: null,
-                })
-              }
+              onPress={() => handleEvent(event.id)}
             />
           ))}
         </Stack>
@@ -185,7 +205,11 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         }
         onChange={handleNote}
       />
-      <DayChips {...editor.field('date')} label={t('costs.date')} />
+      <DayChips
+        {...editor.field('date')}
+        label={t('costs.date')}
+        onChange={handleDate}
+      />
       <CostDetails editor={editor} onLink={handleLink} />
       {!hasPhoto && receipt}
     </FormScreen>

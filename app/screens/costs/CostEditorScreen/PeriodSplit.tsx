@@ -18,9 +18,10 @@ import {
   type Day,
   type DayRange,
   daysBetween,
-  daysInMonth,
 } from '@domain/dates/days';
 import type { Money } from '@domain/money/currency';
+
+import { monthFrom } from './values';
 
 const PREVIEWED = 13;
 
@@ -52,18 +53,13 @@ export const PeriodSplit = ({
       ? monthParts(money.amount, period)
       : [];
 
-  const handleSwitch = (isOn: boolean): void =>
-    onChange(
-      isOn ? { from: date, to: addDays(date, daysInMonth(date) - 1) } : null,
-    );
-
   return (
     <Stack>
       <Field error={error}>
         <SwitchField
           label={label}
           value={period !== null}
-          onChange={handleSwitch}
+          onChange={isOn => onChange(isOn ? monthFrom(date) : null)}
         />
         {period && (
           <Stack row align="flex-start">

@@ -1,7 +1,12 @@
 import { amountFrom, amountText, numberFrom, numberText } from '@components';
 import { periodOf } from '@domain/costs/prorate';
 import { lastCurrencyOf } from '@domain/costs/suggest';
-import type { DayRange } from '@domain/dates/days';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  daysInMonth,
+} from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { Cost, Split } from '@domain/entities/cost';
 import type { Ledger } from '@domain/ledger/table';
@@ -48,6 +53,12 @@ export const valuesOf = (
     period: periodOf({ splits }),
   };
 };
+
+/** The period that is offered for a cost of this day. */
+export const monthFrom = (date: Day): DayRange => ({
+  from: date,
+  to: addDays(date, daysInMonth(date) - 1),
+});
 
 const NO_SPLIT = {
   userId: null,

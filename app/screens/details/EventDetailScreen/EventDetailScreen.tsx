@@ -10,6 +10,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
+import { EventRefusals } from '../../account/RefusalNotices';
 import { EventCostReport } from '../../insights/EventCostReport/EventCostReport';
 import { SettlementPanel } from '../../partner/SettlementPanel/SettlementPanel';
 import { ContentsScreen } from '../ContentsScreen/ContentsScreen';
@@ -48,6 +49,7 @@ export const EventDetailScreen = ({
           />
         )
       }>
+      <EventRefusals eventId={id} />
       <Card tone="feature">
         <TotalFigure
           totalBy={basis => eventTotal(ledger, viewer, event, { basis })}

@@ -13,6 +13,7 @@ import {
 } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
 import { EVENT_KINDS } from '@domain/entities/event';
+import { endForStart } from '@domain/events/moments';
 import { suggest, vocabularyOf } from '@domain/events/suggest';
 import { allRecords, findRecord } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
@@ -27,7 +28,7 @@ import { Stars } from '../Stars/Stars';
 import { DimensionsField } from './DimensionsField';
 import { MomentField } from './MomentField';
 import { TagsField } from './TagsField';
-import { draftOf, movedStart, valuesOf } from './values';
+import { draftOf, valuesOf } from './values';
 
 export const EventEditorScreen = ({
   route: { params },
@@ -79,7 +80,9 @@ export const EventEditorScreen = ({
         {...field('startAt')}
         label={t('events.start')}
         timeLabel={t('events.startTime')}
-        onChange={startAt => set(movedStart(values, startAt))}
+        onChange={startAt =>
+          set({ startAt, endAt: endForStart(values, startAt) })
+        }
       />
       <MomentField
         {...field('endAt')}

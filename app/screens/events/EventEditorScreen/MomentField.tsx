@@ -7,7 +7,8 @@ import {
   Stack,
   TimeField,
 } from '@components';
-import { type DateTime, dateTimeAt, dayOf, timeOf } from '@domain/dates/days';
+import { type DateTime, dayOf, timeOf } from '@domain/dates/days';
+import { onSameClock } from '@domain/events/moments';
 
 import { styles } from './styles';
 
@@ -27,14 +28,14 @@ export const MomentField = ({
         <DateField
           label={label}
           value={dayOf(value)}
-          onChange={day => onChange(dateTimeAt(day, timeOf(value)))}
+          onChange={day => onChange(onSameClock(value, day, timeOf(value)))}
         />
       </Stack>
       <Stack style={styles.time}>
         <TimeField
           label={timeLabel}
           value={timeOf(value)}
-          onChange={time => onChange(dateTimeAt(dayOf(value), time))}
+          onChange={time => onChange(onSameClock(value, dayOf(value), time))}
         />
       </Stack>
     </Stack>

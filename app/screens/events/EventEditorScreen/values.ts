@@ -1,4 +1,4 @@
-import { type DateTime, localDateTime } from '@domain/dates/days';
+import { localDateTime } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { LifeEvent } from '@domain/entities/event';
 import { splitTags } from '@domain/events/suggest';
@@ -32,24 +32,6 @@ export const valuesOf = (
     tags: { chosen: event.tags ?? [], typed: '' },
     // A reopened edit may name a former partner.
     sharedWith: event.sharedWith?.filter(id => id === partnerId) ?? [],
-  };
-};
-
-/** A new start takes a short event's end along, and any end that it would overtake. */
-export const movedStart = (
-  values: EventValues,
-  startAt: DateTime,
-): Partial<EventValues> => {
-  const length = Date.parse(values.endAt) - Date.parse(values.startAt);
-  const keepsEnd =
-    length < 0 ||
-    (length > 24 * 60 * MINUTE &&
-      Date.parse(startAt) <= Date.parse(values.endAt));
-  return {
-    startAt,
-    endAt: keepsEnd
-      ? values.endAt
-      : localDateTime(Date.parse(startAt) + length),
   };
 };
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +12,6 @@ import { useRecordWriter } from '@hooks/useRecordWriter';
 
 import { Standings } from './Standings';
 
-const DOUBLE_TAP_MS = 600;
-
 type SettlementPanelProps = { event: LifeEvent };
 
 export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
@@ -21,7 +19,6 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
   const { costs } = useLedger();
   const { save } = useRecordWriter();
   const { report } = useRecordActions();
-  const [isResting, setIsResting] = useState(false);
   const settlements = settlementsOf(
     event,
     costsByEvent(costs).get(event.id) ?? [],
@@ -31,9 +28,6 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
   }
 
   const handleToggle = async (): Promise<void> => {
-    // The second half of a double tap would undo the first.
-    setIsResting(true);
-    setTimeout(() => setIsResting(false), DOUBLE_TAP_MS);
     const options = event.settled ? {} : { balances: balancesOf(settlements) };
     report(
       await save('events', { ...event, settled: !event.settled }, options),
@@ -59,7 +53,6 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
         <Button
           icon={event.settled ? 'lock-open-outline' : 'lock-closed-outline'}
           label={t(event.settled ? 'partner.unsettle' : 'partner.settle')}
-          disabled={isResting}
           onPress={handleToggle}
         />
       </Stack>

@@ -53,7 +53,8 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
       }
       return {
         phase: phase ?? wish?.phase,
-        ...(phase && wish && moveWish(me, wish, phase)),
+        ...(phase &&
+          wish && { approvedBy: moveWish(me, wish, phase).approvedBy }),
         estCost: estimate?.value ?? null,
         sourceRef: refOfLink(values.sourceRef),
         destRef: refOfLink(values.destRef),

@@ -1,0 +1,45 @@
+import type { AnyRecord, Entity } from '../entities';
+import type { Cost } from '../entities/cost';
+import type { Wish } from '../entities/wish';
+import { eventOf } from '../ledger/links';
+import { findRecord, type Ledger } from '../ledger/table';
+import { ownerPhases } from './wishes';
+
+export type People = { me: string; partnerId: string | null };
+
+/** A refused record, less what has left the user's reach: a former partner, their event, their approval. */
+export const withinReach = (
+  ledger: Ledger,
+  { me, partnerId }: People,
+  entity: Entity,
+  record: AnyRecord,
+): AnyRecord => {
+  if (entity === 'wishes') {
+    const wish = record as Wish;
+    const stored = findRecord(ledger.wishes, wish.id) ?? null;
+    return ownerPhases(stored, partnerId !== null).includes(wish.phase)
+      ? wish
+      : {
+          ...wish,
+          phase: stored?.phase ?? 'idea',
+          approvedBy: stored?.approvedBy ?? null,
+        };
+  }
+  if (entity !== 'costs') {
+    return record;
+  }
+  const cost = record as Cost;
+  const stored = findRecord(ledger.costs, cost.id);
+  // A stored cost may go on naming a former partner.
+  const known = [me, partnerId, stored?.payerId].concat(
+    stored?.splits.map(row => row.userId),
+  );
+  return {
+    ...cost,
+    eventId: eventOf(ledger, cost)?.id ?? null,
+    payerId: known.includes(cost.payerId) ? cost.payerId : me,
+    splits: cost.splits.map(row =>
+      known.includes(row.userId) ? row : { ...row, userId: null },
+    ),
+  };
+};
