@@ -6,14 +6,16 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
+import { useReopenedForms } from '@hooks/useOpenForms';
+import { useRefusalSnackbar } from '@screens/account/RefusalNotices';
 import { SettingsScreen } from '@screens/account/SettingsScreen';
 import { EventsScreen } from '@screens/events/EventsScreen';
 import { InsightsScreen } from '@screens/insights/InsightsScreen';
 import { ListsScreen } from '@screens/lists/ListsScreen/ListsScreen';
 import { LogScreen } from '@screens/log/LogScreen/LogScreen';
 
-import type { TabParams } from './types';
 import { TabBar } from './TabBar/TabBar';
+import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -24,15 +26,20 @@ const renderTabBar = (props: BottomTabBarProps): ReactNode => (
 /** In a browser the bar comes first for Tab, ahead of lists without end. Its style keeps it at the foot. */
 const tabBarPosition = Platform.OS === 'web' ? 'top' : 'bottom';
 
-export const Tabs = (): ReactNode => (
-  <Tab.Navigator
-    detachInactiveScreens
-    tabBar={renderTabBar}
-    screenOptions={{ headerShown: false, tabBarPosition }}>
-    <Tab.Screen name="Log" component={LogScreen} />
-    <Tab.Screen name="Events" component={EventsScreen} />
-    <Tab.Screen name="Lists" component={ListsScreen} />
-    <Tab.Screen name="Insights" component={InsightsScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
-  </Tab.Navigator>
-);
+export const Tabs = (): ReactNode => {
+  useReopenedForms();
+  useRefusalSnackbar();
+
+  return (
+    <Tab.Navigator
+      detachInactiveScreens
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, tabBarPosition }}>
+      <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
+      <Tab.Screen name="Lists" component={ListsScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+};

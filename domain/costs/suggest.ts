@@ -2,7 +2,7 @@ import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
 import { eventsUnderWay } from '../events/list';
 import { costsByEvent, eventOf } from '../ledger/links';
-import { type Ledger, recordsIn, summarize } from '../ledger/table';
+import { findRecord, type Ledger, recordsIn, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { foldLabel } from '../fold';
 import { categoryKey } from './categories';
@@ -107,6 +107,7 @@ export const repeatOf = (
   cost: Cost,
 ): Partial<Draft<'costs'>> => {
   const event = eventOf(ledger, cost);
+  const project = findRecord(ledger.projects, cost.projectId);
   const isOwn = cost.ownerId === viewer.userId;
   const isKnown = (userId: string | null): boolean =>
     userId === viewer.userId || userId === partnerId;
@@ -120,7 +121,7 @@ export const repeatOf = (
       event && eventsUnderWay(ledger.events, viewer.today).includes(event)
         ? event.id
         : null,
-    projectId: isOwn ? cost.projectId : null,
+    projectId: project && !project.archived ? project.id : null,
     splits: cost.splits
       .filter(row => row.mode === 'percent')
       .map(row => ({

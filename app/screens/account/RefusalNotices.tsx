@@ -28,7 +28,8 @@ const useNoticeOf = (): ((rejection: Rejection) => Notice) => {
 };
 
 /** Says that the server has refused an edit, on whichever page is open when it does. */
-export const RefusalSnackbar = (): null => {
+export const useRefusalSnackbar = (): void => {
+  const { t } = useTranslation();
   const rejections = useRejections();
   const noticeOf = useNoticeOf();
   const { notify } = useFeedback();
@@ -41,10 +42,9 @@ export const RefusalSnackbar = (): null => {
     known.current = rejections;
     if (fresh) {
       const { text, action } = noticeOf(fresh);
-      notify(text, action);
+      notify(text, { ...action, label: t('common.show') });
     }
   });
-  return null;
 };
 
 /** The refused edits of an event and its costs, until they are reopened or discarded. */

@@ -32,6 +32,7 @@ export const common = {
   others: 'Someone else',
   deleted: 'Deleted',
   deletedSeveral: '{{number}} deleted',
+  show: 'Show',
   refused: 'Not saved: {{name}}. {{reason}}',
   needsConnection: 'Needs connection',
   storageFailed:

@@ -34,6 +34,7 @@ export const common: typeof english = {
   others: 'その他の人',
   deleted: '削除しました',
   deletedSeveral: '{{number}}件を削除しました',
+  show: '表示',
   refused: '「{{name}}」は保存されませんでした。{{reason}}',
   needsConnection: '接続が必要です',
   storageFailed:
