@@ -91,6 +91,13 @@ it('lists costs by day, newest first', () => {
   expect([...days.values()][1]).toHaveLength(2);
 });
 
+it('logs again in a project only while it is in use', () => {
+  const cost = aRecord('costs', { projectId: project.id });
+  const archived = ledgerOf({ projects: [{ ...project, archived: true }] });
+  expect(repeatOf(ledger, aViewer(), null, cost).projectId).toBe(project.id);
+  expect(repeatOf(archived, aViewer(), null, cost).projectId).toBeNull();
+});
+
 it('logs again without the old period, a past event or a former partner', () => {
   const former = anId();
   const cost = aRecord('costs', {
