@@ -79,20 +79,20 @@ const valuesOf = (
     return sent;
   }
   const written = pick(sent, fields);
-  return {
-    ...before,
-    ...(replaces ? written : keepOmitted(entity, written, before)),
-  };
+  const kept = replaces
+    ? written
+    : keepOmitted(entity, written, pick(before, fields));
+  return { ...before, ...kept };
 };
 
 const historyAfter = (
   edit: Edit,
   stored: Stored | undefined,
-  { stamp: { ahead, time }, updatedAt, fields }: Claim,
+  { stamp: { ahead, time }, fields }: Claim,
 ): Stored['history'] => {
   if (edit.record) {
     const written = { fields: fields ?? namedFields(edit), time };
-    return { ahead, stamps: stampsAfter(edit, stored, written, updatedAt) };
+    return { ahead, stamps: stampsAfter(edit, stored, written) };
   }
   const remains = stored?.record
     ? policyOf(edit.entity).remains?.(stored.record)

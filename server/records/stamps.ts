@@ -69,17 +69,21 @@ export const stampsAfter = (
   edit: Edit,
   stored: Stored | undefined,
   written: { fields: string[]; time: number },
-  updatedAt: string,
 ): Record<string, number> | undefined => {
-  const latest = Date.parse(updatedAt);
-  const older: [string, number][] = [];
-  for (const field of writableFields(ENTITIES[edit.entity].schema)) {
+  const all = writableFields(ENTITIES[edit.entity].schema);
+  const before = stored ? latestOf(stored) : 0;
+  const latest = Math.max(latestOf(stored), written.time);
+  if (written.fields.length === all.length && written.time === latest) {
+    return undefined;
+  }
+  const older: Record<string, number> = {};
+  for (const field of all) {
     const time = written.fields.includes(field)
       ? written.time
-      : ((stored && fieldStampOf(stored, field)) ?? 0);
+      : (stored?.history.stamps?.[field] ?? before);
     if (time !== latest) {
-      older.push([field, time]);
+      older[field] = time;
     }
   }
-  return older.length > 0 ? Object.fromEntries(older) : undefined;
+  return older;
 };
