@@ -1,6 +1,8 @@
 /** Every stated limit. Input past one is refused with a message that names it. */
 export const LIMITS = {
+  /** In a currency's smallest unit in use: see `maxAmountOf`. */
   amount: 99_999_999,
+  rate: 10_000_000,
   name: 60,
   title: 100,
   label: 200,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
+import { maxAmountOf } from '../money/currency';
 import { basisPoints } from '../money/shareOut';
 import {
   amount,
@@ -13,6 +14,7 @@ import {
   optionalText,
   recordFields,
 } from './fields';
+import { exchangeSchema } from './rate';
 
 const isPercent = (percent: number | null): boolean =>
   percent !== null &&
@@ -62,28 +64,35 @@ export const percentLeft = (splits: readonly Split[]): number =>
 const totalsHundred = (splits: Split[]): boolean =>
   splits.every(row => row.mode !== 'percent') || percentLeft(splits) === 0;
 
-export const costSchema = z.object({
-  ...recordFields,
-  amount,
-  currency,
-  date: day,
-  category: optionalText(LIMITS.name),
-  note: optionalText(LIMITS.note),
-  payerId: id,
-  ...linkFields,
-  splits: z
-    .array(splitSchema)
-    .max(LIMITS.splitRows)
-    .refine(totalsHundred, fails('splitsNot100'))
-    .refine(
-      splits => splits.filter(row => row.mode === 'period').length <= 1,
-      fails('severalPeriods'),
-    )
-    .default([]),
-  source: z.enum(['manual', 'photo']).default('manual'),
-  imagePath: z.string().max(LIMITS.label).nullable().default(null),
-  /** Follows from the event's `settled`; the app asks the event. */
-  locked: z.boolean().default(false),
-});
+export const costSchema = z
+  .object({
+    ...recordFields,
+    amount,
+    currency,
+    date: day,
+    category: optionalText(LIMITS.name),
+    note: optionalText(LIMITS.note),
+    payerId: id,
+    ...linkFields,
+    splits: z
+      .array(splitSchema)
+      .max(LIMITS.splitRows)
+      .refine(totalsHundred, fails('splitsNot100'))
+      .refine(
+        splits => splits.filter(row => row.mode === 'period').length <= 1,
+        fails('severalPeriods'),
+      )
+      .default([]),
+    source: z.enum(['manual', 'photo']).default('manual'),
+    imagePath: z.string().max(LIMITS.label).nullable().default(null),
+    /** Follows from the event's `settled`; the app asks the event. */
+    locked: z.boolean().default(false),
+    /** A rate corrected on this cost alone. */
+    rate: exchangeSchema.nullable().default(null),
+  })
+  .refine(
+    cost => cost.amount <= maxAmountOf(cost.currency),
+    fails('amountTooLarge', 'amount'),
+  );
 
 export type Cost = z.infer<typeof costSchema>;

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import {
-  currency,
   dateTime,
   fails,
   id,
@@ -11,15 +10,9 @@ import {
   recordFields,
   requiredText,
 } from './fields';
+import { exchangeSchema } from './rate';
 
 export const EVENT_KINDS = ['date', 'trip', 'other'] as const;
-
-/** One whole unit of `from` is worth `rate` whole units of `to`. */
-const rateSchema = z.object({
-  from: currency,
-  to: currency,
-  rate: z.number().positive().max(1_000_000),
-});
 
 export const eventSchema = z
   .object({
@@ -43,7 +36,7 @@ export const eventSchema = z
       .default([]),
     projectId: link,
     settled: z.boolean().default(false),
-    rates: z.array(rateSchema).max(20).default([]),
+    rates: z.array(exchangeSchema).max(20).default([]),
   })
   .refine(
     event => !(Date.parse(event.endAt) < Date.parse(event.startAt)),

@@ -28,11 +28,11 @@ export const dateTime = z.iso
   .datetime({ offset: true, error: 'badDateTime', abort: true })
   .refine(isInYears, fails('dateOutOfRange'));
 
+/** Its record checks it against `maxAmountOf` its currency. */
 export const amount = z
   .number()
   .int(fails('amountNotWhole'))
-  .positive(fails('amountNotPositive'))
-  .max(LIMITS.amount, fails('amountTooLarge'));
+  .positive(fails('amountNotPositive'));
 
 export const currency = z
   .string()

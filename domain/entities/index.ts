@@ -9,6 +9,7 @@ import { expiryItemSchema, productSchema, shoppingItemSchema } from './pantry';
 import { preferencesSchema } from './preferences';
 import { type Problem, problemsOf } from './problems';
 import { projectSchema } from './project';
+import { rateSchema } from './rate';
 import { isOpen, taskSchema } from './task';
 import { wishSchema } from './wish';
 
@@ -104,6 +105,11 @@ export const ENTITIES = {
     shelfKindOf: item => (item.status === 'archived' ? '' : 'open'),
   }),
   insights: declare({ schema: insightSchema, dateField: 'createdAt' }),
+  rates: declare({
+    schema: rateSchema,
+    dateField: null,
+    together: [['from', 'to', 'rate']],
+  }),
   preferences: declare({ schema: preferencesSchema, dateField: null }),
 };
 

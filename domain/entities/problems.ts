@@ -16,6 +16,8 @@ const PROBLEM_CODES = [
   'amountNotWhole',
   'amountNotPositive',
   'amountTooLarge',
+  'rateNotPositive',
+  'sameCurrency',
   'percentInvalid',
   'splitsNot100',
   'periodIncomplete',

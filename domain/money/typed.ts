@@ -1,5 +1,4 @@
-import { LIMITS } from '../limits';
-import { digitsOf, toDecimal } from './currency';
+import { digitsOf, maxAmountOf, toDecimal } from './currency';
 
 export type TypedProblem =
   | 'empty'
@@ -151,7 +150,7 @@ export const readAmount = (
   if (sum.ok && !signed && sum.value <= 0) {
     return refuse('notPositive');
   }
-  return sum.ok && Math.abs(sum.value) > LIMITS.amount
+  return sum.ok && Math.abs(sum.value) > maxAmountOf(currency)
     ? refuse('tooLarge')
     : sum;
 };

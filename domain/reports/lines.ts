@@ -11,9 +11,10 @@ import {
   type Selection,
   summarize,
 } from '../ledger/table';
+import { convert } from '../money/rates';
 import { addToTotal, type Total } from '../money/total';
+import { eventRatesFor, ownRates, rateFor } from '../rates/conversion';
 import type { Basis } from './query';
-import { convert, rateOf } from './rates';
 
 /** An amount of one category, by both bases. */
 export type Sum = {
@@ -21,7 +22,7 @@ export type Sum = {
   currency: string;
   mine: number;
   total: number;
-  /** Converted by an event's rate. */
+  /** Converted by a rate. */
   approximate: boolean;
 };
 
@@ -46,6 +47,7 @@ type Counter = { userId: string; currency: string; onDate?: boolean };
 
 /** A whole cost. It is shared, then converted, and only then spread, so its parts add up. */
 export const lineOf = (
+  ledger: Pick<Ledger, 'rates'>,
   cost: Cost,
   event: LifeEvent | undefined,
   { userId, currency }: Counter,
@@ -61,12 +63,16 @@ export const lineOf = (
     days: null,
   };
   const rate =
-    event && cost.currency !== currency
-      ? rateOf(event.rates, cost.currency, currency)
-      : null;
-  if (rate !== null) {
-    line.mine = convert(line.mine, cost.currency, currency, rate);
-    line.total = convert(line.total, cost.currency, currency, rate);
+    cost.currency !== currency &&
+    rateFor(
+      cost,
+      currency,
+      eventRatesFor(userId, event),
+      ownRates(ledger.rates),
+    );
+  if (rate) {
+    line.mine = convert({ amount: line.mine, currency: cost.currency }, rate);
+    line.total = convert({ amount: line.total, currency: cost.currency }, rate);
     line.currency = currency;
     line.approximate = true;
   }
@@ -117,7 +123,10 @@ const spreadOut = (line: Line): Line[] => {
   }));
 };
 
-type Counted = { events: Ledger['events'] | null; months: MonthLines[] };
+/** Lines, with the tables that they depend on. */
+type Counted = Partial<Pick<Ledger, 'events' | 'rates'>> & {
+  months: MonthLines[];
+};
 
 const countedSoFar = summarize((costs: readonly Cost[], month, kind) => ({
   costs,
@@ -126,24 +135,28 @@ const countedSoFar = summarize((costs: readonly Cost[], month, kind) => ({
   counted: new Map<string, Counted>(),
 }));
 
-/** The lines of the selected costs. They outlive any edit in another month, and those of plain costs any event's too. */
+/** The lines of the selected costs. They outlive any edit in another month, and of an event or rate unless they use one. */
 export const linesByMonth = (
-  ledger: Pick<Ledger, 'costs' | 'events'>,
+  ledger: Pick<Ledger, 'costs' | 'events' | 'rates'>,
   counter: Counter,
   selection: Selection,
 ): MonthLines[] =>
   countedSoFar(ledger.costs, selection).flatMap(
     ({ costs, month, kind, counted }) => {
       const spreads = kind === 'spread' && !counter.onDate;
-      const events = kind ? ledger.events : null;
+      const events = kind ? ledger.events : undefined;
       const key = `${counter.userId} ${counter.currency} ${spreads}`;
       const known = counted.get(key);
-      if (known && known.events === events) {
+      if (
+        known &&
+        known.events === events &&
+        (known.rates ?? ledger.rates) === ledger.rates
+      ) {
         return known.months;
       }
       const byId = events && recordsById(events);
       const whole = costs.map(cost =>
-        lineOf(cost, byId?.get(cost.eventId ?? ''), counter),
+        lineOf(ledger, cost, byId?.get(cost.eventId ?? ''), counter),
       );
       const months = Array.from(
         spreads
@@ -159,7 +172,12 @@ export const linesByMonth = (
           sums: sumsOf(lines, counter.currency),
         }),
       );
-      counted.set(key, { events, months });
+      const isForeign = costs.some(cost => cost.currency !== counter.currency);
+      counted.set(key, {
+        events,
+        rates: isForeign ? ledger.rates : undefined,
+        months,
+      });
       return months;
     },
   );

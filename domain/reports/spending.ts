@@ -200,7 +200,7 @@ export const eventTotal = (
   addLines(
     emptyTotal(currency),
     (costsByEvent(ledger.costs).get(event.id) ?? []).map(cost =>
-      lineOf(cost, event, { ...viewer, currency }),
+      lineOf(ledger, cost, event, { ...viewer, currency }),
     ),
     basis,
   );

@@ -19,6 +19,7 @@ const PATCHES = {
   'expiry-items': { name: 'Changed' },
   'shopping-items': { name: 'Changed' },
   insights: { text: 'Changed' },
+  rates: { rate: 170 },
   preferences: { weekStart: 3 },
 };
 

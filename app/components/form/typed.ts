@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { format } from '@config/format';
 import { decimalMark } from '@config/locale';
 import { LIMITS } from '@domain/limits';
-import { digitsOf } from '@domain/money/currency';
+import { digitsOf, maxAmountOf } from '@domain/money/currency';
 import {
   readAmount,
   readNumber,
@@ -36,7 +36,7 @@ export const amountFrom = (
   explain(
     readAmount(text, currency, decimalMark, signed),
     digitsOf(currency),
-    format.money(LIMITS.amount, currency),
+    format.money(maxAmountOf(currency), currency),
   );
 
 export const numberFrom = (text: string, decimals: number = 0): Reading =>

@@ -23,6 +23,7 @@ export const dataExport = {
     'shopping-items': 'Shopping items',
     products: 'Products',
     insights: 'Analyses',
+    rates: 'Rates',
     preferences: 'Preferences',
   },
 };

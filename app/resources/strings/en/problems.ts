@@ -20,7 +20,10 @@ export const problems = {
   badCurrency: 'Use a three-letter ISO 4217 currency code',
   amountNotWhole: 'An amount is a whole number of minor units',
   amountNotPositive: 'The amount must be more than 0',
-  amountTooLarge: 'The amount can be 99,999,999 minor units at most',
+  amountTooLarge:
+    'The amount can be at most 99,999,999 of the currency’s smallest unit in use',
+  rateNotPositive: 'The rate must be more than 0',
+  sameCurrency: 'A rate needs two different currencies',
   percentInvalid: 'Enter a percentage from 0 to 100, with two decimals at most',
   splitsNot100: 'Splits must total 100%',
   periodIncomplete: 'Choose the first and the last day of the period',

@@ -19,6 +19,8 @@ export const problems: typeof english = {
   amountNotWhole: '金額は最小単位の整数で指定してください',
   amountNotPositive: '金額は0より大きくしてください',
   amountTooLarge: '金額は最小単位で99,999,999までです',
+  rateNotPositive: 'レートは0より大きい値にしてください',
+  sameCurrency: '異なる2つの通貨を選んでください',
   percentInvalid: '割合は0〜100、小数点以下2桁までで入力してください',
   splitsNot100: '割合の合計を100%にしてください',
   periodIncomplete: '期間の開始日と終了日を選んでください',

@@ -6,7 +6,7 @@ import { Button, numberFrom, Row, Sheet, TextField } from '@components';
 import { format } from '@config/format';
 import { decimalMark } from '@config/locale';
 import type { LifeEvent } from '@domain/entities/event';
-import { RATE_DECIMALS, rateOf, withRate } from '@domain/reports/rates';
+import { isBetween, RATE_DECIMALS, withRate } from '@domain/money/rates';
 import { refusalText } from '@hooks/useRecordActions';
 import { useRecordWriter } from '@hooks/useRecordWriter';
 
@@ -30,7 +30,8 @@ export const RateRow = ({
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
 
-  const rate = rateOf(event.rates, from, to);
+  const given = event.rates.find(each => isBetween(each, from, to));
+  const rate = given ? given.rate ** (given.from === from ? 1 : -1) : null;
   const text =
     typed ??
     rate
