@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
+import { CURRENCIES, maxAmountOf } from '../money/currency';
 import { EVENT_KINDS } from './event';
 import {
   currency,
@@ -26,6 +27,9 @@ const filter = z.object({
   seriesId: id.nullish(),
 });
 
+/** The cap of the currency with the most minor units. A form checks that of the goal's own. */
+const MOST_VALUE = Math.max(...CURRENCIES.map(maxAmountOf));
+
 export const goalSchema = z
   .object({
     ...recordFields,
@@ -50,9 +54,7 @@ export const goalSchema = z
     currency: currency.nullable().default(null),
     unit: name.nullable().default(null),
     targets: z
-      .array(
-        z.object({ from: day, value: z.number().min(0).max(LIMITS.amount) }),
-      )
+      .array(z.object({ from: day, value: z.number().min(0).max(MOST_VALUE) }))
       .min(1)
       .max(1_000),
     archived: z.boolean().default(false),
@@ -75,7 +77,7 @@ export const goalEntrySchema = z.object({
   ...recordFields,
   goalId: id,
   date: day,
-  value: z.number().min(-LIMITS.amount).max(LIMITS.amount),
+  value: z.number().min(-MOST_VALUE).max(MOST_VALUE),
   note: optionalText(LIMITS.note),
 });
 

@@ -14,7 +14,7 @@ import {
   rangeOf,
 } from './period';
 import type { Conditions, Counting } from './query';
-import { hasMoney, type Total } from '../money/total';
+import { emptyTotal, hasMoney, type Total } from '../money/total';
 import {
   type CostPart,
   costPartOf,
@@ -24,10 +24,7 @@ import {
   totalsBy,
 } from './spending';
 
-export type RankedCategory = Pick<
-  Total,
-  'amount' | 'currency' | 'approximate'
-> & {
+export type RankedCategory = Total & {
   category: string;
   /** Of the total, from 0 to 1. */
   share: number;
@@ -47,6 +44,10 @@ export type CostSummary = {
 
 export const largestFirst = <Key>(amounts: Map<Key, number>): [Key, number][] =>
   [...amounts].sort((a, b) => b[1] - a[1]);
+
+/** Largest first, by what each counts. */
+export const byAmount = <Key>(totals: Map<Key, Total>): [Key, Total][] =>
+  [...totals].sort((a, b) => b[1].amount - a[1].amount);
 
 export const costSummary = (
   ledger: Ledger,
@@ -68,9 +69,9 @@ export const costSummary = (
       monthsWithRecords(ledger.costs).some(
         month => month <= monthOf(earlier.to),
       ));
-  const amounts = new Map(spent.byCategory);
+  const totals = new Map(spent.totalByCategory);
   before?.byCategory.forEach((_, category) =>
-    amounts.set(category, amounts.get(category) ?? 0),
+    totals.set(category, totals.get(category) ?? emptyTotal(spent.currency)),
   );
   return {
     range,
@@ -80,23 +81,22 @@ export const costSummary = (
     previous: compares
       ? { range: earlier, change: changeOf(spent.amount, before.amount) }
       : null,
-    categories: largestFirst(amounts).map(([category, amount]) => ({
+    categories: byAmount(totals).map(([category, total]) => ({
+      ...total,
       category,
-      amount,
-      currency: spent.currency,
-      approximate: spent.approximateCategories.has(category),
-      share: amount / (spent.amount || 1),
-      change: compares
-        ? changeOf(amount, before.byCategory.get(category) ?? 0)
-        : null,
+      share: total.amount / (spent.amount || 1),
+      change:
+        compares &&
+        total.leftOut.length === 0 &&
+        !before.totalByCategory.get(category)?.leftOut.length
+          ? changeOf(total.amount, before.byCategory.get(category) ?? 0)
+          : null,
     })),
   };
 };
 
 const ranked = <Key>(totals: Map<Key, Total>): [Key, Total][] =>
-  [...totals]
-    .filter(([, total]) => hasMoney(total))
-    .sort((a, b) => b[1].amount - a[1].amount);
+  byAmount(totals).filter(([, total]) => hasMoney(total));
 
 export const totalsByEvent = (
   ledger: Ledger,

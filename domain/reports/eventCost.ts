@@ -15,7 +15,7 @@ import { costedEvents, isCostKnown } from './events';
 import { typicalOf } from './pace';
 import { daysOf, ALL_TIME } from './period';
 import type { Counting } from './query';
-import type { Total } from '../money/total';
+import { hasMoney, type Total } from '../money/total';
 import { eventTotal, spendingOf } from './spending';
 
 const MOST_DAYS = 45;
@@ -62,12 +62,22 @@ export const slicesOf = (
   });
   const after = slice('after', { from: addDays(days.to, 1), to: ALL_TIME.to });
   return [before, ...during, after].filter(
-    part => part.amount !== 0 || (part !== before && part !== after),
+    part => hasMoney(part) || (part !== before && part !== after),
   );
 };
 
 export const costPerDay = (event: LifeEvent, amount: number): number =>
   Math.round(amount / lengthOf(daysOfEvent(event)));
+
+/** Each currency of an event's total, for one of its days. */
+export const totalPerDay = (event: LifeEvent, total: Total): Total => ({
+  ...total,
+  amount: costPerDay(event, total.amount),
+  leftOut: total.leftOut.map(money => ({
+    ...money,
+    amount: costPerDay(event, money.amount),
+  })),
+});
 
 /** Null until its whole cost is known and there is another to compare it with. */
 export const standingOf = (

@@ -22,7 +22,8 @@ export type Spending = Total & {
   byMonth: Map<Month, number>;
   byCategory: Map<string, number>;
   byMonthAndCategory: Map<Month, Map<string, number>>;
-  approximateCategories: Set<string>;
+  /** Also the categories whose money is all left out. */
+  totalByCategory: Map<string, Total>;
 };
 
 /** What of a cost a query counts, in the query's currency. */
@@ -61,7 +62,7 @@ export const spendingOf = (
     byMonth: new Map(),
     byCategory: new Map(),
     byMonthAndCategory: new Map(),
-    approximateCategories: new Set(),
+    totalByCategory: new Map(),
   };
   const visit = (sum: Sum, month: Month, mine: number, total: number): void => {
     const amount = count(spending, query.basis, sum, mine, total);
@@ -72,9 +73,14 @@ export const spendingOf = (
         spending.byMonthAndCategory.set(month, categories);
       }
       addTo(categories, sum.category, amount);
-      if (sum.approximate) {
-        spending.approximateCategories.add(sum.category);
+    }
+    if ((query.basis === 'total' ? total : mine) !== 0) {
+      let ofCategory = spending.totalByCategory.get(sum.category);
+      if (!ofCategory) {
+        ofCategory = emptyTotal(spending.currency);
+        spending.totalByCategory.set(sum.category, ofCategory);
       }
+      count(ofCategory, query.basis, sum, mine, total);
     }
   };
   scanCosts(ledger, viewer, query, visit, visit);

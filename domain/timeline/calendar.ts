@@ -6,6 +6,7 @@ import {
   yearRange,
 } from '../dates/days';
 import { daysOfEvent } from '../events/list';
+import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { addLines } from '../reports/lines';
@@ -23,6 +24,7 @@ type YearCalendar = {
   /** The viewer's share of the day's costs, its events, or all its items in the timeline. */
   values: Map<Day, number>;
   spent: Total;
+  spentByDay: Map<Day, Total>;
   /** Each once, however many days it marks. */
   events: number;
 };
@@ -46,18 +48,24 @@ export const calendarOf = (
   const ofYear = { ...filter, types, range: yearRange(year) };
   const range = daysCovered(ofYear, viewer);
   const values = new Map<Day, number>();
-  const calendar = { values, spent: emptyTotal(viewer.currency), events: 0 };
+  const calendar = {
+    values,
+    spent: emptyTotal(viewer.currency),
+    spentByDay: new Map<Day, Total>(),
+    events: 0,
+  };
   const count = (moment: string): void => addTo(values, dayOf(moment), 1);
 
   scanTimeline(ledger, viewer, ofYear, matches => {
     addLines(calendar.spent, matches.costs);
-    for (const { cost, currency, mine } of matches.costs) {
-      if (shade === 'activity') {
-        count(cost.date);
-      } else if (currency === viewer.currency && mine !== 0) {
-        addTo(values, cost.date, mine);
+    groupBy(matches.costs, ({ cost }) => cost.date).forEach((lines, day) => {
+      const spent = addLines(emptyTotal(viewer.currency), lines);
+      calendar.spentByDay.set(day, spent);
+      const value = shade === 'activity' ? lines.length : spent.amount;
+      if (value !== 0) {
+        addTo(values, day, value);
       }
-    }
+    });
     for (const event of matches.events) {
       const days = daysOfEvent(event);
       daysOf(overlap(days, range) as DayRange).forEach(count);

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
 import {
-  amountText,
   changeSentence,
   countedName,
   joined,
@@ -9,6 +8,7 @@ import {
   rangeName,
 } from '@components/reportWords';
 import { format } from '@config/format';
+import { inPaidCurrency } from '@domain/money/total';
 import type { CostSummary } from '@domain/reports/costs';
 import type { Report } from '@hooks/useReport';
 
@@ -29,8 +29,8 @@ export const spendingHeadline = (
     countedName(period, viewer.today),
     spent.isShared && t(`insights.basis.${counting.basis}`),
   ),
-  figure: amountText(spent.amount, spent),
-  aside: leftOutText(spent),
+  figure: format.total({ ...inPaidCurrency(spent), leftOut: [] }),
+  aside: leftOutText(inPaidCurrency(spent)),
   change: previous
     ? changeSentence(previous.change, spent, rangeName(previous.range))
     : '',

@@ -104,6 +104,7 @@ export const insights = {
     most: '{{category}} took the most: {{percent}}',
     all: 'All of it went on {{category}}',
     rest: 'Everything else',
+    notDrawn: '{{amount}} is not drawn, as it has no rate yet.',
     ofTotal: '{{percent}} of the total',
     usualMonth: 'Usual month',
     stillAhead: 'Still ahead',

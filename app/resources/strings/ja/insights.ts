@@ -108,6 +108,7 @@ export const insights: typeof english = {
     most: '最も多いのは{{category}}で{{percent}}',
     all: 'すべて{{category}}の支出です',
     rest: '残りすべて',
+    notDrawn: '{{amount}}はレートがないため図に含めていません。',
     ofTotal: '全体の{{percent}}',
     usualMonth: 'いつもの月',
     stillAhead: 'これからの分',

@@ -6,7 +6,6 @@ import { t } from 'i18next';
 import { Group, Row, Screen } from '@components';
 import { ChartCard, RankedRow } from '@components/charts';
 import {
-  amountText,
   changeBadge,
   changeSentence,
   rangeName,
@@ -108,12 +107,16 @@ export const CostReportScreen = (): ReactNode => {
             <RankedRow
               key={row.category}
               title={categories.label(row.category)}
-              text={amountText(row.amount, row)}
-              share={row.amount / top.amount}
+              text={format.total(row)}
+              share={row.amount / (top.amount || 1)}
               color={categories.color(row.category)}
-              note={t('insights.costs.ofTotal', {
-                percent: format.percent(row.share),
-              })}
+              note={
+                spent.leftOut.length > 0
+                  ? undefined
+                  : t('insights.costs.ofTotal', {
+                      percent: format.percent(row.share),
+                    })
+              }
               sideNote={
                 row.change ? changeBadge(row.change, spent.currency) : undefined
               }

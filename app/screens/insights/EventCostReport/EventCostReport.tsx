@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack, Text } from '@components';
 import { ChartCard, RankedRow } from '@components/charts';
-import { amountText, changeSentence } from '@components/reportWords';
+import { changeSentence } from '@components/reportWords';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
 import { daysOfEvent } from '@domain/events/list';
-import { largestFirst } from '@domain/reports/costs';
+import { byAmount } from '@domain/reports/costs';
 import {
-  costPerDay,
   foreignCurrencies,
   slicesOf,
   standingOf,
+  totalPerDay,
 } from '@domain/reports/eventCost';
 import { changeOf } from '@domain/reports/period';
 import { inPaidCurrency } from '@domain/money/total';
@@ -47,7 +47,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
 
   const counting = { basis, currency: total.currency };
   const query = { of: 'costs', ...counting, eventId: event.id } as const;
-  const ranked = largestFirst(spendingOf(ledger, viewer, query).byCategory);
+  const ranked = byAmount(spendingOf(ledger, viewer, query).totalByCategory);
   const slices = slicesOf(ledger, viewer, event, counting);
   const standing = standingOf(ledger, viewer, event, counting);
   const isLong = lengthOf(daysOfEvent(event)) > 1;
@@ -95,14 +95,12 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
       )}
       {ranked.length > 0 && (
         <ChartCard title={t('insights.costs.byCategory')}>
-          {ranked.map(([category, amount]) => (
+          {ranked.map(([category, spent]) => (
             <RankedRow
               key={category}
               title={categories.label(category)}
-              text={format.total(
-                spendingOf(ledger, viewer, { ...query, category }),
-              )}
-              share={amount / ranked[0][1]}
+              text={format.total(spent)}
+              share={spent.amount / (ranked[0][1].amount || 1)}
               color={categories.color(category)}
               onPress={() =>
                 navigation.navigate('Records', {
@@ -120,7 +118,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
           hint={
             isLong
               ? t('insights.event.aDay', {
-                  amount: amountText(costPerDay(event, total.amount), total),
+                  amount: format.total(totalPerDay(event, total)),
                 })
               : undefined
           }>

@@ -5,7 +5,7 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { Text } from '@components';
 import { Donut, type Slice } from '@components/charts';
-import { amountText } from '@components/reportWords';
+import { format } from '@config/format';
 import { largestFirst } from '@domain/reports/costs';
 import type { Conditions } from '@domain/reports/query';
 import { spendingOf } from '@domain/reports/spending';
@@ -25,9 +25,8 @@ export const CategoryDonut = ({
   const { colors } = useUnistyles().theme;
   const categories = useCategories();
 
-  const keys = largestFirst(spendingOf(ledger, viewer, query).byCategory).map(
-    ([key]) => key,
-  );
+  const whole = spendingOf(ledger, viewer, query);
+  const keys = largestFirst(whole.byCategory).map(([key]) => key);
   const named =
     keys.length > MOST_SLICES ? keys.slice(0, MOST_SLICES - 1) : keys;
   const sliceOf = (
@@ -42,7 +41,7 @@ export const CategoryDonut = ({
       title,
       color,
       value: spent.amount,
-      text: amountText(spent.amount, spent),
+      text: format.total(spent),
       query: narrowed,
     };
   };
@@ -62,7 +61,14 @@ export const CategoryDonut = ({
   return (
     <>
       {slices.length > 0 && <Donut slices={slices} />}
-      {slices.length < 2 && (
+      {whole.leftOut.length > 0 && (
+        <Text variant="caption" tone="muted">
+          {t('insights.costs.notDrawn', {
+            amount: format.moneys(whole.leftOut),
+          })}
+        </Text>
+      )}
+      {slices.length < 2 && whole.leftOut.length === 0 && (
         <Text variant="caption" tone="muted">
           {t(
             slices.length > 0

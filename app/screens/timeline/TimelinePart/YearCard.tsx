@@ -31,7 +31,7 @@ export const YearCard = ({
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const { values, spent, events } = useMemo(
+  const { values, spent, spentByDay, events } = useMemo(
     () => calendarOf(ledger, viewer, filter, year, shade),
     [ledger, viewer, filter, year, shade],
   );
@@ -76,10 +76,11 @@ export const YearCard = ({
       <DayCalendar
         range={range}
         weekStart={viewer.weekStart}
-        initialKey={[...values.keys()].sort().pop()}
+        initialKey={[...values.keys(), ...spentByDay.keys()].sort().pop()}
         valueOf={day => {
           const value = values.get(day) ?? 0;
-          return { value, text: textOf(value) };
+          const paid = shade === 'spending' && spentByDay.get(day);
+          return { value, text: paid ? format.total(paid) : textOf(value) };
         }}
         open={{ label: t('timeline.open'), onPress: ({ key }) => onOpen(key) }}
       />
