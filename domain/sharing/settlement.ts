@@ -1,6 +1,9 @@
-import { countedAmount, sharesOf } from '../costs/shares';
+import { sharesOf } from '../costs/shares';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
+import type { Rate } from '../entities/rate';
+import { convert } from '../money/rates';
+import { rateFor } from '../rates/conversion';
 import type { Balance } from '../sync/wire';
 
 /** A null `userId` stands for everyone without an account. */
@@ -28,7 +31,12 @@ export type Settlement = {
 
 type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
 
-const standingsOf = (event: Party, costs: readonly Cost[]): Standing[] => {
+/** `worthOf` converts each share by itself, so that the balances still add up to nothing. */
+const standingsOf = (
+  event: Party,
+  costs: readonly Cost[],
+  worthOf: (amount: number, cost: Cost) => number = amount => amount,
+): Standing[] => {
   const people = new Map<string | null, Standing>();
   const add = (userId: string | null, paid: number, owed: number): void => {
     const standing = people.get(userId) ?? { userId, paid: 0, owed: 0, net: 0 };
@@ -39,8 +47,11 @@ const standingsOf = (event: Party, costs: readonly Cost[]): Standing[] => {
   };
   [event.ownerId, ...event.sharedWith].forEach(userId => add(userId, 0, 0));
   for (const cost of costs) {
-    add(cost.payerId, countedAmount(cost), 0);
-    sharesOf(cost, event).forEach(share => add(share.userId, 0, share.amount));
+    for (const share of sharesOf(cost, event)) {
+      const amount = worthOf(share.amount, cost);
+      add(cost.payerId, amount, 0);
+      add(share.userId, 0, amount);
+    }
   }
   return [...people.values()];
 };
@@ -74,6 +85,35 @@ export const settlementsOf = (
     const total = people.reduce((sum, { paid }) => sum + paid, 0);
     return { currency, total, people, transfers: transfersOf(people) };
   });
+
+/**
+ * The payments that even out all of an event's currencies at once: in `home`, or else in one
+ * that it was paid in. Null if only one currency is owed, or a cost has no rate.
+ */
+export const nettedPayments = (
+  event: Party & Pick<LifeEvent, 'rates'>,
+  costs: readonly Cost[],
+  home: string,
+  own: readonly Rate[],
+): Pick<Settlement, 'currency' | 'transfers'> | null => {
+  const owed = settlementsOf(event, costs)
+    .filter(({ transfers }) => transfers.length > 0)
+    .map(({ currency }) => currency);
+  const open = costs.filter(cost => owed.includes(cost.currency));
+  const currency = [home, ...owed].find(to =>
+    open.every(
+      cost => cost.currency === to || rateFor(cost, to, event.rates, own),
+    ),
+  );
+  if (owed.length < 2 || !currency) {
+    return null;
+  }
+  const people = standingsOf(event, open, (amount, cost) => {
+    const rate = rateFor(cost, currency, event.rates, own);
+    return rate ? convert({ amount, currency: cost.currency }, rate) : amount;
+  });
+  return { currency, transfers: transfersOf(people) };
+};
 
 /** What the app sends along with settling. */
 export const balancesOf = (settlements: Settlement[]): Balance[] =>
