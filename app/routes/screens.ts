@@ -31,6 +31,8 @@ import { ShoppingScreen } from '@screens/pantry/ShoppingScreen';
 import { PartnerScreen } from '@screens/partner/PartnerScreen/PartnerScreen';
 import { ProjectEditorScreen } from '@screens/projects/ProjectEditorScreen/ProjectEditorScreen';
 import { ProjectsScreen } from '@screens/projects/ProjectsScreen';
+import { RateEditorScreen } from '@screens/rates/RateEditorScreen';
+import { RatesScreen } from '@screens/rates/RatesScreen';
 import { PaywallScreen } from '@screens/receipts/PaywallScreen';
 import { AnalyseScreen } from '@screens/review/AnalyseScreen/AnalyseScreen';
 import { InsightScreen } from '@screens/review/InsightScreen';
@@ -93,6 +95,8 @@ export const SCREENS: Screens = {
   Shopping: ShoppingScreen,
   ShoppingEditor: ShoppingEditorScreen,
 
+  Rates: RatesScreen,
+  RateEditor: RateEditorScreen,
   Paywall: PaywallScreen,
   Export: ExportScreen,
 

@@ -84,6 +84,8 @@ export type StackParams = {
     (EditorParams<'products'> & { continueTo?: ScanTarget }) | undefined;
   Scan: { target: ScanTarget };
 
+  Rates: undefined;
+  RateEditor: EditorParams<'rates'> | undefined;
   Paywall: undefined;
   Export: undefined;
 

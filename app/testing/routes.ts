@@ -20,6 +20,7 @@ export const SHOWS = {
   ProductEditor: 'products',
   ProjectDetail: 'projects',
   ProjectEditor: 'projects',
+  RateEditor: 'rates',
   ShoppingEditor: 'shopping-items',
   TaskEditor: 'tasks',
   WishEditor: 'wishes',

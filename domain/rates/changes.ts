@@ -13,7 +13,7 @@ import {
   ownRates,
   rateFor,
 } from './conversion';
-import { REFERENCE_DATE, referenceRate } from './reference';
+import { proposedRate, REFERENCE_DATE } from './reference';
 
 /** A rate as it is about to be saved. With an `id` it replaces a stored one. */
 export type DatedRate = Exchange & { date: Day; id?: string };
@@ -95,10 +95,7 @@ export const shownRateOf = (
 ): ShownRate | null => {
   const found = rateAmong(ledger, viewer, cost, ownRates(ledger.rates));
   if (!found) {
-    const reference = referenceRate(cost.currency, viewer.currency);
-    return (
-      reference && { ...reference, source: 'reference', date: REFERENCE_DATE }
-    );
+    return proposedRate(cost.currency, viewer.currency);
   }
   const { from, to, rate } = found;
   return 'date' in found

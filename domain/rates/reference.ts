@@ -1,8 +1,10 @@
 import table from '@fawazahmed0/currency-api/v1/currencies/usd.min.json';
 
-import type { Day } from '../dates/days';
+import { type Day, dayOf } from '../dates/days';
+import type { LifeEvent } from '../entities/event';
 import type { Exchange } from '../entities/rate';
 import { LIMITS } from '../limits';
+import { isBetween } from '../money/rates';
 
 const FIGURES = 5;
 
@@ -21,4 +23,20 @@ export const referenceRate = (one: string, other: string): Exchange | null => {
   return rate <= LIMITS.rate
     ? { from, to, rate: Number(rate.toPrecision(FIGURES)) }
     : null;
+};
+
+/** A first rate for two currencies: the one that an event's owner gave it, else the reference. */
+export const proposedRate = (
+  one: string,
+  other: string,
+  event?: LifeEvent,
+): (Exchange & { source: 'event' | 'reference'; date: Day }) | null => {
+  const given = event?.rates.find(rate => isBetween(rate, one, other));
+  if (event && given) {
+    return { ...given, source: 'event', date: dayOf(event.startAt) };
+  }
+  const reference = referenceRate(one, other);
+  return (
+    reference && { ...reference, source: 'reference', date: REFERENCE_DATE }
+  );
 };

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { currencyOptions, Group, OptionSheet, Row } from '@components';
@@ -13,6 +14,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 export const PreferenceRows = (): ReactNode => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const { currency, weekStart, update } = usePreferences();
   const { report } = useRecordActions();
@@ -30,6 +32,13 @@ export const PreferenceRows = (): ReactNode => {
           title={t('common.currency')}
           value={currency}
           onPress={() => setChoosing('currency')}
+        />
+        <Row
+          flat
+          chevron
+          icon="swap-horizontal-outline"
+          title={t('rates.title')}
+          onPress={() => navigation.navigate('Rates')}
         />
         <Row
           flat

@@ -12,6 +12,7 @@ import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 
 import { linkName } from '../links/links';
+import { useConvertedText } from '../rates/useConvertedText';
 
 type CostRowProps = {
   cost: Cost;
@@ -35,6 +36,7 @@ export const CostRow = ({
   const format = useFormat();
   const categories = useCategories();
   const { me, nameOf } = usePeople();
+  const converted = useConvertedText(cost);
 
   const category = categories.label(cost.category);
   const note = cost.note.trim();
@@ -42,6 +44,7 @@ export const CostRow = ({
   const shown = part
     ? `${part.approximate ? '≈ ' : ''}${format.money(part.amount, part.currency)}`
     : whole;
+  const isWhole = shown === whole || shown === converted;
   const details = [
     showDate && format.day(cost.date),
     note && category,
@@ -55,8 +58,8 @@ export const CostRow = ({
       iconColor={categories.color(cost.category)}
       title={note || category}
       subtitle={details.filter(Boolean).join(' · ')}
-      value={shown}
-      valueNote={shown === whole ? undefined : t('costs.partOf', { whole })}
+      value={isWhole ? whole : shown}
+      valueNote={isWhole ? converted : t('costs.partOf', { whole })}
       trailing={trailing}
       onPress={() => navigation.navigate('CostEditor', { id: cost.id })}
     />

@@ -9,6 +9,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
+import { RateOffer } from '../rates/RateOffer';
 import { ContentsScreen } from './ContentsScreen/ContentsScreen';
 import { TotalFigure } from './TotalFigure';
 
@@ -45,6 +46,7 @@ export const ProjectDetailScreen = ({
           totalBy={basis => projectTotal(ledger, viewer, id, { basis })}
         />
       </Card>
+      <RateOffer total={projectTotal(ledger, viewer, id, { basis: 'total' })} />
       <Stack row wrap>
         <Button
           kind="accent"

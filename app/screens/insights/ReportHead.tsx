@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Stack } from '@components';
 import { RangeControl } from '@components/charts';
+import { rangeOf } from '@domain/reports/period';
 import type { Report } from '@hooks/useReport';
 
+import { RangeRateOffer } from '../rates/RateOffer';
 import { CountingSwitch } from './CountingSwitch/CountingSwitch';
 
 type ReportHeadProps = {
@@ -26,6 +28,7 @@ export const ReportHead = ({
       onChange={period => report.choose({ period })}
     />
     {children}
+    {hasMoney && <RangeRateOffer range={rangeOf(report.period)} />}
     {hasMoney && <CountingSwitch report={report} />}
   </Stack>
 );

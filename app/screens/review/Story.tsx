@@ -7,6 +7,7 @@ import { Button, EmptyState } from '@components';
 import { periodName } from '@components/charts';
 import type { ReviewPeriod } from '@domain/review/periods';
 
+import { RangeRateOffer } from '../rates/RateOffer';
 import { EventCards } from './EventCards';
 import { AchievementCards } from './AchievementCards';
 import { SpendingCards } from './SpendingCards';
@@ -40,6 +41,7 @@ export const Story = ({ period }: StoryProps): ReactNode => {
   }
   return (
     <>
+      <RangeRateOffer range={range} />
       {spending && <SpendingCards review={review} spending={spending} />}
       {events && <EventCards events={events} range={range} />}
       <AchievementCards review={review} />

@@ -104,8 +104,6 @@ export const goals = {
     likely: 'At this rate you get there on {{date}}',
     reachedOn: 'Reached on {{date}}',
   },
-  leftOut:
-    'There is no rate for {{amounts}}, so a period that it could decide is not judged.',
   lost: {
     routineGone: 'The routine that this goal counts is gone.',
     routineEnded: 'The routine that this goal counts has ended.',

@@ -12,6 +12,7 @@ import { partner } from './partner';
 import { photos } from './photos';
 import { problems } from './problems';
 import { projects } from './projects';
+import { rates } from './rates';
 import { receipts } from './receipts';
 import { review } from './review';
 import { tasks } from './tasks';
@@ -33,6 +34,7 @@ export const en = {
   photos,
   problems,
   projects,
+  rates,
   receipts,
   review,
   tasks,

@@ -260,18 +260,6 @@ export const insights = {
       after: 'Paid afterwards',
     },
   },
-  rate: {
-    add: 'Add a rate for {{from}}',
-    missing: 'No rate for {{from}} yet',
-    why: 'For one total in {{to}}',
-    given: 'Totals in {{to}} are marked ≈',
-    ownerOnly: 'The event’s owner sets its rates',
-    title: 'Rate for {{from}}',
-    field: '1 {{from}} in {{to}}',
-    hint: 'The rate that you got, from your card or the exchange desk',
-    notPositive: 'The rate must be more than 0',
-    remove: 'Remove the rate',
-  },
   tasks: {
     title: 'Tasks',
     completion: 'Task completion',

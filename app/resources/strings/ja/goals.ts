@@ -105,8 +105,6 @@ export const goals: typeof english = {
     likely: 'このペースなら{{date}}に達成します',
     reachedOn: '{{date}}に達成',
   },
-  leftOut:
-    '{{amounts}}のレートがないため、結果が変わりうる期間は判定していません。',
   lost: {
     routineGone: 'この目標のルーティンは削除されました。',
     routineEnded: 'この目標のルーティンは終了しました。',

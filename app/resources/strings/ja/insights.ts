@@ -264,18 +264,6 @@ export const insights: typeof english = {
       after: '事後の支払い',
     },
   },
-  rate: {
-    add: '{{from}}のレートを入力',
-    missing: '{{from}}のレートは未入力です',
-    why: '{{to}}で合計できます',
-    given: '{{to}}に換算した合計には ≈ が付きます',
-    ownerOnly: 'レートはイベントの作成者が設定します',
-    title: '{{from}}のレート',
-    field: '1 {{from}}あたりの{{to}}',
-    hint: 'カードや両替で使われたレート',
-    notPositive: 'レートは0より大きい値にしてください',
-    remove: 'レートを削除',
-  },
   tasks: {
     title: 'タスク',
     completion: 'タスクの達成率',

@@ -18,6 +18,7 @@ const EDITORS: Partial<Record<Entity, keyof StackParams>> = {
   'goal-entries': 'CheckIn',
   wishes: 'WishEditor',
   products: 'ProductEditor',
+  rates: 'RateEditor',
   'expiry-items': 'ExpiryEditor',
   'shopping-items': 'ShoppingEditor',
 };

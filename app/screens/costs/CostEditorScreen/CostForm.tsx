@@ -4,6 +4,7 @@ import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
 import {
+  amountFrom,
   amountText,
   Chip,
   FormScreen,
@@ -30,6 +31,8 @@ import { useViewer } from '@hooks/useViewer';
 
 import { useGoalEffect } from '../../goals/useGoalEffect';
 import type { Link } from '../../links/links';
+import { CostRateField } from '../../rates/CostRateField/CostRateField';
+import { useSaveWithRate } from '../../rates/CostRateField/useSaveWithRate';
 import { ReceiptField } from '../../receipts/ReceiptField/ReceiptField';
 import type { OnRead } from '../../receipts/ReceiptField/useReceipt';
 import { AmountCard } from '../AmountCard/AmountCard';
@@ -37,7 +40,7 @@ import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
 import { DayChips } from './DayChips';
 import { LockBanner } from './LockBanner';
-import { draftOf, monthFrom, valuesOf } from './values';
+import { draftOf, monthFrom, rateOf, valuesOf } from './values';
 
 type CostFormProps = { cost?: Cost; draft?: Partial<Draft<'costs'>> };
 
@@ -51,11 +54,13 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
   const given = { ...cost, ...draft };
   const [ranked] = useState(() => rankCategories(ledger.costs, categories.all));
   const [initial] = useState(() => valuesOf(ledger, viewer, given, ranked[0]));
+  const save = useSaveWithRate(cost);
   const editor = useEditor({
     entity: 'costs',
     existing: cost,
     initial,
-    toDraft: draftOf,
+    toDraft: entered => draftOf(entered, rateOf(ledger, viewer, entered)),
+    save,
     shownAt: {
       splits: 'percents',
       periodStart: 'period',
@@ -78,6 +83,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
     currency:
       given.currency !== undefined || values.currency !== initial.currency,
   });
+  const rate = rateOf(ledger, viewer, values);
   const linked = eventOf(ledger, values.link);
   const offered = [
     ...new Set([
@@ -172,6 +178,16 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         autoFocus={!cost}
         onSubmit={editor.submit}
       />
+      {rate && (
+        <CostRateField
+          {...editor.field('typedRate')}
+          rate={rate}
+          paid={{
+            amount: amountFrom(values.amount, values.currency).value ?? 0,
+            currency: values.currency,
+          }}
+        />
+      )}
       {hasPhoto && receipt}
       {offered.length > 0 && (
         <Stack row wrap>

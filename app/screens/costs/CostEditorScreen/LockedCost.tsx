@@ -13,6 +13,7 @@ import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 
 import { Photo } from '../../photos/Photo/Photo';
+import { useConvertedText } from '../../rates/useConvertedText';
 import { LockBanner } from './LockBanner';
 
 type LockedCostProps = { cost: Cost; lock: 'settled' | 'forbidden' };
@@ -24,6 +25,7 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
   const categories = useCategories();
   const { nameOf } = usePeople();
   const event = eventOf(useLedger(), cost);
+  const converted = useConvertedText(cost);
   const period = periodOf(cost);
 
   return (
@@ -31,6 +33,7 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
       <LockBanner lock={lock} event={event} ownerName={nameOf(cost.ownerId)} />
       <Card tone="feature">
         <Text variant="figure">{format.money(cost.amount, cost.currency)}</Text>
+        {!!converted && <Text variant="strong">{converted}</Text>}
         {!!cost.note && <Text selectable>{cost.note}</Text>}
       </Card>
       <Group>

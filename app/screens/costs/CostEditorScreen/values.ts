@@ -14,6 +14,11 @@ import type { Viewer } from '@domain/ledger/viewer';
 import type { EditorValues } from '@hooks/useEditor';
 
 import type { Link } from '../../links/links';
+import {
+  type CostRate,
+  costRateOf,
+  type TypedRate,
+} from '../../rates/CostRateField/typedRate';
 
 export type PercentRow = { userId: string | null; percent: string };
 
@@ -22,6 +27,7 @@ type OwnValues = Pick<Cost, 'currency' | 'date' | 'category' | 'payerId'> & {
   link: Link;
   percents: PercentRow[];
   period: DayRange | null;
+  typedRate: TypedRate | null;
 };
 
 export type CostValues = EditorValues<'costs', OwnValues>;
@@ -51,6 +57,7 @@ export const valuesOf = (
         percent: numberText(row.percent),
       })),
     period: periodOf({ splits }),
+    typedRate: null,
   };
 };
 
@@ -90,21 +97,35 @@ export const splitsOf = ({
     : []),
 ];
 
-export const draftOf = ({
-  amount: typed,
-  link,
-  percents,
-  period,
-  note,
-  currency,
-}: CostValues): Partial<Draft<'costs'>> | { errors: { amount: string } } => {
+/** Null for a cost in the viewer's own currency. */
+export const rateOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  values: CostValues,
+): CostRate | null =>
+  values.currency === viewer.currency
+    ? null
+    : costRateOf(
+        ledger,
+        viewer,
+        { ...values, ...values.link },
+        values.typedRate,
+      );
+
+export const draftOf = (
+  { amount: typed, link, percents, period, note, currency }: CostValues,
+  rate: CostRate | null,
+):
+  | Partial<Draft<'costs'>>
+  | { errors: { amount?: string; typedRate?: string } } => {
   const amount = amountFrom(typed, currency);
-  return amount.error === undefined
+  return amount.error === undefined && !rate?.error
     ? {
         ...link,
         amount: amount.value,
         note: note.trim(),
         splits: splitsOf({ percents, period }),
+        rate: rate?.exchange ?? null,
       }
-    : { errors: { amount: amount.error } };
+    : { errors: { amount: amount.error, typedRate: rate?.error } };
 };

@@ -15,7 +15,7 @@ import { type CostFilter, costsByDay, filterCosts } from '@domain/costs/list';
 import type { Day } from '@domain/dates/days';
 import type { Cost } from '@domain/entities/cost';
 import { lockOf } from '@domain/ledger/links';
-import { emptyTotal } from '@domain/money/total';
+import { emptyTotal, type Total } from '@domain/money/total';
 import { addLines, type Line } from '@domain/reports/lines';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
@@ -23,6 +23,7 @@ import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
+import { RateOffer } from '../../rates/RateOffer';
 import { CostMenu } from '../CostMenu';
 import { CostRow } from '../CostRow';
 import { CostFilters } from './CostFilters';
@@ -67,8 +68,8 @@ export const CostsScreen = ({
     [ledger, viewer, filter, isFiltered],
   );
 
-  const totalText = (lines: readonly Line[]): string =>
-    format.total(addLines(emptyTotal(viewer.currency), lines, 'total'));
+  const totalOf = (lines: readonly Line[]): Total =>
+    addLines(emptyTotal(viewer.currency), lines, 'total');
 
   const handleAdd = (): void => navigation.navigate('CostEditor');
 
@@ -77,7 +78,7 @@ export const CostsScreen = ({
       return (
         <ListHeading
           title={format.day(item.day)}
-          value={totalText(item.lines)}
+          value={format.total(totalOf(item.lines))}
         />
       );
     }
@@ -112,9 +113,10 @@ export const CostsScreen = ({
               <Text variant="label">
                 {t('costs.matches', { count: matches.length })}
               </Text>
-              <Text variant="figure">{totalText(matches)}</Text>
+              <Text variant="figure">{format.total(totalOf(matches))}</Text>
             </Card>
           )}
+          <RateOffer total={totalOf(isFiltered ? matches : costs)} />
         </>
       }
       empty={

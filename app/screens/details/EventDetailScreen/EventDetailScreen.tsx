@@ -13,6 +13,7 @@ import type { ScreenProps } from '@routes/types';
 import { EventRefusals } from '../../account/RefusalNotices';
 import { EventCostReport } from '../../insights/EventCostReport/EventCostReport';
 import { SettlementPanel } from '../../partner/SettlementPanel/SettlementPanel';
+import { RateOffer } from '../../rates/RateOffer';
 import { ContentsScreen } from '../ContentsScreen/ContentsScreen';
 import { TotalFigure } from '../TotalFigure';
 import { EventFacts } from './EventFacts';
@@ -55,6 +56,10 @@ export const EventDetailScreen = ({
           totalBy={basis => eventTotal(ledger, viewer, event, { basis })}
         />
       </Card>
+      <RateOffer
+        event={event}
+        total={eventTotal(ledger, viewer, event, { basis: 'total' })}
+      />
       <EventFacts event={event} />
       <Stack row wrap>
         {!event.settled && (

@@ -4,11 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components';
-import { format } from '@config/format';
 import type { GoalReport } from '@domain/goals/overview';
 import { lossOf } from '@domain/goals/subject';
 import { sumOf } from '@domain/goals/sum';
 import { useLedger } from '@hooks/useLedger';
+
+import { RateOffer } from '../../rates/RateOffer';
 
 type GoalNoticesProps = { report: GoalReport };
 
@@ -33,10 +34,8 @@ export const GoalNotices = ({
           }}
         />
       )}
-      {leftOut.length > 0 && (
-        <Banner
-          text={t('goals.leftOut', { amounts: format.moneys(leftOut) })}
-        />
+      {goal.currency && (
+        <RateOffer total={{ currency: goal.currency, leftOut }} />
       )}
     </>
   );

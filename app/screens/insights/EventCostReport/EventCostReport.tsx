@@ -11,12 +11,7 @@ import { lengthOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
 import { daysOfEvent } from '@domain/events/list';
 import { byAmount } from '@domain/reports/costs';
-import {
-  foreignCurrencies,
-  slicesOf,
-  standingOf,
-  totalPerDay,
-} from '@domain/reports/eventCost';
+import { slicesOf, standingOf, totalPerDay } from '@domain/reports/eventCost';
 import { changeOf } from '@domain/reports/period';
 import { inPaidCurrency } from '@domain/money/total';
 import { eventTotal, spendingOf } from '@domain/reports/spending';
@@ -25,9 +20,9 @@ import { useLedger } from '@hooks/useLedger';
 import { useBasis } from '@hooks/useReport';
 import { useViewer } from '@hooks/useViewer';
 
+import { EventRates } from '../../rates/EventRates';
 import { BasisSwitch } from '../CountingSwitch/CountingSwitch';
 import { DayBars } from './DayBars';
-import { RateRow } from './RateRow';
 
 type EventCostReportProps = { event: LifeEvent };
 
@@ -54,15 +49,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
 
   return (
     <Stack gap={12}>
-      {foreignCurrencies(ledger, event, viewer.currency).map(from => (
-        <RateRow
-          key={from}
-          event={event}
-          from={from}
-          to={viewer.currency}
-          isOwn={event.ownerId === viewer.userId}
-        />
-      ))}
+      <EventRates event={event} />
       {total.isShared && <BasisSwitch />}
       {standing && (
         <ChartCard

@@ -10,6 +10,7 @@ import { monthsWithRecords } from '@domain/ledger/table';
 import { costSummary } from '@domain/reports/costs';
 import { useReport } from '@hooks/useReport';
 
+import { RangeRateOffer } from '../../rates/RateOffer';
 import { CompletionBars } from '../CompletionBars';
 import { EventBars } from '../EventBars';
 import { AddButton } from '../Nudge';
@@ -58,6 +59,7 @@ export const Overview = ({ header }: OverviewProps): ReactNode => {
       {header}
       <ReportHead report={report}>
         <Glance report={report} summary={summary} />
+        <RangeRateOffer range={summary.range} />
         <Questions report={report} />
       </ReportHead>
       <ChartCard

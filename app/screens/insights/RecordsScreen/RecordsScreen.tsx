@@ -17,6 +17,7 @@ import type { ScreenProps } from '@routes/types';
 import { CostRow } from '../../costs/CostRow';
 import { EventRow } from '../../events/EventRow';
 import { CheckInRow } from '../../goals/CheckInRow';
+import { RateOffer } from '../../rates/RateOffer';
 import { TaskRow } from '../../tasks/TaskRow/TaskRow';
 import { RecordsHeadline, summedKey } from './RecordsHeadline';
 
@@ -43,6 +44,9 @@ export const RecordsScreen = ({
     header: (
       <>
         <RecordsHeadline title={title} query={query} found={found} />
+        <RateOffer
+          total={{ currency: query.currency ?? viewer.currency, leftOut }}
+        />
         {leftOut.map(({ amount, currency }) => (
           <Row
             key={currency}

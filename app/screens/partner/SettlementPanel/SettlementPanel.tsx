@@ -3,26 +3,37 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Stack, Text } from '@components';
+import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { costsByEvent } from '@domain/ledger/links';
-import { balancesOf, settlementsOf } from '@domain/sharing/settlement';
+import { ownRates } from '@domain/rates/conversion';
+import {
+  balancesOf,
+  nettedPayments,
+  settlementsOf,
+} from '@domain/sharing/settlement';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { useRecordWriter } from '@hooks/useRecordWriter';
+import { useViewer } from '@hooks/useViewer';
 
 import { Standings } from './Standings';
+import { useTransferText } from './useTransferText';
 
 type SettlementPanelProps = { event: LifeEvent };
 
 export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
   const { t } = useTranslation();
-  const { costs } = useLedger();
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const transferText = useTransferText(false);
   const { save } = useRecordWriter();
   const { report } = useRecordActions();
-  const settlements = settlementsOf(
-    event,
-    costsByEvent(costs).get(event.id) ?? [],
-  );
+  const costs = costsByEvent(ledger.costs).get(event.id) ?? [];
+  const settlements = settlementsOf(event, costs);
+  const netted =
+    !event.settled &&
+    nettedPayments(event, costs, viewer.currency, ownRates(ledger.rates));
   if (settlements.length === 0 && !event.settled) {
     return null;
   }
@@ -47,6 +58,21 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
             isSettled={event.settled}
           />
         ))}
+        {netted && (
+          <Card tone="group">
+            <Text variant="label">{t('rates.netted.title')}</Text>
+            <Text variant="strong">
+              {netted.transfers
+                .map(transfer =>
+                  transferText(
+                    transfer,
+                    `≈ ${format.money(transfer.amount, netted.currency)}`,
+                  ),
+                )
+                .join(' ') || t('rates.netted.even')}
+            </Text>
+          </Card>
+        )}
         <Text variant="caption" tone="muted">
           {t(event.settled ? 'partner.settledHint' : 'partner.settleHint')}
         </Text>

@@ -7,6 +7,8 @@ import { format } from '@config/format';
 import type { Settlement, Transfer } from '@domain/sharing/settlement';
 import { usePeople } from '@hooks/usePeople';
 
+import { useTransferText } from './useTransferText';
+
 const toneOf = (net: number): 'muted' | 'danger' | 'good' => {
   if (net === 0) {
     return 'muted';
@@ -22,17 +24,11 @@ export const Standings = ({
   isSettled,
 }: StandingsProps): ReactNode => {
   const { t } = useTranslation();
-  const { me, nameOf } = usePeople();
+  const { nameOf } = usePeople();
+  const transferText = useTransferText(isSettled);
 
-  const sentenceOf = ({ from, to, amount }: Transfer): string => {
-    const words = {
-      from: nameOf(from),
-      to: nameOf(to),
-      amount: format.money(amount, currency),
-    };
-    const way = from === me ? 'youPay' : to === me ? 'paysYou' : 'pays';
-    return t(`partner.${isSettled ? 'paid' : 'toPay'}.${way}`, words);
-  };
+  const sentenceOf = (transfer: Transfer): string =>
+    transferText(transfer, format.money(transfer.amount, currency));
 
   return (
     <Stack>

@@ -26,6 +26,7 @@ import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
+import { RateOffer } from '../../rates/RateOffer';
 import { OnThisDay } from '../OnThisDay';
 import { type ListRow, rowsOf } from '../TimelineRow/rows';
 import { TimelineRow } from '../TimelineRow/TimelineRow';
@@ -192,6 +193,7 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
             {summary && (day || summary.count > 0) && (
               <SummaryCard summary={summary} day={day} onDay={handleDay} />
             )}
+            {summary && !showsYear && <RateOffer total={summary.spent} />}
             {!summary && !showsYear && <OnThisDay />}
           </>
         }

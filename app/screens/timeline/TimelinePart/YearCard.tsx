@@ -12,6 +12,8 @@ import { firstMonthOf } from '@domain/timeline/matches';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
+import { RateOffer } from '../../rates/RateOffer';
+
 export type YearView = { year: number; shade: Shade };
 
 type YearCardProps = {
@@ -50,40 +52,46 @@ export const YearCard = ({
   }[shade];
 
   return (
-    <Card>
-      <Segmented
-        label={t('timeline.shade')}
-        options={SHADES.map(value => ({
-          value,
-          label: t(`timeline.shades.${value}`),
-        }))}
-        value={shade}
-        onChange={next => onChange({ year, shade: next })}
-      />
-      <Stepper
-        title={periodName({ unit: 'year', anchor: `${year}-01` })}
-        note={summary}
-        back={{
-          label: t('insights.range.back.year'),
-          disabled: (firstMonthOf(ledger) ?? viewer.today) >= `${year}-01`,
-        }}
-        forward={{
-          label: t('insights.range.forward.year'),
-          disabled: range.to >= viewer.today,
-        }}
-        onStep={step => onChange({ year: year + step, shade })}
-      />
-      <DayCalendar
-        range={range}
-        weekStart={viewer.weekStart}
-        initialKey={[...values.keys(), ...spentByDay.keys()].sort().pop()}
-        valueOf={day => {
-          const value = values.get(day) ?? 0;
-          const paid = shade === 'spending' && spentByDay.get(day);
-          return { value, text: paid ? format.total(paid) : textOf(value) };
-        }}
-        open={{ label: t('timeline.open'), onPress: ({ key }) => onOpen(key) }}
-      />
-    </Card>
+    <>
+      <Card>
+        <Segmented
+          label={t('timeline.shade')}
+          options={SHADES.map(value => ({
+            value,
+            label: t(`timeline.shades.${value}`),
+          }))}
+          value={shade}
+          onChange={next => onChange({ year, shade: next })}
+        />
+        <Stepper
+          title={periodName({ unit: 'year', anchor: `${year}-01` })}
+          note={summary}
+          back={{
+            label: t('insights.range.back.year'),
+            disabled: (firstMonthOf(ledger) ?? viewer.today) >= `${year}-01`,
+          }}
+          forward={{
+            label: t('insights.range.forward.year'),
+            disabled: range.to >= viewer.today,
+          }}
+          onStep={step => onChange({ year: year + step, shade })}
+        />
+        <DayCalendar
+          range={range}
+          weekStart={viewer.weekStart}
+          initialKey={[...values.keys(), ...spentByDay.keys()].sort().pop()}
+          valueOf={day => {
+            const value = values.get(day) ?? 0;
+            const paid = shade === 'spending' && spentByDay.get(day);
+            return { value, text: paid ? format.total(paid) : textOf(value) };
+          }}
+          open={{
+            label: t('timeline.open'),
+            onPress: ({ key }) => onOpen(key),
+          }}
+        />
+      </Card>
+      <RateOffer total={spent} />
+    </>
   );
 };

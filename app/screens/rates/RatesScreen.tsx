@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ListScreen, Row, Stack, Text } from '@components';
+import { format } from '@config/format';
+import { costsConvertedBy } from '@domain/rates/changes';
+import { ownRates } from '@domain/rates/conversion';
+import { REFERENCE_DATE } from '@domain/rates/reference';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
+import type { ScreenProps } from '@routes/types';
+
+import { RangeRateOffer } from './RateOffer';
+import { equationText } from './words';
+
+export const RatesScreen = ({
+  navigation,
+}: ScreenProps<'Rates'>): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const viewer = useViewer();
+
+  return (
+    <ListScreen
+      title={t('rates.title')}
+      add={{
+        label: t('rates.add'),
+        onPress: () => navigation.navigate('RateEditor'),
+      }}
+      header={<RangeRateOffer />}
+      items={[...ownRates(ledger.rates)].reverse()}
+      keyOf={rate => rate.id}
+      renderItem={rate => (
+        <Row
+          chevron
+          icon="swap-horizontal-outline"
+          title={equationText(rate)}
+          subtitle={[
+            t('rates.since', { date: format.date(rate.date) }),
+            t('rates.converts', {
+              count: costsConvertedBy(ledger, viewer, rate).length,
+            }),
+          ].join(' · ')}
+          onPress={() => navigation.navigate('RateEditor', { id: rate.id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="swap-horizontal-outline"
+          title={t('rates.empty')}
+          hint={t('rates.emptyHint')}
+        />
+      }
+      after={
+        <Stack>
+          <Text variant="caption" tone="muted">
+            {t('rates.order')}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t('rates.credit', { date: format.date(REFERENCE_DATE) })}
+          </Text>
+        </Stack>
+      }
+    />
+  );
+};
