@@ -185,6 +185,7 @@
     cancelAnimationFrame: removeTimer,
     cancelIdleCallback: removeTimer,
     runTimers,
+    storedValues: () => Array.from(stored.values()),
     mountedViews: () => mounted,
   });
 })();

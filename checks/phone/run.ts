@@ -22,6 +22,9 @@ const HERMES: Partial<Record<NodeJS.Platform, string>> = {
 
 const OUT = '.cache/phones';
 
+/** Later problems mostly follow from the first ones. */
+const SHOWN = 8;
+
 const ADVICE = `
 If the app is not at fault, add what is missing:
 - a route's parameters, to app/testing/routes.ts
@@ -90,7 +93,11 @@ const passes = (platform: string): boolean => {
   }
   console.log(
     problems.length > 0
-      ? [`${platform} fails on Hermes.`, ...problems, ADVICE].join('\n')
+      ? [
+          `${platform} fails on Hermes.`,
+          ...problems.slice(0, SHOWN),
+          ADVICE,
+        ].join('\n')
       : `${platform}: ${steps.length} steps ran on Hermes, and its answers are Node's`,
   );
   return problems.length === 0;
