@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Snackbar } from 'react-native-paper';
 
+import { Announcement, needsAnnouncing } from '../Announcement';
 import { Text } from '../Text/Text';
 import { Touch } from '../Touch/Touch';
 import { styles } from './styles';
@@ -53,5 +54,9 @@ export const Toast = ({
         )}
       </View>
     </Snackbar>
+    {/* Paper makes a snackbar a live region. */}
+    {needsAnnouncing({ 'aria-live': 'polite' }) && (
+      <Announcement atOnce>{text}</Announcement>
+    )}
   </View>
 );
