@@ -334,7 +334,7 @@ test('deleting the account clears the device, and the partner carries on', async
   await button(page, 'Delete my account').click();
   await button(page, 'Delete').click();
   await expect(button(page, 'Sign in')).toBeVisible();
-  expect(await storedKeys(page)).toEqual(['session']);
+  expect(await storedKeys(page)).toEqual(['#identity', 'session']);
   const login = await page.request.post(`${server.url}/auth/login`, {
     data: { email: owner.email, password: PASSWORD },
   });

@@ -68,3 +68,20 @@ export const pickDay = async (page, control, day) => {
   await button(page, 'OK').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 };
+
+/** Waits until the first chart holds the accent colour. */
+export const expectPainted = page =>
+  expect
+    .poll(() =>
+      page
+        .locator('canvas')
+        .first()
+        .evaluate(canvas =>
+          canvas
+            .getContext('2d')
+            .getImageData(0, 0, canvas.width, canvas.height)
+            .data.join()
+            .includes(',239,126,6,255,'),
+        ),
+    )
+    .toBe(true);

@@ -1,6 +1,10 @@
 import { UnistyleDependency, UnistylesRuntime } from 'react-native-unistyles';
 
-type Services = { listener: { emitChange(what: UnistyleDependency): void } };
+/** The parts of Unistyles that hold computed styles and announce a change: its `web/services.ts`. */
+type Services = {
+  registry: { stylesheets: Map<unknown, unknown> };
+  listener: { emitChange(what: UnistyleDependency): void };
+};
 
 /** No bar of a browser is this high, and no keyboard is lower. */
 const LOWEST_KEYBOARD = 120;
@@ -34,6 +38,8 @@ export const fitViewport = (): void => {
     const bottom = isCovered ? 0 : parseFloat(paddingBottom);
     if (top !== insets.top || bottom !== insets.bottom) {
       insets = { ...insets, top, bottom };
+      // A style that has not been used yet does not listen.
+      services.registry.stylesheets.clear();
       services.listener.emitChange(UnistyleDependency.Insets);
     }
   };

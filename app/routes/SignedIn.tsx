@@ -1,9 +1,4 @@
-import {
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-  useMemo,
-} from 'react';
+import { type ComponentType, type ReactNode, useMemo } from 'react';
 
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -17,7 +12,7 @@ import { useWarmUp } from '@hooks/useWarmUp';
 import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
 import { WishNotices } from '@screens/wishes/WishNotices';
 
-import { OnceShown } from './OnceShown';
+import { onceShown } from './onceShown';
 import { SCREENS } from './screens';
 import type { StackParams } from './types';
 import { usePlace } from './usePlace';
@@ -31,10 +26,6 @@ const screens = (Object.keys(SCREENS) as (keyof StackParams)[]).map(name => (
     component={SCREENS[name] as ComponentType}
   />
 ));
-
-const layOut = ({ children }: { children: ReactNode }): ReactElement => (
-  <OnceShown>{children}</OnceShown>
-);
 
 const KEEP_TITLE = { enabled: false };
 
@@ -63,7 +54,7 @@ export const SignedIn = ({ userId }: { userId: string }): ReactNode => {
           <ScopeProvider>
             <Stack.Navigator
               initialRouteName="Home"
-              screenLayout={layOut}
+              screenLayout={onceShown}
               screenOptions={{ headerShown: false }}>
               {screens}
             </Stack.Navigator>

@@ -14,6 +14,7 @@ import { InsightsScreen } from '@screens/insights/InsightsScreen';
 import { ListsScreen } from '@screens/lists/ListsScreen/ListsScreen';
 import { LogScreen } from '@screens/log/LogScreen/LogScreen';
 
+import { onceShown } from './onceShown';
 import { TabBar } from './TabBar/TabBar';
 import type { TabParams } from './types';
 
@@ -33,6 +34,7 @@ export const Tabs = (): ReactNode => {
   return (
     <Tab.Navigator
       detachInactiveScreens
+      screenLayout={onceShown}
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false, tabBarPosition }}>
       <Tab.Screen name="Log" component={LogScreen} />

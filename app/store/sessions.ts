@@ -1,7 +1,7 @@
 import { photoPathOf } from '@domain/photos';
 import type { Grant } from '@domain/sync/wire';
 import type { Storage } from '@libs/storage/types';
-import { type Client, createClient, type Keyring } from '@services/api/client';
+import { type Client, createClient } from '@services/api/client';
 import { ApiError, logUnlessOffline, signedOut } from '@services/api/errors';
 import type { Api, Call } from '@services/api/transport';
 import type { Files } from '@libs/files/types';
@@ -9,7 +9,7 @@ import { logError } from '@libs/log';
 
 import type { Core } from './core';
 import { KEYS, prefixOf } from './disk/format';
-import { createKeyring } from './disk/keyring';
+import { createKeyring, type StoredKeyring } from './disk/keyring';
 import { opened } from './slices/opened';
 import type { SessionState } from './slices/session';
 
@@ -33,7 +33,11 @@ type SessionOptions = {
   clock: () => number;
 };
 
-type Connection = { session: SessionState; keyring: Keyring; client: Client };
+type Connection = {
+  session: SessionState;
+  keyring: StoredKeyring;
+  client: Client;
+};
 
 /** What signing out removes. All of it comes back from the server. */
 const DOWNLOADED = [KEYS.tokens, KEYS.account, KEYS.checkpoint, KEYS.shelves];
@@ -91,6 +95,14 @@ export const createSessions = (
     }
     return connection;
   };
+
+  storage.onCleared?.(() => {
+    if (connection?.session === store.getState().session) {
+      connection.keyring
+        .writeBack()
+        .catch(error => logError('The tokens could not be stored', error));
+    }
+  });
 
   const call = async <T>(request: Call): Promise<T> =>
     connect().client<T>(request);

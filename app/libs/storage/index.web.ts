@@ -1,23 +1,57 @@
 import { type IDBPDatabase, openDB } from 'idb';
 
+import { newId } from '@domain/ids';
+
+import { logError } from '../log';
 import type { Storage } from './types';
 
 const STORE = 'entries';
 
-let connection: Promise<IDBPDatabase> | undefined;
+/** Holds a random id, so that every tab can tell when the storage is no longer the one it knew. */
+const IDENTITY = '#identity';
 
-const forget = (): void => {
-  connection = undefined;
+const listeners = new Set<() => void>();
+let connection: Promise<IDBPDatabase> | undefined;
+let identity: string | undefined;
+let persisting: Promise<unknown> | undefined;
+
+const identify = async (database: IDBPDatabase): Promise<string> => {
+  const { store, done } = database.transaction(STORE, 'readwrite');
+  const stored = await store.get(IDENTITY);
+  const id = stored ?? newId();
+  await Promise.all([stored ?? store.put(id, IDENTITY), done]);
+  return id;
 };
 
-const connect = (): Promise<IDBPDatabase> =>
-  (connection ??= openDB('life-organizer', 1, {
+const reconnect = (): void => {
+  connection = undefined;
+  connect().catch(error => logError('The storage did not open again', error));
+};
+
+const open = (): Promise<IDBPDatabase> =>
+  openDB('life-organizer', 1, {
     upgrade: database => database.createObjectStore(STORE),
-    terminated: forget,
+    terminated: reconnect,
+    blocking: (_version, _wanted, { target }) => {
+      (target as IDBDatabase).close();
+      reconnect();
+    },
   }).catch(error => {
-    forget();
+    connection = undefined;
     throw error;
-  }));
+  });
+
+const connect = async (): Promise<IDBPDatabase> => {
+  const database = await (connection ??= open());
+  const found =
+    (await database.get(STORE, IDENTITY)) ?? (await identify(database));
+  const isCleared = identity !== undefined && identity !== found;
+  identity = found;
+  if (isCleared) {
+    listeners.forEach(listener => listener());
+  }
+  return database;
+};
 
 const under = (prefix: string): IDBKeyRange =>
   IDBKeyRange.bound(prefix, `${prefix}\uffff`);
@@ -36,6 +70,8 @@ export const storage: Storage = {
   },
 
   write: async ({ entries, clear = [], fence }) => {
+    // Without this, a browser that is short of space may clear it. Plain HTTP cannot ask.
+    persisting ??= navigator.storage?.persist();
     const transaction = (await connect()).transaction(STORE, 'readwrite', {
       durability: 'strict',
     });
@@ -64,4 +100,6 @@ export const storage: Storage = {
     const [isWritten] = await Promise.all([apply(), transaction.done]);
     return isWritten;
   },
+
+  onCleared: listener => listeners.add(listener),
 };

@@ -13,4 +13,6 @@ export type Storage = {
   list(prefix: string): Promise<Map<string, string>>;
   /** Stores all of a batch or none of it. False when its fence did not hold. */
   write(batch: StorageWrite): Promise<boolean>;
+  /** A browser can clear everything while the app is open. The listener hears of it before any call answers. */
+  onCleared?(listener: () => void): void;
 };

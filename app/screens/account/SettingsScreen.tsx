@@ -19,6 +19,7 @@ import { useAccount } from '@hooks/useAccount';
 import { useSession } from '@hooks/useSession';
 import { useCountUnsent, useSyncSummary } from '@hooks/useSyncState';
 
+import { InstallCard } from './InstallCard';
 import { PreferenceRows } from './PreferenceRows';
 import { syncText } from './syncText';
 
@@ -91,6 +92,7 @@ export const SettingsScreen = (): ReactNode => {
       <Section title={t('account.settings.preferences')}>
         <PreferenceRows />
       </Section>
+      <InstallCard />
       <Section title={t('account.settings.data')}>
         <Group>
           <Row

@@ -1,4 +1,5 @@
 import { newId } from '@domain/ids';
+import { logError } from '@libs/log';
 import type { Storage } from '@libs/storage/types';
 
 import { applyChanges } from '../ledger/apply';
@@ -6,7 +7,7 @@ import { withCurrentRecords } from '../queue';
 import { createSerial } from '../serial';
 import { NO_ACCOUNT } from '../slices/account';
 import type { PersistedState } from '../slices/opened';
-import { type Edit, NO_RECORDS } from '../slices/records';
+import { type Checkpoint, type Edit, NO_RECORDS } from '../slices/records';
 import { NO_SESSION, type SessionState } from '../slices/session';
 import {
   diffAccount,
@@ -36,11 +37,16 @@ export type Disk = {
 /** The open account as last read or written, with its checkpoint's text. */
 type Baseline = Stored & { prefix: string; fence: string | undefined };
 
+const checkpointText = (checkpoint: Checkpoint): string =>
+  JSON.stringify({ version: FORMAT_VERSION, writer: newId(), ...checkpoint });
+
 export const createDisk = (storage: Storage): Disk => {
   const inTurn = createSerial();
   /** Null until a load succeeds. Nothing is written before that. */
   let storedSession: SessionState | null = null;
   let baseline: Baseline | null = null;
+  /** The storage has lost what was written, and not yet got it back. */
+  let isCleared = false;
 
   const open = async (session: SessionState): Promise<PersistedState> => {
     const prefix = prefixOf(session);
@@ -75,11 +81,7 @@ export const createDisk = (storage: Storage): Disk => {
     { ledger, queue, checkpoint }: PersistedState['records'],
   ): Promise<string> => {
     const key = prefix + KEYS.checkpoint;
-    const text = JSON.stringify({
-      version: FORMAT_VERSION,
-      writer: newId(),
-      ...checkpoint,
-    });
+    const text = checkpointText(checkpoint);
     entries.set(key, text);
     const changed = new Map(entries);
     diffShelves(changed, prefix, stored.ledger, ledger);
@@ -129,10 +131,47 @@ export const createDisk = (storage: Storage): Disk => {
     return prefix ? readEdits(await storage.list(prefix), prefix) : [];
   };
 
+  const writeBack = async ({
+    prefix,
+    account,
+    records,
+  }: Baseline): Promise<string> => {
+    const fence = checkpointText(records.checkpoint);
+    const entries: Entries = new Map([
+      [SESSION_KEY, JSON.stringify(storedSession)],
+      [prefix + KEYS.checkpoint, fence],
+    ]);
+    const nothing = { account: NO_ACCOUNT, records: NO_RECORDS };
+    diffAccount(entries, prefix, nothing, { account, records });
+    diffShelves(entries, prefix, NO_RECORDS.ledger, records.ledger);
+    await storage.write({ entries, clear: [prefix + KEYS.shelves] });
+    return fence;
+  };
+
+  /** Nothing else is done, and so nothing is called saved, until a cleared storage is whole again. */
+  const whenWhole = <T>(work: () => Promise<T>): Promise<T> =>
+    inTurn(async () => {
+      if (isCleared && baseline) {
+        baseline = { ...baseline, fence: await writeBack(baseline) };
+      }
+      isCleared = false;
+      return work();
+    });
+
+  storage.onCleared?.(() => {
+    // In turn, so that a write-back which is under way does not count for this clearing.
+    inTurn(async () => {
+      isCleared = true;
+    });
+    whenWhole(async () => {}).catch(error =>
+      logError('The cleared storage could not be written back', error),
+    );
+  });
+
   return {
-    load: () => inTurn(load),
-    open: session => inTurn(() => open(session)),
-    store: state => inTurn(() => store(state)),
-    readQueue: () => inTurn(readQueue),
+    load: () => whenWhole(load),
+    open: session => whenWhole(() => open(session)),
+    store: state => whenWhole(() => store(state)),
+    readQueue: () => whenWhole(readQueue),
   };
 };
