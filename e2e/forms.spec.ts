@@ -5,6 +5,7 @@ import {
   openList,
   PASSWORD,
   pickDay,
+  relaunch,
   seed,
   startNew,
   stored,
@@ -27,7 +28,7 @@ const tapTwice = async (page, control) => {
   await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 100 });
 };
 
-test('a form outlives a reload and an ended session, but not Discard', async ({
+test('a form outlives a reload, a relaunch and an ended session, but not Discard', async ({
   open,
   owner,
 }) => {
@@ -38,6 +39,9 @@ test('a form outlives a reload and an ended session, but not Discard', async ({
   await syncNow(page);
   await page.reload();
   await expect(input(page, 'Amount')).toHaveValue('12+30');
+
+  await relaunch(page);
+  await expect(input(page, 'Note')).toHaveValue('Stamps');
 
   await input(page, 'Amount').fill('77');
   await owner.call('POST', '/account/password', {
@@ -53,7 +57,7 @@ test('a form outlives a reload and an ended session, but not Discard', async ({
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await syncNow(page);
-  await page.reload();
+  await relaunch(page);
   await openList(page, 'Costs');
   await expect(text(page, 'No costs yet')).toBeVisible();
 });
@@ -160,12 +164,16 @@ test('an offered check-in is typed over', async ({ open, owner }) => {
   const goal = await owner.put('goals', {
     title: 'Savings',
     kind: 'checkIn',
+    startsOn: inDays(-3),
     currency: 'JPY',
   });
-  await owner.put('goal-entries', { goalId: goal.id, value: 50_000 });
+  await owner.put('goal-entries', {
+    goalId: goal.id,
+    date: inDays(-1),
+    value: 50_000,
+  });
   const page = await open(owner);
-  await text(page, 'Savings').first().click();
-  await button(page, 'Check in').click();
+  await button(page, /^Check in.*: Savings/).click({ delay: 600 });
   await expect(input(page, 'Amount')).toHaveValue('50000');
   await expect(input(page, 'Amount')).toBeFocused();
   await page.keyboard.type('3000', { delay: 30 });

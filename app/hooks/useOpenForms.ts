@@ -51,7 +51,7 @@ export const useKeptValues = (values: object | null): void => {
   useEffect(() => () => store(device, key), [device, key]);
 };
 
-/** Opens again the editors that were never left, unless a reload has brought them back itself. */
+/** Opens again the editors that the app was closed on. After a reload they are open already. */
 export const useReopenedForms = (): void => {
   const device = useDeviceStorage();
   const navigation = useNavigation();

@@ -9,6 +9,7 @@ import { WeekStartContext } from '@components';
 import { ScopeProvider } from '@hooks/ScopeProvider';
 import { usePreferences } from '@hooks/usePreferences';
 import { useWarmUp } from '@hooks/useWarmUp';
+import { RefusalSnackbar } from '@screens/account/RefusalNotices';
 import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
 import { WishNotices } from '@screens/wishes/WishNotices';
 
@@ -60,6 +61,7 @@ export const SignedIn = ({ userId }: { userId: string }): ReactNode => {
             </Stack.Navigator>
           </ScopeProvider>
           <WishNotices />
+          <RefusalSnackbar />
           <ReminderKeeper />
         </WeekStartContext>
       </NavigationContainer>

@@ -7,7 +7,6 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { useReopenedForms } from '@hooks/useOpenForms';
-import { useRefusalSnackbar } from '@screens/account/RefusalNotices';
 import { SettingsScreen } from '@screens/account/SettingsScreen';
 import { EventsScreen } from '@screens/events/EventsScreen';
 import { InsightsScreen } from '@screens/insights/InsightsScreen';
@@ -29,7 +28,6 @@ const tabBarPosition = Platform.OS === 'web' ? 'top' : 'bottom';
 
 export const Tabs = (): ReactNode => {
   useReopenedForms();
-  useRefusalSnackbar();
 
   return (
     <Tab.Navigator

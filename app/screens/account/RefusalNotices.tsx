@@ -28,7 +28,7 @@ const useNoticeOf = (): ((rejection: Rejection) => Notice) => {
 };
 
 /** Says that the server has refused an edit, on whichever page is open when it does. */
-export const useRefusalSnackbar = (): void => {
+export const RefusalSnackbar = (): null => {
   const { t } = useTranslation();
   const rejections = useRejections();
   const noticeOf = useNoticeOf();
@@ -45,6 +45,7 @@ export const useRefusalSnackbar = (): void => {
       notify(text, { ...action, label: t('common.show') });
     }
   });
+  return null;
 };
 
 /** The refused edits of an event and its costs, until they are reopened or discarded. */
