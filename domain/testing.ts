@@ -34,6 +34,7 @@ const BASES = {
     rangeEnd: '2027-02-28',
     text: 'Insight',
   },
+  categories: { name: 'Pets' },
   rates: { from: 'EUR', to: 'JPY', rate: 160, date: '2027-03-01' },
   preferences: {},
 };

@@ -91,8 +91,8 @@ test('a known note brings its category, and a category can be added', async ({
   await page.keyboard.press('Enter');
   await expect(radio(page, 'Pets')).toBeChecked();
   await expect
-    .poll(() => stored(owner, 'preferences'))
-    .toMatchObject([{ categories: ['Pets'] }]);
+    .poll(() => stored(owner, 'categories'))
+    .toMatchObject([{ name: 'Pets' }]);
 });
 
 test('a bad amount names its cause and loses nothing, and leaving asks first', async ({

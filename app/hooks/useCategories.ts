@@ -1,78 +1,71 @@
 import { useMemo } from 'react';
 
 import i18next from 'i18next';
+import { useSelector } from 'react-redux';
 import { useUnistyles } from 'react-native-unistyles';
 
 import type { IconName } from '@components';
 import {
-  BUILT_IN_CATEGORIES,
   type BuiltInCategory,
-  categoryKey,
+  categoriesOf,
+  categoryNamed,
   isBuiltIn,
 } from '@domain/costs/categories';
-import { distinctLabels } from '@domain/fold';
+import type { State } from '@store/core';
 
-import { usePreferences } from './usePreferences';
+/** By the word that a category's record holds. */
+const ICONS = new Map<string, IconName>(
+  Object.entries({
+    groceries: 'basket-outline',
+    'eating out': 'restaurant-outline',
+    transport: 'train-outline',
+    home: 'home-outline',
+    utilities: 'flash-outline',
+    shopping: 'bag-handle-outline',
+    fun: 'ticket-outline',
+    health: 'heart-outline',
+    travel: 'airplane-outline',
+    gifts: 'gift-outline',
+    other: 'ellipsis-horizontal-outline',
+  } satisfies Record<BuiltInCategory, IconName>),
+);
 
-const ICONS: Record<BuiltInCategory, IconName> = {
-  groceries: 'basket-outline',
-  'eating out': 'restaurant-outline',
-  transport: 'train-outline',
-  home: 'home-outline',
-  utilities: 'flash-outline',
-  shopping: 'bag-handle-outline',
-  fun: 'ticket-outline',
-  health: 'heart-outline',
-  travel: 'airplane-outline',
-  gifts: 'gift-outline',
-  other: 'ellipsis-horizontal-outline',
-};
-
-/** Each function takes a category in any spelling, or its key. */
+/** Each function takes a category in any spelling, by its key, or by a name that it had. */
 export type Categories = {
-  /** The built-in ones, then the user's own, as they are stored on a cost. */
+  /** The built-in ones, then the user's own, as they are stored on a cost. Hidden ones too. */
   all: string[];
   label: (category: string) => string;
   color: (category: string) => string;
   icon: (category: string) => IconName;
+  isHidden: (category: string) => boolean;
 };
-
-const hash = (text: string): number =>
-  [...text].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
 
 /** A category's name, colour and icon, the same everywhere. */
 export const useCategories = (): Categories => {
-  const { categories } = usePreferences();
+  const categories = useSelector(
+    (state: State) => state.records.ledger.categories,
+  );
+  const preferences = useSelector(
+    (state: State) => state.records.ledger.preferences,
+  );
   const { series } = useUnistyles().theme;
 
   return useMemo(() => {
-    const all = distinctLabels([...BUILT_IN_CATEGORIES, ...categories]);
-    const places = new Map(
-      all.map((name, index) => [categoryKey(name), index]),
-    );
+    const tables = { categories, preferences };
     return {
-      all,
+      // Lazy, since every row of costs uses this hook and few screens list them all.
+      get all() {
+        return categoriesOf(tables).map(({ name }) => name);
+      },
       label: category => {
-        const key = categoryKey(category);
-        if (isBuiltIn(key)) {
-          return i18next.t(`common.categories.${key}`);
-        }
-        return (
-          all[places.get(key) ?? -1] ??
-          key.replace(/^./, first => first.toUpperCase())
-        );
+        const { key, name } = categoryNamed(tables, category);
+        return isBuiltIn(key) ? i18next.t(`common.categories.${key}`) : name;
       },
-      color: category => {
-        const key = categoryKey(category);
-        const spare = series.length - BUILT_IN_CATEGORIES.length;
-        const place =
-          places.get(key) ?? BUILT_IN_CATEGORIES.length + (hash(key) % spare);
-        return series[place % series.length];
-      },
-      icon: category => {
-        const key = categoryKey(category);
-        return isBuiltIn(key) ? ICONS[key] : 'pricetag-outline';
-      },
+      color: category =>
+        series[categoryNamed(tables, category).color % series.length],
+      icon: category =>
+        ICONS.get(categoryNamed(tables, category).icon) ?? 'pricetag-outline',
+      isHidden: category => categoryNamed(tables, category).hidden,
     };
-  }, [categories, series]);
+  }, [categories, preferences, series]);
 };

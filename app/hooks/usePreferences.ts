@@ -10,14 +10,10 @@ import { selectPreferences } from '@store/preferences';
 import { usePhone } from './usePhone';
 
 type PreferencesInUse = {
-  /** The user's own categories. */
-  categories: readonly string[];
   currency: string;
   weekStart: Weekday;
   update: Phone['updatePreferences'];
 };
-
-const NO_CATEGORIES: readonly string[] = [];
 
 /** What the user chose, else what the device's region says. */
 export const usePreferences = (): PreferencesInUse => {
@@ -25,7 +21,6 @@ export const usePreferences = (): PreferencesInUse => {
   const chosen = useSelector((state: State) => {
     const stored = selectPreferences(state);
     return {
-      categories: stored?.categories ?? NO_CATEGORIES,
       currency: stored?.currency ?? region.currency,
       weekStart: stored?.weekStart ?? region.weekStart,
     };

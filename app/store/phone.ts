@@ -45,16 +45,14 @@ export const createPhone = (options: PhoneOptions): Phone => {
   const { store, ready, inTurn, flush } = core;
   const sessions = createSessions(core, options);
   const records = createRecordWriter(core, clock);
-  const { updatePreferences, storeDefaults } = createPreferenceKeeper(
-    core,
-    records,
-    region,
-  );
+  const { updatePreferences, storeDefaults, recordCategories } =
+    createPreferenceKeeper(core, records, region);
   const sync = createSync(core, {
     call: sessions.call,
     clock,
     onDownloaded: storeDefaults,
   });
+  sync.onSynced(recordCategories);
 
   const set = (key: string, value: unknown): Promise<boolean> => {
     store.dispatch(deviceValueSet({ key, value }));

@@ -1,3 +1,4 @@
+import { unrecordedCategories } from '@domain/costs/categories';
 import type { Draft } from '@domain/entities';
 import type { Preferences } from '@domain/entities/preferences';
 import { findRecord } from '@domain/ledger/table';
@@ -12,6 +13,8 @@ export type PreferenceKeeper = {
   updatePreferences(patch: PreferencesPatch): Promise<SaveResult<Preferences>>;
   /** Gives an account with no preferences this device's, so that its next one shows the same. */
   storeDefaults(): Promise<unknown>;
+  /** Makes records of the categories that a device on 1.1 keeps in the preferences. */
+  recordCategories(): Promise<void>;
 };
 
 const UNSET = { currency: null, weekStart: null, categories: [] };
@@ -29,6 +32,8 @@ export const createPreferenceKeeper = (
   region: Region,
 ): PreferenceKeeper => {
   const userId = (): string | undefined => store.getState().account.user?.id;
+  /** Each is tried once a run, or one whose record was deleted would be sent without end. */
+  const tried = new Set<string | undefined>();
 
   return {
     // Before the first download, the base keeps a choice from unsetting the other fields.
@@ -41,5 +46,14 @@ export const createPreferenceKeeper = (
     storeDefaults: async () =>
       selectPreferences(store.getState()) ??
       save('preferences', { ...region, id: userId() }, { derived: true }),
+    recordCategories: async () => {
+      const { ledger } = store.getState().records;
+      for (const draft of unrecordedCategories(ledger, userId() ?? '')) {
+        if (!tried.has(draft.id)) {
+          tried.add(draft.id);
+          await save('categories', draft, { derived: true });
+        }
+      }
+    },
   };
 };

@@ -5,27 +5,28 @@ import { costsByEvent, eventOf } from '../ledger/links';
 import { findRecord, type Ledger, recordsIn, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { foldLabel } from '../fold';
-import { categoryKey } from './categories';
+import { categoriesOf, nameToday, resolveCategory } from './categories';
 import { newestFirst, recentMonths } from './recent';
 
 /** How many of the latest costs the habits are read from, so that a long ledger is no slower. */
 const CATEGORY_SAMPLE = 300;
 const NOTE_SAMPLE = 2_000;
 
-/** The `known` categories and those used lately, most used first. */
-export const rankCategories = (
-  costs: Ledger['costs'],
-  known: readonly string[],
-): string[] => {
+/** The user's categories and any others used lately, by today's names and most used first. */
+export const rankCategories = (ledger: Ledger): string[] => {
+  const { costs } = ledger;
   const uses = new Map(
-    known.map(name => [categoryKey(name), { name, count: 0 }]),
+    categoriesOf(ledger).map(({ key, name }) => [key, { name, count: 0 }]),
   );
   for (const { category } of recordsIn(
     costs,
     recentMonths(costs, CATEGORY_SAMPLE),
   ).reverse()) {
-    const key = categoryKey(category);
-    const use = uses.get(key) ?? { name: category.trim(), count: 0 };
+    const key = resolveCategory(ledger, category);
+    const use = uses.get(key) ?? {
+      name: nameToday(ledger, category),
+      count: 0,
+    };
     uses.set(key, use);
     use.count += 1;
   }
@@ -114,7 +115,7 @@ export const repeatOf = (
   return {
     amount: cost.amount,
     currency: cost.currency,
-    category: cost.category,
+    category: nameToday(ledger, cost.category),
     note: cost.note,
     payerId: isOwn && isKnown(cost.payerId) ? cost.payerId : viewer.userId,
     eventId:

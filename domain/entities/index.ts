@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { monthOf } from '../dates/days';
+import { categorySchema } from './category';
 import { costSchema } from './cost';
 import { eventSchema } from './event';
 import { goalEntrySchema, goalSchema } from './goal';
@@ -105,6 +106,11 @@ export const ENTITIES = {
     shelfKindOf: item => (item.status === 'archived' ? '' : 'open'),
   }),
   insights: declare({ schema: insightSchema, dateField: 'createdAt' }),
+  categories: declare({
+    schema: categorySchema,
+    dateField: null,
+    together: [['aliasOf', 'aliasedAt']],
+  }),
   rates: declare({
     schema: rateSchema,
     dateField: null,

@@ -8,7 +8,7 @@ export const preferencesSchema = z.object({
   ...recordFields,
   currency: currency.nullable().default(null),
   weekStart: z.number().int().min(0).max(6).nullable().default(null),
-  /** The user's own categories, beside the built-in ones. */
+  /** The user's own categories as 1.1 keeps them. Each becomes a record of `categories`. */
   categories: z
     .array(requiredText(LIMITS.name))
     .max(LIMITS.categories)

@@ -166,11 +166,10 @@ export const recordsById = <T extends { id: string }>(
   table: Table<T>,
 ): ReadonlyMap<string, T> => indexTable(table) as Map<string, T>;
 
-/** Nothing was logged yet. Preferences and rates are not a log. */
+/** Nothing was logged yet. Preferences, categories and rates are not a log. */
 export const isBlank = (ledger: Ledger): boolean =>
   Object.entries(ledger).every(
     ([entity, table]) =>
-      entity === 'preferences' ||
-      entity === 'rates' ||
+      ['preferences', 'categories', 'rates'].includes(entity) ||
       Object.values(table).every(shelf => shelf.rows.length === 0),
   );

@@ -1,4 +1,4 @@
-import { categoryKey } from '../costs/categories';
+import { resolveCategory } from '../costs/categories';
 import { periodOf } from '../costs/prorate';
 import { countedAmount } from '../costs/shares';
 import {
@@ -31,7 +31,7 @@ const LEAST_IF_UNNAMED = 4;
 const DUE_LOOKBACK_MONTHS = 4;
 const OFFERED_DAYS = 10;
 
-/** Costs by owner, currency, category and note. Those with no note are also filed by amount. */
+/** Costs by owner, category, currency and note. Those with no note are also filed by amount. */
 const seriesOf = summarize((all: readonly Cost[]) => {
   const spellings = groupBy(
     all.filter(cost => !cost.eventId && countedAmount(cost) > 0),
@@ -39,13 +39,14 @@ const seriesOf = summarize((all: readonly Cost[]) => {
   );
   return [...spellings.values()].flatMap(costs => {
     const { ownerId, currency, category, note } = costs[0];
-    const key = [currency, categoryKey(category), foldLabel(note)].join('\n');
+    const key = `${currency}\n${foldLabel(note)}`;
     const byAmount = note.trim()
       ? []
       : groupBy(costs, cost => `${key}\n${cost.amount}`);
     return [[key, costs] as const, ...byAmount].map(([name, series]) => ({
       ownerId,
-      key: name,
+      category,
+      name,
       costs: series,
     }));
   });
@@ -119,17 +120,18 @@ const chargeOf = (key: string, unsorted: readonly Cost[]): Charge | null => {
 
 /** The viewer's repeating charges from a day on, ended ones too, dearest first. */
 export const chargesSince = (
-  table: Ledger['costs'],
+  ledger: Pick<Ledger, 'categories' | 'costs'>,
   { userId, today }: Viewer,
   from: Day,
 ): Charge[] => {
   // Null marks a series that is too frequent to be a charge.
   const series = new Map<string, Cost[] | null>();
-  const found = seriesOf(table, {
+  const found = seriesOf(ledger.costs, {
     range: { from, to: today },
     kinds: ['', 'spread'],
   });
-  for (const { ownerId, key, costs } of found.flat()) {
+  for (const { ownerId, category, name, costs } of found.flat()) {
+    const key = `${resolveCategory(ledger, category)}\n${name}`;
     const earlier = series.get(key);
     if (ownerId === userId && earlier !== null) {
       series.set(
@@ -192,11 +194,11 @@ export const chargePatterns = (charge: Charge, today: Day): Pattern[] => {
 
 /** Charges of a fixed price that fell due lately and are not logged. Reads five months. */
 export const dueCharges = (
-  table: Ledger['costs'],
+  ledger: Pick<Ledger, 'categories' | 'costs'>,
   viewer: Viewer,
 ): Charge[] => {
   const from = `${addMonths(monthOf(viewer.today), -DUE_LOOKBACK_MONTHS)}-01`;
-  return chargesSince(table, viewer, from).filter(
+  return chargesSince(ledger, viewer, from).filter(
     ({ varies, latest, dueOn, cadence }) => {
       const late = daysBetween(dueOn, viewer.today);
       return (

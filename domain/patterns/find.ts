@@ -39,11 +39,7 @@ const supported = (
 
 /** What the records up to the viewer's `today` support. */
 export const findPatterns = (ledger: Ledger, viewer: Viewer): Findings => {
-  const charges = chargesSince(
-    ledger.costs,
-    viewer,
-    addDays(viewer.today, 1 - DAYS),
-  );
+  const charges = chargesSince(ledger, viewer, addDays(viewer.today, 1 - DAYS));
   const everyday = everydayOf(
     ledger,
     viewer,

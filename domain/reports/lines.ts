@@ -1,4 +1,4 @@
-import { categoryKey } from '../costs/categories';
+import { aliasesOf, resolveCategory } from '../costs/categories';
 import { monthParts, periodOf } from '../costs/prorate';
 import { countedAmount, owedBy } from '../costs/shares';
 import { type DayRange, type Month, monthOf } from '../dates/days';
@@ -47,13 +47,13 @@ type Counter = { userId: string; currency: string; onDate?: boolean };
 
 /** A whole cost. It is shared, then converted, and only then spread, so its parts add up. */
 export const lineOf = (
-  ledger: Pick<Ledger, 'rates'>,
+  ledger: Pick<Ledger, 'categories' | 'rates'>,
   cost: Cost,
   event: LifeEvent | undefined,
   { userId, currency }: Counter,
 ): Line => {
   const line: Line = {
-    category: categoryKey(cost.category),
+    category: resolveCategory(ledger, cost.category),
     currency: cost.currency,
     mine: owedBy(userId, cost, event),
     total: countedAmount(cost),
@@ -125,6 +125,7 @@ const spreadOut = (line: Line): Line[] => {
 
 /** Lines, with the tables that they depend on. */
 type Counted = Partial<Pick<Ledger, 'events' | 'rates'>> & {
+  aliases: ReturnType<typeof aliasesOf>;
   months: MonthLines[];
 };
 
@@ -137,7 +138,7 @@ const countedSoFar = summarize((costs: readonly Cost[], month, kind) => ({
 
 /** The lines of the selected costs. They outlive any edit in another month, and of an event or rate unless they use one. */
 export const linesByMonth = (
-  ledger: Pick<Ledger, 'costs' | 'events' | 'rates'>,
+  ledger: Pick<Ledger, 'categories' | 'costs' | 'events' | 'rates'>,
   counter: Counter,
   selection: Selection,
 ): MonthLines[] =>
@@ -146,9 +147,10 @@ export const linesByMonth = (
       const spreads = kind === 'spread' && !counter.onDate;
       const events = kind ? ledger.events : undefined;
       const key = `${counter.userId} ${counter.currency} ${spreads}`;
+      const aliases = aliasesOf(ledger.categories);
       const known = counted.get(key);
       if (
-        known &&
+        known?.aliases === aliases &&
         known.events === events &&
         (known.rates ?? ledger.rates) === ledger.rates
       ) {
@@ -174,6 +176,7 @@ export const linesByMonth = (
       );
       const isForeign = costs.some(cost => cost.currency !== counter.currency);
       counted.set(key, {
+        aliases,
         events,
         rates: isForeign ? ledger.rates : undefined,
         months,

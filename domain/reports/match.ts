@@ -1,4 +1,4 @@
-import { categoryKey } from '../costs/categories';
+import { categoryKey, resolveCategory } from '../costs/categories';
 import { type Day, isWithin, weekdayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { type Linked, projectOf } from '../ledger/links';
@@ -68,13 +68,21 @@ export const projectTest = (
 };
 
 /** The category that a query asks for, as costs are grouped. */
-export const categoryOf = ({ category }: Conditions): string | undefined =>
-  category ? categoryKey(category) : undefined;
+export const categoryOf = (
+  ledger: Pick<Ledger, 'categories'>,
+  { category }: Conditions,
+): string | undefined =>
+  category ? resolveCategory(ledger, category) : undefined;
 
 /** What a query asks of a category's key, or null if it asks nothing. */
-export const categoryTest = (query: Conditions): Test<string> | null => {
-  const only = categoryOf(query);
-  const except = query.exceptCategories?.map(categoryKey);
+export const categoryTest = (
+  ledger: Pick<Ledger, 'categories'>,
+  query: Conditions,
+): Test<string> | null => {
+  const only = categoryOf(ledger, query);
+  const except = query.exceptCategories?.map(name =>
+    resolveCategory(ledger, name),
+  );
   return allOf<string>([
     only && (key => key === only),
     except && (key => !except.includes(key)),
@@ -93,13 +101,13 @@ export const dayTest = ({
 
 /** What a query asks of a cost, its range aside, or null if it asks nothing. */
 export const costTest = (
-  ledger: Pick<Ledger, 'events' | 'projects'>,
+  ledger: Pick<Ledger, 'categories' | 'events' | 'projects'>,
   query: Conditions,
 ): Test<Line> | null => {
   const { ids, projectId } = query;
   const names = query.categoryNames?.map(categoryKey);
   const isDay = dayTest(query) ?? undefined;
-  const isCategory = categoryTest(query) ?? undefined;
+  const isCategory = categoryTest(ledger, query) ?? undefined;
   const isEvent = eventTest(query) ?? undefined;
   const isListed = ids && among(ids);
   const isProject = projectId && projectTest(ledger, projectId);

@@ -39,7 +39,7 @@ export const scanCosts = (
   const { range = ALL_TIME, onDate } = query;
   const picksDays = dayTest(query) !== null;
   const isCounted = costTest(ledger, query);
-  const isCategory = categoryTest(query);
+  const isCategory = categoryTest(ledger, query);
   const asksBeyondCategory = costTest(ledger, {
     ...query,
     category: undefined,

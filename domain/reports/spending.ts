@@ -17,7 +17,7 @@ import { addLines, type Line, lineOf, type Sum } from './lines';
 import type { Basis, Conditions, Counting } from './query';
 import { countedDays, scanCosts } from './scan';
 
-/** The maps hold only what has costs, in no set order. Categories are by `categoryKey`. */
+/** The maps hold only what has costs, in no set order. Categories are by `resolveCategory`. */
 export type Spending = Total & {
   byMonth: Map<Month, number>;
   byCategory: Map<string, number>;

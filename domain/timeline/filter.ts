@@ -1,4 +1,4 @@
-import { categoryKey } from '../costs/categories';
+import { resolveCategory } from '../costs/categories';
 import type { DayRange } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
@@ -100,7 +100,7 @@ export const predicatesOf = (
 ): Predicates => {
   const { types = [], projectId, tag } = filter;
   const words = wordsOf(filter.text);
-  const category = categoryOf(filter);
+  const category = categoryOf(ledger, filter);
   const wants = (type: TimelineType): boolean =>
     types.length === 0 || types.includes(type);
   const says = (text: string): boolean =>
@@ -140,7 +140,7 @@ export const predicatesOf = (
     (!category ||
       Boolean(
         record.filter.category &&
-        categoryKey(record.filter.category) === category,
+        resolveCategory(ledger, record.filter.category) === category,
       ));
 
   return {

@@ -20,6 +20,7 @@ const PATCHES = {
   'shopping-items': { name: 'Changed' },
   insights: { text: 'Changed' },
   rates: { rate: 170 },
+  categories: { hidden: true },
   preferences: { weekStart: 3 },
 };
 

@@ -309,8 +309,13 @@ it.each(['1.0.0', '1.1.0'])(
     server.skip(Math.max(0, Date.UTC(2027, 0, 7) - server.now()));
     await phone.signInAs(user);
     await phone.sync();
+    // The categories in the preferences have become records meanwhile.
+    await phone.sync();
     expect(summaryOf(phone)).toMatchObject({ waiting: 0, rejected: 0 });
-    expect(phone.everything()).toMatchObject(offline);
+    expect(phone.everything()).toMatchObject({
+      ...offline,
+      categories: offline.preferences[0].categories.map(name => ({ name })),
+    });
     expect((await install(NEW, user)).everything()).toEqual(phone.everything());
   },
 );

@@ -134,6 +134,7 @@ export const account = {
       'expiry-items': 'Expiry item',
       'shopping-items': 'Shopping item',
       insights: 'Analysis',
+      categories: 'Category',
       rates: 'Rate',
       preferences: 'Preferences',
     },

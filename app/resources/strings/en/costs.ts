@@ -28,6 +28,8 @@ export const costs = {
   more: 'More',
   moreCategories: 'More categories',
   newCategory: 'New category',
+  categoryRenamed: '“{{old}}” now counts as “{{name}}”.',
+  useCategory: 'Use “{{name}}”',
   categoryName: 'Name',
   partOfEvent: 'Part of {{title}}',
   details: 'Payer, link and splits',

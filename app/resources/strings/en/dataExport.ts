@@ -23,6 +23,7 @@ export const dataExport = {
     'shopping-items': 'Shopping items',
     products: 'Products',
     insights: 'Analyses',
+    categories: 'Categories',
     rates: 'Rates',
     preferences: 'Preferences',
   },

@@ -140,6 +140,7 @@ export const account: typeof english = {
       'expiry-items': '期限',
       'shopping-items': '買い物',
       insights: '分析',
+      categories: 'カテゴリ',
       rates: '為替レート',
       preferences: '設定',
     },

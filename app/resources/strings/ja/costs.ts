@@ -30,6 +30,8 @@ export const costs: typeof english = {
   more: 'ほか',
   moreCategories: 'ほかのカテゴリ',
   newCategory: '新しいカテゴリ',
+  categoryRenamed: '「{{old}}」は現在「{{name}}」として集計されます。',
+  useCategory: '「{{name}}」を使う',
   categoryName: '名前',
   partOfEvent: '{{title}}の支出',
   details: '支払った人・リンク・按分',

@@ -25,6 +25,7 @@ export const dataExport: typeof english = {
     'shopping-items': '買い物',
     products: '商品',
     insights: '分析',
+    categories: 'カテゴリ',
     rates: '為替レート',
     preferences: '設定',
   },

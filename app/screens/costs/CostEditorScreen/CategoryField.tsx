@@ -2,24 +2,17 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Chip,
-  ChipsField,
-  type ControlProps,
-  Sheet,
-  TextField,
-} from '@components';
-import { categoryKey } from '@domain/costs/categories';
-import { distinctLabels, foldLabel } from '@domain/fold';
+import { Chip, ChipsField, type ControlProps } from '@components';
+import { resolveCategory } from '@domain/costs/categories';
 import { useCategories } from '@hooks/useCategories';
-import { usePreferences } from '@hooks/usePreferences';
-import { refusalText } from '@hooks/useRecordActions';
+import { useLedger } from '@hooks/useLedger';
+
+import { NewCategorySheet } from './NewCategorySheet';
 
 const FOLDED = 4;
 
 type CategoryFieldProps = ControlProps<string> & {
-  /** Most used first. */
+  /** Those to offer, most used first. */
   ranked: string[];
 };
 
@@ -31,53 +24,32 @@ export const CategoryField = ({
 }: CategoryFieldProps): ReactNode => {
   const { t } = useTranslation();
   const categories = useCategories();
-  const preferences = usePreferences();
+  const ledger = useLedger();
   const [isUnfolded, setIsUnfolded] = useState(false);
-  const [added, setAdded] = useState<{ name: string; error?: string } | null>(
-    null,
+  const [isAdding, setIsAdding] = useState(false);
+  const offered = isUnfolded
+    ? [...ranked, ...categories.all.filter(name => !categories.isHidden(name))]
+    : ranked.slice(0, FOLDED);
+  // One chip for each category. The chosen one keeps the name that the cost holds.
+  const shown = new Map(
+    [...offered, value].map(name => [resolveCategory(ledger, name), name]),
   );
-  const shown = distinctLabels([
-    ...(isUnfolded ? [...ranked, ...categories.all] : ranked.slice(0, FOLDED)),
-    value || categoryKey(value),
-  ]);
-
-  const handleAdd = async (): Promise<void> => {
-    const name = added?.name.trim() ?? '';
-    const known = categories.all.find(category =>
-      [category, categories.label(category)]
-        .map(foldLabel)
-        .includes(foldLabel(name)),
-    );
-    const result = known
-      ? null
-      : await preferences.update({
-          categories: [...preferences.categories, name],
-        });
-    if (result && !result.ok) {
-      setAdded({ name, error: refusalText(result) });
-    } else {
-      setAdded(null);
-      onChange(known ?? name);
-    }
-  };
 
   return (
     <ChipsField
       {...field}
-      options={shown.map(name => ({
+      options={[...shown.values()].map(name => ({
         value: name,
         label: categories.label(name),
         icon: categories.icon(name),
       }))}
-      value={
-        shown.find(name => categoryKey(name) === categoryKey(value)) ?? value
-      }
+      value={value}
       onChange={onChange}>
       {isUnfolded ? (
         <Chip
           icon="add"
           label={t('costs.newCategory')}
-          onPress={() => setAdded({ name: '' })}
+          onPress={() => setIsAdding(true)}
         />
       ) : (
         <Chip
@@ -87,20 +59,12 @@ export const CategoryField = ({
           onPress={() => setIsUnfolded(true)}
         />
       )}
-      <Sheet
-        title={t('costs.newCategory')}
-        visible={added !== null}
-        onClose={() => setAdded(null)}>
-        <TextField
-          autoFocus
-          label={t('costs.categoryName')}
-          value={added?.name ?? ''}
-          error={added?.error}
-          onChange={name => setAdded({ name })}
-          onSubmitEditing={handleAdd}
+      {isAdding && (
+        <NewCategorySheet
+          onAdded={onChange}
+          onClose={() => setIsAdding(false)}
         />
-        <Button kind="accent" label={t('common.add')} onPress={handleAdd} />
-      </Sheet>
+      )}
     </ChipsField>
   );
 };

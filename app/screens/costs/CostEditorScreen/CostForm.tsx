@@ -13,6 +13,7 @@ import {
   useFeedback,
 } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
+import { nameToday } from '@domain/costs/categories';
 import {
   categoryOfNote,
   lastCurrencyOf,
@@ -52,9 +53,13 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
   const { notify } = useFeedback();
   const goalEffectOf = useGoalEffect();
   const given = { ...cost, ...draft };
-  const [ranked] = useState(() => rankCategories(ledger.costs, categories.all));
-  const [initial] = useState(() => valuesOf(ledger, viewer, given, ranked[0]));
   const save = useSaveWithRate(cost);
+  const [ranked] = useState(() =>
+    rankCategories(ledger).filter(name => !categories.isHidden(name)),
+  );
+  const [initial] = useState(() =>
+    valuesOf(ledger, viewer, given, ranked[0] ?? ''),
+  );
   const editor = useEditor({
     entity: 'costs',
     existing: cost,
@@ -107,13 +112,18 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
     set({ currency, amount: values.amount });
   };
 
-  const handleNote = (note: string): void =>
+  const handleNote = (note: string): void => {
+    const guess = categoryOfNote(ledger.costs, note);
     set({
       note,
       ...(!chosen.current.category && {
-        category: categoryOfNote(ledger.costs, note) ?? initial.category,
+        category:
+          guess === undefined || categories.isHidden(guess)
+            ? initial.category
+            : nameToday(ledger, guess),
       }),
     });
+  };
 
   const handleLink = (link: Link): void =>
     set({

@@ -39,7 +39,7 @@ export const CostFilters = ({
       ],
       categories: [
         all,
-        ...rankCategories(ledger.costs, categories.all).map(name => ({
+        ...rankCategories(ledger).map(name => ({
           value: name,
           label: categories.label(name),
           icon: categories.icon(name),

@@ -39,9 +39,12 @@ export const DueCharges = (): ReactNode => {
   const { report, remove } = useRecordActions();
   const { notify } = useFeedback();
   const [dismissed, dismiss] = useDismissed();
-  const { costs } = useLedger();
+  const { costs, categories: named } = useLedger();
   const due = useLater(
-    useCallback(() => dueCharges(costs, viewer), [costs, viewer]),
+    useCallback(
+      () => dueCharges({ costs, categories: named }, viewer),
+      [costs, named, viewer],
+    ),
     DELAY_MS,
   );
   // A charge stays on show until the next search, and a second tap must not log it again.
