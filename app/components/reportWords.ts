@@ -5,6 +5,7 @@ import { type Day, type DayRange, monthOf } from '@domain/dates/days';
 import type { EventKind } from '@domain/entities/event';
 import type { Measure } from '@domain/reports/dimensions';
 import type { EventFigures, Facet, FacetValue } from '@domain/reports/events';
+import type { Doubt } from '@domain/reports/grounds';
 import {
   type Change,
   countedRange,
@@ -41,6 +42,10 @@ export const rangeName = (range: DayRange): string => {
     );
   return whole ? periodName(whole) : format.range(range);
 };
+
+/** Why a comparison is not made. */
+export const doubtText = ({ reason, range }: Doubt): string =>
+  t(`insights.doubt.${reason}`, { period: rangeName(range) });
 
 /** `¥62,400`, marked ≈ where a rate went into it. */
 export const amountText = (

@@ -2,6 +2,7 @@ import {
   type ReactElement,
   type ReactNode,
   useEffect,
+  useMemo,
   useState,
   useSyncExternalStore,
 } from 'react';
@@ -10,12 +11,13 @@ import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { localDay } from '@domain/dates/days';
+import { lastEventMoment } from '@domain/events/list';
 import { deviceRegion } from '@libs/device';
 import { storage } from '@libs/storage';
 import { createApi } from '@services/api/transport';
 import { files } from '@libs/files';
 
-import { PhoneContext, TodayContext } from './context';
+import { NowContext, PhoneContext, TodayContext } from './context';
 import { createPhone, type Phone } from './phone';
 import { keepSynced } from './sync/keepSynced';
 
@@ -63,13 +65,22 @@ export const StoreProvider = ({
   phone = openThisPhone(),
   children,
 }: StoreProviderProps): ReactElement => {
-  const [today, setToday] = useState(() => localDay(phone.now()));
+  const [instant, setInstant] = useState(() => phone.now());
+  const today = localDay(instant);
+  const events = useSyncExternalStore(
+    phone.store.subscribe,
+    () => phone.store.getState().records.ledger.events,
+  );
+  const now = useMemo(
+    () => lastEventMoment(events, today, Math.max(instant, phone.now())),
+    [events, today, instant, phone],
+  );
   const session = useSyncExternalStore(
     phone.store.subscribe,
     () => phone.store.getState().session,
   );
 
-  useEffect(() => onNewMinute(() => setToday(localDay(phone.now()))), [phone]);
+  useEffect(() => onNewMinute(() => setInstant(phone.now())), [phone]);
   useEffect(
     () => (session.userId ? keepSynced(phone) : undefined),
     [phone, session],
@@ -78,7 +89,9 @@ export const StoreProvider = ({
   return (
     <Provider store={phone.store}>
       <PhoneContext value={phone}>
-        <TodayContext value={today}>{children}</TodayContext>
+        <TodayContext value={today}>
+          <NowContext value={now}>{children}</NowContext>
+        </TodayContext>
       </PhoneContext>
     </Provider>
   );

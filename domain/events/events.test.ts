@@ -24,7 +24,10 @@ const { events } = ledgerOf({
 const titles = list => list.map(event => event.title);
 
 it('lists upcoming events soonest first, then past ones latest first', () => {
-  const { upcoming, past } = splitEvents(events, '2027-03-15');
+  const { upcoming, past } = splitEvents(events, {
+    today: '2027-03-15',
+    now: 0,
+  });
   expect([titles(upcoming), titles(past)]).toEqual([
     ['now', 'later'],
     ['recent', 'old'],

@@ -1,6 +1,13 @@
-import { type Day, dayOf, type DayRange, isWithin } from '../dates/days';
+import {
+  type DateTime,
+  type Day,
+  dayOf,
+  type DayRange,
+  isWithin,
+} from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { allRecords, type Ledger, remember } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
 
 export const daysOfEvent = (event: LifeEvent): DayRange => {
   const from = dayOf(event.startAt);
@@ -14,12 +21,31 @@ export const latestEvents = remember(
     [...allRecords(events)].sort((a, b) => (a.startAt < b.startAt ? 1 : -1)),
 );
 
+type Clock = Pick<Viewer, 'today' | 'now'>;
+
+/** A rating tells that today's event has taken place, whatever its times say. */
+const hasPassed = (
+  event: LifeEvent,
+  day: Day,
+  moment: DateTime,
+  { today, now = Infinity }: Clock,
+): boolean =>
+  day === today
+    ? event.rating !== null || Date.parse(moment) <= now
+    : day < today;
+
+export const hasBegun = (event: LifeEvent, clock: Clock): boolean =>
+  hasPassed(event, dayOf(event.startAt), event.startAt, clock);
+
+export const hasEnded = (event: LifeEvent, clock: Clock): boolean =>
+  hasPassed(event, daysOfEvent(event).to, event.endAt, clock);
+
 /** What is under way or ahead, soonest first; then what is over, latest first. */
 export const splitEvents = (
   events: Ledger['events'],
-  today: Day,
+  clock: Clock,
 ): { upcoming: LifeEvent[]; past: LifeEvent[] } => {
-  const isOver = (event: LifeEvent): boolean => daysOfEvent(event).to < today;
+  const isOver = (event: LifeEvent): boolean => hasEnded(event, clock);
   return {
     upcoming: latestEvents(events)
       .filter(event => !isOver(event))
@@ -38,6 +64,16 @@ export const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] =>
   allRecords(events).filter(
     event => event.endAt >= day && isWithin(day, daysOfEvent(event)),
   );
+
+/** An instant, rounded down to the last start or end of one of the day's events, or else to 0. */
+export const lastEventMoment = (
+  events: Ledger['events'],
+  today: Day,
+  instant: number,
+): number =>
+  eventsOn(events, today)
+    .flatMap(({ startAt, endAt }) => [Date.parse(startAt), Date.parse(endAt)])
+    .reduce((last, each) => (each <= instant ? Math.max(last, each) : last), 0);
 
 /** The events on a day that still take costs. */
 export const eventsUnderWay = (

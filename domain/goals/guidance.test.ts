@@ -101,7 +101,8 @@ describe('the editor', () => {
   const goal = aGoal('spend', 1);
   const ledger = ledgerOf({
     costs: [
-      aCost('2026-12-05', 28_400),
+      aCost('2026-12-05', 14_200),
+      aCost('2026-12-20', 14_200),
       aCost('2027-02-05', 90_000),
       aCost('2027-03-05', 31_230),
       aCost('2027-04-05', 5),

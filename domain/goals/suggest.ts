@@ -4,6 +4,7 @@ import { addDays } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { doubtAbout } from '../reports/grounds';
 import { type GoalPeriod, periodsWithin } from './history';
 import { startOfPeriodsAgo } from './periods';
 
@@ -49,7 +50,7 @@ export const previewOf = (
 
 export type Suggestion = { target: number; usual: number };
 
-/** The usual (median) recent period, rounded to two figures; null with too little to go by, or money left out. */
+/** The usual (median) recent period that was really logged, rounded to two figures; null with too little to go by, or money left out. */
 export const suggestionFor = (
   ledger: Ledger,
   goal: Goal,
@@ -60,7 +61,11 @@ export const suggestionFor = (
     return null;
   }
   const values = periods
-    .filter(({ outcome }) => outcome !== 'noData')
+    .filter(
+      ({ outcome, counted }) =>
+        outcome !== 'noData' &&
+        !(goal.kind === 'spend' && doubtAbout(ledger, viewer, counted)),
+    )
     .map(({ value }) => value);
   const usual = values.length > 0 ? median(values) : 0;
   const rounded = Number(usual.toPrecision(2));

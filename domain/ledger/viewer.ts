@@ -4,6 +4,8 @@ import type { Day, Weekday } from '../dates/days';
 export type Viewer = {
   userId: string;
   today: Day;
+  /** The instant, for events that start or end today. Without it, all of today has passed. */
+  now?: number;
   currency: string;
   weekStart: Weekday;
 };

@@ -5,9 +5,11 @@ import {
   addDays,
   addMonths,
   type Day,
+  type DayRange,
   daysBetween,
   daysInMonth,
   monthOf,
+  monthRange,
 } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
@@ -118,16 +120,16 @@ const chargeOf = (key: string, unsorted: readonly Cost[]): Charge | null => {
   };
 };
 
-/** The viewer's repeating charges from a day on, ended ones too, dearest first. */
-export const chargesSince = (
+/** The viewer's repeating charges in a range, ended ones too, dearest first. */
+export const chargesWithin = (
   ledger: Pick<Ledger, 'categories' | 'costs'>,
-  { userId, today }: Viewer,
-  from: Day,
+  { userId }: Viewer,
+  range: DayRange,
 ): Charge[] => {
   // Null marks a series that is too frequent to be a charge.
   const series = new Map<string, Cost[] | null>();
   const found = seriesOf(ledger.costs, {
-    range: { from, to: today },
+    range,
     kinds: ['', 'spread'],
   });
   for (const { ownerId, category, name, costs } of found.flat()) {
@@ -136,7 +138,11 @@ export const chargesSince = (
     if (ownerId === userId && earlier !== null) {
       series.set(
         key,
-        costs.length > MOST_IN_A_MONTH ? null : (earlier ?? []).concat(costs),
+        costs.length > MOST_IN_A_MONTH
+          ? null
+          : (earlier ?? []).concat(
+              costs.filter(({ date }) => date <= range.to),
+            ),
       );
     }
   }
@@ -198,7 +204,8 @@ export const dueCharges = (
   viewer: Viewer,
 ): Charge[] => {
   const from = `${addMonths(monthOf(viewer.today), -DUE_LOOKBACK_MONTHS)}-01`;
-  return chargesSince(ledger, viewer, from).filter(
+  const { to } = monthRange(monthOf(viewer.today));
+  return chargesWithin(ledger, viewer, { from, to }).filter(
     ({ varies, latest, dueOn, cadence }) => {
       const late = daysBetween(dueOn, viewer.today);
       return (

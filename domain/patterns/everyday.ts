@@ -2,10 +2,11 @@ import { addDays, type Day } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { doubtAbout } from '../reports/grounds';
 import type { Line } from '../reports/lines';
-import type { Query } from '../reports/query';
-import { forEachCounted } from '../reports/spending';
+import { scanCosts } from '../reports/scan';
 import { periodOf } from '../costs/prorate';
+import type { Evidence } from './pattern';
 
 const WEEKS = 52;
 export const DAYS = WEEKS * 7;
@@ -20,11 +21,14 @@ export type Tally = {
   logs: number[];
 };
 
-/** The last 52 weeks of the viewer's share, without trips, prorated costs and repeating charges. */
+/** The viewer's share in the logged weeks of the last 52, without trips, prorated costs and repeating charges. */
 export type Everyday = {
   days: Day[];
   ages: Map<Day, number>;
+  /** Only the categories whose money all has a rate. */
   tallies: Tally[];
+  /** No category is missing for want of a rate. */
+  isWhole: boolean;
 };
 
 const zeros = (length: number): number[] => new Array(length).fill(0);
@@ -51,14 +55,29 @@ export const everydayOf = (
   const tallies = new Map<string, Tally>();
   const range = { from: days[DAYS - 1], to: viewer.today };
 
-  forEachCounted(ledger, viewer, { range, onDate: true }, (line, amount) => {
+  const isLogged = zeros(WEEKS).map(
+    (_, week) =>
+      !doubtAbout(ledger, viewer, {
+        from: days[week * 7 + 6],
+        to: days[week * 7],
+      }),
+  );
+  const unrated = new Set<string>();
+
+  scanCosts(ledger, viewer, { range, onDate: true }, (line, _, amount) => {
     const { cost, category, event } = line;
+    const age = ages.get(cost.date) as number;
     if (
-      amount < 0 ||
+      amount <= 0 ||
+      !isLogged[Math.floor(age / 7)] ||
       event?.kind === 'trip' ||
       repeating.has(cost) ||
       (cost.splits.length > 0 && periodOf(cost))
     ) {
+      return;
+    }
+    if (line.currency !== viewer.currency) {
+      unrated.add(category);
       return;
     }
     let tally = tallies.get(category);
@@ -73,9 +92,15 @@ export const everydayOf = (
       tallies.set(category, tally);
     }
     tally.lines.push(line);
-    enter(tally, ages.get(cost.date) as number, amount, 1);
+    enter(tally, age, amount, 1);
   });
-  return { days, ages, tallies: [...tallies.values()] };
+  unrated.forEach(category => tallies.delete(category));
+  return {
+    days,
+    ages,
+    tallies: [...tallies.values()],
+    isWhole: unrated.size === 0,
+  };
 };
 
 /** By age: how much dearer than usual the day's costs were, as a sum of logarithms. */
@@ -108,9 +133,17 @@ export const weekly = (values: readonly number[]): number[] => {
 export const loggedWeeks = (weeklyCounts: readonly number[]): number[] =>
   weeklyCounts.flatMap((count, week) => (count > 0 ? [week] : []));
 
-export const queryOf = ({ days }: Everyday, lines: readonly Line[]): Query => ({
-  of: 'costs',
-  ids: lines.map(line => line.cost.id),
-  range: { from: days[DAYS - 1], to: days[0] },
-  onDate: true,
+/** The records behind a finding, and whether a rate went into them. */
+export const evidenceOf = (
+  { days }: Everyday,
+  lines: readonly Line[],
+  from: Day = days[DAYS - 1],
+): Evidence => ({
+  query: {
+    of: 'costs',
+    ids: lines.flatMap(({ cost }) => (cost.date >= from ? cost.id : [])),
+    range: { from, to: days[0] },
+    onDate: true,
+  },
+  approximate: lines.some(line => line.approximate),
 });

@@ -1,7 +1,7 @@
 import { addDays } from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { chargePatterns, chargesSince } from './charges';
+import { chargePatterns, chargesWithin } from './charges';
 import { DAYS, everydayOf } from './everyday';
 import { searchOutliers, setAside } from './outliers';
 import type { Pattern, Search } from './pattern';
@@ -39,7 +39,10 @@ const supported = (
 
 /** What the records up to the viewer's `today` support. */
 export const findPatterns = (ledger: Ledger, viewer: Viewer): Findings => {
-  const charges = chargesSince(ledger, viewer, addDays(viewer.today, 1 - DAYS));
+  const charges = chargesWithin(ledger, viewer, {
+    from: addDays(viewer.today, 1 - DAYS),
+    to: viewer.today,
+  });
   const everyday = everydayOf(
     ledger,
     viewer,

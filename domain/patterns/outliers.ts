@@ -2,7 +2,7 @@ import { studentt } from 'jstat';
 import { quantileSorted, sum } from 'simple-statistics';
 
 import type { Line } from '../reports/lines';
-import { enter, type Everyday, queryOf, type Tally } from './everyday';
+import { enter, type Everyday, evidenceOf, type Tally } from './everyday';
 import type { Search, Trial } from './pattern';
 
 const LEAST_COSTS = 15;
@@ -53,7 +53,7 @@ const trialsIn = (
         amount: line.mine,
         usual: Math.round(usual),
         among,
-        query: queryOf(everyday, [line]),
+        ...evidenceOf(everyday, [line]),
       }),
     };
   });

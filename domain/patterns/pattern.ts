@@ -29,8 +29,15 @@ type Finding =
       others: number;
       weeks: number;
     }
-  /** `now` and `before` are amounts per week in which anything was logged. */
-  | { kind: 'shift'; category: string; since: Day; now: number; before: number }
+  /** `now` and `before` are amounts per logged week, of which there are `weeks` since then. */
+  | {
+      kind: 'shift';
+      category: string;
+      since: Day;
+      weeks: number;
+      now: number;
+      before: number;
+    }
   | {
       kind: 'outlier';
       category: string;
@@ -59,8 +66,11 @@ type Finding =
   | { kind: 'charge'; charge: Charge }
   | { kind: 'price'; charge: Charge; was: number; since: Day };
 
-/** `query` names the records behind it. Amounts are in the viewer's currency, a charge's in its own. */
-export type Pattern = Finding & { query: Query };
+/** `query` names the records that show a finding. It is `approximate` if a rate went into them. */
+export type Evidence = { query: Query; approximate?: boolean };
+
+/** Amounts are in the viewer's currency, a charge's in its own. */
+export type Pattern = Finding & Evidence;
 
 /** One comparison that was tried. `confirm` answers null when the difference is too small to care about. */
 export type Trial = { p: number; confirm: () => Pattern | null };

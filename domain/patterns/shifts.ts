@@ -5,7 +5,7 @@ import {
   dearnessOf,
   type Everyday,
   loggedWeeks,
-  queryOf,
+  evidenceOf,
   type Tally,
   weekly,
 } from './everyday';
@@ -110,9 +110,10 @@ const trialsIn = (
               kind: 'shift',
               category,
               since,
+              weeks: recent.length,
               now,
               before,
-              query: queryOf(everyday, lines),
+              ...evidenceOf(everyday, lines, since),
             },
     };
   });

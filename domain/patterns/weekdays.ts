@@ -6,7 +6,7 @@ import {
   dearnessOf,
   type Everyday,
   loggedWeeks,
-  queryOf,
+  evidenceOf,
   weekly,
 } from './everyday';
 import type { Pattern, Search } from './pattern';
@@ -33,7 +33,7 @@ export const searchWeekdays = (everyday: Everyday): Search => {
   const { days, ages, tallies } = everyday;
   const counts = across(tallies.map(tally => tally.counts));
   const weeks = loggedWeeks(weekly(counts));
-  if (weeks.length < LEAST_WEEKS) {
+  if (weeks.length < LEAST_WEEKS || !everyday.isWhole) {
     return { trials: [] };
   }
   const sums = across(tallies.map(tally => tally.sums));
@@ -63,7 +63,7 @@ export const searchWeekdays = (everyday: Everyday): Search => {
       average,
       others,
       weeks: weeks.length,
-      query: queryOf(everyday, lines),
+      ...evidenceOf(everyday, lines),
     };
   };
 

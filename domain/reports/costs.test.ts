@@ -69,7 +69,7 @@ describe('a summary of costs', () => {
     ];
     expect(costSummary(ledgerOf({ costs }), viewer, march, {})).toMatchObject({
       spent: { amount: 1000 },
-      ahead: 2100,
+      ahead: { amount: 2100 },
       previous: null,
     });
   });
@@ -163,9 +163,11 @@ describe("a month's pace", () => {
   });
 
   it("counts a longer month's last days in a shorter one", () => {
-    const ledger = ledgerOf({ costs: [aCost('2027-01-31', 500)] });
+    const ledger = ledgerOf({
+      costs: [aCost('2027-01-01', 100), aCost('2027-01-31', 500)],
+    });
     expect(paceOf(ledger, viewer, '2027-02', {}).usual.slice(-2)).toEqual([
-      0, 500,
+      100, 600,
     ]);
   });
 
@@ -174,6 +176,7 @@ describe("a month's pace", () => {
       aCost('2026-10-05', 900, { category: 'fun' }),
       aCost('2026-11-05', 300, { category: 'fun' }),
       aCost('2027-02-05', 5000, { category: 'home' }),
+      aCost('2027-02-20', 5000, { category: 'home' }),
     ];
     expect(
       usualMonth(ledgerOf({ costs }), viewer, '2027-03', { category: 'fun' }),

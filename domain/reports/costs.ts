@@ -1,10 +1,12 @@
 import { newestFirst } from '../costs/recent';
-import { addDays, type DayRange, monthOf } from '../dates/days';
+import { addDays, type DayRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Project } from '../entities/project';
 import { projectOf } from '../ledger/links';
-import { type Ledger, monthsWithRecords } from '../ledger/table';
+import { type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { type Doubt, doubtAbout, isWhole, largestOf } from './grounds';
+import { roundedShares } from './percents';
 import {
   type Change,
   changeOf,
@@ -13,7 +15,7 @@ import {
   previousRange,
   rangeOf,
 } from './period';
-import type { Conditions, Counting } from './query';
+import type { Conditions } from './query';
 import { emptyTotal, hasMoney, type Total } from '../money/total';
 import {
   type CostPart,
@@ -26,8 +28,8 @@ import {
 
 export type RankedCategory = Total & {
   category: string;
-  /** Of the total, from 0 to 1. */
-  share: number;
+  /** Of the total, from 0 to 1 in whole percents. Null if money is left out, or a category is below zero. */
+  share: number | null;
   change: Change | null;
 };
 
@@ -36,62 +38,83 @@ export type CostSummary = {
   range: DayRange;
   spent: Spending;
   /** What is dated or spread on the period's days after today. */
-  ahead: number;
-  /** The same days of the period before, once something had been logged by then. */
-  previous: { range: DayRange; change: Change } | null;
+  ahead: Total;
+  /** The same days of the period before, where there are grounds to compare. */
+  previous: { range: DayRange; change: Change; approximate: boolean } | null;
+  /** Why the two are not compared. */
+  doubt: Doubt | null;
   categories: RankedCategory[];
+  /** The category that took the most, unless money with no rate could make it another. */
+  top: RankedCategory | null;
 };
 
 export const largestFirst = <Key>(amounts: Map<Key, number>): [Key, number][] =>
   [...amounts].sort((a, b) => b[1] - a[1]);
 
-/** Largest first, by what each counts. */
+/** Largest first, by what each counts. Equals go by their names, so that every screen agrees. */
 export const byAmount = <Key>(totals: Map<Key, Total>): [Key, Total][] =>
-  [...totals].sort((a, b) => b[1].amount - a[1].amount);
+  [...totals].sort(
+    (a, b) =>
+      b[1].amount - a[1].amount || Number(a[0] > b[0]) - Number(a[0] < b[0]),
+  );
 
 export const costSummary = (
   ledger: Ledger,
   viewer: Viewer,
   period: Period,
-  subject: Counting & Pick<Conditions, 'category'>,
+  subject: Omit<Conditions, 'range'>,
 ): CostSummary => {
   const within = (range: DayRange): Spending =>
     spendingOf(ledger, viewer, { ...subject, range });
   const range = countedRange(period, viewer.today);
   const spent = within(range);
-  const earlier =
-    range.from > viewer.today ? null : previousRange(period, viewer.today);
-  const before = earlier && within(earlier);
-  const compares =
-    earlier &&
+  const earlier = previousRange(period, viewer.today);
+  const before = earlier && { ...within(earlier), range: earlier };
+  const doubt =
     before &&
-    (before.amount !== 0 ||
-      monthsWithRecords(ledger.costs).some(
-        month => month <= monthOf(earlier.to),
-      ));
+    (doubtAbout(ledger, viewer, range) ??
+      doubtAbout(ledger, viewer, before.range, before) ??
+      doubtAbout(ledger, viewer, range, spent));
   const totals = new Map(spent.totalByCategory);
-  before?.byCategory.forEach((_, category) =>
+  // Money with no rate in one category leaves the others comparable.
+  const against = !doubt || doubt.reason === 'noRate' ? before : null;
+  against?.byCategory.forEach((_, category) =>
     totals.set(category, totals.get(category) ?? emptyTotal(spent.currency)),
   );
+  const rows = byAmount(totals);
+  const shares =
+    spent.amount > 0 &&
+    rows.every(([, total]) => total.amount >= 0 && isWhole(total)) &&
+    roundedShares(rows.map(([, total]) => total.amount));
+  const categories = rows.map(([category, total], index): RankedCategory => {
+    const was =
+      against &&
+      (against.totalByCategory.get(category) ?? emptyTotal(spent.currency));
+    return {
+      ...total,
+      category,
+      share: shares ? shares[index] : null,
+      change:
+        was && isWhole(was) && isWhole(total)
+          ? changeOf(total.amount, was.amount)
+          : null,
+    };
+  });
   return {
     range,
     spent,
-    ahead: within({ from: addDays(range.to, 1), to: rangeOf(period).to })
-      .amount,
-    previous: compares
-      ? { range: earlier, change: changeOf(spent.amount, before.amount) }
-      : null,
-    categories: byAmount(totals).map(([category, total]) => ({
-      ...total,
-      category,
-      share: total.amount / (spent.amount || 1),
-      change:
-        compares &&
-        total.leftOut.length === 0 &&
-        !before.totalByCategory.get(category)?.leftOut.length
-          ? changeOf(total.amount, before.byCategory.get(category) ?? 0)
-          : null,
-    })),
+    ahead: within({ from: addDays(range.to, 1), to: rangeOf(period).to }),
+    previous:
+      before && !doubt
+        ? {
+            range: before.range,
+            change: changeOf(spent.amount, before.amount),
+            approximate: spent.approximate || before.approximate,
+          }
+        : null,
+    doubt,
+    categories,
+    top: largestOf(categories, row => row),
   };
 };
 

@@ -6,13 +6,13 @@ import {
   overlap,
 } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
-import { daysOfEvent } from '../events/list';
+import { daysOfEvent, hasEnded } from '../events/list';
 import { costsByEvent } from '../ledger/links';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { columnsOver } from './columns';
-import { costedEvents, isCostKnown } from './events';
-import { typicalOf } from './pace';
+import { costedEvents, isComparable, isCostKnown } from './events';
+import { leastOf, mostOf, typicalTotal } from './grounds';
 import { daysOf, ALL_TIME } from './period';
 import type { Counting } from './query';
 import { hasMoney, type Total } from '../money/total';
@@ -29,7 +29,7 @@ export type EventSlice = Total & {
 type Standing = {
   /** 1 is the dearest. */
   rank: number;
-  /** This event and the past ones of its kind whose cost is known. */
+  /** This event and the others of its kind that are over and have costs. */
   count: number;
   /** The median of the others. */
   typical: number;
@@ -79,23 +79,29 @@ export const totalPerDay = (event: LifeEvent, total: Total): Total => ({
   })),
 });
 
-/** Null until its whole cost is known and there is another to compare it with. */
+/** Null until it is over and there is another to compare it with, or if money with no rate could change the answer. */
 export const standingOf = (
   ledger: Ledger,
   viewer: Viewer,
   event: LifeEvent,
   counting: Counting,
 ): Standing | null => {
-  const own = { event, cost: eventTotal(ledger, viewer, event, counting) };
+  const own = eventTotal(ledger, viewer, event, counting);
   const others = costedEvents(ledger, viewer, {
     ...counting,
     eventKind: event.kind,
-  }).filter(other => other.event.id !== event.id && isCostKnown(other));
-  const typical = typicalOf(others.map(({ cost }) => cost.amount));
-  if (!isCostKnown(own) || typical === null) {
+  })
+    .filter(other => other.event.id !== event.id && isComparable(other))
+    .map(({ cost }) => cost);
+  const typical = typicalTotal(others);
+  const dearer = others.filter(cost => leastOf(cost) > own.amount);
+  if (
+    !isCostKnown({ event, cost: own, isOver: hasEnded(event, viewer) }) ||
+    typical === null ||
+    others.filter(cost => mostOf(cost) > own.amount).length > dearer.length
+  ) {
     return null;
   }
-  const dearer = others.filter(({ cost }) => cost.amount > own.cost.amount);
   return { rank: dearer.length + 1, count: others.length + 1, typical };
 };
 

@@ -2,16 +2,10 @@ import { monthRange, yearRange } from '../dates/days';
 import { aRecord, aViewer, ledgerOf } from '../testing';
 import { dimensionsOf, measureOf, measureSums, sumWithin } from './dimensions';
 import { costPerDay, slicesOf, standingOf } from './eventCost';
-import {
-  breakdownOf,
-  costedEvents,
-  eventsByMonth,
-  figuresOf,
-  pastEvents,
-} from './events';
+import { breakdownOf, costedEvents, eventsByMonth, figuresOf } from './events';
 import { ALL_TIME } from './period';
 import { recencyOf } from './recency';
-import { eventsOf } from './records';
+import { eventsOf, pastEvents } from './records';
 import { bestValue, ratedEvents } from './value';
 
 const viewer = aViewer();
@@ -37,7 +31,7 @@ it('counts a trip once, in the month that it starts, and leaves out planned ones
     ['2026-12', [trip]],
   ]);
   expect(pastEvents(ledger, viewer, { range: yearRange(2027) })).toEqual([]);
-  expect(figuresOf(costedEvents(ledger, viewer, {}), 'JPY')).toMatchObject({
+  expect(figuresOf(costedEvents(ledger, viewer, {}), viewer)).toMatchObject({
     count: 1,
     days: 4,
   });
@@ -152,7 +146,7 @@ it('names as best value the liked event with the least cost per star', () => {
     ['picnic', 4, 1200],
     ['boats', 5, 1400],
     ['unrated', null, 10],
-    ['abroad', 5, 10],
+    ['abroad', 5, 1600],
   ];
   const events = rows.map(([title, rating]) =>
     anEvent('2027-03-01', { title, rating }),
@@ -161,11 +155,9 @@ it('names as best value the liked event with the least cost per star', () => {
     ...rows.map(([, , amount], index) => costOf(events[index], amount)),
     costOf(events[4], 9000, { currency: 'EUR' }),
   ];
-  const rated = ratedEvents(
-    costedEvents(ledgerOf({ events, costs }), viewer, {}),
-  );
-  expect(rated).toHaveLength(3);
-  expect(bestValue(rated).map(({ event }) => event.title)).toEqual([
+  const costed = costedEvents(ledgerOf({ events, costs }), viewer, {});
+  expect(ratedEvents(costed)).toHaveLength(3);
+  expect(bestValue(costed).map(({ event }) => event.title)).toEqual([
     'boats',
     'picnic',
   ]);

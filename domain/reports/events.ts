@@ -1,30 +1,30 @@
 import { mean } from 'simple-statistics';
 
-import { dayNumber, type Month, monthOf } from '../dates/days';
+import { dayNumber, type DayRange, type Month, monthOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
-import { daysOfEvent } from '../events/list';
+import { daysOfEvent, hasEnded } from '../events/list';
 import { groupBy } from '../group';
 import { type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { isWhole, typicalTotal } from './grounds';
 import { labelsOf } from './match';
-import { typicalOf } from './pace';
 import { ALL_TIME, upTo } from './period';
-import type { Conditions, Counting } from './query';
-import { eventsOf } from './records';
-import { emptyTotal, sumTotals, type Total } from '../money/total';
+import type { Conditions } from './query';
+import { pastEvents } from './records';
+import { emptyTotal, hasMoney, sumTotals, type Total } from '../money/total';
 import { totalsBy } from './spending';
 
-/** An event with all that it cost, whenever that was paid. */
-export type CostedEvent = { event: LifeEvent; cost: Total };
+/** An event with all that it cost, whenever that was paid. Until it is over, more may come. */
+export type CostedEvent = { event: LifeEvent; cost: Total; isOver: boolean };
 
 export type EventFigures = {
   count: number;
-  /** Calendar days with an event, each counted once. */
+  /** The range's days so far with one of the events, each counted once. */
   days: number;
   /** The average of those that are rated. */
   rating: number | null;
   total: Total;
-  /** The median of those whose cost is known. */
+  /** The median of those that are over and have costs. */
   typical: number | null;
 };
 
@@ -39,14 +39,6 @@ export const spanOf = remember((event: LifeEvent): [number, number] => {
   const { from, to } = daysOfEvent(event);
   return [dayNumber(from), dayNumber(to)];
 });
-
-/** The events that have begun, newest first. Planned ones are in no figure. */
-export const pastEvents = (
-  ledger: Ledger,
-  { today }: Viewer,
-  query: Conditions,
-): LifeEvent[] =>
-  eventsOf(ledger, { ...query, range: upTo(query.range ?? ALL_TIME, today) });
 
 export const costedEvents = (
   ledger: Ledger,
@@ -63,18 +55,27 @@ export const costedEvents = (
   return pastEvents(ledger, viewer, query).map(event => ({
     event,
     cost: totals.get(event) ?? nothing,
+    isOver: hasEnded(event, viewer),
   }));
 };
 
-/** It has a cost, and none of it is in a currency without a rate. */
-export const isCostKnown = ({ cost }: CostedEvent): boolean =>
-  cost.amount > 0 && cost.leftOut.length === 0;
+/** It is over and has costs, so it belongs in a comparison of costs. */
+export const isComparable = ({ cost, isOver }: CostedEvent): boolean =>
+  isOver && hasMoney(cost);
 
-const distinctDays = (newestFirst: readonly CostedEvent[]): number => {
+/** It can be compared, and none of its cost is in a currency without a rate. */
+export const isCostKnown = (costed: CostedEvent): boolean =>
+  isComparable(costed) && isWhole(costed.cost);
+
+const distinctDays = (
+  newestFirst: readonly CostedEvent[],
+  lastDay: number,
+): number => {
   let days = 0;
   let reached = -Infinity;
   for (let index = newestFirst.length - 1; index >= 0; index -= 1) {
-    const [first, last] = spanOf(newestFirst[index].event);
+    const [first, end] = spanOf(newestFirst[index].event);
+    const last = Math.min(end, lastDay);
     days += Math.max(0, last - Math.max(first - 1, reached));
     reached = Math.max(reached, last);
   }
@@ -83,21 +84,22 @@ const distinctDays = (newestFirst: readonly CostedEvent[]): number => {
 
 export const figuresOf = (
   newestFirst: readonly CostedEvent[],
-  currency: string,
+  { today, currency }: Pick<Viewer, 'today' | 'currency'>,
+  range: DayRange = ALL_TIME,
 ): EventFigures => {
   const ratings = newestFirst
     .map(({ event }) => event.rating)
     .filter(rating => rating !== null);
   return {
     count: newestFirst.length,
-    days: distinctDays(newestFirst),
+    days: distinctDays(newestFirst, dayNumber(upTo(range, today).to)),
     rating: ratings.length > 0 ? mean(ratings) : null,
     total: sumTotals(
       newestFirst.map(({ cost }) => cost),
       currency,
     ),
-    typical: typicalOf(
-      newestFirst.filter(isCostKnown).map(({ cost }) => cost.amount),
+    typical: typicalTotal(
+      newestFirst.filter(isComparable).map(({ cost }) => cost),
     ),
   };
 };
@@ -152,12 +154,16 @@ export const breakdownOf = (
   ledger: Ledger,
   viewer: Viewer,
   facet: Facet,
-  query: Counting & Pick<Conditions, 'range'>,
+  query: Conditions,
 ): (FacetValue & EventFigures)[] =>
   groupByFacet(costedEvents(ledger, viewer, query), facet).map(
     ({ members, ...value }) => ({
       ...value,
-      ...figuresOf(members, query.currency ?? viewer.currency),
+      ...figuresOf(
+        members,
+        { ...viewer, currency: query.currency ?? viewer.currency },
+        query.range,
+      ),
     }),
   );
 

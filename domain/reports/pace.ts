@@ -1,18 +1,17 @@
-import { median } from 'simple-statistics';
-
 import {
   addDays,
-  addMonths,
-  type Day,
+  type DayRange,
   daysInMonth,
   type Month,
   monthOf,
   monthRange,
 } from '../dates/days';
-import type { Ledger } from '../ledger/table';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { daysOf, ALL_TIME, type Change, changeOf } from './period';
-import type { Conditions, Counting } from './query';
+import type { Total } from '../money/total';
+import { type Doubt, doubtAbout, isWhole, typicalOf } from './grounds';
+import { type Change, changeOf, daysOf, upTo } from './period';
+import type { Conditions } from './query';
 import { spendingByDay, spendingOf } from './spending';
 
 const USUAL_MONTHS = 6;
@@ -20,51 +19,55 @@ export const MONTHS_TO_PROJECT = 3;
 /** A month this close to the usual one is not called unusual. */
 const USUAL_MARGIN = 0.1;
 
-type Subject = Counting & Pick<Conditions, 'category'>;
+type Subject = Omit<Conditions, 'range'>;
 
 export type Pace = {
   /** Running totals by day of the month, up to today. */
   running: number[];
-  /** The usual month's, for every day. Empty with no earlier month. */
+  /** The usual month's, for every day. Empty without one. */
   usual: number[];
   /** How many earlier months the usual one is the median of. */
   months: number;
+  /** A rate went into this month or the usual one. */
+  approximate: boolean;
+  /** Why this month is not held against the usual one, or why there is none. */
+  doubt: Doubt | null;
   /** The running total against the usual one on the same day. */
   standing: (Change & { verdict: 'above' | 'usual' | 'below' }) | null;
-  /** Spent so far, plus what the remaining days usually cost. */
+  /** Spent so far, plus what the remaining days usually cost or, if that is more, already hold. */
   projection: number | null;
   /** The way to the projection by day, from today on. Empty without one. */
   course: (number | null)[];
 };
 
-export const typicalOf = (amounts: number[]): number | null =>
-  amounts.length > 0 ? Math.round(median(amounts)) : null;
+type Earlier = { range: DayRange; spent: Total };
 
-/** Up to six finished months before this one. A month with nothing logged is no evidence. */
+/** The last six months before `month` that are over and were really logged. None if they hold money with no rate. */
 const earlierMonths = (
   ledger: Ledger,
   viewer: Viewer,
   month: Month,
-  { basis, currency }: Counting,
-): Month[] => {
-  const now = monthOf(viewer.today);
-  const next = month < now ? month : now;
-  const to = addDays(`${next}-01`, -1);
-  const filledSince = (from: Day): Month[] => [
-    ...spendingOf(ledger, viewer, {
-      basis,
-      currency,
-      range: { from, to },
-    }).byMonth.keys(),
-  ];
-  // Older months are read only if one of the last six months is empty.
-  const latest = filledSince(`${addMonths(next, -USUAL_MONTHS)}-01`);
-  return (latest.length < USUAL_MONTHS ? filledSince(ALL_TIME.from) : latest)
-    .sort()
-    .slice(-USUAL_MONTHS);
+  subject: Subject,
+): { earlier: Earlier[]; doubt: Doubt | null } => {
+  const earlier: Earlier[] = [];
+  for (const each of monthsWithRecords(ledger.costs).reverse()) {
+    const range = monthRange(each);
+    if (each >= month || each >= monthOf(viewer.today)) {
+      continue;
+    }
+    const spent = spendingOf(ledger, viewer, { ...subject, range });
+    const doubt = doubtAbout(ledger, viewer, range, spent);
+    if (doubt?.reason === 'noRate') {
+      return { earlier: [], doubt };
+    }
+    if (!doubt && earlier.push({ range, spent }) === USUAL_MONTHS) {
+      break;
+    }
+  }
+  return { earlier, doubt: null };
 };
 
-/** The median of up to six months before `month`. */
+/** The median of up to six logged months before `month`. */
 export const usualMonth = (
   ledger: Ledger,
   viewer: Viewer,
@@ -72,10 +75,8 @@ export const usualMonth = (
   subject: Subject,
 ): number | null =>
   typicalOf(
-    earlierMonths(ledger, viewer, month, subject).map(
-      earlier =>
-        spendingOf(ledger, viewer, { ...subject, range: monthRange(earlier) })
-          .amount,
+    earlierMonths(ledger, viewer, month, subject).earlier.map(
+      ({ spent }) => spent.amount,
     ),
   );
 
@@ -95,8 +96,7 @@ export const paceOf = (
 ): Pace => {
   const length = daysInMonth(month);
   // Every month is fitted to this one's length, and ends on its whole total.
-  const runningOf = (of: Month): number[] => {
-    const range = monthRange(of);
+  const runningOf = (range: DayRange): number[] => {
     const byDay = spendingByDay(ledger, viewer, { ...subject, range });
     let sum = 0;
     const sums = daysOf(range).map(day => (sum += byDay.get(day) ?? 0));
@@ -104,11 +104,17 @@ export const paceOf = (
       index === length - 1 ? sum : (sums[index] ?? sum),
     );
   };
-  const earlier = earlierMonths(ledger, viewer, month, subject).map(runningOf);
-  const elapsed = daysOf(monthRange(month)).filter(
-    day => day <= viewer.today,
-  ).length;
-  const running = runningOf(month).slice(0, elapsed);
+  const within = (range: DayRange): Total =>
+    spendingOf(ledger, viewer, { ...subject, range });
+
+  const whole = monthRange(month);
+  const elapsed = daysOf(whole).filter(day => day <= viewer.today).length;
+  const soFar = elapsed > 0 ? upTo(whole, viewer.today) : whole;
+  const spent = within(soFar);
+  const logged = runningOf(whole);
+  const past = earlierMonths(ledger, viewer, month, subject);
+  const doubt = doubtAbout(ledger, viewer, soFar, spent) ?? past.doubt;
+  const earlier = past.earlier.map(({ range }) => runningOf(range));
   const usualOf = (pick: (sums: number[]) => number): number =>
     typicalOf(earlier.map(pick)) ?? 0;
   const usual = Array.from(
@@ -117,20 +123,27 @@ export const paceOf = (
   );
   const now = elapsed - 1;
   const projects =
-    elapsed > 0 && elapsed < length && earlier.length >= MONTHS_TO_PROJECT;
+    !doubt &&
+    elapsed < length &&
+    earlier.length >= MONTHS_TO_PROJECT &&
+    isWhole(within({ ...whole, from: addDays(viewer.today, 1) }));
   const course = (projects ? usual : []).map((_, index) =>
     index < now
       ? null
-      : running[now] + usualOf(sums => sums[index] - sums[now]),
+      : Math.max(
+          logged[index],
+          logged[now] + usualOf(sums => sums[index] - sums[now]),
+        ),
   );
   return {
-    running,
+    running: logged.slice(0, elapsed),
     usual,
     months: earlier.length,
+    approximate:
+      spent.approximate || past.earlier.some(each => each.spent.approximate),
+    doubt,
     standing:
-      elapsed > 0 && earlier.length > 0
-        ? standingOf(running[now], usual[now])
-        : null,
+      !doubt && earlier.length > 0 ? standingOf(logged[now], usual[now]) : null,
     projection: course[length - 1] ?? null,
     course,
   };

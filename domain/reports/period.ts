@@ -80,10 +80,10 @@ export const previousRange = (period: Period, today: Day): DayRange | null => {
   return { from: before.from, to };
 };
 
-/** A `ratio` of 0.1 is 10% more. A rise from zero has none. */
+/** A `ratio` of 0.1 is 10% more. A rise from zero, or from below it, has none. */
 export type Change = { difference: number; ratio: number | null };
 
 export const changeOf = (now: number, before: number): Change => ({
   difference: now - before,
-  ratio: before === 0 ? null : (now - before) / before,
+  ratio: before <= 0 ? null : (now - before) / before,
 });

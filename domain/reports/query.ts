@@ -38,7 +38,10 @@ export type Query = {
   place?: string;
   dimension?: { key: string; value?: string };
   seriesId?: string;
-  /** Tasks: only finished ones, by the day on which they were done, or with `seriesId` the routine's day. */
+  /**
+   * Tasks: only finished ones, by the day on which they were done, or with `seriesId` the routine's day.
+   * Events: only those that have begun.
+   */
   done?: true;
   outcomes?: Outcome[];
   goalId?: string;

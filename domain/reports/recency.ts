@@ -2,8 +2,9 @@ import { dayNumber } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type FacetValue, groupByFacet, pastEvents, spanOf } from './events';
-import { typicalOf } from './pace';
+import { type FacetValue, groupByFacet, spanOf } from './events';
+import { typicalOf } from './grounds';
+import { pastEvents } from './records';
 
 export type Recency = FacetValue & {
   last: LifeEvent;

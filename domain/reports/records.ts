@@ -2,6 +2,7 @@ import { type Day, dayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
+import { hasBegun } from '../events/list';
 import { eventOf } from '../ledger/links';
 import { type Ledger, recordsWithin } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
@@ -44,7 +45,7 @@ const newestFirst = <T extends { id: string }>(
   );
 };
 
-/** An event counts on the day that it starts. To leave out planned ones, end the range today. */
+/** An event counts on the day that it starts. Planned ones are among them. */
 export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
   newestFirst(
     recordsWithin(ledger, 'events', query.range ?? ALL_TIME),
@@ -55,6 +56,14 @@ export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
       query.projectId && projectTest(ledger, query.projectId),
     ],
   );
+
+/** The events that have begun, newest first. Planned ones are in no figure. */
+export const pastEvents = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+): LifeEvent[] =>
+  eventsOf(ledger, query).filter(event => hasBegun(event, viewer));
 
 const tasksWithin = (
   { tasks }: Ledger,
@@ -116,7 +125,12 @@ export const recordsOf = (
     case 'costs':
       return { of: query.of, records: costPartsOf(ledger, viewer, query) };
     case 'events':
-      return { of: query.of, records: eventsOf(ledger, query) };
+      return {
+        of: query.of,
+        records: query.done
+          ? pastEvents(ledger, viewer, query)
+          : eventsOf(ledger, query),
+      };
     case 'tasks':
       return { of: query.of, records: tasksOf(ledger, viewer, query) };
     case 'goal-entries':

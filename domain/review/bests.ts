@@ -1,12 +1,12 @@
-import { addDays, type DayRange } from '../dates/days';
-import type { LifeEvent } from '../entities/event';
+import type { DayRange, Month } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { GoalPeriod } from '../goals/history';
 import { trackRecordOf } from '../goals/streaks';
-import type { Ledger } from '../ledger/table';
+import { type Ledger, monthsWithRecords, recordsWithin } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { addTo, spendingOf } from '../reports/spending';
-import { eventsBefore } from './events';
+import { doubtAbout, leastOf } from '../reports/grounds';
+import { rangeOf, shiftPeriod } from '../reports/period';
+import { spendingOf } from '../reports/spending';
 import type { GoalPast } from './goals';
 import { isUnfinished, type ReviewPeriod } from './periods';
 import type { SpendingStory } from './spending';
@@ -22,51 +22,76 @@ const LEAST_EARLIER = { month: 3, year: 1 };
 const LEAST_GOAL_PERIODS = 3;
 const LEAST_STREAK = 3;
 
-const keyLength = ({ unit }: ReviewPeriod): number => (unit === 'year' ? 4 : 7);
-
 const most = (values: Iterable<number>): number =>
   [...values].reduce((a, b) => Math.max(a, b), 0);
 
-/** The period in which logging began is left out: it was not logged whole. */
+/** The months or years from `first` up to the one reviewed. */
+const rangesBefore = (
+  period: ReviewPeriod,
+  first: Month = period.anchor,
+): DayRange[] => {
+  const ranges: DayRange[] = [];
+  for (
+    let step = -1;
+    rangeOf(shiftPeriod(period, step)).to > first;
+    step -= 1
+  ) {
+    ranges.push(rangeOf(shiftPeriod(period, step)));
+  }
+  return ranges;
+};
+
+/** Cheaper than every earlier period that was really logged. */
 export const spendingBest = (
   ledger: Ledger,
   viewer: Viewer,
   period: ReviewPeriod,
-  range: DayRange,
-  { spent, firstCostOn }: SpendingStory,
+  { spent, range }: SpendingStory,
 ): Best[] => {
   if (
     isUnfinished(period, viewer.today) ||
-    spent.leftOut.length > 0 ||
-    spent.currency !== viewer.currency
+    doubtAbout(ledger, viewer, range, spent)
   ) {
     return [];
   }
-  const earlier = new Map<string, number>();
-  spendingOf(ledger, viewer, {
-    range: { from: firstCostOn, to: addDays(range.from, -1) },
-  }).byMonth.forEach((amount, month) =>
-    addTo(earlier, month.slice(0, keyLength(period)), amount),
-  );
-  earlier.delete(firstCostOn.slice(0, keyLength(period)));
-  return earlier.size >= LEAST_EARLIER[period.unit] &&
-    [...earlier.values()].every(amount => spent.amount < amount)
-    ? [{ kind: 'leastSpent' }]
-    : [];
+  const { currency } = spent;
+  let beaten = 0;
+  for (const earlier of rangesBefore(
+    period,
+    monthsWithRecords(ledger.costs)[0],
+  )) {
+    if (!doubtAbout(ledger, viewer, earlier)) {
+      if (
+        leastOf(spendingOf(ledger, viewer, { range: earlier, currency })) <=
+        spent.amount
+      ) {
+        return [];
+      }
+      beaten += 1;
+    }
+  }
+  return beaten >= LEAST_EARLIER[period.unit] ? [{ kind: 'leastSpent' }] : [];
 };
 
+/** The period of the first event is a past worth beating only if it was logged throughout. */
 export const eventBest = (
   ledger: Ledger,
+  viewer: Viewer,
   period: ReviewPeriod,
-  range: DayRange,
   count: number,
 ): Best[] => {
-  const earlier = new Map<string, number>();
-  eventsBefore(ledger, range).forEach((event: LifeEvent) =>
-    addTo(earlier, event.startAt.slice(0, keyLength(period)), 1),
+  const earlier = rangesBefore(period, monthsWithRecords(ledger.events)[0])
+    .map(range => ({
+      range,
+      count: recordsWithin(ledger, 'events', range).length,
+    }))
+    .filter(each => each.count > 0);
+  const grounded = earlier.filter(
+    ({ range }, index) =>
+      index < earlier.length - 1 || !doubtAbout(ledger, viewer, range),
   );
-  return earlier.size >= LEAST_EARLIER[period.unit] &&
-    count > most(earlier.values())
+  return grounded.length >= LEAST_EARLIER[period.unit] &&
+    count > most(earlier.map(each => each.count))
     ? [{ kind: 'mostEvents', count }]
     : [];
 };

@@ -1,15 +1,13 @@
 import { addDays, type DayRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
+import { hasEnded } from '../events/list';
 import { type Ledger, recordsWithin } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import {
-  type CostedEvent,
-  figuresOf,
-  groupByFacet,
-  pastEvents,
-} from '../reports/events';
+import { type CostedEvent, figuresOf, groupByFacet } from '../reports/events';
+import { largestOf } from '../reports/grounds';
 import { labelsOf } from '../reports/match';
 import { ALL_TIME } from '../reports/period';
+import { pastEvents } from '../reports/records';
 import { eventTotal } from '../reports/spending';
 
 export type EventStory = {
@@ -18,21 +16,13 @@ export type EventStory = {
   rating: number | null;
   /** Of equals, the latest. */
   bestRated: LifeEvent | null;
+  /** Null if money with no rate could make it another. */
   costliest: CostedEvent | null;
   /** Places with no earlier event, most visited first. */
   newPlaces: { place: string; ids: string[] }[];
 };
 
-const highest = <T>(
-  items: readonly T[],
-  scoreOf: (item: T) => number,
-): T | null =>
-  items.reduce<T | null>(
-    (best, item) => (scoreOf(item) > (best ? scoreOf(best) : 0) ? item : best),
-    null,
-  );
-
-export const eventsBefore = (ledger: Ledger, range: DayRange): LifeEvent[] =>
+const eventsBefore = (ledger: Ledger, range: DayRange): LifeEvent[] =>
   recordsWithin(ledger, 'events', {
     from: ALL_TIME.from,
     to: addDays(range.from, -1),
@@ -50,8 +40,9 @@ export const eventStory = (
   const costed = events.map(event => ({
     event,
     cost: eventTotal(ledger, viewer, event),
+    isOver: hasEnded(event, viewer),
   }));
-  const { count, days, rating } = figuresOf(costed, viewer.currency);
+  const { count, days, rating } = figuresOf(costed, viewer, range);
   const known = new Set(
     eventsBefore(ledger, range).map(event => labelsOf(event).place),
   );
@@ -62,8 +53,12 @@ export const eventStory = (
     count,
     days,
     rating,
-    bestRated: highest(events, event => event.rating ?? 0),
-    costliest: highest(costed, ({ cost }) => cost.amount),
+    bestRated: events.reduce<LifeEvent | null>(
+      (best, event) =>
+        (event.rating ?? 0) > (best?.rating ?? 0) ? event : best,
+      null,
+    ),
+    costliest: largestOf(costed, ({ cost }) => cost),
     newPlaces: groupByFacet(unknown, { by: 'place' }).map(
       ({ label, members }) => ({
         place: label,

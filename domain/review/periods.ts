@@ -1,11 +1,5 @@
 import { addMonths, type Day, type Month, monthOf } from '../dates/days';
-import { type AnyRecord, dayOfRecord, type Entity } from '../entities';
-import {
-  type Ledger,
-  monthsWithRecords,
-  recordsIn,
-  type Table,
-} from '../ledger/table';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import { type Period, rangeOf } from '../reports/period';
 
 export const REVIEW_UNITS = ['month', 'year'] as const;
@@ -14,17 +8,6 @@ export type ReviewPeriod = Period & { unit: (typeof REVIEW_UNITS)[number] };
 
 const LOGGED = ['costs', 'events', 'tasks', 'goal-entries'] as const;
 const OFFERED_DAYS = 7;
-
-/** The day of an entity's earliest record. Reads only its month. */
-export const firstDayOf = (ledger: Ledger, entity: Entity): Day | null => {
-  const table = ledger[entity] as Table<AnyRecord>;
-  const [month] = monthsWithRecords(table);
-  return month
-    ? recordsIn(table, { month })
-        .map(record => dayOfRecord(entity, record))
-        .sort()[0]
-    : null;
-};
 
 /** The months in which anything is dated, open tasks aside. */
 const loggedMonths = (ledger: Ledger): Month[] =>

@@ -31,9 +31,11 @@ describe('spending', () => {
       cost('2027-03-02', 700, { category: 'ＦＯＯＤ' }),
       cost('2027-03-03', 800, { category: 'fun' }),
     ];
-    expect(review({ costs }).spending.comparison).toEqual({
-      range: { from: '2027-02-01', to: '2027-02-10' },
-      change: { difference: 500, ratio: 0.5 },
+    expect(review({ costs }).spending).toMatchObject({
+      previous: {
+        range: { from: '2027-02-01', to: '2027-02-10' },
+        change: { difference: 500, ratio: 0.5 },
+      },
       movers: [
         { category: 'fun', change: { difference: 800, ratio: null } },
         { category: 'food', change: { difference: -300, ratio: -0.3 } },
@@ -42,12 +44,12 @@ describe('spending', () => {
   });
 
   it.each([
-    ['2027-03', '2027-02-02'],
+    ['2027-03', '2027-02-05'],
     ['2027-03', '2027-03-01'],
     ['2027', '2026-01-20'],
   ])('does not compare %s when logging began on %s', (anchor, began) => {
     const costs = [cost(began, 100), cost('2027-03-05', 100)];
-    expect(review({ costs }, anchor).spending.comparison).toBeNull();
+    expect(review({ costs }, anchor).spending.previous).toBeNull();
   });
 
   it('counts prorated days so far, and keeps currencies apart', () => {
@@ -122,7 +124,8 @@ describe('personal bests', () => {
 
   it('names the cheapest month only once it is over', () => {
     const costs = [
-      ...months.map((month, index) => cost(`${month}-01`, index ? 900 : 1)),
+      ...months.map(month => cost(`${month}-01`, 900)),
+      cost('2026-09-28', 1),
       cost('2027-02-01', 800),
       cost('2027-03-01', 5),
     ];

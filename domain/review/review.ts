@@ -39,7 +39,7 @@ export const reviewOf = (
   period: ReviewPeriod,
 ): Review => {
   const range = upTo(rangeOf(period), viewer.today);
-  const spending = spendingStory(ledger, viewer, period, range);
+  const spending = spendingStory(ledger, viewer, period);
   const events = eventStory(ledger, viewer, range);
   const pasts = goalPasts(ledger, viewer, range);
   const goals = goalTallies(pasts);
@@ -66,10 +66,8 @@ export const reviewOf = (
     routines,
     tasksDone,
     bests: [
-      ...(spending
-        ? spendingBest(ledger, viewer, period, range, spending)
-        : []),
-      ...(events ? eventBest(ledger, period, range, events.count) : []),
+      ...(spending ? spendingBest(ledger, viewer, period, spending) : []),
+      ...(events ? eventBest(ledger, viewer, period, events.count) : []),
       ...pasts.flatMap(goalBests),
     ],
   };

@@ -1,60 +1,60 @@
-import type { Day, DayRange } from '../dates/days';
+import { type Month, monthRange, monthsOf } from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { costSummary } from '../reports/costs';
+import { hasMoney, type Total } from '../money/total';
+import {
+  type CostSummary,
+  costSummary,
+  type RankedCategory,
+} from '../reports/costs';
+import { doubtAbout } from '../reports/grounds';
 import type { Change } from '../reports/period';
-import { inPaidCurrency } from '../money/total';
-import { type Spending, spendingOf } from '../reports/spending';
-import { firstDayOf, type ReviewPeriod } from './periods';
+import { leadingCurrency, spendingOf } from '../reports/spending';
+import type { ReviewPeriod } from './periods';
 
 const MOST_CATEGORIES = 3;
 
-export type SpendingStory = {
-  spent: Spending;
-  /** The largest categories. `share` is from 0 to 1. */
-  largest: { category: string; amount: number; share: number }[];
-  /** Null when the period before reaches back past the first cost. */
-  comparison: {
-    range: DayRange;
-    change: Change;
-    /** The categories that changed most, either way. */
-    movers: { category: string; change: Change }[];
-  } | null;
-  firstCostOn: Day;
+export type SpendingStory = CostSummary & {
+  /** The first few categories. */
+  largest: RankedCategory[];
+  /** The categories that changed most, either way. None unless the periods are compared. */
+  movers: (RankedCategory & { change: Change })[];
+  /** The months that are over and were really logged, for the analysis to compare. */
+  months: (Total & { month: Month })[];
 };
 
-/** The viewer's share, in their currency; in another, if all of it was paid in that. */
+/** The viewer's share, as Overview counts it. */
 export const spendingStory = (
   ledger: Ledger,
   viewer: Viewer,
   period: ReviewPeriod,
-  range: DayRange,
 ): SpendingStory | null => {
-  const { amount, currency } = inPaidCurrency(
-    spendingOf(ledger, viewer, { range }),
-  );
-  const firstCostOn = firstDayOf(ledger, 'costs');
-  if (amount === 0 || !firstCostOn) {
+  const summary = costSummary(ledger, viewer, period, {
+    currency: leadingCurrency(ledger, viewer),
+  });
+  const { range, spent, previous, categories } = summary;
+  if (range.from > viewer.today || !hasMoney(spent)) {
     return null;
   }
-  const { spent, previous, categories } = costSummary(ledger, viewer, period, {
-    currency,
-  });
-  const movers = categories
-    .flatMap(({ category, change }) =>
-      change?.difference ? { category, change } : [],
-    )
-    .sort(
-      (a, b) => Math.abs(b.change.difference) - Math.abs(a.change.difference),
-    )
-    .slice(0, MOST_CATEGORIES);
   return {
-    spent,
-    largest: categories.filter(row => row.amount > 0).slice(0, MOST_CATEGORIES),
-    comparison:
-      previous && firstCostOn <= previous.range.from
-        ? { ...previous, movers }
-        : null,
-    firstCostOn,
+    ...summary,
+    largest: categories.filter(hasMoney).slice(0, MOST_CATEGORIES),
+    movers: (previous ? categories : [])
+      .flatMap(({ change, ...row }) =>
+        change?.difference ? { ...row, change } : [],
+      )
+      .sort(
+        (a, b) => Math.abs(b.change.difference) - Math.abs(a.change.difference),
+      )
+      .slice(0, MOST_CATEGORIES),
+    months: monthsOf(range)
+      .filter(month => !doubtAbout(ledger, viewer, monthRange(month)))
+      .map(month => ({
+        ...spendingOf(ledger, viewer, {
+          range: monthRange(month),
+          currency: spent.currency,
+        }),
+        month,
+      })),
   };
 };

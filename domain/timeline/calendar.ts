@@ -5,16 +5,16 @@ import {
   overlap,
   yearRange,
 } from '../dates/days';
-import { daysOfEvent } from '../events/list';
+import { daysOfEvent, hasBegun } from '../events/list';
 import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { addLines } from '../reports/lines';
-import { daysOf } from '../reports/period';
+import { daysOf, upTo } from '../reports/period';
 import { emptyTotal, type Total } from '../money/total';
 import { addTo } from '../reports/spending';
-import type { TimelineFilter, TimelineType } from './filter';
-import { daysCovered, scanTimeline } from './matches';
+import type { TimelineFilter } from './filter';
+import { scanTimeline } from './matches';
 
 export const SHADES = ['spending', 'events', 'activity'] as const;
 
@@ -29,13 +29,18 @@ type YearCalendar = {
   events: number;
 };
 
-const TYPE_OF: Record<Shade, TimelineType | null> = {
-  spending: 'costs',
-  events: 'events',
-  activity: null,
-};
+const TYPE_OF = { spending: 'costs', events: 'events' } as const;
 
-/** A year of a filter's matches, day by day. An event marks each of its days that has come. */
+/** The shades that have something to show under a filter. */
+export const shadesFor = ({ types = [] }: TimelineFilter): Shade[] =>
+  SHADES.filter(
+    shade =>
+      shade === 'activity' ||
+      types.length === 0 ||
+      types.includes(TYPE_OF[shade]),
+  );
+
+/** A year of a filter's matches, day by day, so far. An event marks each of its days that has come. */
 export const calendarOf = (
   ledger: Ledger,
   viewer: Viewer,
@@ -43,10 +48,9 @@ export const calendarOf = (
   year: number,
   shade: Shade,
 ): YearCalendar => {
-  const type = TYPE_OF[shade];
-  const types = type ? [type] : filter.types;
-  const ofYear = { ...filter, types, range: yearRange(year) };
-  const range = daysCovered(ofYear, viewer);
+  const types = shade === 'activity' ? filter.types : [TYPE_OF[shade]];
+  const range = upTo(yearRange(year), viewer.today);
+  const ofYear = { ...filter, types, range };
   const values = new Map<Day, number>();
   const calendar = {
     values,
@@ -55,6 +59,10 @@ export const calendarOf = (
     events: 0,
   };
   const count = (moment: string): void => addTo(values, dayOf(moment), 1);
+
+  if (!shadesFor(filter).includes(shade)) {
+    return calendar;
+  }
 
   scanTimeline(ledger, viewer, ofYear, matches => {
     addLines(calendar.spent, matches.costs);
@@ -66,7 +74,7 @@ export const calendarOf = (
         addTo(values, day, value);
       }
     });
-    for (const event of matches.events) {
+    for (const event of matches.events.filter(each => hasBegun(each, viewer))) {
       const days = daysOfEvent(event);
       daysOf(overlap(days, range) as DayRange).forEach(count);
       calendar.events += days.from >= range.from ? 1 : 0;

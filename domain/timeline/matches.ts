@@ -46,9 +46,9 @@ const finishedByMonth = remember((tasks: Ledger['tasks']) =>
   groupBy(finished(tasks).flat(), ([month]) => month),
 );
 
-/** The days that a filter covers. Nothing after today has been done. */
+/** The days that a filter covers: those that it names, or else all that have come. */
 export const daysCovered = (filter: TimelineFilter, viewer: Viewer): DayRange =>
-  upTo(filter.range ?? ALL_TIME, viewer.today);
+  filter.range ?? upTo(ALL_TIME, viewer.today);
 
 /** The first month with anything in it. Reads no cost or event. */
 export const firstMonthOf = (ledger: Ledger): Month | undefined =>

@@ -25,7 +25,7 @@ export type Timeline = {
   /** Newest first. */
   days: TimelineDay[];
   hasMore: boolean;
-  /** Every match, listed or not. Null when nothing naritems the timeline. */
+  /** Every match, listed or not. Null when nothing narrows the timeline. */
   summary: { count: number; spent: Total } | null;
 };
 

@@ -19,10 +19,10 @@ export const EventsScreen = (): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { events } = useLedger();
-  const { today } = useViewer();
+  const viewer = useViewer();
 
   const items = useMemo(() => {
-    const groups = splitEvents(events, today);
+    const groups = splitEvents(events, viewer);
     return (['upcoming', 'past'] as const)
       .filter(id => groups[id].length > 0)
       .flatMap((id): Item[] => [
@@ -33,7 +33,7 @@ export const EventsScreen = (): ReactNode => {
           event,
         })),
       ]);
-  }, [events, today]);
+  }, [events, viewer]);
 
   return (
     <ListScreen

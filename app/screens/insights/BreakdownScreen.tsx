@@ -14,6 +14,7 @@ import {
 } from '@components/reportWords';
 import type { EventKind } from '@domain/entities/event';
 import { breakdownOf, type EventFigures } from '@domain/reports/events';
+import { isWhole, largestOf } from '@domain/reports/grounds';
 import { rangeOf } from '@domain/reports/period';
 import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
@@ -43,6 +44,12 @@ export const BreakdownScreen = ({
     range: rangeOf(period),
   }).sort((a, b) => sizeOf(b, measure) - sizeOf(a, measure));
   const [top] = groups;
+  const isSure =
+    measure === 'total'
+      ? groups.every(group => isWhole(group.total)) ||
+        largestOf(groups, group => group.total) === top
+      : measure !== 'typical' ||
+        groups.every(group => group.typical !== null || isWhole(group.total));
 
   return (
     <ListScreen
@@ -55,19 +62,21 @@ export const BreakdownScreen = ({
           hasMoney={measure === 'total' || measure === 'typical'}>
           {top && (
             <>
-              <Headline
-                caption={countedName(period, viewer.today)}
-                figure={valueName(facet, top)}
-                lines={[
-                  sizeOf(top, measure) > 0
-                    ? t(`insights.breakdown.top.${measure}`, {
-                        figure: figureTexts(top)[measure],
-                      })
-                    : t(
-                        `insights.breakdown.${measure === 'rating' ? 'unrated' : 'uncosted'}`,
-                      ),
-                ]}
-              />
+              {isSure && (
+                <Headline
+                  caption={countedName(period, viewer.today)}
+                  figure={valueName(facet, top)}
+                  lines={[
+                    sizeOf(top, measure) > 0
+                      ? t(`insights.breakdown.top.${measure}`, {
+                          figure: figureTexts(top)[measure],
+                        })
+                      : t(
+                          `insights.breakdown.${measure === 'rating' ? 'unrated' : 'uncosted'}`,
+                        ),
+                  ]}
+                />
+              )}
               <Strip>
                 {EVENT_MEASURES.map(option => (
                   <Chip

@@ -18,6 +18,7 @@ import {
   totalsByEvent,
   totalsByProject,
 } from '@domain/reports/costs';
+import { isWhole } from '@domain/reports/grounds';
 import { countedRange } from '@domain/reports/period';
 import type { Conditions } from '@domain/reports/query';
 import { inPaidCurrency, sumTotals, type Total } from '@domain/money/total';
@@ -56,7 +57,7 @@ export const CostRankingScreen = ({
     ...counting,
     range: countedRange(period, viewer.today),
   } as const;
-  const whole = spendingOf(ledger, viewer, query).amount;
+  const whole = spendingOf(ledger, viewer, query);
   const pageOf = (sum: Total, count: number) => ({
     title: t(`insights.ranking.${by}`),
     empty: (
@@ -74,10 +75,11 @@ export const CostRankingScreen = ({
             figure={amountText(sum.amount, sum)}
             aside={leftOutText(sum)}
             lines={[
-              whole > 0 &&
+              whole.amount > 0 &&
+                isWhole(whole) &&
                 t(`insights.ranking.share.${by}`, {
                   count,
-                  percent: format.percent(sum.amount / whole),
+                  percent: format.percent(sum.amount / whole.amount),
                 }),
             ]}
           />

@@ -7,8 +7,9 @@ import { type Bar, BarChart } from '@components/charts';
 import { countText, layersText } from '@components/reportWords';
 import { EVENT_KINDS } from '@domain/entities/event';
 import { columnsOf, reachOf } from '@domain/reports/columns';
-import { eventsByMonth, pastEvents } from '@domain/reports/events';
+import { eventsByMonth } from '@domain/reports/events';
 import { upTo } from '@domain/reports/period';
+import { pastEvents } from '@domain/reports/records';
 import type { Report } from '@hooks/useReport';
 
 import { focusOf, namesOf, NUMBER_AXIS } from './columnMarks';
@@ -47,7 +48,11 @@ export const EventBars = ({ report }: EventBarsProps): ReactNode => {
       text: countText('events', within.length),
       query:
         within.length > 0
-          ? { of: 'events', range: upTo(column.range, viewer.today) }
+          ? {
+              of: 'events',
+              done: true,
+              range: upTo(column.range, viewer.today),
+            }
           : undefined,
       detail: layersText(
         layers.map(({ kind, value }) => [countText(kind, value)]),

@@ -71,7 +71,11 @@ export const EventGroupScreen = ({
               <EventsHeadline
                 report={report}
                 kind={conditions.eventKind ?? undefined}
-                figures={figuresOf(events, counting.currency)}
+                figures={figuresOf(
+                  events,
+                  { ...viewer, ...counting },
+                  rangeOf(period),
+                )}
               />
             )}
           </ReportHead>

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Group, Row, Screen, Section, Text } from '@components';
 import { ChartCard } from '@components/charts';
 import { type Dimension, dimensionsOf } from '@domain/reports/dimensions';
-import { costedEvents, figuresOf, pastEvents } from '@domain/reports/events';
+import { costedEvents, figuresOf } from '@domain/reports/events';
 import { rangeOf } from '@domain/reports/period';
+import { pastEvents } from '@domain/reports/records';
 import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';
 
@@ -45,7 +46,11 @@ export const EventReportScreen = ({
       <ReportHead report={report}>
         <EventsHeadline
           report={report}
-          figures={figuresOf(events, counting.currency)}
+          figures={figuresOf(
+            events,
+            { ...viewer, ...counting },
+            rangeOf(period),
+          )}
         />
       </ReportHead>
       <ChartCard title={t('insights.events.monthly')}>

@@ -12,7 +12,7 @@ import {
   measureSums,
   sumWithin,
 } from '@domain/reports/dimensions';
-import { pastEvents } from '@domain/reports/events';
+import { pastEvents } from '@domain/reports/records';
 import { rangeOf } from '@domain/reports/period';
 import { useReport } from '@hooks/useReport';
 import type { ScreenProps } from '@routes/types';

@@ -8,7 +8,6 @@ import { countText, joined, valueName } from '@components/reportWords';
 import { format } from '@config/format';
 import { dayOf } from '@domain/dates/days';
 import type { EventKind } from '@domain/entities/event';
-import { ALL_TIME, upTo } from '@domain/reports/period';
 import { type Recency, recencyOf } from '@domain/reports/recency';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -83,7 +82,7 @@ export const RecencyReportScreen = ({
         const query = {
           of: 'events',
           ...row.conditions,
-          range: upTo(ALL_TIME, viewer.today),
+          done: true,
         } as const;
         return (
           <RankedRow

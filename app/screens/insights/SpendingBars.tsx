@@ -15,6 +15,7 @@ import { format } from '@config/format';
 import { hasMoney } from '@domain/money/total';
 import { type Column, columnsOf, reachOf } from '@domain/reports/columns';
 import { largestFirst } from '@domain/reports/costs';
+import { isWhole } from '@domain/reports/grounds';
 import { upTo } from '@domain/reports/period';
 import { type Spending, spendingOf } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
@@ -47,11 +48,12 @@ export const SpendingBars = ({
   const { ledger, viewer, period, counting } = report;
 
   const subject = { ...counting, category };
-  const { byMonth } = spendingOf(ledger, viewer, {
+  const reached = spendingOf(ledger, viewer, {
     ...subject,
     range: reachOf(period),
   });
-  if (byMonth.size === 0) {
+  const { byMonth } = reached;
+  if (byMonth.size === 0 && !hasMoney(reached)) {
     return <Nudge kind="cost" text={t('insights.empty.costs')} />;
   }
 
@@ -140,7 +142,7 @@ export const SpendingBars = ({
         targetLabel={hasUsual ? t('insights.costs.usualMonth') : undefined}
         initialKey={focusOf(columns, report)}
       />
-      {byMonth.size === 1 && (
+      {byMonth.size === 1 && isWhole(reached) && (
         <Text variant="caption" tone="muted">
           {t('insights.sparse.costs')}
         </Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Row, Screen, Section, Strip, Text } from '@components';
 import { ChartCard, DotChart } from '@components/charts';
 import { KIND_ICONS } from '@components/eventKinds';
-import { joined, starsText, totalText } from '@components/reportWords';
+import { joined, starsText } from '@components/reportWords';
 import { format } from '@config/format';
 import { dayOf } from '@domain/dates/days';
 import { EVENT_KINDS, type EventKind } from '@domain/entities/event';
@@ -41,7 +41,7 @@ export const ValueReportScreen = ({
   const unconverted = costed.filter(
     ({ event, cost }) => event.rating !== null && cost.leftOut.length > 0,
   ).length;
-  const ranked = bestValue(events).slice(0, NAMED);
+  const ranked = bestValue(costed).slice(0, NAMED);
   const [best] = ranked;
   const openEvent = (id: string): void =>
     navigation.push('EventDetail', { id });
@@ -56,7 +56,7 @@ export const ValueReportScreen = ({
             lines={[
               t('insights.value.for', {
                 rating: starsText(best.rating),
-                amount: totalText(best.cost),
+                amount: format.total(best.cost),
               }),
               joined(
                 format.date(dayOf(best.event.startAt)),
@@ -78,7 +78,7 @@ export const ValueReportScreen = ({
           ))}
         </Strip>
       </ReportHead>
-      {best ? (
+      {events.length > 0 ? (
         <>
           <ChartCard
             title={t('insights.value.chart')}
@@ -91,7 +91,7 @@ export const ValueReportScreen = ({
               dots={events.map(({ event, cost, rating }) => ({
                 key: event.id,
                 title: event.title,
-                text: joined(starsText(rating), totalText(cost)),
+                text: joined(starsText(rating), format.total(cost)),
                 value: cost.amount,
                 row: RATINGS.indexOf(rating),
               }))}
@@ -99,7 +99,7 @@ export const ValueReportScreen = ({
               formatValue={amount =>
                 format.compactMoney(amount, counting.currency)
               }
-              initialKey={best.event.id}
+              initialKey={best?.event.id}
               open={{
                 label: t('insights.open'),
                 onPress: ({ key }) => openEvent(key),
@@ -113,7 +113,7 @@ export const ValueReportScreen = ({
                 icon={KIND_ICONS[event.kind]}
                 title={event.title}
                 subtitle={format.date(dayOf(event.startAt))}
-                value={totalText(cost)}
+                value={format.total(cost)}
                 valueNote={starsText(rating)}
                 onPress={() => openEvent(event.id)}
               />

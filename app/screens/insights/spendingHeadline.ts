@@ -8,7 +8,7 @@ import {
   rangeName,
 } from '@components/reportWords';
 import { format } from '@config/format';
-import { inPaidCurrency } from '@domain/money/total';
+import { hasMoney, inPaidCurrency } from '@domain/money/total';
 import type { CostSummary } from '@domain/reports/costs';
 import type { Report } from '@hooks/useReport';
 
@@ -32,12 +32,13 @@ export const spendingHeadline = (
   figure: format.total({ ...inPaidCurrency(spent), leftOut: [] }),
   aside: leftOutText(inPaidCurrency(spent)),
   change: previous
-    ? changeSentence(previous.change, spent, rangeName(previous.range))
+    ? changeSentence(
+        previous.change,
+        { ...spent, ...previous },
+        rangeName(previous.range),
+      )
     : '',
-  ahead:
-    ahead > 0
-      ? t('insights.costs.ahead', {
-          amount: format.money(ahead, spent.currency),
-        })
-      : '',
+  ahead: hasMoney(ahead)
+    ? t('insights.costs.ahead', { amount: format.total(ahead) })
+    : '',
 });

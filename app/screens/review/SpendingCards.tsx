@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, Stack, Text } from '@components';
 import { format } from '@config/format';
-import { spendingOf } from '@domain/reports/spending';
+import { hasMoney, inPaidCurrency } from '@domain/money/total';
 import type { Review } from '@domain/review/review';
 import type { SpendingStory } from '@domain/review/spending';
 import { useCategories } from '@hooks/useCategories';
-import { useLedger } from '@hooks/useLedger';
-import { useViewer } from '@hooks/useViewer';
 
 import { StoryCard } from './StoryCard';
 import { causeText, comparisonText, totalText } from './storyWords';
@@ -24,35 +22,29 @@ export const SpendingCards = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const categories = useCategories();
-  const ledger = useLedger();
-  const viewer = useViewer();
-  const { spent, comparison, largest } = spending;
-  const { currency, byCategory, leftOut } = spent;
-  const movers = comparison?.movers ?? [];
-  const amountOf = (category: string): string =>
-    totalText(
-      spendingOf(ledger, viewer, { range: review.range, currency, category }),
-    );
+  const { spent, previous, largest, movers } = spending;
+  const { currency, totalByCategory } = spent;
+  const { leftOut } = inPaidCurrency(spent);
   const rows =
     movers.length > 0
-      ? movers.map(({ category, change }) => ({
-          category,
-          value: format.signedMoney(change.difference, currency),
-          note: byCategory.has(category)
-            ? t('review.spending.inAll', { amount: amountOf(category) })
+      ? movers.map(row => ({
+          category: row.category,
+          value: format.signedMoney(row.change.difference, currency),
+          note: hasMoney(row)
+            ? t('review.spending.inAll', { amount: format.total(row) })
             : t('review.spending.nothing'),
         }))
-      : largest.map(({ category, share }) => ({
-          category,
-          value: amountOf(category),
-          note: format.percent(share),
+      : largest.map(row => ({
+          category: row.category,
+          value: format.total(row),
+          note: row.share === null ? undefined : format.percent(row.share),
         }));
 
   const handleOpen = (category?: string): void => {
     // A category that fell to nothing has records only in the period before.
     const range =
-      category && comparison && !byCategory.has(category)
-        ? comparison.range
+      category && previous && !totalByCategory.has(category)
+        ? previous.range
         : review.range;
     navigation.navigate('Records', {
       title: category ? categories.label(category) : t('review.spending.title'),

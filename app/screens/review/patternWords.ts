@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import type { IconName } from '@components';
+import { amountText } from '@components/reportWords';
 import { format } from '@config/format';
 import { owedBy } from '@domain/costs/shares';
 import type { Cost } from '@domain/entities/cost';
@@ -48,7 +49,8 @@ export const patternWords = (
   { currency, userId }: Viewer,
   categories: Categories,
 ): PatternWords => {
-  const money = (amount: number): string => format.money(amount, currency);
+  const money = (amount: number): string =>
+    amountText(amount, { currency, approximate: Boolean(pattern.approximate) });
   switch (pattern.kind) {
     case 'weekday': {
       const { average, others, weeks } = pattern;
@@ -65,7 +67,7 @@ export const patternWords = (
       };
     }
     case 'shift': {
-      const { now, before, since } = pattern;
+      const { now, before, since, weeks } = pattern;
       const category = categories.label(pattern.category);
       const way = now > before ? 'up' : 'down';
       return {
@@ -75,6 +77,7 @@ export const patternWords = (
         evidence: t('review.patterns.shiftEvidence', {
           now: money(now),
           before: money(before),
+          weeks,
           date: format.date(since),
         }),
       };

@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 
 import { periodName } from '@components/charts';
-import { changeSize } from '@components/reportWords';
+import { amountText, changeSize, doubtText } from '@components/reportWords';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { shiftPeriod } from '@domain/reports/period';
-import type { Total } from '@domain/money/total';
+import { inPaidCurrency, type Total } from '@domain/money/total';
 import type { Best } from '@domain/review/bests';
 import type { EventStory } from '@domain/review/events';
 import type { GoalTally } from '@domain/review/goals';
@@ -23,7 +23,7 @@ type Highlight = {
 
 /** Without what it leaves out, which is said apart. */
 export const totalText = (total: Total): string =>
-  format.total({ ...total, leftOut: [] });
+  format.total({ ...inPaidCurrency(total), leftOut: [] });
 
 /** `November`, `2025`, or `the same days of November`. */
 export const earlierName = ({ period, isUnfinished }: Review): string => {
@@ -37,40 +37,48 @@ export const earlierName = ({ period, isUnfinished }: Review): string => {
 
 export const comparisonText = (
   review: Review,
-  { spent, comparison, firstCostOn }: SpendingStory,
+  { spent, previous, doubt }: SpendingStory,
 ): string => {
-  if (!comparison) {
-    return t('review.spending.began', {
-      period: earlierName({ ...review, isUnfinished: false }),
-      date: format.date(firstCostOn),
-    });
+  if (!previous) {
+    return doubt ? doubtText(doubt) : '';
   }
-  const { difference } = comparison.change;
+  const { difference } = previous.change;
   const period = earlierName(review);
   if (difference === 0) {
     return t('review.spending.same', { period });
   }
   return t(`review.spending.${difference > 0 ? 'more' : 'less'}`, {
     period,
-    amount: changeSize(comparison.change, spent),
+    amount: changeSize(previous.change, { ...spent, ...previous }),
   });
 };
 
-/** What moved the spending most, or failing that what took most of it. */
+/** What moved the spending most, or failing that what took most of it, where that is certain. */
 export const causeText = (
-  { spent, comparison, largest }: SpendingStory,
+  { spent, previous, movers: [mover], largest, top }: SpendingStory,
   { label }: Categories,
-): string => {
-  const mover = comparison?.movers[0];
-  return mover
-    ? t(`review.spending.${mover.change.difference > 0 ? 'rose' : 'fell'}`, {
+): string | undefined => {
+  if (mover) {
+    return t(
+      `review.spending.${mover.change.difference > 0 ? 'rose' : 'fell'}`,
+      {
         category: label(mover.category),
-        amount: format.money(Math.abs(mover.change.difference), spent.currency),
+        amount: amountText(Math.abs(mover.change.difference), {
+          ...spent,
+          ...previous,
+        }),
+      },
+    );
+  }
+  if (largest.length === 1) {
+    return t('review.spending.all', { category: label(largest[0].category) });
+  }
+  return top && top.share !== null
+    ? t('review.spending.largest', {
+        category: label(top.category),
+        percent: format.percent(top.share),
       })
-    : t(`review.spending.${largest.length > 1 ? 'largest' : 'all'}`, {
-        category: label(largest[0].category),
-        percent: format.percent(largest[0].share),
-      });
+    : undefined;
 };
 
 export const ratingText = (rating: number): string => format.number(rating, 1);

@@ -4,8 +4,8 @@ import { format } from '@config/format';
 import { language } from '@config/locale';
 import type { Summary } from '@domain/analysis';
 import type { Viewer } from '@domain/ledger/viewer';
+import { hasMoney, inPaidCurrency } from '@domain/money/total';
 import type { Pattern } from '@domain/patterns/pattern';
-import { largestFirst } from '@domain/reports/costs';
 import type { Review } from '@domain/review/review';
 import type { Categories } from '@hooks/useCategories';
 
@@ -26,9 +26,12 @@ const MOST_PLACES = 8;
 
 type Section = Summary['sections'][number];
 
-const section = (title: string, lines: (string | false | null)[]): Section => ({
+const section = (
+  title: string,
+  lines: (string | false | null | undefined)[],
+): Section => ({
   title,
-  lines: lines.filter(line => typeof line === 'string').slice(0, MOST_LINES),
+  lines: lines.flatMap(line => line || []).slice(0, MOST_LINES),
 });
 
 const spendingSections = (
@@ -39,21 +42,10 @@ const spendingSections = (
   if (!spending) {
     return [];
   }
-  const { spent } = spending;
-  const figures = (
-    title: string,
-    rows: [string, number][],
-    nameOf: (key: string) => string,
-  ): Section => ({
-    ...section(
-      title,
-      rows.length > 1
-        ? rows.map(
-            ([key, amount]) =>
-              `${nameOf(key)}: ${format.money(amount, spent.currency)}`,
-          )
-        : [],
-    ),
+  const { spent, categories: ranked } = spending;
+  const { leftOut } = inPaidCurrency(spent);
+  const figures = (title: string, rows: string[]): Section => ({
+    ...section(title, rows.length > 1 ? rows : []),
     background: true,
   });
   return [
@@ -62,20 +54,23 @@ const spendingSections = (
       comparisonText(review, spending),
       causeText(spending, categories),
       spent.isShared && t('review.spending.myShare'),
-      spent.leftOut.length > 0 &&
+      leftOut.length > 0 &&
         t('review.spending.spentAlso', {
-          amounts: format.moneys(spent.leftOut),
+          amounts: format.moneys(leftOut),
         }),
     ]),
     figures(
       t('review.spending.byCategory'),
-      largestFirst(spent.byCategory),
-      categories.label,
+      ranked
+        .filter(hasMoney)
+        .map(row => `${categories.label(row.category)}: ${format.total(row)}`),
     ),
     figures(
       t('review.spending.byMonth'),
-      [...spent.byMonth].sort(),
-      format.month,
+      spending.months.map(
+        ({ month, ...total }) =>
+          `${format.month(month)}: ${format.total(total)}`,
+      ),
     ),
   ];
 };

@@ -13,7 +13,12 @@ import { Readout } from '../Readout/Readout';
 import { type Drawing, Surface } from '../Surface/Surface';
 import { styles } from './styles';
 
-export type Slice = Mark & { value: number; color: string };
+/** `share` is from 0 to 1, as the report states it. Null where it states none. */
+export type Slice = Mark & {
+  value: number;
+  share: number | null;
+  color: string;
+};
 
 type DonutProps = Picking<Slice> & { slices: readonly Slice[] };
 
@@ -22,6 +27,9 @@ const OUTER = 82;
 const INNER = 54;
 const LIFT = 6;
 const GAP = 0.003;
+
+const shareText = ({ share }: Slice): string =>
+  share === null ? '' : format.percent(share);
 
 /** Shares of a whole. Each slice is also a labelled key under the ring. */
 export const Donut = ({
@@ -57,7 +65,7 @@ export const Donut = ({
         <>
           <View aria-hidden style={styles.centre}>
             <Text variant="heading" allowFontScaling={false}>
-              {format.percent(picked.value / total)}
+              {shareText(picked)}
             </Text>
             <Text
               variant="caption"
@@ -93,7 +101,7 @@ export const Donut = ({
               {slice.title}
             </Text>
             <Text variant="caption" tone="muted" style={styles.share}>
-              {format.percent(slice.value / total)}
+              {shareText(slice)}
             </Text>
           </Touch>
         ))}

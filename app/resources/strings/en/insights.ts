@@ -65,6 +65,11 @@ export const insights = {
     by: '{{amount}} ({{percent}})',
     against: 'Change against {{other}}',
   },
+  doubt: {
+    toCome: 'Not compared: {{period}} is still to come.',
+    notLogged: 'Not compared: {{period}} was not fully logged.',
+    noRate: 'Not compared: some of the money in {{period}} has no rate.',
+  },
   add: {
     cost: 'Add a cost',
     event: 'Add an event',
@@ -115,9 +120,10 @@ export const insights = {
     spent: 'Spent',
     projected: 'Projected',
     about: 'About {{amount}}',
-    median_one: 'The usual month is your one earlier month.',
-    median_other: 'The usual month is the median of {{count}} earlier ones.',
-    tooEarly: 'A projection appears after three months of costs.',
+    median_one: 'The usual month is your one fully logged month before it.',
+    median_other:
+      'The usual month is the median of {{count}} fully logged ones.',
+    tooEarly: 'A projection appears after three fully logged months.',
     usual: {
       running: 'A usual month so far',
       ended: 'A usual month',
@@ -222,7 +228,7 @@ export const insights = {
       'One event paid in another currency is left out until you give it a rate.',
     unconverted_other:
       '{{count}} events paid in another currency are left out until you give them a rate.',
-    rule: 'Your best-rated events (four stars or more, where there are any), by least cost per star.',
+    rule: 'Events with four stars or more, by least cost per star. One with no costs counts as free.',
     empty: 'Rate your events and add their costs to see which were worth it.',
   },
   recency: {

@@ -40,7 +40,7 @@ export const partner = {
   settleHint: 'Marking it settled locks this event’s costs.',
   settledHint: 'Settled. Its costs are locked until you unsettle it.',
   even: 'Nobody owes anything in {{currency}}.',
-  paidAndOwed: 'Paid {{paid}} · owed {{owed}}',
+  paidAndOwed: 'Paid {{paid}} · share {{owed}}',
   toPay: {
     youPay: 'You pay {{to}} {{amount}}.',
     paysYou: '{{from}} pays you {{amount}}.',

@@ -19,7 +19,6 @@ export const review = {
     nothing: 'Nothing this time',
     same: 'The same as in {{period}}.',
     sameDays: 'the same days of {{period}}',
-    began: 'Not compared with {{period}}: your first cost is from {{date}}.',
     moved: 'What moved it',
     rose: '{{category}} rose most, by {{amount}}.',
     fell: '{{category}} fell most, by {{amount}}.',
@@ -78,8 +77,8 @@ export const review = {
   bests: {
     title: 'Personal bests',
     leastSpent: {
-      month: 'Your least expensive month yet.',
-      year: 'Your least expensive year yet.',
+      month: 'Your least expensive fully logged month yet.',
+      year: 'Your least expensive fully logged year yet.',
     },
     mostEvents: {
       month: '{{value}} events, more than in any earlier month.',
@@ -102,12 +101,15 @@ export const review = {
     amountsHint: 'When off, the image names no amount and no goal.',
     send: 'Share image',
     failed: 'The image could not be shared. Try again.',
-    events: 'Events',
+    events_one: 'Event',
+    events_other: 'Events',
     event: 'Event',
     rating: 'Average rating',
-    places: 'New places',
+    places_one: 'New place',
+    places_other: 'New places',
     targets: 'Targets met',
-    tasks: 'Tasks done',
+    tasks_one: 'Task done',
+    tasks_other: 'Tasks done',
     spent: 'Spent',
     against: 'Spending against {{period}}',
     largest: 'Spent most on',
@@ -125,10 +127,11 @@ export const review = {
       'Found on this device, in the last year of your log and three years of ratings. A pattern shows what goes with what, not why.',
     weekday: 'You spend more on {{weekday}}s.',
     weekdayEvidence:
-      '{{average}} on average, against {{others}} on other days, over {{weeks}} weeks. Trips and bills are left out.',
+      '{{average}} on average, against {{others}} on other days, over {{weeks}} logged weeks. Trips, bills and unusually large costs are left out.',
     up: 'You have been spending more on {{category}}.',
     down: 'You have been spending less on {{category}}.',
-    shiftEvidence: '{{now}} a week since {{date}}, against {{before}} before.',
+    shiftEvidence:
+      '{{now}} a week in the {{weeks}} logged weeks since {{date}}, against {{before}} before. Trips, bills and unusually large costs are left out.',
     outlier: 'One cost in {{category}} was far above the usual.',
     outlierEvidence:
       '{{name}} on {{date}} was {{amount}}. The other {{among}} were typically {{usual}}.',

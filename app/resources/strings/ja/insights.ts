@@ -67,6 +67,11 @@ export const insights: typeof english = {
     by: '{{amount}}（{{percent}}）',
     against: '増減は{{other}}との比較',
   },
+  doubt: {
+    toCome: '{{period}}はまだ先のため、比較していません。',
+    notLogged: '{{period}}は記録のない期間があるため、比較していません。',
+    noRate: '{{period}}にレート未設定の支出があるため、比較していません。',
+  },
   add: {
     cost: '支出を追加',
     event: 'イベントを追加',
@@ -119,9 +124,9 @@ export const insights: typeof english = {
     spent: '支出',
     projected: '見込み',
     about: '約{{amount}}',
-    median_one: 'いつもの月は、これまでの1か月分です。',
-    median_other: 'いつもの月は、直近{{count}}か月の中央値です。',
-    tooEarly: '見込みは3か月分の支出がたまると表示されます。',
+    median_one: 'いつもの月は、通して記録した1か月分です。',
+    median_other: 'いつもの月は、通して記録した直近{{count}}か月の中央値です。',
+    tooEarly: '見込みは3か月分を通して記録すると表示されます。',
     usual: {
       running: '今のところ、いつもどおりです',
       ended: 'いつもどおりの月でした',
@@ -226,7 +231,7 @@ export const insights: typeof english = {
       '別の通貨で支払ったイベント{{count}}件は、レートを入力するまで含まれません。',
     unconverted_other:
       '別の通貨で支払ったイベント{{count}}件は、レートを入力するまで含まれません。',
-    rule: '評価の高いイベント（あれば星4以上）を、星1つあたりの金額が低い順に並べています。',
+    rule: '星4以上のイベントを、星1つあたりの金額が低い順に並べています。支出のないイベントは無料として数えます。',
     empty: 'イベントを評価して支出を追加すると、どれがお得だったかわかります。',
   },
   recency: {

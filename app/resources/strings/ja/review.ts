@@ -21,7 +21,6 @@ export const review: typeof english = {
     nothing: '今回はなし',
     same: '{{period}}と同じでした。',
     sameDays: '{{period}}の同じ期間',
-    began: '支出の記録は{{date}}からのため、{{period}}とは比較できません。',
     moved: '増減の内訳',
     rose: 'いちばん増えたのは{{category}}で、{{amount}}でした。',
     fell: 'いちばん減ったのは{{category}}で、{{amount}}でした。',
@@ -82,8 +81,8 @@ export const review: typeof english = {
   bests: {
     title: '自己ベスト',
     leastSpent: {
-      month: 'これまででいちばん支出の少ない月でした。',
-      year: 'これまででいちばん支出の少ない年でした。',
+      month: '通して記録した中で、いちばん支出の少ない月でした。',
+      year: '通して記録した中で、いちばん支出の少ない年でした。',
     },
     mostEvents: {
       month: '月間のイベント数が最多の{{value}}件でした。',
@@ -106,12 +105,15 @@ export const review: typeof english = {
     amountsHint: 'オフの間は、金額と目標の名前を画像に入れません。',
     send: '画像を共有',
     failed: '画像を共有できませんでした。もう一度お試しください。',
-    events: 'イベント',
+    events_one: 'イベント',
+    events_other: 'イベント',
     event: 'イベント',
     rating: '平均評価',
-    places: '初訪問',
+    places_one: '初訪問',
+    places_other: '初訪問',
     targets: '目標の達成',
-    tasks: '完了タスク',
+    tasks_one: '完了タスク',
+    tasks_other: '完了タスク',
     spent: '支出',
     against: '{{period}}との支出比',
     largest: '最多の支出',
@@ -129,10 +131,11 @@ export const review: typeof english = {
       '直近1年の記録（評価は3年分）から、この端末で見つけたものです。傾向は関連を示すもので、理由はわかりません。',
     weekday: '{{weekday}}は支出が多めです。',
     weekdayEvidence:
-      '{{weeks}}週間の平均は{{average}}で、ほかの曜日は{{others}}です。旅行と定期的な支払いは除いています。',
+      '{{weeks}}週間の平均は{{average}}で、ほかの曜日は{{others}}です。旅行、定期的な支払い、特に大きな支出は除いています。',
     up: '{{category}}の支出が増えています。',
     down: '{{category}}の支出が減っています。',
-    shiftEvidence: '{{date}}以降は週{{now}}、それ以前は週{{before}}です。',
+    shiftEvidence:
+      '{{date}}以降の記録のある{{weeks}}週間は週{{now}}、それ以前は週{{before}}です。旅行、定期的な支払い、特に大きな支出は除いています。',
     outlier: '{{category}}に、ふだんよりずっと大きい支出がありました。',
     outlierEvidence:
       '{{date}}の「{{name}}」は{{amount}}でした。ほかの{{among}}件では、ふだん{{usual}}です。',

@@ -6,13 +6,16 @@ import { t } from 'i18next';
 import { Group, Row, Screen } from '@components';
 import { ChartCard, RankedRow } from '@components/charts';
 import {
+  amountText,
   changeBadge,
   changeSentence,
+  doubtText,
   rangeName,
 } from '@components/reportWords';
 import { format } from '@config/format';
 import { costSummary } from '@domain/reports/costs';
 import { type Pace, paceOf } from '@domain/reports/pace';
+import { previousRange } from '@domain/reports/period';
 import type { Total } from '@domain/money/total';
 import { useCategories } from '@hooks/useCategories';
 import { useReport } from '@hooks/useReport';
@@ -30,22 +33,22 @@ const RANKINGS = [
 ] as const;
 
 const paceSentences = (
-  { standing, running, usual, projection }: Pace,
-  spent: Total,
+  { standing, running, usual, projection, approximate }: Pace,
+  { currency }: Total,
 ): string[] => {
   if (!standing) {
     return [];
   }
-  const { currency } = spent;
+  const total = { currency, approximate };
   const when = running.length < usual.length ? 'running' : 'ended';
   const amounts = {
-    usual: format.money(usual[usual.length - 1], currency),
+    usual: amountText(usual[usual.length - 1], total),
     projection: format.money(projection ?? 0, currency),
   };
   return [
     standing.verdict === 'usual'
       ? t(`insights.pace.usual.${when}`)
-      : changeSentence(standing, spent, t(`insights.pace.against.${when}`)),
+      : changeSentence(standing, total, t(`insights.pace.against.${when}`)),
     t(
       projection === null ? 'insights.pace.usually' : 'insights.pace.heading',
       amounts,
@@ -60,7 +63,7 @@ export const CostReportScreen = (): ReactNode => {
   const { ledger, viewer, period, counting } = report;
 
   const summary = costSummary(ledger, viewer, period, counting);
-  const { spent, previous } = summary;
+  const { spent, doubt, top } = summary;
   const pace =
     period.unit === 'month'
       ? paceOf(ledger, viewer, period.anchor, counting)
@@ -68,13 +71,20 @@ export const CostReportScreen = (): ReactNode => {
   const hasPace =
     pace && pace.running.length > 0 && (spent.amount !== 0 || pace.months > 0);
   const { change, ahead, ...headline } = spendingHeadline(report, summary);
-  const [top] = summary.categories;
+  const [first] = summary.categories;
+  const against = previousRange(period, viewer.today);
   const most =
-    top?.amount > 0 &&
-    t(top.share === 1 ? 'insights.costs.all' : 'insights.costs.most', {
-      category: categories.label(top.category),
-      percent: format.percent(top.share),
-    });
+    top &&
+    top.share !== null &&
+    t(
+      top.amount === spent.amount
+        ? 'insights.costs.all'
+        : 'insights.costs.most',
+      {
+        category: categories.label(top.category),
+        percent: format.percent(top.share),
+      },
+    );
   const sentences = pace ? paceSentences(pace, spent) : [];
 
   return (
@@ -85,7 +95,12 @@ export const CostReportScreen = (): ReactNode => {
           lines={
             sentences.length > 0
               ? [...sentences, pace?.projection === null && ahead]
-              : [change || most, change && most, ahead]
+              : [
+                  change || most,
+                  change && most,
+                  ahead,
+                  doubt?.reason === 'noRate' && doubtText(doubt),
+                ]
           }
         />
       </ReportHead>
@@ -97,9 +112,9 @@ export const CostReportScreen = (): ReactNode => {
         <ChartCard
           title={t('insights.costs.where')}
           hint={
-            previous
+            against && summary.categories.some(row => row.change)
               ? t('insights.change.against', {
-                  other: rangeName(previous.range),
+                  other: rangeName(against),
                 })
               : undefined
           }>
@@ -108,10 +123,10 @@ export const CostReportScreen = (): ReactNode => {
               key={row.category}
               title={categories.label(row.category)}
               text={format.total(row)}
-              share={row.amount / (top.amount || 1)}
+              share={row.amount / (first.amount || 1)}
               color={categories.color(row.category)}
               note={
-                spent.leftOut.length > 0
+                row.share === null
                   ? undefined
                   : t('insights.costs.ofTotal', {
                       percent: format.percent(row.share),

@@ -9,7 +9,7 @@ import {
   type Line,
   LineChart,
 } from '@components/charts';
-import { amountText } from '@components/reportWords';
+import { amountText, doubtText } from '@components/reportWords';
 import { format } from '@config/format';
 import { monthRange } from '@domain/dates/days';
 import { MONTHS_TO_PROJECT, type Pace } from '@domain/reports/pace';
@@ -29,7 +29,7 @@ export const PaceChart = ({
 }: PaceChartProps): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;
-  const { running, usual, course, months } = pace;
+  const { running, usual, course, months, doubt } = pace;
   const days = daysOf(monthRange(period.anchor));
 
   const marks = days.map((day, index): ColumnMark => {
@@ -79,15 +79,20 @@ export const PaceChart = ({
     },
   ];
 
+  const hintOf = (): string | undefined => {
+    if (doubt && (months > 0 || doubt.reason === 'noRate')) {
+      return doubtText(doubt);
+    }
+    if (months < MONTHS_TO_PROJECT && running.length < days.length) {
+      return t('insights.pace.tooEarly');
+    }
+    return months > 0
+      ? t('insights.pace.median', { count: months })
+      : undefined;
+  };
+
   return (
-    <ChartCard
-      title={t('insights.pace.title')}
-      hint={
-        months < MONTHS_TO_PROJECT && running.length < days.length
-          ? t('insights.pace.tooEarly')
-          : (months > 0 && t('insights.pace.median', { count: months })) ||
-            undefined
-      }>
+    <ChartCard title={t('insights.pace.title')} hint={hintOf()}>
       <LineChart
         marks={marks}
         lines={lines.filter(line => line.values.length > 0)}

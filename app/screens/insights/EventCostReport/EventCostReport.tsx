@@ -9,7 +9,7 @@ import { changeSentence } from '@components/reportWords';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
-import { daysOfEvent } from '@domain/events/list';
+import { daysOfEvent, hasEnded } from '@domain/events/list';
 import { byAmount } from '@domain/reports/costs';
 import { slicesOf, standingOf, totalPerDay } from '@domain/reports/eventCost';
 import { changeOf } from '@domain/reports/period';
@@ -103,7 +103,7 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
         <ChartCard
           title={t('insights.event.perDay')}
           hint={
-            isLong
+            isLong && hasEnded(event, viewer)
               ? t('insights.event.aDay', {
                   amount: format.total(totalPerDay(event, total)),
                 })

@@ -6,55 +6,67 @@ import { useUnistyles } from 'react-native-unistyles';
 import { Text } from '@components';
 import { Donut, type Slice } from '@components/charts';
 import { format } from '@config/format';
-import { largestFirst } from '@domain/reports/costs';
+import { sumTotals } from '@domain/money/total';
+import type { CostSummary, RankedCategory } from '@domain/reports/costs';
 import type { Conditions } from '@domain/reports/query';
-import { spendingOf } from '@domain/reports/spending';
 import { useCategories } from '@hooks/useCategories';
 import type { Report } from '@hooks/useReport';
 
-type CategoryDonutProps = { report: Report; query: Conditions };
+type CategoryDonutProps = { report: Report; summary: CostSummary };
 
 const MOST_SLICES = 6;
 
 /** The largest categories, and one slice for the rest. */
 export const CategoryDonut = ({
-  report: { ledger, viewer },
-  query,
+  report: { counting },
+  summary: { spent: whole, range, categories: ranked },
 }: CategoryDonutProps): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;
   const categories = useCategories();
 
-  const whole = spendingOf(ledger, viewer, query);
-  const keys = largestFirst(whole.byCategory).map(([key]) => key);
+  const drawn = ranked.filter(({ amount }) => amount > 0);
   const named =
-    keys.length > MOST_SLICES ? keys.slice(0, MOST_SLICES - 1) : keys;
+    drawn.length > MOST_SLICES ? drawn.slice(0, MOST_SLICES - 1) : drawn;
   const sliceOf = (
     title: string,
     color: string,
+    rows: RankedCategory[],
     conditions: Conditions,
   ): Slice => {
-    const narrowed = { of: 'costs', ...query, ...conditions } as const;
-    const spent = spendingOf(ledger, viewer, narrowed);
+    const spent = sumTotals(rows, whole.currency);
     return {
       key: JSON.stringify(conditions),
       title,
       color,
       value: spent.amount,
+      share:
+        rows[0].share === null
+          ? null
+          : rows.reduce((sum, { share }) => sum + (share ?? 0), 0),
       text: format.total(spent),
-      query: narrowed,
+      query: { of: 'costs', ...counting, range, ...conditions },
     };
   };
-  const slices = named.map(category =>
-    sliceOf(categories.label(category), categories.color(category), {
-      category,
-    }),
-  );
-  if (named.length < keys.length) {
+  const slices = named.map(row => {
+    const { category } = row;
+    return sliceOf(
+      categories.label(category),
+      categories.color(category),
+      [row],
+      { category },
+    );
+  });
+  if (named.length < drawn.length) {
     slices.push(
-      sliceOf(t('insights.costs.rest'), colors.line, {
-        exceptCategories: named,
-      }),
+      sliceOf(
+        t('insights.costs.rest'),
+        colors.line,
+        ranked.slice(named.length),
+        {
+          exceptCategories: named.map(({ category }) => category),
+        },
+      ),
     );
   }
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconName, Stack, Text } from '@components';
 import { countText } from '@components/reportWords';
 import type { CostSummary } from '@domain/reports/costs';
-import { pastEvents } from '@domain/reports/events';
 import { rangeOf } from '@domain/reports/period';
+import { pastEvents } from '@domain/reports/records';
 import { countDone } from '@domain/reports/tasks';
 import type { Report } from '@hooks/useReport';
 

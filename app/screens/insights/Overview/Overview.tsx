@@ -71,10 +71,7 @@ export const Overview = ({ header }: OverviewProps): ReactNode => {
         title={t('insights.costs.byCategory')}
         hint={countedName(period, viewer.today)}
         link={linkTo('CostReport')}>
-        <CategoryDonut
-          report={report}
-          query={{ ...counting, range: summary.range }}
-        />
+        <CategoryDonut report={report} summary={summary} />
       </ChartCard>
       <ChartCard
         title={t('insights.events.monthly')}

@@ -22,20 +22,26 @@ export const factsOf = (
 ): { figures: Fact[]; lines: Fact[] } => {
   const { spending, events, goals, tasksDone } = review;
   const { met, total } = targetCounts(goals);
-  const ratio = spending?.comparison?.change.ratio ?? null;
+  const ratio = spending?.previous?.change.ratio ?? null;
   const best = review.bests.find(each => withAmounts || !('goal' in each));
-  const counted = (label: string, count: number = 0): Fact | false =>
-    count > 0 && { label, value: format.number(count) };
+  const counted = (
+    name: 'events' | 'places' | 'tasks',
+    count: number = 0,
+  ): Fact | false =>
+    count > 0 && {
+      label: t(`review.share.${name}`, { count }),
+      value: format.number(count),
+    };
 
   return {
     figures: given([
-      counted(t('review.share.events'), events?.count),
-      counted(t('review.share.places'), events?.newPlaces.length),
+      counted('events', events?.count),
+      counted('places', events?.newPlaces.length),
       total > 0 && {
         label: t('review.share.targets'),
         value: format.percent(met / total),
       },
-      counted(t('review.share.tasks'), tasksDone),
+      counted('tasks', tasksDone),
       events &&
         events.rating !== null && {
           label: t(
@@ -62,9 +68,9 @@ export const factsOf = (
         label: t('review.share.against', { period: earlierName(review) }),
         value: `${ratio < 0 ? '−' : '+'}${format.percent(Math.abs(ratio))}`,
       },
-      spending && {
+      spending?.top && {
         label: t('review.share.largest'),
-        value: categories.label(spending.largest[0].category),
+        value: categories.label(spending.top.category),
       },
       best && { label: t('review.bests.title'), value: bestText(best, review) },
     ]),

@@ -6,7 +6,7 @@ import { Card, Segmented, Stepper } from '@components';
 import { DayCalendar, periodName } from '@components/charts';
 import { format } from '@config/format';
 import { type Day, yearRange } from '@domain/dates/days';
-import { calendarOf, type Shade, SHADES } from '@domain/timeline/calendar';
+import { calendarOf, type Shade, shadesFor } from '@domain/timeline/calendar';
 import type { TimelineFilter } from '@domain/timeline/filter';
 import { firstMonthOf } from '@domain/timeline/matches';
 import { useLedger } from '@hooks/useLedger';
@@ -26,13 +26,15 @@ type YearCardProps = {
 /** A year of whatever the search and filters find. */
 export const YearCard = ({
   filter,
-  view: { year, shade },
+  view: { year, shade: chosen },
   onChange,
   onOpen,
 }: YearCardProps): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
+  const shades = shadesFor(filter);
+  const shade = shades.includes(chosen) ? chosen : shades[0];
   const { values, spent, spentByDay, events } = useMemo(
     () => calendarOf(ledger, viewer, filter, year, shade),
     [ledger, viewer, filter, year, shade],
@@ -54,15 +56,17 @@ export const YearCard = ({
   return (
     <>
       <Card>
-        <Segmented
-          label={t('timeline.shade')}
-          options={SHADES.map(value => ({
-            value,
-            label: t(`timeline.shades.${value}`),
-          }))}
-          value={shade}
-          onChange={next => onChange({ year, shade: next })}
-        />
+        {shades.length > 1 && (
+          <Segmented
+            label={t('timeline.shade')}
+            options={shades.map(value => ({
+              value,
+              label: t(`timeline.shades.${value}`),
+            }))}
+            value={shade}
+            onChange={next => onChange({ year, shade: next })}
+          />
+        )}
         <Stepper
           title={periodName({ unit: 'year', anchor: `${year}-01` })}
           note={summary}
@@ -74,13 +78,16 @@ export const YearCard = ({
             label: t('insights.range.forward.year'),
             disabled: range.to >= viewer.today,
           }}
-          onStep={step => onChange({ year: year + step, shade })}
+          onStep={step => onChange({ year: year + step, shade: chosen })}
         />
         <DayCalendar
           range={range}
           weekStart={viewer.weekStart}
           initialKey={[...values.keys(), ...spentByDay.keys()].sort().pop()}
           valueOf={day => {
+            if (day > viewer.today) {
+              return { value: 0, text: t('insights.costs.stillAhead') };
+            }
             const value = values.get(day) ?? 0;
             const paid = shade === 'spending' && spentByDay.get(day);
             return { value, text: paid ? format.total(paid) : textOf(value) };
