@@ -48,7 +48,7 @@ const programFor = (platform: string): string => {
   return file;
 };
 
-const differences = (ofHermes: Record<string, string> = {}): string[] =>
+const differences = (ofHermes: Record<string, string>): string[] =>
   Object.entries(answers()).flatMap(([name, ofNode]) => {
     const other = ofHermes[name] ?? '';
     if (other === ofNode) {
@@ -82,9 +82,10 @@ const passes = (platform: string): boolean => {
   const problems = steps.flatMap(({ step, problems: found = [] }) =>
     found.slice(0, 2).map(problem => `${step}: ${firstLines(problem)}`),
   );
-  if (reports.some(({ isDone }) => isDone)) {
-    problems.push(...differences(reports[0].answers));
-  } else {
+  if (reports[0]?.answers) {
+    problems.unshift(...differences(reports[0].answers));
+  }
+  if (!reports.some(({ isDone }) => isDone)) {
     const said = [...lines.filter(line => !line.startsWith('{')), stderr];
     const last = steps.at(-1)?.step ?? 'loading';
     problems.push(
