@@ -20,8 +20,13 @@ const DAY_MS = 86_400_000;
 /** Days since 1970-01-01. */
 export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
 
-export const dayFromNumber = (days: number): Day =>
-  new Date(days * DAY_MS).toISOString().slice(0, 10);
+const twoDigits = (value: number): string => `${value < 10 ? '0' : ''}${value}`;
+
+// `toISOString` takes several times as long.
+export const dayFromNumber = (days: number): Day => {
+  const date = new Date(days * DAY_MS);
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+};
 
 export const addDays = (day: Day, count: number): Day =>
   dayFromNumber(dayNumber(day) + count);
@@ -54,8 +59,7 @@ const monthNumber = (month: Month): number =>
 
 export const addMonths = (month: Month, count: number): Month => {
   const index = monthNumber(month) + count;
-  const number = (index % 12) + 1;
-  return `${Math.floor(index / 12)}-${number < 10 ? '0' : ''}${number}`;
+  return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
 };
 
 export const daysInMonth = (month: Month): number =>

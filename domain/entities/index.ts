@@ -81,6 +81,7 @@ export const ENTITIES = {
       ['kind', 'period', 'currency', 'unit', 'targets'],
       ['startsOn', 'endsOn'],
       ['archived', 'pauses'],
+      ['filter', 'pastFilters'],
     ],
   }),
   'goal-entries': declare({ schema: goalEntrySchema, dateField: 'date' }),

@@ -5,11 +5,12 @@ import type { Viewer } from '../ledger/viewer';
 import type { Query } from '../reports/query';
 import { countedOn, eventsOf, tasksOf } from '../reports/records';
 import { addTo, spendingByDay } from '../reports/spending';
-import { routineDays } from '../tasks/routines';
+import { type RoutineDay, routineDays } from '../tasks/routines';
 import { checkInsWithin } from './checkIn';
 import type { Filter } from './filters';
+import { lifeOf, spanAt } from './periods';
 
-type Counted = Pick<Goal, 'id' | 'kind' | 'currency'> & { filter: Filter };
+type Counted = Omit<Goal, 'filter'> & { filter: Filter };
 
 /** A goal as it is shown: a limit always has a currency, and a count of events or tasks never. */
 export const inCurrency = (goal: Goal, viewer: Viewer): Goal => {
@@ -20,6 +21,16 @@ export const inCurrency = (goal: Goal, viewer: Viewer): Goal => {
     checkIn: goal.currency,
   }[goal.kind];
   return currency === goal.currency ? goal : { ...goal, currency };
+};
+
+/** A routine counts by its due days, so today also stands for the period's later ones that were done early. */
+const withDaysDoneEarly = (
+  goal: Counted,
+  { today, weekStart }: Viewer,
+  range: DayRange,
+): DayRange => {
+  const [to] = [spanAt(goal, today, weekStart).to, lifeOf(goal).to].sort();
+  return range.to === today && to > today ? { ...range, to } : range;
 };
 
 /** Names the records that count toward a goal in a range. */
@@ -55,7 +66,10 @@ export const queryOf = (
         ...linked,
         of: 'tasks',
         done: true,
-        seriesId: seriesId ?? undefined,
+        ...(seriesId && {
+          seriesId,
+          range: withDaysDoneEarly(goal, viewer, range),
+        }),
       };
     case 'checkIn':
       return { of: 'goal-entries', range, goalId: goal.id };
@@ -80,7 +94,8 @@ export const amountsByDay = (
     }
   } else if (goal.kind === 'tasks') {
     for (const task of tasksOf(ledger, viewer, query)) {
-      addTo(amounts, countedOn(task, query), 1);
+      const day = countedOn(task, query);
+      addTo(amounts, day < range.to ? day : range.to, 1);
     }
   } else {
     for (const { date, value } of checkInsWithin(ledger, goal, range)) {
@@ -90,17 +105,17 @@ export const amountsByDay = (
   return amounts;
 };
 
-/** The days of a range on which a goal's routine was skipped, oldest first. */
-export const skippedDays = (
+/** The days of a range on which a goal's routine was due and not done, oldest first. */
+export const undoneDays = (
   ledger: Ledger,
   { kind, filter: { seriesId } }: Counted,
   viewer: Viewer,
   range: DayRange,
-): Day[] =>
+): RoutineDay[] =>
   kind === 'tasks' && seriesId
-    ? routineDays(ledger.tasks, viewer.today, seriesId, range)
-        .filter(({ state }) => state === 'skipped')
-        .map(({ day }) => day)
+    ? routineDays(ledger.tasks, viewer.today, seriesId, range).filter(
+        ({ state }) => state !== 'done',
+      )
     : [];
 
 /** Check-ins may have decimals: 0.1 and 0.7 must reach 0.8. */

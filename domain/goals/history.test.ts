@@ -13,6 +13,7 @@ import {
   periodRow,
 } from '../testing';
 import { archiveGoal, restoreGoal } from './archive';
+import { isBudget } from './dates';
 import { currentPeriod, periodQuery, periodsWithin } from './history';
 import { reachedWithin } from './reached';
 import { trackRecordOf } from './streaks';
@@ -244,7 +245,7 @@ describe('on a generated life', () => {
   it('gives each period the records that add up to it, whatever range is asked for', () => {
     fc.assert(
       fc.property(
-        fc.constantFrom(...life.goals),
+        fc.constantFrom(...life.goals.filter(goal => !isBudget(goal))),
         fc.constantFrom('day', 'week', 'month', 'year', 'once'),
         fc.integer({ min: 0, max: 6 }),
         fc.integer({ min: 0, max: 90 }),

@@ -14,7 +14,7 @@ import type { Query } from '../reports/query';
 import { spendingOf } from '../reports/spending';
 import { archivedOn, partsWithin, pausedDays, pausesOf } from './archive';
 import { costFinder, foreignFinder } from './costDays';
-import { amountsByDay, queryOf, skippedDays, tidy } from './counting';
+import { amountsByDay, queryOf, tidy, undoneDays } from './counting';
 import { withDatesOfRecords } from './dates';
 import { type Filter, filterFor } from './filters';
 import { type Outcome, outcomeOfLimit, outcomeOfMinimum } from './outcome';
@@ -90,7 +90,7 @@ const judge = (
   const filtered = { ...goal, filter };
   const amounts = amountsByDay(ledger, filtered, viewer, read);
   const days = [...amounts.keys()].sort();
-  const skips = skippedDays(ledger, filtered, viewer, read);
+  const undone = undoneDays(ledger, filtered, viewer, read);
   const limit = goal.kind === 'spend' && {
     hasCosts: costFinder(ledger, read),
     hasForeign: foreignFinder(ledger, viewer, queryOf(filtered, viewer, read)),
@@ -99,7 +99,7 @@ const judge = (
   const uncounted = pausedDays(goal);
   const archived = archivedOn(goal);
   let next = 0;
-  let nextSkip = 0;
+  let nextUndone = 0;
 
   return frames.map(({ span, range, counted }) => {
     const target = targetFor(goal.targets, range);
@@ -117,7 +117,9 @@ const judge = (
       }
     }
     let skipped = 0;
-    for (; skips[nextSkip] <= counted.to; nextSkip += 1) {
+    let isOnlySkipped = true;
+    for (; undone[nextUndone]?.day <= counted.to; nextUndone += 1) {
+      isOnlySkipped &&= undone[nextUndone].state === 'skipped';
       skipped += 1;
     }
 
@@ -148,7 +150,10 @@ const judge = (
     );
     const judged = limit
       ? outcomeOfLimit(facts, limit.hasCosts(counted), leftOut)
-      : outcomeOfMinimum(facts, skipped);
+      : outcomeOfMinimum(
+          facts,
+          isOnlySkipped && range.to <= today ? skipped : 0,
+        );
     const outcome = isPaused ? 'paused' : judged;
     const day = limit ? range.to : crossedOn;
     return {

@@ -27,17 +27,20 @@ type Facts = {
   abandoned: boolean;
 };
 
+/** `skipped` counts a routine's skipped days, where it left no other day of the period undone. */
 export const outcomeOfMinimum = (facts: Facts, skipped: number): Outcome => {
   if (facts.value >= facts.target) {
     return 'met';
   }
+  if (facts.value + skipped >= facts.target) {
+    return 'skipped';
+  }
   if (!facts.hasEnded) {
     return facts.abandoned ? 'partial' : 'open';
   }
-  if (facts.startedLate || facts.endedEarly || facts.interrupted) {
-    return 'partial';
-  }
-  return facts.value + skipped >= facts.target ? 'skipped' : 'missed';
+  return facts.startedLate || facts.endedEarly || facts.interrupted
+    ? 'partial'
+    : 'missed';
 };
 
 /** Whether money with no rate could put a value on the other side of its limit. Refunds are negative. */

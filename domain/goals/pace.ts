@@ -69,7 +69,7 @@ const standingOfMinimum = (
   if (value >= target) {
     return 'reached';
   }
-  if (!isPaced) {
+  if (!isPaced || period.outcome === 'skipped') {
     return 'unpaced';
   }
   const [all, gone] = daysOf(period);

@@ -223,6 +223,23 @@ describe('a goal on a routine', () => {
     ]);
   });
 
+  it('is not excused by a skip in a week that also has missed days', () => {
+    const weekly = { ...goal, period: 'week', startsOn: '2027-03-08' };
+    const tasks = [on('08', { skipped: true }), on('09')];
+    expect(outcomes(weekly, { tasks })[0]).toBe('missed');
+  });
+
+  it('counts at once a day of this week that was done early', () => {
+    const weekly = { ...goal, period: 'week', startsOn: '2027-03-15' };
+    const tasks = [on(19, { doneAt: '2027-03-15T20:00:00+09:00' })];
+    const [week] = history(weekly, { tasks });
+    const query = periodQuery(weekly, viewer, week);
+    expect(week).toMatchObject({ outcome: 'met', reachedOn: '2027-03-15' });
+    expect(recordsOf(ledgerOf({ tasks }), viewer, query).records).toEqual(
+      tasks,
+    );
+  });
+
   it('tells when that routine is gone', () => {
     expect(lossOf(ledgerOf({ tasks: [on(14)] }), goal)).toBeNull();
     expect(lossOf(ledgerOf({}), goal)).toBe('routineGone');

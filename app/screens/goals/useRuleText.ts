@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Goal } from '@domain/entities/goal';
+import { isBudget } from '@domain/goals/dates';
 import { findRecord, recordsById } from '@domain/ledger/table';
 import { routinesOf } from '@domain/tasks/routines';
 import { useCategories } from '@hooks/useCategories';
@@ -25,7 +26,9 @@ export const useRuleText = (goal: Goal): RuleText => {
     : undefined;
   const project = recordsById(ledger.projects).get(projectId ?? '')?.name;
   const event = findRecord(ledger.events, eventId)?.title;
-  const name = category ? categories.label(category) : routine?.latest.title;
+  const name = category
+    ? categories.label(category)
+    : (routine?.latest.title ?? event);
 
   const keyOf = () => {
     if (goal.kind === 'spend') {
@@ -38,16 +41,16 @@ export const useRuleText = (goal: Goal): RuleText => {
   };
 
   return {
-    subject: name || event || tag || project,
+    subject: name || tag || project,
     sentence: target =>
       [
         t(`goals.rule.${keyOf()}`, {
           name,
           count: target,
           amount: goalAmount(goal, target),
-          per: perText(goal),
+          per: isBudget(goal) ? t('goals.per.once') : perText(goal),
         }),
-        event,
+        event !== name && event,
         tag && `#${tag}`,
         project,
       ]

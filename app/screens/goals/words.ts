@@ -76,6 +76,9 @@ const gapOf = (goal: Goal, period: GoalPeriod): string => {
 /** `¥4,200 left`, `8 km to go` or `Reached`. */
 export const standingText = (goal: Goal, period: GoalPeriod): string => {
   const amount = gapOf(goal, period);
+  if (period.outcome === 'skipped') {
+    return t('goals.outcomes.skipped');
+  }
   if (period.leftOut.length > 0) {
     return t('goals.standing.spent', { amount: countedText(goal, period) });
   }

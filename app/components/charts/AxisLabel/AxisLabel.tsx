@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Text, type Tone } from '../../Text/Text';
+import { Text } from 'react-native-paper';
+import { useUnistyles } from 'react-native-unistyles';
+
+import type { Tone } from '../../Text/Text';
 import type { Box } from '../paths';
-import { styles } from './styles';
 
 type AxisLabelProps = {
   text: string;
@@ -11,6 +13,15 @@ type AxisLabelProps = {
   tone?: Tone;
   isBold?: boolean;
 };
+
+const LABEL = {
+  position: 'absolute',
+  fontFamily: 'System',
+  fontSize: 11,
+  lineHeight: 14,
+  letterSpacing: 0,
+  pointerEvents: 'none',
+} as const;
 
 /** Room enough for the longest of some labels. */
 export const widthOfLabels = (labels: readonly string[]): number =>
@@ -22,21 +33,26 @@ export const widthOfLabels = (labels: readonly string[]): number =>
     7 +
   6;
 
-/** Marks carry their own labels, so screen readers pass over the axes. */
+/**
+ * Marks carry their own labels, so screen readers pass over the axes. The text is Paper's for
+ * the same reason as a mark's target is.
+ */
 export const AxisLabel = ({
   text,
   box,
   align = 'center',
   tone = 'muted',
   isBold = false,
-}: AxisLabelProps): ReactNode => (
-  <Text
-    aria-hidden
-    allowFontScaling={false}
-    numberOfLines={1}
-    tone={tone}
-    align={align}
-    style={[styles.label, isBold && styles.bold, box]}>
-    {text}
-  </Text>
-);
+}: AxisLabelProps): ReactNode => {
+  const color = useUnistyles().theme.colors[tone];
+  const fontWeight = isBold ? 'bold' : 'normal';
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[LABEL, box, { color, textAlign: align, fontWeight }]}>
+      {text}
+    </Text>
+  );
+};

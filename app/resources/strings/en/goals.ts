@@ -136,7 +136,9 @@ export const goals = {
   noResult: 'No result yet',
   orMore: '{{span}} or more',
   streakOf: 'Streak: {{span}}',
+  charts: 'Charts',
   history: 'History',
+  results: 'Past results',
   calendar: 'Calendar',
   logged: 'Something logged',
   byPeriod: {

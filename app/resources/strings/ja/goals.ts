@@ -137,7 +137,9 @@ export const goals: typeof english = {
   noResult: '結果はまだ',
   orMore: '{{span}}以上',
   streakOf: '{{span}}連続',
-  history: 'これまでの記録',
+  charts: 'グラフ',
+  history: '履歴',
+  results: 'これまでの結果',
   calendar: 'カレンダー',
   logged: '記録あり',
   byPeriod: {

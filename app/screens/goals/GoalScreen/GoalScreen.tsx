@@ -11,6 +11,7 @@ import {
   IconButton,
   ListHeading,
   ListScreen,
+  Segmented,
   Text,
   useFeedback,
 } from '@components';
@@ -50,6 +51,7 @@ type Item = { key: string } & (
 type GoalPageProps = { stored: Goal };
 
 const DRAWINGS = ['total', 'periods', 'keeping', 'streaks', 'year'] as const;
+const PARTS = ['charts', 'history'] as const;
 const ONE_OFF_DRAWINGS = ['total', 'year'] as const;
 
 const under = (title: string, items: Item[]): Item[] =>
@@ -71,6 +73,10 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
   const isOnce = goal.period === 'once';
 
   const isBlank = periods.length <= 1 && !periods[0]?.added.length;
+  const [chosen, setChosen] = useState<(typeof PARTS)[number]>('charts');
+  const hasList =
+    !isBlank && (goal.kind === 'checkIn' || (!isOnce && periods.length > 1));
+  const part = hasList ? chosen : 'charts';
   // Kept here, since the list recycles the drawings that scroll out of sight.
   const [range, setRange] = useState<number>();
   const [yearsBack, setYearsBack] = useState(0);
@@ -83,26 +89,28 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
   );
 
   const items = useMemo((): Item[] => {
-    const drawings = isOnce ? ONE_OFF_DRAWINGS : DRAWINGS;
+    if (part === 'charts') {
+      const drawings = isOnce ? ONE_OFF_DRAWINGS : DRAWINGS;
+      return isBlank ? [] : drawings.map(type => ({ type, key: type }));
+    }
     const entries =
       latest && goal.kind === 'checkIn'
         ? entriesOf(ledger, periodQuery(goal, viewer, latest))
         : [];
     const past = isOnce ? [] : periods.slice(0, pace ? -1 : undefined);
     return [
-      ...(isBlank ? [] : drawings.map(type => ({ type, key: type }))),
       ...under(
         t('goals.checkIn.list'),
         entries.map(entry => ({ type: 'entry', key: entry.id, entry })),
       ),
       ...under(
-        t('goals.history'),
+        t('goals.results'),
         past
           .reverse()
           .map(period => ({ type: 'period', key: period.range.from, period })),
       ),
     ];
-  }, [t, ledger, viewer, goal, periods, latest, pace, isOnce, isBlank]);
+  }, [t, ledger, viewer, goal, periods, latest, pace, isOnce, isBlank, part]);
 
   const handleRestore = (): Promise<boolean> =>
     save('goals', restoreGoal(stored, viewer.today));
@@ -196,6 +204,17 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
             <ProgressCard goal={goal} period={latest} pace={pace} />
           )}
           {latest && !isOnce && <StreakFigures report={report} />}
+          {hasList && (
+            <Segmented
+              label={goal.title}
+              value={part}
+              onChange={setChosen}
+              options={PARTS.map(value => ({
+                value,
+                label: t(`goals.${value}`),
+              }))}
+            />
+          )}
           {latest && isBlank && (
             <Text tone="muted" align="center">
               {t(`goals.kindHints.${goal.kind}`)}

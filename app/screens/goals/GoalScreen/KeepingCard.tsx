@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
@@ -17,58 +17,59 @@ const MOST_DATED_DAYS = 270;
 const shareOf = ({ met, of }: Stretch): number => met / of;
 
 /** How well a goal is being kept, smoothed so that one bad week does not hide the drift. */
-export const KeepingCard = ({
-  report: { goal, periods },
-  queryWithin,
-}: HistoryProps): ReactNode => {
-  const { t } = useTranslation();
-  const { colors } = useUnistyles().theme;
-  const { line, before } = keepingOf(goal, periods);
-  const now = line[line.length - 1];
-  const title = t('goals.keeping.title');
-  if (!now) {
-    const span = spanText(goal, LEAST_RESULTS);
-    return <ChartCard title={title} hint={t('goals.keeping.soon', { span })} />;
-  }
-  const drawn = lengthOf({ from: line[0].days.to, to: now.days.to });
-  const isDated = goal.period !== 'month' && drawn <= MOST_DATED_DAYS;
-  const step = goal.period === 'year' ? 'year' : isDated ? 'day' : 'month';
-  const trendOf = ({ met }: Stretch) => {
-    if (met === now.met) {
-      return 'level';
+export const KeepingCard = memo(
+  ({ report: { goal, periods }, queryWithin }: HistoryProps): ReactNode => {
+    const { t } = useTranslation();
+    const { colors } = useUnistyles().theme;
+    const { line, before } = keepingOf(goal, periods);
+    const now = line[line.length - 1];
+    const title = t('goals.keeping.title');
+    if (!now) {
+      const span = spanText(goal, LEAST_RESULTS);
+      return (
+        <ChartCard title={title} hint={t('goals.keeping.soon', { span })} />
+      );
     }
-    return met < now.met ? 'up' : 'down';
-  };
+    const drawn = lengthOf({ from: line[0].days.to, to: now.days.to });
+    const isDated = goal.period !== 'month' && drawn <= MOST_DATED_DAYS;
+    const step = goal.period === 'year' ? 'year' : isDated ? 'day' : 'month';
+    const trendOf = ({ met }: Stretch) => {
+      if (met === now.met) {
+        return 'level';
+      }
+      return met < now.met ? 'up' : 'down';
+    };
 
-  return (
-    <ChartCard
-      title={title}
-      hint={t(`goals.keeping.${before ? trendOf(before) : 'lately'}`, {
-        span: spanText(goal, now.of),
-        share: format.percent(shareOf(now)),
-        before: before && format.percent(shareOf(before)),
-      })}>
-      <LineChart
-        height={160}
-        initialKey={now.days.to}
-        axis={{ format: format.percent, leastStep: 0.5, reach: 1 }}
-        marks={line.map(({ days, met, of }) => ({
-          key: days.to,
-          title: format.range(days),
-          text: t('goals.shareMet', { met, total: of }),
-          query: queryWithin(days),
-          ...ticksOf(step, days.to, line.length),
-        }))}
-        lines={[
-          {
-            label: title,
-            color: colors.goodFill,
-            look: 'line',
-            isSmooth: true,
-            values: line.map(shareOf),
-          },
-        ]}
-      />
-    </ChartCard>
-  );
-};
+    return (
+      <ChartCard
+        title={title}
+        hint={t(`goals.keeping.${before ? trendOf(before) : 'lately'}`, {
+          span: spanText(goal, now.of),
+          share: format.percent(shareOf(now)),
+          before: before && format.percent(shareOf(before)),
+        })}>
+        <LineChart
+          height={160}
+          initialKey={now.days.to}
+          axis={{ format: format.percent, leastStep: 0.5, reach: 1 }}
+          marks={line.map(({ days, met, of }) => ({
+            key: days.to,
+            title: format.range(days),
+            text: t('goals.shareMet', { met, total: of }),
+            query: queryWithin(days),
+            ...ticksOf(step, days.to, line.length),
+          }))}
+          lines={[
+            {
+              label: title,
+              color: colors.goodFill,
+              look: 'line',
+              isSmooth: true,
+              values: line.map(shareOf),
+            },
+          ]}
+        />
+      </ChartCard>
+    );
+  },
+);

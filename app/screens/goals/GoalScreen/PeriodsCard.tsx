@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -16,37 +16,39 @@ type PeriodsCardProps = HistoryProps & {
   onRange: (range: number) => void;
 };
 
-export const PeriodsCard = ({
-  report: { goal, periods },
-  queryWithin,
-  range,
-  onRange,
-}: PeriodsCardProps): ReactNode => {
-  const { t } = useTranslation();
-  const ranges = rangesOf(goal, periods.length);
-  const shown = ranges.find(each => each === range) ?? ranges[0];
-  const latest = periods.slice(-shown);
+export const PeriodsCard = memo(
+  ({
+    report: { goal, periods },
+    queryWithin,
+    range,
+    onRange,
+  }: PeriodsCardProps): ReactNode => {
+    const { t } = useTranslation();
+    const ranges = rangesOf(goal, periods.length);
+    const shown = ranges.find(each => each === range) ?? ranges[0];
+    const latest = periods.slice(-shown);
 
-  return (
-    <ChartCard title={t(`goals.byPeriod.${stepOfBars(goal, latest)}`)}>
-      {ranges.length > 1 && (
-        <Stack row>
-          <Segmented
-            quiet
-            label={t('insights.range.label')}
-            value={shown}
-            onChange={onRange}
-            options={ranges.map(value => ({
-              value,
-              label:
-                value === Infinity
-                  ? t('insights.range.all')
-                  : spanText(goal, value),
-            }))}
-          />
-        </Stack>
-      )}
-      <PeriodBars goal={goal} periods={latest} queryWithin={queryWithin} />
-    </ChartCard>
-  );
-};
+    return (
+      <ChartCard title={t(`goals.byPeriod.${stepOfBars(goal, latest)}`)}>
+        {ranges.length > 1 && (
+          <Stack row>
+            <Segmented
+              quiet
+              label={t('insights.range.label')}
+              value={shown}
+              onChange={onRange}
+              options={ranges.map(value => ({
+                value,
+                label:
+                  value === Infinity
+                    ? t('insights.range.all')
+                    : spanText(goal, value),
+              }))}
+            />
+          </Stack>
+        )}
+        <PeriodBars goal={goal} periods={latest} queryWithin={queryWithin} />
+      </ChartCard>
+    );
+  },
+);

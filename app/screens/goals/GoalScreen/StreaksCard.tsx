@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
@@ -14,43 +14,42 @@ import type { HistoryProps } from './history';
 
 const ROWS = 5;
 
-export const StreaksCard = ({
-  report,
-  queryWithin,
-}: HistoryProps): ReactNode => {
-  const { t } = useTranslation();
-  const { colors } = useUnistyles().theme;
-  const { goal, periods, state } = report;
-  const spans = bestStreaks(periods, ROWS).map(streak => {
-    const days = daysCounted(streak.periods);
-    const span = spanText(goal, streak.periods.length);
-    const isRunning = streak.isCurrent && state === 'active';
-    const label = isRunning ? t('goals.streaks.running', { span }) : span;
-    const within = periods.filter(
-      ({ counted }) => counted.from >= days.from && counted.to <= days.to,
-    );
-    return {
-      key: days.from,
-      days,
-      label,
-      title: format.range(days),
-      text: joined(label, countedText(goal, sumOf(within))),
-      query: queryWithin(days),
-      color: isRunning ? colors.accent : colors.gold,
-    };
-  });
-  const [from] = spans.map(({ days }) => days.from).sort();
+export const StreaksCard = memo(
+  ({ report, queryWithin }: HistoryProps): ReactNode => {
+    const { t } = useTranslation();
+    const { colors } = useUnistyles().theme;
+    const { goal, periods, state } = report;
+    const spans = bestStreaks(periods, ROWS).map(streak => {
+      const days = daysCounted(streak.periods);
+      const span = spanText(goal, streak.periods.length);
+      const isRunning = streak.isCurrent && state === 'active';
+      const label = isRunning ? t('goals.streaks.running', { span }) : span;
+      const within = periods.filter(
+        ({ counted }) => counted.from >= days.from && counted.to <= days.to,
+      );
+      return {
+        key: days.from,
+        days,
+        label,
+        title: format.range(days),
+        text: joined(label, countedText(goal, sumOf(within))),
+        query: queryWithin(days),
+        color: isRunning ? colors.accent : colors.gold,
+      };
+    });
+    const [from] = spans.map(({ days }) => days.from).sort();
 
-  return (
-    <ChartCard
-      title={t('goals.streaks.title')}
-      hint={spans.length > 0 ? undefined : t('goals.streaks.soon')}>
-      {spans.length > 0 && (
-        <SpanChart
-          range={{ from, to: daysCounted(periods).to }}
-          spans={spans}
-        />
-      )}
-    </ChartCard>
-  );
-};
+    return (
+      <ChartCard
+        title={t('goals.streaks.title')}
+        hint={spans.length > 0 ? undefined : t('goals.streaks.soon')}>
+        {spans.length > 0 && (
+          <SpanChart
+            range={{ from, to: daysCounted(periods).to }}
+            spans={spans}
+          />
+        )}
+      </ChartCard>
+    );
+  },
+);
