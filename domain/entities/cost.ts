@@ -53,6 +53,14 @@ const splitSchema = z
 
 export type Split = z.infer<typeof splitSchema>;
 
+/** A row's fields, each unused. */
+export const NO_SPLIT: Omit<Split, 'mode'> = {
+  userId: null,
+  percent: null,
+  periodStart: null,
+  periodEnd: null,
+};
+
 /** What the percent rows fall short of 100 by. */
 export const percentLeft = (splits: readonly Split[]): number =>
   splits.reduce(

@@ -37,6 +37,10 @@ export const eventSchema = z
     projectId: link,
     settled: z.boolean().default(false),
     rates: z.array(exchangeSchema).max(20).default([]),
+    /** Whom it was shared with until an unlinking. The server sets it, and it is never shared again. */
+    formerPartnerId: link,
+    /** The former partner's event that this is the user's copy of. */
+    copyOf: link,
   })
   .refine(
     event => !(Date.parse(event.endAt) < Date.parse(event.startAt)),

@@ -10,10 +10,10 @@ export const isShared = (event: Party): boolean => event.sharedWith.length > 0;
 export const seesEvent = (userId: string, event: Party): boolean =>
   event.ownerId === userId || event.sharedWith.includes(userId);
 
-/** A settled event can be neither deleted (`after` is null) nor unshared. */
+/** A settled event can be neither deleted (`after` is null), shared nor unshared. */
 export const breaksSettlement = (
   before: LifeEvent,
   after: LifeEvent | null,
 ): boolean =>
   before.settled &&
-  (!after || (after.settled && isShared(before) && !isShared(after)));
+  (!after || (after.settled && isShared(before) !== isShared(after)));

@@ -72,6 +72,7 @@ export type RejectionReason =
   | 'settled'
   | 'balancesChanged'
   | 'notPartner'
+  | 'unlinked'
   | 'partnerApproves';
 
 export type ChangeResult = {

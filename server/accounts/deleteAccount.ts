@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { unlink } from '../partner/links';
+import { forgetPartner, unlink } from '../partner/unlink';
 import { withPair } from '../records/pair';
 import { orphanSessions } from './sessions';
 
@@ -13,5 +13,6 @@ export const deleteAccount = async (
     await orphanSessions({ ...context, db: pair.db }, userId);
     await pair.db.deleteFrom('users').where('id', '=', userId).execute();
   });
+  await forgetPartner(context, userId);
   await context.scrub();
 };

@@ -1,9 +1,7 @@
-import type { LifeEvent } from '@domain/entities/event';
-
 import { PendingWrites } from '../records/pendingWrites';
 import type { Pair } from '../records/pair';
 
-const setPartner = async (
+export const setPartner = async (
   { db }: Pair,
   userId: string,
   partnerId: string | null,
@@ -33,32 +31,5 @@ export const link = async (
     .execute();
   const batch = new PendingWrites(pair);
   batch.add(wishes).forEach(wish => batch.put(wish));
-  await batch.save();
-};
-
-/** Unshares every event, and takes each person's records away from the other. */
-export const unlink = async (pair: Pair): Promise<void> => {
-  const { db, user, partner } = pair;
-  if (!partner) {
-    return;
-  }
-  await setPartner(pair, user.id, null);
-  await setPartner(pair, partner.id, null);
-  const shared = await db
-    .selectFrom('records')
-    .selectAll()
-    .where('guest_id', 'in', [user.id, partner.id])
-    .execute();
-  const batch = new PendingWrites(pair, { isUnlinking: true });
-  for (const stored of batch.add(shared)) {
-    batch.put(
-      stored.entity === 'events'
-        ? {
-            ...stored,
-            record: { ...(stored.record as LifeEvent), sharedWith: [] },
-          }
-        : stored,
-    );
-  }
   await batch.save();
 };

@@ -11,7 +11,7 @@ import { route } from '../http/route';
 import { limitFailures } from '../limits';
 import { withPair } from '../records/pair';
 import { acceptInvite, createInvite } from './invites';
-import { unlink } from './links';
+import { unlink } from './unlink';
 
 export const partnerRoutes = (app: FastifyInstance, context: Context): void => {
   route(app, {
@@ -43,7 +43,7 @@ export const partnerRoutes = (app: FastifyInstance, context: Context): void => {
   route(app, {
     method: 'DELETE',
     url: '/partner',
-    summary: 'Unlink: each person keeps their own records',
+    summary: 'Unlink: each person keeps their own records and their own past',
     handler: ({ userId }) => withPair(context, userId, unlink),
   });
 };

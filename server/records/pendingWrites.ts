@@ -1,6 +1,7 @@
 import type { Entity } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
 
+import { prepared } from '../database/prepared';
 import type { RecordRow } from '../database/tables';
 import type { Pair } from './pair';
 import { policyOf } from './policies';
@@ -9,6 +10,13 @@ import { type Delivery, saveRows } from './saveRows';
 import { fromRow, type Stored, toRow } from './stored';
 
 export const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;
+
+const selectBy = (column: 'id' | 'event_id') =>
+  prepared((db, ids: string[]) =>
+    db.selectFrom('records').selectAll().where(column, 'in', ids),
+  );
+
+const SELECT_BY = { id: selectBy('id'), event_id: selectBy('event_id') };
 
 /** The records that one transaction works on: read together, changed in memory, and written together. */
 export class PendingWrites implements PolicyContext {
@@ -38,6 +46,13 @@ export class PendingWrites implements PolicyContext {
         this.current.set(keyOf(row.entity, row.id), stored);
         return stored;
       });
+  }
+
+  /** Reads and takes in the records with these ids, or the costs on these events. */
+  async load(column: keyof typeof SELECT_BY, ids: string[]): Promise<Stored[]> {
+    return ids.length === 0
+      ? []
+      : this.add((await SELECT_BY[column](this.pair.db, ids)).rows);
   }
 
   find<E extends Entity>(entity: E, id: string): Stored<E> | undefined {

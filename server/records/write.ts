@@ -1,10 +1,8 @@
-import type { Cost } from '@domain/entities/cost';
-
 import type { Context } from '../context';
-import { prepared } from '../database/prepared';
 import { PendingWrites, keyOf } from './pendingWrites';
 import type { Edit } from './edit';
 import { judge, type Verdict } from './judge';
+import { eventIdsOf, movedToCopies } from './lateEdits';
 import { type Pair, withPair } from './pair';
 
 export type Written = {
@@ -15,46 +13,29 @@ export type Written = {
   echo: { after: number; upTo: number };
 };
 
-const selectBy = (column: 'id' | 'event_id') =>
-  prepared((db, ids: string[]) =>
-    db.selectFrom('records').selectAll().where(column, 'in', ids),
-  );
-
-const SELECT_BY = { id: selectBy('id'), event_id: selectBy('event_id') };
-
 const idsOf = (edits: Edit[], entity: Edit['entity']): string[] =>
   edits.filter(edit => edit.entity === entity).map(edit => edit.id);
 
-const eventIdsOf = (records: (Partial<Cost> | null)[]): string[] => [
-  ...new Set(
-    records.flatMap(cost =>
-      typeof cost?.eventId === 'string' && /^[\w-]{36}$/.test(cost.eventId)
-        ? [cost.eventId.toLowerCase()]
-        : [],
-    ),
-  ),
-];
-
-/** Reads all that judging needs: the edited records, their costs' events and their events' costs. */
+/**
+ * Reads all that judging needs: the edited records, the events that they link to and their
+ * events' costs. Returns the edits as they are to be judged.
+ */
 const loadPendingWrites = async (
   pair: Pair,
-  edits: Edit[],
-): Promise<PendingWrites> => {
+  sent: Edit[],
+): Promise<{ batch: PendingWrites; edits: Edit[] }> => {
   const batch = new PendingWrites(pair);
-  const load = async (column: keyof typeof SELECT_BY, ids: string[]) =>
-    ids.length === 0
-      ? []
-      : batch.add((await SELECT_BY[column](pair.db, ids)).rows);
-
-  const stored = await load(
+  const stored = await batch.load(
     'id',
-    edits.map(edit => edit.id),
+    sent.map(edit => edit.id),
   );
-  const records = [...stored, ...edits].flatMap(({ entity, record }) =>
-    entity === 'costs' ? [record as Partial<Cost> | null] : [],
+  const eventIds = new Set([...stored, ...sent].flatMap(eventIdsOf));
+  await batch.load(
+    'id',
+    [...eventIds].filter(id => !batch.event(id)),
   );
-  await load('id', eventIdsOf(records));
-  await load('event_id', idsOf(edits, 'events'));
+  const edits = await movedToCopies(batch, sent);
+  await batch.load('event_id', idsOf(edits, 'events'));
 
   const preferenceIds = idsOf(edits, 'preferences');
   if (preferenceIds.length > 0) {
@@ -65,7 +46,7 @@ const loadPendingWrites = async (
       .execute();
     accounts.forEach(({ id }) => batch.accountIds.add(id));
   }
-  return batch;
+  return { batch, edits };
 };
 
 /** The one write path, for REST and sync: judges edits in order, in one transaction. */
@@ -76,13 +57,15 @@ export const writeEdits = (
   restoredAt: number | null = null,
 ): Promise<Written> =>
   withPair(context, userId, async pair => {
-    const batch = await loadPendingWrites(pair, edits);
+    const { batch, edits: judged } = await loadPendingWrites(pair, edits);
     const moment = { now: context.now(), restoredAt };
-    const sent = new Map<string, string>();
-    const verdicts = edits.map(edit => {
-      sent.set(keyOf(edit.entity, edit.id), JSON.stringify(edit.record));
-      return judge(batch, edit, moment);
-    });
+    const verdicts = judged.map(edit => judge(batch, edit, moment));
+    const sent = new Map(
+      edits.map(({ entity, id, record }) => [
+        keyOf(entity, id),
+        JSON.stringify(record),
+      ]),
+    );
     const upTo = await batch.save(sent);
     return { verdicts, batch, echo: { after: pair.user.seq, upTo } };
   });

@@ -33,19 +33,16 @@ const correctionsOf = (
 ): Change[] => {
   const corrections = new Map<string, Change>();
   for (const [index, edit] of edits.entries()) {
-    if (verdicts[index].status !== 'applied') {
-      const { entity, id } = edit;
-      const stored = batch.find(entity, id);
-      const seen =
-        stored && isSeenBy(batch.userId, stored) ? stored : undefined;
-      if (seen || !edit.resent) {
-        corrections.set(entity + id, {
-          entity,
-          id,
-          updatedAt: seen?.updatedAt ?? edit.updatedAt ?? now,
-          record: copyFor(batch.userId, seen),
-        });
-      }
+    const { entity, id } = edit;
+    const stored = batch.find(entity, id);
+    const seen = stored && isSeenBy(batch.userId, stored) ? stored : undefined;
+    if (seen ? verdicts[index].status !== 'applied' : !edit.resent) {
+      corrections.set(entity + id, {
+        entity,
+        id,
+        updatedAt: seen?.updatedAt ?? edit.updatedAt ?? now,
+        record: copyFor(batch.userId, seen),
+      });
     }
   }
   return [...corrections.values()];

@@ -7,10 +7,14 @@ import {
   ENTITIES,
   type Entity,
 } from '@domain/entities';
+import type { Cost } from '@domain/entities/cost';
 import { recordFields } from '@domain/entities/fields';
 import type { Values } from '@domain/entities/shape';
 import { keepOmitted } from '@domain/entities/stored';
 import { newId } from '@domain/ids';
+import { eventOf } from '@domain/ledger/links';
+import type { Ledger } from '@domain/ledger/table';
+import { withOwnShare } from '@domain/sharing/kept';
 import type { Change } from '@domain/sync/wire';
 
 import type { Saving } from './types';
@@ -76,6 +80,16 @@ export const recordFor = (
       }
     : checked;
 };
+
+/** Writes out what the server would otherwise have to guess. */
+export const asMeant = (
+  ledger: Ledger,
+  entity: Entity,
+  record: AnyRecord,
+): AnyRecord =>
+  entity === 'costs'
+    ? withOwnShare(record as Cost, eventOf(ledger, record as Cost))
+    : record;
 
 /** Null when the record is as it was. */
 export const changeFor = (

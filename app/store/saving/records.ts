@@ -12,7 +12,7 @@ import {
   editsStored,
   editsWithdrawn,
 } from '../slices/records';
-import { changeFor, nextStamp, recordFor } from './changes';
+import { asMeant, changeFor, nextStamp, recordFor } from './changes';
 import { foreseenRefusal } from './refusals';
 import type {
   RecordWriter,
@@ -105,14 +105,15 @@ export const createRecordWriter = (
       if (!checked.ok) {
         return checked;
       }
-      const change = changeFor(saving, previous, checked.record);
+      const record = asMeant(state.ledger, entity, checked.record);
+      const change = changeFor(saving, previous, record);
       const refusal = change && refusalOf(previous, change);
       if (refusal) {
         return failed(refusal);
       }
       if (change) {
         edits.push({ change });
-        drafted.set(entity + change.id, checked.record);
+        drafted.set(entity + change.id, record);
         areNew &&= !stored;
       }
       records.push(change?.record ?? (previous as AnyRecord));

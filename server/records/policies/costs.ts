@@ -1,6 +1,7 @@
 import type { Cost, Split } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
 import { isShared, seesEvent } from '@domain/sharing/events';
+import { DELETED_PARTNER, withHalves } from '@domain/sharing/kept';
 
 import { fieldStampOf } from '../stamps';
 import type { Stored } from '../stored';
@@ -22,14 +23,23 @@ const peopleOf = (
   ...(cost?.splits ?? []).map(row => row.userId),
 ];
 
-/** A cost may go on naming a former partner. */
-const namesStranger = (
+/** The former partner whom a cost may name, by way of its event or because it did before. */
+const formerPartnerOf = (
   { after, past }: Write<'costs'>,
   context: PolicyContext,
-): boolean => {
-  const known = [context.userId, context.partnerId, ...peopleOf(past)];
-  return peopleOf(after).some(person => person && !known.includes(person));
-};
+): string | null =>
+  linkedEvent(after, context)?.formerPartnerId ??
+  (peopleOf(past).includes(DELETED_PARTNER) ? DELETED_PARTNER : null);
+
+/** A cost may go on naming whom it named before. */
+const isStranger = (
+  person: string | null | undefined,
+  { past, isResent }: Write<'costs'>,
+  { userId, partnerId }: PolicyContext,
+): boolean =>
+  Boolean(person) &&
+  !isResent &&
+  ![userId, partnerId, DELETED_PARTNER, ...peopleOf(past)].includes(person);
 
 const isLocked = (write: Write<'costs'>, context: PolicyContext): boolean =>
   [write.before, write.after].some(cost => {
@@ -56,9 +66,29 @@ export const costs: Policy<'costs'> = {
     if (isLocked(write, context)) {
       return 'settled';
     }
-    return !write.isResent && namesStranger(write, context)
+    const former = formerPartnerOf(write, context);
+    const strangers = peopleOf(write.after).filter(
+      person => person !== former && isStranger(person, write, context),
+    );
+    // A late change still has the id of a partner who has since deleted their account.
+    return new Set(strangers).size > (former === DELETED_PARTNER ? 1 : 0)
       ? 'notPartner'
       : null;
+  },
+  adjust: (cost, write, context) => {
+    const former = formerPartnerOf(write, context);
+    if (!former) {
+      return cost;
+    }
+    const known = <Id extends string | null>(person: Id): Id | string =>
+      isStranger(person, write, context) ? former : person;
+    const event = linkedEvent(cost, context);
+    const named = {
+      ...cost,
+      payerId: known(cost.payerId),
+      splits: cost.splits.map(row => ({ ...row, userId: known(row.userId) })),
+    };
+    return event ? withHalves(named, event) : named;
   },
   follow: (cost, context) => {
     const locked = linkedEvent(cost, context)?.settled ?? false;

@@ -31,10 +31,21 @@ const balancesNow = (event: LifeEvent, context: PolicyContext): Balance[] =>
     ),
   );
 
+/** Balances sent late name a former partner by an id that the event may no longer have. */
+const withOneFormerPartner = (
+  balances: Balance[],
+  event: LifeEvent,
+): Balance[] =>
+  balances.map(balance =>
+    event.formerPartnerId && balance.userId && balance.userId !== event.ownerId
+      ? { ...balance, userId: event.formerPartnerId }
+      : balance,
+  );
+
 export const events: Policy<'events'> = {
   isShared,
   partnerFields: PARTNER_EVENT_FIELDS,
-  refuse: ({ before, after, balances, isResent }, context) => {
+  refuse: ({ before, after, past, balances, isResent }, context) => {
     if (isResent) {
       return null;
     }
@@ -44,15 +55,23 @@ export const events: Policy<'events'> = {
     if (after && partnersOn(after, context).length < after.sharedWith.length) {
       return 'notPartner';
     }
+    if (after && past.formerPartnerId && isShared(after)) {
+      return 'unlinked';
+    }
     const isSettling = after?.settled && !before?.settled;
     return isSettling &&
       balances &&
-      !sameBalances(balances, balancesNow(after, context))
+      !sameBalances(
+        withOneFormerPartner(balances, after),
+        withOneFormerPartner(balancesNow(after, context), after),
+      )
       ? 'balancesChanged'
       : null;
   },
-  adjust: (event, _write, context) => ({
-    ...event,
-    sharedWith: partnersOn(event, context),
-  }),
+  adjust: (event, { past, isResent }, context) => {
+    const { formerPartnerId = null, copyOf = null } = isResent ? event : past;
+    const sharedWith = partnersOn(event, context);
+    return { ...event, sharedWith, formerPartnerId, copyOf };
+  },
+  remains: ({ formerPartnerId, copyOf }) => ({ formerPartnerId, copyOf }),
 };

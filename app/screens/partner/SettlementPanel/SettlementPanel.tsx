@@ -18,7 +18,7 @@ import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 
 import { Standings } from './Standings';
-import { useTransferText } from './useTransferText';
+import { useTransferText } from '../useTransferText';
 
 type SettlementPanelProps = { event: LifeEvent };
 

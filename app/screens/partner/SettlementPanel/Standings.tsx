@@ -7,7 +7,7 @@ import { format } from '@config/format';
 import type { Settlement, Transfer } from '@domain/sharing/settlement';
 import { usePeople } from '@hooks/usePeople';
 
-import { useTransferText } from './useTransferText';
+import { useTransferText } from '../useTransferText';
 
 const toneOf = (net: number): 'muted' | 'danger' | 'good' => {
   if (net === 0) {

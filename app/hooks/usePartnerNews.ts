@@ -1,0 +1,90 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { LifeEvent } from '@domain/entities/event';
+import { findRecord } from '@domain/ledger/table';
+import { copyIdOf } from '@domain/sharing/kept';
+import { notifications } from '@libs/notifications';
+import type { Words } from '@services/push';
+
+import { useAccount } from './useAccount';
+import { useDeviceStorage, useDeviceValue } from './useDeviceStorage';
+import { usePhone } from './usePhone';
+import { usePulled } from './usePulled';
+
+export type PartnerNotice = Words & { id: string };
+
+const NOTICES = 'partner.notices';
+/** The partner whom this device last knew of. */
+const LAST_PARTNER = 'partner.last';
+
+type LastPartner = { id: string; name: string | null };
+
+type Wording = {
+  unlinked: (name: string | null) => Words;
+  /** Called before anything has rendered without the event and its costs. */
+  withdrawn: (event: LifeEvent) => Words;
+};
+
+/** Raises a notice when the link ends, or the partner unshares or deletes an event. */
+export const usePartnerNews = (wording: Wording): void => {
+  const { store } = usePhone();
+  const device = useDeviceStorage();
+  const { id: me, partnerId, partnerName, linkedAt } = useAccount();
+
+  const raise = (notice: PartnerNotice): void => {
+    const earlier = device.get<PartnerNotice[]>(NOTICES) ?? [];
+    device.set(NOTICES, [
+      ...earlier.filter(({ id }) => id !== notice.id),
+      notice,
+    ]);
+    notifications.show({ ...notice, data: {} });
+  };
+
+  const notePartner = useEffectEvent((now: LastPartner | null) => {
+    const last = device.get<LastPartner | null>(LAST_PARTNER);
+    if (last && last.id !== now?.id) {
+      raise({ id: 'unlinked', ...wording.unlinked(last.name) });
+    }
+    if (last?.id !== now?.id || last?.name !== now?.name) {
+      device.set(LAST_PARTNER, now);
+    }
+  });
+  useEffect(() => {
+    notePartner(partnerId ? { id: partnerId, name: partnerName } : null);
+  }, [partnerId, partnerName]);
+
+  usePulled('events', (before, after) => {
+    const { account, records } = store.getState();
+    if (
+      before &&
+      !after &&
+      before.ownerId === account.user?.partnerId &&
+      linkedAt === account.user.linkedAt &&
+      !findRecord(records.ledger.events, copyIdOf(me, before.id))
+    ) {
+      raise({ id: `withdrawn-${before.id}`, ...wording.withdrawn(before) });
+    }
+  });
+};
+
+type PartnerNotices = {
+  notices: PartnerNotice[];
+  dismiss: (id: string) => void;
+  /** Keeps this device from announcing an unlinking that is made on it. */
+  expectUnlink: () => void;
+};
+
+/** The notices that have not been dismissed on this device. */
+export const usePartnerNotices = (): PartnerNotices => {
+  const device = useDeviceStorage();
+  const notices = useDeviceValue<PartnerNotice[]>(NOTICES) ?? [];
+  return {
+    notices,
+    dismiss: id =>
+      device.set(
+        NOTICES,
+        notices.filter(notice => notice.id !== id),
+      ),
+    expectUnlink: () => device.remove(LAST_PARTNER),
+  };
+};

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { format } from '@config/format';
+import type { LifeEvent } from '@domain/entities/event';
+import { debtsOf, unsettledEvents } from '@domain/sharing/debts';
+import { useLedger } from '@hooks/useLedger';
+
+import { useTransferText } from './useTransferText';
+
+type DebtText = {
+  /** Who still pays whom for an event. Empty if nobody does. */
+  debtTextOf: (event: LifeEvent) => string;
+  /** Each unsettled shared event with its debts. Empty if there is none. */
+  unsettledText: () => string;
+};
+
+export const useDebtText = (): DebtText => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const transferText = useTransferText(false);
+
+  const debtTextOf = (event: LifeEvent): string =>
+    debtsOf(ledger, event)
+      .map(debt => transferText(debt, format.money(debt.amount, debt.currency)))
+      .join(' ');
+
+  const lineOf = (event: LifeEvent): string =>
+    t('partner.unsettledEvent', {
+      title: event.title,
+      debts: debtTextOf(event) || t('partner.noDebt'),
+    });
+
+  return {
+    debtTextOf,
+    unsettledText: () => {
+      const lines = unsettledEvents(ledger).map(lineOf);
+      return lines.length > 0
+        ? [t('partner.unsettled'), ...lines].join('\n')
+        : '';
+    },
+  };
+};

@@ -1,0 +1,155 @@
+import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
+import { newId } from '@domain/ids';
+import {
+  copyIdOf,
+  DELETED_PARTNER,
+  keptBy,
+  withEventLinks,
+} from '@domain/sharing/kept';
+
+import type { Context } from '../context';
+import type { Db } from '../database/tables';
+import { type Pair, withPair } from '../records/pair';
+import { PendingWrites } from '../records/pendingWrites';
+import type { Stored } from '../records/stored';
+import { setPartner } from './links';
+
+const IDS_PER_STATEMENT = 1_000;
+
+const recordsOf = <E extends Entity>(all: Stored[], of: E): RecordOf<E>[] =>
+  all.flatMap(({ entity, record }) =>
+    entity === of && record ? [record as RecordOf<E>] : [],
+  );
+
+/** The id of the user's copy of each of these records. One that another account holds is passed over. */
+const copyIdsOf = async (
+  db: Db,
+  userId: string,
+  originals: Stored[],
+): Promise<Map<string, string>> => {
+  const ids = originals.map(({ id }) => copyIdOf(userId, id));
+  const taken = new Set<string>();
+  for (let from = 0; from < ids.length; from += IDS_PER_STATEMENT) {
+    const rows = await db
+      .selectFrom('records')
+      .select('id')
+      .where('id', 'in', ids.slice(from, from + IDS_PER_STATEMENT))
+      .where('owner_id', '!=', userId)
+      .execute();
+    rows.forEach(({ id }) => taken.add(id));
+  }
+  return new Map(
+    originals.map(({ id }, at) => [id, taken.has(ids[at]) ? newId() : ids[at]]),
+  );
+};
+
+/** Gives one person their own past, and points their tasks, goals and other records at it. */
+const keepPast = async (
+  db: Db,
+  batch: PendingWrites,
+  userId: string,
+  shared: Stored[],
+): Promise<void> => {
+  const copyIds = await copyIdsOf(
+    db,
+    userId,
+    shared.filter(({ ownerId }) => ownerId !== userId),
+  );
+  const idOf = (id: string): string => copyIds.get(id) ?? id;
+  const { events, costs } = keptBy(
+    userId,
+    { events: recordsOf(shared, 'events'), costs: recordsOf(shared, 'costs') },
+    idOf,
+  );
+  const kept = new Map<string, AnyRecord>();
+  events.forEach(event => kept.set(`events ${event.id}`, event));
+  costs.forEach(cost => kept.set(`costs ${cost.id}`, cost));
+  for (const stored of shared) {
+    const id = idOf(stored.id);
+    const record = kept.get(`${stored.entity} ${id}`);
+    if (record) {
+      batch.put({ ...stored, id, ownerId: userId, record });
+    }
+  }
+
+  const others = await db
+    .selectFrom('records')
+    .selectAll()
+    .where('owner_id', '=', userId)
+    .where('entity', 'not in', ['events', 'costs'])
+    .where(eb =>
+      eb.or([
+        eb('body', 'like', '%"eventId":"%'),
+        eb('body', 'like', '%"type":"event"%'),
+      ]),
+    )
+    .execute();
+  batch.add(others);
+  for (const { entity, id } of others) {
+    const stored = batch.find(entity, id) as Stored;
+    batch.put({ ...stored, record: withEventLinks(stored.record, idOf) });
+  }
+};
+
+/** Takes each person's records away from the other, and leaves each their own past. */
+export const unlink = async (pair: Pair): Promise<void> => {
+  const { db, user, partner } = pair;
+  if (!partner) {
+    return;
+  }
+  await setPartner(pair, user.id, null);
+  await setPartner(pair, partner.id, null);
+  const batch = new PendingWrites(pair, { isUnlinking: true });
+  const shared = batch.add(
+    await db
+      .selectFrom('records')
+      .selectAll()
+      .where('guest_id', 'in', [user.id, partner.id])
+      .execute(),
+  );
+  shared.forEach(stored => batch.put(stored));
+  await keepPast(db, batch, user.id, shared);
+  await keepPast(db, batch, partner.id, shared);
+  await batch.save();
+};
+
+/** Takes a deleted account's id out of what its former partners keep. */
+export const forgetPartner = async (
+  context: Context,
+  deletedId: string,
+): Promise<void> => {
+  const naming = (db: Db) =>
+    db
+      .selectFrom('records')
+      .where(eb =>
+        eb.or([
+          eb('body', 'like', `%${deletedId}%`),
+          eb('history', 'like', `%${deletedId}%`),
+        ]),
+      );
+  const owners = await naming(context.db)
+    .select('owner_id')
+    .distinct()
+    .execute();
+  for (const { owner_id: ownerId } of owners) {
+    await withPair(context, ownerId, async pair => {
+      const rows = await naming(pair.db)
+        .selectAll()
+        .where('owner_id', '=', ownerId)
+        .execute();
+      const batch = new PendingWrites(pair);
+      const eventIds = rows.flatMap(row => row.event_id ?? []);
+      const stored = batch.add(rows);
+      // Who sees a cost, and its lock, follow from its event.
+      await batch.load('id', [...new Set(eventIds)]);
+      for (const { record, history, ...address } of stored) {
+        const text = JSON.stringify({ record, history });
+        batch.put({
+          ...address,
+          ...JSON.parse(text.replaceAll(deletedId, DELETED_PARTNER)),
+        });
+      }
+      await batch.save();
+    });
+  }
+};
