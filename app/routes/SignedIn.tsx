@@ -10,6 +10,7 @@ import { ScopeProvider } from '@hooks/ScopeProvider';
 import { usePreferences } from '@hooks/usePreferences';
 import { useWarmUp } from '@hooks/useWarmUp';
 import { RefusalSnackbar } from '@screens/account/RefusalNotices';
+import { PartnerNews } from '@screens/partner/PartnerNotices';
 import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
 import { WishNotices } from '@screens/wishes/WishNotices';
 
@@ -61,6 +62,7 @@ export const SignedIn = ({ userId }: { userId: string }): ReactNode => {
             </Stack.Navigator>
           </ScopeProvider>
           <WishNotices />
+          <PartnerNews />
           <RefusalSnackbar />
           <ReminderKeeper />
         </WeekStartContext>

@@ -1,5 +1,6 @@
 import type { AnyRecord, Entity } from '../entities';
 import type { Cost } from '../entities/cost';
+import type { LifeEvent } from '../entities/event';
 import type { Wish } from '../entities/wish';
 import { eventOf } from '../ledger/links';
 import { findRecord, type Ledger } from '../ledger/table';
@@ -24,6 +25,10 @@ export const withinReach = (
           phase: stored?.phase ?? 'idea',
           approvedBy: stored?.approvedBy ?? null,
         };
+  }
+  if (entity === 'events') {
+    const isUnlinked = findRecord(ledger.events, record.id)?.formerPartnerId;
+    return isUnlinked ? { ...(record as LifeEvent), sharedWith: [] } : record;
   }
   if (entity !== 'costs') {
     return record;

@@ -38,9 +38,9 @@ it('leaves nothing of a deleted account, and the partner carries on', async () =
       password: PASSWORD,
     });
     const event = await user.put('events', {
-      title: MARK,
       sharedWith: [partner.id],
     });
+    await user.put('costs', { eventId: event.id, note: MARK });
     const kept = await partner.put('costs', { eventId: event.id });
     for (const entity of ENTITY_PATHS) {
       await user.put(entity, {
@@ -87,7 +87,7 @@ it('leaves nothing of a deleted account, and the partner carries on', async () =
     ).toBe(401);
 
     expect((await partner.sync()).user.partnerId).toBeNull();
-    expect(partner.held.size).toBe(251);
+    expect(partner.held.size).toBe(253);
     expect((await partner.put('costs', { ...kept, amount: 1 })).amount).toBe(1);
   } finally {
     await server.close();

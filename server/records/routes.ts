@@ -29,6 +29,7 @@ const STATUSES: Record<RejectionReason, number> = {
   notPartner: 403,
   partnerApproves: 403,
   settled: 409,
+  unlinked: 409,
   balancesChanged: 409,
 };
 

@@ -1,3 +1,5 @@
+import { copyIdOf } from '@domain/sharing/kept';
+
 import { changeOf, deletionOf, startServer } from '../testing';
 import { maySeeImage } from './images';
 
@@ -254,7 +256,9 @@ describe('wishes', () => {
 });
 
 describe('unlinking', () => {
-  it('leaves each their own records, editable, and linking again shares no event', async () => {
+  const copyOf = (user, { id }) => ({ id: copyIdOf(user.id, id) });
+
+  it('leaves each their own records and copies of the other’s, editable once unsettled', async () => {
     const splits = [{ mode: 'percent', userId: a.id, percent: 100 }];
     const [mine, theirs] = [
       await addCost(a),
@@ -266,30 +270,34 @@ describe('unlinking', () => {
     const { updatedAt } = a.held.get(event.id);
 
     await b.call('DELETE', '/partner');
-    await expectHeld(a, event, mine);
-    await expectHeld(b, theirs, wish);
+    const heldByA = [event, mine, copyOf(a, theirs)];
+    const heldByB = [copyOf(b, event), copyOf(b, mine), theirs, wish];
+    await expectHeld(a, ...heldByA);
+    await expectHeld(b, ...heldByB);
     expect(a.held.get(event.id)).toMatchObject({ sharedWith: [], updatedAt });
-    expect(b.held.get(theirs.id).locked).toBe(false);
     expect(
       await send(
         b,
         save('costs', { ...theirs, amount: 1 }),
+        edit('events', event, { title: 'Renamed' }),
+        edit('events', event, { settled: false }),
         remove('costs', theirs),
         save('costs', theirs),
-        edit('events', event, { settled: false }),
       ),
-    ).toBe('applied applied applied forbidden');
-    expect(
-      await send(
-        a,
-        edit('events', event, { settled: false }),
-        save('costs', { ...mine, amount: 1 }),
-      ),
-    ).toBe('applied applied');
+    ).toBe('settled forbidden applied applied applied');
+    await a.sync();
+    expect(a.held.get(event.id).settled).toBe(true);
 
     await server.link(a, b);
-    await expectHeld(a, event, mine, wish);
-    await expectHeld(b, theirs, wish);
+    await expectHeld(a, ...heldByA, wish);
+    await expectHeld(b, ...heldByB);
+  });
+
+  it('goes through though the id of a copy is taken', async () => {
+    await a.put('events', copyOf(b, event));
+    expect((await b.call('DELETE', '/partner')).status).toBe(204);
+    await b.sync();
+    expect([...b.held.values()]).toMatchObject([{ copyOf: event.id }]);
   });
 
   it('by deleting the account turns no queued edit into a record of the partner’s', async () => {
@@ -299,10 +307,10 @@ describe('unlinking', () => {
     expect(
       await send(
         b,
-        edit('events', event, { settled: true }),
+        edit('events', event, { title: 'Renamed' }),
         edit('wishes', wish, { phase: 'idea' }),
       ),
     ).toBe('forbidden forbidden');
-    await expectHeld(b, theirs);
+    await expectHeld(b, copyOf(b, event), theirs);
   });
 });

@@ -8,6 +8,8 @@ import { useForm } from '@hooks/useForm';
 import { useSession } from '@hooks/useSession';
 import type { ScreenProps } from '@routes/types';
 
+import { useDebtText } from '../partner/useDebtText';
+
 export const DeleteAccountScreen = ({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactNode => {
@@ -15,6 +17,7 @@ export const DeleteAccountScreen = ({
   const { email, partnerId, partnerName } = useAccount();
   const { deleteAccount } = useSession();
   const { confirm } = useFeedback();
+  const unsettled = useDebtText().unsettledText();
   const form = useForm({});
 
   const handleDelete = async (): Promise<void> => {
@@ -35,11 +38,12 @@ export const DeleteAccountScreen = ({
         <Text>{t('account.deletion.what', { email })}</Text>
         {!!partnerId && (
           <Text>
-            {t('account.deletion.partner', {
+            {t('partner.theyKeep', {
               name: partnerName || t('common.partner'),
             })}
           </Text>
         )}
+        {!!unsettled && <Text variant="strong">{unsettled}</Text>}
       </Card>
       <Button
         icon="download-outline"

@@ -71,8 +71,6 @@ export const account = {
   deletion: {
     title: 'Delete account',
     what: 'This removes every record and photo of {{email}} from the server and from this device. It cannot be undone.',
-    partner:
-      '{{name}} is unlinked and keeps their own records, but no longer sees your events, costs and wishes.',
     exportFirst: 'Export your records first',
     confirmTitle: 'Delete everything?',
     confirmHint: 'Your account and its records will be gone for good.',

@@ -13,18 +13,31 @@ export const partner = {
   linkedWith: 'Linked with {{name}}',
   unlink: 'Unlink',
   unlinkFrom: 'Unlink from {{name}}?',
-  youLose: 'You will stop seeing {{name}}’s {{records}}.',
-  theyLose: '{{name}} will stop seeing your {{records}}.',
-  unsettled: 'Not settled yet: {{titles}}.',
-  bothKeep: 'Each of you keeps your own records.',
-  comma: ', ',
-  lost: {
-    events_one: '{{count}} event',
-    events_other: '{{count}} events',
-    costs_one: '{{count}} cost',
-    costs_other: '{{count}} costs',
-    wishes_one: '{{count}} wish',
-    wishes_other: '{{count}} wishes',
+  bothKeep:
+    'Each of you keeps a private copy of your shared events with every cost’s figures, so your totals, goals and balances stay as they are.',
+  bothLose:
+    'Neither keeps the other’s cost notes, photos or wishes. These events cannot be shared again.',
+  theyKeep:
+    '{{name}} is unlinked, and keeps a private copy of your shared events with every cost’s figures. It names only a former partner, and holds none of your notes, photos or wishes.',
+  unsettled: 'Not settled yet:',
+  unsettledEvent: '“{{title}}”: {{debts}}',
+  noDebt: 'Nobody owes anything.',
+  wasShared: 'Was shared with a former partner',
+  debt: {
+    unshareTitle: 'Stop sharing “{{title}}”?',
+    unshare: 'Stop sharing',
+    deleteTitle: 'Delete “{{title}}”?',
+    delete: 'Delete anyway',
+    open: 'It is not settled. {{debts}} The app will no longer show this.',
+    told: '{{name}} will be told.',
+  },
+  notices: {
+    unlinked: 'You and {{name}} are no longer linked.',
+    kept: 'You keep the events that you shared, and your totals are as they were.',
+    withdrawn: '{{name}} unshared or deleted “{{title}}”.',
+    wasOpen: 'It was not settled: {{debts}}',
+    ownCosts: 'Any costs that you added to it stay in your log.',
+    dismiss: 'Got it',
   },
   errors: {
     ownCode: 'That is your own code. Your partner enters it on their phone.',

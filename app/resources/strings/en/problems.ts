@@ -41,5 +41,6 @@ export const problems = {
   settled: 'The event is settled, so it and its costs are locked',
   balancesChanged: 'The balances changed after you saw them',
   notPartner: 'This can involve only you and your partner',
+  unlinked: 'An event from before an unlinking cannot be shared again',
   partnerApproves: 'Only the partner can approve or reject a proposed wish',
 } satisfies Record<ProblemCode | RejectionReason, string>;

@@ -78,8 +78,6 @@ export const account: typeof english = {
   deletion: {
     title: 'アカウントを削除',
     what: '{{email}} のすべての記録と写真を、サーバーとこの端末から削除します。元には戻せません。',
-    partner:
-      '{{name}}さんとの連携は解除されます。相手自身の記録は残りますが、あなたのイベント・支出・やりたいことは見られなくなります。',
     exportFirst: '先に記録を書き出す',
     confirmTitle: 'すべて削除しますか？',
     confirmHint: 'アカウントと記録は完全に削除されます。',

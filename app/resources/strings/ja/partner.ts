@@ -15,18 +15,31 @@ export const partner: typeof english = {
   linkedWith: '{{name}}と連携中',
   unlink: '連携を解除',
   unlinkFrom: '{{name}}との連携を解除しますか？',
-  youLose: '{{name}}の{{records}}が見えなくなります。',
-  theyLose: '{{name}}には、あなたの{{records}}が見えなくなります。',
-  unsettled: '未精算のイベント：{{titles}}',
-  bothKeep: '自分の記録はそれぞれに残ります。',
-  comma: '、',
-  lost: {
-    events_one: 'イベント{{count}}件',
-    events_other: 'イベント{{count}}件',
-    costs_one: '支出{{count}}件',
-    costs_other: '支出{{count}}件',
-    wishes_one: 'やりたいこと{{count}}件',
-    wishes_other: 'やりたいこと{{count}}件',
+  bothKeep:
+    '共有したイベントは、すべての支出の金額とともに、それぞれの非公開の記録として残ります。合計・目標・残高は変わりません。',
+  bothLose:
+    '相手の支出のメモ・写真・やりたいことは残りません。これらのイベントは、もう一度共有することはできません。',
+  theyKeep:
+    '{{name}}さんとの連携は解除されます。共有したイベントと支出の金額は、相手の非公開の記録として残ります。あなたは「以前のパートナー」とだけ表示され、メモ・写真・やりたいことは残りません。',
+  unsettled: '未精算のイベント：',
+  unsettledEvent: '「{{title}}」：{{debts}}',
+  noDebt: '貸し借りはありません。',
+  wasShared: '以前のパートナーと共有していました',
+  debt: {
+    unshareTitle: '「{{title}}」の共有をやめますか？',
+    unshare: '共有をやめる',
+    deleteTitle: '「{{title}}」を削除しますか？',
+    delete: 'このまま削除',
+    open: 'まだ精算されていません。{{debts}}この貸し借りは表示されなくなります。',
+    told: '{{name}}にも通知されます。',
+  },
+  notices: {
+    unlinked: '{{name}}との連携が解除されました。',
+    kept: '共有していたイベントは残り、合計も変わりません。',
+    withdrawn: '{{name}}が「{{title}}」の共有をやめたか、削除しました。',
+    wasOpen: '未精算でした：{{debts}}',
+    ownCosts: 'あなたが追加した支出は、記録に残ります。',
+    dismiss: '確認しました',
   },
   errors: {
     ownCode: 'これは自分のコードです。パートナーの端末で入力してください。',

@@ -39,5 +39,6 @@ export const problems: typeof english = {
   settled: 'イベントが精算済みのため、イベントと支出はロックされています',
   balancesChanged: '確認した後に残高が変わりました',
   notPartner: '指定できるのは自分とパートナーだけです',
+  unlinked: '連携を解除する前のイベントは、もう一度共有することはできません',
   partnerApproves: '提案を承認・却下できるのはパートナーだけです',
 };

@@ -8,7 +8,7 @@ import {
   daysInMonth,
 } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
-import type { Cost, Split } from '@domain/entities/cost';
+import { type Cost, NO_SPLIT, type Split } from '@domain/entities/cost';
 import type { Ledger } from '@domain/ledger/table';
 import type { Viewer } from '@domain/ledger/viewer';
 import type { EditorValues } from '@hooks/useEditor';
@@ -66,13 +66,6 @@ export const monthFrom = (date: Day): DayRange => ({
   from: date,
   to: addDays(date, daysInMonth(date) - 1),
 });
-
-const NO_SPLIT = {
-  userId: null,
-  percent: null,
-  periodStart: null,
-  periodEnd: null,
-};
 
 /** A percentage that cannot be read is null, which the schema refuses. */
 export const splitsOf = ({

@@ -51,6 +51,7 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
           ? t('events.sharedWith', { name: nameOf(event.sharedWith[0]) })
           : t('events.sharedBy', { name: nameOf(event.ownerId) })),
     ],
+    ['people-outline', !!event.formerPartnerId && t('partner.wasShared')],
   ];
 
   return (

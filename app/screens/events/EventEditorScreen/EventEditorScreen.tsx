@@ -24,6 +24,7 @@ import { useSavedFor } from '@hooks/useSavedFor';
 import type { ScreenProps } from '@routes/types';
 
 import { useGoalEffect } from '../../goals/useGoalEffect';
+import { useDebtGuard } from '../../partner/useDebtGuard';
 import { Stars } from '../Stars/Stars';
 import { DimensionsField } from './DimensionsField';
 import { MomentField } from './MomentField';
@@ -53,6 +54,7 @@ export const EventEditorScreen = ({
       }
     },
   });
+  const guarded = useDebtGuard(editor, event);
   const { values, field, set } = editor;
   const vocabulary = vocabularyOf(ledger.events);
   const projects = allRecords(ledger.projects).filter(
@@ -60,7 +62,9 @@ export const EventEditorScreen = ({
   );
 
   return (
-    <FormScreen title={t(event ? 'events.edit' : 'events.new')} editor={editor}>
+    <FormScreen
+      title={t(event ? 'events.edit' : 'events.new')}
+      editor={guarded}>
       <TextField
         {...field('title')}
         label={t('events.title')}
@@ -118,7 +122,7 @@ export const EventEditorScreen = ({
           ]}
         />
       )}
-      {partnerId && (
+      {partnerId && !event?.formerPartnerId && (
         <SwitchField
           label={t('events.shareWith', { name: nameOf(partnerId) })}
           hint={t('events.shareHint')}

@@ -16,6 +16,7 @@ import { CostMenu } from '../../costs/CostMenu';
 import { CostRow } from '../../costs/CostRow';
 import { GoalStrip } from '../../goals/GoalStrip/GoalStrip';
 import { ExpiringSoon } from '../../pantry/ExpiringSoon';
+import { PartnerNotices } from '../../partner/PartnerNotices';
 import { DueCharges } from '../../review/LogOffers/DueCharges';
 import { ReviewOffers } from '../../review/LogOffers/ReviewOffers';
 import { DueTasks } from '../../tasks/DueTasks';
@@ -46,6 +47,7 @@ export const LogScreen = (): ReactNode => {
       }
       add={{ label: t('common.add'), onPress: () => setIsChoosing(true) }}>
       <SyncBanner />
+      <PartnerNotices />
       <NotificationBanner />
       {isBlank(ledger) ? (
         <EmptyState
