@@ -5,11 +5,24 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
 
 import { ensureBuilt, ensureInstalled } from './prepare-clone.mjs';
 
 const EMAIL = 'demo@example.com';
 const CLI = fileURLToPath(new URL('../dist/server/cli.js', import.meta.url));
+
+const kindOf = () => {
+  try {
+    const flag = { type: 'boolean' };
+    const { values } = parseArgs({ options: { awkward: flag, new: flag } });
+    return Object.keys(values)[0] ?? 'tidy';
+  } catch (error) {
+    console.error(`${error.message}. The demo takes --awkward or --new.`);
+    process.exit(1);
+  }
+};
+const kind = kindOf();
 
 ensureInstalled();
 ensureBuilt();
@@ -52,6 +65,7 @@ try {
   const { partner } = await seedDemo(url, {
     email: EMAIL,
     password,
+    kind,
     seed: 1,
     today: localDay(Date.now()),
   });
@@ -61,7 +75,7 @@ The demo is running at ${url}/app/
   E-mail:   ${EMAIL}
   Password: ${password}
 
-Its partner is ${partner.user.email}, with the same password.
+Its ${kind === 'awkward' ? 'former ' : ''}partner is ${partner.user.email}, with the same password.
 Ctrl+C stops it and deletes its data.`);
 } catch (error) {
   console.error(`The demo could not be filled: ${error.message}`);
