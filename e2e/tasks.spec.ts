@@ -3,6 +3,7 @@ import {
   expect,
   input,
   openList,
+  openTab,
   pickDay,
   seed,
   startNew,
@@ -112,14 +113,140 @@ test('an overdue routine is skipped to today, then ended with its history kept',
   });
   await startAt(page, `${MONDAY}T10:00`);
   await open(owner);
+  await expect(text(page, 'Today · 7 missed · Every day')).toBeVisible();
   await button(page, 'Skip to today: Stretch').click();
   await row(page, 'Stretch Today').click();
   await button(page, 'End routine').click();
+  await expect(box(page, 'Stretch')).toBeHidden();
   await expect
     .poll(stored(owner))
-    .toMatchObject([{ dueAt: due('2027-03-01'), skipped: true }]);
+    .toMatchObject([
+      ...Array(7).fill({ skipped: true, ended: false }),
+      { dueAt: due(MONDAY), ended: true },
+    ]);
   await button(page, 'Undo').click();
   await expect(text(page, 'Today · Every day')).toBeVisible();
+});
+
+test('a missed day is ticked afterwards, from the task report', async ({
+  page,
+  open,
+  owner,
+}) => {
+  await seed(owner, {
+    tasks: [
+      { title: 'Run', dueAt: due('2027-03-06'), recurrence: { type: 'daily' } },
+    ],
+  });
+  await startAt(page, `${MONDAY}T10:00`);
+  await open(owner);
+  await box(page, 'Run').click();
+  await expect(text(page, 'Done. Next: Tomorrow')).toBeVisible();
+  await openTab(page, 'Insights');
+  await button(page, 'Report: Task completion').click();
+  await button(page, 'Records: Run').click();
+  await expect(text(page, 'Missed · Yesterday · Every day')).toBeVisible();
+  await box(page, 'Run').nth(1).click();
+  await expect(text(page, '2 of 3 done on their day')).toBeVisible();
+});
+
+test('a new task takes three taps, and a daily habit with its goal five', async ({
+  page,
+  open,
+  owner,
+}) => {
+  await startAt(page, `${MONDAY}T10:00`);
+  await open(owner);
+  const add = async (title, ...choices) => {
+    await button(page, 'Add').click();
+    await button(page, 'Task').click();
+    await expect(input(page, 'Title')).toBeFocused();
+    await page.keyboard.type(title);
+    for (const choice of [...choices, button(page, 'Save')]) {
+      await expect(choice).toBeInViewport({ ratio: 1 });
+      await choice.click();
+    }
+    await expect(box(page, title)).toBeVisible();
+  };
+  await add('Call');
+  await add(
+    'Read',
+    page.getByRole('radio', { name: 'Daily' }),
+    page.getByRole('switch', { name: 'Track it as a goal' }),
+  );
+
+  await expect.poll(stored(owner)).toHaveLength(2);
+  const habit = (await stored(owner)()).find(task => task.recurrence);
+  expect((await owner.call('GET', '/goals')).body.records).toMatchObject([
+    { title: 'Read', period: 'day', filter: { seriesId: habit.id } },
+  ]);
+});
+
+test('a task with no day keeps its note, and never turns overdue', async ({
+  page,
+  open,
+  owner,
+}) => {
+  await startAt(page, `${MONDAY}T10:00`);
+  await open(owner);
+  await startNew(page, 'Task');
+  await input(page, 'Title').fill('Shelves');
+  await choose(page, 'No day');
+  await input(page, 'Note').fill('Oak, 80 cm');
+  await button(page, 'Save').click();
+  await expect.poll(stored(owner)).toMatchObject([{ undated: true }]);
+  await page.clock.fastForward('48:00:00');
+  await openList(page, 'Tasks');
+  await expect(text(page, 'Anytime')).toBeVisible();
+  await expect(button(page, 'Shelves Oak, 80 cm')).toBeVisible();
+});
+
+test('a routine is postponed from its row, and keeps its schedule until the later ones move', async ({
+  page,
+  open,
+  owner,
+}) => {
+  await seed(owner, {
+    tasks: [{ title: 'Bins', dueAt: due(MONDAY), recurrence: MONDAYS }],
+  });
+  await startAt(page, `${MONDAY}T10:00`);
+  await open(owner);
+  await openList(page, 'Tasks');
+  await button(page, 'Postpone to tomorrow: Bins').click();
+  await expect(text(page, 'Upcoming')).toBeVisible();
+  await row(page, 'Bins Tomorrow · Every Mon').click();
+  await pickDay(page, row(page, 'Due'), '2027-03-12');
+  await expect(page.getByText('Next: Mon, Mar 15')).toBeVisible();
+  await page.getByRole('switch', { name: 'Move the later ones too' }).click();
+  await button(page, 'Save').click();
+  await box(page, 'Bins').click();
+  await expect(text(page, 'Fri, Mar 19 · Every Fri')).toBeVisible();
+});
+
+test('a new task’s rule follows its due day, weekly or yearly', async ({
+  page,
+  open,
+  owner,
+}) => {
+  await startAt(page, `${MONDAY}T10:00`);
+  await open(owner);
+  await startNew(page, 'Task');
+  await input(page, 'Title').fill('Boiler');
+  await choose(page, 'Weekly');
+  await pickDay(page, row(page, 'Due'), '2027-03-12');
+  await expect(box(page, 'Friday')).toBeChecked();
+  await expect(box(page, 'Monday')).not.toBeChecked();
+
+  await choose(page, 'Yearly');
+  await pickDay(page, row(page, 'Due'), '2027-10-01');
+  await button(page, 'Save').click();
+  await openList(page, 'Tasks');
+  await expect(text(page, 'Fri, Oct 1 · Yearly on Oct 1')).toBeVisible();
+  await expect
+    .poll(stored(owner))
+    .toMatchObject([
+      { recurrence: { type: 'monthly', interval: 12, monthDay: 1 } },
+    ]);
 });
 
 test('the day done is given, and corrected', async ({ page, open, owner }) => {

@@ -66,8 +66,8 @@ const change = (
 ): TaskChange => {
   const { tasks, today, task } = subject;
   const seriesId = seriesOf(task);
-  const { last, hidden = [] } =
-    openOf(tasks).routines.get(seriesId ?? '') ?? {};
+  const latest = openOf(tasks).routines.get(seriesId ?? '');
+  const { last, hidden = [] } = latest ?? {};
   const [, until] = [today, scheduledDay(task)].sort();
   const occurrences = occurrencesOf(subject, until)
     .sort((a, b) => bySchedule(a.task, b.task))
@@ -79,7 +79,7 @@ const change = (
   const goesOn = seriesId ? Boolean(last) : isOpen(task);
   const day = goesOn && !isOpen(tip) && !tip.ended && dayAfter(tip);
   if (day) {
-    const successor = occurrenceAfter(hidden, tip, day);
+    const successor = occurrenceAfter(latest, tip, day);
     writes.push({ task: successor });
     after.push(successor);
   }
@@ -138,7 +138,7 @@ const ENDED: Patch = { skipped: true, ended: true };
 export const endRoutine = (subject: Subject): TaskChange => {
   const { tasks, today, task } = subject;
   const latest = openOf(tasks).routines.get(seriesOf(task) ?? '');
-  const days = latest ? unsettledDays(latest, today) : [];
+  const days = latest ? unsettledDays(latest, today, today) : [];
   const coming = days.find(({ day }) => day >= today)?.task() ?? task;
   return change({ ...subject, task: coming }, other => {
     if (!isOpen(other)) {

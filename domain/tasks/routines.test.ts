@@ -215,6 +215,20 @@ describe('moving one occurrence', () => {
     expect(life.signs('03-08', '03-13')).toBe('dddd.');
   });
 
+  it('goes on after a program moves the schedule back', () => {
+    const life = routine('03-08', rule('everyNDays', { interval: 4 }), '03-08');
+    life.check('03-08');
+    life.tasks = tableOf(life.on('03-08'), {
+      ...life.on('03-12'),
+      updatedAt: noon('2027-03-08'),
+      dueAt: noon('2027-03-11'),
+      scheduledOn: null,
+      recurrence: DAILY,
+    });
+    life.check('03-11');
+    expect(life.listed()).toBe('03-12');
+  });
+
   it('is not offered for tomorrow when the routine is due then', () => {
     const on = recurrence => aTask('2027-03-08', { recurrence });
     expect(

@@ -10,7 +10,13 @@ import { remember } from '../ledger/table';
 import { dayAfter, occurrenceOn, scheduledDay } from './occurrence';
 import { compare, type Outcome, outcomeOf } from './outcome';
 import { daysThrough } from './recurrence';
-import { closedAround, type Latest, openOf, type Tasks } from './stored';
+import {
+  closedAround,
+  type Latest,
+  openOf,
+  rememberEach,
+  type Tasks,
+} from './stored';
 
 export type DayState = 'done' | 'skipped' | 'missed' | 'toCome';
 
@@ -56,100 +62,85 @@ const closedDay = remember((task: Task): RoutineDay => {
   };
 });
 
-/** An occurrence after `previous`. It takes over the record that waits unseen for its day. */
+/**
+ * An occurrence after `previous`. It takes over the record that waits unseen for its day, and
+ * avoids the id of one that a program has rescheduled.
+ */
 export const occurrenceAfter = (
-  hidden: readonly Task[],
+  latest: Latest | undefined,
   previous: Task,
   day: Day,
 ): Task => {
   const task = occurrenceOn(previous, day);
-  const waiting = hidden.find(other => scheduledDay(other) === day);
-  return waiting ? { ...task, id: waiting.id } : task;
+  const waiting = latest?.hidden.find(other => scheduledDay(other) === day);
+  if (waiting) {
+    return { ...task, id: waiting.id };
+  }
+  return latest?.records.some(({ id }) => id === task.id)
+    ? occurrenceOn({ ...previous, scheduleId: task.id }, day)
+    : task;
 };
-
-const daysAfter = remember(() => new Map<Day, Day[]>());
 
 /** The days that a routine's last record leads to, through `until`, and the one after them. */
 const unstoredDays = (last: Task | undefined, until: Day): Day[] => {
   if (!last?.recurrence) {
     return [];
   }
-  const known = daysAfter(last);
-  if (!known.has(until)) {
-    const days = daysThrough(scheduledDay(last), last.recurrence, until);
-    const next = dayAfter({
-      ...last,
-      scheduledOn: days[days.length - 1] ?? scheduledDay(last),
-    });
-    known.set(until, days.concat(next ?? []));
-  }
-  return known.get(until) as Day[];
+  const days = daysThrough(scheduledDay(last), last.recurrence, until);
+  const scheduledOn = days[days.length - 1] ?? scheduledDay(last);
+  return days.concat(dayAfter({ ...last, scheduledOn }) ?? []);
 };
 
 /**
  * A routine's days that are not closed in storage, by due day: its open records, the days that
  * follow them through `until`, and one more. Of those that have come, only the latest is not missed.
  */
-export const unsettledDays = (
-  { records, last, hidden }: Latest,
-  today: Day,
-  until: Day = today,
-): RoutineDay[] => {
-  const unstored = unstoredDays(last, until);
-  const past = unstored.filter(day => day < today).length;
-  const days = [
-    ...records.map(stored => ({ day: dayOf(stored.dueAt), stored })),
-    ...unstored
-      .slice(Math.max(0, past - MOST_MISSED))
-      .map(day => ({ day, stored: undefined })),
-  ].sort((a, b) => compare(a.day, b.day));
-  const latest = days.filter(({ day }) => day <= today).pop();
+export const unsettledDays = rememberEach(
+  (latest: Latest, today: Day, until: Day): readonly RoutineDay[] => {
+    const { records, last } = latest;
+    const unstored = unstoredDays(last, until);
+    const past = unstored.filter(day => day < today).length;
+    const days = [
+      ...records.map(stored => ({ day: dayOf(stored.dueAt), stored })),
+      ...unstored
+        .slice(Math.max(0, past - MOST_MISSED))
+        .map(day => ({ day, stored: undefined })),
+    ].sort((a, b) => compare(a.day, b.day));
+    const current = days.filter(({ day }) => day <= today).pop();
 
-  return days
-    .filter(({ stored }) => !stored || isOpen(stored))
-    .map(entry => {
-      const { day, stored } = entry;
-      const missed = day < today && entry !== latest;
-      const pending = day < today ? 'overdue' : 'open';
-      const outcome = missed ? 'missed' : pending;
-      let task = missed ? undefined : stored;
-      return {
-        day,
-        state: STATES[outcome],
-        outcome,
-        stored,
-        task: () =>
-          (task ??= {
-            ...(stored ?? occurrenceAfter(hidden, last as Task, day)),
-            missed,
-          }),
-      };
-    });
-};
-
-const unsettledByToday = remember(
-  () => new Map<Day, ReadonlyMap<string, RoutineDay[]>>(),
+    return days
+      .filter(({ stored }) => !stored || isOpen(stored))
+      .map(entry => {
+        const { day, stored } = entry;
+        const missed = day < today && entry !== current;
+        const pending = day < today ? 'overdue' : 'open';
+        const outcome = missed ? 'missed' : pending;
+        let task = missed ? undefined : stored;
+        return {
+          day,
+          state: STATES[outcome],
+          outcome,
+          stored,
+          task: () =>
+            (task ??= {
+              ...(stored ?? occurrenceAfter(latest, last as Task, day)),
+              missed,
+            }),
+        };
+      });
+  },
 );
 
-/** `unsettledDays` of every routine that has something open. */
-export const unsettledOf = (
-  tasks: Tasks,
-  today: Day,
-): ReadonlyMap<string, readonly RoutineDay[]> => {
-  const known = unsettledByToday(tasks);
-  if (!known.has(today)) {
-    known.set(
-      today,
-      new Map(
-        Array.from(openOf(tasks).routines, ([seriesId, latest]) => [
-          seriesId,
-          unsettledDays(latest, today),
-        ]),
-      ),
-    );
-  }
-  return known.get(today) as ReadonlyMap<string, RoutineDay[]>;
-};
+/** `unsettledDays` through today, of every routine that has something open. */
+export const unsettledOf = rememberEach(
+  (tasks: Tasks, today: Day): ReadonlyMap<string, readonly RoutineDay[]> =>
+    new Map(
+      Array.from(openOf(tasks).routines, ([seriesId, latest]) => [
+        seriesId,
+        unsettledDays(latest, today, today),
+      ]),
+    ),
+);
 
 /**
  * The one truth of a routine: each of its days in a range, oldest first. A day to which another

@@ -21,6 +21,25 @@ import { compare } from './outcome';
 
 export type Tasks = Ledger['tasks'];
 
+/** Like `remember`, for each set of further arguments. */
+export const rememberEach = <
+  Source extends object,
+  Keys extends string[],
+  Result,
+>(
+  compute: (source: Source, ...keys: Keys) => Result,
+): ((source: Source, ...keys: Keys) => Result) => {
+  const resultsOf = remember(() => new Map<string, Result>());
+  return (source, ...keys) => {
+    const results = resultsOf(source);
+    const key = keys.join();
+    if (!results.has(key)) {
+      results.set(key, compute(source, ...keys));
+    }
+    return results.get(key) as Result;
+  };
+};
+
 /** Made by the app, and taken back before its turn came. */
 const isWithdrawn = (task: Task): boolean =>
   task.skipped && !task.doneAt && isUntouched(task);
@@ -82,18 +101,12 @@ const closedOf = remember((plain: readonly Task[]) =>
   }),
 );
 
-const closedByMonth = remember(() => new Map<Month, Closed>());
-
 /** It keeps its identity until one of the month's closed tasks changes. */
-export const closedIn = (tasks: Tasks, month: Month): Closed => {
-  const known = closedByMonth(tasks);
-  if (!known.has(month)) {
-    const [plain = NONE] = keptIn(tasks, { month, kinds: [''] });
-    const [spread = NONE] = keptIn(tasks, { month, kinds: ['spread'] });
-    known.set(month, closedOf(plain)(spread));
-  }
-  return known.get(month) as Closed;
-};
+export const closedIn = rememberEach((tasks: Tasks, month: Month): Closed => {
+  const [plain = NONE] = keptIn(tasks, { month, kinds: [''] });
+  const [spread = NONE] = keptIn(tasks, { month, kinds: ['spread'] });
+  return closedOf(plain)(spread);
+});
 
 /** For the whole of each month that a range touches, oldest first. */
 export const closedAround = (tasks: Tasks, range?: DayRange): Closed[] =>
@@ -130,6 +143,12 @@ export type Latest = {
   hidden: readonly Task[];
 };
 
+const isSame = (a: readonly Task[], b: readonly Task[]): boolean =>
+  a.length === b.length && a.every((task, index) => task === b[index]);
+
+/** By a routine's last record, so that what is remembered of it outlives edits of the others. */
+const knownLatest = new WeakMap<Task, Latest>();
+
 const latestOf = (tasks: Tasks, seriesId: string, open: Task[]): Latest => {
   const [from] = open
     .flatMap(task => [dayOf(task.dueAt), scheduledDay(task)])
@@ -153,11 +172,14 @@ const latestOf = (tasks: Tasks, seriesId: string, open: Task[]): Latest => {
     records.pop();
   }
   const last = records[records.length - 1];
-  return {
-    records,
-    last: isOpen(last) ? last : undefined,
-    hidden: open.filter(task => !records.includes(task)),
-  };
+  const hidden = open.filter(task => !records.includes(task));
+  const known = knownLatest.get(last);
+  if (known && isSame(known.records, records) && isSame(known.hidden, hidden)) {
+    return known;
+  }
+  const latest = { records, last: isOpen(last) ? last : undefined, hidden };
+  knownLatest.set(last, latest);
+  return latest;
 };
 
 type Open = {
