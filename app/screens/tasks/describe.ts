@@ -45,10 +45,11 @@ export const standingOf = (
   today: Day,
   dayText: (day: Day) => string,
 ): string[] => {
-  if (task.doneAt) {
-    return [t('tasks.done'), dayText(dayOf(task.doneAt))];
-  }
   const outcome = outcomeOf(task, today);
+  if (task.doneAt) {
+    const late = outcome === 'late' ? [t('insights.outcomes.late')] : [];
+    return [t('tasks.done'), dayText(dayOf(task.doneAt)), ...late];
+  }
   const due = dayText(dayOf(task.dueAt));
   if (outcome === 'undated') {
     return [];

@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 
 import { addDays, dayOf, localDay, localInstant } from '@domain/dates/days';
+import { allRecords } from '@domain/ledger/table';
 import { openTasks } from '@domain/tasks/lists';
 import { dueAtOn } from '@domain/tasks/recurrence';
 
@@ -48,6 +49,14 @@ it('checks a routine on Log, and takes it back', async () => {
   expect(openTasks(tasks(), today).map(task => dayOf(task.dueAt))).toEqual([
     today,
   ]);
+});
+
+it('deletes a routine that was never started, with the days that it missed', async () => {
+  await add('Stretch', addDays(today, -30), { recurrence: { type: 'daily' } });
+  await renderApp(phone);
+  await open('TaskEditor', { id: openTasks(tasks(), today)[0].id });
+  await press('button', 'Delete');
+  expect(allRecords(tasks())).toEqual([]);
 });
 
 describe('reminders', () => {

@@ -13,6 +13,7 @@ import { goalFor } from '@domain/tasks/habit';
 import { runningRoutines } from '@domain/tasks/routines';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
+import { useRecordActions } from '@hooks/useRecordActions';
 import { type SaveResult, useRecordWriter } from '@hooks/useRecordWriter';
 import { useSavedFor } from '@hooks/useSavedFor';
 import { useViewer } from '@hooks/useViewer';
@@ -38,6 +39,7 @@ export const useTaskEditor = (
   const { today } = useViewer();
   const records = useRecordWriter();
   const actions = useTaskActions();
+  const { remove } = useRecordActions();
   const { notify } = useFeedback();
   const savedFor = useSavedFor();
   const [base] = useState(existing);
@@ -87,18 +89,25 @@ export const useTaskEditor = (
   if (!existing?.seriesId) {
     return editor;
   }
-  const end = async (): Promise<void> => {
-    if (await actions.end(existing)) {
+  const thenLeave = (action: () => Promise<boolean>) => async () => {
+    if (await action()) {
       navigation.goBack();
     }
   };
-  const isRunning = runningRoutines(tasks).some(
+  const running = runningRoutines(tasks).find(
     ({ seriesId }) => seriesId === existing.seriesId,
   );
+  // Once a routine has a history, a day still to do is skipped, or the routine ended.
+  const removeUnstarted =
+    running && !running.latest.seriesId
+      ? thenLeave(() => remove('tasks', running.latest))
+      : undefined;
   return {
     ...editor,
-    end: isRunning || isOpen(existing) ? end : undefined,
-    // A day that is still to do, or was missed, is the schedule's: it is skipped, or its routine ended.
-    remove: isFinished(existing) ? editor.remove : undefined,
+    end:
+      running || isOpen(existing)
+        ? thenLeave(() => actions.end(existing))
+        : undefined,
+    remove: isFinished(existing) ? editor.remove : removeUnstarted,
   };
 };

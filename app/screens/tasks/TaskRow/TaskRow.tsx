@@ -79,7 +79,7 @@ export const TaskRow = ({ task, showLink = true }: TaskRowProps): ReactNode => {
             )}
             {canPostpone(task, today) ? (
               <IconButton
-                icon="arrow-redo-outline"
+                icon="time-outline"
                 tone="muted"
                 label={t('tasks.postponeNamed', { title })}
                 onPress={() => actions.postpone(task)}
