@@ -68,6 +68,7 @@ export default defineConfig({
         globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,wasm,ttf}'],
         maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
         clientsClaim: true,
+        importScripts: ['presses.js'],
         inlineWorkboxRuntime: true,
       },
     }),

@@ -6,6 +6,11 @@ const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
 let timers: number[] = [];
 
+// Sent by web/public/presses.js.
+navigator.serviceWorker?.addEventListener('message', ({ data }) =>
+  reportPress(data.pressed),
+);
+
 /** Safari on an iPhone has no notifications in a tab. */
 const permission = async (): Promise<Permission> => {
   const state = window.Notification?.permission ?? 'denied';
@@ -13,7 +18,14 @@ const permission = async (): Promise<Permission> => {
 };
 
 const show = async ({ id, title, body, data }: Notice): Promise<void> => {
-  if ((await permission()) === 'granted') {
+  if ((await permission()) !== 'granted') {
+    return;
+  }
+  // A phone's browser shows only a service worker's notifications.
+  if (navigator.serviceWorker?.controller) {
+    const registration = await navigator.serviceWorker.ready;
+    await registration.showNotification(title, { body, tag: id, data });
+  } else {
     const shown = new Notification(title, { body, tag: id });
     shown.onclick = () => {
       window.focus();
