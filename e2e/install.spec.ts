@@ -209,6 +209,15 @@ test('a reload keeps the screen, and Back then closes a sheet and leads out scre
   await page.goBack();
   await expect(heading('Log')).toBeVisible();
 
+  const goals = page.getByRole('radio', { name: 'Goals' });
+  await openTab(page, 'Insights');
+  await goals.click();
+  await page.reload();
+  await openTab(page, 'Log');
+  await openTab(page, 'Insights');
+  await expect(goals).toBeChecked();
+  await openTab(page, 'Log');
+
   await startNew(page, 'Cost');
   await page
     .getByRole('button', { name: /Currency|JPY/ })

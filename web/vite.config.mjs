@@ -90,6 +90,7 @@ export default defineConfig({
       onLog: (level, log, print) =>
         log.message.includes('canvaskit.js') || print(level, log),
     },
+    modulePreload: { polyfill: false },
     outDir: '../dist/web',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,

@@ -18,11 +18,13 @@ type EditorParams<E extends Entity> = {
   isUnsaved?: boolean;
 };
 
+export type InsightsPart = 'overview' | 'timeline' | 'goals' | 'review';
+
 export type TabParams = {
   Log: undefined;
   Events: undefined;
   Lists: undefined;
-  Insights: undefined;
+  Insights: { part: InsightsPart } | undefined;
   Settings: undefined;
 };
 

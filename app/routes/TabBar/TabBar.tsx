@@ -33,7 +33,7 @@ export const TabBar = ({ state, navigation }: BottomTabBarProps): ReactNode => {
               role="tab"
               aria-selected={isActive}
               aria-label={t(`common.tabs.${name}`)}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, route.params)}
               style={styles.tab(isActive)}>
               <Icon
                 name={ICONS[name]}

@@ -1,8 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { Segmented, Stack, Text } from '@components';
+import type { InsightsPart, TabParams } from '@routes/types';
 
 import { GoalsPart } from '../goals/GoalsPart/GoalsPart';
 import { ReviewPart } from '../review/ReviewPart';
@@ -16,11 +18,12 @@ const PARTS = {
   review: ReviewPart,
 };
 
-type PartName = keyof typeof PARTS;
-
-export const InsightsScreen = (): ReactNode => {
+export const InsightsScreen = ({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, 'Insights'>): ReactNode => {
   const { t } = useTranslation();
-  const [name, setName] = useState<PartName>('overview');
+  const name = route.params?.part ?? 'overview';
   const Part = PARTS[name];
 
   return (
@@ -32,12 +35,12 @@ export const InsightsScreen = (): ReactNode => {
           </Text>
           <Segmented
             label={t('common.tabs.Insights')}
-            options={(Object.keys(PARTS) as PartName[]).map(value => ({
+            options={(Object.keys(PARTS) as InsightsPart[]).map(value => ({
               value,
               label: t(`insights.parts.${value}`),
             }))}
             value={name}
-            onChange={setName}
+            onChange={part => navigation.setParams({ part })}
           />
         </Stack>
       }

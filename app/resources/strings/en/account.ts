@@ -19,7 +19,7 @@ export const account = {
   askOperator: 'Ask whoever runs this server to set a new password for you.',
   closed: 'This server takes no new accounts. Ask whoever runs it for one.',
   closedContact: 'This server takes no new accounts. Ask {{contact}} for one.',
-  expired: 'Please sign in again. What you logged is safe on this device.',
+  expired: 'Please sign in again. What you logged is still on this device.',
   platforms: { apple: 'Continue with Apple', google: 'Continue with Google' },
   errors: {
     required: 'Enter the address of your server',
@@ -87,13 +87,13 @@ export const account = {
     offlineHint:
       'You can keep logging. It is sent once the server can be reached.',
     server: 'The server had a problem',
-    serverHint: 'Your edits are safe here, and the app keeps trying.',
+    serverHint: 'Your edits wait on this device, and the app keeps trying.',
     oldServer: 'The server needs updating',
     oldServerHint:
-      'It is too old to store some of your edits. They are safe on this device, and are sent once it is updated.',
+      'It is too old to store some of your edits. They wait on this device, and are sent once it is updated.',
     oldApp: 'This app needs updating',
     oldAppHint:
-      'It is too old to show some of your records correctly. Your edits are safe, and syncing goes on after the update.',
+      'It is too old to show some of your records correctly. Your edits wait on this device, and syncing goes on after the update.',
     storage: 'This device cannot store changes',
     storageHint: 'Free some space, then try again.',
     last: 'Last synced: {{day}}, {{time}}',
