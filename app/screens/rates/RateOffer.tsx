@@ -7,6 +7,7 @@ import { Button, Card, Stack, Text, useFeedback } from '@components';
 import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
+import { groupBy } from '@domain/group';
 import type { Total } from '@domain/money/total';
 import { proposedRate } from '@domain/rates/reference';
 import { spendingOf } from '@domain/reports/spending';
@@ -63,13 +64,20 @@ export const RateOffer = ({
     <Card>
       <Stack gap={2}>
         <Text variant="strong">
-          {t('rates.offer.title', { amounts: format.moneys(leftOut) })}
+          {t('rates.offer.title', {
+            currencies: leftOut
+              .map(money => money.currency)
+              .join(t('common.and')),
+          })}
         </Text>
         {proposed.map(rate => (
-          <Text key={rate.from + rate.to} variant="caption" tone="muted">
-            {t(`rates.offer.${rate.source}`, {
-              rate: equationText(rate),
-              date: format.date(rate.date),
+          <Text key={rate.from + rate.to}>{equationText(rate)}</Text>
+        ))}
+        {[...groupBy(proposed, rate => rate.source)].map(([source, rates]) => (
+          <Text key={source} variant="caption" tone="muted">
+            {t(`rates.offer.${source}`, {
+              count: rates.length,
+              date: format.date(rates[0].date),
             })}
           </Text>
         ))}

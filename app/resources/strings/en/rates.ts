@@ -25,7 +25,7 @@ export const rates = {
   inUse_other:
     'This rate converts {{count}} costs. Changing or deleting it changes them.',
   source: {
-    reference: 'Reference rate of {{date}}. Change it to the one you got.',
+    reference: 'Reference rate of {{date}}. You can change it.',
     own: 'Your rate from {{date}}',
     event: 'The event’s rate',
     cost: 'Corrected on this cost alone',
@@ -33,9 +33,11 @@ export const rates = {
     none: 'With no rate, totals name this cost apart.',
   },
   offer: {
-    title: 'Not counted yet: {{amounts}}',
-    reference: '{{rate}}, the reference rate of {{date}}',
-    event: '{{rate}}, the event’s rate',
+    title: 'Count {{currencies}} too?',
+    reference_one: 'Reference rate of {{date}}',
+    reference_other: 'Reference rates of {{date}}',
+    event_one: 'The event’s rate',
+    event_other: 'The event’s rates',
     use_one: 'Use this rate',
     use_other: 'Use these rates',
     type: 'Type a rate',
@@ -43,7 +45,7 @@ export const rates = {
   },
   event: {
     add: 'Set this event’s rate for {{from}}',
-    addHint: 'Optional. It comes before your other rates.',
+    addHint: 'In place of your usual rate',
     given: 'This event’s rate',
     remove: 'Remove the rate',
     yours: 'Your totals use your own rates',

@@ -35,9 +35,11 @@ export const rates: typeof english = {
     none: 'レートがない支出は、合計とは別に表示されます。',
   },
   offer: {
-    title: '合計に未反映：{{amounts}}',
-    reference: '{{rate}}（{{date}}の参考レート）',
-    event: '{{rate}}（イベントのレート）',
+    title: '{{currencies}}も合計に含めますか？',
+    reference_one: '{{date}}の参考レート',
+    reference_other: '{{date}}の参考レート',
+    event_one: 'イベントのレート',
+    event_other: 'イベントのレート',
     use_one: 'このレートを使う',
     use_other: 'このレートを使う',
     type: 'レートを入力',
@@ -45,7 +47,7 @@ export const rates: typeof english = {
   },
   event: {
     add: 'このイベントの{{from}}レートを設定',
-    addHint: '任意。ほかのレートより優先されます。',
+    addHint: '通常のレートより優先されます',
     given: 'このイベントのレート',
     remove: 'レートを削除',
     yours: '合計はあなた自身のレートで換算されます',
