@@ -115,7 +115,7 @@ test('What did that trip cost, and how does it compare with our others?', async 
   await button(page, 'Trips').click();
   await buttonLike(page, /^Lisbon, ¥8,000 and €340/).click();
 
-  await buttonLike(page, /Add a rate for EUR/).click();
+  await buttonLike(page, /this event’s rate for EUR/).click();
   await input(page, '1 EUR in JPY').fill('0');
   await button(page, 'Save').click();
   await expect(text(page, 'The rate must be more than 0')).toBeVisible();
