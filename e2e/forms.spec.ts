@@ -136,7 +136,11 @@ test('the cost editor guesses only what was not entered', async ({
     kind: 'trip',
   });
   await owner.put('costs', { currency: 'GBP', eventId: trip.id });
-  await owner.put('costs', { note: 'Seeds', projectId: project.id });
+  await owner.put('costs', {
+    note: 'Seeds',
+    date: inDays(0),
+    projectId: project.id,
+  });
   const page = await open(owner);
   const partOfTrip = page.getByRole('checkbox', { name: 'Part of London' });
 
@@ -173,7 +177,8 @@ test('an offered check-in is typed over', async ({ open, owner }) => {
     value: 50_000,
   });
   const page = await open(owner);
-  await button(page, /^Check in.*: Savings/).click({ delay: 600 });
+  await button(page, /^Savings/).click();
+  await button(page, 'Check in').click();
   await expect(input(page, 'Amount')).toHaveValue('50000');
   await expect(input(page, 'Amount')).toBeFocused();
   await page.keyboard.type('3000', { delay: 30 });
