@@ -36,6 +36,12 @@ const BASES = {
   },
   categories: { name: 'Pets' },
   rates: { from: 'EUR', to: 'JPY', rate: 160, date: '2027-03-01' },
+  'repeating-costs': {
+    amount: 1000,
+    currency: 'JPY',
+    recurrence: { type: 'monthly', monthDay: 1 },
+    startsOn: '2027-03-01',
+  },
   preferences: {},
 };
 

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import type { State } from '@store/core';
-import type { DeviceStorage } from '@store/phone';
+import type { DeviceStorage } from '@store/device';
 
 import { usePhone } from './usePhone';
 

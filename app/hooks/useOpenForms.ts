@@ -6,7 +6,7 @@ import {
   useRoute,
 } from '@react-navigation/native';
 
-import type { DeviceStorage } from '@store/phone';
+import type { DeviceStorage } from '@store/device';
 
 import { useDeviceStorage } from './useDeviceStorage';
 

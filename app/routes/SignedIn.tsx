@@ -7,6 +7,7 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { WeekStartContext } from '@components';
 import { ScopeProvider } from '@hooks/ScopeProvider';
+import { usePayments } from '@hooks/usePayments';
 import { usePreferences } from '@hooks/usePreferences';
 import { useWarmUp } from '@hooks/useWarmUp';
 import { RefusalSnackbar } from '@screens/account/RefusalNotices';
@@ -45,6 +46,7 @@ export const SignedIn = ({ userId }: { userId: string }): ReactNode => {
   );
   const place = usePlace(userId);
   useWarmUp();
+  usePayments();
 
   return (
     <GestureHandlerRootView>

@@ -4,11 +4,12 @@ import type { Storage } from '@libs/storage/types';
 import type { Api } from '@services/api/transport';
 
 import { type Core, createCore } from './core';
+import { createDeviceStorage, type DeviceStorage } from './device';
 import { createPhotos, type Photos } from './photos';
 import { createPreferenceKeeper, type PreferenceKeeper } from './preferences';
+import { createPaymentWriter } from './repeatingCosts';
 import { createRecordWriter } from './saving/records';
 import { createSessions, type Sessions } from './sessions';
-import { deviceValueSet } from './slices/account';
 import { rejectionDiscarded } from './slices/records';
 import { createSync, type Sync } from './sync/sync';
 
@@ -20,13 +21,6 @@ type PhoneOptions = {
   region: Region;
 };
 
-export type DeviceStorage = {
-  get<T>(key: string): T | undefined;
-  /** Takes any JSON value. Resolves to whether it was stored. */
-  set(key: string, value: unknown): Promise<boolean>;
-  remove(key: string): Promise<boolean>;
-};
-
 export type Phone = Pick<Core, 'store' | 'ready'> &
   Pick<PhoneOptions, 'api' | 'region'> &
   Pick<PreferenceKeeper, 'updatePreferences'> &
@@ -35,6 +29,8 @@ export type Phone = Pick<Core, 'store' | 'ready'> &
   Sync & {
     device: DeviceStorage;
     photos: Photos;
+    /** Writes the costs of each repeating cost whose days have come. */
+    writePayments(): Promise<void>;
     discardRejection(key: string): Promise<boolean>;
   };
 
@@ -52,12 +48,9 @@ export const createPhone = (options: PhoneOptions): Phone => {
     clock,
     onDownloaded: storeDefaults,
   });
+  const device = createDeviceStorage(core);
+  const writePayments = createPaymentWriter(core, records, device);
   sync.onSynced(recordCategories);
-
-  const set = (key: string, value: unknown): Promise<boolean> => {
-    store.dispatch(deviceValueSet({ key, value }));
-    return inTurn(flush);
-  };
 
   return {
     store,
@@ -75,11 +68,8 @@ export const createPhone = (options: PhoneOptions): Phone => {
       onSaved: records.onSaved,
       onSynced: sync.onSynced,
     }),
-    device: {
-      get: <T>(key: string) => store.getState().account.device[key] as T,
-      set,
-      remove: key => set(key, undefined),
-    },
+    device,
+    writePayments,
     discardRejection: key =>
       inTurn(() => {
         store.dispatch(rejectionDiscarded(key));

@@ -5,12 +5,13 @@ import { basisPoints, shareOut } from '../money/shareOut';
 /** What one person owes of a cost. A null `userId` is someone without an account. */
 export type Share = { userId: string | null; amount: number };
 
-type Shared = Pick<Cost, 'amount' | 'ownerId' | 'splits'>;
+type Signed = { amount: number; refund?: boolean };
+type Shared = Signed & Pick<Cost, 'ownerId' | 'splits'>;
 type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
 
 /** What a cost counts for in its own currency. Totals, shares and settlement all start here. */
-export const countedAmount = (cost: Pick<Cost, 'amount'>): number =>
-  cost.amount;
+export const countedAmount = (cost: Signed): number =>
+  cost.refund ? -cost.amount : cost.amount;
 
 /** By percent rows; else equally on a shared event, its owner first; else all the cost's owner's. */
 export const sharesOf = (cost: Shared, event: Party | undefined): Share[] => {

@@ -97,6 +97,10 @@ export const costSchema = z
     locked: z.boolean().default(false),
     /** A rate corrected on this cost alone. */
     rate: exchangeSchema.nullable().default(null),
+    /** Money that came back to the payer. Its positive `amount` counts negatively. */
+    refund: z.boolean().default(false),
+    /** The repeating cost that it is a payment of. */
+    repeatingId: link,
   })
   .refine(
     cost => cost.amount <= maxAmountOf(cost.currency),

@@ -11,6 +11,7 @@ import { preferencesSchema } from './preferences';
 import { type Problem, problemsOf } from './problems';
 import { projectSchema } from './project';
 import { rateSchema } from './rate';
+import { repeatingCostSchema } from './repeatingCost';
 import { isOpen, taskSchema } from './task';
 import { wishSchema } from './wish';
 
@@ -53,7 +54,8 @@ export const ENTITIES = {
   costs: declare({
     schema: costSchema,
     dateField: 'date',
-    together: [['amount', 'currency', 'splits']],
+    together: [['amount', 'currency', 'refund', 'splits']],
+    requires: { refunds: cost => cost.refund },
     photoField: 'imagePath',
     shelfKindOf: cost => {
       if (cost.splits.some(row => row.mode === 'period')) {
@@ -116,6 +118,14 @@ export const ENTITIES = {
     schema: rateSchema,
     dateField: null,
     together: [['from', 'to', 'rate']],
+  }),
+  'repeating-costs': declare({
+    schema: repeatingCostSchema,
+    dateField: 'startsOn',
+    together: [
+      ['amount', 'currency', 'refund', 'splits'],
+      ['recurrence', 'startsOn'],
+    ],
   }),
   preferences: declare({ schema: preferencesSchema, dateField: null }),
 };

@@ -31,7 +31,7 @@ const BOM = '\ufeff';
 const FORMULA_START = /^[=+\-@\t\r]/;
 
 const LAST_COLUMNS: Partial<Record<Entity, string[]>> = {
-  costs: ['amountDecimal', 'rate'],
+  costs: ['amountDecimal', 'rate', 'refund', 'repeatingId'],
   wishes: ['updatedAt', 'currency'],
 };
 

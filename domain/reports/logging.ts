@@ -20,8 +20,9 @@ const FEW_DAYS = 7;
 /** A silence is a break in logging once it is this many of the user's usual gaps. */
 const USUAL_GAPS = 4;
 
+/** A repeating cost is written whether or not the user is logging. */
 const datesOf = summarize((costs: readonly Cost[]) => [
-  ...new Set(costs.map(cost => cost.date)),
+  ...new Set(costs.filter(cost => !cost.repeatingId).map(cost => cost.date)),
 ]);
 
 /** A spread cost is no sign of logging: it is often entered long after its date. */

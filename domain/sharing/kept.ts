@@ -94,6 +94,8 @@ const copyOfCost = (cost: Cost, id: string, ownerId: string): Cost => ({
   imagePath: null,
   locked: cost.locked,
   rate: cost.rate,
+  refund: cost.refund,
+  repeatingId: null,
 });
 
 type Shared = { events: readonly LifeEvent[]; costs: readonly Cost[] };

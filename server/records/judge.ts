@@ -192,6 +192,9 @@ export const judge = (
     balances: edit.balances ?? undefined,
     isResent: isResent(edit, stamp, moment),
   };
+  if (policy.isOutdated?.(write, batch)) {
+    return SUPERSEDED;
+  }
   const reason = policy.refuse?.(write, batch);
   if (reason) {
     return rejected(reason);

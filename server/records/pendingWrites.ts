@@ -1,5 +1,6 @@
 import type { Entity } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
+import type { RepeatingCost } from '@domain/entities/repeatingCost';
 
 import { prepared } from '../database/prepared';
 import type { RecordRow } from '../database/tables';
@@ -66,6 +67,11 @@ export class PendingWrites implements PolicyContext {
 
   event = (id: string | null): Stored<'events'> | undefined =>
     id ? this.find('events', id) : undefined;
+
+  repeatingCost = (id: string): RepeatingCost | null => {
+    const stored = this.find('repeating-costs', id);
+    return stored?.ownerId === this.userId ? stored.record : null;
+  };
 
   costsOn = (eventId: string): Cost[] =>
     this.costs().flatMap(({ record }) =>

@@ -1,3 +1,5 @@
+import { link } from '@domain/entities/fields';
+
 import type { Context } from '../context';
 import { PendingWrites, keyOf } from './pendingWrites';
 import type { Edit } from './edit';
@@ -17,8 +19,8 @@ const idsOf = (edits: Edit[], entity: Edit['entity']): string[] =>
   edits.filter(edit => edit.entity === entity).map(edit => edit.id);
 
 /**
- * Reads all that judging needs: the edited records, the events that they link to and their
- * events' costs. Returns the edits as they are to be judged.
+ * Reads all that judging needs: the edited records, the events that they link to, their
+ * events' costs and their repeating costs. Returns the edits as they are to be judged.
  */
 const loadPendingWrites = async (
   pair: Pair,
@@ -36,6 +38,13 @@ const loadPendingWrites = async (
   );
   const edits = await movedToCopies(batch, sent);
   await batch.load('event_id', idsOf(edits, 'events'));
+  await batch.load('id', [
+    ...new Set(
+      edits.flatMap(
+        ({ record }) => link.safeParse(record?.repeatingId).data ?? [],
+      ),
+    ),
+  ]);
 
   const preferenceIds = idsOf(edits, 'preferences');
   if (preferenceIds.length > 0) {

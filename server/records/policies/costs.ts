@@ -1,10 +1,19 @@
-import type { Cost, Split } from '@domain/entities/cost';
+import { yields } from '@domain/costs/repeating';
+import type { Cost } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
 import { isShared, seesEvent } from '@domain/sharing/events';
 import { DELETED_PARTNER, withHalves } from '@domain/sharing/kept';
+import { isDerivedStamp } from '@domain/sync/stamps';
 
 import { fieldStampOf } from '../stamps';
 import type { Stored } from '../stored';
+import {
+  isStranger,
+  peopleKept,
+  peopleOf,
+  type Person,
+  withPayer,
+} from './people';
 import type { Policy, PolicyContext, Write } from './policy';
 
 /** A link to an event that is deleted, or that the cost's owner cannot see, is no link. */
@@ -16,13 +25,6 @@ const linkedEvent = (
   return event && seesEvent(cost.ownerId, event) ? event : null;
 };
 
-const peopleOf = (
-  cost: Partial<Cost> | null,
-): (string | null | undefined)[] => [
-  cost?.payerId,
-  ...(cost?.splits ?? []).map(row => row.userId),
-];
-
 /** The former partner whom a cost may name, by way of its event or because it did before. */
 const formerPartnerOf = (
   { after, past }: Write<'costs'>,
@@ -31,15 +33,18 @@ const formerPartnerOf = (
   linkedEvent(after, context)?.formerPartnerId ??
   (peopleOf(past).includes(DELETED_PARTNER) ? DELETED_PARTNER : null);
 
-/** A cost may go on naming whom it named before. */
-const isStranger = (
-  person: string | null | undefined,
-  { past, isResent }: Write<'costs'>,
-  { userId, partnerId }: PolicyContext,
+const isPayment = ({ after, stamp }: Write<'costs'>): boolean =>
+  Boolean(after?.repeatingId) && isDerivedStamp(stamp);
+
+/** A payment names the people of its repeating cost, who were checked when that was saved. */
+const isUnknown = (
+  person: Person,
+  write: Write<'costs'>,
+  context: PolicyContext,
 ): boolean =>
-  Boolean(person) &&
-  !isResent &&
-  ![userId, partnerId, DELETED_PARTNER, ...peopleOf(past)].includes(person);
+  !write.isResent &&
+  !isPayment(write) &&
+  isStranger(person, peopleOf(write.past), context);
 
 const isLocked = (write: Write<'costs'>, context: PolicyContext): boolean =>
   [write.before, write.after].some(cost => {
@@ -56,8 +61,14 @@ const isLocked = (write: Write<'costs'>, context: PolicyContext): boolean =>
   });
 
 export const costs: Policy<'costs'> = {
-  complete: cost =>
-    'payerId' in cost ? cost : { ...cost, payerId: cost.ownerId },
+  complete: withPayer,
+  isOutdated: (write, context) => {
+    const { after } = write;
+    const repeating = context.repeatingCost(after?.repeatingId ?? '');
+    return (
+      isPayment(write) && !(after && repeating && yields(repeating, after))
+    );
+  },
   isShared: (cost, context) => {
     const event = linkedEvent(cost, context);
     return event !== null && isShared(event);
@@ -68,7 +79,7 @@ export const costs: Policy<'costs'> = {
     }
     const former = formerPartnerOf(write, context);
     const strangers = peopleOf(write.after).filter(
-      person => person !== former && isStranger(person, write, context),
+      person => person !== former && isUnknown(person, write, context),
     );
     // A late change still has the id of a partner who has since deleted their account.
     return new Set(strangers).size > (former === DELETED_PARTNER ? 1 : 0)
@@ -81,7 +92,7 @@ export const costs: Policy<'costs'> = {
       return cost;
     }
     const known = <Id extends string | null>(person: Id): Id | string =>
-      isStranger(person, write, context) ? former : person;
+      isUnknown(person, write, context) ? former : person;
     const event = linkedEvent(cost, context);
     const named = {
       ...cost,
@@ -94,8 +105,5 @@ export const costs: Policy<'costs'> = {
     const locked = linkedEvent(cost, context)?.settled ?? false;
     return locked === cost.locked ? cost : { ...cost, locked };
   },
-  remains: ({ payerId, splits }) => ({
-    payerId,
-    splits: splits.map(({ userId }) => ({ userId }) as Split),
-  }),
+  remains: peopleKept,
 };

@@ -13,6 +13,7 @@ import { costs } from './costs';
 import { events } from './events';
 import type { Policy } from './policy';
 import { preferences } from './preferences';
+import { repeatingCosts } from './repeatingCosts';
 import { tasks } from './tasks';
 import { wishes } from './wishes';
 
@@ -20,6 +21,7 @@ const POLICIES: { [E in Entity]?: Policy<E> } = {
   costs,
   events,
   preferences,
+  'repeating-costs': repeatingCosts,
   tasks,
   wishes,
 };

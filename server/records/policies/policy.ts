@@ -9,6 +9,7 @@ export type PolicyContext = {
   userId: string;
   partnerId: string | null;
   event: (id: string | null) => Stored<'events'> | undefined;
+  repeatingCost: (id: string) => RecordOf<'repeating-costs'> | null;
   /** The pair's costs that name an event. */
   costsOn: (eventId: string) => Cost[];
   /** Whether an id that is being written is an account's. */
@@ -36,6 +37,8 @@ export type Policy<E extends Entity> = {
   isShared?: (record: RecordOf<E>, context: PolicyContext) => boolean;
   /** What a partner who sees the record may change. */
   partnerFields?: readonly (keyof RecordOf<E> & string)[];
+  /** Whether what a device derived no longer follows from the stored records. */
+  isOutdated?: (write: Write<E>, context: PolicyContext) => boolean;
   refuse?: (write: Write<E>, context: PolicyContext) => RejectionReason | null;
   /** Sets the fields that the server decides on a write. */
   adjust?: (

@@ -133,6 +133,7 @@ export const account = {
       'shopping-items': 'Shopping item',
       insights: 'Analysis',
       categories: 'Category',
+      'repeating-costs': 'Repeating cost',
       rates: 'Rate',
       preferences: 'Preferences',
     },

@@ -24,6 +24,7 @@ export const dataExport = {
     products: 'Products',
     insights: 'Analyses',
     categories: 'Categories',
+    'repeating-costs': 'Repeating costs',
     rates: 'Rates',
     preferences: 'Preferences',
   },

@@ -139,6 +139,7 @@ export const account: typeof english = {
       'shopping-items': '買い物',
       insights: '分析',
       categories: 'カテゴリ',
+      'repeating-costs': '定期支出',
       rates: '為替レート',
       preferences: '設定',
     },

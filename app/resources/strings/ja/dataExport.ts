@@ -26,6 +26,7 @@ export const dataExport: typeof english = {
     products: '商品',
     insights: '分析',
     categories: 'カテゴリ',
+    'repeating-costs': '定期支出',
     rates: '為替レート',
     preferences: '設定',
   },

@@ -1,0 +1,26 @@
+import type { Core } from './core';
+import { deviceValueSet } from './slices/account';
+
+/** What one device keeps for an account, and never syncs. */
+export type DeviceStorage = {
+  get<T>(key: string): T | undefined;
+  /** Takes any JSON value. Resolves to whether it was stored. */
+  set(key: string, value: unknown): Promise<boolean>;
+  remove(key: string): Promise<boolean>;
+};
+
+export const createDeviceStorage = ({
+  store,
+  inTurn,
+  flush,
+}: Core): DeviceStorage => {
+  const set: DeviceStorage['set'] = (key, value) => {
+    store.dispatch(deviceValueSet({ key, value }));
+    return inTurn(flush);
+  };
+  return {
+    get: <T>(key: string) => store.getState().account.device[key] as T,
+    set,
+    remove: key => set(key, undefined),
+  };
+};

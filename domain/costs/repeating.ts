@@ -1,0 +1,162 @@
+import isEqual from 'fast-deep-equal';
+import { v5 as uuidFrom } from 'uuid';
+
+import { addDays, type Day, monthOf, startOfWeek } from '../dates/days';
+import type { Cost } from '../entities/cost';
+import {
+  repeatedFields,
+  type RepeatingCost,
+  type Terms,
+  termsSchema,
+} from '../entities/repeatingCost';
+import type { Recurrence } from '../entities/task';
+import { LIMITS } from '../limits';
+import { daysThrough, firstDay, nextDay, nextDays } from '../tasks/recurrence';
+
+const NAMESPACE = 'b7c1e0a4-52d9-4f6b-8e37-0a9d4c6f21e5';
+const LAST_DAY = `${LIMITS.lastYear}-12-31`;
+const MONDAY = 1;
+
+export type Repeated = Pick<Cost, keyof typeof repeatedFields>;
+
+/** One cost of a repeating cost, as a device writes it. */
+export type Payment = Repeated &
+  Pick<Cost, 'id' | 'date'> & { repeatingId: string };
+
+/** A period holds one payment, wherever in it the day is moved. */
+type Turn = { period: string; date: Day; terms: Terms };
+
+const pick = <T>(source: T, fields: object): T =>
+  Object.fromEntries(
+    Object.keys(fields).map(name => [name, source[name as keyof T]]),
+  ) as T;
+
+export const repeatedOf = (cost: Repeated): Repeated =>
+  pick(cost, repeatedFields);
+
+const termsOf = (terms: Terms): Terms => pick(terms, termsSchema.shape);
+
+const earliest = (...days: (Day | null)[]): Day =>
+  days.filter(day => day !== null).sort()[0];
+
+const periodOf = (day: Day, { type, weekdays }: Recurrence): string => {
+  if (type === 'monthly') {
+    return monthOf(day);
+  }
+  return type === 'weekly' && weekdays.length === 1
+    ? `week ${startOfWeek(day, MONDAY)}`
+    : day;
+};
+
+const daysOf = (terms: Terms, through: Day): Day[] => {
+  const first = firstDay(terms.startsOn, terms.recurrence);
+  const last = earliest(through, terms.endsOn);
+  return terms.paused || first > last
+    ? []
+    : [first, ...daysThrough(first, terms.recurrence, last)];
+};
+
+const turnsOf = (record: RepeatingCost, through: Day): Turn[] => {
+  const turns = new Map<string, Turn>();
+  const end = earliest(through, record.endsOn);
+  let changedOn = '';
+  // A day that is moved back past the day of the change still has that period's payment.
+  let owed = new Map<string, Day>();
+  for (const terms of [...record.pastTerms, { ...record, until: LAST_DAY }]) {
+    const later = new Map<string, Day>();
+    for (const day of daysOf(terms, end)) {
+      const period = periodOf(day, terms.recurrence);
+      const date = day > changedOn ? day : owed.get(period);
+      if (date && date > terms.until) {
+        later.set(period, date);
+      } else if (date && !turns.has(period)) {
+        turns.set(period, { period, date, terms });
+      }
+    }
+    changedOn = terms.until;
+    owed = later;
+  }
+  return [...turns.values()];
+};
+
+const paymentOf = (
+  repeatingId: string,
+  { period, date, terms }: Turn,
+): Payment => ({
+  ...repeatedOf(terms),
+  id: uuidFrom(`${repeatingId}/${period}`, NAMESPACE),
+  date,
+  repeatingId,
+  splits: terms.splits.map(row =>
+    row.mode === 'period'
+      ? {
+          ...row,
+          periodStart: date,
+          periodEnd: addDays(nextDay(date, terms.recurrence), -1),
+        }
+      : row,
+  ),
+});
+
+/** What a repeating cost yields after one day and through another, oldest first. */
+export const paymentsOf = (
+  record: RepeatingCost,
+  through: Day,
+  after: Day = '',
+): Payment[] =>
+  turnsOf(record, through)
+    .filter(({ date }) => date > after)
+    .map(turn => paymentOf(record.id, turn));
+
+/** Null while it is paused, and once it has ended. */
+export const nextPaymentDay = (
+  record: RepeatingCost,
+  today: Day,
+): Day | null => {
+  const { recurrence, startsOn } = record;
+  // The nearest day may lie in a period that was paid before its day was moved.
+  const from = startsOn > today ? startsOn : today;
+  const [, latest] = nextDays(from, recurrence, 2);
+  return turnsOf(record, latest).find(({ date }) => date > today)?.date ?? null;
+};
+
+export const yields = (record: RepeatingCost, cost: Cost): boolean =>
+  paymentsOf(record, cost.date, addDays(cost.date, -1)).some(payment =>
+    isEqual(payment, pick<object>(cost, payment)),
+  );
+
+/** A record after a change made on `day`, which reaches only later days. */
+export const changedOn = (
+  day: Day,
+  before: RepeatingCost,
+  change: Partial<RepeatingCost>,
+): RepeatingCost => {
+  const after = { ...before, ...change, pastTerms: before.pastTerms };
+  const isKept = before.pastTerms.some(({ until }) => until >= day);
+  return isKept || isEqual(termsOf(before), termsOf(after))
+    ? after
+    : {
+        ...after,
+        pastTerms: [...before.pastTerms, { ...termsOf(before), until: day }],
+      };
+};
+
+/** How far a device has written a repeating cost, and the record that it went by. */
+export type Written = { record: RepeatingCost; through: Day };
+
+/** The payments that have come, less those that the device wrote before: it may have seen them deleted since. */
+export const paymentsToWrite = (
+  record: RepeatingCost,
+  today: Day,
+  written: Written | undefined,
+): Payment[] => {
+  if (!written || isEqual(written.record, record)) {
+    return paymentsOf(record, today, written?.through);
+  }
+  const known = new Map(
+    paymentsOf(written.record, written.through).map(old => [old.id, old]),
+  );
+  return paymentsOf(record, today).filter(
+    payment => !isEqual(payment, known.get(payment.id)),
+  );
+};

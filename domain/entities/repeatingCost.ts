@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { maxAmountOf } from '../money/currency';
+import { costSchema } from './cost';
+import { day, fails, recordFields } from './fields';
+import { recurrenceSchema } from './task';
+
+const { amount, currency, category, note, payerId, projectId, splits, refund } =
+  costSchema.shape;
+
+/** What each of its costs is given. A period row spreads each one up to the next. */
+export const repeatedFields = {
+  amount,
+  currency,
+  category,
+  note,
+  payerId,
+  projectId,
+  splits,
+  refund,
+};
+
+/** What is paid, and when. */
+export const termsSchema = z.object({
+  ...repeatedFields,
+  recurrence: recurrenceSchema,
+  startsOn: day,
+  endsOn: day.nullable().default(null),
+  paused: z.boolean().default(false),
+});
+
+export const repeatingCostSchema = z
+  .object({
+    ...recordFields,
+    ...termsSchema.shape,
+    /** The terms before each change, oldest first, with the last day on which they held. */
+    pastTerms: z.array(termsSchema.extend({ until: day })).default([]),
+  })
+  .refine(
+    terms => terms.amount <= maxAmountOf(terms.currency),
+    fails('amountTooLarge', 'amount'),
+  )
+  .refine(
+    // One that is ended before its turn has a past, and may end before its next start.
+    ({ startsOn, endsOn, pastTerms }) =>
+      !endsOn || endsOn >= startsOn || pastTerms.length > 0,
+    fails('endBeforeStart', 'endsOn'),
+  );
+
+export type Terms = z.infer<typeof termsSchema>;
+export type RepeatingCost = z.infer<typeof repeatingCostSchema>;
