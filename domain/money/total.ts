@@ -47,8 +47,9 @@ export const sumTotals = (
   const sum = emptyTotal(currency);
   for (const total of totals) {
     sum.isShared ||= total.isShared;
-    for (const money of [total, ...total.leftOut]) {
-      addToTotal(sum, money.amount, { approximate: false, ...money });
+    addToTotal(sum, total.amount, total);
+    for (const { amount, currency: paid } of total.leftOut) {
+      addToTotal(sum, amount, { currency: paid, approximate: false });
     }
   }
   return sum;

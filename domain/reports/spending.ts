@@ -10,7 +10,9 @@ import type { Money } from '../money/currency';
 import {
   addToTotal,
   emptyTotal,
+  hasMoney,
   inPaidCurrency,
+  sumTotals,
   type Total,
 } from '../money/total';
 import { addLines, type Line, lineOf, type Sum } from './lines';
@@ -57,40 +59,45 @@ export const spendingOf = (
   viewer: Viewer,
   query: Conditions,
 ): Spending => {
-  const spending: Spending = {
-    ...emptyTotal(query.currency ?? viewer.currency),
-    byMonth: new Map(),
-    byCategory: new Map(),
-    byMonthAndCategory: new Map(),
-    totalByCategory: new Map(),
-  };
+  const currency = query.currency ?? viewer.currency;
+  const totals = new Map<string, Total>();
+  const byMonthAndCategory = new Map<Month, Map<string, number>>();
   const visit = (sum: Sum, month: Month, mine: number, total: number): void => {
-    const amount = count(spending, query.basis, sum, mine, total);
+    let ofCategory = totals.get(sum.category);
+    if (!ofCategory) {
+      ofCategory = emptyTotal(currency);
+      totals.set(sum.category, ofCategory);
+    }
+    const amount = count(ofCategory, query.basis, sum, mine, total);
     if (amount !== 0) {
-      let categories = spending.byMonthAndCategory.get(month);
+      let categories = byMonthAndCategory.get(month);
       if (!categories) {
         categories = new Map();
-        spending.byMonthAndCategory.set(month, categories);
+        byMonthAndCategory.set(month, categories);
       }
       addTo(categories, sum.category, amount);
     }
-    if ((query.basis === 'total' ? total : mine) !== 0) {
-      let ofCategory = spending.totalByCategory.get(sum.category);
-      if (!ofCategory) {
-        ofCategory = emptyTotal(spending.currency);
-        spending.totalByCategory.set(sum.category, ofCategory);
-      }
-      count(ofCategory, query.basis, sum, mine, total);
-    }
   };
   scanCosts(ledger, viewer, query, visit, visit);
-  spending.byMonthAndCategory.forEach((categories, month) =>
+  const byMonth = new Map<Month, number>();
+  const byCategory = new Map<string, number>();
+  byMonthAndCategory.forEach((categories, month) =>
     categories.forEach((amount, category) => {
-      addTo(spending.byMonth, month, amount);
-      addTo(spending.byCategory, category, amount);
+      addTo(byMonth, month, amount);
+      addTo(byCategory, category, amount);
     }),
   );
-  return spending;
+  return {
+    ...sumTotals([...totals.values()], currency),
+    byMonth,
+    byCategory,
+    byMonthAndCategory,
+    totalByCategory: new Map(
+      [...totals].filter(
+        ([category, total]) => byCategory.has(category) || hasMoney(total),
+      ),
+    ),
+  };
 };
 
 /** A query's total for each key. A line with no key is left out. */
@@ -114,7 +121,7 @@ export const totalsBy = <Key>(
 };
 
 /** Visits each line that adds to a query's total. */
-export const forEachCounted = (
+const forEachCounted = (
   ledger: Ledger,
   viewer: Viewer,
   query: Conditions,
