@@ -1,3 +1,4 @@
+import './orientation';
 import '@config/theme';
 
 import { AppRegistry, type RootTag } from 'react-native';
