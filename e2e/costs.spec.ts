@@ -27,7 +27,7 @@ test('2. Percent split validation', async ({ open, owner }) => {
   await startNew(page, 'Cost');
   await input(page, 'Amount').fill('1,000');
   await button(page, 'Payer, link and splits').click();
-  await page.getByRole('switch', { name: 'Split by percentage' }).click();
+  await page.getByRole('radio', { name: 'Percent' }).click();
   await input(page, 'Percent 1').fill('60');
   await input(page, 'Percent 2').fill('30');
   await button(page, 'Save').click();

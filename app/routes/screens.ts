@@ -28,6 +28,7 @@ import { ProductsScreen } from '@screens/pantry/ProductsScreen';
 import { ScanScreen } from '@screens/pantry/ScanScreen/ScanScreen';
 import { ShoppingEditorScreen } from '@screens/pantry/ShoppingEditorScreen';
 import { ShoppingScreen } from '@screens/pantry/ShoppingScreen';
+import { HouseholdScreen } from '@screens/partner/HouseholdScreen';
 import { PartnerScreen } from '@screens/partner/PartnerScreen/PartnerScreen';
 import { ProjectEditorScreen } from '@screens/projects/ProjectEditorScreen/ProjectEditorScreen';
 import { ProjectsScreen } from '@screens/projects/ProjectsScreen';
@@ -54,6 +55,7 @@ export const SCREENS: Screens = {
   CostEditor: CostEditorScreen,
   EventDetail: EventDetailScreen,
   EventEditor: EventEditorScreen,
+  Household: HouseholdScreen,
   Projects: ProjectsScreen,
   ProjectDetail: ProjectDetailScreen,
   ProjectEditor: ProjectEditorScreen,

@@ -42,6 +42,7 @@ export type StackParams = {
   CostEditor: EditorParams<'costs'> | undefined;
   EventDetail: { id: string };
   EventEditor: EditorParams<'events'> | undefined;
+  Household: undefined;
   Projects: undefined;
   ProjectDetail: { id: string };
   ProjectEditor: EditorParams<'projects'> | undefined;

@@ -1,9 +1,11 @@
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
+import { peopleRows, type Split } from '../entities/split';
 import { basisPoints, shareOut } from '../money/shareOut';
+import { type Person, userWith } from './people';
 
-/** What one person owes of a cost. A null `userId` is someone without an account. */
-export type Share = { userId: string | null; amount: number };
+/** What one person owes of a cost. */
+export type Share = Person & { amount: number };
 
 type Signed = { amount: number; refund?: boolean };
 type Shared = Signed & Pick<Cost, 'ownerId' | 'splits'>;
@@ -13,20 +15,24 @@ type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
 export const countedAmount = (cost: Signed): number =>
   cost.refund ? -cost.amount : cost.amount;
 
-/** By percent rows; else equally on a shared event, its owner first; else all the cost's owner's. */
-export const sharesOf = (cost: Shared, event: Party | undefined): Share[] => {
-  const rows = cost.splits.filter(row => row.mode === 'percent');
-  let people: (string | null)[] = [cost.ownerId];
-  if (rows.length > 0) {
-    people = rows.map(row => row.userId);
-  } else if (event?.sharedWith.length) {
-    people = [event.ownerId, ...event.sharedWith];
+const weightOf = ({ mode, percent, amount }: Split): number => {
+  if (mode === 'percent') {
+    return basisPoints(percent ?? 0);
   }
-  const weights = people.map((_, index) =>
-    rows.length > 0 ? basisPoints(rows[index].percent ?? 0) : 1,
-  );
+  return mode === 'exact' ? (amount ?? 0) : 1;
+};
+
+/** By its rows; else equally on a shared event, its owner first; else all the cost's owner's. */
+export const sharesOf = (cost: Shared, event: Party | undefined): Share[] => {
+  const rows = peopleRows(cost.splits);
+  const users = event?.sharedWith.length
+    ? [event.ownerId, ...event.sharedWith]
+    : [cost.ownerId];
+  const people = rows.length > 0 ? rows : users.map(userWith);
+  const weights = rows.length > 0 ? rows.map(weightOf) : users.map(() => 1);
   return shareOut(countedAmount(cost), weights).map((amount, index) => ({
-    userId: people[index],
+    userId: people[index].userId,
+    name: people[index].name,
     amount,
   }));
 };

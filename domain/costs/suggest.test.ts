@@ -92,11 +92,13 @@ it('lists costs by day, newest first', () => {
   expect([...days.values()][1]).toHaveLength(2);
 });
 
+const single = { id: ME, partnerId: null, linkedAt: null };
+
 it('logs again in a project only while it is in use', () => {
   const cost = aRecord('costs', { projectId: project.id });
   const archived = ledgerOf({ projects: [{ ...project, archived: true }] });
-  expect(repeatOf(ledger, aViewer(), null, cost).projectId).toBe(project.id);
-  expect(repeatOf(archived, aViewer(), null, cost).projectId).toBeNull();
+  expect(repeatOf(ledger, aViewer(), single, cost).projectId).toBe(project.id);
+  expect(repeatOf(archived, aViewer(), single, cost).projectId).toBeNull();
 });
 
 it('logs again without the old period, a past event or a former partner', () => {
@@ -110,7 +112,7 @@ it('logs again without the old period, a past event or a former partner', () => 
       periodRow('2027-03-01', '2027-03-31'),
     ],
   });
-  expect(repeatOf(ledger, aViewer(), null, cost)).toMatchObject({
+  expect(repeatOf(ledger, aViewer(), single, cost)).toMatchObject({
     eventId: null,
     payerId: ME,
     splits: [{ userId: ME }, { userId: null }],

@@ -5,6 +5,8 @@ import { costsByEvent, eventOf } from '../ledger/links';
 import { findRecord, type Ledger, recordsIn, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { foldLabel } from '../fold';
+import { type Couple, householdIdFor } from '../sharing/household';
+import { peopleAgain } from '../sharing/reach';
 import { categoriesOf, nameToday, resolveCategory } from './categories';
 import { newestFirst, recentMonths } from './recent';
 
@@ -104,30 +106,21 @@ export const lastCurrencyOf = (
 export const repeatOf = (
   ledger: Ledger,
   viewer: Viewer,
-  partnerId: string | null,
+  couple: Couple,
   cost: Cost,
 ): Partial<Draft<'costs'>> => {
   const event = eventOf(ledger, cost);
   const project = findRecord(ledger.projects, cost.projectId);
-  const isOwn = cost.ownerId === viewer.userId;
-  const isKnown = (userId: string | null): boolean =>
-    userId === viewer.userId || userId === partnerId;
   return {
     amount: cost.amount,
     currency: cost.currency,
     category: nameToday(ledger, cost.category),
     note: cost.note,
-    payerId: isOwn && isKnown(cost.payerId) ? cost.payerId : viewer.userId,
+    ...peopleAgain(ledger, couple, cost),
     eventId:
       event && eventsUnderWay(ledger.events, viewer.today).includes(event)
         ? event.id
-        : null,
+        : householdIdFor(ledger, couple, cost, viewer.today),
     projectId: project && !project.archived ? project.id : null,
-    splits: cost.splits
-      .filter(row => row.mode === 'percent')
-      .map(row => ({
-        ...row,
-        userId: isKnown(row.userId) ? row.userId : null,
-      })),
   };
 };

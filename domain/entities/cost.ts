@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { maxAmountOf } from '../money/currency';
-import { basisPoints } from '../money/shareOut';
 import {
   amount,
   currency,
@@ -15,62 +14,26 @@ import {
   recordFields,
 } from './fields';
 import { exchangeSchema } from './rate';
+import { amountLeft, guestName, type Split, splitsSchema } from './split';
 
-const isPercent = (percent: number | null): boolean =>
-  percent !== null &&
-  percent >= 0 &&
-  percent <= 100 &&
-  basisPoints(percent) / 100 === percent;
-
-const isWithinYears = (from: string, to: string): boolean =>
-  to < `${Number(from.slice(0, 4)) + LIMITS.periodYears}${from.slice(4)}`;
-
-const splitSchema = z
-  .object({
-    mode: z.enum(['percent', 'period']),
-    userId: link,
-    percent: z.number().nullable().default(null),
-    periodStart: day.nullable().default(null),
-    periodEnd: day.nullable().default(null),
-  })
-  .refine(
-    row => row.mode !== 'percent' || isPercent(row.percent),
-    fails('percentInvalid', 'percent'),
-  )
-  .refine(
-    row => row.mode !== 'period' || Boolean(row.periodStart && row.periodEnd),
-    fails('periodIncomplete', 'periodEnd'),
-  )
-  .refine(
-    ({ periodStart: from, periodEnd: to }) => !from || !to || from <= to,
-    fails('endBeforeStart', 'periodEnd'),
-  )
-  .refine(
-    ({ periodStart: from, periodEnd: to }) =>
-      !from || !to || isWithinYears(from, to),
-    fails('periodTooLong', 'periodEnd'),
-  );
-
-export type Split = z.infer<typeof splitSchema>;
-
-/** A row's fields, each unused. */
-export const NO_SPLIT: Omit<Split, 'mode'> = {
-  userId: null,
-  percent: null,
-  periodStart: null,
-  periodEnd: null,
+type Paid = {
+  amount: number;
+  payerId: string | null;
+  payerName: string | null;
+  splits: Split[];
 };
 
-/** What the percent rows fall short of 100 by. */
-export const percentLeft = (splits: readonly Split[]): number =>
-  splits.reduce(
-    (left, row) =>
-      row.mode === 'percent' ? left - basisPoints(row.percent ?? 0) : left,
-    10_000,
-  ) / 100;
+export const hasOnePayer = ({ payerId, payerName }: Paid): boolean =>
+  Boolean(payerId) !== Boolean(payerName);
 
-const totalsHundred = (splits: Split[]): boolean =>
-  splits.every(row => row.mode !== 'percent') || percentLeft(splits) === 0;
+export const sharesAddUp = (cost: Paid): boolean =>
+  cost.splits.every(row => row.mode !== 'exact') ||
+  amountLeft(cost.amount, cost.splits) === 0;
+
+/** Names a guest, or has equal or exact rows. */
+export const usesGuests = ({ payerName, splits }: Paid): boolean =>
+  Boolean(payerName) ||
+  splits.some(row => row.name || row.mode === 'equal' || row.mode === 'exact');
 
 export const costSchema = z
   .object({
@@ -80,17 +43,10 @@ export const costSchema = z
     date: day,
     category: optionalText(LIMITS.name),
     note: optionalText(LIMITS.note),
-    payerId: id,
+    /** Null when a guest paid. */
+    payerId: id.nullable(),
     ...linkFields,
-    splits: z
-      .array(splitSchema)
-      .max(LIMITS.splitRows)
-      .refine(totalsHundred, fails('splitsNot100'))
-      .refine(
-        splits => splits.filter(row => row.mode === 'period').length <= 1,
-        fails('severalPeriods'),
-      )
-      .default([]),
+    splits: splitsSchema,
     source: z.enum(['manual', 'photo']).default('manual'),
     imagePath: z.string().max(LIMITS.label).nullable().default(null),
     /** Follows from the event's `settled`; the app asks the event. */
@@ -101,10 +57,14 @@ export const costSchema = z
     refund: z.boolean().default(false),
     /** The repeating cost that it is a payment of. */
     repeatingId: link,
+    /** The guest who paid. */
+    payerName: guestName,
   })
   .refine(
     cost => cost.amount <= maxAmountOf(cost.currency),
     fails('amountTooLarge', 'amount'),
-  );
+  )
+  .refine(hasOnePayer, fails('userOrGuest', 'payerName'))
+  .refine(sharesAddUp, fails('splitsNotAmount', 'splits'));
 
 export type Cost = z.infer<typeof costSchema>;

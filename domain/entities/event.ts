@@ -41,6 +41,8 @@ export const eventSchema = z
     formerPartnerId: link,
     /** The former partner's event that this is the user's copy of. */
     copyOf: link,
+    /** Holds a couple's everyday costs of one month, and is no outing. It never changes. */
+    household: z.boolean().default(false),
   })
   .refine(
     event => !(Date.parse(event.endAt) < Date.parse(event.startAt)),
@@ -48,4 +50,7 @@ export const eventSchema = z
   );
 
 export type LifeEvent = z.infer<typeof eventSchema>;
+
+export const isOuting = (event: LifeEvent): boolean => !event.household;
+
 export type EventKind = LifeEvent['kind'];

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { monthOf } from '../dates/days';
 import { categorySchema } from './category';
-import { costSchema } from './cost';
+import { costSchema, usesGuests } from './cost';
 import { eventSchema } from './event';
 import { goalEntrySchema, goalSchema } from './goal';
 import { insightSchema } from './insight';
@@ -50,12 +50,16 @@ export const ENTITIES = {
     schema: eventSchema,
     dateField: 'startAt',
     together: [['startAt', 'endAt']],
+    requires: { households: event => event.household },
   }),
   costs: declare({
     schema: costSchema,
     dateField: 'date',
-    together: [['amount', 'currency', 'refund', 'splits']],
-    requires: { refunds: cost => cost.refund },
+    together: [
+      ['amount', 'currency', 'refund', 'splits'],
+      ['payerId', 'payerName'],
+    ],
+    requires: { refunds: cost => cost.refund, guests: usesGuests },
     photoField: 'imagePath',
     shelfKindOf: cost => {
       if (cost.splits.some(row => row.mode === 'period')) {

@@ -1,12 +1,21 @@
 import { z } from 'zod';
 
 import { maxAmountOf } from '../money/currency';
-import { costSchema } from './cost';
+import { costSchema, hasOnePayer, sharesAddUp } from './cost';
 import { day, fails, recordFields } from './fields';
 import { recurrenceSchema } from './task';
 
-const { amount, currency, category, note, payerId, projectId, splits, refund } =
-  costSchema.shape;
+const {
+  amount,
+  currency,
+  category,
+  note,
+  payerId,
+  payerName,
+  projectId,
+  splits,
+  refund,
+} = costSchema.shape;
 
 /** What each of its costs is given. A period row spreads each one up to the next. */
 export const repeatedFields = {
@@ -15,6 +24,7 @@ export const repeatedFields = {
   category,
   note,
   payerId,
+  payerName,
   projectId,
   splits,
   refund,
@@ -40,6 +50,8 @@ export const repeatingCostSchema = z
     terms => terms.amount <= maxAmountOf(terms.currency),
     fails('amountTooLarge', 'amount'),
   )
+  .refine(hasOnePayer, fails('userOrGuest', 'payerName'))
+  .refine(sharesAddUp, fails('splitsNotAmount', 'splits'))
   .refine(
     // One that is ended before its turn has a past, and may end before its next start.
     ({ startsOn, endsOn, pastTerms }) =>

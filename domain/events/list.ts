@@ -5,7 +5,7 @@ import {
   type DayRange,
   isWithin,
 } from '../dates/days';
-import type { LifeEvent } from '../entities/event';
+import { isOuting, type LifeEvent } from '../entities/event';
 import { allRecords, type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 
@@ -18,7 +18,9 @@ export const daysOfEvent = (event: LifeEvent): DayRange => {
 
 export const latestEvents = remember(
   (events: Ledger['events']): readonly LifeEvent[] =>
-    [...allRecords(events)].sort((a, b) => (a.startAt < b.startAt ? 1 : -1)),
+    allRecords(events)
+      .filter(isOuting)
+      .sort((a, b) => (a.startAt < b.startAt ? 1 : -1)),
 );
 
 type Clock = Pick<Viewer, 'today' | 'now'>;
@@ -62,7 +64,10 @@ export const closestDayOf = (event: LifeEvent, today: Day): Day => {
 
 export const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] =>
   allRecords(events).filter(
-    event => event.endAt >= day && isWithin(day, daysOfEvent(event)),
+    event =>
+      event.endAt >= day &&
+      isOuting(event) &&
+      isWithin(day, daysOfEvent(event)),
   );
 
 /** An instant, rounded down to the last start or end of one of the day's events, or else to 0. */

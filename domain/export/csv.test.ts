@@ -22,7 +22,7 @@ const noteOf = note => read('costs', [aRecord('costs', { note })])[0].note;
 it.each([
   [
     'costs',
-    'id,ownerId,amount,currency,date,category,note,payerId,eventId,projectId,splits,source,imagePath,locked,amountDecimal,rate,refund,repeatingId',
+    'id,ownerId,amount,currency,date,category,note,payerId,eventId,projectId,splits,source,imagePath,locked,amountDecimal,rate,refund,repeatingId,payerName',
   ],
   ['projects', 'id,ownerId,name,color,archived'],
   [

@@ -31,7 +31,7 @@ const BOM = '\ufeff';
 const FORMULA_START = /^[=+\-@\t\r]/;
 
 const LAST_COLUMNS: Partial<Record<Entity, string[]>> = {
-  costs: ['amountDecimal', 'rate', 'refund', 'repeatingId'],
+  costs: ['amountDecimal', 'rate', 'refund', 'repeatingId', 'payerName'],
   wishes: ['updatedAt', 'currency'],
 };
 

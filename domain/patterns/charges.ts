@@ -14,9 +14,12 @@ import {
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
 import { groupBy } from '../group';
+import { eventOf } from '../ledger/links';
 import { type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { foldLabel } from '../fold';
+import { type Couple, householdIdFor } from '../sharing/household';
+import { peopleAgain } from '../sharing/reach';
 import type { Charge, Pattern } from './pattern';
 
 /** `slack` is the days that a payment may stray by; `least`, the payments needed. */
@@ -33,20 +36,26 @@ const LEAST_IF_UNNAMED = 4;
 const DUE_LOOKBACK_MONTHS = 4;
 const OFFERED_DAYS = 10;
 
-/** Costs by owner, category, currency and note. Those with no note are also filed by amount. */
+/** Costs by owner, event, category, currency and note. Those with no note are also filed by amount. */
 const seriesOf = summarize((all: readonly Cost[]) => {
   const spellings = groupBy(
-    all.filter(cost => !cost.eventId && countedAmount(cost) > 0),
-    cost => `${cost.ownerId}${cost.currency}${cost.category}\n${cost.note}`,
+    all.filter(
+      cost =>
+        (!cost.eventId || cost.payerId === cost.ownerId) &&
+        countedAmount(cost) > 0,
+    ),
+    cost =>
+      `${cost.ownerId}${cost.eventId}${cost.currency}${cost.category}\n${cost.note}`,
   );
   return [...spellings.values()].flatMap(costs => {
-    const { ownerId, currency, category, note } = costs[0];
+    const { ownerId, eventId, currency, category, note } = costs[0];
     const key = `${currency}\n${foldLabel(note)}`;
     const byAmount = note.trim()
       ? []
       : groupBy(costs, cost => `${key}\n${cost.amount}`);
     return [[key, costs] as const, ...byAmount].map(([name, series]) => ({
       ownerId,
+      eventId,
       category,
       name,
       costs: series,
@@ -122,7 +131,7 @@ const chargeOf = (key: string, unsorted: readonly Cost[]): Charge | null => {
 
 /** The viewer's repeating charges in a range, ended ones too, dearest first. */
 export const chargesWithin = (
-  ledger: Pick<Ledger, 'categories' | 'costs'>,
+  ledger: Pick<Ledger, 'categories' | 'costs' | 'events'>,
   { userId }: Viewer,
   range: DayRange,
 ): Charge[] => {
@@ -130,9 +139,10 @@ export const chargesWithin = (
   const series = new Map<string, Cost[] | null>();
   const found = seriesOf(ledger.costs, {
     range,
-    kinds: ['', 'spread'],
-  });
-  for (const { ownerId, category, name, costs } of found.flat()) {
+  })
+    .flat()
+    .filter(each => !each.eventId || eventOf(ledger, each)?.household);
+  for (const { ownerId, category, name, costs } of found) {
     const key = `${resolveCategory(ledger, category)}\n${name}`;
     const earlier = series.get(key);
     if (ownerId === userId && earlier !== null) {
@@ -200,7 +210,7 @@ export const chargePatterns = (charge: Charge, today: Day): Pattern[] => {
 
 /** Charges of a fixed price that fell due lately and are not logged. Reads five months. */
 export const dueCharges = (
-  ledger: Pick<Ledger, 'categories' | 'costs'>,
+  ledger: Pick<Ledger, 'categories' | 'costs' | 'events'>,
   viewer: Viewer,
 ): Charge[] => {
   const from = `${addMonths(monthOf(viewer.today), -DUE_LOOKBACK_MONTHS)}-01`;
@@ -219,17 +229,20 @@ export const dueCharges = (
 };
 
 /** The next payment of a charge: as the last one, on the day that it fell due. */
-export const nextPayment = ({ latest, dueOn }: Charge): Draft<'costs'> => {
-  const { amount, currency, category, note, payerId, projectId, splits } =
-    latest;
+export const nextPayment = (
+  ledger: Pick<Ledger, 'events'>,
+  couple: Couple,
+  { latest, dueOn }: Charge,
+): Draft<'costs'> => {
+  const { amount, currency, category, note, projectId } = latest;
   return {
     amount,
     currency,
     category,
     note,
-    payerId,
     projectId,
-    splits,
+    ...peopleAgain(ledger, couple, latest),
+    eventId: householdIdFor(ledger, couple, latest, dueOn),
     date: dueOn,
   };
 };

@@ -97,7 +97,13 @@ describe('repeating charges', () => {
   const patternsIn = costs =>
     findPatterns(ledgerOf({ costs }), viewer).patterns;
   const due = (costs, today = viewer.today) =>
-    dueCharges(ledgerOf({ costs }), aViewer({ today })).map(nextPayment);
+    dueCharges(ledgerOf({ costs }), aViewer({ today })).map(charge =>
+      nextPayment(
+        ledgerOf({}),
+        { id: ME, partnerId: null, linkedAt: null },
+        charge,
+      ),
+    );
 
   it('gives the yearly cost at the new price, and the change', () => {
     expect(patternsIn(monthly([900, 900, 900, 1200]))).toMatchObject([

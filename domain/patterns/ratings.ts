@@ -90,7 +90,7 @@ const echoes = ({ events }: Group, told: Group, total: number): boolean => {
 export const searchRatings = (ledger: Ledger, { today }: Viewer): Search => {
   const range = { from: addDays(today, -DAYS), to: today };
   const events = recordsWithin(ledger, 'events', range).filter(
-    event => event.rating !== null,
+    event => event.rating !== null && !event.household,
   );
   const all = events.map(starsOf);
   const allStars = sum(all);

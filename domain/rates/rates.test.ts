@@ -1,3 +1,4 @@
+import { userWith } from '../costs/people';
 import { checkRecord } from '../entities';
 import { readAmount } from '../money/typed';
 import { costSummary } from '../reports/costs';
@@ -198,13 +199,13 @@ it('nets a settlement in two currencies into one payment, where there are rates'
   expect(nettedPayments(trip, costs.slice(1), 'JPY', rates)).toBeNull();
   expect(nettedPayments(trip, costs, 'JPY', rates)).toEqual({
     currency: 'JPY',
-    transfers: [{ from: PARTNER, to: ME, amount: 4200 }],
+    transfers: [{ from: userWith(PARTNER), to: userWith(ME), amount: 4200 }],
   });
   expect(
     nettedPayments({ ...trip, rates: [euro(200)] }, costs, 'GBP', []),
   ).toEqual({
     currency: 'EUR',
-    transfers: [{ from: PARTNER, to: ME, amount: 2000 }],
+    transfers: [{ from: userWith(PARTNER), to: userWith(ME), amount: 2000 }],
   });
 });
 

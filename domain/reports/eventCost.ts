@@ -96,6 +96,7 @@ export const standingOf = (
   const typical = typicalTotal(others);
   const dearer = others.filter(cost => leastOf(cost) > own.amount);
   if (
+    event.household ||
     !isCostKnown({ event, cost: own, isOver: hasEnded(event, viewer) }) ||
     typical === null ||
     others.filter(cost => mostOf(cost) > own.amount).length > dearer.length

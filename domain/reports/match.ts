@@ -1,6 +1,6 @@
 import { categoryKey, resolveCategory } from '../costs/categories';
 import { type Day, isWithin, weekdayOf } from '../dates/days';
-import type { LifeEvent } from '../entities/event';
+import { isOuting, type LifeEvent } from '../entities/event';
 import { type Linked, projectOf } from '../ledger/links';
 import { type Ledger, remember } from '../ledger/table';
 import { foldLabel } from '../fold';
@@ -45,9 +45,9 @@ export const eventTest = (query: Conditions): Test<LifeEvent> | null => {
   ].map(label => label && foldLabel(label));
   return allOf<LifeEvent>([
     eventId && (event => event.id === eventId),
-    query.anyEvent && (() => true),
+    query.anyEvent && isOuting,
     eventIds && among(eventIds),
-    eventKind && (event => event.kind === eventKind),
+    eventKind && (event => event.kind === eventKind && isOuting(event)),
     tag && (event => labelsOf(event).tags.includes(tag)),
     place && (event => labelsOf(event).place === place),
     key &&

@@ -29,7 +29,7 @@ export type Query = {
   eventId?: string;
   /** Any of these events. */
   eventIds?: string[];
-  /** Linked to an event, whichever it is. */
+  /** Linked to an event, whichever it is, but for a Household. */
   anyEvent?: true;
   projectId?: string;
   /** These describe an event; a cost or task matches through its event. */

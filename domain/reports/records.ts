@@ -1,5 +1,5 @@
 import { type Day, dayOf } from '../dates/days';
-import type { LifeEvent } from '../entities/event';
+import { isOuting, type LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { hasBegun } from '../events/list';
@@ -45,13 +45,14 @@ const newestFirst = <T extends { id: string }>(
   );
 };
 
-/** An event counts on the day that it starts. Planned ones are among them. */
+/** An event counts on the day that it starts. Planned ones are among them, and no Household is. */
 export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
   newestFirst(
     recordsWithin(ledger, 'events', query.range ?? ALL_TIME),
     query,
     event => event.startAt,
     [
+      isOuting,
       eventTest(query) ?? undefined,
       query.projectId && projectTest(ledger, query.projectId),
     ],

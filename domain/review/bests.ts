@@ -2,10 +2,11 @@ import type { DayRange, Month } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { GoalPeriod } from '../goals/history';
 import { trackRecordOf } from '../goals/streaks';
-import { type Ledger, monthsWithRecords, recordsWithin } from '../ledger/table';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { doubtAbout, leastOf } from '../reports/grounds';
 import { rangeOf, shiftPeriod } from '../reports/period';
+import { eventsOf } from '../reports/records';
 import { spendingOf } from '../reports/spending';
 import type { GoalPast } from './goals';
 import { isUnfinished, type ReviewPeriod } from './periods';
@@ -83,7 +84,7 @@ export const eventBest = (
   const earlier = rangesBefore(period, monthsWithRecords(ledger.events)[0])
     .map(range => ({
       range,
-      count: recordsWithin(ledger, 'events', range).length,
+      count: eventsOf(ledger, { range }).length,
     }))
     .filter(each => each.count > 0);
   const grounded = earlier.filter(

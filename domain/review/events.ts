@@ -1,13 +1,13 @@
 import { addDays, type DayRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { hasEnded } from '../events/list';
-import { type Ledger, recordsWithin } from '../ledger/table';
+import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { type CostedEvent, figuresOf, groupByFacet } from '../reports/events';
 import { largestOf } from '../reports/grounds';
 import { labelsOf } from '../reports/match';
 import { ALL_TIME } from '../reports/period';
-import { pastEvents } from '../reports/records';
+import { eventsOf, pastEvents } from '../reports/records';
 import { eventTotal } from '../reports/spending';
 
 export type EventStory = {
@@ -23,9 +23,8 @@ export type EventStory = {
 };
 
 const eventsBefore = (ledger: Ledger, range: DayRange): LifeEvent[] =>
-  recordsWithin(ledger, 'events', {
-    from: ALL_TIME.from,
-    to: addDays(range.from, -1),
+  eventsOf(ledger, {
+    range: { from: ALL_TIME.from, to: addDays(range.from, -1) },
   });
 
 export const eventStory = (

@@ -2,9 +2,10 @@ import type { LifeEvent } from '../entities/event';
 import { costsByEvent } from '../ledger/links';
 import { allRecords, type Ledger } from '../ledger/table';
 import { isShared } from './events';
-import { settlementsOf, type Transfer } from './settlement';
+import type { Transfer } from './payments';
+import { settlementsOf } from './settlement';
 
-export type Debt = Transfer & { currency: string };
+type Debt = Transfer & { currency: string };
 
 /** Who still has to pay whom for an event. */
 export const debtsOf = (

@@ -10,10 +10,19 @@ export const isShared = (event: Party): boolean => event.sharedWith.length > 0;
 export const seesEvent = (userId: string, event: Party): boolean =>
   event.ownerId === userId || event.sharedWith.includes(userId);
 
-/** A settled event can be neither deleted (`after` is null), shared nor unshared. */
-export const breaksSettlement = (
+/**
+ * Why an event cannot be deleted (`after` is null), shared or unshared, if it cannot: it is
+ * settled, or it is the couple's Household.
+ */
+export const sharingLockOf = (
   before: LifeEvent,
   after: LifeEvent | null,
-): boolean =>
-  before.settled &&
-  (!after || (after.settled && isShared(before) !== isShared(after)));
+): 'settled' | 'household' | null => {
+  const changesSharing = after && isShared(before) !== isShared(after);
+  if (before.settled && (!after || (after.settled && changesSharing))) {
+    return 'settled';
+  }
+  return before.household && isShared(before) && (!after || changesSharing)
+    ? 'household'
+    : null;
+};

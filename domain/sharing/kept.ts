@@ -1,7 +1,8 @@
 import { v5 as uuidFrom } from 'uuid';
 
-import { type Cost, NO_SPLIT, type Split } from '../entities/cost';
+import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
+import { NO_SPLIT, peopleRows, type Split } from '../entities/split';
 import { groupBy } from '../group';
 
 /** Stands for a former partner whose account is deleted. */
@@ -14,7 +15,7 @@ export const copyIdOf = (userId: string, id: string): string =>
   uuidFrom(`${userId}/${id}`, NAMESPACE);
 
 const hasPeople = ({ splits }: Pick<Cost, 'splits'>): boolean =>
-  splits.some(row => row.mode !== 'period');
+  peopleRows(splits).length > 0;
 
 const withRowsFor = (people: string[], cost: Cost): Cost => ({
   ...cost,
@@ -75,6 +76,7 @@ const copyOfEvent = (
   rates: [],
   formerPartnerId: event.ownerId,
   copyOf: event.id,
+  household: event.household,
 });
 
 const copyOfCost = (cost: Cost, id: string, ownerId: string): Cost => ({
@@ -96,6 +98,7 @@ const copyOfCost = (cost: Cost, id: string, ownerId: string): Cost => ({
   rate: cost.rate,
   refund: cost.refund,
   repeatingId: null,
+  payerName: cost.payerName,
 });
 
 type Shared = { events: readonly LifeEvent[]; costs: readonly Cost[] };

@@ -1,24 +1,21 @@
+import {
+  distinctPeople,
+  payerOf,
+  type Person,
+  personKey,
+  userWith,
+} from '../costs/people';
 import { sharesOf } from '../costs/shares';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Rate } from '../entities/rate';
+import { peopleRows } from '../entities/split';
 import { convert } from '../money/rates';
 import { rateFor } from '../rates/conversion';
 import type { Balance } from '../sync/wire';
+import { fewestPayments, type Transfer } from './payments';
 
-/** A null `userId` stands for everyone without an account. */
-export type Standing = {
-  userId: string | null;
-  paid: number;
-  owed: number;
-  net: number;
-};
-
-export type Transfer = {
-  from: string | null;
-  to: string | null;
-  amount: number;
-};
+type Standing = Person & { paid: number; owed: number; net: number };
 
 export type Settlement = {
   currency: string;
@@ -31,45 +28,50 @@ export type Settlement = {
 
 type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
 
+/** Everyone whom costs name, in an order and a spelling that are the same on every device. */
+const namedBy = (costs: readonly Cost[]): Person[] => {
+  const orderOf = (person: Person): string =>
+    `${person.userId ? 0 : 1} ${personKey(person)}`;
+  const oldestFirst = [...costs].sort((a, b) => (a.id < b.id ? -1 : 1));
+  return distinctPeople(
+    oldestFirst.flatMap(cost => [payerOf(cost), ...peopleRows(cost.splits)]),
+  ).sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
+};
+
+/** The guests that an event remembers: those whom its costs name. */
+export const guestsOf = (costs: readonly Cost[]): Person[] =>
+  namedBy(costs).filter(({ name }) => name);
+
 /** `worthOf` converts each share by itself, so that the balances still add up to nothing. */
 const standingsOf = (
   event: Party,
   costs: readonly Cost[],
   worthOf: (amount: number, cost: Cost) => number = amount => amount,
 ): Standing[] => {
-  const people = new Map<string | null, Standing>();
-  const add = (userId: string | null, paid: number, owed: number): void => {
-    const standing = people.get(userId) ?? { userId, paid: 0, owed: 0, net: 0 };
+  const users = [event.ownerId, ...event.sharedWith].map(userWith);
+  const owners = costs.flatMap(cost =>
+    cost.ownerId === event.ownerId ? [] : userWith(cost.ownerId),
+  );
+  const people = new Map(
+    distinctPeople([...users, ...owners, ...namedBy(costs)]).map(person => [
+      personKey(person),
+      { ...person, paid: 0, owed: 0, net: 0 },
+    ]),
+  );
+  const add = (person: Person, paid: number, owed: number): void => {
+    const standing = people.get(personKey(person)) as Standing;
     standing.paid += paid;
     standing.owed += owed;
     standing.net += paid - owed;
-    people.set(userId, standing);
   };
-  [event.ownerId, ...event.sharedWith].forEach(userId => add(userId, 0, 0));
   for (const cost of costs) {
     for (const share of sharesOf(cost, event)) {
       const amount = worthOf(share.amount, cost);
-      add(cost.payerId, amount, 0);
-      add(share.userId, 0, amount);
+      add(payerOf(cost), amount, 0);
+      add(share, 0, amount);
     }
   }
   return [...people.values()];
-};
-
-const transfersOf = (people: Standing[]): Transfer[] => {
-  const open = people.map(({ userId, net }) => ({ userId, net }));
-  const transfers: Transfer[] = [];
-  for (const debtor of open) {
-    for (const creditor of open) {
-      const amount = Math.min(-debtor.net, creditor.net);
-      if (amount > 0) {
-        debtor.net += amount;
-        creditor.net -= amount;
-        transfers.push({ from: debtor.userId, to: creditor.userId, amount });
-      }
-    }
-  }
-  return transfers;
 };
 
 /** One settlement for each currency of an event's costs, in alphabetical order. */
@@ -83,7 +85,7 @@ export const settlementsOf = (
       costs.filter(cost => cost.currency === currency),
     );
     const total = people.reduce((sum, { paid }) => sum + paid, 0);
-    return { currency, total, people, transfers: transfersOf(people) };
+    return { currency, total, people, transfers: fewestPayments(people) };
   });
 
 /**
@@ -112,19 +114,27 @@ export const nettedPayments = (
     const rate = rateFor(cost, currency, event.rates, own);
     return rate ? convert({ amount, currency: cost.currency }, rate) : amount;
   });
-  return { currency, transfers: transfersOf(people) };
+  return { currency, transfers: fewestPayments(people) };
 };
 
 /** What the app sends along with settling. */
 export const balancesOf = (settlements: Settlement[]): Balance[] =>
   settlements.flatMap(({ currency, people }) =>
-    people.map(({ userId, net }) => ({ currency, userId, net })),
+    people.map(({ userId, name, net }) => ({
+      currency,
+      userId,
+      ...(name && { name }),
+      net,
+    })),
   );
 
 const fingerprintOf = (balances: Balance[]): string =>
   balances
     .filter(({ net }) => net !== 0)
-    .map(({ currency, userId, net }) => `${currency} ${userId} ${net}`)
+    .map(
+      ({ currency, userId, name = null, net }) =>
+        `${currency} ${personKey({ userId, name })} ${net}`,
+    )
     .sort()
     .join();
 

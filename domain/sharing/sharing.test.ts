@@ -28,8 +28,18 @@ describe('settlement', () => {
       cost(500, { currency: 'EUR', payerId: PARTNER }),
     ]);
     expect(settlements).toMatchObject([
-      { currency: 'EUR', transfers: [{ from: ME, to: PARTNER, amount: 250 }] },
-      { currency: 'JPY', transfers: [{ from: PARTNER, to: ME, amount: 1000 }] },
+      {
+        currency: 'EUR',
+        transfers: [
+          { from: { userId: ME }, to: { userId: PARTNER }, amount: 250 },
+        ],
+      },
+      {
+        currency: 'JPY',
+        transfers: [
+          { from: { userId: PARTNER }, to: { userId: ME }, amount: 1000 },
+        ],
+      },
     ]);
   });
 
@@ -53,7 +63,7 @@ describe('settlement', () => {
         for (const { userId, net } of people) {
           const sum = side =>
             transfers.reduce(
-              (all, t) => all + (t[side] === userId ? t.amount : 0),
+              (all, t) => all + (t[side].userId === userId ? t.amount : 0),
               0,
             );
           expect(sum('to') - sum('from')).toBe(net);

@@ -50,7 +50,13 @@ export type Grant = {
 };
 
 /** One person's net in one currency, as the app showed it when settling. */
-export type Balance = { currency: string; userId: string | null; net: number };
+export type Balance = {
+  currency: string;
+  userId: string | null;
+  /** A guest's. */
+  name?: string | null;
+  net: number;
+};
 
 export type Change = {
   entity: Entity;
@@ -73,6 +79,7 @@ export type RejectionReason =
   | 'balancesChanged'
   | 'notPartner'
   | 'unlinked'
+  | 'household'
   | 'partnerApproves';
 
 export type ChangeResult = {

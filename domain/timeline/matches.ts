@@ -8,7 +8,7 @@ import {
   overlap,
   yearRange,
 } from '../dates/days';
-import type { LifeEvent } from '../entities/event';
+import { isOuting, type LifeEvent } from '../entities/event';
 import type { Goal, GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { type Reached, reachedWithin } from '../goals/reached';
@@ -123,6 +123,7 @@ export const scanTimeline = (
         record => record.startAt,
       )
         .concat(running)
+        .filter(isOuting)
         .filter(event);
     }
     if (costs) {

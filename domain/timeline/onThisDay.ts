@@ -1,5 +1,5 @@
 import { type Day, dayOf, daysInMonth } from '../dates/days';
-import type { LifeEvent } from '../entities/event';
+import { isOuting, type LifeEvent } from '../entities/event';
 import {
   allRecords,
   findRecord,
@@ -50,7 +50,8 @@ const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] => {
   const found =
     eventsByDay(events).get(day) ??
     allRecords(events).filter(
-      record => record.endAt >= day && dayOf(record.startAt) <= day,
+      record =>
+        isOuting(record) && record.endAt >= day && dayOf(record.startAt) <= day,
     );
   eventsByDay(events).set(day, found);
   return found;

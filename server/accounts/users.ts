@@ -33,7 +33,7 @@ export const unauthorized = (): Refusal =>
 
 type UserWithPartner = UserRow & { partner_name: string | null };
 
-const toDateTime = (instant: number | null): string | null =>
+export const toDateTime = (instant: number | null): string | null =>
   instant === null ? null : new Date(instant).toISOString();
 
 export const toUser = (row: UserWithPartner, now: number): User => ({

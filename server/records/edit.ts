@@ -16,7 +16,14 @@ export const editSchema = z.object({
     .nullable(),
   fields: z.array(z.string()).nullish(),
   balances: z
-    .array(z.object({ currency, userId: id.nullable(), net: z.number() }))
+    .array(
+      z.object({
+        currency,
+        userId: id.nullable(),
+        name: z.string().nullish(),
+        net: z.number(),
+      }),
+    )
     .max(1_000)
     .nullish(),
   resent: z.boolean().optional(),

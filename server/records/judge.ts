@@ -166,7 +166,10 @@ export const judge = (
 
   const { stamp, updatedAt, fields, foreign } = claim;
   const policy = policyOf(entity);
-  const ownerId = stored?.ownerId ?? batch.userId;
+  const ownerId =
+    stored?.ownerId ??
+    policy.ownerOf?.({ ...edit.record, id }, batch) ??
+    batch.userId;
   const before = stored?.record ?? null;
   const values: Values | null = edit.record && {
     ...valuesOf(edit, edit.record, before, fields && fields.concat(foreign)),

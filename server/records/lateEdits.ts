@@ -1,7 +1,10 @@
 import { copyIdOf, withEventLinks } from '@domain/sharing/kept';
+import { isDerivedStamp } from '@domain/sync/stamps';
 
 import type { Edit } from './edit';
 import type { PendingWrites } from './pendingWrites';
+import { householdSent } from './policies/events';
+import { isSeenBy } from './stored';
 
 /** The events that an edit is of or links to. */
 export const eventIdsOf = ({
@@ -19,35 +22,62 @@ export const eventIdsOf = ({
   return ids;
 };
 
+/** A Household that a device made under a link that has ended since. */
+const isLateHousehold = (edit: Edit, batch: PendingWrites): boolean =>
+  edit.entity === 'events' &&
+  edit.record?.household === true &&
+  !edit.resent &&
+  isDerivedStamp(Date.parse(edit.updatedAt ?? '')) &&
+  !householdSent({ ...edit.record, id: edit.id }, batch);
+
 /**
  * A device that has not heard of an unlinking still names the former partner's events.
- * Its links and its settling go to the user's copies of them.
+ * Its links and its settling go to the user's copies of them, and a Household that it made
+ * becomes the user's own.
  */
 export const movedToCopies = async (
   batch: PendingWrites,
   edits: Edit[],
 ): Promise<Edit[]> => {
   const { userId } = batch;
-  const foreign = [...new Set(edits.flatMap(eventIdsOf))].filter(id => {
+  const copyIds = new Map<string, string>();
+  for (const id of new Set(edits.flatMap(eventIdsOf))) {
     const event = batch.event(id);
-    return event?.ownerId !== userId && event?.guestId !== userId;
-  });
-  const copyIds = new Map(foreign.map(id => [id, copyIdOf(userId, id)]));
+    if (!event || !isSeenBy(userId, event)) {
+      copyIds.set(id, copyIdOf(userId, id));
+    }
+  }
   await batch.load('id', [...copyIds.values()]);
-  const move = (id: string): string => {
-    const copy = batch.event(copyIds.get(id.toLowerCase()) ?? null);
-    return copy?.ownerId === userId ? copy.id : id;
-  };
-  if (foreign.every(id => move(id) === id)) {
+  const households = edits.filter(edit => isLateHousehold(edit, batch));
+  const moves = new Map(
+    [...copyIds].filter(
+      ([id, copyId]) =>
+        batch.event(copyId)?.ownerId === userId ||
+        households.some(
+          edit => edit.id === id && edit.record?.ownerId !== userId,
+        ),
+    ),
+  );
+  if (moves.size === 0 && households.length === 0) {
     return edits;
   }
+  const move = (id: string): string => moves.get(id.toLowerCase()) ?? id;
   return edits.map(edit => {
+    const id = move(edit.id);
+    if (households.includes(edit)) {
+      const copyOf = id === edit.id ? null : edit.id;
+      return {
+        ...edit,
+        id,
+        record: { ...edit.record, sharedWith: [], copyOf },
+      };
+    }
     const isSettling =
       edit.entity === 'events' &&
       edit.fields?.join() === 'settled' &&
-      batch.event(move(edit.id))?.record;
+      batch.event(id)?.record !== null;
     return isSettling
-      ? { ...edit, id: move(edit.id) }
+      ? { ...edit, id }
       : { ...edit, record: withEventLinks(edit.record, move) };
   });
 };

@@ -1,7 +1,9 @@
 import type { Entity } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
 import type { RepeatingCost } from '@domain/entities/repeatingCost';
+import type { Couple } from '@domain/sharing/household';
 
+import { toDateTime } from '../accounts/users';
 import { prepared } from '../database/prepared';
 import type { RecordRow } from '../database/tables';
 import type { Pair } from './pair';
@@ -23,6 +25,7 @@ const SELECT_BY = { id: selectBy('id'), event_id: selectBy('event_id') };
 export class PendingWrites implements PolicyContext {
   readonly userId: string;
   readonly partnerId: string | null;
+  readonly couple: Couple;
   readonly accountIds = new Set<string>();
 
   private readonly rows = new Map<string, RecordRow>();
@@ -35,6 +38,11 @@ export class PendingWrites implements PolicyContext {
   ) {
     this.userId = pair.user.id;
     this.partnerId = isUnlinking ? null : (pair.partner?.id ?? null);
+    this.couple = {
+      id: this.userId,
+      partnerId: this.partnerId,
+      linkedAt: toDateTime(pair.user.linked_at),
+    };
   }
 
   /** Takes in rows that were read, and returns those that it did not hold yet. */

@@ -30,6 +30,7 @@ const STATUSES: Record<RejectionReason, number> = {
   partnerApproves: 403,
   settled: 409,
   unlinked: 409,
+  household: 409,
   balancesChanged: 409,
 };
 
@@ -110,7 +111,7 @@ const entityRoutes = (
       ...schema.shape,
       ...envelope,
       ownerId: id.optional(),
-      ...('payerId' in schema.shape && { payerId: id.optional() }),
+      ...('payerId' in schema.shape && { payerId: id.nullish() }),
     }),
     answer: schema,
     handler: async ({ userId, body, params: address }) => {

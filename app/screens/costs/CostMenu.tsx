@@ -21,7 +21,7 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
   const navigation = useNavigation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const { partnerId } = useAccount();
+  const account = useAccount();
   const categories = useCategories();
   const { remove } = useRecordActions();
   const [openFor, setOpenFor] = useState<string | null>(null);
@@ -30,7 +30,7 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
   const handleChoice = (choice: string): void => {
     if (choice === 'again') {
       navigation.navigate('CostEditor', {
-        draft: repeatOf(ledger, viewer, partnerId, cost),
+        draft: repeatOf(ledger, viewer, account, cost),
       });
     } else {
       remove('costs', cost);

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@components';
+import { payerOf } from '@domain/costs/people';
 import type { Cost } from '@domain/entities/cost';
 import type { Money } from '@domain/money/currency';
 import { useCategories } from '@hooks/useCategories';
@@ -35,7 +36,7 @@ export const CostRow = ({
   const ledger = useLedger();
   const format = useFormat();
   const categories = useCategories();
-  const { me, nameOf } = usePeople();
+  const { me, nameOfPerson } = usePeople();
   const converted = useConvertedText(cost);
 
   const category = categories.label(cost.category);
@@ -48,7 +49,8 @@ export const CostRow = ({
   const details = [
     showDate && format.day(cost.date),
     note && category,
-    cost.payerId !== me && t('costs.paidBy', { name: nameOf(cost.payerId) }),
+    cost.payerId !== me &&
+      t('costs.paidBy', { name: nameOfPerson(payerOf(cost)) }),
     showLink && linkName(ledger, cost),
   ];
 

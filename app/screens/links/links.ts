@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 import type { Option } from '@components';
-import { KIND_ICONS } from '@components/eventKinds';
+import { eventTitle, KIND_ICONS } from '@components/eventKinds';
 import { format } from '@config/format';
 import { alphabetically } from '@domain/alphabet';
 import { dayOf } from '@domain/dates/days';
@@ -33,9 +33,13 @@ export const linkFromKey = (key: string | null): Link => {
 };
 
 /** The title of the event, or else the name of the project, that a record links to. */
-export const linkName = (ledger: Targets, link: Link): string | undefined =>
-  eventOf(ledger, link)?.title ??
-  recordsById(ledger.projects).get(link.projectId ?? '')?.name;
+export const linkName = (ledger: Targets, link: Link): string | undefined => {
+  const event = eventOf(ledger, link);
+  if (event) {
+    return event.household ? i18next.t('partner.household.title') : event.title;
+  }
+  return recordsById(ledger.projects).get(link.projectId ?? '')?.name;
+};
 
 /** Projects in use, then events from the latest back. The chosen one, `keep`, always stays. */
 export const linkOptions = (
@@ -58,14 +62,16 @@ export const linkOptions = (
       hint: i18next.t('common.project'),
       icon: 'folder-outline' as const,
     })),
-  ...latestEvents(ledger.events)
+  ...allRecords(ledger.events)
+    .filter(event => event.household && keep === `event:${event.id}`)
+    .concat(latestEvents(ledger.events))
     .filter(
       event =>
         !(unsettledOnly && event.settled) || keep === `event:${event.id}`,
     )
     .map(event => ({
       value: `event:${event.id}`,
-      label: event.title,
+      label: eventTitle(event),
       // Lazy, since a long list formats only the rows in view.
       get hint() {
         return format.date(dayOf(event.startAt));

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { eventTitle } from '@components/eventKinds';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { debtsOf, unsettledEvents } from '@domain/sharing/debts';
@@ -26,7 +27,7 @@ export const useDebtText = (): DebtText => {
 
   const lineOf = (event: LifeEvent): string =>
     t('partner.unsettledEvent', {
-      title: event.title,
+      title: eventTitle(event),
       debts: debtTextOf(event) || t('partner.noDebt'),
     });
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Transfer } from '@domain/sharing/settlement';
+import type { Transfer } from '@domain/sharing/payments';
 import { usePeople } from '@hooks/usePeople';
 
 /** Says who pays, or has paid, whom an amount that is already written out. */
@@ -8,12 +8,13 @@ export const useTransferText = (
   isSettled: boolean,
 ): ((transfer: Transfer, amount: string) => string) => {
   const { t } = useTranslation();
-  const { me, nameOf } = usePeople();
+  const { me, nameOfPerson } = usePeople();
   return ({ from, to }, amount) => {
-    const way = from === me ? 'youPay' : to === me ? 'paysYou' : 'pays';
+    const way =
+      from.userId === me ? 'youPay' : to.userId === me ? 'paysYou' : 'pays';
     return t(`partner.${isSettled ? 'paid' : 'toPay'}.${way}`, {
-      from: nameOf(from),
-      to: nameOf(to),
+      from: nameOfPerson(from),
+      to: nameOfPerson(to),
       amount,
     });
   };

@@ -14,6 +14,7 @@ import { keepOmitted } from '@domain/entities/stored';
 import { newId } from '@domain/ids';
 import { eventOf } from '@domain/ledger/links';
 import type { Ledger } from '@domain/ledger/table';
+import { type Couple, missingHousehold } from '@domain/sharing/household';
 import { withOwnShare } from '@domain/sharing/kept';
 import type { Change } from '@domain/sync/wire';
 
@@ -90,6 +91,24 @@ export const asMeant = (
   entity === 'costs'
     ? withOwnShare(record as Cost, eventOf(ledger, record as Cost))
     : record;
+
+/** The derived change that makes a month's Household, when its first cost is saved. */
+export const householdChangeFor = (
+  ledger: Ledger,
+  couple: Couple,
+  { entity, record }: Change,
+): Change | null => {
+  const event =
+    entity === 'costs' && missingHousehold(ledger, couple, record as Cost);
+  return event
+    ? {
+        entity: 'events',
+        id: event.id,
+        updatedAt: event.updatedAt,
+        record: event,
+      }
+    : null;
+};
 
 /** Null when the record is as it was. */
 export const changeFor = (

@@ -12,7 +12,13 @@ import {
   editsStored,
   editsWithdrawn,
 } from '../slices/records';
-import { asMeant, changeFor, nextStamp, recordFor } from './changes';
+import {
+  asMeant,
+  changeFor,
+  householdChangeFor,
+  nextStamp,
+  recordFor,
+} from './changes';
 import { foreseenRefusal } from './refusals';
 import type {
   RecordWriter,
@@ -110,6 +116,11 @@ export const createRecordWriter = (
       const refusal = change && refusalOf(previous, change);
       if (refusal) {
         return failed(refusal);
+      }
+      const household =
+        change && householdChangeFor(state.ledger, account.user, change);
+      if (household && !edits.some(edit => edit.change.id === household.id)) {
+        edits.push({ change: household });
       }
       if (change) {
         edits.push({ change });

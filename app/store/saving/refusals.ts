@@ -3,7 +3,7 @@ import type { Cost } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
 import { isLocked } from '@domain/ledger/links';
 import type { Ledger } from '@domain/ledger/table';
-import { breaksSettlement, PARTNER_EVENT_FIELDS } from '@domain/sharing/events';
+import { PARTNER_EVENT_FIELDS, sharingLockOf } from '@domain/sharing/events';
 import { PARTNER_WISH_FIELDS } from '@domain/sharing/wishes';
 import type { Change, RejectionReason } from '@domain/sync/wire';
 
@@ -12,21 +12,18 @@ const PARTNER_FIELDS: Partial<Record<Entity, readonly string[]>> = {
   wishes: PARTNER_WISH_FIELDS,
 };
 
-const meetsLock = (
+const lockMet = (
   ledger: Ledger,
   before: AnyRecord | undefined,
   { entity, record }: Change,
-): boolean => {
-  if (entity === 'costs') {
-    return [before, record].some(
-      cost => cost && isLocked(ledger, cost as Cost),
-    );
+): RejectionReason | null => {
+  if (entity === 'events' && before) {
+    return sharingLockOf(before as LifeEvent, record as LifeEvent | null);
   }
-  return (
-    entity === 'events' &&
-    before !== undefined &&
-    breaksSettlement(before as LifeEvent, record as LifeEvent | null)
-  );
+  return entity === 'costs' &&
+    [before, record].some(cost => cost && isLocked(ledger, cost as Cost))
+    ? 'settled'
+    : null;
 };
 
 /** Why the server would refuse a change, where the ledger already shows it. */
@@ -42,5 +39,5 @@ export const foreseenRefusal = (
   if (before && before.ownerId !== userId && !isPartnersToChange) {
     return 'forbidden';
   }
-  return meetsLock(ledger, before, change) ? 'settled' : null;
+  return lockMet(ledger, before, change);
 };

@@ -91,7 +91,7 @@ export const costs: Policy<'costs'> = {
     if (!former) {
       return cost;
     }
-    const known = <Id extends string | null>(person: Id): Id | string =>
+    const known = (person: string | null): string | null =>
       isUnknown(person, write, context) ? former : person;
     const event = linkedEvent(cost, context);
     const named = {

@@ -1,10 +1,13 @@
+import { monthOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
 import {
-  breaksSettlement,
   isShared,
   PARTNER_EVENT_FIELDS,
   seesEvent,
+  sharingLockOf,
 } from '@domain/sharing/events';
+import { newHousehold } from '@domain/sharing/household';
+import { DELETED_PARTNER } from '@domain/sharing/kept';
 import {
   balancesOf,
   sameBalances,
@@ -12,7 +15,7 @@ import {
 } from '@domain/sharing/settlement';
 import type { Balance } from '@domain/sync/wire';
 
-import type { Policy, PolicyContext } from './policy';
+import type { Policy, PolicyContext, Write } from './policy';
 
 /** The people that an event is shared with, less anyone who is not its owner's partner. */
 const partnersOn = (
@@ -42,15 +45,41 @@ const withOneFormerPartner = (
       : balance,
   );
 
+/** The couple's Household that these values are of, if they are of one. */
+export const householdSent = (
+  { id, startAt }: Record<string, unknown>,
+  { couple }: PolicyContext,
+): LifeEvent | undefined => {
+  const household =
+    typeof startAt === 'string'
+      ? newHousehold(couple, monthOf(startAt))
+      : undefined;
+  return household?.id === id ? household : undefined;
+};
+
+/** What an event keeps of an unlinking. A Household that arrives unshared was made just before one. */
+const unlinkingOf = (
+  event: LifeEvent,
+  { before, past, isResent }: Write<'events'>,
+): Pick<LifeEvent, 'formerPartnerId' | 'copyOf'> => {
+  const { formerPartnerId = null, copyOf = null } = isResent ? event : past;
+  return !formerPartnerId && !before && event.household && !isShared(event)
+    ? { formerPartnerId: DELETED_PARTNER, copyOf: event.copyOf }
+    : { formerPartnerId, copyOf };
+};
+
 export const events: Policy<'events'> = {
+  ownerOf: (values, context) =>
+    values.household ? householdSent(values, context)?.ownerId : undefined,
   isShared,
   partnerFields: PARTNER_EVENT_FIELDS,
   refuse: ({ before, after, past, balances, isResent }, context) => {
     if (isResent) {
       return null;
     }
-    if (before && breaksSettlement(before, after)) {
-      return 'settled';
+    const lock = before && sharingLockOf(before, after);
+    if (lock) {
+      return lock;
     }
     if (after && partnersOn(after, context).length < after.sharedWith.length) {
       return 'notPartner';
@@ -68,10 +97,19 @@ export const events: Policy<'events'> = {
       ? 'balancesChanged'
       : null;
   },
-  adjust: (event, { past, isResent }, context) => {
-    const { formerPartnerId = null, copyOf = null } = isResent ? event : past;
-    const sharedWith = partnersOn(event, context);
-    return { ...event, sharedWith, formerPartnerId, copyOf };
+  adjust: (event, write, context) => {
+    const { before } = write;
+    if (!before && event.ownerId !== context.userId) {
+      // Making the Household is all that its owner's partner may do in the owner's name.
+      const household = householdSent(event, context) as LifeEvent;
+      return { ...household, updatedAt: event.updatedAt };
+    }
+    return {
+      ...event,
+      ...unlinkingOf(event, write),
+      sharedWith: partnersOn(event, context),
+      household: (before ?? event).household,
+    };
   },
   remains: ({ formerPartnerId, copyOf }) => ({ formerPartnerId, copyOf }),
 };

@@ -1,4 +1,5 @@
-import type { Cost, Split } from '@domain/entities/cost';
+import type { Cost } from '@domain/entities/cost';
+import type { Split } from '@domain/entities/split';
 import { DELETED_PARTNER } from '@domain/sharing/kept';
 
 import type { PolicyContext } from './policy';
@@ -24,7 +25,9 @@ export const isStranger = (
 export const withPayer = (
   cost: Record<string, unknown>,
 ): Record<string, unknown> =>
-  'payerId' in cost ? cost : { ...cost, payerId: cost.ownerId };
+  'payerId' in cost
+    ? cost
+    : { ...cost, payerId: cost.payerName ? null : cost.ownerId };
 
 export const peopleKept = ({ payerId, splits }: Naming): Naming => ({
   payerId,

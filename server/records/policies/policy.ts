@@ -1,5 +1,6 @@
 import type { Entity, RecordOf } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
+import type { Couple } from '@domain/sharing/household';
 import type { Balance, RejectionReason } from '@domain/sync/wire';
 
 import type { Stored } from '../stored';
@@ -8,6 +9,7 @@ import type { Stored } from '../stored';
 export type PolicyContext = {
   userId: string;
   partnerId: string | null;
+  couple: Couple;
   event: (id: string | null) => Stored<'events'> | undefined;
   repeatingCost: (id: string) => RecordOf<'repeating-costs'> | null;
   /** The pair's costs that name an event. */
@@ -33,6 +35,11 @@ export type Write<E extends Entity> = {
 export type Policy<E extends Entity> = {
   /** Fills in what a caller may leave out. */
   complete?: (values: Record<string, unknown>) => Record<string, unknown>;
+  /** Who owns a new record, if not its writer. */
+  ownerOf?: (
+    values: Record<string, unknown>,
+    context: PolicyContext,
+  ) => string | undefined;
   /** Whether the owner's partner sees the record. */
   isShared?: (record: RecordOf<E>, context: PolicyContext) => boolean;
   /** What a partner who sees the record may change. */

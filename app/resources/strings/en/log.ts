@@ -25,6 +25,7 @@ export const log = {
   lists: {
     Costs: 'Costs',
     Tasks: 'Tasks',
+    Household: 'Household',
     Projects: 'Projects',
     Wishes: 'Wish list',
     Shopping: 'Shopping',

@@ -47,6 +47,21 @@ export const partner = {
     alreadyLinked: 'You already have a partner. Unlink first.',
     inviterLinked: 'The person who made this code already has a partner.',
   },
+  household: {
+    title: 'Household',
+    ofMonth: 'Household, {{month}}',
+    empty: 'No shared costs yet',
+    emptyHint:
+      'Tap + for groceries, rent and whatever else you share with {{name}}. You both see them, and settle up month by month.',
+    needsPartner: 'Link with a partner in Settings to share everyday costs.',
+  },
+  text: {
+    share: 'Share as text',
+    total: 'Total: {{amount}}',
+    person: '{{name}}: paid {{paid}}, share {{owed}}',
+    copied: 'Copied. Paste it into a message.',
+    failed: 'It could not be shared from here.',
+  },
   settlement: 'Settlement',
   settle: 'Mark settled',
   unsettle: 'Unsettle',

@@ -26,6 +26,10 @@ export const problems = {
   sameCurrency: 'A rate needs two different currencies',
   percentInvalid: 'Enter a percentage from 0 to 100, with two decimals at most',
   splitsNot100: 'Splits must total 100%',
+  splitsNotAmount: 'The shares must add up to the amount',
+  splitsMixed: 'Split equally, by percent or by amounts, but not in two ways',
+  personTwice: 'The same person is in this split twice',
+  userOrGuest: 'Name either a user or a friend',
   periodIncomplete: 'Choose the first and the last day of the period',
   periodTooLong: `A period can be ${LIMITS.periodYears} years at most`,
   severalPeriods: 'A cost can be spread over one period only',
@@ -42,5 +46,6 @@ export const problems = {
   balancesChanged: 'The balances changed after you saw them',
   notPartner: 'This can involve only you and your partner',
   unlinked: 'An event from before an unlinking cannot be shared again',
+  household: 'A Household stays shared for as long as you are linked',
   partnerApproves: 'Only the partner can approve or reject a proposed wish',
 } satisfies Record<ProblemCode | RejectionReason, string>;

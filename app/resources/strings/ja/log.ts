@@ -27,6 +27,7 @@ export const log: typeof english = {
   lists: {
     Costs: '支出',
     Tasks: 'タスク',
+    Household: 'ふたりの家計',
     Projects: 'プロジェクト',
     Wishes: 'やりたいことリスト',
     Shopping: '買い物リスト',

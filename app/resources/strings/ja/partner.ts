@@ -51,6 +51,22 @@ export const partner: typeof english = {
     alreadyLinked: 'すでにパートナーと連携しています。先に解除してください。',
     inviterLinked: 'このコードを作った人は、すでに別の人と連携しています。',
   },
+  household: {
+    title: 'ふたりの家計',
+    ofMonth: '{{month}}の家計',
+    empty: 'ふたりの支出はまだありません',
+    emptyHint:
+      '食費や家賃など、{{name}}と分け合う支出を＋から記録しましょう。ふたりとも確認でき、月ごとに精算できます。',
+    needsPartner:
+      '日々の支出を共有するには、設定でパートナーと連携してください。',
+  },
+  text: {
+    share: 'テキストで共有',
+    total: '合計：{{amount}}',
+    person: '{{name}}：支払い {{paid}}、負担 {{owed}}',
+    copied: 'コピーしました。メッセージに貼り付けてください。',
+    failed: 'ここからは共有できませんでした。',
+  },
   settlement: '精算',
   settle: '精算済みにする',
   unsettle: '精算を取り消す',

@@ -23,6 +23,10 @@ export const problems: typeof english = {
   sameCurrency: '異なる2つの通貨を選んでください',
   percentInvalid: '割合は0〜100、小数点以下2桁までで入力してください',
   splitsNot100: '割合の合計を100%にしてください',
+  splitsNotAmount: '負担額の合計を支出の金額と同じにしてください',
+  splitsMixed: '均等・割合・金額のどれか1つの方法で分けてください',
+  personTwice: '同じ人が2回含まれています',
+  userOrGuest: 'ユーザーか友人のどちらか一方を指定してください',
   periodIncomplete: '期間の開始日と終了日を選んでください',
   periodTooLong: `期間は${LIMITS.periodYears}年までです`,
   severalPeriods: '按分できる期間は1つだけです',
@@ -40,5 +44,6 @@ export const problems: typeof english = {
   balancesChanged: '確認した後に残高が変わりました',
   notPartner: '指定できるのは自分とパートナーだけです',
   unlinked: '連携を解除する前のイベントは、もう一度共有することはできません',
+  household: '家計は、連携している間は共有されたままです',
   partnerApproves: '提案を承認・却下できるのはパートナーだけです',
 };

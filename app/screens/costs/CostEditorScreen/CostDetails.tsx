@@ -3,17 +3,23 @@ import { type ReactNode, useState } from 'react';
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { amountFrom, Banner, Button, ChipsField, Stack } from '@components';
-import { eventOf } from '@domain/ledger/links';
+import { amountFrom, Banner, Button, Chip, Stack } from '@components';
+import { distinctPeople, userWith } from '@domain/costs/people';
+import { costsByEvent, eventOf } from '@domain/ledger/links';
+import { isShared } from '@domain/sharing/events';
+import { householdOn, usesHousehold } from '@domain/sharing/household';
+import { guestsOf } from '@domain/sharing/settlement';
+import { useAccount } from '@hooks/useAccount';
 import type { Editor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 
 import { LinkField } from '../../links/LinkField';
 import type { Link } from '../../links/links';
-import { PercentSplit } from './PercentSplit';
+import { PayerField } from './PayerField';
+import { PeopleSplit } from './PeopleSplit';
 import { PeriodSplit } from './PeriodSplit';
-import type { CostValues } from './values';
+import { type CostValues, linkedEventOf } from './values';
 
 type CostDetailsProps = {
   editor: Editor<CostValues>;
@@ -27,68 +33,114 @@ export const CostDetails = ({
 }: CostDetailsProps): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
+  const account = useAccount();
   const { me, partnerId, nameOf } = usePeople();
-  const { payerId, link, percents, period, currency, date } = editor.values;
+  const { payer, link, split, period, currency, date } = editor.values;
+  const event = linkedEventOf(ledger, account, editor.values);
+  const isSeen = event !== undefined && isShared(event);
+  const isHousehold = isSeen && event.household;
+  const guests = event
+    ? guestsOf(costsByEvent(ledger.costs).get(event.id) ?? [])
+    : [];
   // A refused cost may reopen with another payer or link, which must be seen.
   const isReopened = 'isUnsaved' in (useRoute().params ?? {});
-  const [isUnfolded, setIsUnfolded] = useState(
+  const [wasUnfolded, setWasUnfolded] = useState(
     isReopened ||
-      payerId !== me ||
+      payer.userId !== me ||
       link.projectId !== null ||
-      percents.length > 0 ||
+      split.mode !== null ||
       period !== null,
   );
+  // On an outing with friends, each cost is split or not by choice.
+  if (!wasUnfolded && guests.length > 0 && !isHousehold) {
+    setWasUnfolded(true);
+  }
 
-  if (!isUnfolded) {
+  const toggleHousehold = (): void =>
+    onLink({
+      ...link,
+      eventId: isHousehold
+        ? null
+        : (householdOn(ledger, account, date)?.id ?? null),
+    });
+  const householdChip = partnerId !== null && (!event || isHousehold) && (
+    <Chip
+      role="checkbox"
+      icon={isHousehold ? 'checkmark' : 'home-outline'}
+      label={t('partner.household.title')}
+      selected={isHousehold}
+      onPress={toggleHousehold}
+    />
+  );
+
+  if (!wasUnfolded) {
     return (
-      <Stack row>
+      <Stack row wrap justify="space-between">
         <Button
           kind="plain"
           icon="chevron-down"
           label={t('costs.details')}
-          onPress={() => setIsUnfolded(true)}
+          onPress={() => setWasUnfolded(true)}
         />
+        {(isHousehold || usesHousehold(ledger, date)) && householdChip}
       </Stack>
     );
   }
 
   const amount = amountFrom(editor.values.amount, currency).value;
-  const money = amount === undefined ? undefined : { amount, currency };
-  const isShared = Boolean(eventOf(ledger, link)?.sharedWith.length);
+  const couple = [me, partnerId ?? me].map(userWith);
+  const users = event
+    ? [event.ownerId, ...event.sharedWith].map(userWith)
+    : couple;
+  const named = split.rows.filter(row => row.userId || row.name?.trim());
   const namesPartner =
     partnerId !== null &&
-    [payerId, ...percents.map(row => row.userId)].includes(partnerId);
+    [payer, ...split.rows].some(({ userId }) => userId === partnerId);
 
   return (
     <>
-      <ChipsField
-        {...editor.field('payerId')}
+      {householdChip && <Stack row>{householdChip}</Stack>}
+      {!isHousehold && (
+        <LinkField {...editor.field('link')} unsettledOnly onChange={onLink} />
+      )}
+      <PayerField
+        {...editor.field('payer')}
         label={t('costs.payer')}
-        options={[...new Set([me, partnerId ?? me, payerId])].map(id => ({
-          value: id,
-          label: nameOf(id),
-        }))}
+        known={[...couple, ...guests, ...named]}
       />
-      <LinkField {...editor.field('link')} unsettledOnly onChange={onLink} />
-      <PercentSplit
-        {...editor.field('percents')}
-        label={t('costs.splitByPercent')}
+      <PeopleSplit
+        {...editor.field('split')}
+        label={t('costs.split')}
         hint={
-          isShared && percents.length === 0
-            ? t('costs.sharedEqually')
+          isSeen && split.mode === null
+            ? t('costs.sharedEqually', { name: nameOf(partnerId) })
             : undefined
         }
-        money={money}
+        amount={amount}
+        currency={currency}
+        party={distinctPeople([
+          ...users,
+          ...(isHousehold ? [] : guests),
+          ...(payer.userId || payer.name?.trim() ? [payer] : []),
+        ])}
+        known={distinctPeople([...couple, ...guests])}
       />
-      {namesPartner && !isShared && (
+      {namesPartner && !isSeen && (
         <Banner
-          text={t('costs.partnerCannotSee', { name: nameOf(partnerId) })}
+          text={t(event ? 'costs.eventNotShared' : 'costs.partnerCannotSee', {
+            name: nameOf(partnerId),
+          })}
+          action={
+            eventOf(ledger, link)
+              ? undefined
+              : { label: t('costs.addToHousehold'), onPress: toggleHousehold }
+          }
         />
       )}
       <PeriodSplit
         {...editor.field('period')}
         label={t('costs.spread')}
-        money={money}
+        money={amount === undefined ? undefined : { amount, currency }}
         date={date}
       />
     </>

@@ -20,11 +20,15 @@ import {
   notesLike,
   rankCategories,
 } from '@domain/costs/suggest';
-import type { Day } from '@domain/dates/days';
+import { type Day, monthOf } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
+import { isOuting } from '@domain/entities/event';
 import { eventsUnderWay } from '@domain/events/list';
 import { eventOf } from '@domain/ledger/links';
+import { isShared } from '@domain/sharing/events';
+import { householdOn } from '@domain/sharing/household';
+import { useAccount } from '@hooks/useAccount';
 import { useCategories } from '@hooks/useCategories';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
@@ -41,7 +45,7 @@ import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
 import { DayChips } from './DayChips';
 import { LockBanner } from './LockBanner';
-import { draftOf, monthFrom, rateOf, valuesOf } from './values';
+import { draftOf, linkedEventOf, monthFrom, rateOf, valuesOf } from './values';
 
 type CostFormProps = { cost?: Cost; draft?: Partial<Draft<'costs'>> };
 
@@ -49,6 +53,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
+  const account = useAccount();
   const categories = useCategories();
   const { notify } = useFeedback();
   const goalEffectOf = useGoalEffect();
@@ -67,7 +72,8 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
     toDraft: entered => draftOf(entered, rateOf(ledger, viewer, entered)),
     save,
     shownAt: {
-      splits: 'percents',
+      splits: 'split',
+      payerName: 'payer',
       periodStart: 'period',
       periodEnd: 'period',
       eventId: 'link',
@@ -89,13 +95,13 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       given.currency !== undefined || values.currency !== initial.currency,
   });
   const rate = rateOf(ledger, viewer, values);
-  const linked = eventOf(ledger, values.link);
+  const linked = linkedEventOf(ledger, account, values);
   const offered = [
     ...new Set([
       ...[eventOf(ledger, initial.link), linked].flatMap(event => event ?? []),
       ...eventsUnderWay(ledger.events, values.date),
     ]),
-  ];
+  ].filter(isOuting);
 
   const settled = [linked, cost && eventOf(ledger, cost)].find(
     event => event?.settled,
@@ -141,10 +147,18 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
     handleLink({ ...values.link, eventId: id === linked?.id ? first : id });
   };
 
-  // A period that is still as it was offered follows the date.
+  // A Household, and a period that is still as it was offered, follow the date.
   const handleDate = (date: Day): void =>
     set({
       date,
+      ...(linked?.household &&
+        isShared(linked) &&
+        monthOf(date) !== monthOf(values.date) && {
+          link: {
+            ...values.link,
+            eventId: householdOn(ledger, account, date)?.id ?? null,
+          },
+        }),
       ...(!initial.period &&
         isEqual(values.period, monthFrom(values.date)) && {
           period: monthFrom(date),

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components';
+import { eventTitle } from '@components/eventKinds';
 import type { LifeEvent } from '@domain/entities/event';
 
 type LockBannerProps = {
@@ -23,7 +24,10 @@ export const LockBanner = ({
   return (
     <Banner
       icon="lock-closed-outline"
-      text={t(`costs.locked.${lock}`, { title: event?.title, name: ownerName })}
+      text={t(`costs.locked.${lock}`, {
+        title: event && eventTitle(event),
+        name: ownerName,
+      })}
       action={
         event && {
           label: t('costs.openEvent'),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Group, Row, Screen, Text } from '@components';
+import { payerOf } from '@domain/costs/people';
 import { periodOf } from '@domain/costs/prorate';
 import { sharesOf } from '@domain/costs/shares';
 import type { Cost } from '@domain/entities/cost';
@@ -23,7 +24,7 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
   const { t } = useTranslation();
   const format = useFormat();
   const categories = useCategories();
-  const { nameOf } = usePeople();
+  const { nameOf, nameOfPerson } = usePeople();
   const event = eventOf(useLedger(), cost);
   const converted = useConvertedText(cost);
   const period = periodOf(cost);
@@ -43,12 +44,16 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
           value={categories.label(cost.category)}
         />
         <Row flat title={t('costs.date')} value={format.date(cost.date)} />
-        <Row flat title={t('costs.payer')} value={nameOf(cost.payerId)} />
+        <Row
+          flat
+          title={t('costs.payer')}
+          value={nameOfPerson(payerOf(cost))}
+        />
         {sharesOf(cost, event).map((share, index) => (
           <Row
             key={index}
             flat
-            title={t('costs.shareOf', { name: nameOf(share.userId) })}
+            title={t('costs.shareOf', { name: nameOfPerson(share) })}
             value={format.money(share.amount, cost.currency)}
           />
         ))}

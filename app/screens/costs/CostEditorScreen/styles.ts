@@ -2,5 +2,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create({
   percent: { width: 70, paddingHorizontal: 8, textAlign: 'right' },
+  exact: { width: 120, paddingHorizontal: 8, textAlign: 'right' },
+  name: { paddingHorizontal: 13 },
   sign: { flexShrink: 0 },
 });

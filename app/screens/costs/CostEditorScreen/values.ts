@@ -1,4 +1,7 @@
-import { amountFrom, amountText, numberFrom, numberText } from '@components';
+import i18next from 'i18next';
+
+import { amountFrom, amountText } from '@components';
+import { type Person, userWith } from '@domain/costs/people';
 import { periodOf } from '@domain/costs/prorate';
 import { lastCurrencyOf } from '@domain/costs/suggest';
 import {
@@ -8,9 +11,13 @@ import {
   daysInMonth,
 } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
-import { type Cost, NO_SPLIT, type Split } from '@domain/entities/cost';
+import type { Cost } from '@domain/entities/cost';
+import type { LifeEvent } from '@domain/entities/event';
+import { NO_SPLIT, type Split } from '@domain/entities/split';
+import { eventOf } from '@domain/ledger/links';
 import type { Ledger } from '@domain/ledger/table';
 import type { Viewer } from '@domain/ledger/viewer';
+import { type Couple, missingHousehold } from '@domain/sharing/household';
 import type { EditorValues } from '@hooks/useEditor';
 
 import type { Link } from '../../links/links';
@@ -19,13 +26,18 @@ import {
   costRateOf,
   type TypedRate,
 } from '../../rates/CostRateField/typedRate';
+import {
+  splitsFrom,
+  type TypedSplit,
+  typedSplitOf,
+  unreadShare,
+} from './shareRows';
 
-export type PercentRow = { userId: string | null; percent: string };
-
-type OwnValues = Pick<Cost, 'currency' | 'date' | 'category' | 'payerId'> & {
+type OwnValues = Pick<Cost, 'currency' | 'date' | 'category'> & {
   amount: string;
   link: Link;
-  percents: PercentRow[];
+  payer: Person;
+  split: TypedSplit;
   period: DayRange | null;
   typedRate: TypedRate | null;
 };
@@ -48,14 +60,11 @@ export const valuesOf = (
     currency,
     date: cost.date ?? viewer.today,
     category: cost.category ?? likeliestCategory,
-    payerId: cost.payerId ?? viewer.userId,
+    payer: cost.payerName
+      ? { userId: null, name: cost.payerName }
+      : userWith(cost.payerId ?? viewer.userId),
     link: { eventId: cost.eventId ?? null, projectId: cost.projectId ?? null },
-    percents: splits
-      .filter(row => row.mode === 'percent')
-      .map(row => ({
-        userId: row.userId ?? null,
-        percent: numberText(row.percent),
-      })),
+    split: typedSplitOf(splits, currency),
     period: periodOf({ splits }),
     typedRate: null,
   };
@@ -67,28 +76,25 @@ export const monthFrom = (date: Day): DayRange => ({
   to: addDays(date, daysInMonth(date) - 1),
 });
 
-/** A percentage that cannot be read is null, which the schema refuses. */
-export const splitsOf = ({
-  percents,
-  period,
-}: Pick<CostValues, 'percents' | 'period'>): Split[] => [
-  ...percents.map(({ userId, percent }): Split => ({
-    ...NO_SPLIT,
-    mode: 'percent',
-    userId,
-    percent: numberFrom(percent, 2).value ?? null,
-  })),
-  ...(period
+/** The event that a form links to, which may be a Household that is not stored yet. */
+export const linkedEventOf = (
+  ledger: Ledger,
+  couple: Couple,
+  { link, date }: CostValues,
+): LifeEvent | undefined =>
+  eventOf(ledger, link) ?? missingHousehold(ledger, couple, { ...link, date });
+
+const periodRows = (period: DayRange | null): Split[] =>
+  period
     ? [
         {
           ...NO_SPLIT,
-          mode: 'period' as const,
+          mode: 'period',
           periodStart: period.from,
           periodEnd: period.to,
         },
       ]
-    : []),
-];
+    : [];
 
 /** Null for a cost in the viewer's own currency. */
 export const rateOf = (
@@ -106,19 +112,30 @@ export const rateOf = (
       );
 
 export const draftOf = (
-  { amount: typed, link, percents, period, note, currency }: CostValues,
+  { amount: typed, link, payer, split, period, note, currency }: CostValues,
   rate: CostRate | null,
 ):
   | Partial<Draft<'costs'>>
-  | { errors: { amount?: string; typedRate?: string } } => {
+  | { errors: Partial<Record<keyof OwnValues, string>> } => {
   const amount = amountFrom(typed, currency);
-  return amount.error === undefined && !rate?.error
-    ? {
+  const errors = {
+    amount: amount.error,
+    typedRate: rate?.error,
+    payer:
+      payer.userId || payer.name?.trim()
+        ? undefined
+        : i18next.t('costs.payerNameNeeded'),
+    split: unreadShare(split, currency),
+  };
+  return Object.values(errors).some(Boolean)
+    ? { errors }
+    : {
         ...link,
         amount: amount.value,
         note: note.trim(),
-        splits: splitsOf({ percents, period }),
+        payerId: payer.userId,
+        payerName: payer.name,
+        splits: [...splitsFrom(split, currency), ...periodRows(period)],
         rate: rate?.exchange ?? null,
-      }
-    : { errors: { amount: amount.error, typedRate: rate?.error } };
+      };
 };

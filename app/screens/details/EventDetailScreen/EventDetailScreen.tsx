@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Gone, IconButton, Stack } from '@components';
+import { eventTitle } from '@components/eventKinds';
 import { closestDayOf } from '@domain/events/list';
 import { findRecord } from '@domain/ledger/table';
 import { eventTotal } from '@domain/reports/spending';
@@ -34,7 +35,7 @@ export const EventDetailScreen = ({
   return (
     <ContentsScreen
       target={{ type: 'event', id }}
-      title={event.title}
+      title={eventTitle(event)}
       after={
         <>
           <SettlementPanel event={event} />
@@ -42,7 +43,8 @@ export const EventDetailScreen = ({
         </>
       }
       actions={
-        event.ownerId === viewer.userId && (
+        event.ownerId === viewer.userId &&
+        !event.household && (
           <IconButton
             icon="create-outline"
             label={t('events.edit')}
@@ -60,7 +62,7 @@ export const EventDetailScreen = ({
         event={event}
         total={eventTotal(ledger, viewer, event, { basis: 'total' })}
       />
-      <EventFacts event={event} />
+      {!event.household && <EventFacts event={event} />}
       <Stack row wrap>
         {!event.settled && (
           <Button
@@ -74,13 +76,15 @@ export const EventDetailScreen = ({
             }
           />
         )}
-        <Button
-          icon="add"
-          label={t('events.addTask')}
-          onPress={() =>
-            navigation.navigate('TaskEditor', { draft: { eventId: id } })
-          }
-        />
+        {!event.household && (
+          <Button
+            icon="add"
+            label={t('events.addTask')}
+            onPress={() =>
+              navigation.navigate('TaskEditor', { draft: { eventId: id } })
+            }
+          />
+        )}
       </Stack>
     </ContentsScreen>
   );

@@ -4,6 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Group, Icon, Row, Screen, Stack, Text } from '@components';
+import { allRecords } from '@domain/ledger/table';
+import { useAccount } from '@hooks/useAccount';
+import { useLedger } from '@hooks/useLedger';
 
 import { styles } from './styles';
 
@@ -14,6 +17,7 @@ const MAIN_LISTS = [
 
 const OTHER_LISTS = [
   [
+    { route: 'Household', icon: 'home-outline' },
     { route: 'Projects', icon: 'folder-outline' },
     { route: 'Wishes', icon: 'star-outline' },
   ],
@@ -27,6 +31,10 @@ const OTHER_LISTS = [
 export const ListsScreen = (): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { partnerId } = useAccount();
+  const { events } = useLedger();
+  const hasHousehold =
+    partnerId !== null || allRecords(events).some(event => event.household);
 
   return (
     <Screen title={t('common.tabs.Lists')}>
@@ -44,16 +52,19 @@ export const ListsScreen = (): ReactNode => {
       </Stack>
       {OTHER_LISTS.map(lists => (
         <Group key={lists[0].route}>
-          {lists.map(({ route, icon }) => (
-            <Row
-              key={route}
-              flat
-              chevron
-              icon={icon}
-              title={t(`log.lists.${route}`)}
-              onPress={() => navigation.navigate(route)}
-            />
-          ))}
+          {lists.map(
+            ({ route, icon }) =>
+              (route !== 'Household' || hasHousehold) && (
+                <Row
+                  key={route}
+                  flat
+                  chevron
+                  icon={icon}
+                  title={t(`log.lists.${route}`)}
+                  onPress={() => navigation.navigate(route)}
+                />
+              ),
+          )}
         </Group>
       ))}
     </Screen>

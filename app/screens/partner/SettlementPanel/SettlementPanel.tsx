@@ -17,6 +17,7 @@ import { useRecordActions } from '@hooks/useRecordActions';
 import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 
+import { ShareButton } from './ShareButton';
 import { Standings } from './Standings';
 import { useTransferText } from '../useTransferText';
 
@@ -81,6 +82,13 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
           label={t(event.settled ? 'partner.unsettle' : 'partner.settle')}
           onPress={handleToggle}
         />
+        {settlements.some(({ people }) => people.length > 1) && (
+          <ShareButton
+            event={event}
+            settlements={settlements}
+            netted={netted || null}
+          />
+        )}
       </Stack>
     </Card>
   );

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack, Text } from '@components';
 import { format } from '@config/format';
-import type { Settlement, Transfer } from '@domain/sharing/settlement';
+import { personKey } from '@domain/costs/people';
+import type { Transfer } from '@domain/sharing/payments';
+import type { Settlement } from '@domain/sharing/settlement';
 import { usePeople } from '@hooks/usePeople';
 
 import { useTransferText } from '../useTransferText';
@@ -24,7 +26,7 @@ export const Standings = ({
   isSettled,
 }: StandingsProps): ReactNode => {
   const { t } = useTranslation();
-  const { nameOf } = usePeople();
+  const { nameOfPerson } = usePeople();
   const transferText = useTransferText(isSettled);
 
   const sentenceOf = (transfer: Transfer): string =>
@@ -33,13 +35,14 @@ export const Standings = ({
   return (
     <Stack>
       <Text variant="strong">
-        {transfers.map(sentenceOf).join(' ') || t('partner.even', { currency })}
+        {transfers.map(sentenceOf).join('\n') ||
+          t('partner.even', { currency })}
       </Text>
       {people.length > 1 &&
-        people.map(({ userId, paid, owed, net }) => (
-          <Stack key={userId} row>
+        people.map(({ paid, owed, net, ...person }) => (
+          <Stack key={personKey(person)} row>
             <Stack grow gap={0}>
-              <Text>{nameOf(userId)}</Text>
+              <Text>{nameOfPerson(person)}</Text>
               <Text variant="caption" tone="muted">
                 {t('partner.paidAndOwed', {
                   paid: format.money(paid, currency),

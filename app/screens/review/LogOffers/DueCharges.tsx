@@ -13,6 +13,7 @@ import {
 import { format } from '@config/format';
 import { dueCharges, nextPayment } from '@domain/patterns/charges';
 import type { Charge } from '@domain/patterns/pattern';
+import { useAccount } from '@hooks/useAccount';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
@@ -35,15 +36,16 @@ export const DueCharges = (): ReactNode => {
   const { t } = useTranslation();
   const viewer = useViewer();
   const categories = useCategories();
+  const account = useAccount();
   const records = useRecordWriter();
   const { report, remove } = useRecordActions();
   const { notify } = useFeedback();
   const [dismissed, dismiss] = useDismissed();
-  const { costs, categories: named } = useLedger();
+  const { costs, events, categories: named } = useLedger();
   const due = useLater(
     useCallback(
-      () => dueCharges({ costs, categories: named }, viewer),
-      [costs, named, viewer],
+      () => dueCharges({ costs, events, categories: named }, viewer),
+      [costs, events, named, viewer],
     ),
     DELAY_MS,
   );
@@ -59,7 +61,10 @@ export const DueCharges = (): ReactNode => {
       return;
     }
     logged.current.add(charge);
-    const result = await records.save('costs', nextPayment(charge));
+    const result = await records.save(
+      'costs',
+      nextPayment({ events }, account, charge),
+    );
     if (report(result) && result.ok) {
       tap();
       notify(t('review.offers.logged', { name }), {

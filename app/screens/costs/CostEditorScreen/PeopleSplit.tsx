@@ -1,0 +1,146 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Chip, type ControlProps, Field, Segmented, Stack } from '@components';
+import { format } from '@config/format';
+import { type Person, personKey } from '@domain/costs/people';
+import { sharesOf } from '@domain/costs/shares';
+import {
+  amountLeft,
+  percentLeft,
+  SHARE_MODES,
+  type ShareMode,
+} from '@domain/entities/split';
+import { LIMITS } from '@domain/limits';
+import { usePeople } from '@hooks/usePeople';
+
+import { PersonRow } from './PersonRow';
+import {
+  evenSplit,
+  type ShareRow,
+  splitsFrom,
+  type TypedSplit,
+} from './shareRows';
+
+type PeopleSplitProps = ControlProps<TypedSplit> & {
+  amount: number | undefined;
+  currency: string;
+  /** Whom a new split starts with. */
+  party: Person[];
+  /** Who can be added in one tap. */
+  known: Person[];
+};
+
+/** An empty name, as opposed to none, marks a row that was just added. */
+const NEW_GUEST: Person = { userId: null, name: '' };
+
+export const PeopleSplit = ({
+  label,
+  hint,
+  error,
+  value: split,
+  onChange,
+  party,
+  known,
+  ...paid
+}: PeopleSplitProps): ReactNode => {
+  const { t } = useTranslation();
+  const { me, nameOfPerson } = usePeople();
+  const { mode, rows } = split;
+  const { amount, currency } = paid;
+  const splits = splitsFrom(split, currency);
+  const missing = known.filter(
+    person => !rows.some(row => personKey(row) === personKey(person)),
+  );
+
+  const mismatch = (): string | undefined => {
+    if (mode === 'percent' && percentLeft(splits) !== 0) {
+      const total = format.number(100 - percentLeft(splits));
+      return t('costs.percentTotal', { total });
+    }
+    const left = mode === 'exact' && amount ? amountLeft(amount, splits) : 0;
+    return left === 0
+      ? undefined
+      : t(left > 0 ? 'costs.amountLeft' : 'costs.amountOver', {
+          amount: format.money(Math.abs(left), currency),
+        });
+  };
+  const shares =
+    amount && mode !== 'exact' && !mismatch()
+      ? sharesOf({ amount, ownerId: me, splits }, undefined)
+      : [];
+
+  const handleMode = (chosen: ShareMode | null): void => {
+    const first = party.length > 1 ? party : [...party, NEW_GUEST];
+    if (chosen !== mode) {
+      onChange(evenSplit(chosen, mode ? rows : first, paid));
+    }
+  };
+
+  // Parts that nobody has typed over stay even as people come and go.
+  const handlePeople = (next: ShareRow[]): void => {
+    const isEven = evenSplit(mode, rows, paid).rows.every(
+      ({ typed }, at) => typed === rows[at].typed,
+    );
+    onChange(
+      isEven || next.length === 0
+        ? evenSplit(next.length > 0 ? mode : null, next, paid)
+        : { mode, rows: next },
+    );
+  };
+
+  const add = (person: Person): void =>
+    handlePeople([...rows, { ...person, typed: '' }]);
+
+  return (
+    <Field label={label} error={error} hint={mismatch() ?? hint}>
+      <Segmented
+        label={label}
+        options={[null, ...SHARE_MODES].map(value => ({
+          value,
+          label: t(`costs.splitModes.${value ?? 'none'}`),
+        }))}
+        value={mode}
+        onChange={handleMode}
+      />
+      {rows.map((row, index) => (
+        <PersonRow
+          key={index}
+          number={index + 1}
+          mode={mode}
+          row={row}
+          share={shares[index] && format.money(shares[index].amount, currency)}
+          invalid={Boolean(error)}
+          onChange={changed =>
+            onChange({
+              mode,
+              rows: rows.map(other => (other === row ? changed : other)),
+            })
+          }
+          onRemove={() => handlePeople(rows.filter(other => other !== row))}
+        />
+      ))}
+      {mode && rows.length < LIMITS.splitRows - 1 && (
+        <Stack row wrap>
+          {missing.map(person => (
+            <Chip
+              key={personKey(person)}
+              icon="add"
+              label={nameOfPerson(person)}
+              accessibilityLabel={t('costs.addNamed', {
+                name: nameOfPerson(person),
+              })}
+              onPress={() => add(person)}
+            />
+          ))}
+          <Chip
+            icon="person-add-outline"
+            label={t('costs.addFriend')}
+            onPress={() => add(NEW_GUEST)}
+          />
+        </Stack>
+      )}
+    </Field>
+  );
+};
