@@ -128,6 +128,7 @@ export const ENTITIES = {
     dateField: 'startsOn',
     together: [
       ['amount', 'currency', 'refund', 'splits'],
+      ['payerId', 'payerName'],
       ['recurrence', 'startsOn'],
     ],
   }),
