@@ -10,6 +10,7 @@ export const LIMITS = {
   insightText: 20_000,
   tags: 50,
   dimensions: 20,
+  photos: 10,
   splitRows: 20,
   categories: 200,
   periodYears: 50,

@@ -10,20 +10,20 @@ import { allRecords, type Ledger } from './ledger/table';
 export const photoPathOf = (ownerId: string, id: string): string =>
   `${ownerId}_${id}`;
 
-/** The path in a record's `photoField`, if its entity declares one. */
-export const photoOf = (
+/** The paths in a record's `photoField`, if its entity declares one. */
+export const photosOf = (
   entity: Entity,
   record: Partial<AnyRecord> | null | undefined,
-): string | null => {
+): string[] => {
   const { photoField } = ENTITIES[entity];
-  const path = photoField && (record as Record<string, unknown>)?.[photoField];
-  return typeof path === 'string' && path ? path : null;
+  const held = photoField && (record as Record<string, unknown>)?.[photoField];
+  return held ? ([] as string[]).concat(held as string | string[]) : [];
 };
 
 /** Whether any record holds a photo. It reads all the records that can. */
 export const isPhotoHeld = (ledger: Ledger, path: string): boolean =>
   ENTITY_PATHS.filter(entity => ENTITIES[entity].photoField).some(entity =>
-    allRecords<AnyRecord>(ledger[entity]).some(
-      record => photoOf(entity, record) === path,
+    allRecords<AnyRecord>(ledger[entity]).some(record =>
+      photosOf(entity, record).includes(path),
     ),
   );

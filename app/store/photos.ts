@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { newId } from '@domain/ids';
-import { isPhotoHeld, photoOf, photoPathOf } from '@domain/photos';
+import { isPhotoHeld, photoPathOf, photosOf } from '@domain/photos';
 import { toDataUri } from '@libs/files/dataUri';
 import type { Files } from '@libs/files/types';
 import { logError } from '@libs/log';
@@ -64,8 +64,8 @@ const codeOf = (error: unknown): string | null =>
 export const isUnusable = (error: unknown): boolean =>
   codeOf(error) === 'notAnImage' || codeOf(error) === 'tooLarge';
 
-const photoIn = ({ change }: Edit): string | null =>
-  photoOf(change.entity, change.record);
+const photosIn = ({ change }: Edit): string[] =>
+  photosOf(change.entity, change.record);
 
 const pathsIn = ({ account }: State): string[] =>
   Object.keys(account.device)
@@ -116,7 +116,7 @@ export const createPhotos = (
     inTurn(() => {
       const { ledger, rejected } = store.getState().records;
       return (
-        rejected.some(edit => photoIn(edit) === path) ||
+        rejected.some(edit => photosIn(edit).includes(path)) ||
         isPhotoHeld(ledger, path)
       );
     });
@@ -211,9 +211,7 @@ export const createPhotos = (
   });
   onSynced(sync);
   onSaved(edits =>
-    edits
-      .map(photoIn)
-      .forEach(path => path && update(path, { state: 'saved' })),
+    edits.flatMap(photosIn).forEach(path => update(path, { state: 'saved' })),
   );
 
   return {

@@ -43,6 +43,12 @@ export const eventSchema = z
     copyOf: link,
     /** Holds a couple's everyday costs of one month, and is no outing. It never changes. */
     household: z.boolean().default(false),
+    note: optionalText(LIMITS.note),
+    /** Its photos. The first stands for it in lists. */
+    imagePaths: z
+      .array(z.string().regex(/^[\w-]{1,100}$/))
+      .max(LIMITS.photos)
+      .default([]),
   })
   .refine(
     event => !(Date.parse(event.endAt) < Date.parse(event.startAt)),

@@ -25,7 +25,7 @@ type Declaration<Schema extends z.ZodObject> = {
   schema: Schema;
   /** The field that files a record under a month and bounds an export. */
   dateField: (keyof z.output<Schema> & string) | null;
-  /** The field that holds a photo's path. Upload, visibility and clearing up follow from it. */
+  /** The field that holds a photo's path, or a list of them. Upload, visibility and clearing up follow from it. */
   photoField?: keyof z.output<Schema> & string;
   shelfKindOf?: (record: z.output<Schema>) => ShelfKind;
   /** Fields that only make sense together: an edit of one writes them all. */
@@ -51,6 +51,7 @@ export const ENTITIES = {
     dateField: 'startAt',
     together: [['startAt', 'endAt']],
     requires: { households: event => event.household },
+    photoField: 'imagePaths',
   }),
   costs: declare({
     schema: costSchema,

@@ -70,6 +70,8 @@ const copyOfEvent = (
   rating: event.rating,
   tags: event.tags,
   dimensions: event.dimensions,
+  note: '',
+  imagePaths: [],
   projectId: null,
   settled: event.settled,
   // They converted costs for the other alone.

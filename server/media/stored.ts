@@ -58,16 +58,38 @@ export const storeImage = (
 export const looseImages = (
   db: Db,
 ): SelectQueryBuilder<Tables, 'media', { path: string }> => {
+  // A stored path has no character that JSON escapes.
+  const key = sql<string>`'"' || media.path || '"'`;
   const holders = db
     .selectFrom('records')
     .select('records.id')
-    // A stored path has no character that JSON escapes.
-    .where('image_key', '=', sql<string>`'"' || media.path || '"'`)
+    .where('image_key', '=', key)
     .where('records.owner_id', '=', sql.ref<string>('media.owner_id'));
+  // No index finds one path among several, so the records that hold several are gathered once.
   return db
+    .with(
+      table => table('albums').materialized(),
+      query =>
+        query
+          .selectFrom('records')
+          .select(['owner_id', 'image_key'])
+          .where('image_key', 'is not', null)
+          .where('image_key', 'like', '%""%'),
+    )
     .selectFrom('media')
     .select('media.path')
-    .where(eb => eb.not(eb.exists(holders)));
+    .where(eb => eb.not(eb.exists(holders)))
+    .where(eb =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('albums')
+            .select('albums.owner_id')
+            .whereRef('albums.owner_id', '=', 'media.owner_id')
+            .where('image_key', 'like', sql<string>`'%' || ${key} || '%'`),
+        ),
+      ),
+    );
 };
 
 /** Removes a user's own loose image. Any other is refused as a missing one is. */

@@ -1,4 +1,5 @@
 import { startServer } from '../testing';
+import { link } from '../testing/client';
 import { sweepImages } from './sweep';
 import { aBlankImage, upload } from './testing';
 
@@ -36,6 +37,42 @@ it('removes an image once no cost has held it for 30 days', async () => {
     expect(await leftAfter(29)).toHaveLength(3);
     await me.put('costs', costs.undone);
     expect(await leftAfter(2)).toEqual(['held', 'undone']);
+  } finally {
+    await server.close();
+  }
+});
+
+it('keeps each photo of an event, and shows it to the partner while the event is shared', async () => {
+  const server = await startServer();
+  try {
+    const [me, partner] = [await server.register(), await server.register()];
+    await link(me, partner);
+    const png = await aBlankImage().png().toBuffer();
+    const paths = [];
+    while (paths.length < 3) {
+      paths.push((await upload(me, png)).body.path);
+    }
+    const seenByPartner = () =>
+      Promise.all(
+        paths.map(
+          async path => (await partner.call('GET', `/media/${path}`)).status,
+        ),
+      );
+    const imagePaths = paths.slice(0, 2);
+    await me.put('events', { imagePaths });
+    expect(await seenByPartner()).toEqual([404, 404, 404]);
+    await me.put('events', { imagePaths, sharedWith: [partner.id] });
+    expect(await seenByPartner()).toEqual([200, 200, 404]);
+    expect((await me.call('DELETE', `/media/${paths[1]}`)).status).toBe(404);
+
+    await sweepImages(server.context);
+    server.skip(31 * 86_400_000);
+    await sweepImages(server.context);
+    const rows = await server.context.db
+      .selectFrom('media')
+      .select('path')
+      .execute();
+    expect(rows.map(row => row.path).sort()).toEqual(imagePaths.sort());
   } finally {
     await server.close();
   }

@@ -1,7 +1,11 @@
 import type { Db } from '../database/tables';
 
-/** As JSON, since PostgreSQL refuses some characters that a path could be given. */
-export const imageKeyOf = (path: string): string => JSON.stringify(path);
+/**
+ * The paths that a record holds, side by side. Each is in JSON, since PostgreSQL refuses some
+ * characters that a path could be given.
+ */
+export const imageKeyOf = (paths: readonly string[]): string | null =>
+  paths.map(path => JSON.stringify(path)).join('') || null;
 
 /** An image is seen by whoever uploaded it, and by whoever sees a record of theirs that holds it. */
 export const maySeeImage = async (
@@ -13,7 +17,7 @@ export const maySeeImage = async (
   (await db
     .selectFrom('records')
     .select('id')
-    .where('image_key', '=', imageKeyOf(image.path))
+    .where('image_key', 'like', `%${imageKeyOf([image.path])}%`)
     .where('owner_id', '=', image.owner_id)
     .where('guest_id', '=', userId)
     .executeTakeFirst()) !== undefined;

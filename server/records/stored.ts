@@ -1,7 +1,7 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
 import { currentRecord } from '@domain/entities/stored';
 import { shelfKeyOf } from '@domain/ledger/table';
-import { photoOf } from '@domain/photos';
+import { photosOf } from '@domain/photos';
 
 import type { RecordRow } from '../database/tables';
 import { imageKeyOf } from './images';
@@ -50,7 +50,6 @@ export const toRow = (stored: Stored): RecordRow => {
   const cost = (
     stored.entity === 'costs' ? stored.record : null
   ) as RecordOf<'costs'> | null;
-  const photo = photoOf(stored.entity, stored.record);
   const history = JSON.stringify(stored.history);
   return {
     entity: stored.entity,
@@ -60,7 +59,7 @@ export const toRow = (stored: Stored): RecordRow => {
     seq: 0,
     updated_at: stored.updatedAt,
     event_id: cost?.eventId ?? null,
-    image_key: photo && imageKeyOf(photo),
+    image_key: imageKeyOf(photosOf(stored.entity, stored.record)),
     shelf: stored.record && shelfKeyOf(stored.entity, stored.record),
     history: history === '{}' ? null : history,
     body: stored.record && JSON.stringify(stored.record),
