@@ -60,8 +60,9 @@ export const recordsParams = (
   query: periodQuery(goal, viewer, period),
 });
 
-/** Beyond this many weeks, an axis names months rather than dates. */
+/** Beyond these, an axis names months rather than dates, and years rather than months. */
 const MOST_DATED_WEEKS = 20;
+const MOST_NAMED_QUARTERS = 28;
 
 /** What the foot of a chart of `count` steps says under the one at a day. */
 export const ticksOf = (
@@ -69,6 +70,9 @@ export const ticksOf = (
   day: Day,
   count: number,
 ): Pick<ColumnMark, 'tick' | 'era'> => {
+  if (step === 'quarter' && count > MOST_NAMED_QUARTERS) {
+    return { tick: `’${day.slice(2, 4)}` };
+  }
   if (step === 'year') {
     return { tick: day.slice(0, 4) };
   }

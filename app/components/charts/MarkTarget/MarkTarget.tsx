@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { labelOf, type Mark } from '../mark';
 import type { Box } from '../paths';
@@ -17,7 +17,8 @@ const TARGET = { position: 'absolute', borderRadius: 6 } as const;
 
 /**
  * The labelled button that lies over a drawn mark. It is Paper's because Unistyles
- * rewrites a browser's whole style sheet for each new position, 365 times for a year.
+ * rewrites a browser's whole style sheet for each new position, 365 times for a year,
+ * and a text because that is the lightest thing that takes a press. Being picked shows the press.
  */
 const MarkTarget = ({
   mark,
@@ -25,16 +26,16 @@ const MarkTarget = ({
   isTabStop,
   onPress,
 }: MarkTargetProps): ReactNode => (
-  <TouchableRipple
+  <Text
     {...(Platform.OS === 'web' && { tabIndex: isTabStop ? 0 : -1 })}
-    borderless
+    suppressHighlighting
     testID="mark"
     role="button"
     aria-label={labelOf(mark)}
     onPress={onPress}
     style={[TARGET, box]}>
-    <></>
-  </TouchableRipple>
+    {''}
+  </Text>
 );
 
 /** Tab passes over the marks to the readout's arrows. Until one is picked there is no readout, so it stops at the last. */

@@ -15,13 +15,15 @@ type GoalNoticesProps = { report: GoalReport };
 
 /** What keeps a goal from counting all that it should, and the way to mend it. */
 export const GoalNotices = ({
-  report: { goal, state, periods },
+  report: { goal, state, periods, latest },
 }: GoalNoticesProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useLedger();
   const loss = state === 'active' && lossOf(ledger, goal);
-  const { leftOut } = sumOf(periods);
+  const { leftOut } = sumOf(
+    latest?.ahead ? [...periods, { ...latest.ahead, value: 0 }] : periods,
+  );
 
   return (
     <>

@@ -69,6 +69,7 @@ export const TotalCard = memo(
         text: countedText(goal, { ...conversion, value: total }),
         detail: joined(
           ...pins
+            .slice(0, -1)
             .filter(pin => pin.index === index)
             .map(pin =>
               t('goals.total.passed', {

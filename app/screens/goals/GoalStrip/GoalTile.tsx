@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
@@ -25,9 +25,6 @@ type GoalTileProps = {
   offered: number | null;
 };
 
-/** A second tap this soon is a slip, not another check-in. */
-const DOUBLE_TAP_MS = 500;
-
 export const GoalTile = ({
   goal,
   period,
@@ -39,7 +36,6 @@ export const GoalTile = ({
   const records = useRecordWriter();
   const { report } = useRecordActions();
   const { today } = useViewer();
-  const lastTap = useRef(-Infinity);
   const { id: goalId, title, currency } = goal;
   const amount = offered === null ? '' : goalAmount(goal, offered);
 
@@ -47,10 +43,6 @@ export const GoalTile = ({
     if (offered === null) {
       return navigation.navigate('CheckIn', { draft: { goalId } });
     }
-    if (performance.now() - lastTap.current < DOUBLE_TAP_MS) {
-      return;
-    }
-    lastTap.current = performance.now();
     const draft = { goalId, date: today, value: offered };
     const result = await records.save('goal-entries', draft);
     if (report(result) && result.ok) {
