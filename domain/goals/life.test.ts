@@ -47,6 +47,14 @@ describe('milestones', () => {
     });
   });
 
+  it('show the one that was promised, once it is reached', () => {
+    const goal = aGoal('checkIn', 'year', '2027-01-01', 20);
+    const at = total => of(goal, entries(goal, ['2027-01-05', total]));
+    for (let { next } = at(1); next < 1e5; next = at(next).next) {
+      expect(at(next).passed.at(-1).value).toBe(next);
+    }
+  });
+
   it('are quarters of a one-off target, and money taken out takes one back', () => {
     const goal = aGoal('checkIn', 'once', '2027-01-01', 400);
     const records = entries(

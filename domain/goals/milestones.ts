@@ -20,14 +20,22 @@ export type Milestones = {
 const MOST_PASSED = 5;
 const LEAST_SPACING = 5;
 
+/** Each holds until a figure that the next one also marks, so a milestone that was promised is shown. */
+const SPACINGS = [
+  { size: 1, until: 5 },
+  { size: 2.5, until: 15 },
+  { size: 5, until: 30 },
+];
+
 /** The least round distance at which a value has passed only a few milestones. */
 const spacingFor = (value: number): number => {
   for (let power = 1; ; power *= 10) {
-    const spacing = [1, 2.5, 5]
-      .map(factor => factor * power)
-      .find(size => size >= LEAST_SPACING && value < size * (MOST_PASSED + 1));
+    const spacing = SPACINGS.find(
+      ({ size, until }) =>
+        size * power >= LEAST_SPACING && value < until * power,
+    );
     if (spacing) {
-      return spacing;
+      return spacing.size * power;
     }
   }
 };

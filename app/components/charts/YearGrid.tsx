@@ -68,7 +68,7 @@ export const YearGrid = ({
       month.endsWith('-01') ? month.slice(0, 4) : format.monthShort(month),
     );
     const left = widthOfLabels(names);
-    const slot = (width - left) / 31;
+    const slot = (width - left - 2) / 31;
     const boxOf = ({ from, to }: DayRange): Box => ({
       left: left + (dateOf(from) - 1) * slot + 0.75,
       top: HEAD + months.indexOf(monthOf(from)) * ROW + (ROW - CELL) / 2,
@@ -129,7 +129,7 @@ export const YearGrid = ({
           color: colors.well,
           opacity: 0.4,
         },
-        { path: pathOf(({ look }) => look === 'plain'), color: colors.well },
+        { path: pathOf(({ look }) => look === 'plain'), color: colors.line },
         { path: pathOf(({ look }) => look === 'filled'), color },
         {
           path: pathOf(({ look }) => look === 'outlined', 0.5),
