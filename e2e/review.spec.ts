@@ -77,7 +77,9 @@ test('a review compares the same days, and leads to its records', async ({
   await expect(button(page, 'Ueno')).toBeVisible();
 
   await button(page, 'Previous month').click();
-  await expect(part(page, /Not compared with January/)).toBeVisible();
+  await expect(
+    part(page, /Not compared: .* was not fully logged/),
+  ).toBeVisible();
   await button(page, 'Next month').click();
   await card(page, /Spending so far/).click();
   await expect(text(page, 'Karaoke')).toBeVisible();

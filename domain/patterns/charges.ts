@@ -8,6 +8,7 @@ import {
   type DayRange,
   daysBetween,
   daysInMonth,
+  isWithin,
   monthOf,
   monthRange,
 } from '../dates/days';
@@ -151,7 +152,7 @@ export const chargesWithin = (
         costs.length > MOST_IN_A_MONTH
           ? null
           : (earlier ?? []).concat(
-              costs.filter(({ date }) => date <= range.to),
+              costs.filter(({ date }) => isWithin(date, range)),
             ),
       );
     }

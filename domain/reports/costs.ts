@@ -30,7 +30,8 @@ export type RankedCategory = Total & {
   category: string;
   /** Of the total, from 0 to 1 in whole percents. Null if money is left out, or a category is below zero. */
   share: number | null;
-  change: Change | null;
+  /** `approximate` if a rate went into either period. */
+  change: (Change & { approximate: boolean }) | null;
 };
 
 export type CostSummary = {
@@ -96,7 +97,10 @@ export const costSummary = (
       share: shares ? shares[index] : null,
       change:
         was && isWhole(was) && isWhole(total)
-          ? changeOf(total.amount, was.amount)
+          ? {
+              ...changeOf(total.amount, was.amount),
+              approximate: total.approximate || was.approximate,
+            }
           : null,
     };
   });

@@ -6,6 +6,9 @@ import { type FacetValue, groupByFacet, spanOf } from './events';
 import { typicalOf } from './grounds';
 import { pastEvents } from './records';
 
+/** Fewer gaps than this show no habit. */
+const LEAST_GAPS = 3;
+
 export type Recency = FacetValue & {
   last: LifeEvent;
   /** Since the last one ended: 0 while it lasts. */
@@ -38,6 +41,6 @@ export const recencyOf = (
       ...value,
       last,
       daysSince: Math.max(0, dayNumber(viewer.today) - spanOf(last)[1]),
-      usualGap: typicalOf(gaps),
+      usualGap: gaps.length < LEAST_GAPS ? null : typicalOf(gaps),
     };
   });

@@ -7,18 +7,19 @@ import {
   costSummary,
   type RankedCategory,
 } from '../reports/costs';
-import { doubtAbout } from '../reports/grounds';
-import type { Change } from '../reports/period';
+import { doubtAbout, isWhole } from '../reports/grounds';
 import { leadingCurrency, spendingOf } from '../reports/spending';
 import type { ReviewPeriod } from './periods';
 
 const MOST_CATEGORIES = 3;
 
 export type SpendingStory = CostSummary & {
-  /** The first few categories. */
+  /** The first few categories, and any that money with no rate could put among them. */
   largest: RankedCategory[];
   /** The categories that changed most, either way. None unless the periods are compared. */
-  movers: (RankedCategory & { change: Change })[];
+  movers: (RankedCategory & {
+    change: NonNullable<RankedCategory['change']>;
+  })[];
   /** The months that are over and were really logged, for the analysis to compare. */
   months: (Total & { month: Month })[];
 };
@@ -38,7 +39,9 @@ export const spendingStory = (
   }
   return {
     ...summary,
-    largest: categories.filter(hasMoney).slice(0, MOST_CATEGORIES),
+    largest: categories.filter(
+      (row, rank) => hasMoney(row) && (rank < MOST_CATEGORIES || !isWhole(row)),
+    ),
     movers: (previous ? categories : [])
       .flatMap(({ change, ...row }) =>
         change?.difference ? { ...row, change } : [],

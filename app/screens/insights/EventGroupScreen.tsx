@@ -20,6 +20,7 @@ import {
   figuresOf,
   isCostKnown,
 } from '@domain/reports/events';
+import { isWhole } from '@domain/reports/grounds';
 import { rangeOf } from '@domain/reports/period';
 import type { ScreenProps } from '@routes/types';
 
@@ -30,9 +31,9 @@ import { useOwnRange } from './useOwnRange';
 
 /** Events come newest first, and sorting is stable. */
 const ORDERS = {
-  cost: ({ cost }: CostedEvent): number => cost.amount,
-  perDay: ({ event, cost }: CostedEvent): number =>
-    costPerDay(event, cost.amount),
+  cost: ({ cost }: CostedEvent): number => (isWhole(cost) ? cost.amount : -1),
+  perDay: ({ event, cost, isOver }: CostedEvent): number =>
+    isWhole(cost) && isOver ? costPerDay(event, cost.amount) : -1,
   rating: ({ event }: CostedEvent): number => event.rating ?? 0,
   latest: (): number => 0,
 };
@@ -121,10 +122,11 @@ export const EventGroupScreen = ({
             isRaised
             title={event.title}
             text={totalText(cost) || t('insights.group.noCosts')}
-            share={lengthBy(row) / longest}
+            share={Math.max(0, lengthBy(row)) / longest}
             note={joined(
               format.range(days),
               event.rating !== null && starsText(event.rating),
+              !isWhole(cost) && t('insights.group.unranked'),
             )}
             sideNote={
               lengthOf(days) > 1 && isCostKnown(row)

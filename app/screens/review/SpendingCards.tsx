@@ -29,7 +29,7 @@ export const SpendingCards = ({
     movers.length > 0
       ? movers.map(row => ({
           category: row.category,
-          value: format.signedMoney(row.change.difference, currency),
+          value: `${row.change.approximate ? '≈\u00a0' : ''}${format.signedMoney(row.change.difference, currency)}`,
           note: hasMoney(row)
             ? t('review.spending.inAll', { amount: format.total(row) })
             : t('review.spending.nothing'),

@@ -55,7 +55,7 @@ export const comparisonText = (
 
 /** What moved the spending most, or failing that what took most of it, where that is certain. */
 export const causeText = (
-  { spent, previous, movers: [mover], largest, top }: SpendingStory,
+  { movers: [mover], largest, top }: SpendingStory,
   { label }: Categories,
 ): string | undefined => {
   if (mover) {
@@ -64,8 +64,8 @@ export const causeText = (
       {
         category: label(mover.category),
         amount: amountText(Math.abs(mover.change.difference), {
-          ...spent,
-          ...previous,
+          ...mover,
+          ...mover.change,
         }),
       },
     );

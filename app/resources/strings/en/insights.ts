@@ -207,6 +207,7 @@ export const insights = {
       latest: 'Latest first',
     },
     noCosts: 'No costs',
+    unranked: 'Not ranked: no rate',
     empty: 'Log a few, with their costs, to see them side by side.',
     single: 'Log another, with its costs, to see them side by side.',
   },
@@ -241,7 +242,7 @@ export const insights = {
     ago: '{{days}} ago',
     gap: 'The usual gap is {{days}}',
     overdue: 'Longer than the usual gap of {{days}}',
-    noGap: 'Log another to see the usual gap',
+    noGap: 'Log a few more to see the usual gap',
     empty: 'Nothing to count from yet',
   },
   event: {

@@ -210,6 +210,7 @@ export const insights: typeof english = {
       latest: '新しい順',
     },
     noCosts: '支出なし',
+    unranked: 'レート未設定のため順位なし',
     empty: 'こうしたイベントを支出と一緒に記録すると、並べて比較できます。',
     single: 'もう1件を支出と一緒に記録すると、並べて比較できます。',
   },
@@ -244,7 +245,7 @@ export const insights: typeof english = {
     ago: '{{days}}前',
     gap: 'いつもの間隔は{{days}}',
     overdue: 'いつもの間隔（{{days}}）を過ぎています',
-    noGap: 'もう1件記録すると、いつもの間隔がわかります',
+    noGap: 'あと数回記録すると、いつもの間隔がわかります',
     empty: 'まだ記録がありません',
   },
   event: {
