@@ -1,0 +1,71 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { findPatterns } from '@domain/patterns/find';
+
+import { lives } from './testing/lives';
+import { evidenceFor, EXPECTED, worldOf } from './testing/oracle';
+import { READINGS, screensOf } from './testing/readings';
+
+const all = lives().map(each => ({
+  ...each,
+  world: worldOf(each.life, each.viewer),
+}));
+const cases = all.flatMap(({ seed, ledger, viewer, periods, world }) =>
+  periods.map(period => ({
+    seed,
+    period,
+    world,
+    screens: screensOf(ledger, viewer, period),
+  })),
+);
+
+it.each(Object.keys({ ...READINGS, ...EXPECTED }))(
+  '%s agrees with the oracle',
+  name => {
+    const answers = new Set();
+    for (const { seed, period, world, screens } of cases) {
+      const value = EXPECTED[name](world, period);
+      expect({ seed, period, value: READINGS[name](screens) }).toEqual({
+        seed,
+        period,
+        value,
+      });
+      answers.add(JSON.stringify(value));
+    }
+    // Lives that never gave grounds for a claim would prove nothing about it.
+    expect(answers.size).toBeGreaterThan(1);
+  },
+);
+
+it('gives every pattern the figures that its records have, with no money left out', () => {
+  const kinds = new Set();
+  for (const { seed, ledger, viewer, world } of all) {
+    const { patterns } = findPatterns(ledger, viewer);
+    for (const pattern of patterns) {
+      expect({
+        seed,
+        ...pattern,
+        unrated: 0,
+        payments: pattern.charge?.costs.length,
+      }).toMatchObject({
+        seed,
+        kind: pattern.kind,
+        ...evidenceFor(world, pattern, patterns),
+      });
+      kinds.add(pattern.kind);
+    }
+  }
+  expect([...kinds]).toEqual(
+    expect.arrayContaining(['weekday', 'shift', 'routine', 'charge', 'price']),
+  );
+});
+
+it('has an oracle that imports nothing of the app', () => {
+  const folder = path.join(__dirname, 'testing/oracle');
+  for (const file of readdirSync(folder)) {
+    expect(readFileSync(path.join(folder, file), 'utf8')).not.toMatch(
+      /from '(?!\.\/)/,
+    );
+  }
+});

@@ -1,0 +1,131 @@
+import { daysOf, each, middle, monthAt, plus, soFar } from './days';
+import { ifSure, isWhole, within } from './money';
+
+const categoriesIn = ({ parts, total }, range) => {
+  const found = within(parts, range);
+  return Object.fromEntries(
+    found.map(({ category }) => [
+      category,
+      total(found.filter(part => part.category === category)),
+    ]),
+  );
+};
+
+/** The period before: whole, or by the same days while this one runs. */
+const daysBefore = ({ today }, period) => {
+  const before = daysOf(period, -1);
+  if (daysOf(period).to < today) {
+    return before;
+  }
+  const tail = period.unit === 'year' ? 4 : 7;
+  return {
+    ...before,
+    to: each(before)
+      .filter(day => day.slice(tail) <= today.slice(tail))
+      .pop(),
+  };
+};
+
+const isSound = (world, range) =>
+  world.isLogged(range) && isWhole(world.spent(range));
+
+export const spending = {
+  spent: (world, period) => world.spent(soFar(daysOf(period), world.today)),
+
+  ahead: (world, period) =>
+    world.spent({ from: plus(world.today, 1), to: daysOf(period).to }),
+
+  categories: (world, period) =>
+    categoriesIn(world, soFar(daysOf(period), world.today)),
+
+  topCategory: (world, period) => {
+    const totals = spending.categories(world, period);
+    const names = Object.keys(totals).sort();
+    return ifSure(
+      names.map(name => totals[name]),
+      amounts => names[amounts.indexOf(Math.max(...amounts))] ?? null,
+    );
+  },
+
+  change: (world, period) => {
+    const ranges = [
+      soFar(daysOf(period), world.today),
+      daysBefore(world, period),
+    ];
+    const [now, before] = ranges.map(range => world.spent(range).amount);
+    return ranges.every(range => isSound(world, range))
+      ? {
+          difference: now - before,
+          ratio: before ? (now - before) / before : null,
+        }
+      : null;
+  },
+
+  largestMove: (world, period) => {
+    if (
+      !spending.change(world, period) ||
+      spending.spent(world, period).amount === 0
+    ) {
+      return null;
+    }
+    const [now, before] = [
+      spending.categories(world, period),
+      categoriesIn(world, daysBefore(world, period)),
+    ];
+    return Math.max(
+      ...Object.keys({ ...now, ...before }).map(name =>
+        Math.abs((now[name]?.amount ?? 0) - (before[name]?.amount ?? 0)),
+      ),
+    );
+  },
+
+  pace: (world, { anchor }) => {
+    const month = monthAt(anchor);
+    const passed = soFar(month, world.today);
+    const logged = Array.from({ length: 24 }, (_, back) =>
+      monthAt(anchor, -1 - back),
+    )
+      .filter(world.isLogged)
+      .slice(0, 6);
+    if (logged.length === 0 || !logged.every(range => isSound(world, range))) {
+      return { usual: null, difference: null, projection: null };
+    }
+    const usually = amountOf => Math.round(middle(logged.map(amountOf)));
+    const whole = range => world.spent(range).amount;
+    const byThisDay = range =>
+      passed.to === month.to
+        ? whole(range)
+        : whole(soFar(range, range.from.slice(0, 8) + passed.to.slice(8)));
+    const hasGrounds = isSound(world, passed);
+    return {
+      usual: usually(whole),
+      difference: hasGrounds ? whole(passed) - usually(byThisDay) : null,
+      projection:
+        hasGrounds &&
+        passed.to < month.to &&
+        logged.length >= 3 &&
+        isWhole(world.spent(month))
+          ? Math.max(
+              whole(month),
+              whole(passed) + usually(range => whole(range) - byThisDay(range)),
+            )
+          : null,
+    };
+  },
+
+  isCheapest: (world, period) => {
+    const range = daysOf(period);
+    const earlier = Array.from(
+      { length: period.unit === 'year' ? 2 : 24 },
+      (_, back) => daysOf(period, -1 - back),
+    ).filter(world.isLogged);
+    return (
+      range.to < world.today &&
+      isSound(world, range) &&
+      earlier.length >= (period.unit === 'year' ? 1 : 3) &&
+      earlier.every(
+        other => world.spent(other).amount > world.spent(range).amount,
+      )
+    );
+  },
+};

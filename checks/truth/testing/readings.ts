@@ -1,0 +1,119 @@
+import { hasMoney } from '@domain/money/total';
+import { costSummary } from '@domain/reports/costs';
+import { standingOf } from '@domain/reports/eventCost';
+import { costedEvents, figuresOf } from '@domain/reports/events';
+import { paceOf } from '@domain/reports/pace';
+import { rangeOf } from '@domain/reports/period';
+import { recencyOf } from '@domain/reports/recency';
+import { eventsOf } from '@domain/reports/records';
+import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
+import { bestValue } from '@domain/reports/value';
+import { reviewOf } from '@domain/review/review';
+
+export const plain = ({ amount, approximate, leftOut }) => ({
+  amount,
+  approximate,
+  leftOut: Object.fromEntries(
+    leftOut.map(money => [money.currency, money.amount]),
+  ),
+});
+
+const keyed = (rows, entryOf) => Object.fromEntries(rows.map(entryOf));
+
+/** What the screens of a period are made from. */
+export const screensOf = (ledger, viewer, period) => {
+  const range = rangeOf(period);
+  return {
+    ledger,
+    viewer,
+    period,
+    range,
+    summary: costSummary(ledger, viewer, period, {}),
+    review: reviewOf(ledger, viewer, period),
+    costed: costedEvents(ledger, viewer, { range }),
+  };
+};
+
+/** The figures and claims that rest on a period and those before it, so they stay put once it has closed. */
+export const OF_THE_PERIOD = {
+  spent: ({ summary }) => plain(summary.spent),
+  ahead: ({ summary }) => plain(summary.ahead),
+  categories: ({ summary }) =>
+    keyed(summary.categories.filter(hasMoney), row => [
+      row.category,
+      plain(row),
+    ]),
+  topCategory: ({ summary }) => summary.top?.category ?? null,
+  change: ({ summary }) => summary.previous?.change ?? null,
+  largestMove: ({ review: { spending } }) =>
+    spending?.previous
+      ? Math.abs(spending.movers[0]?.change.difference ?? 0)
+      : null,
+  pace: ({ ledger, viewer, period }) => {
+    const { usual, standing, projection } = paceOf(
+      ledger,
+      viewer,
+      period.anchor,
+      {},
+    );
+    return {
+      usual: usual[usual.length - 1] ?? null,
+      difference: standing?.difference ?? null,
+      projection,
+    };
+  },
+  isCheapest: ({ review }) =>
+    review.bests.some(({ kind }) => kind === 'leastSpent'),
+
+  events: ({ costed, viewer, range }) => {
+    const { rating, total, ...figures } = figuresOf(costed, viewer, range);
+    return {
+      ...figures,
+      rating: rating?.toFixed(6) ?? null,
+      total: plain(total),
+    };
+  },
+  bestRating: ({ review }) => review.events?.bestRated?.rating ?? 0,
+  costliest: ({ review }) => {
+    const event = review.events?.costliest?.event;
+    return event ? `${event.title} ${event.startAt.slice(0, 10)}` : null;
+  },
+  newPlaces: ({ review }) =>
+    (review.events?.newPlaces ?? [])
+      .map(({ place }) => place.toLowerCase())
+      .sort(),
+  bestCostPerStar: ({ costed }) => {
+    const [best] = bestValue(costed);
+    return best ? best.cost.amount / best.rating : null;
+  },
+
+  tasksDone: ({ review }) => review.tasksDone,
+  completion: ({ ledger, viewer, range }) => {
+    const { done, counted } = ratesOf(
+      sumTallies(talliesByMonth(ledger, viewer, range).values()),
+    );
+    return { done, counted };
+  },
+  routines: ({ review }) =>
+    keyed(review.routines, ({ title, kept, due, skipped }) => [
+      title,
+      { kept, due, skipped },
+    ]),
+  goals: ({ review }) =>
+    keyed(review.goals, ({ goal, met, missed }) => [
+      goal.title,
+      { met, missed },
+    ]),
+};
+
+/** Every figure, by the name that the oracle has for it. A new chart adds a line here and one there. */
+export const READINGS = {
+  ...OF_THE_PERIOD,
+  standings: ({ ledger, viewer, range }) =>
+    keyed(eventsOf(ledger, { range }), event => [
+      event.id,
+      standingOf(ledger, viewer, event, {}),
+    ]),
+  daysSince: ({ ledger, viewer }) =>
+    keyed(recencyOf(ledger, viewer, 'kind'), row => [row.key, row.daysSince]),
+};
