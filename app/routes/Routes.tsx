@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,11 @@ export const Routes = (): ReactNode => {
   const { SignedIn, retry } = useSignedInCode(status === 'signedIn');
   const isLoading =
     status === 'loading' || (status === 'signedIn' && !SignedIn && !retry);
-  useHiddenSplash(!isLoading);
+  const [hasShown, setHasShown] = useState(false);
+  if (!isLoading && !hasShown) {
+    setHasShown(true);
+  }
+  useHiddenSplash(hasShown);
 
   // Not when the screens unmount, which also happens when Android closes the activity.
   useEffect(() => {
@@ -41,9 +45,9 @@ export const Routes = (): ReactNode => {
   }, [status]);
 
   if (isLoading) {
-    // Under the splash at a launch; seen only after signing in on a slow connection.
+    // At a launch the splash is still up. After signing in, a slow connection shows this.
     return (
-      status === 'signedIn' && (
+      hasShown && (
         <Screen>
           <EmptyState
             icon="cloud-download-outline"

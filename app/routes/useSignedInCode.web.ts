@@ -19,7 +19,7 @@ export const useSignedInCode: typeof phone.useSignedInCode = isWanted => {
     const start = (): void => {
       (loading ??= load()).then(setCode);
     };
-    if (isWanted) {
+    if (isWanted || loading) {
       return start();
     }
     // It arrives while the sign-in form is being filled in.
