@@ -1,7 +1,7 @@
 import type { DayRange, Month } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { GoalPeriod } from '../goals/history';
-import { trackRecordOf } from '../goals/streaks';
+import { streakLengths, trackRecordOf } from '../goals/streaks';
 import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { doubtAbout, leastOf } from '../reports/grounds';
@@ -99,8 +99,8 @@ export const eventBest = (
 
 export const goalBests = ({ goal, before, during }: GoalPast): Best[] => {
   const bests: Best[] = [];
-  const count = trackRecordOf([...before, ...during]).best;
-  if (count >= LEAST_STREAK && count > trackRecordOf(before).best) {
+  const { count, isLeast } = streakLengths([...before, ...during]).best;
+  if (!isLeast && count >= LEAST_STREAK && count > trackRecordOf(before).best) {
     bests.push({ kind: 'streak', goal, count });
   }
   const top = (periods: GoalPeriod[]): number =>

@@ -1,10 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +51,6 @@ type Item = { key: string } & (
 type GoalPageProps = { stored: Goal };
 
 const DRAWINGS = ['total', 'periods', 'keeping', 'streaks', 'year'] as const;
-const ARRIVAL_MS = 300;
 const PARTS = ['charts', 'history'] as const;
 const ONE_OFF_DRAWINGS = ['total', 'year'] as const;
 
@@ -84,12 +77,6 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
   const hasList =
     !isBlank && (goal.kind === 'checkIn' || (!isOnce && periods.length > 1));
   const part = hasList ? chosen : 'charts';
-  // Only the first drawing shows on arrival, so the others wait until the page has come in.
-  const [hasArrived, setHasArrived] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasArrived(true), ARRIVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
   // Kept here, since the list recycles the drawings that scroll out of sight.
   const [range, setRange] = useState<number>();
   const [yearsBack, setYearsBack] = useState(0);
@@ -104,11 +91,7 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
   const items = useMemo((): Item[] => {
     if (part === 'charts') {
       const drawings = isOnce ? ONE_OFF_DRAWINGS : DRAWINGS;
-      return isBlank
-        ? []
-        : drawings
-            .slice(0, hasArrived ? undefined : 1)
-            .map(type => ({ type, key: type }));
+      return isBlank ? [] : drawings.map(type => ({ type, key: type }));
     }
     const entries =
       latest && goal.kind === 'checkIn'
@@ -127,19 +110,7 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
           .map(period => ({ type: 'period', key: period.range.from, period })),
       ),
     ];
-  }, [
-    t,
-    ledger,
-    viewer,
-    goal,
-    periods,
-    latest,
-    pace,
-    isOnce,
-    isBlank,
-    part,
-    hasArrived,
-  ]);
+  }, [t, ledger, viewer, goal, periods, latest, pace, isOnce, isBlank, part]);
 
   const handleRestore = (): Promise<boolean> =>
     save('goals', restoreGoal(stored, viewer.today));
