@@ -71,8 +71,8 @@ test('two people link by a code in any case, and either can unlink', async ({
   await syncNow(other);
   await button(other, 'Unlink').click();
   await expect(
-    other.getByText('You will stop seeing Owner’s 1 event, 1 cost.'),
-  ).toContainText('Not settled yet: Onsen');
+    other.getByText('Each of you keeps a private copy'),
+  ).toContainText('Not settled yet: “Onsen”: You pay Owner ¥500.');
   await other
     .getByRole('dialog')
     .getByRole('button', { name: 'Unlink' })

@@ -81,7 +81,7 @@ test('unsharing names the debt and asks, and the partner is told of that and of 
     sharedWith: [partner.id],
   });
   await owner.put('costs', { eventId: id, amount: 480 });
-  const [page, other] = [await open(owner), await open(partner)];
+  const [page, other] = [await open(owner), await open(partner, {})];
   await expect(text(other, 'Dinner').first()).toBeVisible();
   await text(page, 'Dinner').first().click();
   await button(page, 'Edit event').click();

@@ -1,10 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { costsByEvent } from '@domain/ledger/links';
 import { findPatterns } from '@domain/patterns/find';
+import { balancesOf, settlementsOf } from '@domain/sharing/settlement';
 
 import { lives } from './testing/lives';
-import { evidenceFor, EXPECTED, worldOf } from './testing/oracle';
+import { evidenceFor, EXPECTED, netsOf, worldOf } from './testing/oracle';
 import { READINGS, screensOf } from './testing/readings';
 
 const all = lives().map(each => ({
@@ -59,6 +61,24 @@ it('gives every pattern the figures that its records have, with no money left ou
   expect([...kinds]).toEqual(
     expect.arrayContaining(['weekday', 'shift', 'routine', 'charge', 'price']),
   );
+});
+
+it('gives every user and guest of every event their balance', () => {
+  for (const { seed, life, ledger } of all) {
+    for (const event of life.events) {
+      const costs = costsByEvent(ledger.costs).get(event.id) ?? [];
+      const nets = balancesOf(settlementsOf(event, costs))
+        .filter(({ net }) => net)
+        .map(({ currency, userId, name, net }) => [
+          `${currency} ${userId ?? name?.toLowerCase() ?? ''}`,
+          net,
+        ]);
+      expect([seed, Object.fromEntries(nets)]).toEqual([
+        seed,
+        netsOf(life, event),
+      ]);
+    }
+  }
 });
 
 it('has an oracle that imports nothing of the app', () => {

@@ -187,3 +187,23 @@ it('takes a guest as payer through REST, and settles on the guests’ balances',
     409, 200,
   ]);
 });
+
+it.each([
+  ['a Household', 'events', { household: true }],
+  ['a guest who paid', 'costs', { payerId: null, payerName: 'Ken' }],
+  ['an equal row', 'costs', { splits: [{ mode: 'equal' }] }],
+  [
+    'a named row',
+    'costs',
+    { splits: [{ mode: 'percent', percent: 100, name: 'Ken' }] },
+  ],
+])(
+  'tells an older app to update when it comes to %s',
+  async (_, entity, fields) => {
+    const sync = () =>
+      users[0].call('POST', '/sync', { cursor: null, changes: [], knows: [] });
+    expect((await sync()).status).toBe(200);
+    await users[0].put(entity, fields);
+    expect((await sync()).body.error).toBe('appTooOld');
+  },
+);

@@ -16,7 +16,7 @@ export const partner = {
   bothKeep:
     'Each of you keeps a private copy of your shared events with every cost’s figures, so your totals, goals and balances stay as they are.',
   bothLose:
-    'Neither keeps the other’s cost notes, photos or wishes. These events cannot be shared again.',
+    'Neither keeps the other’s notes, photos or wishes. These events cannot be shared again.',
   theyKeep:
     '{{name}} is unlinked, and keeps a private copy of your shared events with every cost’s figures. It names only a former partner, and holds none of your notes, photos or wishes.',
   unsettled: 'Not settled yet:',

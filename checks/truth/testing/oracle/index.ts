@@ -6,6 +6,7 @@ import { loggedTest } from './logging';
 import { byDay, sharesOf, totalOf, within } from './money';
 import { spending } from './spending';
 
+export { netsOf } from './money';
 export { evidenceFor } from './patterns';
 
 export const worldOf = (life, viewer) => {
@@ -14,7 +15,8 @@ export const worldOf = (life, viewer) => {
   const total = some => totalOf(some, viewer.currency);
   const world = {
     ...viewer,
-    life,
+    // A Household's costs count, but it is no outing.
+    life: { ...life, events: life.events.filter(event => !event.household) },
     shares,
     parts,
     total,

@@ -17,9 +17,12 @@ const split = (amount, weights) => {
 
 /** Who bears a cost, and in what proportion. */
 const bearersOf = (cost, event) => {
-  const rows = cost.splits.filter(row => row.mode === 'percent');
+  const rows = cost.splits.filter(row => row.mode !== 'period');
   if (rows.length > 0) {
-    return rows.map(row => [row.userId, Math.round(row.percent * 100)]);
+    return rows.map(({ mode, userId, name, percent, amount }) => [
+      userId ?? name?.toLowerCase() ?? '',
+      { equal: 1, percent: Math.round(percent * 100), exact: amount }[mode],
+    ]);
   }
   const people = event?.sharedWith.length
     ? [event.ownerId, ...event.sharedWith]
@@ -75,6 +78,24 @@ export const sharesOf = (life, viewer) =>
       spread: cost.splits.find(row => row.mode === 'period'),
     };
   });
+
+/** What each person is owed for an event, by currency and their id or name. Those who are even are left out. */
+export const netsOf = (life, event) => {
+  const nets = {};
+  for (const cost of life.costs.filter(({ eventId }) => eventId === event.id)) {
+    const add = (person, amount) => {
+      const key = `${cost.currency} ${person}`;
+      nets[key] = (nets[key] ?? 0) + (cost.refund ? -amount : amount);
+    };
+    const bearers = bearersOf(cost, event);
+    add(cost.payerId ?? cost.payerName.toLowerCase(), cost.amount);
+    split(
+      cost.amount,
+      bearers.map(([, weight]) => weight),
+    ).forEach((part, index) => add(bearers[index][0], -part));
+  }
+  return Object.fromEntries(Object.entries(nets).filter(([, net]) => net));
+};
 
 /** A share as what it puts on each day. */
 export const byDay = share => {
