@@ -1,3 +1,5 @@
+import { leastOf, mostOf } from '../reports/grounds';
+
 /**
  * `noData`: a spending period with no cost of any kind. `noRate`: money with no rate could
  * decide it. `partial`: undecided, as the goal covered only part of the period. `skipped`:
@@ -43,12 +45,13 @@ export const outcomeOfMinimum = (facts: Facts, skipped: number): Outcome => {
     : 'missed';
 };
 
-/** Whether money with no rate could put a value on the other side of its limit. Refunds are negative. */
+/** Whether money with no rate could put a value on the other side of its limit. */
 export const couldOverturn = (
   { value, target }: Pick<Facts, 'value' | 'target'>,
   leftOut: readonly { amount: number }[],
 ): boolean =>
-  leftOut.some(({ amount }) => (value > target ? amount < 0 : amount > 0));
+  leastOf({ amount: value, leftOut }) <= target &&
+  mostOf({ amount: value, leftOut }) > target;
 
 export const outcomeOfLimit = (
   facts: Facts,

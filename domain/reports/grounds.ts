@@ -12,7 +12,7 @@ export type Doubt = {
   range: DayRange;
 };
 
-type Sum = Pick<Total, 'amount' | 'leftOut'>;
+type Sum = { amount: number; leftOut: readonly { amount: number }[] };
 
 /** It leaves no money out. */
 export const isWhole = ({ leftOut }: Pick<Total, 'leftOut'>): boolean =>

@@ -55,12 +55,12 @@ const findBreaks = (
   const gaps = days.slice(1).map((day, index) => daysBetween(days[index], day));
   const longest =
     gaps.length > 1 ? Math.max(FEW_DAYS, USUAL_GAPS * median(gaps)) : Infinity;
-  const silences = days
-    .map((day, index) => ({
-      from: addDays(day, 1),
-      to: days[index + 1] ? addDays(days[index + 1], -1) : range.to,
-    }))
-    .filter(silence => lengthOf(silence) > longest);
+  const trailing = daysBetween(days[days.length - 1], range.to) + 1;
+  const silences = [...gaps, trailing].flatMap((gap, index) =>
+    gap - 1 > longest
+      ? { from: addDays(days[index], 1), to: addDays(days[index], gap - 1) }
+      : [],
+  );
   return [{ from: range.from, to: addDays(days[0], -1) }, ...silences].flatMap(
     silence => overlap(silence, range) ?? [],
   );

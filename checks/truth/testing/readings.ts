@@ -10,7 +10,7 @@ import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
 import { bestValue } from '@domain/reports/value';
 import { reviewOf } from '@domain/review/review';
 
-export const plain = ({ amount, approximate, leftOut }) => ({
+const plain = ({ amount, approximate, leftOut }) => ({
   amount,
   approximate,
   leftOut: Object.fromEntries(
