@@ -151,6 +151,7 @@ test('the cost editor guesses only what was not entered', async ({
   await button(page, 'Back').click();
 
   await startNew(page, 'Cost');
+  await partOfTrip.click();
   await input(page, 'Amount').fill('200');
   await partOfTrip.click();
   await button(page, 'Payer, link and splits').click();

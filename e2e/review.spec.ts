@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { addDays, addMonths } from '../domain/dates/days';
 import { seedDemo } from '../domain/demo/seed';
 import { startModel } from '../server/testing/aiStandIn';
 import { PHONE } from './browser';
@@ -12,9 +11,11 @@ import {
   PASSWORD,
   seed,
   signIn,
+  stored,
   test,
   text,
 } from './fixtures';
+import { goTo } from './inspect';
 import { startServer } from './server';
 
 const TODAY = '2026-03-10';
@@ -154,24 +155,28 @@ test('Log offers the month’s and the year’s review in January', async ({
   await expect(card(page, /Spending.*¥700/)).toBeVisible();
 });
 
-test('a double tap logs a due charge once', async ({ page, owner, open }) => {
-  const dueOn = addDays(TODAY, -2);
-  const costs = [1, 2, 3].map(ago => ({
-    date: `${addMonths(TODAY, -ago)}${dueOn.slice(7)}`,
+test('one tap makes a charge repeat, and logs the payment that is due', async ({
+  page,
+  owner,
+  open,
+}) => {
+  await page.clock.setSystemTime('2026-04-14T12:00:00+09:00');
+  const costs = [1, 2, 3].map(month => ({
+    date: `2026-0${month}-12`,
     amount: 980,
     note: 'Gym',
   }));
   await seed(owner, { costs });
   await open(owner);
-  await button(page, 'Log it: Gym').dblclick();
-  await expect(button(page, 'Log it: Gym')).toBeHidden();
+  await goTo(page, 'Patterns');
+  await button(page, 'Repeat automatically: Gym').dblclick();
+  await expect(button(page, 'Repeat automatically: Gym')).toBeHidden();
   await expect
     .poll(async () =>
-      (await owner.call('GET', '/costs')).body.records.filter(
-        ({ date }) => date >= dueOn,
-      ),
+      (await stored(owner, 'costs')).filter(cost => cost.repeatingId),
     )
-    .toMatchObject([{ date: dueOn, amount: 980, note: 'Gym' }]);
+    .toMatchObject([{ date: '2026-04-12', amount: 980, note: 'Gym' }]);
+  expect(await stored(owner, 'repeating-costs')).toHaveLength(1);
 });
 
 test('the demo’s patterns show offline, with their records', async ({

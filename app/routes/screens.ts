@@ -3,6 +3,8 @@ import { PasswordScreen } from '@screens/account/PasswordScreen';
 import { SyncStateScreen } from '@screens/account/SyncStateScreen/SyncStateScreen';
 import { CostEditorScreen } from '@screens/costs/CostEditorScreen/CostEditorScreen';
 import { CostsScreen } from '@screens/costs/CostsScreen/CostsScreen';
+import { RepeatingCostEditorScreen } from '@screens/costs/repeating/RepeatingCostEditorScreen';
+import { RepeatingCostsScreen } from '@screens/costs/repeating/RepeatingCostsScreen';
 import { EventDetailScreen } from '@screens/details/EventDetailScreen/EventDetailScreen';
 import { ProjectDetailScreen } from '@screens/details/ProjectDetailScreen';
 import { EventEditorScreen } from '@screens/events/EventEditorScreen/EventEditorScreen';
@@ -53,6 +55,8 @@ export const SCREENS: Screens = {
   Home: Tabs,
   Costs: CostsScreen,
   CostEditor: CostEditorScreen,
+  RepeatingCosts: RepeatingCostsScreen,
+  RepeatingCostEditor: RepeatingCostEditorScreen,
   EventDetail: EventDetailScreen,
   EventEditor: EventEditorScreen,
   Household: HouseholdScreen,

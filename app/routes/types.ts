@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Rhythm } from '@domain/costs/rhythms';
 import type { Draft, Entity } from '@domain/entities';
 import type { CatalogueProduct } from '@domain/pantry/products';
 import type { Facet } from '@domain/reports/events';
@@ -39,7 +40,10 @@ export type ItemParams<E extends ScanTarget> = EditorParams<E> & {
 export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   Costs: undefined;
-  CostEditor: EditorParams<'costs'> | undefined;
+  /** With a `rhythm`, the cost starts out as one that repeats. */
+  CostEditor: (EditorParams<'costs'> & { rhythm?: Rhythm }) | undefined;
+  RepeatingCosts: undefined;
+  RepeatingCostEditor: EditorParams<'repeating-costs'> | undefined;
   EventDetail: { id: string };
   EventEditor: EditorParams<'events'> | undefined;
   Household: undefined;

@@ -131,3 +131,14 @@ it('refuses a share for someone who is not the partner', async () => {
   await a.sync();
   expect(a.state().records.rejected).toMatchObject([{ reason: 'notPartner' }]);
 });
+
+it('puts each payment in its month’s Household, where the partner sees it', async () => {
+  const partner = await server.register();
+  await server.link(user, partner);
+  await change(a, { household: true });
+  await syncAll(a, b);
+  pass(8);
+  await Promise.all([a.writePayments(), b.writePayments()]);
+  await expectEverywhere([[7, 1000]]);
+  expect(paid(await onServer(server, partner, 'costs'))).toEqual([[7, 1000]]);
+});

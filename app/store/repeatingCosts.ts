@@ -1,13 +1,22 @@
 import isEqual from 'fast-deep-equal';
 
-import { paymentsToWrite, type Written } from '@domain/costs/repeating';
+import {
+  type Payment,
+  paymentsToWrite,
+  type Written,
+} from '@domain/costs/repeating';
 import { localDay } from '@domain/dates/days';
+import type { Cost } from '@domain/entities/cost';
 import { currentRecord } from '@domain/entities/stored';
+import { eventOf } from '@domain/ledger/links';
 import { allRecords } from '@domain/ledger/table';
+import { householdOn } from '@domain/sharing/household';
 
 import type { Core } from './core';
 import type { DeviceStorage } from './device';
+import { findRecord } from './ledger/apply';
 import type { createRecordWriter } from './saving/records';
+import type { Saving } from './saving/types';
 
 /** Makes what writes each repeating cost's payments once their days have come. */
 export const createPaymentWriter = (
@@ -20,6 +29,24 @@ export const createPaymentWriter = (
   onSaved(edits =>
     edits.forEach(({ change }) => change.record ?? deleted.add(change.id)),
   );
+
+  /** A payment keeps the link that it has. A settled Household takes none, and leaves its own as they are. */
+  const savingOf = ({ household, ...payment }: Payment): Saving[] => {
+    const { records, account } = store.getState();
+    const { ledger } = records;
+    const stored = findRecord(ledger, 'costs', payment.id) as Cost | undefined;
+    const event = stored
+      ? eventOf(ledger, stored)
+      : household &&
+        account.user &&
+        householdOn(ledger, account.user, payment.date);
+    if (stored && event && (event.settled || event.formerPartnerId)) {
+      return [];
+    }
+    const eventId = event && !event.settled ? event.id : null;
+    const draft = { ...payment, eventId };
+    return [{ entity: 'costs', draft, options: { derived: true } }];
+  };
 
   return async () => {
     const { ledger, checkpoint } = store.getState().records;
@@ -42,13 +69,7 @@ export const createPaymentWriter = (
         continue;
       }
       const { ok } = await saveAll(
-        payments
-          .filter(({ id }) => !deleted.has(id))
-          .map(draft => ({
-            entity: 'costs',
-            draft,
-            options: { derived: true },
-          })),
+        payments.filter(({ id }) => !deleted.has(id)).flatMap(savingOf),
       );
       if (ok) {
         await device.set(key, { record, through: today });

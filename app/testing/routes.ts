@@ -21,6 +21,7 @@ export const SHOWS = {
   ProjectDetail: 'projects',
   ProjectEditor: 'projects',
   RateEditor: 'rates',
+  RepeatingCostEditor: 'repeating-costs',
   ShoppingEditor: 'shopping-items',
   TaskEditor: 'tasks',
   WishEditor: 'wishes',

@@ -1,4 +1,5 @@
-import type { Day, Month } from '../dates/days';
+import { type Day, type Month, monthOf, monthRange } from '../dates/days';
+import type { Draft } from '../entities';
 import { groupBy } from '../group';
 import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
@@ -50,3 +51,16 @@ export const costsByDay = (lines: readonly Line[]): Map<Day, Line[]> =>
     [...lines].sort((a, b) => newestFirst(a.cost, b.cost)),
     ({ cost }) => cost.date,
   );
+
+/** A new cost that would pass a filter: in another month it is dated on the day nearest to today. */
+export const draftPassing = (
+  { month, category, eventId, projectId }: CostFilter,
+  today: Day,
+): Partial<Draft<'costs'>> => {
+  const { from, to } = monthRange(month ?? monthOf(today));
+  return {
+    date: [from, today, to].sort()[1],
+    ...(category !== null && { category }),
+    ...((eventId || projectId) && { eventId, projectId }),
+  };
+};

@@ -1,5 +1,6 @@
 import { sum } from 'simple-statistics';
 
+import type { Day } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import {
   type Ledger,
@@ -39,8 +40,22 @@ const sorted = summarize((costs: readonly Cost[]) =>
   [...costs].sort(newestFirst),
 );
 
-export const latestCosts = (costs: Costs, count: number): Cost[] =>
-  sorted(costs, recentMonths(costs, count))
-    .flatMap(newest => newest.slice(0, count))
-    .sort(newestFirst)
-    .slice(0, count);
+/** The newest costs that are not dated after `today`. */
+export const latestCosts = (
+  costs: Costs,
+  count: number,
+  today: Day = ALL_TIME.to,
+): Cost[] => {
+  const found: Cost[] = [];
+  const range = { ...ALL_TIME, to: today };
+  for (const month of monthsWithRecords(costs, { range }).reverse()) {
+    if (found.length < count) {
+      found.push(
+        ...sorted(costs, { month }).flatMap(newest =>
+          newest.filter(({ date }) => date <= today).slice(0, count),
+        ),
+      );
+    }
+  }
+  return found.sort(newestFirst).slice(0, count);
+};

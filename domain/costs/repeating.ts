@@ -21,7 +21,7 @@ export type Repeated = Pick<Cost, keyof typeof repeatedFields>;
 
 /** One cost of a repeating cost, as a device writes it. */
 export type Payment = Repeated &
-  Pick<Cost, 'id' | 'date'> & { repeatingId: string };
+  Pick<Cost, 'id' | 'date'> & { repeatingId: string; household: boolean };
 
 /** A period holds one payment, wherever in it the day is moved. */
 type Turn = { period: string; date: Day; terms: Terms };
@@ -87,6 +87,7 @@ const paymentOf = (
   id: uuidFrom(`${repeatingId}/${period}`, NAMESPACE),
   date,
   repeatingId,
+  household: terms.household,
   splits: terms.splits.map(row =>
     row.mode === 'period'
       ? {
@@ -121,8 +122,9 @@ export const nextPaymentDay = (
 };
 
 export const yields = (record: RepeatingCost, cost: Cost): boolean =>
-  paymentsOf(record, cost.date, addDays(cost.date, -1)).some(payment =>
-    isEqual(payment, pick<object>(cost, payment)),
+  paymentsOf(record, cost.date, addDays(cost.date, -1)).some(
+    payment =>
+      payment.id === cost.id && isEqual(repeatedOf(payment), repeatedOf(cost)),
   );
 
 /** A record after a change made on `day`, which reaches only later days. */

@@ -118,3 +118,12 @@ it('logs again without the old period, a past event or a former partner', () => 
     splits: [{ userId: ME }, { userId: null }],
   });
 });
+
+it('leaves costs that are dated ahead out of the latest', () => {
+  const dated = ['2072-03-01', '2027-03-16', '2027-03-15', '2026-01-01'].map(
+    date => aRecord('costs', { date }),
+  );
+  expect(
+    latestCosts(ledgerOf({ costs: dated }).costs, 2, '2027-03-15'),
+  ).toEqual(dated.slice(2));
+});

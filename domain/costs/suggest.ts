@@ -1,6 +1,7 @@
+import { type Day, daysBetween } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
-import { eventsUnderWay } from '../events/list';
+import { eventsUnderWay, tripOn } from '../events/list';
 import { costsByEvent, eventOf } from '../ledger/links';
 import { findRecord, type Ledger, recordsIn, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
@@ -102,6 +103,10 @@ export const lastCurrencyOf = (
         ?.currency
     : undefined;
 
+/** More than a year away, as a mistyped year would be. */
+export const isFarOff = (date: Day, today: Day): boolean =>
+  Math.abs(daysBetween(today, date)) > 366;
+
 /** "Log again": the same cost today, less what belonged to its own time or its own owner. */
 export const repeatOf = (
   ledger: Ledger,
@@ -111,16 +116,20 @@ export const repeatOf = (
 ): Partial<Draft<'costs'>> => {
   const event = eventOf(ledger, cost);
   const project = findRecord(ledger.projects, cost.projectId);
+  const trip = project ? undefined : tripOn(ledger.events, viewer.today);
   return {
     amount: cost.amount,
     currency: cost.currency,
     category: nameToday(ledger, cost.category),
     note: cost.note,
+    refund: cost.refund,
     ...peopleAgain(ledger, couple, cost),
     eventId:
       event && eventsUnderWay(ledger.events, viewer.today).includes(event)
         ? event.id
-        : householdIdFor(ledger, couple, cost, viewer.today),
+        : (householdIdFor(ledger, couple, cost, viewer.today) ??
+          trip?.id ??
+          null),
     projectId: project && !project.archived ? project.id : null,
   };
 };

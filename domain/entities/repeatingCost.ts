@@ -37,6 +37,8 @@ export const termsSchema = z.object({
   startsOn: day,
   endsOn: day.nullable().default(null),
   paused: z.boolean().default(false),
+  /** Each payment goes to its month's Household. */
+  household: z.boolean().default(false),
 });
 
 export const repeatingCostSchema = z

@@ -85,3 +85,12 @@ export const eventsUnderWay = (
   events: Ledger['events'],
   day: Day,
 ): LifeEvent[] => eventsOn(events, day).filter(event => !event.settled);
+
+/** The trip that a day's new costs are part of: of two, the one that began last. */
+export const tripOn = (
+  events: Ledger['events'],
+  day: Day,
+): LifeEvent | undefined =>
+  eventsUnderWay(events, day)
+    .filter(event => event.kind === 'trip')
+    .sort((a, b) => (a.startAt < b.startAt ? 1 : -1))[0];

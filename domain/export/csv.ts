@@ -27,7 +27,7 @@ export type ExportRange = { from: Day | null; to: Day | null };
 
 const BOM = '\ufeff';
 
-/** Papa's own pattern misses text that has a line break in it. */
+/** Papa's own escaping misses text with a line break in it, and would take a refund's minus for a formula. */
 const FORMULA_START = /^[=+\-@\t\r]/;
 
 const LAST_COLUMNS: Partial<Record<Entity, string[]>> = {
@@ -59,6 +59,9 @@ const cellOf = (ledger: Ledger, column: string, value: unknown): unknown => {
   if (target && typeof value === 'string') {
     const table = ledger[target] as Table<AnyRecord>;
     return recordsById(table).has(value) ? value : null;
+  }
+  if (typeof value === 'string' && column !== 'amountDecimal') {
+    return FORMULA_START.test(value) ? `'${value}` : value;
   }
   return value && typeof value === 'object' ? JSON.stringify(value) : value;
 };
@@ -110,7 +113,10 @@ export const toCsv = (
       return columns.map(column => cellOf(ledger, column, fields[column]));
     });
   return (
-    BOM + Papa.unparse([columns, ...rows], { escapeFormulae: FORMULA_START })
+    BOM +
+    Papa.unparse([columns, ...rows], {
+      quotes: cell => typeof cell === 'string' && cell[0] === "'",
+    })
   );
 };
 

@@ -1,6 +1,7 @@
 import { resolveCategory } from '../costs/categories';
-import { periodOf } from '../costs/prorate';
+import { ruleOn } from '../costs/rhythms';
 import { countedAmount } from '../costs/shares';
+import { repeatingFrom } from '../costs/startRepeating';
 import {
   addDays,
   addMonths,
@@ -10,7 +11,6 @@ import {
   daysInMonth,
   isWithin,
   monthOf,
-  monthRange,
 } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
@@ -34,8 +34,6 @@ type Cadence = Charge['cadence'];
 const MOST_IN_A_MONTH = 6;
 const LEAST_IF_VARYING = 6;
 const LEAST_IF_UNNAMED = 4;
-const DUE_LOOKBACK_MONTHS = 4;
-const OFFERED_DAYS = 10;
 
 /** Costs by owner, event, category, currency and note. Those with no note are also filed by amount. */
 const seriesOf = summarize((all: readonly Cost[]) => {
@@ -64,16 +62,19 @@ const seriesOf = summarize((all: readonly Cost[]) => {
   });
 });
 
+/** The middle of the last three, so that one late entry or a short month moves nothing. */
+const usualDayOf = (costs: readonly Cost[]): number =>
+  costs
+    .slice(-3)
+    .map(cost => Number(cost.date.slice(8)))
+    .sort((a, b) => a - b)[1];
+
 const nextAfter = (costs: readonly Cost[], cadence: Cadence): Day => {
   const { date } = costs[costs.length - 1];
   if (cadence === 'week') {
     return addDays(date, 7);
   }
-  // The middle of the last three, so that one late entry or a short month moves nothing.
-  const usual = costs
-    .slice(-3)
-    .map(cost => Number(cost.date.slice(8)))
-    .sort((a, b) => a - b)[1];
+  const usual = usualDayOf(costs);
   const [next] = [0, 1, 2]
     .map(step => addMonths(monthOf(date), step))
     .map(month =>
@@ -209,41 +210,23 @@ export const chargePatterns = (charge: Charge, today: Day): Pattern[] => {
   ];
 };
 
-/** Charges of a fixed price that fell due lately and are not logged. Reads five months. */
-export const dueCharges = (
-  ledger: Pick<Ledger, 'categories' | 'costs' | 'events'>,
+/** The repeating cost that goes on from a charge's last payment, on its usual day. */
+export const repeatingFromCharge = (
+  ledger: Ledger,
   viewer: Viewer,
-): Charge[] => {
-  const from = `${addMonths(monthOf(viewer.today), -DUE_LOOKBACK_MONTHS)}-01`;
-  const { to } = monthRange(monthOf(viewer.today));
-  return chargesWithin(ledger, viewer, { from, to }).filter(
-    ({ varies, latest, dueOn, cadence }) => {
-      const late = daysBetween(dueOn, viewer.today);
-      return (
-        !varies &&
-        !periodOf(latest) &&
-        late >= 0 &&
-        late < Math.min(OFFERED_DAYS, CADENCES[cadence].days)
-      );
-    },
-  );
-};
-
-/** The next payment of a charge: as the last one, on the day that it fell due. */
-export const nextPayment = (
-  ledger: Pick<Ledger, 'events'>,
   couple: Couple,
-  { latest, dueOn }: Charge,
-): Draft<'costs'> => {
-  const { amount, currency, category, note, projectId } = latest;
+  { costs, latest, cadence }: Charge,
+): Draft<'repeating-costs'> => {
+  const people = peopleAgain(ledger, couple, latest);
+  const spread = latest.splits.filter(row => row.mode === 'period');
+  const rule = ruleOn(latest.date, cadence);
   return {
-    amount,
-    currency,
-    category,
-    note,
-    projectId,
-    ...peopleAgain(ledger, couple, latest),
-    eventId: householdIdFor(ledger, couple, latest, dueOn),
-    date: dueOn,
+    ...repeatingFrom(
+      ledger,
+      viewer,
+      { ...latest, ...people, splits: [...people.splits, ...spread] },
+      cadence === 'month' ? { ...rule, monthDay: usualDayOf(costs) } : rule,
+    ),
+    household: householdIdFor(ledger, couple, latest, viewer.today) !== null,
   };
 };

@@ -71,6 +71,7 @@ export const everydayOf = (
       amount <= 0 ||
       !isLogged[Math.floor(age / 7)] ||
       event?.kind === 'trip' ||
+      cost.repeatingId ||
       repeating.has(cost) ||
       (cost.splits.length > 0 && periodOf(cost))
     ) {

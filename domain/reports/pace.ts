@@ -1,3 +1,5 @@
+import { plannedCosts } from '../costs/planned';
+import { isRepeating } from '../costs/startRepeating';
 import {
   addDays,
   type DayRange,
@@ -6,6 +8,8 @@ import {
   monthOf,
   monthRange,
 } from '../dates/days';
+import type { Cost } from '../entities/cost';
+import { ledgerOf } from '../ledger/build';
 import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Total } from '../money/total';
@@ -34,7 +38,7 @@ export type Pace = {
   doubt: Doubt | null;
   /** The running total against the usual one on the same day. */
   standing: (Change & { verdict: 'above' | 'usual' | 'below' }) | null;
-  /** Spent so far, plus what the remaining days usually cost or, if that is more, already hold. */
+  /** Spent so far, plus what the remaining days usually cost or, if that is more, already hold. Repeating costs count as they are planned. */
   projection: number | null;
   /** The way to the projection by day, from today on. Empty without one. */
   course: (number | null)[];
@@ -96,8 +100,12 @@ export const paceOf = (
 ): Pace => {
   const length = daysInMonth(month);
   // Every month is fitted to this one's length, and ends on its whole total.
-  const runningOf = (range: DayRange): number[] => {
-    const byDay = spendingByDay(ledger, viewer, { ...subject, range });
+  const runningOf = (
+    range: DayRange,
+    isWanted?: (cost: Cost) => boolean,
+    from: Ledger = ledger,
+  ): number[] => {
+    const byDay = spendingByDay(from, viewer, { ...subject, range }, isWanted);
     let sum = 0;
     const sums = daysOf(range).map(day => (sum += byDay.get(day) ?? 0));
     return Array.from({ length }, (_, index) =>
@@ -115,26 +123,35 @@ export const paceOf = (
   const past = earlierMonths(ledger, viewer, month, subject);
   const doubt = doubtAbout(ledger, viewer, soFar, spent) ?? past.doubt;
   const earlier = past.earlier.map(({ range }) => runningOf(range));
-  const usualOf = (pick: (sums: number[]) => number): number =>
-    typicalOf(earlier.map(pick)) ?? 0;
   const usual = Array.from(
     { length: earlier.length > 0 ? length : 0 },
-    (_, index) => usualOf(sums => sums[index]),
+    (_, index) => typicalOf(earlier.map(sums => sums[index])) ?? 0,
   );
   const now = elapsed - 1;
+  const rest = { ...whole, from: addDays(viewer.today, 1) };
+
+  const courseOf = (): Pace['course'] => {
+    const { costs } = ledgerOf({ costs: plannedCosts(ledger, rest) });
+    const ahead = [ledger, { ...ledger, costs }];
+    const query = { ...subject, range: rest };
+    if (!ahead.every(each => isWhole(spendingOf(each, viewer, query)))) {
+      return [];
+    }
+    const planned = runningOf(whole, undefined, ahead[1]);
+    // What repeats is known, so only the rest is guessed from earlier months.
+    const [others, ...othersBefore] = [
+      whole,
+      ...past.earlier.map(each => each.range),
+    ].map(range => runningOf(range, cost => !isRepeating(ledger, cost)));
+    return logged.map((sum, index) => {
+      const since = (sums: number[]): number => sums[index] - sums[now];
+      const guessed = (typicalOf(othersBefore.map(since)) ?? 0) - since(others);
+      return index < now ? null : sum + planned[index] + Math.max(0, guessed);
+    });
+  };
   const projects =
-    !doubt &&
-    elapsed < length &&
-    earlier.length >= MONTHS_TO_PROJECT &&
-    isWhole(within({ ...whole, from: addDays(viewer.today, 1) }));
-  const course = (projects ? usual : []).map((_, index) =>
-    index < now
-      ? null
-      : Math.max(
-          logged[index],
-          logged[now] + usualOf(sums => sums[index] - sums[now]),
-        ),
-  );
+    !doubt && elapsed < length && earlier.length >= MONTHS_TO_PROJECT;
+  const course = projects ? courseOf() : [];
   return {
     running: logged.slice(0, elapsed),
     usual,

@@ -141,9 +141,13 @@ export const spendingByDay = (
   ledger: Ledger,
   viewer: Viewer,
   query: Conditions,
+  isWanted: (cost: Cost) => boolean = () => true,
 ): Map<Day, number> => {
   const byDay = new Map<Day, number>();
   forEachCounted(ledger, viewer, query, (line, amount, month) => {
+    if (!isWanted(line.cost)) {
+      return;
+    }
     if (!line.days) {
       addTo(byDay, line.cost.date, amount);
       return;

@@ -9,6 +9,7 @@ import { useFeedback } from '../Feedback/Feedback';
 import { RevealContext } from '../form/reveal';
 import { IconButton } from '../IconButton/IconButton';
 import { Scroller } from '../Scroller';
+import { Stack } from '../Stack/Stack';
 import { Shell } from './Shell';
 import { styles } from './styles';
 
@@ -22,6 +23,8 @@ type FormScreenProps = {
     error?: string;
   };
   saveLabel?: string;
+  /** A lesser way to save, beside the main one. */
+  otherSave?: { label: string; onPress: () => void };
   actions?: ReactNode;
   children: ReactNode;
 };
@@ -31,6 +34,7 @@ export const FormScreen = ({
   title,
   editor,
   saveLabel,
+  otherSave,
   actions,
   children,
 }: FormScreenProps): ReactNode => {
@@ -70,11 +74,20 @@ export const FormScreen = ({
       footer={
         <>
           {!!editor.error && <Banner isError text={editor.error} />}
-          <Button
-            kind="main"
-            label={saveLabel ?? t('common.save')}
-            onPress={editor.submit}
-          />
+          <Stack row gap={12}>
+            {otherSave && (
+              <View style={styles.otherSave}>
+                <Button kind="plain" {...otherSave} />
+              </View>
+            )}
+            <Stack grow>
+              <Button
+                kind="main"
+                label={saveLabel ?? t('common.save')}
+                onPress={editor.submit}
+              />
+            </Stack>
+          </Stack>
         </>
       }>
       <Scroller ref={scroller}>

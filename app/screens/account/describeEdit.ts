@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 
 import { format } from '@config/format';
+import { countedAmount } from '@domain/costs/shares';
 import { type AnyRecord, dayOfRecord } from '@domain/entities';
 import type { Categories } from '@hooks/useCategories';
 import { refusalText } from '@hooks/useRecordActions';
@@ -50,6 +51,6 @@ export const describeEdit = (
   return {
     title: nameOf(record) ?? (cost ? categories.label(cost.category) : entity),
     subtitle: day ? `${action} · ${format.date(day)}` : action,
-    value: cost && format.money(cost.amount, cost.currency),
+    value: cost && format.money(countedAmount(cost), cost.currency),
   };
 };

@@ -13,9 +13,11 @@ import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';
 
+import { useRefund } from './useRefund';
+
 type CostMenuProps = { cost: Cost };
 
-/** A row's "Log again", and Delete without swiping. */
+/** A row's "Log again" and refund, and Delete without swiping. */
 export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,6 +26,7 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
   const account = useAccount();
   const categories = useCategories();
   const { remove } = useRecordActions();
+  const refund = useRefund();
   const [openFor, setOpenFor] = useState<string | null>(null);
   const name = cost.note.trim() || categories.label(cost.category);
 
@@ -32,6 +35,8 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
       navigation.navigate('CostEditor', {
         draft: repeatOf(ledger, viewer, account, cost),
       });
+    } else if (choice === 'refund') {
+      refund(cost);
     } else {
       remove('costs', cost);
     }
@@ -52,8 +57,17 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
             {
               value: 'again',
               label: t('costs.logAgain'),
-              icon: 'repeat-outline',
+              icon: 'copy-outline',
             },
+            ...(cost.refund
+              ? []
+              : [
+                  {
+                    value: 'refund',
+                    label: t('costs.logRefund'),
+                    icon: 'arrow-undo-outline' as const,
+                  },
+                ]),
             ...(lockOf(ledger, viewer.userId, cost)
               ? []
               : [

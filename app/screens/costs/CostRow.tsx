@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@components';
 import { payerOf } from '@domain/costs/people';
+import { periodOf } from '@domain/costs/prorate';
+import { countedAmount } from '@domain/costs/shares';
 import type { Cost } from '@domain/entities/cost';
+import { peopleRows } from '@domain/entities/split';
 import type { Money } from '@domain/money/currency';
 import { useCategories } from '@hooks/useCategories';
 import { useFormat } from '@hooks/useFormat';
@@ -41,16 +44,22 @@ export const CostRow = ({
 
   const category = categories.label(cost.category);
   const note = cost.note.trim();
-  const whole = format.money(cost.amount, cost.currency);
+  const whole = format.money(countedAmount(cost), cost.currency);
   const shown = part
     ? `${part.approximate ? '≈ ' : ''}${format.money(part.amount, part.currency)}`
     : whole;
   const isWhole = shown === whole || shown === converted;
   const details = [
     showDate && format.day(cost.date),
+    cost.refund && t('costs.refund'),
     note && category,
+    cost.repeatingId && t('costs.marks.repeating'),
+    peopleRows(cost.splits).length > 1 && t('costs.marks.split'),
+    periodOf(cost) && t('costs.marks.spread'),
     cost.payerId !== me &&
-      t('costs.paidBy', { name: nameOfPerson(payerOf(cost)) }),
+      t(cost.refund ? 'costs.receivedBy' : 'costs.paidBy', {
+        name: nameOfPerson(payerOf(cost)),
+      }),
     showLink && linkName(ledger, cost),
   ];
 

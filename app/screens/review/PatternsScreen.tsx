@@ -5,13 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, Section, Stack, Text } from '@components';
 
 import { PatternCard } from './PatternCard';
+import { RepeatOffer } from './RepeatOffer';
 import { usePatterns } from './usePatterns';
 
 export const PatternsScreen = (): ReactNode => {
   const { t } = useTranslation();
   const findings = usePatterns();
   const patterns = findings?.patterns ?? [];
-  const charges = patterns.filter(({ kind }) => kind === 'charge');
+  const charges = patterns.flatMap(each =>
+    each.kind === 'charge' ? [each] : [],
+  );
   const others = patterns.filter(({ kind }) => kind !== 'charge');
   const why = findings?.hasEnoughData ? 'none' : 'tooLittle';
 
@@ -38,8 +41,11 @@ export const PatternsScreen = (): ReactNode => {
       )}
       {charges.length > 0 && (
         <Section title={t('review.patterns.charges')}>
-          {charges.map((pattern, index) => (
-            <PatternCard key={index} pattern={pattern} />
+          {charges.map(pattern => (
+            <Stack key={pattern.charge.key} gap={0}>
+              <PatternCard pattern={pattern} />
+              <RepeatOffer charge={pattern.charge} />
+            </Stack>
           ))}
         </Section>
       )}

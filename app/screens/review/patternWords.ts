@@ -4,11 +4,11 @@ import type { IconName } from '@components';
 import { amountText } from '@components/reportWords';
 import { format } from '@config/format';
 import { owedBy } from '@domain/costs/shares';
-import type { Cost } from '@domain/entities/cost';
 import type { Viewer } from '@domain/ledger/viewer';
 import type { Charge, Label, Pattern } from '@domain/patterns/pattern';
 import type { Categories } from '@hooks/useCategories';
 
+import { costName } from '../costs/costName';
 import { ratingText } from './storyWords';
 
 export type PatternWords = {
@@ -18,11 +18,6 @@ export type PatternWords = {
   sentence: string;
   evidence: string;
 };
-
-export const costName = (
-  { note, category }: Pick<Cost, 'note' | 'category'>,
-  { label }: Categories,
-): string => note.trim().split('\n')[0].slice(0, 60) || label(category);
 
 export const chargeAmount = (
   { latest, varies }: Charge,

@@ -65,6 +65,28 @@ export const costs = {
   moreMonths_one: 'and {{count}} more month',
   moreMonths_other: 'and {{count}} more months',
   shareOf: 'Share: {{name}}',
+  addAnother: 'Save and add another',
+  repeatOrRefund: 'Repeat or refund',
+  refund: 'Refund',
+  newRefund: 'New refund',
+  editRefund: 'Edit refund',
+  logRefund: 'Log a refund',
+  refundHint: 'Money that came back. It is taken off your spending.',
+  receivedBy: 'Received by {{name}}',
+  receiver: 'Received by',
+  marks: { split: 'Split', spread: 'Spread', repeating: 'Repeating' },
+  unsettle: {
+    title: 'Unsettle “{{title}}”?',
+    message:
+      'A refund changes who owes what. You can settle again once it is logged.',
+    confirm: 'Unsettle',
+  },
+  farOff: {
+    title: 'Save this cost in {{year}}?',
+    ahead: '{{date}} is more than a year ahead.',
+    ago: '{{date}} is more than a year ago.',
+    confirm: 'Save anyway',
+  },
   openEvent: 'Open the event',
   locked: {
     settled:

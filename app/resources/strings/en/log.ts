@@ -26,6 +26,7 @@ export const log = {
     Costs: 'Costs',
     Tasks: 'Tasks',
     Household: 'Household',
+    RepeatingCosts: 'Repeating costs',
     Projects: 'Projects',
     Wishes: 'Wish list',
     Shopping: 'Shopping',

@@ -183,14 +183,9 @@ export const review = {
   },
   offers: {
     reviews: 'Look back',
-    charges: 'Due to be logged',
     review: '{{period}} in review',
     month: 'See how the month went',
     year: 'See how the year went',
     dismiss: 'Dismiss {{name}}',
-    due: '{{amount}} · due {{date}}',
-    log: 'Log it',
-    logNamed: 'Log it: {{name}}',
-    logged: '{{name}} logged',
   },
 };

@@ -62,6 +62,27 @@ export const costs: typeof english = {
   moreMonths_one: 'ほか{{count}}か月',
   moreMonths_other: 'ほか{{count}}か月',
   shareOf: '負担：{{name}}',
+  addAnother: '保存して続ける',
+  repeatOrRefund: '繰り返し・返金',
+  refund: '返金',
+  newRefund: '新しい返金',
+  editRefund: '返金を編集',
+  logRefund: '返金を記録',
+  refundHint: '戻ってきたお金です。支出から差し引きます。',
+  receivedBy: '{{name}}が受け取り',
+  receiver: '受け取った人',
+  marks: { split: '割り勘', spread: '期間按分', repeating: '定期' },
+  unsettle: {
+    title: '「{{title}}」の精算を取り消しますか？',
+    message: '返金で貸し借りが変わります。記録したあと、もう一度精算できます。',
+    confirm: '精算を取り消す',
+  },
+  farOff: {
+    title: '{{year}}年の支出として保存しますか？',
+    ahead: '{{date}}は1年以上先です。',
+    ago: '{{date}}は1年以上前です。',
+    confirm: 'このまま保存',
+  },
   openEvent: 'イベントを開く',
   locked: {
     settled:

@@ -14,6 +14,7 @@ import { problems } from './problems';
 import { projects } from './projects';
 import { rates } from './rates';
 import { receipts } from './receipts';
+import { repeating } from './repeating';
 import { review } from './review';
 import { tasks } from './tasks';
 import { timeline } from './timeline';
@@ -35,6 +36,7 @@ export const ja = {
   problems,
   projects,
   rates,
+  repeating,
   receipts,
   review,
   tasks,

@@ -28,6 +28,7 @@ export const log: typeof english = {
     Costs: '支出',
     Tasks: 'タスク',
     Household: 'ふたりの家計',
+    RepeatingCosts: '定期支出',
     Projects: 'プロジェクト',
     Wishes: 'やりたいことリスト',
     Shopping: '買い物リスト',

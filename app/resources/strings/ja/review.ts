@@ -187,14 +187,9 @@ export const review: typeof english = {
   },
   offers: {
     reviews: '振り返り',
-    charges: '未記録の支払い',
     review: '{{period}}の振り返り',
     month: '1か月を振り返りましょう',
     year: '1年を振り返りましょう',
     dismiss: '{{name}}を閉じる',
-    due: '{{amount}}・{{date}}の分',
-    log: '記録',
-    logNamed: '{{name}}を記録',
-    logged: '{{name}}を記録しました',
   },
 };

@@ -19,6 +19,7 @@ const EDITORS: Partial<Record<Entity, keyof StackParams>> = {
   wishes: 'WishEditor',
   products: 'ProductEditor',
   rates: 'RateEditor',
+  'repeating-costs': 'RepeatingCostEditor',
   'expiry-items': 'ExpiryEditor',
   'shopping-items': 'ShoppingEditor',
 };

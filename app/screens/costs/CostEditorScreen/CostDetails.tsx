@@ -105,7 +105,7 @@ export const CostDetails = ({
       )}
       <PayerField
         {...editor.field('payer')}
-        label={t('costs.payer')}
+        label={t(editor.values.refund ? 'costs.receiver' : 'costs.payer')}
         known={[...couple, ...guests, ...named]}
       />
       <PeopleSplit

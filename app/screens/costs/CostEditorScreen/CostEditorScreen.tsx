@@ -29,6 +29,6 @@ export const CostEditorScreen = ({
   return lock && cost ? (
     <LockedCost cost={cost} lock={lock} />
   ) : (
-    <CostForm cost={cost} draft={params?.draft} />
+    <CostForm cost={cost} draft={params?.draft} rhythm={params?.rhythm} />
   );
 };

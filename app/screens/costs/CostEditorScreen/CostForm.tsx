@@ -10,10 +10,10 @@ import {
   FormScreen,
   Stack,
   TextField,
-  useFeedback,
 } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
 import { nameToday } from '@domain/costs/categories';
+import type { Rhythm } from '@domain/costs/rhythms';
 import {
   categoryOfNote,
   lastCurrencyOf,
@@ -24,20 +24,19 @@ import { type Day, monthOf } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
 import { isOuting } from '@domain/entities/event';
-import { eventsUnderWay } from '@domain/events/list';
+import type { Split } from '@domain/entities/split';
+import { eventsUnderWay, tripOn } from '@domain/events/list';
 import { eventOf } from '@domain/ledger/links';
 import { isShared } from '@domain/sharing/events';
 import { householdOn } from '@domain/sharing/household';
 import { useAccount } from '@hooks/useAccount';
 import { useCategories } from '@hooks/useCategories';
-import { useEditor } from '@hooks/useEditor';
+import { type Editor, useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { useGoalEffect } from '../../goals/useGoalEffect';
 import type { Link } from '../../links/links';
 import { CostRateField } from '../../rates/CostRateField/CostRateField';
-import { useSaveWithRate } from '../../rates/CostRateField/useSaveWithRate';
 import { ReceiptField } from '../../receipts/ReceiptField/ReceiptField';
 import type { OnRead } from '../../receipts/ReceiptField/useReceipt';
 import { AmountCard } from '../AmountCard/AmountCard';
@@ -45,32 +44,56 @@ import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
 import { DayChips } from './DayChips';
 import { LockBanner } from './LockBanner';
-import { draftOf, linkedEventOf, monthFrom, rateOf, valuesOf } from './values';
+import { RepeatOrRefund } from './RepeatOrRefund';
+import { rescaledSplit } from './shareRows';
+import { useSaveCost } from './useSaveCost';
+import { useSubmitCost } from './useSubmitCost';
+import {
+  type CostValues,
+  draftOf,
+  linkedEventOf,
+  monthFrom,
+  rateOf,
+  valuesOf,
+} from './values';
 
-type CostFormProps = { cost?: Cost; draft?: Partial<Draft<'costs'>> };
+type CostFormProps = {
+  cost?: Cost;
+  draft?: Partial<Draft<'costs'>>;
+  rhythm?: Rhythm;
+};
 
-export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
+export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
   const account = useAccount();
   const categories = useCategories();
-  const { notify } = useFeedback();
-  const goalEffectOf = useGoalEffect();
   const given = { ...cost, ...draft };
-  const save = useSaveWithRate(cost);
+  const save = useSaveCost(cost);
+  // A new cost that names no link is part of the trip that its day falls in.
+  const followsTrip = given.eventId === undefined && !given.projectId;
+  const tripIdOn = (day: Day): string | null =>
+    tripOn(ledger.events, day)?.id ?? null;
   const [ranked] = useState(() =>
     rankCategories(ledger).filter(name => !categories.isHidden(name)),
   );
-  const [initial] = useState(() =>
-    valuesOf(ledger, viewer, given, ranked[0] ?? ''),
-  );
-  const editor = useEditor({
+  const [initial] = useState(() => {
+    const eventId = followsTrip
+      ? tripIdOn(given.date ?? viewer.today)
+      : given.eventId;
+    return {
+      ...valuesOf(ledger, viewer, { ...given, eventId }, ranked[0] ?? ''),
+      rhythm: rhythm ?? null,
+    };
+  });
+  const { begin, onSaved } = useSubmitCost(initial.date);
+  const editor: Editor<CostValues> = useEditor({
     entity: 'costs',
     existing: cost,
     initial,
     toDraft: entered => draftOf(entered, rateOf(ledger, viewer, entered)),
-    save,
+    save: entered => save(entered, editor.values.rhythm),
     shownAt: {
       splits: 'split',
       payerName: 'payer',
@@ -79,11 +102,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       eventId: 'link',
       projectId: 'link',
     },
-    onSaved: saved =>
-      notify(
-        goalEffectOf(saved) ??
-          t('costs.saved', { category: categories.label(saved.category) }),
-      ),
+    onSaved,
   });
   const { values, set } = editor;
   const [firstNote] = useState(values.note);
@@ -93,6 +112,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
       given.category !== undefined || values.category !== initial.category,
     currency:
       given.currency !== undefined || values.currency !== initial.currency,
+    link: !followsTrip || !isEqual(values.link, initial.link),
   });
   const rate = rateOf(ledger, viewer, values);
   const linked = linkedEventOf(ledger, account, values);
@@ -131,7 +151,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
     });
   };
 
-  const handleLink = (link: Link): void =>
+  const setLink = (link: Link): void =>
     set({
       link,
       ...(!chosen.current.currency &&
@@ -141,14 +161,44 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         }),
     });
 
+  const handleLink = (link: Link): void => {
+    chosen.current.link = true;
+    setLink(link);
+  };
+
+  // A partial refund is shared as its cost was.
+  const handleAmount = (amount: string): void => {
+    const { value } = amountFrom(amount, values.currency);
+    const isExact = [initial, values].every(
+      ({ split }) => split.mode === 'exact',
+    );
+    set({
+      amount,
+      ...(draft?.refund &&
+        isExact &&
+        value && {
+          split: rescaledSplit(draft.splits as Split[], value, values.currency),
+        }),
+    });
+  };
+
+  const submit = async (then: 'close' | 'addAnother'): Promise<void> => {
+    if (await begin(values.date, then)) {
+      await editor.submit();
+    }
+  };
+
   // Unticking leads back to the link that the form opened with.
   const handleEvent = (id: string): void => {
     const first = initial.link.eventId === id ? null : initial.link.eventId;
     handleLink({ ...values.link, eventId: id === linked?.id ? first : id });
   };
 
-  // A Household, and a period that is still as it was offered, follow the date.
-  const handleDate = (date: Day): void =>
+  // A trip, a Household and a period that is still as it was offered, follow the date.
+  const handleDate = (date: Day): void => {
+    if (!chosen.current.link) {
+      setLink({ ...values.link, eventId: tripIdOn(date) });
+    }
     set({
       date,
       ...(linked?.household &&
@@ -164,6 +214,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
           period: monthFrom(date),
         }),
     });
+  };
 
   const handleReceipt: OnRead = ({ amount, ...read }) => {
     chosen.current.category ||= read.category !== undefined;
@@ -192,7 +243,19 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
   );
 
   return (
-    <FormScreen title={t(cost ? 'costs.edit' : 'costs.new')} editor={editor}>
+    <FormScreen
+      title={t(
+        `costs.${cost ? 'edit' : 'new'}${values.refund ? 'Refund' : ''}`,
+      )}
+      editor={{ ...editor, submit: () => submit('close') }}
+      otherSave={
+        cost
+          ? undefined
+          : {
+              label: t('costs.addAnother'),
+              onPress: () => submit('addAnother'),
+            }
+      }>
       {settled && <LockBanner lock="settled" event={settled} />}
       <AmountCard
         {...editor.field('amount')}
@@ -200,7 +263,8 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         currency={values.currency}
         onCurrencyChange={handleCurrency}
         autoFocus={!cost}
-        onSubmit={editor.submit}
+        onChange={handleAmount}
+        onSubmit={() => submit('close')}
       />
       {rate && (
         <CostRateField
@@ -251,6 +315,7 @@ export const CostForm = ({ cost, draft }: CostFormProps): ReactNode => {
         onChange={handleDate}
       />
       <CostDetails editor={editor} onLink={handleLink} />
+      <RepeatOrRefund editor={editor} />
       {!hasPhoto && receipt}
     </FormScreen>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Group, Row, Screen, Text } from '@components';
 import { payerOf } from '@domain/costs/people';
 import { periodOf } from '@domain/costs/prorate';
-import { sharesOf } from '@domain/costs/shares';
+import { countedAmount, sharesOf } from '@domain/costs/shares';
 import type { Cost } from '@domain/entities/cost';
 import { eventOf } from '@domain/ledger/links';
 import { useCategories } from '@hooks/useCategories';
@@ -15,6 +15,7 @@ import { usePeople } from '@hooks/usePeople';
 
 import { Photo } from '../../photos/Photo/Photo';
 import { useConvertedText } from '../../rates/useConvertedText';
+import { CostMenu } from '../CostMenu';
 import { LockBanner } from './LockBanner';
 
 type LockedCostProps = { cost: Cost; lock: 'settled' | 'forbidden' };
@@ -30,10 +31,14 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
   const period = periodOf(cost);
 
   return (
-    <Screen title={t('costs.one')}>
+    <Screen
+      title={t(cost.refund ? 'costs.refund' : 'costs.one')}
+      actions={<CostMenu cost={cost} />}>
       <LockBanner lock={lock} event={event} ownerName={nameOf(cost.ownerId)} />
       <Card tone="feature">
-        <Text variant="figure">{format.money(cost.amount, cost.currency)}</Text>
+        <Text variant="figure">
+          {format.money(countedAmount(cost), cost.currency)}
+        </Text>
         {!!converted && <Text variant="strong">{converted}</Text>}
         {!!cost.note && <Text selectable>{cost.note}</Text>}
       </Card>
@@ -46,7 +51,7 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
         <Row flat title={t('costs.date')} value={format.date(cost.date)} />
         <Row
           flat
-          title={t('costs.payer')}
+          title={t(cost.refund ? 'costs.receiver' : 'costs.payer')}
           value={nameOfPerson(payerOf(cost))}
         />
         {sharesOf(cost, event).map((share, index) => (

@@ -90,3 +90,20 @@ export const splitsFrom = (
         }),
       }))
     : [];
+
+/** The same exact shares of another amount, as a partial refund has them. */
+export const rescaledSplit = (
+  splits: readonly Split[],
+  amount: number,
+  currency: string,
+): TypedSplit => {
+  const rows = peopleRows(splits);
+  const parts = shareOut(
+    amount,
+    rows.map(row => row.amount ?? 0),
+  );
+  return typedSplitOf(
+    rows.map((row, at) => ({ ...row, amount: parts[at] })),
+    currency,
+  );
+};

@@ -3,6 +3,8 @@ import i18next from 'i18next';
 import { amountFrom, amountText } from '@components';
 import { type Person, userWith } from '@domain/costs/people';
 import { periodOf } from '@domain/costs/prorate';
+import type { Repeated } from '@domain/costs/repeating';
+import type { Rhythm } from '@domain/costs/rhythms';
 import { lastCurrencyOf } from '@domain/costs/suggest';
 import {
   addDays,
@@ -40,6 +42,7 @@ type OwnValues = Pick<Cost, 'currency' | 'date' | 'category'> & {
   split: TypedSplit;
   period: DayRange | null;
   typedRate: TypedRate | null;
+  rhythm: Rhythm | null;
 };
 
 export type CostValues = EditorValues<'costs', OwnValues>;
@@ -67,6 +70,7 @@ export const valuesOf = (
     split: typedSplitOf(splits, currency),
     period: periodOf({ splits }),
     typedRate: null,
+    rhythm: null,
   };
 };
 
@@ -80,7 +84,7 @@ export const monthFrom = (date: Day): DayRange => ({
 export const linkedEventOf = (
   ledger: Ledger,
   couple: Couple,
-  { link, date }: CostValues,
+  { link, date }: Pick<CostValues, 'link' | 'date'>,
 ): LifeEvent | undefined =>
   eventOf(ledger, link) ?? missingHousehold(ledger, couple, { ...link, date });
 
@@ -111,16 +115,25 @@ export const rateOf = (
         values.typedRate,
       );
 
-export const draftOf = (
-  { amount: typed, link, payer, split, period, note, currency }: CostValues,
-  rate: CostRate | null,
-):
-  | Partial<Draft<'costs'>>
-  | { errors: Partial<Record<keyof OwnValues, string>> } => {
+type Refused = { errors: Partial<Record<keyof OwnValues, string>> };
+
+type TypedPayment = Pick<
+  CostValues,
+  'amount' | 'currency' | 'note' | 'payer' | 'split' | 'period'
+>;
+
+/** The typed fields that a cost and a repeating cost have in common. */
+export const paidFrom = ({
+  amount: typed,
+  currency,
+  note,
+  payer,
+  split,
+  period,
+}: TypedPayment): Partial<Repeated> | Refused => {
   const amount = amountFrom(typed, currency);
   const errors = {
     amount: amount.error,
-    typedRate: rate?.error,
     payer:
       payer.userId || payer.name?.trim()
         ? undefined
@@ -130,12 +143,22 @@ export const draftOf = (
   return Object.values(errors).some(Boolean)
     ? { errors }
     : {
-        ...link,
         amount: amount.value,
         note: note.trim(),
         payerId: payer.userId,
         payerName: payer.name,
         splits: [...splitsFrom(split, currency), ...periodRows(period)],
-        rate: rate?.exchange ?? null,
       };
+};
+
+export const draftOf = (
+  values: CostValues,
+  rate: CostRate | null,
+): Partial<Draft<'costs'>> | Refused => {
+  const paid = paidFrom(values);
+  if ('errors' in paid || rate?.error) {
+    const errors = 'errors' in paid ? paid.errors : {};
+    return { errors: { ...errors, typedRate: rate?.error } };
+  }
+  return { ...paid, ...values.link, rate: rate?.exchange ?? null };
 };

@@ -30,7 +30,11 @@ export const CostFilters = ({
     return {
       months: [
         all,
-        ...monthsWithRecords(ledger.costs)
+        // The chosen month stays, though its last cost is deleted.
+        ...[
+          ...new Set(monthsWithRecords(ledger.costs).concat(value.month ?? [])),
+        ]
+          .sort()
           .reverse()
           .map(month => ({
             value: month,
@@ -47,7 +51,7 @@ export const CostFilters = ({
       ],
       links: [all, ...linkOptions(ledger, { archivedToo: true })],
     };
-  }, [t, ledger, categories]);
+  }, [t, ledger, categories, value.month]);
 
   return (
     <Stack row wrap>

@@ -11,7 +11,12 @@ import {
   SwipeToDelete,
   Text,
 } from '@components';
-import { type CostFilter, costsByDay, filterCosts } from '@domain/costs/list';
+import {
+  type CostFilter,
+  costsByDay,
+  draftPassing,
+  filterCosts,
+} from '@domain/costs/list';
 import type { Day } from '@domain/dates/days';
 import type { Cost } from '@domain/entities/cost';
 import { lockOf } from '@domain/ledger/links';
@@ -71,7 +76,10 @@ export const CostsScreen = ({
   const totalOf = (lines: readonly Line[]): Total =>
     addLines(emptyTotal(viewer.currency), lines, 'total');
 
-  const handleAdd = (): void => navigation.navigate('CostEditor');
+  const handleAdd = (): void =>
+    navigation.navigate('CostEditor', {
+      draft: draftPassing(filter, viewer.today),
+    });
 
   const renderItem = (item: Item): ReactElement => {
     if (item.type === 'day') {

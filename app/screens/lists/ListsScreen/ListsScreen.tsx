@@ -17,6 +17,7 @@ const MAIN_LISTS = [
 
 const OTHER_LISTS = [
   [
+    { route: 'RepeatingCosts', icon: 'repeat-outline' },
     { route: 'Household', icon: 'home-outline' },
     { route: 'Projects', icon: 'folder-outline' },
     { route: 'Wishes', icon: 'star-outline' },

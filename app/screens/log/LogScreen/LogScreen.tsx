@@ -17,7 +17,6 @@ import { CostRow } from '../../costs/CostRow';
 import { GoalStrip } from '../../goals/GoalStrip/GoalStrip';
 import { ExpiringSoon } from '../../pantry/ExpiringSoon';
 import { PartnerNotices } from '../../partner/PartnerNotices';
-import { DueCharges } from '../../review/LogOffers/DueCharges';
 import { ReviewOffers } from '../../review/LogOffers/ReviewOffers';
 import { DueTasks } from '../../tasks/DueTasks';
 import { NotificationBanner } from '../../tasks/NotificationBanner';
@@ -35,7 +34,7 @@ export const LogScreen = (): ReactNode => {
   const { today } = useViewer();
   const isDownloaded = useIsDownloaded();
   const [isChoosing, setIsChoosing] = useState(false);
-  const costs = latestCosts(ledger.costs, LATEST);
+  const costs = latestCosts(ledger.costs, LATEST, today);
 
   return (
     <Screen
@@ -90,7 +89,6 @@ export const LogScreen = (): ReactNode => {
               <Text tone="muted">{t('costs.emptyHint')}</Text>
             )}
           </Section>
-          <DueCharges />
           <OnThisDay />
         </>
       )}

@@ -14,13 +14,13 @@ import { useViewer } from '@hooks/useViewer';
 /** Saves a cost whose `rate` is the one that its editor showed, and keeps that rate where it belongs. */
 export const useSaveWithRate = (
   stored: Cost | undefined,
-): ((draft: Draft<'costs'>) => Promise<SaveResult<Cost>>) => {
+): ((draft: Draft<'costs'>, along?: Saving[]) => Promise<SaveResult<Cost>>) => {
   const ledger = useLedger();
   const viewer = useViewer();
   const records = useRecordWriter();
   const [base] = useState(stored);
 
-  return async draft => {
+  return async (draft, along = []) => {
     const edited = {
       ...draft,
       eventId: draft.eventId ?? null,
@@ -31,6 +31,7 @@ export const useSaveWithRate = (
       : {};
     const savings: Saving[] = [
       { entity: 'costs', draft: { ...draft, rate: onCost }, options: { base } },
+      ...along,
     ];
     if (dated) {
       savings.push({ entity: 'rates', draft: dated });

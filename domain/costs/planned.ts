@@ -1,0 +1,122 @@
+import { addDays, type Day, type DayRange } from '../dates/days';
+import type { Cost } from '../entities/cost';
+import type { RepeatingCost } from '../entities/repeatingCost';
+import { NO_SPLIT, type Split } from '../entities/split';
+import { allRecords, type Ledger, recordsIn } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { addToTotal, emptyTotal, type Total } from '../money/total';
+import { lineOf } from '../reports/lines';
+import { isShared } from '../sharing/events';
+import {
+  nextPaymentDay,
+  type Payment,
+  paymentsOf,
+  repeatedOf,
+} from './repeating';
+import { timesAYear } from './rhythms';
+
+/** A payment as it will count. In a Household that is yet to be made, one with no split is halved. */
+const plannedCost = (
+  ledger: Pick<Ledger, 'events'>,
+  { ownerId, updatedAt }: RepeatingCost,
+  { household, ...payment }: Payment,
+): Cost => {
+  const isHalved =
+    household &&
+    payment.splits.every(row => row.mode === 'period') &&
+    allRecords(ledger.events).some(event => event.household && isShared(event));
+  const halves = (isHalved ? [ownerId, null] : []).map((userId): Split => ({
+    ...NO_SPLIT,
+    mode: 'equal',
+    userId,
+  }));
+  return {
+    ...payment,
+    ownerId,
+    updatedAt,
+    splits: [...halves, ...payment.splits],
+    eventId: null,
+    source: 'manual',
+    imagePath: null,
+    locked: false,
+    rate: null,
+  };
+};
+
+/** The costs that repeating costs will add on a range's days, which are all still to come. */
+export const plannedCosts = (ledger: Ledger, range: DayRange): Cost[] => {
+  const logged = new Set(
+    recordsIn(ledger.costs, { range }).map(({ id }) => id),
+  );
+  return allRecords(ledger['repeating-costs']).flatMap(record =>
+    paymentsOf(record, range.to, addDays(range.from, -1))
+      .filter(({ id }) => !logged.has(id))
+      .map(payment => plannedCost(ledger, record, payment)),
+  );
+};
+
+export type Running = {
+  record: RepeatingCost;
+  nextOn: Day;
+  /** The viewer's share of a year's payments. */
+  aYear: Total;
+};
+
+export type RepeatingOverview = {
+  /** The viewer's share of those that are running, at today's prices and rates. */
+  aMonth: Total;
+  aYear: Total;
+  /** Soonest first. */
+  running: Running[];
+  paused: RepeatingCost[];
+  ended: RepeatingCost[];
+};
+
+/** The next payment that it would have without its pause. Null once it has ended. */
+export const unpausedPaymentDay = (
+  record: RepeatingCost,
+  today: Day,
+): Day | null => nextPaymentDay({ ...record, paused: false }, today);
+
+export const repeatingOverview = (
+  ledger: Ledger,
+  viewer: Viewer,
+): RepeatingOverview => {
+  const overview: RepeatingOverview = {
+    aMonth: emptyTotal(viewer.currency),
+    aYear: emptyTotal(viewer.currency),
+    running: [],
+    paused: [],
+    ended: [],
+  };
+  for (const record of allRecords(ledger['repeating-costs'])) {
+    const nextOn = unpausedPaymentDay(record, viewer.today);
+    if (!nextOn || record.paused) {
+      overview[nextOn ? 'paused' : 'ended'].push(record);
+      continue;
+    }
+    const { id, household, recurrence } = record;
+    const cost = plannedCost(ledger, record, {
+      ...repeatedOf(record),
+      id,
+      repeatingId: id,
+      household,
+      date: viewer.today,
+    });
+    const line = lineOf(ledger, cost, undefined, viewer);
+    const aYear = emptyTotal(viewer.currency);
+    for (const [total, times] of [
+      [aYear, timesAYear(recurrence)],
+      [overview.aYear, timesAYear(recurrence)],
+      [overview.aMonth, timesAYear(recurrence) / 12],
+    ] as const) {
+      total.isShared ||= line.mine !== line.total;
+      addToTotal(total, Math.round(line.mine * times), line);
+    }
+    overview.running.push({ record, nextOn, aYear });
+  }
+  overview.running.sort((a, b) =>
+    a.nextOn + a.record.id < b.nextOn + b.record.id ? -1 : 1,
+  );
+  return overview;
+};

@@ -1,0 +1,93 @@
+import { addDays, type Day } from '../dates/days';
+import type { Draft } from '../entities';
+import type { Cost } from '../entities/cost';
+import type { RepeatingCost } from '../entities/repeatingCost';
+import type { Recurrence } from '../entities/task';
+import { foldLabel } from '../fold';
+import {
+  allRecords,
+  findRecord,
+  type Ledger,
+  recordsIn,
+} from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { ALL_TIME } from '../reports/period';
+import { nextDay } from '../tasks/recurrence';
+import { resolveCategory } from './categories';
+import { unpausedPaymentDay } from './planned';
+import { type Repeated, repeatedOf } from './repeating';
+import { timesAYear } from './rhythms';
+
+type Likeness = Pick<
+  Cost,
+  'amount' | 'currency' | 'category' | 'note' | 'refund'
+>;
+
+/** Two payments for one thing. With no note, the amount has to tell. */
+const areAlike = (
+  ledger: Pick<Ledger, 'categories'>,
+  a: Likeness,
+  b: Likeness,
+): boolean =>
+  a.currency === b.currency &&
+  a.refund === b.refund &&
+  resolveCategory(ledger, a.category) === resolveCategory(ledger, b.category) &&
+  foldLabel(a.note) === foldLabel(b.note) &&
+  (a.note.trim() !== '' || a.amount === b.amount);
+
+/** A payment of a repeating cost, or one like it that was logged by hand. */
+export const isRepeating = (ledger: Ledger, cost: Cost): boolean =>
+  cost.repeatingId !== null ||
+  allRecords(ledger['repeating-costs']).some(record =>
+    areAlike(ledger, record, cost),
+  );
+
+/** The repeating cost that wrote a cost, or else one like it that has not ended. */
+export const repeatingCostOf = (
+  ledger: Ledger,
+  today: Day,
+  cost: Likeness & Pick<Cost, 'repeatingId'>,
+): RepeatingCost | undefined =>
+  findRecord(ledger['repeating-costs'], cost.repeatingId) ??
+  allRecords(ledger['repeating-costs']).find(
+    record =>
+      areAlike(ledger, record, cost) && unpausedPaymentDay(record, today),
+  );
+
+/** The first day after a cost's that no cost logged by hand has paid for, though it was paid early. */
+export const firstRepeatDay = (
+  ledger: Ledger,
+  { userId }: Viewer,
+  cost: Likeness & Pick<Cost, 'date'>,
+  rule: Recurrence,
+): Day => {
+  const last = recordsIn(ledger.costs, {
+    range: { ...ALL_TIME, from: cost.date },
+  }).reduce(
+    (latest, other) =>
+      other.date > latest &&
+      other.ownerId === userId &&
+      areAlike(ledger, other, cost)
+        ? other.date
+        : latest,
+    cost.date,
+  );
+  const halfPeriod = Math.floor(365 / timesAYear(rule) / 2);
+  let day = nextDay(cost.date, rule);
+  while (day <= addDays(last, halfPeriod)) {
+    day = nextDay(day, rule);
+  }
+  return day;
+};
+
+/** A repeating cost that goes on from a cost logged by hand. */
+export const repeatingFrom = (
+  ledger: Ledger,
+  viewer: Viewer,
+  cost: Repeated & Pick<Cost, 'date'>,
+  recurrence: Recurrence,
+): Draft<'repeating-costs'> => ({
+  ...repeatedOf(cost),
+  recurrence,
+  startsOn: firstRepeatDay(ledger, viewer, cost, recurrence),
+});
