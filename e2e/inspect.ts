@@ -103,6 +103,10 @@ export const findLayoutFaults = page =>
     // measured here, step to it, or where a tap anywhere on the drawing brings those arrows.
     const hasLargerWay = node => {
       const drawing = node.parentElement;
+      // A habit's name opens its days at full size.
+      if (node.dataset.testid === 'past-day') {
+        return drawing.firstElementChild.offsetHeight >= 44;
+      }
       return (
         node.dataset.testid === 'mark' &&
         (drawing.parentElement.querySelector('[data-testid=steps]') ||

@@ -3,13 +3,23 @@ import { type Day, dayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
 import { costsByEvent } from '../ledger/links';
-import type { Ledger } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import { ALL_TIME } from '../reports/period';
 import { checkInsWithin } from './checkIn';
 
 /** A budget is a one-off limit on one event. */
 export const isBudget = ({ kind, period, filter }: Goal): boolean =>
   kind === 'spend' && period === 'once' && Boolean(filter.eventId);
+
+/** An event's budget, if it has one. */
+export const budgetOf = (
+  { goals }: Pick<Ledger, 'goals'>,
+  event: LifeEvent,
+): Goal | undefined =>
+  allRecords(goals).find(
+    goal =>
+      isBudget(goal) && !goal.archived && goal.filter.eventId === event.id,
+  );
 
 /** What makes a goal an event's budget. */
 export const budgetFor = (

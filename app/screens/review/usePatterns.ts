@@ -5,7 +5,7 @@ import { type Findings, findPatterns } from '@domain/patterns/find';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { useLater } from './useLater';
+import { useLater } from '@hooks/useLater';
 
 /** The patterns as they stood on a day, today unless given. Undefined while they are sought. */
 export const usePatterns = (day?: Day): Findings | undefined => {

@@ -3,6 +3,7 @@ export const events = {
   new: 'New event',
   edit: 'Edit event',
   addTask: 'Add task',
+  setBudget: 'Set a budget',
   upcoming: 'Upcoming',
   past: 'Past',
   empty: 'No events yet',

@@ -5,6 +5,7 @@ export const events: typeof english = {
   new: '新しいイベント',
   edit: 'イベントを編集',
   addTask: 'タスクを追加',
+  setBudget: '予算を決める',
   upcoming: 'これから',
   past: 'これまで',
   empty: 'イベントはまだありません',

@@ -3,7 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Fade, Screen, Section, Text } from '@components';
+import {
+  Button,
+  EmptyState,
+  Fade,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '@components';
 import { format } from '@config/format';
 import { latestCosts } from '@domain/costs/recent';
 import { isBlank } from '@domain/ledger/table';
@@ -14,14 +22,16 @@ import { useViewer } from '@hooks/useViewer';
 import { SyncBanner } from '../../account/SyncBanner';
 import { CostMenu } from '../../costs/CostMenu';
 import { CostRow } from '../../costs/CostRow';
-import { GoalStrip } from '../../goals/GoalStrip/GoalStrip';
 import { ExpiringSoon } from '../../pantry/ExpiringSoon';
 import { PartnerNotices } from '../../partner/PartnerNotices';
 import { ReviewOffers } from '../../review/LogOffers/ReviewOffers';
-import { DueTasks } from '../../tasks/DueTasks';
 import { NotificationBanner } from '../../tasks/NotificationBanner';
 import { OnThisDay } from '../../timeline/OnThisDay';
+import { RatingQuestion } from '../RatingQuestion';
+import { SpendingCard } from '../SpendingCard/SpendingCard';
 import { MAIN_TYPES, TypeChooser } from '../TypeChooser/TypeChooser';
+import { UsualCosts } from '../UsualCosts';
+import { WeekCard } from '../WeekCard/WeekCard';
 import { styles } from './styles';
 import { TodaysEvents } from './TodaysEvents';
 
@@ -64,11 +74,13 @@ export const LogScreen = (): ReactNode => {
         </EmptyState>
       ) : (
         <>
-          <GoalStrip />
+          <Stack gap={10} style={styles.first}>
+            <SpendingCard />
+            <UsualCosts />
+            <RatingQuestion />
+            <WeekCard />
+          </Stack>
           <TodaysEvents />
-          <DueTasks />
-          <ReviewOffers />
-          <ExpiringSoon />
           <Section
             title={t('log.latestCosts')}
             action={{
@@ -89,6 +101,8 @@ export const LogScreen = (): ReactNode => {
               <Text tone="muted">{t('costs.emptyHint')}</Text>
             )}
           </Section>
+          <ExpiringSoon />
+          <ReviewOffers />
           <OnThisDay />
         </>
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@components';
 import { eventsOn } from '@domain/events/list';
+import { tripOn } from '@domain/log/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
@@ -11,7 +12,13 @@ import { EventRow } from '../../events/EventRow';
 
 export const TodaysEvents = (): ReactNode => {
   const { t } = useTranslation();
-  const events = eventsOn(useLedger().events, useViewer().today);
+  const ledger = useLedger();
+  const viewer = useViewer();
+  // The trip leads the screen already.
+  const trip = tripOn(ledger, viewer);
+  const events = eventsOn(ledger.events, viewer.today).filter(
+    event => event !== trip,
+  );
   return (
     events.length > 0 && (
       <Section title={t('log.underWay')}>
