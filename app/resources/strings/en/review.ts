@@ -57,7 +57,7 @@ export const review = {
   },
   goals: {
     title: 'Goals',
-    allMet: 'You met every target that came due.',
+    allMet: 'You met every target that has been decided.',
     met: 'You met {{met}} of {{total}} targets.',
     tally: '{{met}} met, {{missed}} missed',
     line: '{{title}}: {{tally}}.',
