@@ -7,6 +7,7 @@ import type { Measure } from '@domain/reports/dimensions';
 import type { EventFigures, Facet, FacetValue } from '@domain/reports/events';
 import type { Doubt } from '@domain/reports/grounds';
 import {
+  ALL_TIME,
   type Change,
   countedRange,
   type Period,
@@ -34,6 +35,9 @@ export const countedName = (period: Period, today: Day): string =>
 
 /** A whole month or year by its name, and anything else by its days. */
 export const rangeName = (range: DayRange): string => {
+  if (range.from === ALL_TIME.from) {
+    return t('subject.until', { day: format.date(range.to) });
+  }
   const whole = (['month', 'year'] as const)
     .map(unit => ({ unit, anchor: monthOf(range.from) }))
     .find(
@@ -127,15 +131,7 @@ export const doneText = ({ done, counted }: TaskRates): string =>
     counted: format.number(counted),
   });
 
-export const EVENT_MEASURES = [
-  'count',
-  'days',
-  'rating',
-  'total',
-  'typical',
-] as const;
-
-export type EventMeasure = (typeof EVENT_MEASURES)[number];
+type EventMeasure = 'count' | 'days' | 'rating' | 'total' | 'typical';
 
 /** Each figure of a group of events with its unit, or '' where it has none. */
 export const figureTexts = ({

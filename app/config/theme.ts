@@ -39,7 +39,10 @@ const light = {
     toast: '#2C2218',
     onToast: '#FFF5E6',
     toastAction: '#FFB869',
+    unrated: '#BDB6AA',
   },
+  /** For five, four and three stars. They differ in lightness, so they read without colour. */
+  ratings: ['#9E3A00', '#F08A1C', '#FDCF94'],
   /** For the built-in categories in their order, then for the user's own. */
   series: [
     '#4C9A52',
@@ -91,7 +94,9 @@ const dark: Theme = {
     toast: '#FFF2D9',
     onToast: '#000000',
     toastAction: '#964600',
+    unrated: '#6F6A62',
   },
+  ratings: ['#FFE3B0', '#F08A1C', '#8A4E17'],
   series: [
     '#6DBE73',
     '#F79431',

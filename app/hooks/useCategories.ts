@@ -6,6 +6,7 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import type { IconName } from '@components';
 import {
+  BUILT_IN_CATEGORIES,
   type BuiltInCategory,
   categoriesOf,
   categoryNamed,
@@ -35,6 +36,8 @@ export type Categories = {
   /** The built-in ones, then the user's own, as they are stored on a cost. Hidden ones too. */
   all: string[];
   label: (category: string) => string;
+  /** The built-in ones' names in the app's language, for a search. */
+  shownAs: Record<string, string>;
   color: (category: string) => string;
   icon: (category: string) => IconName;
   isHidden: (category: string) => boolean;
@@ -56,6 +59,14 @@ export const useCategories = (): Categories => {
       // Lazy, since every row of costs uses this hook and few screens list them all.
       get all() {
         return categoriesOf(tables).map(({ name }) => name);
+      },
+      get shownAs() {
+        return Object.fromEntries(
+          BUILT_IN_CATEGORIES.map(key => [
+            key,
+            i18next.t(`common.categories.${key}`),
+          ]),
+        );
       },
       label: category => {
         const { key, name } = categoryNamed(tables, category);

@@ -12,15 +12,9 @@ import { ExportScreen } from '@screens/export/ExportScreen';
 import { CheckInScreen } from '@screens/goals/CheckInScreen';
 import { GoalEditorScreen } from '@screens/goals/GoalEditorScreen/GoalEditorScreen';
 import { GoalScreen } from '@screens/goals/GoalScreen/GoalScreen';
-import { BreakdownScreen } from '@screens/insights/BreakdownScreen';
-import { CategoryReportScreen } from '@screens/insights/CategoryReportScreen';
-import { CostRankingScreen } from '@screens/insights/CostRankingScreen';
 import { CostReportScreen } from '@screens/insights/CostReportScreen/CostReportScreen';
-import { EventGroupScreen } from '@screens/insights/EventGroupScreen';
-import { EventReportScreen } from '@screens/insights/EventReportScreen';
-import { MeasureReportScreen } from '@screens/insights/MeasureReportScreen';
-import { RecencyReportScreen } from '@screens/insights/RecencyReportScreen';
 import { RecordsScreen } from '@screens/insights/RecordsScreen/RecordsScreen';
+import { SubjectScreen } from '@screens/insights/SubjectScreen/SubjectScreen';
 import { TaskReportScreen } from '@screens/insights/TaskReportScreen/TaskReportScreen';
 import { ValueReportScreen } from '@screens/insights/ValueReportScreen';
 import { ExpiryEditorScreen } from '@screens/pantry/ExpiryEditorScreen';
@@ -70,15 +64,9 @@ export const SCREENS: Screens = {
   Tasks: TasksScreen,
   TaskEditor: TaskEditorScreen,
 
-  Breakdown: BreakdownScreen,
-  CategoryReport: CategoryReportScreen,
-  CostRanking: CostRankingScreen,
   CostReport: CostReportScreen,
-  EventGroup: EventGroupScreen,
-  EventReport: EventReportScreen,
-  MeasureReport: MeasureReportScreen,
-  RecencyReport: RecencyReportScreen,
   Records: RecordsScreen,
+  Subject: SubjectScreen,
   TaskReport: TaskReportScreen,
   ValueReport: ValueReportScreen,
 

@@ -8,8 +8,12 @@ import type { Draft, Entity } from '@domain/entities';
 import type { CatalogueProduct } from '@domain/pantry/products';
 import type { Facet } from '@domain/reports/events';
 import type { Period } from '@domain/reports/period';
-import type { Conditions, Query } from '@domain/reports/query';
+import type { Query } from '@domain/reports/query';
 import type { ReviewPeriod } from '@domain/review/periods';
+import type { GroupOrder } from '@domain/subjects/events';
+import type { CostFacet } from '@domain/subjects/parts';
+import type { Span } from '@domain/subjects/span';
+import type { Subject } from '@domain/subjects/subject';
 
 /** A stored record's id, and fields to lay over it or to start a new one with. */
 type EditorParams<E extends Entity> = {
@@ -59,15 +63,16 @@ export type StackParams = {
 
   Records: { title: string; query: Query };
   CostReport: undefined;
-  CategoryReport: { category: string };
-  CostRanking: { by: 'event' | 'project' | 'cost' };
-  EventReport: undefined;
-  Breakdown: { title: string; facet: Facet };
-  MeasureReport: { title: string; dimension: string };
-  /** These two compare events, so they start at all time unless given a period. */
-  EventGroup: { title: string; conditions: Conditions; period?: Period };
+  Subject: {
+    title: string;
+    subject: Subject;
+    span?: Span;
+    /** A ranking to lead with. */
+    costsBy?: CostFacet;
+    eventsBy?: { facet: Facet; order: GroupOrder };
+  };
+  /** It compares events, so it starts at all time unless given a period. */
   ValueReport: { period?: Period } | undefined;
-  RecencyReport: undefined;
   TaskReport: undefined;
 
   Goal: { id: string };

@@ -34,11 +34,7 @@ const period = { unit: 'year', anchor: today.slice(0, 7) };
 
 /** Parameters for the other routes that need some. */
 export const PARAMS = {
-  Breakdown: { title: 'Tags', facet: { by: 'tag' } },
-  CategoryReport: { category: 'groceries' },
-  CostRanking: { by: 'event' },
-  EventGroup: { title: 'Trips', conditions: { eventKind: 'trip' } },
-  MeasureReport: { title: 'Distance', dimension: 'distance' },
+  Subject: { title: 'Outdoors', subject: { tag: 'outdoors' } },
   Review: { period },
   ShareReview: { period },
   Records: { title: 'Records', query: { of: 'costs', range, currency: 'JPY' } },

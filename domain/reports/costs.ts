@@ -1,4 +1,3 @@
-import { newestFirst } from '../costs/recent';
 import { addDays, type DayRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Project } from '../entities/project';
@@ -17,14 +16,7 @@ import {
 } from './period';
 import type { Conditions } from './query';
 import { emptyTotal, hasMoney, type Total } from '../money/total';
-import {
-  type CostPart,
-  costPartOf,
-  forEachCost,
-  type Spending,
-  spendingOf,
-  totalsBy,
-} from './spending';
+import { type Spending, spendingOf, totalsBy } from './spending';
 
 export type RankedCategory = Total & {
   category: string;
@@ -144,24 +136,3 @@ export const totalsByProject = (
       cost.projectId || event?.projectId ? projectOf(ledger, cost) : undefined,
     ),
   );
-
-/** By what each puts into the query's total, and of equal ones the newest. */
-export const largestCosts = (
-  ledger: Ledger,
-  viewer: Viewer,
-  query: Conditions,
-  limit: number,
-): CostPart[] => {
-  const largest: CostPart[] = [];
-  let least = 0;
-  forEachCost(ledger, viewer, query, (line, amount) => {
-    if (amount >= least) {
-      largest.push(costPartOf(line, amount));
-      largest
-        .sort((a, b) => b.amount - a.amount || newestFirst(a.cost, b.cost))
-        .splice(limit);
-      least = largest[limit - 1]?.amount ?? 0;
-    }
-  });
-  return largest;
-};

@@ -150,23 +150,6 @@ export const groupByFacet = <Member extends { event: LifeEvent }>(
     }),
   ).sort((a, b) => b.members.length - a.members.length);
 
-export const breakdownOf = (
-  ledger: Ledger,
-  viewer: Viewer,
-  facet: Facet,
-  query: Conditions,
-): (FacetValue & EventFigures)[] =>
-  groupByFacet(costedEvents(ledger, viewer, query), facet).map(
-    ({ members, ...value }) => ({
-      ...value,
-      ...figuresOf(
-        members,
-        { ...viewer, currency: query.currency ?? viewer.currency },
-        query.range,
-      ),
-    }),
-  );
-
 /** Events by the month in which they start. */
 export const eventsByMonth = (
   events: readonly LifeEvent[],

@@ -1,11 +1,13 @@
 import { categoryKey, resolveCategory } from '../costs/categories';
 import { type Day, isWithin, weekdayOf } from '../dates/days';
+import type { Cost } from '../entities/cost';
 import { isOuting, type LifeEvent } from '../entities/event';
 import { type Linked, projectOf } from '../ledger/links';
 import { type Ledger, remember } from '../ledger/table';
 import { foldLabel } from '../fold';
 import type { Line } from './lines';
 import type { Conditions } from './query';
+import { searchOf } from './search';
 
 export type Test<T> = (subject: T) => boolean;
 
@@ -33,6 +35,8 @@ export const labelsOf = remember((event: LifeEvent) => ({
     value: foldLabel(value),
   })),
 }));
+
+export const noteKey = remember(({ note }: Cost) => foldLabel(note));
 
 /** What a query asks of an event, or null if it asks nothing. */
 export const eventTest = (query: Conditions): Test<LifeEvent> | null => {
@@ -111,12 +115,15 @@ export const costTest = (
   const isEvent = eventTest(query) ?? undefined;
   const isListed = ids && among(ids);
   const isProject = projectId && projectTest(ledger, projectId);
+  const note = query.note && foldLabel(query.note);
   return allOf<Line>([
     isCategory && (line => isCategory(line.category)),
     isEvent && (line => Boolean(line.event && isEvent(line.event))),
     isListed && (line => isListed(line.cost)),
     isProject && (line => isProject(line.cost)),
     names && (line => names.includes(categoryKey(line.cost.category))),
+    note !== undefined && (line => noteKey(line.cost) === note),
+    searchOf(ledger, query)?.cost,
     isDay && (line => Boolean(line.days) || isDay(line.cost.date)),
   ]);
 };

@@ -21,6 +21,12 @@ export type Query = {
   basis?: Basis;
   /** Costs: count each once, on its date, rather than by prorated shares. */
   onDate?: true;
+  /** Costs and events that a search for these words finds. */
+  text?: string;
+  /** The names under which the app shows categories, so that `text` finds them by those too. */
+  shownAs?: Record<string, string>;
+  /** Costs with this note, in any spelling: a shop, as a rule. Blank means those with none. */
+  note?: string;
   category?: string;
   /** Costs that hold any of these names themselves, whatever those have been renamed to since. */
   categoryNames?: string[];

@@ -1,46 +1,52 @@
 import { dayNumber } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
-import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type FacetValue, groupByFacet, spanOf } from './events';
+import { spanOf } from './events';
 import { typicalOf } from './grounds';
-import { pastEvents } from './records';
 
 /** Fewer gaps than this show no habit. */
 const LEAST_GAPS = 3;
 
-export type Recency = FacetValue & {
-  last: LifeEvent;
+export type Rhythm = {
   /** Since the last one ended: 0 while it lasts. */
   daysSince: number;
   /** The median of the days from one's end to the next one's start. */
   usualGap: number | null;
+  longestGap: number | null;
 };
 
-/** Time since the last event of each kind or tag, most frequent first. */
-export const recencyOf = (
-  ledger: Ledger,
-  viewer: Viewer,
-  by: 'kind' | 'tag',
-): Recency[] =>
-  groupByFacet(
-    pastEvents(ledger, viewer, {}).map(event => ({ event })),
-    { by },
-  ).map(({ members, ...value }) => {
-    const gaps: number[] = [];
-    let last = members[members.length - 1].event;
-    for (const { event } of members.reverse()) {
-      const [start, end] = spanOf(event);
-      const reached = spanOf(last)[1];
-      if (start > reached) {
-        gaps.push(start - reached);
-      }
-      last = end >= reached ? event : last;
+export type Recency = Rhythm & { last: LifeEvent };
+
+/** The gaps between stretches of days, each given as its first and last day's number. */
+export const rhythmOf = (
+  oldestFirst: readonly (readonly number[])[],
+  { today }: Pick<Viewer, 'today'>,
+): Rhythm => {
+  const gaps: number[] = [];
+  let reached = oldestFirst[0]?.[1];
+  for (const [start, end] of oldestFirst) {
+    if (start > reached) {
+      gaps.push(start - reached);
     }
-    return {
-      ...value,
-      last,
-      daysSince: Math.max(0, dayNumber(viewer.today) - spanOf(last)[1]),
-      usualGap: gaps.length < LEAST_GAPS ? null : typicalOf(gaps),
-    };
-  });
+    reached = Math.max(reached, end);
+  }
+  return {
+    daysSince: Math.max(0, dayNumber(today) - reached),
+    usualGap: gaps.length < LEAST_GAPS ? null : typicalOf(gaps),
+    longestGap: gaps.length > 0 ? gaps.reduce((a, b) => Math.max(a, b)) : null,
+  };
+};
+
+/** Time since the last of some events that have begun, and the gaps between them. */
+export const recencyOf = (
+  newestFirst: readonly LifeEvent[],
+  viewer: Pick<Viewer, 'today'>,
+): Recency | null =>
+  newestFirst.length === 0
+    ? null
+    : {
+        ...rhythmOf(newestFirst.map(spanOf).reverse(), viewer),
+        last: newestFirst.reduce((last, event) =>
+          spanOf(event)[1] > spanOf(last)[1] ? event : last,
+        ),
+      };

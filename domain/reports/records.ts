@@ -20,6 +20,7 @@ import {
 } from './match';
 import { ALL_TIME } from './period';
 import type { Conditions, Query } from './query';
+import { searchOf } from './search';
 import { type CostPart, costPartsOf } from './spending';
 
 export type Found =
@@ -55,6 +56,7 @@ export const eventsOf = (ledger: Ledger, query: Conditions): LifeEvent[] =>
       isOuting,
       eventTest(query) ?? undefined,
       query.projectId && projectTest(ledger, query.projectId),
+      searchOf(ledger, query)?.event,
     ],
   );
 

@@ -168,7 +168,7 @@ export const spendingByDay = (
 };
 
 /** Visits each cost that adds to a query's total once, with all that it adds. */
-export const forEachCost = (
+const forEachCost = (
   ledger: Ledger,
   viewer: Viewer,
   query: Conditions,
@@ -185,7 +185,7 @@ export const forEachCost = (
   spread.forEach(([line, amount]) => visit(line, amount));
 };
 
-export const costPartOf = (
+const costPartOf = (
   { cost, currency, approximate }: Line,
   amount: number,
 ): CostPart => ({ cost, amount, currency, approximate });

@@ -10,7 +10,7 @@ import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { addLines } from '../reports/lines';
-import { daysOf, upTo } from '../reports/period';
+import { ALL_TIME, daysOf, upTo } from '../reports/period';
 import { emptyTotal, type Total } from '../money/total';
 import { addTo } from '../reports/spending';
 import type { TimelineFilter } from './filter';
@@ -49,8 +49,10 @@ export const calendarOf = (
   shade: Shade,
 ): YearCalendar => {
   const types = shade === 'activity' ? filter.types : [TYPE_OF[shade]];
-  const range = upTo(yearRange(year), viewer.today);
-  const ofYear = { ...filter, types, range };
+  const range = overlap(
+    upTo(yearRange(year), viewer.today),
+    filter.range ?? ALL_TIME,
+  );
   const values = new Map<Day, number>();
   const calendar = {
     values,
@@ -60,11 +62,11 @@ export const calendarOf = (
   };
   const count = (moment: string): void => addTo(values, dayOf(moment), 1);
 
-  if (!shadesFor(filter).includes(shade)) {
+  if (!range || !shadesFor(filter).includes(shade)) {
     return calendar;
   }
 
-  scanTimeline(ledger, viewer, ofYear, matches => {
+  scanTimeline(ledger, viewer, { ...filter, types, range }, matches => {
     addLines(calendar.spent, matches.costs);
     groupBy(matches.costs, ({ cost }) => cost.date).forEach((lines, day) => {
       const spent = addLines(emptyTotal(viewer.currency), lines);

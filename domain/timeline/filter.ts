@@ -1,5 +1,5 @@
 import { resolveCategory } from '../costs/categories';
-import type { DayRange } from '../dates/days';
+import type { Day, DayRange } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Goal, GoalEntry } from '../entities/goal';
@@ -8,6 +8,9 @@ import { eventOf } from '../ledger/links';
 import { type Ledger, remember } from '../ledger/table';
 import type { Line, MonthLines } from '../reports/lines';
 import { categoryOf, costTest, eventTest, projectTest } from '../reports/match';
+import { ALL_TIME } from '../reports/period';
+import type { Conditions } from '../reports/query';
+import { searchOf, wordsOf } from '../reports/search';
 import { foldLabel, foldSearch } from '../fold';
 
 export const TIMELINE_TYPES = ['events', 'costs', 'tasks', 'goals'] as const;
@@ -23,8 +26,7 @@ export type TimelineFilter = {
   category?: string;
   tag?: string;
   range?: DayRange;
-  /** How the app shows a category, so that a search finds it by that name too. */
-  nameOf?: (category: string) => string;
+  shownAs?: Conditions['shownAs'];
 };
 
 /** What a filter lets through. A null leaves a whole type out. */
@@ -35,11 +37,15 @@ type Predicates = {
   goal: ((goal: Goal, entry?: GoalEntry) => boolean) | null;
 };
 
-const wordsOf = (text: string = ''): string[] =>
-  foldSearch(text)
-    .split(/\s+/)
-    .map(word => word.replace(/^#(?=.)/, ''))
-    .filter(Boolean);
+/** The days between two, in either order. With no first it has no start, and with no last it ends today. */
+export const rangeBetween = (
+  first: Day | undefined,
+  last: Day | undefined,
+  today: Day,
+): DayRange | undefined => {
+  const [from, to] = [first ?? ALL_TIME.from, last ?? today].sort();
+  return first || last ? { from, to } : undefined;
+};
 
 export const isNarrowed = (filter: TimelineFilter): boolean =>
   Boolean(
@@ -50,17 +56,6 @@ export const isNarrowed = (filter: TimelineFilter): boolean =>
     filter.tag ||
     filter.range,
   );
-
-const eventText = remember((event: LifeEvent) =>
-  foldSearch(
-    [
-      event.title,
-      event.place,
-      ...event.tags,
-      ...event.dimensions.flatMap(({ key, value }) => [key, value]),
-    ].join('\n'),
-  ),
-);
 
 const titleText = remember(({ title }: { title: string }) => foldSearch(title));
 
@@ -73,68 +68,42 @@ export const notesOf = remember((costs: readonly Cost[]) =>
   ).split('\n'),
 );
 
-/** A cost is found by its note, its category, or anything about its event. */
-const costSearch = (
-  word: string,
-  { nameOf }: TimelineFilter,
-): ((line: Line, note: string) => boolean) => {
-  const categories = new Map<string, boolean>();
-  return ({ category, event }, note) => {
-    let isNamed = categories.get(category);
-    if (isNamed === undefined) {
-      const names = `${category}\n${nameOf?.(category) ?? ''}`;
-      isNamed = foldSearch(names).includes(word);
-      categories.set(category, isNamed);
-    }
-    return (
-      isNamed ||
-      note.includes(word) ||
-      (event !== undefined && eventText(event).includes(word))
-    );
-  };
-};
-
 export const predicatesOf = (
   ledger: Ledger,
   filter: TimelineFilter,
 ): Predicates => {
   const { types = [], projectId, tag } = filter;
-  const words = wordsOf(filter.text);
+  const search = searchOf(ledger, filter);
   const category = categoryOf(ledger, filter);
   const wants = (type: TimelineType): boolean =>
     types.length === 0 || types.includes(type);
-  const says = (text: string): boolean =>
-    words.every(word => text.includes(word));
   const isTagged = eventTest({ tag });
   const inProject = projectId ? projectTest(ledger, projectId) : null;
   const hasTag = (event?: LifeEvent): boolean =>
     !isTagged || (event !== undefined && isTagged(event));
 
-  const searches = words.map(word => costSearch(word, filter));
-  const search =
-    searches.length === 1
-      ? searches[0]
-      : (line: Line, note: string) => searches.every(test => test(line, note));
   const passes = costTest(ledger, { category, tag, projectId });
 
   const costs: Predicates['costs'] = ({ costs: all, lines }) => {
-    const notes = words.length > 0 && notesOf(all);
+    const notes = search && notesOf(all);
     const found = notes
-      ? lines.filter((line, index) => search(line, notes[index]))
+      ? lines.filter((line, index) => search.cost(line, notes[index]))
       : lines;
     return passes ? found.filter(passes) : found;
   };
   const event: Predicates['event'] = record =>
-    (words.length === 0 || says(eventText(record))) &&
+    (!search || search.event(record)) &&
     hasTag(record) &&
     (!inProject || inProject(record));
   const task: Predicates['task'] = record =>
-    (words.length === 0 || says(titleText(record))) &&
+    (!search || search.other(titleText(record), record)) &&
     (!tag || hasTag(eventOf(ledger, record))) &&
     (!inProject || inProject(record));
   const goal: Predicates['goal'] = (record, entry) =>
-    (words.length === 0 ||
-      says(`${titleText(record)}\n${entry ? entryText(entry) : ''}`)) &&
+    (!search ||
+      search.other(`${titleText(record)}\n${entry ? entryText(entry) : ''}`, {
+        projectId: record.filter.projectId ?? null,
+      })) &&
     (!projectId || record.filter.projectId === projectId) &&
     (!tag || foldLabel(record.filter.tag ?? '') === foldLabel(tag)) &&
     (!category ||

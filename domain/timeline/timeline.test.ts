@@ -90,10 +90,7 @@ describe('the timeline', () => {
     [{ text: 'river' }, ['River']],
     [{ text: 'running' }, ['Running reached', 'River']],
     [{ text: '.*' }, []],
-    [
-      { text: '外食', nameOf: key => (key === 'eating out' ? '外食' : key) },
-      ['Café'],
-    ],
+    [{ text: '外食', shownAs: { 'eating out': '外食' } }, ['Café']],
     [{ types: ['tasks', 'events'] }, ['Pack', 'New Year']],
     [{ category: 'Eating Out' }, ['Café']],
     [{ tag: 'ＦＯＯＤ' }, ['Pack', 'Ryokan', 'New Year']],

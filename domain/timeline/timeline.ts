@@ -26,7 +26,13 @@ export type Timeline = {
   days: TimelineDay[];
   hasMore: boolean;
   /** Every match, listed or not. Null when nothing narrows the timeline. */
-  summary: { count: number; spent: Total } | null;
+  summary: {
+    count: number;
+    spent: Total;
+    events: number;
+    /** The matches that are neither events nor costs of those events. */
+    others: number;
+  } | null;
 };
 
 const countOf = ({
@@ -104,9 +110,11 @@ export const timelineOf = (
 ): Timeline => {
   const { from } = daysCovered(filter, viewer);
   const summary = isNarrowed(filter)
-    ? { count: 0, spent: emptyTotal(viewer.currency) }
+    ? { count: 0, spent: emptyTotal(viewer.currency), events: 0, others: 0 }
     : null;
   const months: TimelineDay[][] = [];
+  const events = new Set<LifeEvent>();
+  const paidFor: LifeEvent[] = [];
   let listed = 0;
   let hasMore = false;
   scanTimeline(ledger, viewer, filter, matches => {
@@ -114,6 +122,8 @@ export const timelineOf = (
     if (summary) {
       summary.count += count;
       addLines(summary.spent, matches.costs);
+      matches.events.forEach(event => events.add(event));
+      matches.costs.forEach(({ event }) => event && paidFor.push(event));
     }
     if (count > 0 && listed < wanted) {
       months.push(daysOf(itemsOf(matches, from), viewer));
@@ -123,5 +133,12 @@ export const timelineOf = (
     }
     return summary !== null || !hasMore;
   });
+  if (summary) {
+    summary.events = events.size;
+    summary.others =
+      summary.count -
+      events.size -
+      paidFor.filter(event => events.has(event)).length;
+  }
   return { days: months.flat(), hasMore, summary };
 };

@@ -10,6 +10,7 @@ type SearchFieldProps = {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
   /** The square button beside the field. */
   filter?: { label: string; isActive: boolean; onPress: () => void };
 };
@@ -18,6 +19,7 @@ export const SearchField = ({
   label,
   value,
   onChange,
+  onFocus,
   filter,
 }: SearchFieldProps): ReactNode => (
   <Stack row gap={12}>
@@ -27,6 +29,7 @@ export const SearchField = ({
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

@@ -13,4 +13,6 @@ export type { Sign } from './OutcomeStrip/signs';
 export { periodName, RangeControl } from './RangeControl/RangeControl';
 export { RankedRow } from './RankedRow/RankedRow';
 export { SpanChart } from './SpanChart';
+export { TimeDots } from './TimeDots';
+export { TrendBars } from './TrendBars';
 export { type YearCell, YearGrid } from './YearGrid';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import type { InsightsPart, TabParams } from '@routes/types';
 
 import { GoalsPart } from '../goals/GoalsPart/GoalsPart';
 import { ReviewPart } from '../review/ReviewPart';
+import type { Search } from '../timeline/TimelinePart/search';
 import { TimelinePart } from '../timeline/TimelinePart/TimelinePart';
 import { Overview } from './Overview/Overview';
 
@@ -25,9 +26,12 @@ export const InsightsScreen = ({
   const { t } = useTranslation();
   const name = route.params?.part ?? 'overview';
   const Part = PARTS[name];
+  const [search, setSearch] = useState<Search>({});
 
   return (
     <Part
+      search={search}
+      onSearch={setSearch}
       header={
         <Stack gap={12}>
           <Text variant="title" role="heading">

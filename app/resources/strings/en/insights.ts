@@ -17,6 +17,7 @@ export const insights = {
   },
   range: {
     label: 'Range',
+    pastYear: '12 months',
     month: 'Month',
     year: 'Year',
     all: 'All',
@@ -105,7 +106,6 @@ export const insights = {
     monthly: 'Monthly spending',
     byCategory: 'By category',
     where: 'Where it went',
-    history: 'History',
     most: '{{category}} took the most: {{percent}}',
     all: 'All of it went on {{category}}',
     rest: 'Everything else',
@@ -136,22 +136,11 @@ export const insights = {
     heading: 'On course for about {{projection}}; a usual month is {{usual}}',
   },
   ranking: {
+    shop: 'By shop',
+    category: 'By category',
     event: 'By event',
     project: 'By project',
     cost: 'Largest costs',
-    share: {
-      event_one: 'One event took {{percent}} of your spending',
-      event_other: '{{count}} events took {{percent}} of your spending',
-      project_one: 'One project took {{percent}} of your spending',
-      project_other: '{{count}} projects took {{percent}} of your spending',
-      cost_one: 'One cost makes {{percent}} of your spending',
-      cost_other: 'These {{count}} make {{percent}} of your spending',
-    },
-    empty: {
-      event: 'Link a cost to an event to see what each one took.',
-      project: 'Link a cost to a project to see what each one took.',
-      cost: 'Log what you spend, and the largest costs show here.',
-    },
   },
   kinds: {
     date: 'Dates',
@@ -163,39 +152,12 @@ export const insights = {
     tag: 'Tag',
     place: 'Place',
   },
-  measures: {
-    count: 'Count',
-    days: 'Days',
-    rating: 'Rating',
-    total: 'Total cost',
-    typical: 'Typical cost',
-  },
   events: {
     title: 'Events',
     monthly: 'Events per month',
-    by: 'By {{name}}',
     breakDown: 'Break down by',
-    onAverage: '{{rating}} on average',
     inAll: '{{amount}} in all',
     typically: 'typically {{amount}}',
-  },
-  breakdown: {
-    top: {
-      count: 'Most often: {{figure}}',
-      days: 'Most days: {{figure}}',
-      rating: 'Best rated: {{figure}}',
-      total: 'Most spent: {{figure}}',
-      typical: 'Dearest: {{figure}}',
-    },
-    unrated: 'Rate your events to compare them.',
-    uncosted: 'Add costs to your events to compare them.',
-    empty: {
-      kind: 'Log dates and trips to compare them.',
-      tag: 'Give events tags, such as “hiking”, to compare them.',
-      place: 'Give events a place to compare where you go.',
-      dimension:
-        'Give events details of your own, such as “weather: sunny” or “distance: 12 km”, to break them down or sum them.',
-    },
   },
   group: {
     sideBySide: 'Side by side',
@@ -208,14 +170,6 @@ export const insights = {
     },
     noCosts: 'No costs',
     unranked: 'Not ranked: no rate',
-    empty: 'Log a few, with their costs, to see them side by side.',
-    single: 'Log another, with its costs, to see them side by side.',
-  },
-  measure: {
-    overTime: 'Over time',
-    unit: 'In {{unit}}',
-    each: '{{events}}, {{average}} on average',
-    byValue: 'Break down by value',
   },
   value: {
     title: 'Best for the money',
@@ -231,19 +185,6 @@ export const insights = {
       '{{count}} events paid in another currency are left out until you give them a rate.',
     rule: 'Events with four stars or more, by least cost per star. One with no costs counts as free.',
     empty: 'Rate your events and add their costs to see which were worth it.',
-  },
-  recency: {
-    title: 'Time since the last',
-    last: {
-      date: 'Your last date',
-      trip: 'Your last trip',
-      other: 'Your last event',
-    },
-    ago: '{{days}} ago',
-    gap: 'The usual gap is {{days}}',
-    overdue: 'Longer than the usual gap of {{days}}',
-    noGap: 'Log a few more to see the usual gap',
-    empty: 'Nothing to count from yet',
   },
   event: {
     among: {

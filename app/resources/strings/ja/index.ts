@@ -16,6 +16,7 @@ import { rates } from './rates';
 import { receipts } from './receipts';
 import { repeating } from './repeating';
 import { review } from './review';
+import { subject } from './subject';
 import { tasks } from './tasks';
 import { timeline } from './timeline';
 import { wishes } from './wishes';
@@ -39,6 +40,7 @@ export const ja = {
   repeating,
   receipts,
   review,
+  subject,
   tasks,
   timeline,
   wishes,

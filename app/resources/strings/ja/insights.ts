@@ -19,6 +19,7 @@ export const insights: typeof english = {
   },
   range: {
     label: '期間',
+    pastYear: '12か月',
     month: '月',
     year: '年',
     all: '全期間',
@@ -109,7 +110,6 @@ export const insights: typeof english = {
     monthly: '月ごとの支出',
     byCategory: 'カテゴリ別',
     where: '使いみち',
-    history: '推移',
     most: '最も多いのは{{category}}で{{percent}}',
     all: 'すべて{{category}}の支出です',
     rest: '残りすべて',
@@ -139,22 +139,11 @@ export const insights: typeof english = {
     heading: '月末の見込みは約{{projection}}、いつもの月は{{usual}}です',
   },
   ranking: {
+    shop: 'お店別',
+    category: 'カテゴリ別',
     event: 'イベント別',
     project: 'プロジェクト別',
     cost: '大きな支出',
-    share: {
-      event_one: 'イベント1件で支出の{{percent}}',
-      event_other: 'イベント{{count}}件で支出の{{percent}}',
-      project_one: 'プロジェクト1件で支出の{{percent}}',
-      project_other: 'プロジェクト{{count}}件で支出の{{percent}}',
-      cost_one: '1件で支出の{{percent}}',
-      cost_other: 'この{{count}}件で支出の{{percent}}',
-    },
-    empty: {
-      event: '支出をイベントに関連付けると、それぞれの合計がわかります。',
-      project: '支出をプロジェクトに関連付けると、それぞれの合計がわかります。',
-      cost: '支出を記録すると、大きな順にここに並びます。',
-    },
   },
   kinds: {
     date: 'デート',
@@ -166,39 +155,12 @@ export const insights: typeof english = {
     tag: 'タグ',
     place: '場所',
   },
-  measures: {
-    count: '回数',
-    days: '日数',
-    rating: '評価',
-    total: '合計額',
-    typical: '1回の目安',
-  },
   events: {
     title: 'イベント',
     monthly: 'イベント数',
-    by: '{{name}}別',
     breakDown: '内訳を見る',
-    onAverage: '平均 {{rating}}',
     inAll: '合計{{amount}}',
     typically: '1回の目安{{amount}}',
-  },
-  breakdown: {
-    top: {
-      count: '最も多い：{{figure}}',
-      days: '日数が最も多い：{{figure}}',
-      rating: '評価が最も高い：{{figure}}',
-      total: '支出が最も多い：{{figure}}',
-      typical: '最も高い：{{figure}}',
-    },
-    unrated: 'イベントを評価すると比較できます。',
-    uncosted: 'イベントに支出を追加すると比較できます。',
-    empty: {
-      kind: 'デートや旅行を記録すると比較できます。',
-      tag: 'イベントに「ハイキング」などのタグを付けると比較できます。',
-      place: 'イベントに場所を入れると、行き先ごとに比較できます。',
-      dimension:
-        'イベントに「天気：晴れ」「距離：12 km」などの項目を加えると、内訳や合計がわかります。',
-    },
   },
   group: {
     sideBySide: '比較',
@@ -211,14 +173,6 @@ export const insights: typeof english = {
     },
     noCosts: '支出なし',
     unranked: 'レート未設定のため順位なし',
-    empty: 'こうしたイベントを支出と一緒に記録すると、並べて比較できます。',
-    single: 'もう1件を支出と一緒に記録すると、並べて比較できます。',
-  },
-  measure: {
-    overTime: '推移',
-    unit: '単位：{{unit}}',
-    each: '{{events}}、平均{{average}}',
-    byValue: '値ごとの内訳',
   },
   value: {
     title: '満足度とコスト',
@@ -234,19 +188,6 @@ export const insights: typeof english = {
       '別の通貨で支払ったイベント{{count}}件は、レートを入力するまで含まれません。',
     rule: '星4以上のイベントを、星1つあたりの金額が低い順に並べています。支出のないイベントは無料として数えます。',
     empty: 'イベントを評価して支出を追加すると、どれがお得だったかわかります。',
-  },
-  recency: {
-    title: '最後はいつ？',
-    last: {
-      date: '最後のデート',
-      trip: '最後の旅行',
-      other: '最後のイベント',
-    },
-    ago: '{{days}}前',
-    gap: 'いつもの間隔は{{days}}',
-    overdue: 'いつもの間隔（{{days}}）を過ぎています',
-    noGap: 'あと数回記録すると、いつもの間隔がわかります',
-    empty: 'まだ記録がありません',
   },
   event: {
     among: {

@@ -136,8 +136,10 @@ export const CostReportScreen = (): ReactNode => {
                 row.change ? changeBadge(row.change, spent.currency) : undefined
               }
               onPress={() =>
-                navigation.navigate('CategoryReport', {
-                  category: row.category,
+                navigation.navigate('Subject', {
+                  title: categories.label(row.category),
+                  subject: { category: row.category },
+                  span: period,
                 })
               }
             />
@@ -152,7 +154,14 @@ export const CostReportScreen = (): ReactNode => {
             chevron
             icon={icon}
             title={t(`insights.ranking.${by}`)}
-            onPress={() => navigation.navigate('CostRanking', { by })}
+            onPress={() =>
+              navigation.navigate('Subject', {
+                title: t('insights.costs.title'),
+                subject: { of: 'costs' },
+                span: period,
+                costsBy: by,
+              })
+            }
           />
         ))}
       </Group>

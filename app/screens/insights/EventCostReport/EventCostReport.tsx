@@ -58,9 +58,9 @@ export const EventCostReport = ({ event }: EventCostReportProps): ReactNode => {
             label: t('insights.event.compare'),
             onPress: () =>
               navigation.dispatch(
-                StackActions.push('EventGroup', {
+                StackActions.push('Subject', {
                   title: t(`insights.kinds.${event.kind}`),
-                  conditions: { eventKind: event.kind },
+                  subject: { eventKind: event.kind },
                 }),
               ),
           }}>

@@ -31,12 +31,17 @@ export const Questions = ({
       navigation.navigate('CostReport');
     },
     trips: (): void =>
-      navigation.navigate('EventGroup', {
+      navigation.navigate('Subject', {
         title: t('insights.kinds.trip'),
-        conditions: { eventKind: 'trip' },
+        subject: { eventKind: 'trip' },
       }),
     value: (): void => navigation.navigate('ValueReport'),
-    last: (): void => navigation.navigate('RecencyReport'),
+    last: (): void =>
+      navigation.navigate('Subject', {
+        title: t('insights.events.title'),
+        subject: { of: 'events' },
+        eventsBy: { facet: { by: 'kind' }, order: 'since' },
+      }),
   };
 
   return (

@@ -10,6 +10,7 @@ import {
   leftOutText,
   measureText,
   rangeName,
+  totalText,
 } from '@components/reportWords';
 import { format } from '@config/format';
 import { recordsById } from '@domain/ledger/table';
@@ -69,11 +70,19 @@ export const RecordsHeadline = ({
       const sum = joined(
         ...sums.map(each => measureText(sumWithin(each, range))),
       );
+      const amount = totalText(
+        spendingOf(ledger, viewer, {
+          basis: 'total',
+          eventIds: found.records.map(({ id }) => id),
+        }),
+      );
       return (
         <Headline
           caption={caption}
           figure={sum || count}
-          lines={[sum && count]}
+          lines={[
+            sum ? count : amount && t('insights.events.inAll', { amount }),
+          ]}
         />
       );
     }

@@ -2,40 +2,44 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, Field, Sheet, Stack } from '@components';
+import { Button, Chip, DateField, Field, Sheet, Stack } from '@components';
 import { labelChoices, projectChoices } from '@components/choices';
 import { vocabularyOf } from '@domain/events/suggest';
-import { TIMELINE_TYPES, type TimelineFilter } from '@domain/timeline/filter';
+import { TIMELINE_TYPES } from '@domain/timeline/filter';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 
-export type Conditions = Pick<
-  TimelineFilter,
-  'types' | 'projectId' | 'category' | 'tag'
->;
+import type { Search } from './search';
 
 /** One chip that turns a condition on or off. */
-type Toggle = { label: string; isOn: boolean; toggled: Conditions };
+type Toggle = { label: string; isOn: boolean; toggled: Search };
 
 type ToggleGroup = { title: string; toggles: Toggle[] };
 
+/** The others are found by typing their name. */
+const MOST_CHOICES = 40;
+
 /** Every filter there is to choose, by group. */
-export const useToggles = (conditions: Conditions): ToggleGroup[] => {
+export const useToggles = (search: Search): ToggleGroup[] => {
   const { t } = useTranslation();
   const { events, projects } = useLedger();
   const categories = useCategories();
   const tags = vocabularyOf(events).tags;
-  const { types = [] } = conditions;
+  const { types = [] } = search;
 
   const oneOf = (
     name: 'projectId' | 'category' | 'tag',
     choices: ReturnType<typeof projectChoices>,
   ): Toggle[] =>
-    choices.map(({ value, label }) => {
-      const isOn = conditions[name] === value;
-      const toggled = { ...conditions, [name]: isOn ? undefined : value };
-      return { label, isOn, toggled };
-    });
+    choices
+      .filter(
+        ({ value }, index) => index < MOST_CHOICES || value === search[name],
+      )
+      .map(({ value, label }) => {
+        const isOn = search[name] === value;
+        const toggled = { ...search, [name]: isOn ? undefined : value };
+        return { label, isOn, toggled };
+      });
 
   return [
     {
@@ -43,7 +47,7 @@ export const useToggles = (conditions: Conditions): ToggleGroup[] => {
       toggles: TIMELINE_TYPES.map(type => {
         const isOn = types.includes(type);
         const next = isOn ? types.filter(on => on !== type) : [...types, type];
-        const toggled = { ...conditions, types: next };
+        const toggled = { ...search, types: next };
         return { label: t(`timeline.types.${type}`), isOn, toggled };
       }),
     },
@@ -55,28 +59,30 @@ export const useToggles = (conditions: Conditions): ToggleGroup[] => {
       title: t('timeline.category'),
       toggles: oneOf(
         'category',
-        labelChoices(categories.all, conditions.category, categories.label),
+        labelChoices(categories.all, search.category, categories.label),
       ),
     },
     {
       title: t('timeline.tag'),
       toggles: oneOf(
         'tag',
-        labelChoices(tags, conditions.tag, tag => `#${tag}`),
+        labelChoices(tags, search.tag, tag => `#${tag}`),
       ),
     },
   ].filter(({ toggles }) => toggles.length > 0);
 };
 
 type FilterSheetProps = {
+  search: Search;
   groups: ToggleGroup[];
   /** How many records are found, once anything narrows the timeline. */
   count: number | undefined;
-  onChange: (conditions: Conditions) => void;
+  onChange: (search: Search) => void;
   onClose: () => void;
 };
 
 export const FilterSheet = ({
+  search,
   groups,
   count,
   onChange,
@@ -87,6 +93,19 @@ export const FilterSheet = ({
   return (
     <Sheet visible title={t('timeline.filters')} onClose={onClose}>
       <Stack gap={16}>
+        <Stack row align="flex-start">
+          {(['from', 'to'] as const).map(end => (
+            <Stack key={end} grow>
+              <DateField
+                label={t(`timeline.${end}`)}
+                placeholder={t('timeline.anyDay')}
+                value={search[end] ?? null}
+                onChange={day => onChange({ ...search, [end]: day })}
+                onClear={() => onChange({ ...search, [end]: undefined })}
+              />
+            </Stack>
+          ))}
+        </Stack>
         {groups.map(({ title, toggles }) => (
           <Field key={title} label={title}>
             <Stack row wrap role="group" aria-label={title}>

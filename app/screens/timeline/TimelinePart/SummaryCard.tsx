@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Stack, Stepper, Text } from '@components';
+import { countText, joined } from '@components/reportWords';
 import { format } from '@config/format';
 import { addDays, type Day } from '@domain/dates/days';
 import { inPaidCurrency } from '@domain/money/total';
@@ -16,18 +17,26 @@ type SummaryCardProps = {
   /** The one day that is open, if any. */
   day: Day | null;
   onDay: (day: Day) => void;
+  children?: ReactNode;
 };
 
-/** The number of matches, and what they cost. */
+/** The number of matches, and what they cost. An event and its costs are one match. */
 export const SummaryCard = ({
-  summary: { count, spent },
+  summary: { count, spent, events, others },
   day,
   onDay,
+  children,
 }: SummaryCardProps): ReactNode => {
   const { t } = useTranslation();
   const { today } = useViewer();
   const total = inPaidCurrency(spent);
-  const found = t('timeline.matches', { count });
+  const found =
+    events > 0
+      ? joined(
+          countText('events', events),
+          others > 0 && t('timeline.others', { count: others }),
+        )
+      : t('timeline.matches', { count });
   const basis = t(spent.isShared ? 'timeline.myShare' : 'timeline.total');
 
   return (
@@ -50,6 +59,7 @@ export const SummaryCard = ({
           )}
         </Stack>
       )}
+      {children}
     </Card>
   );
 };

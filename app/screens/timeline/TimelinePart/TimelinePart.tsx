@@ -19,8 +19,10 @@ import {
   SearchField,
   Strip,
 } from '@components';
+import { rangeName } from '@components/reportWords';
 import type { Day } from '@domain/dates/days';
-import { isNarrowed } from '@domain/timeline/filter';
+import { hasMoney } from '@domain/money/total';
+import { isNarrowed, rangeBetween } from '@domain/timeline/filter';
 import { timelineOf } from '@domain/timeline/timeline';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
@@ -30,25 +32,32 @@ import { RateOffer } from '../../rates/RateOffer';
 import { OnThisDay } from '../OnThisDay';
 import { type ListRow, rowsOf } from '../TimelineRow/rows';
 import { TimelineRow } from '../TimelineRow/TimelineRow';
-import { type Conditions, FilterSheet, useToggles } from './FilterSheet';
+import { FilterSheet, useToggles } from './FilterSheet';
+import type { Search } from './search';
+import { SubjectLink } from './SubjectLink';
 import { SummaryCard } from './SummaryCard';
 import { YearCard, type YearView } from './YearCard';
 
-type TimelinePartProps = { header: ReactElement };
+type TimelinePartProps = {
+  header: ReactElement;
+  search: Search;
+  onSearch: (search: Search) => void;
+};
 
 /** How many more rows each scroll to the end asks for. */
 const PAGE = 100;
 
-export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
+export const TimelinePart = ({
+  header,
+  search,
+  onSearch,
+}: TimelinePartProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const { label: nameOf } = useCategories();
+  const categories = useCategories();
   const list = useRef<FlashListRef<ListRow>>(null);
-  // Not deferred: FlashList changes its layouts while rendering, so an interrupted render crashes it.
-  const [text, setText] = useState('');
-  const [conditions, setConditions] = useState<Conditions>({});
   const [day, setDay] = useState<Day | null>(null);
   const [showsYear, setShowsYear] = useState(false);
   const [sheet, setSheet] = useState<'filters' | 'day' | null>(null);
@@ -56,16 +65,20 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
     year: Number(viewer.today.slice(0, 4)),
     shade: 'spending',
   });
-  const groups = useToggles(conditions);
+  const groups = useToggles(search);
 
-  const filter = useMemo(
-    () => ({
+  // Not deferred: FlashList changes its layouts while rendering, so an interrupted render crashes it.
+  const asked = useMemo(() => {
+    const { from, to, ...conditions } = search;
+    return {
       ...conditions,
-      text,
-      nameOf,
-      range: day ? { from: day, to: day } : undefined,
-    }),
-    [conditions, text, nameOf, day],
+      shownAs: categories.shownAs,
+      range: rangeBetween(from, to, viewer.today),
+    };
+  }, [search, categories, viewer.today]);
+  const filter = useMemo(
+    () => (day ? { ...asked, range: { from: day, to: day } } : asked),
+    [asked, day],
   );
   const [paging, setPaging] = useState({ filter, wanted: PAGE });
   const wanted = paging.filter === filter ? paging.wanted : PAGE;
@@ -80,6 +93,10 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
   const active = groups.flatMap(({ toggles }) =>
     toggles.filter(({ isOn }) => isOn),
   );
+  if (asked.range) {
+    const toggled = { ...search, from: undefined, to: undefined };
+    active.push({ label: rangeName(asked.range), isOn: true, toggled });
+  }
 
   const handleDay = (chosen: Day | null): void => {
     setDay(chosen);
@@ -87,19 +104,14 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
-  const handleClear = (): void => {
-    setText('');
-    setConditions({});
-  };
-
   const empty = (): ReactNode => {
-    if (isNarrowed({ ...conditions, text })) {
+    if (isNarrowed(asked)) {
       return (
         <EmptyState
           icon="search-outline"
           title={t('common.noMatches')}
           hint={t('timeline.noMatchesHint')}>
-          <Button label={t('timeline.clear')} onPress={handleClear} />
+          <Button label={t('timeline.clear')} onPress={() => onSearch({})} />
         </EmptyState>
       );
     }
@@ -140,8 +152,8 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
             {header}
             <SearchField
               label={t('timeline.search')}
-              value={text}
-              onChange={setText}
+              value={search.text ?? ''}
+              onChange={text => onSearch({ ...search, text })}
               filter={{
                 label: t('timeline.filters'),
                 isActive: active.length > 0,
@@ -156,7 +168,7 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
                   label={label}
                   trailingIcon="close"
                   accessibilityLabel={t('common.removeNamed', { name: label })}
-                  onPress={() => setConditions(toggled)}
+                  onPress={() => onSearch(toggled)}
                 />
               ))}
               {day && (
@@ -191,7 +203,11 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
               />
             )}
             {summary && (day || summary.count > 0) && (
-              <SummaryCard summary={summary} day={day} onDay={handleDay} />
+              <SummaryCard summary={summary} day={day} onDay={handleDay}>
+                {!day && (summary.events > 0 || hasMoney(summary.spent)) && (
+                  <SubjectLink filter={asked} />
+                )}
+              </SummaryCard>
             )}
             {summary && !showsYear && <RateOffer total={summary.spent} />}
             {!summary && !showsYear && <OnThisDay />}
@@ -202,7 +218,8 @@ export const TimelinePart = ({ header }: TimelinePartProps): ReactNode => {
         <FilterSheet
           groups={groups}
           count={summary?.count}
-          onChange={setConditions}
+          search={search}
+          onChange={onSearch}
           onClose={() => setSheet(null)}
         />
       )}

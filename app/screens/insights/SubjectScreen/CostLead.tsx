@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import {
+  amountText,
+  changeSentence,
+  doubtText,
+  joined,
+  leftOutText,
+  rangeName,
+} from '@components/reportWords';
+import { format } from '@config/format';
+import { inPaidCurrency } from '@domain/money/total';
+import { usualMonth } from '@domain/reports/pace';
+import type { CostRecord } from '@domain/subjects/costs';
+
+import { Headline } from '../Headline';
+import { Facts } from './Facts';
+import type { View } from './view';
+import { rhythmFacts, spanName } from './words';
+
+type CostLeadProps = { view: View; record: CostRecord };
+
+/** How much a month, rising or falling, how often, and when last. What is seldom paid for leads with its total. */
+export const CostLead = ({
+  view: { span, conditions, subject, report },
+  record: { spent, monthly, previous, doubt, count, rhythm },
+}: CostLeadProps): ReactNode => {
+  const { t } = useTranslation();
+  const { ledger, viewer, counting } = report;
+  const paid = inPaidCurrency(spent);
+  const total = amountText(paid.amount, paid);
+  const months = span.unit === 'month' ? null : monthly;
+  const average =
+    months && amountText(Math.round(months.average), { ...spent, ...months });
+  const leadsByMonth =
+    average && months.isRegular && !subject.regular && !subject.projectId;
+  const usual =
+    span.unit === 'month'
+      ? usualMonth(ledger, viewer, span.anchor, conditions)
+      : null;
+
+  return (
+    <Headline
+      caption={joined(
+        spanName(span, viewer.today),
+        spent.isShared && t(`insights.basis.${counting.basis}`),
+      )}
+      figure={leadsByMonth ? average : total}
+      aside={leadsByMonth ? t('subject.aMonth') : leftOutText(paid)}
+      lines={[
+        months?.trend && t(`subject.trend.${months.trend.direction}`),
+        previous &&
+          changeSentence(
+            previous.change,
+            { ...spent, ...previous },
+            span.unit === 'pastYear'
+              ? t('subject.yearBefore')
+              : rangeName(previous.range),
+          ),
+        doubt?.reason === 'noRate' && doubtText(doubt),
+      ]}>
+      <Facts
+        facts={[
+          leadsByMonth
+            ? { label: t('subject.facts.total'), value: format.total(spent) }
+            : { label: t('subject.facts.average'), value: average },
+          {
+            label: t('insights.costs.usualMonth'),
+            value: !!usual && amountText(usual, { ...spent, ...monthly }),
+          },
+          {
+            label: t('subject.facts.often'),
+            value:
+              count > 0 &&
+              t('subject.times', { count, number: format.number(count) }),
+          },
+          ...rhythmFacts(rhythm),
+        ]}
+      />
+    </Headline>
+  );
+};

@@ -1,0 +1,72 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Group, Row } from '@components';
+import { hasMoney } from '@domain/money/total';
+import { costRecordOf } from '@domain/subjects/costs';
+
+import { RateOffer } from '../../rates/RateOffer';
+import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
+import { Nudge } from '../Nudge';
+import { CostBars } from './CostBars';
+import { CostLead } from './CostLead';
+import { CostRanking } from './CostRanking';
+import type { View } from './view';
+
+/** A subject told by its costs. The ranking comes first where the user asked for one. */
+export const CostSide = ({ view }: { view: View }): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { report, conditions, span, title, costsBy } = view;
+  const { ledger, viewer } = report;
+  const record = useMemo(
+    () => costRecordOf(ledger, viewer, conditions, span),
+    [ledger, viewer, conditions, span],
+  );
+  const { spent, range, columns, rhythm } = record;
+  const hasBars = columns.some(column => hasMoney(column.spent));
+  const ranking = hasMoney(spent) && <CostRanking view={view} range={range} />;
+
+  if (!rhythm && !hasBars) {
+    return (
+      <>
+        <CountingSwitch report={report} />
+        <Nudge
+          kind="cost"
+          title={t('subject.empty.title')}
+          text={t(
+            `subject.empty.${view.subject.regular ? 'regular' : 'costs'}`,
+          )}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <CostLead view={view} record={record} />
+      <RateOffer total={spent} />
+      {costsBy && ranking}
+      {hasBars && <CostBars view={view} record={record} />}
+      <CountingSwitch report={report} />
+      {!costsBy && ranking}
+      {(hasMoney(spent) || record.count > 0) && (
+        <Group>
+          <Row
+            flat
+            chevron
+            icon="list-outline"
+            title={t('subject.allCosts')}
+            onPress={() =>
+              navigation.navigate('Records', {
+                title,
+                query: { of: 'costs', ...conditions, range },
+              })
+            }
+          />
+        </Group>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,80 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Group, Row } from '@components';
+import { measureSums } from '@domain/reports/dimensions';
+import { eventRecordOf } from '@domain/subjects/events';
+
+import { RateOffer } from '../../rates/RateOffer';
+import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
+import { Nudge } from '../Nudge';
+import { EventDots, RatingLine } from './EventCharts';
+import { EventLead } from './EventLead';
+import { EventRanking } from './EventRanking';
+import { GroupRanking } from './GroupRanking';
+import { MeasureBars, MeasureRows } from './Measures';
+import type { View } from './view';
+
+/** A subject told by its events. The ranking comes first where the user asked for one. */
+export const EventSide = ({ view }: { view: View }): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { report, conditions, span, title, subject, eventsBy } = view;
+  const { ledger, viewer } = report;
+  const record = useMemo(
+    () => eventRecordOf(ledger, viewer, conditions, span),
+    [ledger, viewer, conditions, span],
+  );
+  const { count, range, total, recency } = record;
+  if (!recency) {
+    return (
+      <Nudge
+        kind="event"
+        title={t('subject.empty.title')}
+        text={t('subject.empty.events')}
+      />
+    );
+  }
+
+  const events = record.events.map(({ event }) => event);
+  const { key = '', value } = subject.dimension ?? {};
+  const sums = value ? [] : measureSums(events, key);
+  const parts = { view, record };
+  const ranking = <GroupRanking {...parts} />;
+  return (
+    <>
+      <EventLead {...parts} sums={sums} />
+      <RateOffer total={total} />
+      {count > 0 && (
+        <>
+          {eventsBy && ranking}
+          {sums.map(sum => (
+            <MeasureBars key={sum.unit} view={view} sum={sum} />
+          ))}
+          <EventDots {...parts} />
+          <RatingLine {...parts} />
+          <MeasureRows view={view} events={events} />
+          {!eventsBy && ranking}
+          <CountingSwitch report={report} />
+          {count > 1 && <EventRanking {...parts} />}
+          <Group>
+            <Row
+              flat
+              chevron
+              icon="list-outline"
+              title={t('subject.allEvents')}
+              onPress={() =>
+                navigation.navigate('Records', {
+                  title,
+                  query: { of: 'events', ...conditions, range, done: true },
+                })
+              }
+            />
+          </Group>
+        </>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,56 @@
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Screen, Segmented } from '@components';
+import { monthOf } from '@domain/dates/days';
+import { firstSpanOf, type Span } from '@domain/subjects/span';
+import { conditionsOf, type Side, sidesOf } from '@domain/subjects/subject';
+import { useReport } from '@hooks/useReport';
+import type { ScreenProps } from '@routes/types';
+
+import { CostSide } from './CostSide';
+import { EventSide } from './EventSide';
+import { SpanControl } from './SpanControl';
+
+/** The track record of anything: a search, category, shop, tag, place, detail, kind or project. */
+export const SubjectScreen = ({ route }: ScreenProps<'Subject'>): ReactNode => {
+  const { t } = useTranslation();
+  const report = useReport();
+  const { ledger, viewer } = report;
+  const { basis, currency } = report.counting;
+  const { title, subject } = route.params;
+
+  const sides = useMemo(
+    () => sidesOf(ledger, viewer, subject),
+    [ledger, viewer, subject],
+  );
+  const conditions = useMemo(
+    () => ({ ...conditionsOf(ledger, viewer, subject), basis, currency }),
+    [ledger, viewer, subject, basis, currency],
+  );
+  const [chosen, setChosen] = useState<Side>(sides[0]);
+  const side = sides.includes(chosen) ? chosen : sides[0];
+  const [span, setSpan] = useState<Span>(
+    () => route.params.span ?? firstSpanOf(ledger, viewer, conditions, side),
+  );
+  const Page = side === 'costs' ? CostSide : EventSide;
+
+  return (
+    <Screen title={title}>
+      {sides.length > 1 && (
+        <Segmented
+          label={t('timeline.type')}
+          options={sides.map(value => ({
+            value,
+            label: t(`timeline.types.${value}`),
+          }))}
+          value={side}
+          onChange={setChosen}
+        />
+      )}
+      <SpanControl span={span} now={monthOf(viewer.today)} onChange={setSpan} />
+      <Page view={{ ...route.params, span, conditions, report }} />
+    </Screen>
+  );
+};
