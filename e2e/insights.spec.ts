@@ -180,6 +180,7 @@ test('When did we last go out?', async ({ page, owner, open }) => {
       /^Dates, 12 days ago, Longer than the usual gap of 7 days/,
     ),
   ).toBeVisible();
+  await button(page, 'Break down by: Kind').click();
   await radio(page, 'Tag').click();
   await buttonLike(page, /^food, 12 days ago/).click();
   await expect(text(page, '3 events')).toBeVisible();

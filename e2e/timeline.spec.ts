@@ -101,7 +101,7 @@ test('a day of the year calendar opens in the timeline', async ({
   await expect(row(page, /, 1 event$/)).toHaveCount(3);
   await button(page, 'Sat, Feb 13, 2027, 1 event').click();
   await button(page, 'Open: Sat, Feb 13, 2027').click();
-  await expect(text(page, 'Total · 6 records')).toBeVisible();
+  await expect(text(page, 'Total · 1 event · 4 other records')).toBeVisible();
 });
 
 test('search and filters total their matches, and follow an edit', async ({
@@ -125,7 +125,7 @@ test('search and filters total their matches, and follow an edit', async ({
   await button(page, 'Clear filters').click();
 
   await input(page, 'Search your log').fill('hakone');
-  await expect(text(page, 'Total · 2 records')).toBeVisible();
+  await expect(text(page, 'Total · 1 event')).toBeVisible();
   await button(page, 'Filters').click();
   await toggle(page, 'Events');
   await button(page, 'Show 1 record').click();

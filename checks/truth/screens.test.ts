@@ -3,11 +3,14 @@ import { periodQuery, periodsWithin } from '@domain/goals/history';
 import { allRecords } from '@domain/ledger/table';
 import { findPatterns } from '@domain/patterns/find';
 import { slicesOf } from '@domain/reports/eventCost';
-import { breakdownOf, figuresOf } from '@domain/reports/events';
+import { figuresOf } from '@domain/reports/events';
 import { paceOf, usualMonth } from '@domain/reports/pace';
 import { pastEvents, recordsOf } from '@domain/reports/records';
 import { eventTotal, spendingOf } from '@domain/reports/spending';
 import { ratesOf, tallyOf } from '@domain/reports/tasks';
+import { costRecordOf } from '@domain/subjects/costs';
+import { eventRecordOf, groupsOf } from '@domain/subjects/events';
+import { spendingParts } from '@domain/subjects/parts';
 import { calendarOf } from '@domain/timeline/calendar';
 import { timelineOf } from '@domain/timeline/timeline';
 
@@ -51,6 +54,34 @@ const FIGURES = {
         ? sum(summary.categories.map(row => row.change.difference))
         : undefined,
     },
+  'what each shop, category and cost took': screens => {
+    const { ledger, viewer, summary } = screens;
+    const { range } = summary;
+    const totals = ['shop', 'category', 'cost'].flatMap(facet => {
+      const parts = spendingParts(ledger, viewer, facet, { range });
+      const records = parts
+        .slice(0, 5)
+        .map(({ conditions }) =>
+          sum(listed(screens, { of: 'costs', range, ...conditions })),
+        );
+      const rows = parts.map(({ total }) => total.amount);
+      return [
+        [facet, sum(rows)],
+        [`records by ${facet}`, sum([...records, ...rows.slice(5)])],
+      ];
+    });
+    return { overview: summary.spent.amount, ...Object.fromEntries(totals) };
+  },
+  'the bars of a search': screens => {
+    const { ledger, viewer, period } = screens;
+    const { columns } = costRecordOf(ledger, viewer, { text: 'e' }, period);
+    return {
+      bars: columns.map(({ spent }) => spent.amount),
+      records: columns.map(({ range }) =>
+        sum(listed(screens, { of: 'costs', text: 'e', range })),
+      ),
+    };
+  },
   'the whole of the percents': ({ summary: { categories } }) =>
     categories[0]?.share && {
       whole: 100,
@@ -83,15 +114,15 @@ const FIGURES = {
     records: spendingOf(ledger, viewer, { range, onDate: true }).amount,
   }),
   'the number of events': screens => {
-    const { ledger, viewer, range, review, costed } = screens;
+    const { ledger, viewer, period, range, review, costed } = screens;
     return {
       overview: pastEvents(ledger, viewer, { range }).length,
       report: costed.length,
       review: review.events?.count ?? 0,
       byKind: sum(
-        breakdownOf(ledger, viewer, { by: 'kind' }, { range }).map(
-          group => group.count,
-        ),
+        groupsOf(eventRecordOf(ledger, viewer, {}, period), viewer, {
+          by: 'kind',
+        }).map(group => group.count),
       ),
       records: listed(screens, { of: 'events', range, done: true }).length,
     };

@@ -1,12 +1,8 @@
 import { addMonths } from '../dates/days';
+import { spendingParts } from '../subjects/parts';
 import { aRecord, aViewer, ledgerOf, periodRow } from '../testing';
 import { columnsOf } from './columns';
-import {
-  costSummary,
-  largestCosts,
-  totalsByEvent,
-  totalsByProject,
-} from './costs';
+import { costSummary, totalsByEvent, totalsByProject } from './costs';
 import { paceOf, usualMonth } from './pace';
 import { previousRange } from './period';
 
@@ -103,7 +99,9 @@ describe('a summary of costs', () => {
       [project, { amount: 1200 }],
     ]);
     expect(
-      largestCosts(ledger, viewer, query, 2).map(part => part.amount),
+      spendingParts(ledger, viewer, 'cost', query)
+        .slice(0, 2)
+        .map(part => part.total.amount),
     ).toEqual([700, 500]);
   });
 });

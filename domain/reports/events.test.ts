@@ -1,14 +1,20 @@
 import { monthRange, yearRange } from '../dates/days';
+import { eventRecordOf, groupsOf } from '../subjects/events';
 import { aRecord, aViewer, ledgerOf } from '../testing';
 import { dimensionsOf, measureOf, measureSums, sumWithin } from './dimensions';
 import { costPerDay, slicesOf, standingOf } from './eventCost';
-import { breakdownOf, costedEvents, eventsByMonth, figuresOf } from './events';
+import { costedEvents, eventsByMonth, figuresOf } from './events';
 import { ALL_TIME } from './period';
-import { recencyOf } from './recency';
 import { eventsOf, pastEvents } from './records';
 import { bestValue, ratedEvents } from './value';
 
 const viewer = aViewer();
+const groupsBy = (ledger, facet, range = ALL_TIME) =>
+  groupsOf(
+    eventRecordOf(ledger, viewer, {}, { unit: 'days', range }),
+    viewer,
+    facet,
+  );
 const anEvent = (from, fields = {}, to = from) =>
   aRecord('events', {
     startAt: `${from}T10:00:00+09:00`,
@@ -68,9 +74,7 @@ describe('a breakdown', () => {
   const range = monthRange('2027-03');
 
   it('gives count, days, rating, total and typical cost, and an unrated event lowers nothing', () => {
-    expect(
-      breakdownOf(ledger, viewer, { by: 'tag' }, { range })[0],
-    ).toMatchObject({
+    expect(groupsBy(ledger, { by: 'tag' }, range)[0]).toMatchObject({
       key: 'food',
       count: 3,
       days: 4,
@@ -91,7 +95,7 @@ describe('a breakdown', () => {
   ])(
     'by %j folds spellings, and leads to exactly its events',
     (facet, expected) => {
-      const groups = breakdownOf(ledger, viewer, facet, { range });
+      const groups = groupsBy(ledger, facet, range);
       expect(
         Object.fromEntries(groups.map(({ key, count }) => [key, count])),
       ).toEqual(expected);
@@ -176,9 +180,9 @@ it('gives the time since the last of a kind, and the usual gap', () => {
     ...dates.map(day => anEvent(day, { kind: 'date' })),
     anEvent('2027-03-14', { kind: 'trip' }, '2027-03-18'),
   ];
-  expect(recencyOf(ledgerOf({ events }), viewer, 'kind')).toMatchObject([
-    { key: 'date', daysSince: 5, usualGap: 7, last: events[4] },
-    { key: 'trip', daysSince: 0, usualGap: null },
+  expect(groupsBy(ledgerOf({ events }), { by: 'kind' })).toMatchObject([
+    { key: 'date', recency: { daysSince: 5, usualGap: 7, last: events[4] } },
+    { key: 'trip', recency: { daysSince: 0, usualGap: null } },
   ]);
 });
 

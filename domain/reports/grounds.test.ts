@@ -12,7 +12,7 @@ import { doubtAbout } from './grounds';
 import { paceOf } from './pace';
 import { daysOf } from './period';
 import { recencyOf } from './recency';
-import { recordsOf } from './records';
+import { pastEvents, recordsOf } from './records';
 import { bestValue } from './value';
 
 const viewer = aViewer({ today: '2027-01-06' });
@@ -217,7 +217,9 @@ describe('only what has happened', () => {
     ['10:15', 0, 2, 1],
     ['11:00', 0, 2, 0],
   ])('goes by the clock today, at %s', (time, daysSince, begun, upcoming) => {
-    expect(recencyOf(ledger, at(time), 'kind')).toMatchObject([{ daysSince }]);
+    expect(recencyOf(pastEvents(ledger, at(time), {}), at(time))).toMatchObject(
+      { daysSince },
+    );
     expect(
       recordsOf(ledger, at(time), { of: 'events', done: true }).records,
     ).toHaveLength(begun);

@@ -157,7 +157,7 @@ const likingOf = ({ members }: EventGroup): number | null => {
 
 /** What groups are ranked by. Null has no rank: it is unrated, or holds money with no rate. */
 export const GROUP_ORDERS = {
-  liking: likingOf,
+  rating: likingOf,
   count: ({ count }) => count,
   days: ({ days }) => days,
   total: ({ total }) => (isWhole(total) ? total.amount : null),

@@ -4,11 +4,12 @@ import { standingOf } from '@domain/reports/eventCost';
 import { costedEvents, figuresOf } from '@domain/reports/events';
 import { paceOf } from '@domain/reports/pace';
 import { rangeOf } from '@domain/reports/period';
-import { recencyOf } from '@domain/reports/recency';
 import { eventsOf } from '@domain/reports/records';
 import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
 import { bestValue } from '@domain/reports/value';
 import { reviewOf } from '@domain/review/review';
+import { costRecordOf } from '@domain/subjects/costs';
+import { eventRecordOf, groupsOf } from '@domain/subjects/events';
 
 const plain = ({ amount, approximate, leftOut }) => ({
   amount,
@@ -115,5 +116,36 @@ export const READINGS = {
       standingOf(ledger, viewer, event, {}),
     ]),
   daysSince: ({ ledger, viewer }) =>
-    keyed(recencyOf(ledger, viewer, 'kind'), row => [row.key, row.daysSince]),
+    keyed(
+      groupsOf(eventRecordOf(ledger, viewer, {}, { unit: 'all' }), viewer, {
+        by: 'kind',
+      }),
+      row => [row.key, row.recency.daysSince],
+    ),
+  subjectCosts: ({ ledger, viewer, period }) => {
+    const year = { ...period, unit: 'year' };
+    const { spent, monthly, columns } = costRecordOf(
+      ledger,
+      viewer,
+      { category: 'groceries' },
+      year,
+    );
+    return {
+      spent: plain(spent),
+      average: monthly && Math.round(monthly.average),
+      halves: monthly?.trend
+        ? [monthly.trend.earlier, monthly.trend.later].map(Math.round)
+        : null,
+      lastYear: columns.map(({ lastYear }) => lastYear?.amount ?? null),
+    };
+  },
+  subjectEvents: ({ ledger, viewer, period }) => {
+    const year = { ...period, unit: 'year' };
+    const { monthly, liking } = eventRecordOf(ledger, viewer, {}, year);
+    return {
+      aMonth: monthly?.average.toFixed(6) ?? null,
+      ratings:
+        liking && [liking.earlier, liking.later].map(each => each.toFixed(6)),
+    };
+  },
 };

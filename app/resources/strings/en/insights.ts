@@ -152,6 +152,14 @@ export const insights = {
     tag: 'Tag',
     place: 'Place',
   },
+  measures: {
+    rating: 'Rating',
+    count: 'How often',
+    days: 'Days',
+    total: 'Total cost',
+    typical: 'Typical cost',
+    since: 'Time since',
+  },
   events: {
     title: 'Events',
     monthly: 'Events per month',

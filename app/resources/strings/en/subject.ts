@@ -74,23 +74,15 @@ export const subject = {
     each: '{{events}}, {{average}} on average',
   },
   rankBy: 'Rank by',
-  orders: {
-    liking: 'Rating',
-    count: 'How often',
-    days: 'Days',
-    total: 'Total cost',
-    typical: 'Typical cost',
-    since: 'Time since',
-  },
   groups: {
-    liking: 'Worth going back',
+    rating: 'Worth going back',
     count: 'Most often',
     days: 'Most days',
     total: 'Most spent',
     typical: 'Dearest',
     since: 'Time since the last',
     hints: {
-      liking:
+      rating:
         'By rating and visits: several good times count for more than one.',
       since: 'A bar fills as the usual gap passes.',
     },

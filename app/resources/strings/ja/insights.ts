@@ -155,6 +155,14 @@ export const insights: typeof english = {
     tag: 'タグ',
     place: '場所',
   },
+  measures: {
+    rating: '評価',
+    count: '回数',
+    days: '日数',
+    total: '合計額',
+    typical: '1回の目安',
+    since: '前回から',
+  },
   events: {
     title: 'イベント',
     monthly: 'イベント数',

@@ -76,23 +76,15 @@ export const subject: typeof english = {
     each: '{{events}}、平均{{average}}',
   },
   rankBy: '順位の基準',
-  orders: {
-    liking: '評価',
-    count: '回数',
-    days: '日数',
-    total: '合計額',
-    typical: '1回の目安',
-    since: '前回から',
-  },
   groups: {
-    liking: 'また行きたい順',
+    rating: 'また行きたい順',
     count: '回数の多い順',
     days: '日数の多い順',
     total: '支出の多い順',
     typical: '1回が高い順',
     since: '最後はいつ？',
     hints: {
-      liking: '評価と回数で並べています。何度も良かったものが上にきます。',
+      rating: '評価と回数で並べています。何度も良かったものが上にきます。',
       since: 'いつもの間隔に近づくほどバーが伸びます。',
     },
     empty: {

@@ -77,7 +77,7 @@ export const GroupRanking = ({
     ),
   );
   const [order, setOrder] = useState<GroupOrder>(
-    eventsBy?.order ?? (record.rating === null ? 'count' : 'liking'),
+    eventsBy?.order ?? (record.rating === null ? 'count' : 'rating'),
   );
   const groups = useMemo(
     () => groupsOf(record, viewer, facetOf(by)),
@@ -98,7 +98,7 @@ export const GroupRanking = ({
   const sizeOf = GROUP_ORDERS[order];
   const ranked = rankedBy(groups, sizeOf);
   const shareOf = (group: EventGroup): number => {
-    if (order === 'liking') {
+    if (order === 'rating') {
       return (group.rating ?? 0) / 5;
     }
     return (
@@ -115,7 +115,7 @@ export const GroupRanking = ({
       };
     }
     const { rating, count, days, total, typical } = figureTexts(group);
-    const text = { liking: rating, count, days, total, typical }[order];
+    const text = { rating, count, days, total, typical }[order];
     return {
       text: text || '–',
       note: joined(
@@ -142,7 +142,7 @@ export const GroupRanking = ({
     <ChartCard
       title={t(`subject.groups.${order}`)}
       hint={
-        order === 'liking' || order === 'since'
+        order === 'rating' || order === 'since'
           ? t(`subject.groups.hints.${order}`)
           : undefined
       }>
@@ -157,7 +157,7 @@ export const GroupRanking = ({
           label={t('subject.rankBy')}
           options={(Object.keys(GROUP_ORDERS) as GroupOrder[]).map(value => ({
             value,
-            label: t(`subject.orders.${value}`),
+            label: t(`insights.measures.${value}`),
           }))}
           value={order}
           onChange={setOrder}

@@ -5,6 +5,7 @@ import { habits, tasksOf, verdictsOf } from './habits';
 import { loggedTest } from './logging';
 import { byDay, sharesOf, totalOf, within } from './money';
 import { spending } from './spending';
+import { subjects } from './subjects';
 
 export { netsOf } from './money';
 export { evidenceFor } from './patterns';
@@ -28,4 +29,4 @@ export const worldOf = (life, viewer) => {
 };
 
 /** By the names in ../readings.ts. Each takes a world and a period. */
-export const EXPECTED = { ...spending, ...events, ...habits };
+export const EXPECTED = { ...spending, ...events, ...habits, ...subjects };
