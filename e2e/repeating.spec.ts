@@ -139,7 +139,7 @@ test('a partial refund unsettles its event, and is shared as its cost was', asyn
   await input(page, 'Amount').fill('3000');
   await button(page, 'Save').click();
   await expect(
-    page.getByRole('button', { name: /Refund.*-¥3,000/ }),
+    page.getByRole('button', { name: /Refund.*−¥3,000/ }),
   ).toBeVisible();
   await expect
     .poll(async () => (await stored(owner, 'costs')).find(cost => cost.refund))

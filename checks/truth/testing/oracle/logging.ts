@@ -28,7 +28,10 @@ export const loggedTest = (shares, today) => {
   const costDays = [
     ...new Set(
       shares
-        .filter(({ spread, day }) => !spread && day <= today)
+        .filter(
+          ({ cost, spread, day }) =>
+            !spread && !cost.repeatingId && day <= today,
+        )
         .map(({ day }) => day),
     ),
   ].sort();

@@ -2,10 +2,16 @@ import { each, inside, sum } from './days';
 
 const MINOR_UNITS = { USD: 100, EUR: 100, CZK: 100, JPY: 1 };
 
-/** Whole-number division, with a half rounded up. */
-const divide = (top, bottom) => Math.floor((2 * top + bottom) / (2 * bottom));
+/** Whole-number division, with a half rounded away from zero. */
+const divide = (top, bottom) =>
+  top < 0
+    ? 0 - divide(-top, bottom)
+    : Math.floor((2 * top + bottom) / (2 * bottom));
 
 const split = (amount, weights) => {
+  if (amount < 0) {
+    return split(-amount, weights).map(part => 0 - part);
+  }
   const parts = [];
   for (const weight of weights.slice(0, -1)) {
     parts.push(
@@ -62,7 +68,7 @@ export const sharesOf = (life, viewer) =>
     const bearers = bearersOf(cost, event);
     const mine = sum(
       split(
-        cost.amount,
+        cost.refund ? -cost.amount : cost.amount,
         bearers.map(([, weight]) => weight),
       ).filter((_, index) => bearers[index][0] === viewer.userId),
     );

@@ -15,6 +15,8 @@ const everydayOf = ({ shares, today, isLogged }, found) => {
         week >= 0 &&
         week < 52 &&
         !spread &&
+        !cost.refund &&
+        !cost.repeatingId &&
         event?.kind !== 'trip' &&
         !bills.includes(cost.id) &&
         isLogged({

@@ -1,5 +1,5 @@
 import { daysOf, each, middle, monthAt, plus, soFar } from './days';
-import { ifSure, isWhole, within } from './money';
+import { ifSure, isWhole, sharesOf, within } from './money';
 
 const categoriesIn = ({ parts, total }, range) => {
   const found = within(parts, range);
@@ -29,6 +29,14 @@ const daysBefore = ({ today }, period) => {
 const isSound = (world, range) =>
   world.isLogged(range) && isWhole(world.spent(range));
 
+/** The viewer's share of this month's payments after today. The lives' repeating costs are monthly, and running. */
+const stillToCome = ({ life, today, userId, currency, total }) => {
+  const costs = life['repeating-costs']
+    .filter(({ recurrence }) => recurrence.monthDay > Number(today.slice(8)))
+    .map(record => ({ ...record, date: today }));
+  return total(sharesOf({ ...life, costs }, { userId, currency })).amount;
+};
+
 export const spending = {
   spent: (world, period) => world.spent(soFar(daysOf(period), world.today)),
 
@@ -56,7 +64,7 @@ export const spending = {
     return ranges.every(range => isSound(world, range))
       ? {
           difference: now - before,
-          ratio: before ? (now - before) / before : null,
+          ratio: before > 0 ? (now - before) / before : null,
         }
       : null;
   },
@@ -97,6 +105,13 @@ export const spending = {
         ? whole(range)
         : whole(soFar(range, range.from.slice(0, 8) + passed.to.slice(8)));
     const hasGrounds = isSound(world, passed);
+    const restOf = range =>
+      world.total(
+        within(world.parts, range).filter(
+          ({ day, cost }) =>
+            !cost.repeatingId && day.slice(8) > passed.to.slice(8),
+        ),
+      ).amount;
     return {
       usual: usually(whole),
       difference: hasGrounds ? whole(passed) - usually(byThisDay) : null,
@@ -105,10 +120,9 @@ export const spending = {
         passed.to < month.to &&
         logged.length >= 3 &&
         isWhole(world.spent(month))
-          ? Math.max(
-              whole(month),
-              whole(passed) + usually(range => whole(range) - byThisDay(range)),
-            )
+          ? whole(month) +
+            stillToCome(world) +
+            Math.max(0, usually(restOf) - restOf(month))
           : null,
     };
   },
