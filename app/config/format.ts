@@ -118,7 +118,7 @@ export const format = {
     `${amount > 0 ? '+' : ''}${money(amount, currency)}`,
   /** `¥12k`, for axes. */
   compactMoney: (amount: number, currency: string): string =>
-    `${symbol(currency)}${compact(amount / 10 ** digitsOf(currency))}`,
+    `${amount < 0 ? '−' : ''}${symbol(currency)}${compact(Math.abs(amount) / 10 ** digitsOf(currency))}`,
   /** `Jan 6, 2027` */
   date,
   /** `Jan 6` */

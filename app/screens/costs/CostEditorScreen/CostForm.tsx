@@ -3,15 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
-import {
-  amountFrom,
-  amountText,
-  Chip,
-  FormScreen,
-  Stack,
-  TextField,
-} from '@components';
-import { KIND_ICONS } from '@components/eventKinds';
+import { amountFrom, amountText, FormScreen, TextField } from '@components';
 import { nameToday } from '@domain/costs/categories';
 import type { Rhythm } from '@domain/costs/rhythms';
 import {
@@ -23,9 +15,8 @@ import {
 import { type Day, monthOf } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
-import { isOuting } from '@domain/entities/event';
 import type { Split } from '@domain/entities/split';
-import { eventsUnderWay, tripOn } from '@domain/events/list';
+import { tripOn } from '@domain/events/list';
 import { eventOf } from '@domain/ledger/links';
 import { isShared } from '@domain/sharing/events';
 import { householdOn } from '@domain/sharing/household';
@@ -43,6 +34,7 @@ import { AmountCard } from '../AmountCard/AmountCard';
 import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
 import { DayChips } from './DayChips';
+import { EventChips } from './EventChips';
 import { LockBanner } from './LockBanner';
 import { RepeatOrRefund } from './RepeatOrRefund';
 import { rescaledSplit } from './shareRows';
@@ -116,13 +108,6 @@ export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
   });
   const rate = rateOf(ledger, viewer, values);
   const linked = linkedEventOf(ledger, account, values);
-  const offered = [
-    ...new Set([
-      ...[eventOf(ledger, initial.link), linked].flatMap(event => event ?? []),
-      ...eventsUnderWay(ledger.events, values.date),
-    ]),
-  ].filter(isOuting);
-
   const settled = [linked, cost && eventOf(ledger, cost)].find(
     event => event?.settled,
   );
@@ -186,12 +171,6 @@ export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
     if (await begin(values.date, then)) {
       await editor.submit();
     }
-  };
-
-  // Unticking leads back to the link that the form opened with.
-  const handleEvent = (id: string): void => {
-    const first = initial.link.eventId === id ? null : initial.link.eventId;
-    handleLink({ ...values.link, eventId: id === linked?.id ? first : id });
   };
 
   // A trip, a Household and a period that is still as it was offered, follow the date.
@@ -277,20 +256,12 @@ export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
         />
       )}
       {hasPhoto && receipt}
-      {offered.length > 0 && (
-        <Stack row wrap>
-          {offered.map(event => (
-            <Chip
-              key={event.id}
-              role="checkbox"
-              icon={event === linked ? 'checkmark' : KIND_ICONS[event.kind]}
-              label={t('costs.partOfEvent', { title: event.title })}
-              selected={event === linked}
-              onPress={() => handleEvent(event.id)}
-            />
-          ))}
-        </Stack>
-      )}
+      <EventChips
+        date={values.date}
+        firstId={initial.link.eventId}
+        linked={linked}
+        onChange={eventId => handleLink({ ...values.link, eventId })}
+      />
       <CategoryField
         {...editor.field('category')}
         label={t('costs.category')}

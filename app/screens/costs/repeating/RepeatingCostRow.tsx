@@ -8,6 +8,7 @@ import { changedOn } from '@domain/costs/repeating';
 import { countedAmount } from '@domain/costs/shares';
 import type { Day } from '@domain/dates/days';
 import type { RepeatingCost } from '@domain/entities/repeatingCost';
+import { peopleRows } from '@domain/entities/split';
 import { useCategories } from '@hooks/useCategories';
 import { useFormat } from '@hooks/useFormat';
 import { useRecordActions } from '@hooks/useRecordActions';
@@ -73,7 +74,12 @@ export const RepeatingCostRow = ({
       icon={categories.icon(record.category)}
       iconColor={categories.color(record.category)}
       title={name}
-      subtitle={[nextOn && format.day(nextOn), rhythmText(record.recurrence)]
+      subtitle={[
+        nextOn && format.day(nextOn),
+        rhythmText(record.recurrence),
+        peopleRows(record.splits).length > 1 && t('costs.marks.split'),
+        record.household && t('partner.household.title'),
+      ]
         .filter(Boolean)
         .join(' · ')}
       value={format.money(countedAmount(record), record.currency)}
