@@ -166,3 +166,108 @@ test('a new event or task on another day is confirmed, since Log does not show i
   await button(page, 'Save').click();
   await expect(text(page, 'Saved · Tomorrow')).toBeVisible();
 });
+
+test('an event takes a note and photos offline, and the partner sees them', async ({
+  open,
+  owner,
+  partner,
+}) => {
+  await owner.put('events', {
+    title: 'Hakone',
+    startAt: '2026-02-06T14:00:00+09:00',
+    endAt: '2026-02-07T11:00:00+09:00',
+    sharedWith: [partner.id],
+  });
+  const page = await open(owner);
+  await openTab(page, 'Events');
+  await text(page, 'Hakone').click();
+  await expect(page.getByText(/2:00.PM –\s.*11:00.AM/)).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Edit event').click();
+  await input(page, 'Note').fill('Snow on the bath');
+  for (const name of ['Photo 1', 'Photo 2']) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Add a photo').click();
+    await (await chooser).setFiles('web/public/icon-192.png');
+    await expect(button(page, name)).toBeVisible();
+  }
+  await button(page, 'Save').click();
+  await expect(text(page, 'Snow on the bath')).toBeVisible();
+  await button(page, 'Back').click();
+  const thumbnail = on =>
+    on.getByRole('button', { name: /Hakone/ }).getByTestId('thumbnail');
+  await expect(thumbnail(page)).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => {
+      const [{ imagePaths }] = await stored(partner, 'events');
+      return (await partner.call('GET', `/media/${imagePaths[1]}`)).status;
+    })
+    .toBe(200);
+  const theirs = await open(partner, {});
+  await openTab(theirs, 'Insights');
+  await theirs.getByRole('radio', { name: 'Timeline' }).click();
+  await expect(thumbnail(theirs)).toBeVisible();
+});
+
+test('events are searched and filtered, and each row shows the user’s share', async ({
+  open,
+  owner,
+  partner,
+}) => {
+  const { id } = await owner.put('events', {
+    title: 'Kyoto',
+    kind: 'trip',
+    startAt: '2026-05-02T10:00:00+09:00',
+    sharedWith: [partner.id],
+  });
+  await owner.put('costs', { eventId: id, amount: 9000, date: '2026-05-02' });
+  await owner.put('events', { title: 'Zoo', startAt: '2026-04-01T10:00:00Z' });
+  const page = await open(owner);
+  await openTab(page, 'Events');
+  const kyoto = page.getByRole('button', { name: /Kyoto.*¥4,500 of ¥9,000/ });
+  await expect(kyoto).toBeVisible();
+  await expect(text(page, '2 events · ¥4,500')).toBeVisible();
+
+  await button(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Trip' }).click();
+  await button(page, 'Show 1 record').click();
+  await expect(text(page, 'April')).toBeHidden();
+  await input(page, 'Search events').fill('zoo');
+  await expect(text(page, 'Nothing matches')).toBeVisible();
+  await button(page, 'Remove Trip').click();
+  await expect(text(page, 'Zoo')).toBeVisible();
+  await expect(kyoto).toBeHidden();
+});
+
+test('a project or a detail cannot take a name that is in use', async ({
+  open,
+  owner,
+}) => {
+  await owner.put('projects', { name: 'Moving' });
+  const page = await open(owner);
+  await startNew(page, 'Event');
+  await input(page, 'Title').fill('Walk');
+  for (const [index, name] of ['weather', 'Weather', ''].entries()) {
+    await button(page, 'Add a detail').click();
+    await input(page, `Detail ${index + 1} name`).fill(name);
+    await input(page, `Detail ${index + 1} value`).fill('sunny');
+  }
+  await button(page, 'Save').click();
+  await expect(
+    text(page, 'Another detail already has this name'),
+  ).toBeVisible();
+  await expect(text(page, 'Give this detail a name')).toBeVisible();
+  await input(page, 'Detail 2 name').fill('sky');
+  await input(page, 'Detail 3 name').fill('mood');
+  await button(page, 'Save').click();
+
+  await openList(page, 'Projects');
+  await button(page, 'Add project').click();
+  await input(page, 'Name').fill('moving ');
+  await button(page, 'Save').click();
+  await expect(
+    text(page, 'You already have a project named “Moving”'),
+  ).toBeVisible();
+});

@@ -8,7 +8,7 @@ import {
 
 import { useReopenedForms } from '@hooks/useOpenForms';
 import { SettingsScreen } from '@screens/account/SettingsScreen';
-import { EventsScreen } from '@screens/events/EventsScreen';
+import { EventsScreen } from '@screens/events/EventsScreen/EventsScreen';
 import { InsightsScreen } from '@screens/insights/InsightsScreen';
 import { ListsScreen } from '@screens/lists/ListsScreen/ListsScreen';
 import { LogScreen } from '@screens/log/LogScreen/LogScreen';

@@ -140,3 +140,21 @@ it('moves a photo that 1.1.0 left in the store to a file, and uploads it', async
   await uploadWaiting();
   expect((await onServer(imagePath)).body).toEqual(bytes);
 });
+
+it('shows an event’s photos offline once they are uploaded, until the event lets them go', async () => {
+  const imagePaths = [await keep(), await keep()];
+  const event = await phone.add('events', { imagePaths });
+  await uploadWaiting();
+  expect((await onServer(imagePaths[1])).body).toEqual(bytes);
+  expect(summary().waitingPhotos).toBe(0);
+
+  phone.line.state = 'down';
+  phone = await phone.restart();
+  expect(await phone.photos.load(imagePaths[1])).toContain(
+    bytes.toString('base64'),
+  );
+
+  await phone.save('events', { ...event, imagePaths: [imagePaths[0]] });
+  await uploadWaiting();
+  expect(waiting()).toEqual([expect.stringContaining(imagePaths[0])]);
+});

@@ -13,6 +13,7 @@ import {
 } from '@services/api/errors';
 
 import type { Core, State } from './core';
+import { createPhotoCopies } from './photoCopies';
 import { createSerial } from './serial';
 import { deviceValueSet } from './slices/account';
 import type { Edit } from './slices/records';
@@ -82,9 +83,11 @@ export const selectWaitingPhotos = (state: State): LocalPhoto[] =>
     .filter(photo => photo.state === 'saved' && !photo.sentAt);
 
 export const createPhotos = (
-  { store, inTurn, flush }: Core,
+  core: Core,
   { call, files, clock, onSaved, onSynced }: PhotosOptions,
 ): Photos => {
+  const { store, inTurn, flush } = core;
+  const copies = createPhotoCopies(core, files);
   /** One at a time, so that a removal never overtakes its upload. */
   const oneByOne = createSerial();
   const find = (path: string): LocalPhoto | undefined =>
@@ -151,6 +154,22 @@ export const createPhotos = (
     await update(path, { sentAt: clock() });
   };
 
+  const download = async (path: string): Promise<string> => {
+    const dataUri = await toDataUri(
+      await call<Blob>({
+        method: 'GET',
+        path: `/media/${encodeURIComponent(path)}`,
+        asBlob: true,
+      }),
+    );
+    if (copies.isWanted(path)) {
+      await copies
+        .add(path, dataUri)
+        .catch(error => logError('A photo could not be kept', error));
+    }
+    return dataUri;
+  };
+
   const syncOne = async (path: string, mayUpload: boolean): Promise<void> => {
     const hasRecord = await isHeld(path);
     const photo = find(path);
@@ -161,6 +180,9 @@ export const createPhotos = (
       await update(path, { state: 'saved' });
       if (mayUpload) {
         await upload(path);
+        if (copies.isWanted(path)) {
+          await download(path).catch(logUnlessOffline);
+        }
         // Signed out meanwhile, it may not have gone.
         if (find(path)) {
           await forget(path);
@@ -190,6 +212,7 @@ export const createPhotos = (
         logUnlessOffline(error);
       });
     }
+    await copies.tidy().catch(logUnlessOffline);
   };
 
   let syncing: Promise<void> | null = null;
@@ -243,12 +266,7 @@ export const createPhotos = (
     load: async path =>
       find(path)?.photo ??
       (find(path) && (await files.uriOf(path))) ??
-      toDataUri(
-        await call<Blob>({
-          method: 'GET',
-          path: `/media/${encodeURIComponent(path)}`,
-          asBlob: true,
-        }),
-      ),
+      (await copies.uriOf(path)) ??
+      download(path),
   };
 };

@@ -1,5 +1,7 @@
-import { aRecord, ledgerOf } from '../testing';
+import { aRecord, aViewer, ledgerOf, PARTNER } from '../testing';
+import { detailProblems } from './details';
 import { eventsOn, eventsUnderWay, splitEvents } from './list';
+import { eventItems } from './sections';
 import { splitTags, suggest, vocabularyOf } from './suggest';
 
 const at = day => `${day}T10:00:00+09:00`;
@@ -61,4 +63,38 @@ it('reads several tags at once', () => {
     'rain',
     '温泉',
   ]);
+});
+
+it('heads past events by year and month, and narrows them by words and filters', () => {
+  const ledger = ledgerOf({
+    events: [
+      { title: 'Ski', startAt: at('2026-12-30'), kind: 'trip', rating: 5 },
+      { title: 'Café', startAt: at('2027-01-02'), sharedWith: [PARTNER] },
+      { title: 'Zoo', startAt: at('2027-02-09'), rating: 3 },
+      { title: 'Rome', startAt: at('2027-06-01'), kind: 'trip' },
+    ].map(fields => aRecord('events', fields)),
+  });
+  const listed = filter =>
+    eventItems(ledger, aViewer(), filter)
+      .map(item => item.event?.title ?? item.key)
+      .join(' ');
+
+  expect(listed({})).toBe(
+    'upcoming Rome 2027 2027-02 Zoo 2027-01 Café 2026 2026-12 Ski',
+  );
+  expect(listed({ text: 'CAFE' })).toBe('2027 2027-01 Café');
+  expect(listed({ sharing: 'unsettled' })).toBe('2027 2027-01 Café');
+  expect(listed({ kind: 'trip', rating: 'best' })).toBe('2026 2026-12 Ski');
+  expect(listed({ kind: 'trip', rating: 'unrated' })).toBe('upcoming Rome');
+});
+
+it('finds a detail with no name, and one whose name is taken in any spelling', () => {
+  expect(
+    detailProblems([
+      { key: 'weather', value: 'sun' },
+      { key: '', value: '' },
+      { key: ' ', value: '12 km' },
+      { key: 'Weather ', value: 'rain' },
+    ]),
+  ).toEqual([null, null, 'unnamed', 'repeated']);
 });

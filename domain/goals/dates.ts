@@ -12,7 +12,7 @@ export const isBudget = ({ kind, period, filter }: Goal): boolean =>
   kind === 'spend' && period === 'once' && Boolean(filter.eventId);
 
 /** An event's budget, if it has one. */
-export const budgetOf = (
+export const budgetGoalOf = (
   { goals }: Pick<Ledger, 'goals'>,
   event: LifeEvent,
 ): Goal | undefined =>

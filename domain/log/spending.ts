@@ -1,9 +1,9 @@
 import { daysBetween, lengthOf, monthOf, monthRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
-import { daysOfEvent, eventsOn } from '../events/list';
+import { daysOfEvent, tripOn } from '../events/list';
 import { inCurrency } from '../goals/counting';
-import { budgetOf } from '../goals/dates';
+import { budgetGoalOf } from '../goals/dates';
 import type { GoalPeriod } from '../goals/history';
 import { goalsOf } from '../goals/overview';
 import type { Ledger } from '../ledger/table';
@@ -46,15 +46,6 @@ export const costsThisMonth = ({ today }: Viewer): Query => ({
   range: upTo(monthRange(monthOf(today)), today),
 });
 
-/** Of several, the one that began last. */
-export const tripOn = (
-  { events }: Ledger,
-  { today }: Viewer,
-): LifeEvent | undefined =>
-  eventsOn(events, today)
-    .filter(({ kind }) => kind === 'trip')
-    .sort((a, b) => (a.startAt < b.startAt ? 1 : -1))[0];
-
 const isMonthlyLimit = (goal: Goal, viewer: Viewer): boolean =>
   goal.kind === 'spend' &&
   goal.period === 'month' &&
@@ -80,12 +71,12 @@ const leftForToday = (period: GoalPeriod, daysLeft: number): number | null => {
 
 export const spendingNow = (ledger: Ledger, viewer: Viewer): SpendingNow => {
   const today = spendingOf(ledger, viewer, todaysCosts(viewer));
-  const event = tripOn(ledger, viewer);
+  const event = tripOn(ledger.events, viewer.today);
   if (!event) {
     const whole = spendingOf(ledger, viewer, costsThisMonth(viewer));
     return { today, whole, limit: monthlyLimit(ledger, viewer), trip: null };
   }
-  const budget = budgetOf(ledger, event);
+  const budget = budgetGoalOf(ledger, event);
   const limit = budget ? progressOf(ledger, viewer, budget) : null;
   const days = daysOfEvent(event);
   const daysLeft = daysBetween(viewer.today, days.to) + 1;

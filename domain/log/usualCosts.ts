@@ -4,14 +4,13 @@ import { repeatOf } from '../costs/suggest';
 import { addDays, daysBetween, isWithin } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
-import { daysOfEvent } from '../events/list';
+import { daysOfEvent, tripOn } from '../events/list';
 import { foldLabel } from '../fold';
 import { groupBy } from '../group';
 import { eventOf } from '../ledger/links';
 import { type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Couple } from '../sharing/household';
-import { tripOn } from './spending';
 
 const DAYS_BACK = 60;
 const MOST = 8;
@@ -86,10 +85,10 @@ export const usualCostToday = (
   cost: Cost,
 ): Draft<'costs'> => {
   const again = repeatOf(ledger, viewer, couple, cost);
-  const trip = tripOn(ledger, viewer);
+  const trip = tripOn(ledger.events, viewer.today);
   return {
     ...again,
     date: viewer.today,
-    eventId: again.eventId ?? (trip && !trip.settled ? trip.id : null),
+    eventId: again.eventId ?? trip?.id ?? null,
   } as Draft<'costs'>;
 };

@@ -1,6 +1,7 @@
 import { addDays, type Day, type DayRange } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { Recurrence, Task } from '../entities/task';
+import { tripOn } from '../events/list';
 import {
   checkInDayProblem,
   checkInsWithin,
@@ -21,7 +22,7 @@ import {
   runningRoutines,
 } from '../tasks/routines';
 import { type Progress, progressOf } from './progress';
-import { monthlyLimit, tripOn } from './spending';
+import { monthlyLimit } from './spending';
 
 /** `partly`: a check-in short of the day's target. `free`: a day that may take one. `off`: nothing can be ticked. */
 export type CellState =
@@ -98,7 +99,8 @@ const checkInCells = (ledger: Ledger, goal: Goal, today: Day): Cell[] => {
 
 /** Less those that lead Log: a trip's budget, and otherwise the monthly limit. */
 const activeGoals = (ledger: Ledger, viewer: Viewer): Progress[] => {
-  const leading = !tripOn(ledger, viewer) && monthlyLimit(ledger, viewer);
+  const leading =
+    !tripOn(ledger.events, viewer.today) && monthlyLimit(ledger, viewer);
   return goalsOf(ledger.goals)
     .filter(goal => !isBudget(goal))
     .flatMap(goal => progressOf(ledger, viewer, goal) ?? [])

@@ -7,6 +7,7 @@ export const styles = StyleSheet.create(theme => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  cover: { position: 'absolute', width: 48, height: 48 },
   tint: (color?: string) => ({
     position: 'absolute',
     width: 40,

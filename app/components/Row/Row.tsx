@@ -16,6 +16,8 @@ type RowProps = {
   valueNote?: string;
   icon?: IconName;
   iconColor?: string;
+  /** Lies over the icon, such as a photo. */
+  cover?: ReactNode;
   tone?: Tone;
   /** Controls of their own, outside the row's tap: a checkbox, a menu button. */
   leading?: ReactNode;
@@ -36,6 +38,7 @@ export const Row = ({
   valueNote,
   icon,
   iconColor,
+  cover,
   tone = 'text',
   leading,
   trailing,
@@ -51,7 +54,7 @@ export const Row = ({
         (flat && !iconColor ? (
           <Icon name={icon} tone={tone} />
         ) : (
-          <Badge icon={icon} color={iconColor} />
+          <Badge icon={icon} color={iconColor} cover={cover} />
         ))}
       <View style={styles.texts}>
         <Text

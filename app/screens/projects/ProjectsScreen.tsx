@@ -2,8 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListScreen, Row } from '@components';
-import { format } from '@config/format';
+import { EmptyState, ListScreen, Row, totalValue } from '@components';
 import { alphabetically } from '@domain/alphabet';
 import { projectOf } from '@domain/ledger/links';
 import { allRecords } from '@domain/ledger/table';
@@ -50,7 +49,7 @@ export const ProjectsScreen = ({
           iconColor={project.color}
           title={project.name}
           subtitle={project.archived ? t('projects.archived') : undefined}
-          value={total && format.total(total)}
+          {...totalValue(total)}
           onPress={() =>
             navigation.navigate('ProjectDetail', { id: project.id })
           }

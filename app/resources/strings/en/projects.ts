@@ -7,6 +7,8 @@ export const projects = {
   emptyHint:
     'A project gathers events, costs and tasks, such as a move or a wedding.',
   name: 'Name',
+  taken: 'You already have a project named “{{name}}”',
+  takenArchived: 'You already have an archived project named “{{name}}”',
   color: 'Colour',
   archived: 'Archived',
   archivedHint: 'It keeps its records, and is no longer offered as a link.',

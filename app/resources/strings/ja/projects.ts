@@ -9,6 +9,8 @@ export const projects: typeof english = {
   emptyHint:
     '引っ越しや結婚式など、イベント・支出・タスクをひとつにまとめられます。',
   name: '名前',
+  taken: '「{{name}}」というプロジェクトはすでにあります',
+  takenArchived: '「{{name}}」というプロジェクトがアーカイブにあります',
   color: '色',
   archived: 'アーカイブ済み',
   archivedHint: '記録は残り、リンク先の候補には表示されなくなります。',

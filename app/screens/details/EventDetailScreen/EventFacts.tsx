@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Icon, type IconName, Stack, Text } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
 import { format } from '@config/format';
-import { timeOf } from '@domain/dates/days';
+import { type DateTime, dayOf, timeOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
 import { daysOfEvent } from '@domain/events/list';
 import { projectOf } from '@domain/ledger/links';
@@ -14,8 +14,12 @@ import { usePeople } from '@hooks/usePeople';
 import { useRecordActions } from '@hooks/useRecordActions';
 
 import { Stars } from '../../events/Stars/Stars';
+import { Album } from '../../photos/Album/Album';
 
 type EventFactsProps = { event: LifeEvent };
+
+const momentText = (moment: DateTime): string =>
+  `${format.fullDate(dayOf(moment))} · ${format.time(timeOf(moment))}`;
 
 /** When, where and how it was. Its owner can rate it in place. */
 export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
@@ -35,9 +39,10 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
       'calendar-outline',
       days.from === days.to
         ? `${format.fullDate(days.from)} · ${times}`
-        : format.range(days),
+        : [event.startAt, event.endAt].map(momentText).join(' –\n'),
     ],
     ['location-outline', event.place],
+    ['document-text-outline', event.note.trim()],
     ['pricetag-outline', event.tags.join(' · ')],
     ...event.dimensions.map(({ key, value }): [IconName, string] => [
       'options-outline',
@@ -55,26 +60,29 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
   ];
 
   return (
-    <Card>
-      {facts.map(
-        ([icon, text], index) =>
-          !!text && (
-            <Stack key={index} row gap={10} align="flex-start">
-              <Icon name={icon} size={20} tone="muted" />
-              <Stack grow>
-                <Text selectable>{text}</Text>
+    <>
+      <Album paths={event.imagePaths} name={event.title} />
+      <Card>
+        {facts.map(
+          ([icon, text], index) =>
+            !!text && (
+              <Stack key={index} row gap={10} align="flex-start">
+                <Icon name={icon} size={20} tone="muted" />
+                <Stack grow>
+                  <Text selectable>{text}</Text>
+                </Stack>
               </Stack>
-            </Stack>
-          ),
-      )}
-      {(isOwn || event.rating !== null) && (
-        <Stars
-          value={event.rating}
-          onChange={
-            isOwn ? rating => save('events', { ...event, rating }) : undefined
-          }
-        />
-      )}
-    </Card>
+            ),
+        )}
+        {(isOwn || event.rating !== null) && (
+          <Stars
+            value={event.rating}
+            onChange={
+              isOwn ? rating => save('events', { ...event, rating }) : undefined
+            }
+          />
+        )}
+      </Card>
+    </>
   );
 };

@@ -12,6 +12,7 @@ import {
   Strip,
 } from '@components';
 import type { LifeEvent } from '@domain/entities/event';
+import { detailProblems } from '@domain/events/details';
 import { suggest, type Vocabulary } from '@domain/events/suggest';
 import { LIMITS } from '@domain/limits';
 
@@ -35,6 +36,7 @@ export const DimensionsField = ({
     index: number;
     part: keyof Dimension;
   } | null>(null);
+  const problems = error ? detailProblems(rows) : [];
   const taken = rows.map(row => row.key);
 
   const handleRow = (index: number, patch: Partial<Dimension>): void =>
@@ -67,35 +69,46 @@ export const DimensionsField = ({
   );
 
   return (
-    <Field label={label} error={error} hint={t('events.dimensionsHint')}>
+    <Field
+      label={label}
+      error={problems.some(Boolean) ? undefined : error}
+      hint={t('events.dimensionsHint')}>
       {rows.map((row, index) => (
         <Stack key={index} gap={6}>
-          <Stack row gap={6}>
-            {PARTS.map(part => (
-              <Stack key={part} grow>
-                <Input
-                  aria-label={t(`events.dimension.${part}`, {
-                    number: index + 1,
-                  })}
-                  placeholder={t(`events.dimension.${part}Placeholder`)}
-                  autoCapitalize="none"
-                  autoFocus={focus?.index === index && focus.part === part}
-                  value={row[part]}
-                  onFocus={() => setFocus({ index, part })}
-                  onChangeText={text => handleRow(index, { [part]: text })}
-                />
-              </Stack>
-            ))}
-            <IconButton
-              icon="remove-circle-outline"
-              tone="muted"
-              label={t('common.removeNamed', {
-                name:
-                  row.key || t('events.dimension.key', { number: index + 1 }),
-              })}
-              onPress={() => onChange(rows.filter(other => other !== row))}
-            />
-          </Stack>
+          <Field
+            error={
+              problems[index]
+                ? t(`events.dimension.${problems[index]}`)
+                : undefined
+            }>
+            <Stack row gap={6}>
+              {PARTS.map(part => (
+                <Stack key={part} grow>
+                  <Input
+                    aria-label={t(`events.dimension.${part}`, {
+                      number: index + 1,
+                    })}
+                    placeholder={t(`events.dimension.${part}Placeholder`)}
+                    autoCapitalize="none"
+                    autoFocus={focus?.index === index && focus.part === part}
+                    invalid={part === 'key' && Boolean(problems[index])}
+                    value={row[part]}
+                    onFocus={() => setFocus({ index, part })}
+                    onChangeText={text => handleRow(index, { [part]: text })}
+                  />
+                </Stack>
+              ))}
+              <IconButton
+                icon="remove-circle-outline"
+                tone="muted"
+                label={t('common.removeNamed', {
+                  name:
+                    row.key || t('events.dimension.key', { number: index + 1 }),
+                })}
+                onPress={() => onChange(rows.filter(other => other !== row))}
+              />
+            </Stack>
+          </Field>
           {focus?.index === index && renderSuggestions(row, index, focus.part)}
         </Stack>
       ))}

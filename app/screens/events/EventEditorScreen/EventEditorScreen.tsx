@@ -25,6 +25,7 @@ import type { ScreenProps } from '@routes/types';
 
 import { useGoalEffect } from '../../goals/useGoalEffect';
 import { useDebtGuard } from '../../partner/useDebtGuard';
+import { AlbumField } from '../../photos/AlbumField';
 import { Stars } from '../Stars/Stars';
 import { DimensionsField } from './DimensionsField';
 import { MomentField } from './MomentField';
@@ -101,6 +102,8 @@ export const EventEditorScreen = ({
       <Field label={t('events.rating')}>
         <Stars {...field('rating')} />
       </Field>
+      <TextField {...field('note')} multiline label={t('events.note')} />
+      <AlbumField {...field('imagePaths')} label={t('events.photos')} />
       <TagsField
         {...field('tags')}
         label={t('events.tags')}

@@ -1,6 +1,9 @@
+import { t } from 'i18next';
+
 import { localDateTime } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
 import type { LifeEvent } from '@domain/entities/event';
+import { detailProblems } from '@domain/events/details';
 import { splitTags } from '@domain/events/suggest';
 import { distinctLabels } from '@domain/fold';
 import type { EditorValues } from '@hooks/useEditor';
@@ -40,10 +43,16 @@ export const allTags = ({ chosen, typed }: Tags): string[] =>
 
 export const draftOf = (
   values: EditorValues<'events', EventValues>,
-): Partial<Draft<'events'>> => ({
-  place: values.place.trim(),
-  tags: allTags(values.tags),
-  dimensions: values.dimensions
-    .map(({ key, value }) => ({ key: key.trim(), value: value.trim() }))
-    .filter(({ key, value }) => key || value),
-});
+): Partial<Draft<'events'>> | { errors: object } => {
+  const problem = detailProblems(values.dimensions).find(Boolean);
+  if (problem) {
+    return { errors: { dimensions: t(`events.dimension.${problem}`) } };
+  }
+  return {
+    place: values.place.trim(),
+    tags: allTags(values.tags),
+    dimensions: values.dimensions
+      .map(({ key, value }) => ({ key: key.trim(), value: value.trim() }))
+      .filter(({ key }) => key),
+  };
+};

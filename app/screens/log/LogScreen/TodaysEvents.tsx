@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@components';
-import { eventsOn } from '@domain/events/list';
-import { tripOn } from '@domain/log/spending';
+import { eventsOn, tripOn } from '@domain/events/list';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
@@ -15,7 +14,7 @@ export const TodaysEvents = (): ReactNode => {
   const ledger = useLedger();
   const viewer = useViewer();
   // The trip leads the screen already.
-  const trip = tripOn(ledger, viewer);
+  const trip = tripOn(ledger.events, viewer.today);
   const events = eventsOn(ledger.events, viewer.today).filter(
     event => event !== trip,
   );

@@ -34,9 +34,6 @@ import { useHabitActions } from './useHabitActions';
 const MOST = { tasks: 5, habits: 8, goals: 4 };
 const SHOWS_ALL = 'log.showsAll';
 
-/** Streaks read history, so they wait until a launch or a tick has been drawn. */
-const STREAK_DELAY_MS = 150;
-
 /** Today's tasks, then the last seven days of each habit, then the other goals. */
 export const WeekCard = (): ReactNode => {
   const { t } = useTranslation();
@@ -59,12 +56,12 @@ export const WeekCard = (): ReactNode => {
     }),
     [week, showsAll],
   );
+  // Streaks read history, so they wait until a launch or a tick has been drawn.
   const streaks = useLater(
     useCallback(
       () => streaksOf(ledger, viewer, shown),
       [ledger, viewer, shown],
     ),
-    STREAK_DELAY_MS,
   );
 
   const latest = useRef({ week, actions });

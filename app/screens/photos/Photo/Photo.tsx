@@ -10,13 +10,18 @@ import { needsConnection } from '@services/api/errors';
 
 import { styles } from './styles';
 
-type PhotoProps = { path: string; name: string };
+type PhotoProps = {
+  path: string;
+  name: string;
+  /** At full width at once. */
+  isLarge?: boolean;
+};
 
 type Loaded =
   { uri: string; shape: number } | { problem: 'offline' | 'missing' };
 
 /** A record's photo, from the device or the server. A tap shows it at full width. */
-export const Photo = ({ path, name }: PhotoProps): ReactNode => {
+export const Photo = ({ path, name, isLarge }: PhotoProps): ReactNode => {
   const { t } = useTranslation();
   const { theme } = useUnistyles();
   const photos = usePhotos();
@@ -70,7 +75,14 @@ export const Photo = ({ path, name }: PhotoProps): ReactNode => {
     resizeMode: 'contain',
     accessibilityLabel: name,
   } as const;
-  return (
+  const large = (
+    <View style={styles.large(loaded.shape)}>
+      <Image {...image} style={styles.image} />
+    </View>
+  );
+  return isLarge ? (
+    large
+  ) : (
     <>
       <Touch
         aria-label={t('photos.open')}
@@ -79,9 +91,7 @@ export const Photo = ({ path, name }: PhotoProps): ReactNode => {
         <Image {...image} style={styles.image} />
       </Touch>
       <Sheet title={name} visible={isOpen} onClose={() => setIsOpen(false)}>
-        <View style={styles.large(loaded.shape)}>
-          <Image {...image} style={styles.image} />
-        </View>
+        {large}
       </Sheet>
     </>
   );

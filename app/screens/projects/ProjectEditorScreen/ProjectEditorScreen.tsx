@@ -12,7 +12,8 @@ import {
   Touch,
 } from '@components';
 import { PROJECT_COLORS } from '@config/theme';
-import { findRecord } from '@domain/ledger/table';
+import { foldLabel } from '@domain/fold';
+import { allRecords, findRecord } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
@@ -27,12 +28,27 @@ export const ProjectEditorScreen = ({
   route: { params },
 }: ScreenProps<'ProjectEditor'>): ReactNode => {
   const { t } = useTranslation();
-  const project = findRecord(useLedger().projects, params?.id);
-  const { color = PROJECT_COLORS.orange } = { ...project, ...params?.draft };
+  const { projects } = useLedger();
+  const project = findRecord(projects, params?.id);
+  const { color = PROJECT_COLORS.orange, name = '' } = {
+    ...project,
+    ...params?.draft,
+  };
   const editor = useEditor({
     entity: 'projects',
     existing: project,
-    initial: { color },
+    initial: { color, name },
+    toDraft: values => {
+      const isNamed = (other: { name: string }): boolean =>
+        foldLabel(other.name) === foldLabel(values.name);
+      // Two devices can each have made one, and both can still be edited.
+      const other =
+        !(project && isNamed(project)) && allRecords(projects).find(isNamed);
+      const problem = other && other.archived ? 'takenArchived' : 'taken';
+      return other
+        ? { errors: { name: t(`projects.${problem}`, { name: other.name }) } }
+        : { name: values.name };
+    },
   });
 
   return (

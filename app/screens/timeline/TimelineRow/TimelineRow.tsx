@@ -5,12 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { ListHeading, Row } from '@components';
-import type { LifeEvent } from '@domain/entities/event';
 import { inPaidCurrency } from '@domain/money/total';
-import { eventTotal } from '@domain/reports/spending';
 import { useFormat } from '@hooks/useFormat';
-import { useLedger } from '@hooks/useLedger';
-import { useViewer } from '@hooks/useViewer';
 
 import { CostRow } from '../../costs/CostRow';
 import { EventRow } from '../../events/EventRow';
@@ -18,18 +14,7 @@ import { CheckInRow } from '../../goals/CheckInRow';
 import { progressText } from '../../goals/words';
 import type { ListRow } from './rows';
 
-type EventShareProps = { event: LifeEvent };
-
 type TimelineRowProps = { row: ListRow };
-
-/** Your share of an event, as every other figure in the timeline is. */
-const EventShare = ({ event }: EventShareProps): ReactNode => {
-  const share = eventTotal(useLedger(), useViewer(), event);
-  const { total } = useFormat();
-  return (
-    <EventRow event={event} value={share.isShared ? total(share) : undefined} />
-  );
-};
 
 export const TimelineRow = ({ row }: TimelineRowProps): ReactNode => {
   const { t } = useTranslation();
@@ -48,7 +33,7 @@ export const TimelineRow = ({ row }: TimelineRowProps): ReactNode => {
       );
     }
     case 'event':
-      return <EventShare event={row.event} />;
+      return <EventRow event={row.event} />;
     case 'cost': {
       const { cost, mine: amount, currency, approximate } = row.line;
       return <CostRow cost={cost} part={{ amount, currency, approximate }} />;

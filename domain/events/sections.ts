@@ -1,0 +1,67 @@
+import { monthOf } from '../dates/days';
+import type { EventKind, LifeEvent } from '../entities/event';
+import { groupBy } from '../group';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { isShared } from '../sharing/events';
+import { predicatesOf, type TimelineFilter } from '../timeline/filter';
+import { splitEvents } from './list';
+
+/** Every condition given must hold. */
+export type EventFilter = Pick<TimelineFilter, 'text' | 'projectId' | 'tag'> & {
+  kind?: EventKind;
+  rating?: 'best' | 'unrated';
+  sharing?: 'shared' | 'unsettled';
+};
+
+/** The lowest rating that is among the best. */
+export const GOOD_RATING = 4;
+
+export type EventItem =
+  | { type: 'event'; key: string; event: LifeEvent }
+  | { type: 'upcoming'; key: string }
+  | { type: 'year' | 'month'; key: string; events: LifeEvent[] };
+
+const testOf = (
+  ledger: Ledger,
+  { kind, rating, sharing, ...rest }: EventFilter,
+): ((event: LifeEvent) => boolean) => {
+  const isFound = predicatesOf(ledger, rest).event;
+  return event =>
+    (!kind || event.kind === kind) &&
+    (rating !== 'best' || (event.rating ?? 0) >= GOOD_RATING) &&
+    (rating !== 'unrated' || event.rating === null) &&
+    (!sharing || isShared(event)) &&
+    (sharing !== 'unsettled' || !event.settled) &&
+    Boolean(isFound?.(event));
+};
+
+const itemOf = (event: LifeEvent): EventItem => ({
+  type: 'event',
+  key: event.id,
+  event,
+});
+
+/** The events that a filter finds: those to come, then the rest under their years and months, latest first. */
+export const eventItems = (
+  ledger: Ledger,
+  viewer: Viewer,
+  filter: EventFilter,
+): EventItem[] => {
+  const isFound = testOf(ledger, filter);
+  const { upcoming, past } = splitEvents(ledger.events, viewer);
+  const items = upcoming.filter(isFound).map(itemOf);
+  if (items.length > 0) {
+    items.unshift({ type: 'upcoming', key: 'upcoming' });
+  }
+  const years = groupBy(past.filter(isFound), ({ startAt }) =>
+    startAt.slice(0, 4),
+  );
+  years.forEach((ofYear, year) => {
+    items.push({ type: 'year', key: year, events: ofYear });
+    groupBy(ofYear, ({ startAt }) => monthOf(startAt)).forEach((events, key) =>
+      items.push({ type: 'month', key, events }, ...events.map(itemOf)),
+    );
+  });
+  return items;
+};
