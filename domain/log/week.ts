@@ -37,6 +37,8 @@ export type Habit = {
   cells: Cell[];
   /** What one tap checks in. Without it, the tap asks. */
   offered: number | null;
+  /** An earlier day of its routine still waits to be done. */
+  isOverdue: boolean;
 } & (
   | { routine: Task; progress: Progress | null }
   | { routine: null; progress: Progress }
@@ -125,6 +127,7 @@ export const weekOf = (ledger: Ledger, viewer: Viewer): Week => {
           : [];
       const cells = routineCells(days, week);
       const { title } = latest;
+      const isOverdue = days.some(({ outcome }) => outcome === 'overdue');
       return days.length > 0
         ? [
             {
@@ -132,6 +135,7 @@ export const weekOf = (ledger: Ledger, viewer: Viewer): Week => {
               title,
               cells,
               offered: null,
+              isOverdue,
               routine: latest,
               progress,
             },
@@ -146,6 +150,7 @@ export const weekOf = (ledger: Ledger, viewer: Viewer): Week => {
       title: progress.goal.title,
       cells: checkInCells(ledger, progress.goal, today),
       offered: offeredCheckIn(ledger, progress.goal),
+      isOverdue: false,
       routine: null,
       progress,
     }));

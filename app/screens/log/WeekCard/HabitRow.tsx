@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import isEqual from 'fast-deep-equal';
+import { useTranslation } from 'react-i18next';
 
 import { Text, Touch } from '@components';
 import type { Day, Weekday } from '@domain/dates/days';
@@ -33,7 +34,8 @@ const Row = ({
   onOpen,
   onTick,
 }: HabitRowProps): ReactNode => {
-  const { id, title, routine, progress } = habit;
+  const { t } = useTranslation();
+  const { id, title, routine, progress, isOverdue } = habit;
   const rule =
     routine?.recurrence &&
     ruleText(routine.recurrence, scheduledDay(routine), weekStart);
@@ -41,7 +43,12 @@ const Row = ({
   return (
     <View style={styles.row}>
       <Touch
-        aria-label={[title, rule, summaryOf(progress, streak)]
+        aria-label={[
+          title,
+          isOverdue && t('tasks.overdue'),
+          rule,
+          summaryOf(progress, streak),
+        ]
           .filter(Boolean)
           .join(', ')}
         onPress={() => onOpen(id)}
@@ -49,7 +56,17 @@ const Row = ({
         <Text variant="label" numberOfLines={1}>
           {title}
         </Text>
-        <Standing progress={progress} streak={streak} otherwise={rule ?? ''} />
+        {isOverdue ? (
+          <Text variant="caption" tone="danger">
+            {t('tasks.overdue')}
+          </Text>
+        ) : (
+          <Standing
+            progress={progress}
+            streak={streak}
+            otherwise={rule ?? ''}
+          />
+        )}
       </Touch>
       {habit.cells.map(cell => {
         const { day, state } = cell;
