@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { LifeEvent } from '@domain/entities/event';
-import { findRecord } from '@domain/ledger/table';
+import { findRecord, type Ledger } from '@domain/ledger/table';
 import { copyIdOf } from '@domain/sharing/kept';
 import { notifications } from '@libs/notifications';
 import type { Words } from '@services/push';
@@ -21,15 +21,15 @@ type LastPartner = { id: string; name: string | null };
 
 type Wording = {
   unlinked: (name: string | null) => Words;
-  /** Called before anything has rendered without the event and its costs. */
-  withdrawn: (event: LifeEvent) => Words;
+  /** `earlier` still holds the event's costs. */
+  withdrawn: (event: LifeEvent, earlier: Ledger) => Words;
 };
 
 /** Raises a notice when the link ends, or the partner unshares or deletes an event. */
 export const usePartnerNews = (wording: Wording): void => {
   const { store } = usePhone();
   const device = useDeviceStorage();
-  const { id: me, partnerId, partnerName, linkedAt } = useAccount();
+  const { id: me, partnerId, partnerName } = useAccount();
 
   const raise = (notice: PartnerNotice): void => {
     const earlier = device.get<PartnerNotice[]>(NOTICES) ?? [];
@@ -53,16 +53,18 @@ export const usePartnerNews = (wording: Wording): void => {
     notePartner(partnerId ? { id: partnerId, name: partnerName } : null);
   }, [partnerId, partnerName]);
 
-  usePulled('events', (before, after) => {
+  usePulled('events', (before, after, earlier) => {
     const { account, records } = store.getState();
     if (
       before &&
       !after &&
       before.ownerId === account.user?.partnerId &&
-      linkedAt === account.user.linkedAt &&
       !findRecord(records.ledger.events, copyIdOf(me, before.id))
     ) {
-      raise({ id: `withdrawn-${before.id}`, ...wording.withdrawn(before) });
+      raise({
+        id: `withdrawn-${before.id}`,
+        ...wording.withdrawn(before, earlier),
+      });
     }
   });
 };

@@ -21,8 +21,8 @@ export const PartnerNews = (): null => {
       }),
       body: t('partner.notices.kept'),
     }),
-    withdrawn: event => {
-      const debts = debtTextOf(event);
+    withdrawn: (event, earlier) => {
+      const debts = debtTextOf(event, earlier);
       return {
         title: t('partner.notices.withdrawn', {
           name: nameOf(event.ownerId),

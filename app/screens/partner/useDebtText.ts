@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { eventTitle } from '@components/eventKinds';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
+import type { Ledger } from '@domain/ledger/table';
 import { debtsOf, unsettledEvents } from '@domain/sharing/debts';
 import { useLedger } from '@hooks/useLedger';
 
@@ -10,7 +11,7 @@ import { useTransferText } from './useTransferText';
 
 type DebtText = {
   /** Who still pays whom for an event. Empty if nobody does. */
-  debtTextOf: (event: LifeEvent) => string;
+  debtTextOf: (event: LifeEvent, ledger?: Ledger) => string;
   /** Each unsettled shared event with its debts. Empty if there is none. */
   unsettledText: () => string;
 };
@@ -20,8 +21,8 @@ export const useDebtText = (): DebtText => {
   const ledger = useLedger();
   const transferText = useTransferText(false);
 
-  const debtTextOf = (event: LifeEvent): string =>
-    debtsOf(ledger, event)
+  const debtTextOf = (event: LifeEvent, from = ledger): string =>
+    debtsOf(from, event)
       .map(debt => transferText(debt, format.money(debt.amount, debt.currency)))
       .join(' ');
 

@@ -1,4 +1,5 @@
 import { ENTITY_PATHS } from '@domain/entities';
+import type { Ledger } from '@domain/ledger/table';
 import type { Client } from '@services/api/client';
 import {
   ApiError,
@@ -32,12 +33,15 @@ import { mergeAnswer } from './merge';
 import { createOutbox, type Outbox } from './outbox';
 import { gatherPages } from './pages';
 
+/** `earlier` is the ledger as it was before the answer that brought the difference. */
+type Pulled = Difference & { earlier: Ledger };
+
 export type Sync = {
   /** Sends the whole queue and pulls all news, in a run that starts after this call. */
   sync(): Promise<void>;
   /** Takes over the edits that another browser tab has left waiting. */
   adoptEdits(): Promise<void>;
-  onPulled: Emitter<Difference>['listen'];
+  onPulled: Emitter<Pulled>['listen'];
   onSynced: Emitter<void>['listen'];
 };
 
@@ -81,7 +85,7 @@ export const createSync = (
   { store, disk, inTurn, flush }: Core,
   { call, clock, onDownloaded }: SyncOptions,
 ): Sync => {
-  const pulled = createEmitter<Difference>();
+  const pulled = createEmitter<Pulled>();
   const synced = createEmitter();
   let running: Promise<unknown> = Promise.resolve();
   let next: Promise<void> | null = null;
@@ -111,7 +115,9 @@ export const createSync = (
         ),
       );
       await flush();
-      merged.pulled.forEach(pulled.emit);
+      merged.pulled.forEach(difference =>
+        pulled.emit({ ...difference, earlier: records.ledger }),
+      );
     });
 
   const ask = async (
