@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { amountFrom, Banner, Button, Chip, Stack } from '@components';
+import { amountFrom, Banner, Button, Chip, Field, Stack } from '@components';
 import { distinctPeople, userWith } from '@domain/costs/people';
 import { costsByEvent, eventOf } from '@domain/ledger/links';
 import { isShared } from '@domain/sharing/events';
@@ -99,7 +99,11 @@ export const CostDetails = ({
 
   return (
     <>
-      {householdChip && <Stack row>{householdChip}</Stack>}
+      {householdChip && (
+        <Field label={t('events.shareWith', { name: nameOf(partnerId) })}>
+          <Stack row>{householdChip}</Stack>
+        </Field>
+      )}
       {!isHousehold && (
         <LinkField {...editor.field('link')} unsettledOnly onChange={onLink} />
       )}
