@@ -4,11 +4,13 @@ import type { Cost } from '../entities/cost';
 import type { RepeatingCost } from '../entities/repeatingCost';
 import type { Recurrence } from '../entities/task';
 import { foldLabel } from '../fold';
+import { groupBy } from '../group';
 import {
   allRecords,
   findRecord,
   type Ledger,
   recordsIn,
+  remember,
 } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { ALL_TIME } from '../reports/period';
@@ -23,22 +25,29 @@ type Likeness = Pick<
   'amount' | 'currency' | 'category' | 'note' | 'refund'
 >;
 
-/** Two payments for one thing. With no note, the amount has to tell. */
+/** With no note, the amount has to tell what was paid for. */
+const keyOf = remember(
+  ({ currency, refund, note, amount }: Likeness) =>
+    `${currency} ${refund} ${foldLabel(note) || `\n${amount}`}`,
+);
+
+/** Two payments for one thing. */
 const areAlike = (
   ledger: Pick<Ledger, 'categories'>,
   a: Likeness,
   b: Likeness,
 ): boolean =>
-  a.currency === b.currency &&
-  a.refund === b.refund &&
-  resolveCategory(ledger, a.category) === resolveCategory(ledger, b.category) &&
-  foldLabel(a.note) === foldLabel(b.note) &&
-  (a.note.trim() !== '' || a.amount === b.amount);
+  keyOf(a) === keyOf(b) &&
+  resolveCategory(ledger, a.category) === resolveCategory(ledger, b.category);
+
+const byKey = remember((table: Ledger['repeating-costs']) =>
+  groupBy(allRecords(table), keyOf),
+);
 
 /** A payment of a repeating cost, or one like it that was logged by hand. */
 export const isRepeating = (ledger: Ledger, cost: Cost): boolean =>
   cost.repeatingId !== null ||
-  allRecords(ledger['repeating-costs']).some(record =>
+  (byKey(ledger['repeating-costs']).get(keyOf(cost)) ?? []).some(record =>
     areAlike(ledger, record, cost),
   );
 
