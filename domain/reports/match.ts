@@ -108,7 +108,7 @@ export const costTest = (
   ledger: Pick<Ledger, 'categories' | 'events' | 'projects'>,
   query: Conditions,
 ): Test<Line> | null => {
-  const { ids, projectId } = query;
+  const { ids, projectId, fixed } = query;
   const names = query.categoryNames?.map(categoryKey);
   const isDay = dayTest(query) ?? undefined;
   const isCategory = categoryTest(ledger, query) ?? undefined;
@@ -121,6 +121,7 @@ export const costTest = (
     isEvent && (line => Boolean(line.event && isEvent(line.event))),
     isListed && (line => isListed(line.cost)),
     isProject && (line => isProject(line.cost)),
+    fixed !== undefined && (line => Boolean(line.cost.repeatingId) === fixed),
     names && (line => names.includes(categoryKey(line.cost.category))),
     note !== undefined && (line => noteKey(line.cost) === note),
     searchOf(ledger, query)?.cost,

@@ -5,25 +5,26 @@ import {
   type DayRange,
   daysInMonth,
   type Month,
-  monthOf,
   monthRange,
 } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import { ledgerOf } from '../ledger/build';
-import { type Ledger, monthsWithRecords } from '../ledger/table';
+import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Total } from '../money/total';
-import { type Doubt, doubtAbout, isWhole, typicalOf } from './grounds';
-import { type Change, changeOf, daysOf, upTo } from './period';
-import type { Conditions } from './query';
+import {
+  type Compared,
+  comparisonOf,
+  type Subject,
+  usualPeriods,
+} from './comparison';
+import { type Doubt, isWhole, typicalOf } from './grounds';
+import { type Change, daysOf } from './period';
 import { spendingByDay, spendingOf } from './spending';
+import { usualRunning } from './years';
 
-const USUAL_MONTHS = 6;
 export const MONTHS_TO_PROJECT = 3;
-/** A month this close to the usual one is not called unusual. */
 const USUAL_MARGIN = 0.1;
-
-type Subject = Omit<Conditions, 'range'>;
 
 export type Pace = {
   /** Running totals by day of the month, up to today. */
@@ -44,33 +45,6 @@ export type Pace = {
   course: (number | null)[];
 };
 
-type Earlier = { range: DayRange; spent: Total };
-
-/** The last six months before `month` that are over and were really logged. None if they hold money with no rate. */
-const earlierMonths = (
-  ledger: Ledger,
-  viewer: Viewer,
-  month: Month,
-  subject: Subject,
-): { earlier: Earlier[]; doubt: Doubt | null } => {
-  const earlier: Earlier[] = [];
-  for (const each of monthsWithRecords(ledger.costs).reverse()) {
-    const range = monthRange(each);
-    if (each >= month || each >= monthOf(viewer.today)) {
-      continue;
-    }
-    const spent = spendingOf(ledger, viewer, { ...subject, range });
-    const doubt = doubtAbout(ledger, viewer, range, spent);
-    if (doubt?.reason === 'noRate') {
-      return { earlier: [], doubt };
-    }
-    if (!doubt && earlier.push({ range, spent }) === USUAL_MONTHS) {
-      break;
-    }
-  }
-  return { earlier, doubt: null };
-};
-
 /** The median of up to six logged months before `month`. */
 export const usualMonth = (
   ledger: Ledger,
@@ -79,17 +53,38 @@ export const usualMonth = (
   subject: Subject,
 ): number | null =>
   typicalOf(
-    earlierMonths(ledger, viewer, month, subject).earlier.map(
-      ({ spent }) => spent.amount,
-    ),
+    usualPeriods(
+      ledger,
+      viewer,
+      { unit: 'month', anchor: month },
+      subject,
+    ).periods.map(({ spent }) => spent.amount),
   );
 
-const standingOf = (spent: number, usual: number): Pace['standing'] => {
-  const change = changeOf(spent, usual);
-  if (Math.abs(change.difference) <= usual * USUAL_MARGIN) {
-    return { ...change, verdict: 'usual' };
-  }
-  return { ...change, verdict: spent > usual ? 'above' : 'below' };
+/** A period this close to the usual one is not called unusual. */
+export const isUsual = ({ difference, was }: Compared): boolean =>
+  Math.abs(difference) <= was.amount * USUAL_MARGIN;
+
+const standingOf = (compared: Compared): Pace['standing'] => {
+  const { difference, ratio } = compared;
+  const side = difference > 0 ? 'above' : 'below';
+  return { difference, ratio, verdict: isUsual(compared) ? 'usual' : side };
+};
+
+/** Running totals by day, fitted to a month of `length` days: they end on the range's whole total. */
+export const runningMonth = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Subject & { range: DayRange },
+  length: number,
+  isWanted?: (cost: Cost) => boolean,
+): number[] => {
+  const byDay = spendingByDay(ledger, viewer, query, isWanted);
+  let sum = 0;
+  const sums = daysOf(query.range).map(day => (sum += byDay.get(day) ?? 0));
+  return Array.from({ length }, (_, index) =>
+    index === length - 1 ? sum : (sums[index] ?? sum),
+  );
 };
 
 export const paceOf = (
@@ -99,34 +94,29 @@ export const paceOf = (
   subject: Subject,
 ): Pace => {
   const length = daysInMonth(month);
-  // Every month is fitted to this one's length, and ends on its whole total.
   const runningOf = (
-    range: DayRange,
+    of: Month,
     isWanted?: (cost: Cost) => boolean,
     from: Ledger = ledger,
-  ): number[] => {
-    const byDay = spendingByDay(from, viewer, { ...subject, range }, isWanted);
-    let sum = 0;
-    const sums = daysOf(range).map(day => (sum += byDay.get(day) ?? 0));
-    return Array.from({ length }, (_, index) =>
-      index === length - 1 ? sum : (sums[index] ?? sum),
+  ): number[] =>
+    runningMonth(
+      from,
+      viewer,
+      { ...subject, range: monthRange(of) },
+      length,
+      isWanted,
     );
-  };
   const within = (range: DayRange): Total =>
     spendingOf(ledger, viewer, { ...subject, range });
 
   const whole = monthRange(month);
   const elapsed = daysOf(whole).filter(day => day <= viewer.today).length;
-  const soFar = elapsed > 0 ? upTo(whole, viewer.today) : whole;
-  const spent = within(soFar);
-  const logged = runningOf(whole);
-  const past = earlierMonths(ledger, viewer, month, subject);
-  const doubt = doubtAbout(ledger, viewer, soFar, spent) ?? past.doubt;
-  const earlier = past.earlier.map(({ range }) => runningOf(range));
-  const usual = Array.from(
-    { length: earlier.length > 0 ? length : 0 },
-    (_, index) => typicalOf(earlier.map(sums => sums[index])) ?? 0,
-  );
+  const period = { unit: 'month', anchor: month } as const;
+  const comparison = comparisonOf(ledger, viewer, period, subject, 'usual');
+  const { spent, doubt, total } = comparison;
+  const months = comparison.earlier.map(each => each.period.anchor);
+  const logged = runningOf(month);
+  const usual = usualRunning(months.map(each => runningOf(each)));
   const now = elapsed - 1;
   const rest = { ...whole, from: addDays(viewer.today, 1) };
 
@@ -137,12 +127,11 @@ export const paceOf = (
     if (!ahead.every(each => isWhole(spendingOf(each, viewer, query)))) {
       return [];
     }
-    const planned = runningOf(whole, undefined, ahead[1]);
+    const planned = runningOf(month, undefined, ahead[1]);
     // What repeats is known, so only the rest is guessed from earlier months.
-    const [others, ...othersBefore] = [
-      whole,
-      ...past.earlier.map(each => each.range),
-    ].map(range => runningOf(range, cost => !isRepeating(ledger, cost)));
+    const [others, ...othersBefore] = [month, ...months].map(each =>
+      runningOf(each, cost => !isRepeating(ledger, cost)),
+    );
     return logged.map((sum, index) => {
       const since = (sums: number[]): number => sums[index] - sums[now];
       const guessed = (typicalOf(othersBefore.map(since)) ?? 0) - since(others);
@@ -150,17 +139,17 @@ export const paceOf = (
     });
   };
   const projects =
-    !doubt && elapsed < length && earlier.length >= MONTHS_TO_PROJECT;
+    !doubt && elapsed < length && months.length >= MONTHS_TO_PROJECT;
   const course = projects ? courseOf() : [];
   return {
     running: logged.slice(0, elapsed),
     usual,
-    months: earlier.length,
+    months: months.length,
     approximate:
-      spent.approximate || past.earlier.some(each => each.spent.approximate),
+      spent.approximate ||
+      months.some(each => within(monthRange(each)).approximate),
     doubt,
-    standing:
-      !doubt && earlier.length > 0 ? standingOf(logged[now], usual[now]) : null,
+    standing: total && standingOf(total),
     projection: course[length - 1] ?? null,
     course,
   };

@@ -6,7 +6,6 @@ import {
   type DayRange,
   isWithin,
   type Month,
-  monthOf,
   monthRange,
   yearRange,
 } from '../dates/days';
@@ -66,19 +65,28 @@ export const countedRange = (period: Period, today: Day): DayRange => {
   return range.from > today ? range : upTo(range, today);
 };
 
-/** The period before: whole, or by the same days while this one still runs. */
-export const previousRange = (period: Period, today: Day): DayRange | null => {
-  if (period.unit === 'all') {
-    return null;
-  }
-  const before = rangeOf(shiftPeriod(period, -1));
+/** An earlier period as it is held against `period`: whole, or by the same days while that still runs. */
+export const sameDaysOf = (
+  earlier: Period,
+  period: Period,
+  today: Day,
+): DayRange => {
+  const range = rangeOf(earlier);
   if (!isWithin(today, rangeOf(period))) {
-    return before;
+    return range;
   }
-  const month = addMonths(monthOf(today), period.unit === 'year' ? -12 : -1);
+  const month =
+    period.unit === 'year'
+      ? `${earlier.anchor.slice(0, 4)}${today.slice(4, 7)}`
+      : earlier.anchor;
   const { to } = upTo(monthRange(month), `${month}${today.slice(7)}`);
-  return { from: before.from, to };
+  return { from: range.from, to };
 };
+
+export const previousRange = (period: Period, today: Day): DayRange | null =>
+  period.unit === 'all'
+    ? null
+    : sameDaysOf(shiftPeriod(period, -1), period, today);
 
 /** A `ratio` of 0.1 is 10% more. A rise from zero, or from below it, has none. */
 export type Change = { difference: number; ratio: number | null };

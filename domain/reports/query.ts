@@ -31,6 +31,8 @@ export type Query = {
   /** Costs that hold any of these names themselves, whatever those have been renamed to since. */
   categoryNames?: string[];
   exceptCategories?: string[];
+  /** Costs: only the payments of repeating costs, or only the others. */
+  fixed?: boolean;
   weekday?: Weekday;
   eventId?: string;
   /** Any of these events. */

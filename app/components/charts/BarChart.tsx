@@ -34,6 +34,10 @@ const LEAST_HEIGHT = 2;
 const totalOf = (bar: Bar): number =>
   bar.parts.reduce((sum, part) => sum + part.value, 0);
 
+/** How far a bar reaches above the axis, or below it. */
+const reachOf = (bar: Bar, sign: 1 | -1): number =>
+  bar.parts.reduce((sum, { value }) => sum + (value * sign > 0 ? value : 0), 0);
+
 const shapesOf = (
   bar: Bar,
   index: number,
@@ -42,12 +46,15 @@ const shapesOf = (
 ): Shape[] => {
   const width = Math.min(WIDEST, slot * 0.68);
   const parts = bar.parts.filter(part => part.value !== 0);
-  let reached = 0;
+  const reached = { above: 0, below: 0 };
   return parts.map(({ value, color = accent, isFaded }, layer) => {
-    const start = y(reached);
-    reached += value;
-    const isOuter = layer === parts.length - 1;
-    const span = Math.abs(y(reached) - start);
+    const side = value > 0 ? 'above' : 'below';
+    const start = y(reached[side]);
+    reached[side] += value;
+    const isOuter = !parts
+      .slice(layer + 1)
+      .some(next => next.value * value > 0);
+    const span = Math.abs(y(reached[side]) - start);
     // A hairline parts the layers, so that they read without their colours.
     const height =
       parts.length === 1
@@ -98,7 +105,11 @@ export const BarChart = <B extends Bar>({
       {...rest}
       marks={bars}
       initialKey={initialKey}
-      values={bars.flatMap(bar => [totalOf(bar), bar.target ?? 0])}
+      values={bars.flatMap(bar => [
+        reachOf(bar, 1),
+        reachOf(bar, -1),
+        bar.target ?? 0,
+      ])}
       legend={
         targetLabel
           ? [

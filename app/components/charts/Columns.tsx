@@ -38,6 +38,8 @@ type ColumnsProps<M extends ColumnMark> = Picking<M> & {
   values: readonly number[];
   axis: Axis;
   height?: number;
+  /** Kept free at the right, for words beside the drawing. */
+  endRoom?: number;
   legend?: readonly LegendItem[];
   draw: (grid: Grid, picked: number) => Shape[];
   /** Words that lie on the drawing. */
@@ -54,6 +56,7 @@ export const Columns = <M extends ColumnMark>({
   values,
   axis,
   height = 180,
+  endRoom = 0,
   legend = [],
   draw,
   annotate,
@@ -73,7 +76,7 @@ export const Columns = <M extends ColumnMark>({
     const labelled = values.some(Boolean) || axis.reach ? ticks : [0];
     const left = widthOfLabels(labelled.map(axis.format));
     const foot = height - 6 - LINE * (marks.some(mark => mark.era) ? 2 : 1);
-    const slot = (width - left) / marks.length;
+    const slot = (width - left - endRoom) / marks.length;
     const grid: Grid = {
       x: index => left + slot * (index + 0.5),
       y: value => foot - ((value - low) / (high - low)) * (foot - TOP),
@@ -110,7 +113,7 @@ export const Columns = <M extends ColumnMark>({
         ...ticks.map(tick => ({
           path: linePath(
             { x: left, y: grid.y(tick) },
-            { x: width, y: grid.y(tick) },
+            { x: width - endRoom, y: grid.y(tick) },
           ),
           color: tick === 0 ? colors.line : colors.divider,
           stroke: 1,

@@ -7,15 +7,16 @@ import type { Shape } from '@libs/skia';
 import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
 import { type Axis, type ColumnMark, Columns, type Grid } from './Columns';
 import type { Picking } from './mark';
+import { spreadApart } from './names';
 import { circlePath, curvePath, linePath, type Point } from './paths';
 
 export type Line = {
   label: string;
   color: string;
   /** A solid line is the subject: it is shaded, and the picked point sits on it. */
-  look: 'line' | 'dashed' | 'dotted';
+  look: 'line' | 'dashed' | 'dotted' | 'thin';
   isSmooth?: boolean;
-  /** One for each mark, or null where the line has no point. */
+  /** `stepsPerMark` for each mark, or null where the line has no point. */
   values: readonly (number | null)[];
 };
 
@@ -26,6 +27,10 @@ type LineChartProps<M extends ColumnMark> = Picking<M> & {
   marks: readonly M[];
   lines: readonly Line[];
   pins?: readonly Pin[];
+  /** For lines that are finer than the marks, such as days within months. */
+  stepsPerMark?: number;
+  /** Names each line where it ends, in place of a legend. */
+  namesEnds?: boolean;
   axis: Axis;
   height?: number;
 };
@@ -34,39 +39,59 @@ const PIN_GAP = 9;
 
 const DASHES: Record<Line['look'], Shape['dash']> = {
   line: undefined,
+  thin: undefined,
   dashed: [5, 6],
   dotted: [0.1, 6],
+};
+
+const STROKES: Record<Line['look'], number> = {
+  line: 3,
+  thin: 1.25,
+  dashed: 1.5,
+  dotted: 3,
 };
 
 export const LineChart = <M extends ColumnMark>({
   lines,
   pins = [],
+  stepsPerMark = 1,
+  namesEnds = false,
   ...rest
 }: LineChartProps<M>): ReactNode => {
   const { colors } = useUnistyles().theme;
 
-  const shapesOf = (
-    { values, color, look, isSmooth }: Line,
+  const pointsOf = (
+    { values }: Line,
     { x, y }: Grid,
-    picked: number,
-  ): Shape[] => {
-    const points = values.flatMap((value, index) =>
-      value === null ? [] : [{ x: x(index), y: y(value), index }],
+  ): (Point & { index: number })[] =>
+    values.flatMap((value, step) =>
+      value === null
+        ? []
+        : {
+            x: x((step + 0.5) / stepsPerMark - 0.5),
+            y: y(value),
+            index: Math.floor(step / stepsPerMark),
+          },
     );
+
+  const shapesOf = (line: Line, grid: Grid, picked: number): Shape[] => {
+    const { color, look, isSmooth } = line;
+    const points = pointsOf(line, grid);
     const stroke = {
       path: (isSmooth ? curvePath : linePath)(...points),
       color,
-      stroke: look === 'dashed' ? 1.5 : 3,
+      stroke: STROKES[look],
+      opacity: look === 'thin' ? 0.5 : 1,
       dash: DASHES[look],
     };
     if (look !== 'line' || points.length === 0) {
       return [stroke];
     }
     const last = points[points.length - 1];
-    const dot = points.find(({ index }) => index === picked) ?? last;
+    const dot = points.filter(({ index }) => index === picked).pop() ?? last;
     return [
       {
-        path: `${stroke.path}V${y(0)}H${points[0].x}Z`,
+        path: `${stroke.path}V${grid.y(0)}H${points[0].x}Z`,
         color,
         opacity: 0.15,
       },
@@ -104,12 +129,46 @@ export const LineChart = <M extends ColumnMark>({
     );
   };
 
+  const endRoom = namesEnds
+    ? widthOfLabels(lines.map(line => line.label)) + PIN_GAP / 2
+    : 0;
+  const endNames = (grid: Grid): ReactNode => {
+    const ends = lines.flatMap(line => {
+      const end = pointsOf(line, grid).pop();
+      return end ? { ...end, line } : [];
+    });
+    const atEdge = ends.filter(({ index }) => index === rest.marks.length - 1);
+    const heights = spreadApart(
+      atEdge.map(({ y }) => y),
+      PIN_GAP,
+      grid.y(0),
+    );
+    return ends.map(end => (
+      <AxisLabel
+        key={end.line.label}
+        text={end.line.label}
+        align="left"
+        isBold={end.line.look === 'line'}
+        tone={end.line.look === 'line' ? 'accentText' : 'muted'}
+        box={{
+          left: end.x + PIN_GAP,
+          top: (heights[atEdge.indexOf(end)] ?? end.y) - 7,
+          width: endRoom,
+        }}
+      />
+    ));
+  };
+
   return (
     <Columns
       {...rest}
       values={lines.flatMap(line => line.values.map(value => value ?? 0))}
-      legend={lines.length > 1 ? lines : []}
-      annotate={grid => shown.map(pin => labelOf(pin, grid))}
+      endRoom={endRoom}
+      legend={lines.length > 1 && !namesEnds ? lines : []}
+      annotate={grid => [
+        shown.map(pin => labelOf(pin, grid)),
+        namesEnds && endNames(grid),
+      ]}
       draw={(grid, picked) => [
         ...[...lines].reverse().flatMap(line => shapesOf(line, grid, picked)),
         ...shown.flatMap(pin => {

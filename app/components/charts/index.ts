@@ -2,6 +2,10 @@ export { type Bar, BarChart, type BarPart } from './BarChart';
 export { ChartCard } from './ChartCard/ChartCard';
 export type { Axis, ColumnMark } from './Columns';
 export { DayCalendar, type DayValue } from './DayCalendar/DayCalendar';
+export {
+  type DivergingBar,
+  DivergingBars,
+} from './DivergingBars/DivergingBars';
 export { Donut, type Slice } from './Donut/Donut';
 export { DotChart } from './DotChart';
 export type { LegendItem } from './Legend/Legend';
@@ -15,4 +19,5 @@ export { RankedRow } from './RankedRow/RankedRow';
 export { SpanChart } from './SpanChart';
 export { TimeDots } from './TimeDots';
 export { TrendBars } from './TrendBars';
+export { SplitBar, type SplitPart } from './SplitBar/SplitBar';
 export { type YearCell, YearGrid } from './YearGrid';

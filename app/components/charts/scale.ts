@@ -29,6 +29,30 @@ export const logTicks = (low: number, high: number): number[] => {
   return ticks.filter(tick => tick >= low && tick <= high);
 };
 
+/** A scale runs this many times past its values, so that it always holds a round one. */
+const LOG_MARGIN = 1.9;
+const ZERO_ROOM = 28;
+
+/** Places values by their powers of ten. Those of zero or less stand apart at the start. */
+export const logScale = (
+  values: readonly number[],
+  start: number,
+  end: number,
+): { x: (value: number) => number; ticks: number[] } => {
+  const above = values.filter(value => value > 0);
+  const zero = above.length < values.length ? [0] : [];
+  const from = start + zero.length * ZERO_ROOM;
+  const low = above.reduce((a, b) => Math.min(a, b), Infinity) / LOG_MARGIN;
+  const high = above.reduce((a, b) => Math.max(a, b), 0) * LOG_MARGIN;
+  return {
+    x: value =>
+      value > 0
+        ? from + ((end - from) * Math.log(value / low)) / Math.log(high / low)
+        : start + ZERO_ROOM / 2,
+    ticks: [...zero, ...logTicks(low, high)],
+  };
+};
+
 /** Sorts values into levels 1 to 4 by quartile, so that one outlier does not pale the rest. Zero is 0. */
 export const levelScale = (
   values: readonly number[],

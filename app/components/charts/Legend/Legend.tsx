@@ -8,19 +8,22 @@ import { styles } from './styles';
 export type LegendItem = {
   label: string;
   color: string;
-  look?: 'fill' | 'faded' | 'ring' | 'dot' | 'line' | 'dashed' | 'dotted';
+  look?: 'fill' | 'faded' | 'ring' | 'dot' | keyof typeof STROKES;
 };
 
 type LegendProps = { items: readonly LegendItem[] };
 
-const STROKES = { line: [16], dashed: [7, 7], dotted: [3, 3, 3] };
+const STROKES = { line: [16], thin: [16], dashed: [7, 7], dotted: [3, 3, 3] };
 
 export const Legend = ({ items }: LegendProps): ReactNode =>
   items.length > 0 && (
     <View style={styles.legend}>
       {items.map(({ label, color, look = 'fill' }) => (
         <Stack key={label} row gap={5} style={styles.item}>
-          {look !== 'line' && look !== 'dashed' && look !== 'dotted' ? (
+          {look === 'fill' ||
+          look === 'faded' ||
+          look === 'ring' ||
+          look === 'dot' ? (
             <View style={styles.swatch(color, look)} />
           ) : (
             <Stack row gap={3}>

@@ -1,0 +1,75 @@
+import { type DayRange, monthOf, monthsOf, yearRange } from '../dates/days';
+import type { Ledger } from '../ledger/table';
+import type { Viewer } from '../ledger/viewer';
+import { hasMoney, type Total } from '../money/total';
+import type { Subject } from './comparison';
+import { doubtAbout, typicalOf } from './grounds';
+import { upTo } from './period';
+import { spendingByDay, spendingOf } from './spending';
+
+/** Every month takes this many steps, so that a date has the same place in every year. */
+export const STEPS_A_MONTH = 31;
+
+const DATES = Array.from({ length: STEPS_A_MONTH }, (_, index) =>
+  String(index + 1).padStart(2, '0'),
+);
+
+export type RunningYear = {
+  year: string;
+  /** The year so far. */
+  range: DayRange;
+  spent: Total;
+  /** The running total at each step, up to today. */
+  running: number[];
+  /** It was not fully logged, or holds money with no rate, so its line is lower than the truth. */
+  isPartial: boolean;
+};
+
+export const runningYear = (
+  ledger: Ledger,
+  viewer: Viewer,
+  year: string,
+  subject: Subject,
+): RunningYear => {
+  const range = upTo(yearRange(year), viewer.today);
+  const byDay = spendingByDay(ledger, viewer, { ...subject, range });
+  const spent = spendingOf(ledger, viewer, { ...subject, range });
+  let sum = 0;
+  return {
+    year,
+    range,
+    spent,
+    running: monthsOf(range)
+      .flatMap(month => DATES.map(date => `${month}-${date}`))
+      .filter(day => day <= range.to)
+      .map(day => (sum += byDay.get(day) ?? 0)),
+    isPartial: doubtAbout(ledger, viewer, range, spent) !== null,
+  };
+};
+
+/** The years with money among the `most` that end with `last`, latest first. */
+export const runningYears = (
+  ledger: Ledger,
+  viewer: Viewer,
+  last: string,
+  subject: Subject,
+  most: number,
+): RunningYear[] =>
+  Array.from({ length: most }, (_, back) => String(Number(last) - back))
+    .filter(
+      year =>
+        year <= monthOf(viewer.today) &&
+        hasMoney(
+          spendingOf(ledger, viewer, {
+            ...subject,
+            range: upTo(yearRange(year), viewer.today),
+          }),
+        ),
+    )
+    .map(year => runningYear(ledger, viewer, year, subject));
+
+/** The median of some running totals, step by step. */
+export const usualRunning = (lines: readonly number[][]): number[] =>
+  (lines[0] ?? []).map(
+    (_, step) => typicalOf(lines.map(line => line[step])) ?? 0,
+  );
