@@ -4,16 +4,10 @@ import type { Project } from '../entities/project';
 import { projectOf } from '../ledger/links';
 import { type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type Doubt, doubtAbout, isWhole, largestOf } from './grounds';
+import { categoriesIn, changeIn, comparisonOf } from './comparison';
+import { type Doubt, isWhole, largestOf } from './grounds';
 import { roundedShares } from './percents';
-import {
-  type Change,
-  changeOf,
-  countedRange,
-  type Period,
-  previousRange,
-  rangeOf,
-} from './period';
+import { type Change, changeOf, type Period, rangeOf } from './period';
 import type { Conditions } from './query';
 import { emptyTotal, hasMoney, type Total } from '../money/total';
 import { type Spending, spendingOf, totalsBy } from './spending';
@@ -57,57 +51,44 @@ export const costSummary = (
   period: Period,
   subject: Omit<Conditions, 'range'>,
 ): CostSummary => {
-  const within = (range: DayRange): Spending =>
-    spendingOf(ledger, viewer, { ...subject, range });
-  const range = countedRange(period, viewer.today);
-  const spent = within(range);
-  const earlier = previousRange(period, viewer.today);
-  const before = earlier && { ...within(earlier), range: earlier };
-  const doubt =
-    before &&
-    (doubtAbout(ledger, viewer, range) ??
-      doubtAbout(ledger, viewer, before.range, before) ??
-      doubtAbout(ledger, viewer, range, spent));
-  const totals = new Map(spent.totalByCategory);
-  // Money with no rate in one category leaves the others comparable.
-  const against = !doubt || doubt.reason === 'noRate' ? before : null;
-  against?.byCategory.forEach((_, category) =>
-    totals.set(category, totals.get(category) ?? emptyTotal(spent.currency)),
+  const comparison = comparisonOf(ledger, viewer, period, subject, 'previous');
+  const { range, spent, earlier, doubt, total: overall } = comparison;
+  const rows = byAmount(
+    new Map(
+      categoriesIn(comparison).map(category => [
+        category,
+        spent.totalByCategory.get(category) ?? emptyTotal(spent.currency),
+      ]),
+    ),
   );
-  const rows = byAmount(totals);
   const shares =
     spent.amount > 0 &&
     rows.every(([, total]) => total.amount >= 0 && isWhole(total)) &&
     roundedShares(rows.map(([, total]) => total.amount));
   const categories = rows.map(([category, total], index): RankedCategory => {
-    const was =
-      against &&
-      (against.totalByCategory.get(category) ?? emptyTotal(spent.currency));
+    const compared = changeIn(comparison, [category]);
     return {
       ...total,
       category,
       share: shares ? shares[index] : null,
-      change:
-        was && isWhole(was) && isWhole(total)
-          ? {
-              ...changeOf(total.amount, was.amount),
-              approximate: total.approximate || was.approximate,
-            }
-          : null,
+      change: compared && {
+        ...changeOf(compared.now.amount, compared.was.amount),
+        approximate: compared.approximate,
+      },
     };
   });
   return {
     range,
     spent,
-    ahead: within({ from: addDays(range.to, 1), to: rangeOf(period).to }),
-    previous:
-      before && !doubt
-        ? {
-            range: before.range,
-            change: changeOf(spent.amount, before.amount),
-            approximate: spent.approximate || before.approximate,
-          }
-        : null,
+    ahead: spendingOf(ledger, viewer, {
+      ...subject,
+      range: { from: addDays(range.to, 1), to: rangeOf(period).to },
+    }),
+    previous: overall && {
+      range: earlier[0].range,
+      change: changeOf(overall.now.amount, overall.was.amount),
+      approximate: overall.approximate,
+    },
     doubt,
     categories,
     top: largestOf(categories, row => row),

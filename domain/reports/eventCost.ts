@@ -14,17 +14,16 @@ import { columnsOver } from './columns';
 import { costedEvents, isComparable, isCostKnown } from './events';
 import { leastOf, mostOf, typicalTotal } from './grounds';
 import { daysOf, ALL_TIME } from './period';
-import type { Counting } from './query';
-import { hasMoney, type Total } from '../money/total';
-import { eventTotal, spendingOf } from './spending';
+import type { Conditions, Counting } from './query';
+import { type Total } from '../money/total';
+import { eventTotal, type Spending, spendingOf } from './spending';
 
 const MOST_DAYS = 45;
 
-/** What fell on one of an event's days, or before or after them. A long event goes by months or years. */
-export type EventSlice = Total & {
-  when: 'before' | 'day' | 'month' | 'years' | 'after';
-  range: DayRange;
-};
+/** What fell on some of an event's days, or before or after them. */
+export type EventSlice = Spending & { range: DayRange };
+
+export const PHASES = ['before', 'during', 'after'] as const;
 
 type Standing = {
   /** 1 is the dearest. */
@@ -35,35 +34,48 @@ type Standing = {
   typical: number;
 };
 
+const sliceOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions & { range: DayRange },
+): EventSlice => ({ ...spendingOf(ledger, viewer, query), range: query.range });
+
+/** What was paid before an event, during it and after it. They add up to its total. */
+export const phasesOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  event: LifeEvent,
+  counting: Counting,
+): Record<(typeof PHASES)[number], EventSlice> => {
+  const days = daysOfEvent(event);
+  const slice = (range: DayRange): EventSlice =>
+    sliceOf(ledger, viewer, { ...counting, eventId: event.id, range });
+  return {
+    before: slice({ from: ALL_TIME.from, to: addDays(days.from, -1) }),
+    during: slice(days),
+    after: slice({ from: addDays(days.to, 1), to: ALL_TIME.to }),
+  };
+};
+
+/** An event's days, one by one. A long event goes by months or years. */
 export const slicesOf = (
   ledger: Ledger,
   viewer: Viewer,
   event: LifeEvent,
   counting: Counting,
-): EventSlice[] => {
+): (EventSlice & { when: 'day' | 'month' | 'years' })[] => {
   const days = daysOfEvent(event);
-  const slice = (when: EventSlice['when'], range: DayRange): EventSlice => ({
-    ...spendingOf(ledger, viewer, { ...counting, eventId: event.id, range }),
-    when,
-    range,
-  });
-  const during =
-    lengthOf(days) <= MOST_DAYS
-      ? daysOf(days).map(day => slice('day', { from: day, to: day }))
-      : columnsOver(monthsOf(days)).map(({ months, range }) =>
-          slice(
-            months.length > 1 ? 'years' : 'month',
-            overlap(range, days) as DayRange,
-          ),
-        );
-  const before = slice('before', {
-    from: ALL_TIME.from,
-    to: addDays(days.from, -1),
-  });
-  const after = slice('after', { from: addDays(days.to, 1), to: ALL_TIME.to });
-  return [before, ...during, after].filter(
-    part => hasMoney(part) || (part !== before && part !== after),
-  );
+  const slice = (range: DayRange): EventSlice =>
+    sliceOf(ledger, viewer, { ...counting, eventId: event.id, range });
+  return lengthOf(days) <= MOST_DAYS
+    ? daysOf(days).map(day => ({
+        ...slice({ from: day, to: day }),
+        when: 'day',
+      }))
+    : columnsOver(monthsOf(days)).map(({ months, range }) => ({
+        ...slice(overlap(range, days) as DayRange),
+        when: months.length > 1 ? 'years' : 'month',
+      }));
 };
 
 export const costPerDay = (event: LifeEvent, amount: number): number =>

@@ -1,5 +1,5 @@
-import { type DayRange, monthOf, monthsOf, yearRange } from '../dates/days';
-import type { Ledger } from '../ledger/table';
+import { type DayRange, monthsOf, yearRange } from '../dates/days';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { hasMoney, type Total } from '../money/total';
 import type { Subject } from './comparison';
@@ -47,26 +47,25 @@ export const runningYear = (
   };
 };
 
-/** The years with money among the `most` that end with `last`, latest first. */
+/** The other years that hold money, nearest to `year` first, and of two as near the earlier. */
 export const runningYears = (
   ledger: Ledger,
   viewer: Viewer,
-  last: string,
+  year: string,
   subject: Subject,
   most: number,
-): RunningYear[] =>
-  Array.from({ length: most }, (_, back) => String(Number(last) - back))
-    .filter(
-      year =>
-        year <= monthOf(viewer.today) &&
-        hasMoney(
-          spendingOf(ledger, viewer, {
-            ...subject,
-            range: upTo(yearRange(year), viewer.today),
-          }),
-        ),
-    )
-    .map(year => runningYear(ledger, viewer, year, subject));
+): RunningYear[] => {
+  const distance = (other: string): number =>
+    Math.abs(Number(other) - Number(year));
+  return [
+    ...new Set(monthsWithRecords(ledger.costs).map(month => month.slice(0, 4))),
+  ]
+    .filter(other => other !== year && other <= viewer.today)
+    .sort((a, b) => distance(a) - distance(b))
+    .slice(0, most)
+    .map(other => runningYear(ledger, viewer, other, subject))
+    .filter(({ spent }) => hasMoney(spent));
+};
 
 /** The median of some running totals, step by step. */
 export const usualRunning = (lines: readonly number[][]): number[] =>

@@ -10,11 +10,9 @@ import {
   type BarPart,
   type LegendItem,
 } from '@components/charts';
-import { layersText } from '@components/reportWords';
 import { format } from '@config/format';
 import { hasMoney } from '@domain/money/total';
 import { type Column, columnsOf, reachOf } from '@domain/reports/columns';
-import { largestFirst } from '@domain/reports/costs';
 import { isWhole } from '@domain/reports/grounds';
 import { upTo } from '@domain/reports/period';
 import { type Spending, spendingOf } from '@domain/reports/spending';
@@ -23,6 +21,7 @@ import type { Report } from '@hooks/useReport';
 
 import { focusOf, moneyAxis, namesOf } from './columnMarks';
 import { Nudge } from './Nudge';
+import { useLayers } from './useLayers';
 
 type SpendingBarsProps = {
   report: Report;
@@ -31,9 +30,6 @@ type SpendingBarsProps = {
   category?: string;
   usual?: number | null;
 };
-
-/** The ranking under the chart names the rest. */
-const NAMED_LAYERS = 4;
 
 /** Spending month by month. What is dated or spread after today is drawn pale. */
 export const SpendingBars = ({
@@ -45,6 +41,7 @@ export const SpendingBars = ({
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;
   const categories = useCategories();
+  const layersOf = useLayers();
   const { ledger, viewer, period, counting } = report;
 
   const subject = { ...counting, category };
@@ -62,9 +59,9 @@ export const SpendingBars = ({
     from: columns[0].range.from,
     to: columns[columns.length - 1].range.to,
   };
-  const layers = largestFirst(
-    spendingOf(ledger, viewer, { ...subject, range: shown }).byCategory,
-  ).map(([key]) => key);
+  const layers = layersOf(
+    spendingOf(ledger, viewer, { ...subject, range: shown }),
+  );
   const color = category ? categories.color(category) : colors.accent;
   const partsOf = ({ range }: Column, whole: Spending): BarPart[] => {
     const past =
@@ -80,16 +77,12 @@ export const SpendingBars = ({
         { value: whole.amount - past.amount, color, isFaded: true },
       ];
     }
-    const of = (spending: Spending, key: string): number =>
-      spending.byCategory.get(key) ?? 0;
+    const [soFar, inAll] = [past, whole].map(layers.partsOf);
     return [
-      ...layers.map(key => ({
-        value: of(past, key),
-        color: categories.color(key),
-      })),
-      ...layers.map(key => ({
-        value: of(whole, key) - of(past, key),
-        color: categories.color(key),
+      ...soFar,
+      ...inAll.map((part, index) => ({
+        ...part,
+        value: part.value - soFar[index].value,
         isFaded: true,
       })),
     ];
@@ -101,27 +94,13 @@ export const SpendingBars = ({
     return {
       ...namesOf(column),
       text: format.total(whole),
-      detail: isStacked
-        ? layersText(
-            largestFirst(whole.byCategory)
-              .slice(0, NAMED_LAYERS)
-              .map(([key, amount]) => [
-                categories.label(key),
-                format.money(amount, whole.currency),
-              ]),
-          )
-        : undefined,
+      detail: isStacked ? layers.detailOf(whole) : undefined,
       query: hasMoney(whole) ? query : undefined,
       parts: partsOf(column, whole),
       target: hasUsual ? usual : null,
     };
   });
-  const legend: LegendItem[] = isStacked
-    ? layers.map(key => ({
-        label: categories.label(key),
-        color: categories.color(key),
-      }))
-    : [];
+  const legend: LegendItem[] = isStacked ? [...layers.legend] : [];
   if (
     bars.some(bar => bar.parts.some(part => part.isFaded && part.value > 0))
   ) {

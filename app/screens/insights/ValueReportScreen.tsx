@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, Row, Screen, Section, Strip, Text } from '@components';
-import { ChartCard, DotChart } from '@components/charts';
+import { ChartCard } from '@components/charts';
 import { KIND_ICONS } from '@components/eventKinds';
 import { joined, starsText } from '@components/reportWords';
 import { format } from '@config/format';
@@ -14,12 +14,12 @@ import { rangeOf } from '@domain/reports/period';
 import { bestValue, ratedEvents } from '@domain/reports/value';
 import type { ScreenProps } from '@routes/types';
 
+import { EventDots } from './EventDots';
 import { Headline } from './Headline';
 import { Nudge } from './Nudge';
 import { ReportHead } from './ReportHead';
 import { useOwnRange } from './useOwnRange';
 
-const RATINGS = [5, 4, 3, 2, 1];
 const NAMED = 5;
 
 /** Rating against cost, a dot for each event, with the best value named. */
@@ -87,24 +87,7 @@ export const ValueReportScreen = ({
                 ? 'insights.value.hint'
                 : 'insights.value.empty',
             )}>
-            <DotChart
-              dots={events.map(({ event, cost, rating }) => ({
-                key: event.id,
-                title: event.title,
-                text: joined(starsText(rating), format.total(cost)),
-                value: cost.amount,
-                row: RATINGS.indexOf(rating),
-              }))}
-              rows={RATINGS.map(starsText)}
-              formatValue={amount =>
-                format.compactMoney(amount, counting.currency)
-              }
-              initialKey={best?.event.id}
-              open={{
-                label: t('insights.open'),
-                onPress: ({ key }) => openEvent(key),
-              }}
-            />
+            <EventDots events={events} first={ranked} counting={counting} />
           </ChartCard>
           <Section title={t('insights.value.top')}>
             {ranked.map(({ event, cost, rating }) => (

@@ -13,6 +13,8 @@ import type { ScreenProps } from '@routes/types';
 
 import { EventRefusals } from '../../account/RefusalNotices';
 import { EventCostReport } from '../../insights/EventCostReport/EventCostReport';
+import { EventDrawings } from '../../insights/EventCostReport/EventDrawings';
+import { EventSummary } from '../../insights/EventCostReport/EventSummary';
 import { SettlementPanel } from '../../partner/SettlementPanel/SettlementPanel';
 import { RateOffer } from '../../rates/RateOffer';
 import { ContentsScreen } from '../ContentsScreen/ContentsScreen';
@@ -57,12 +59,12 @@ export const EventDetailScreen = ({
         <TotalFigure
           totalBy={basis => eventTotal(ledger, viewer, event, { basis })}
         />
+        <EventSummary event={event} />
       </Card>
       <RateOffer
         event={event}
         total={eventTotal(ledger, viewer, event, { basis: 'total' })}
       />
-      {!event.household && <EventFacts event={event} />}
       <Stack row wrap>
         {!event.settled && (
           <Button
@@ -86,6 +88,8 @@ export const EventDetailScreen = ({
           />
         )}
       </Stack>
+      <EventDrawings event={event} />
+      {!event.household && <EventFacts event={event} />}
     </ContentsScreen>
   );
 };

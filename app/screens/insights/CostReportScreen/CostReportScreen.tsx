@@ -1,30 +1,34 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 
-import { Group, Row, Screen } from '@components';
-import { ChartCard, RankedRow } from '@components/charts';
-import {
-  amountText,
-  changeBadge,
-  changeSentence,
-  doubtText,
-  rangeName,
-} from '@components/reportWords';
+import { Group, Row, Screen, Segmented } from '@components';
+import { ChartCard } from '@components/charts';
 import { format } from '@config/format';
+import { isWithin } from '@domain/dates/days';
+import { hasMoney } from '@domain/money/total';
+import {
+  type Baseline,
+  BASELINES,
+  comparisonOf,
+} from '@domain/reports/comparison';
 import { costSummary } from '@domain/reports/costs';
-import { type Pace, paceOf } from '@domain/reports/pace';
-import { previousRange } from '@domain/reports/period';
-import type { Total } from '@domain/money/total';
+import { paceOf } from '@domain/reports/pace';
+import { rangeOf } from '@domain/reports/period';
 import { useCategories } from '@hooks/useCategories';
 import { useReport } from '@hooks/useReport';
 
+import { CategoryRows } from '../CategoryRows';
 import { Headline } from '../Headline';
 import { ReportHead } from '../ReportHead';
 import { SpendingBars } from '../SpendingBars';
 import { spendingHeadline } from '../spendingHeadline';
+import { FixedAndFlexible } from './FixedAndFlexible';
 import { PaceChart } from './PaceChart';
+import { WhatChanged } from './WhatChanged';
+import { comparisonSentence, paceSentence } from './words';
+import { YearsChart } from './YearsChart';
 
 const RANKINGS = [
   { by: 'event', icon: 'calendar-outline' },
@@ -32,118 +36,104 @@ const RANKINGS = [
   { by: 'cost', icon: 'podium-outline' },
 ] as const;
 
-const paceSentences = (
-  { standing, running, usual, projection, approximate }: Pace,
-  { currency }: Total,
-): string[] => {
-  if (!standing) {
-    return [];
-  }
-  const total = { currency, approximate };
-  const when = running.length < usual.length ? 'running' : 'ended';
-  const amounts = {
-    usual: amountText(usual[usual.length - 1], total),
-    projection: format.money(projection ?? 0, currency),
-  };
-  return [
-    standing.verdict === 'usual'
-      ? t(`insights.pace.usual.${when}`)
-      : changeSentence(standing, total, t(`insights.pace.against.${when}`)),
-    t(
-      projection === null ? 'insights.pace.usually' : 'insights.pace.heading',
-      amounts,
-    ),
-  ];
-};
-
+/** A month, a year or all time: how it compares, what changed, and where the money went. */
 export const CostReportScreen = (): ReactNode => {
   const navigation = useNavigation();
   const categories = useCategories();
   const report = useReport();
+  const [chosen, setChosen] = useState<Baseline>();
   const { ledger, viewer, period, counting } = report;
 
+  const baselines = BASELINES[period.unit];
+  const baseline = baselines.find(each => each === chosen) ?? baselines[0];
+  const comparison = comparisonOf(ledger, viewer, period, counting, baseline);
   const summary = costSummary(ledger, viewer, period, counting);
-  const { spent, doubt, top } = summary;
+  const { range, spent, top } = summary;
   const pace =
-    period.unit === 'month'
-      ? paceOf(ledger, viewer, period.anchor, counting)
-      : null;
-  const hasPace =
-    pace && pace.running.length > 0 && (spent.amount !== 0 || pace.months > 0);
-  const { change, ahead, ...headline } = spendingHeadline(report, summary);
-  const [first] = summary.categories;
-  const against = previousRange(period, viewer.today);
+    period.unit === 'month' && paceOf(ledger, viewer, period.anchor, counting);
+  const { caption, figure, aside, ahead } = spendingHeadline(report, summary);
   const most =
     top &&
     top.share !== null &&
-    t(
-      top.amount === spent.amount
-        ? 'insights.costs.all'
-        : 'insights.costs.most',
-      {
-        category: categories.label(top.category),
-        percent: format.percent(top.share),
-      },
-    );
-  const sentences = pace ? paceSentences(pace, spent) : [];
+    t(`insights.costs.${top.amount === spent.amount ? 'all' : 'most'}`, {
+      category: categories.label(top.category),
+      percent: format.percent(top.share),
+    });
+  const answer =
+    baselines.length > 0 && comparisonSentence(period, baseline, comparison);
+  const course = pace && paceSentence(pace, spent.currency);
+  const rows = summary.categories.filter(hasMoney).map(row => ({
+    ...row,
+    note:
+      row.share === null
+        ? undefined
+        : t('insights.costs.ofTotal', { percent: format.percent(row.share) }),
+  }));
+  const when = isWithin(viewer.today, rangeOf(period)) ? 'running' : 'ended';
 
   return (
     <Screen title={t('insights.costs.title')}>
       <ReportHead report={report} hasMoney>
         <Headline
-          {...headline}
-          lines={
-            sentences.length > 0
-              ? [...sentences, pace?.projection === null && ahead]
-              : [
-                  change || most,
-                  change && most,
-                  ahead,
-                  doubt?.reason === 'noRate' && doubtText(doubt),
-                ]
-          }
+          caption={caption}
+          figure={figure}
+          aside={aside}
+          lines={[
+            ...(comparison.total ? [answer, course || most] : [most, answer]),
+            !(pace && pace.projection !== null) && ahead,
+          ]}
         />
+        {baselines.length > 0 && (
+          <Segmented
+            label={t('insights.compare.label')}
+            options={baselines.map(value => ({
+              value,
+              label: t(`insights.compare.${when}.${value}`),
+            }))}
+            value={baseline}
+            onChange={setChosen}
+          />
+        )}
       </ReportHead>
-      {hasPace && <PaceChart report={report} pace={pace} spent={spent} />}
+      {pace ? (
+        pace.running.length > 0 &&
+        (spent.amount !== 0 || comparison.total) && (
+          <PaceChart
+            report={report}
+            pace={pace}
+            baseline={baseline}
+            comparison={comparison}
+          />
+        )
+      ) : (
+        <YearsChart
+          report={report}
+          baseline={baseline}
+          comparison={comparison}
+        />
+      )}
+      <WhatChanged
+        baseline={baseline}
+        comparison={comparison}
+        counting={counting}
+      />
+      <FixedAndFlexible report={report} />
       <ChartCard title={t('insights.costs.monthly')}>
         <SpendingBars report={report} isStacked />
       </ChartCard>
-      {summary.categories.length > 0 && (
-        <ChartCard
-          title={t('insights.costs.where')}
-          hint={
-            against && summary.categories.some(row => row.change)
-              ? t('insights.change.against', {
-                  other: rangeName(against),
-                })
-              : undefined
-          }>
-          {summary.categories.map(row => (
-            <RankedRow
-              key={row.category}
-              title={categories.label(row.category)}
-              text={format.total(row)}
-              share={row.amount / (first.amount || 1)}
-              color={categories.color(row.category)}
-              note={
-                row.share === null
-                  ? undefined
-                  : t('insights.costs.ofTotal', {
-                      percent: format.percent(row.share),
-                    })
-              }
-              sideNote={
-                row.change ? changeBadge(row.change, spent.currency) : undefined
-              }
-              onPress={() =>
-                navigation.navigate('Subject', {
-                  title: categories.label(row.category),
-                  subject: { category: row.category },
-                  span: period,
-                })
-              }
-            />
-          ))}
+      {rows.length > 0 && (
+        <ChartCard title={t('insights.costs.where')}>
+          <CategoryRows
+            rows={rows}
+            query={{ of: 'costs', ...counting, range }}
+            onOpen={category =>
+              navigation.navigate('Subject', {
+                title: categories.label(category),
+                subject: { category },
+                span: period,
+              })
+            }
+          />
         </ChartCard>
       )}
       <Group>

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { Text } from '@components';
+import { ChartCard, SplitBar, type SplitPart } from '@components/charts';
+import { countedName } from '@components/reportWords';
+import { format } from '@config/format';
+import { hasMoney } from '@domain/money/total';
+import { fixedSplitOf } from '@domain/reports/fixed';
+import { countedRange } from '@domain/reports/period';
+import type { Report } from '@hooks/useReport';
+
+type FixedAndFlexibleProps = { report: Report };
+
+/** What the repeating costs took, against all that was chosen day by day. */
+export const FixedAndFlexible = ({
+  report: { ledger, viewer, period, counting },
+}: FixedAndFlexibleProps): ReactNode => {
+  const { t } = useTranslation();
+  const { colors } = useUnistyles().theme;
+
+  const query = { ...counting, range: countedRange(period, viewer.today) };
+  const split = fixedSplitOf(ledger, viewer, query);
+  const { shares } = split;
+  const parts = (['fixed', 'flexible'] as const).flatMap(
+    (key, index): SplitPart | [] =>
+      hasMoney(split[key])
+        ? {
+            key,
+            title: t(`insights.fixed.${key}`),
+            text: format.total(split[key]),
+            detail: shares
+              ? t('insights.costs.ofTotal', {
+                  percent: format.percent(shares[index]),
+                })
+              : undefined,
+            query: { of: 'costs', ...query, fixed: key === 'fixed' },
+            value: split[key].amount,
+            color: key === 'fixed' ? colors.muted : colors.accent,
+          }
+        : [],
+  );
+
+  return (
+    parts.length > 0 && (
+      <ChartCard
+        title={t('insights.fixed.title')}
+        hint={countedName(period, viewer.today)}>
+        {hasMoney(split.fixed) ? (
+          <>
+            {shares && (
+              <Text variant="strong">
+                {t('insights.fixed.share', {
+                  percent: format.percent(shares[0]),
+                })}
+              </Text>
+            )}
+            <SplitBar parts={parts} />
+          </>
+        ) : (
+          <Text tone="muted">{t('insights.fixed.none')}</Text>
+        )}
+      </ChartCard>
+    )
+  );
+};

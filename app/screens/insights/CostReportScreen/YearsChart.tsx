@@ -1,0 +1,160 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { Text } from '@components';
+import {
+  ChartCard,
+  type ColumnMark,
+  type Line,
+  LineChart,
+} from '@components/charts';
+import { amountText, layersText } from '@components/reportWords';
+import { format } from '@config/format';
+import { monthOf, monthRange, monthsOf, yearRange } from '@domain/dates/days';
+import { hasMoney } from '@domain/money/total';
+import type { Baseline, Comparison } from '@domain/reports/comparison';
+import { upTo } from '@domain/reports/period';
+import { spendingOf } from '@domain/reports/spending';
+import {
+  type RunningYear,
+  runningYear,
+  runningYears,
+  STEPS_A_MONTH,
+  usualRunning,
+} from '@domain/reports/years';
+import type { Report } from '@hooks/useReport';
+
+import { moneyAxis } from '../columnMarks';
+
+type YearsChartProps = {
+  report: Report;
+  baseline: Baseline | undefined;
+  comparison: Comparison;
+};
+
+const MOST_YEARS = 10;
+const NAMED_YEARS = 3;
+
+/** Each year's running total on one chart, with the year in view in front. */
+export const YearsChart = ({
+  report: { ledger, viewer, period, counting },
+  baseline,
+  comparison,
+}: YearsChartProps): ReactNode => {
+  const { t } = useTranslation();
+  const { colors } = useUnistyles().theme;
+
+  const year = (period.unit === 'all' ? viewer.today : period.anchor).slice(
+    0,
+    4,
+  );
+  if (year > viewer.today) {
+    return null;
+  }
+  const own = runningYear(ledger, viewer, year, counting);
+  const others = runningYears(ledger, viewer, year, counting, MOST_YEARS);
+  if (others.length === 0 && !hasMoney(own.spent)) {
+    return null;
+  }
+
+  const held = comparison.earlier.map(({ range }) => range.from.slice(0, 4));
+  const usualYears = (baseline === 'usual' ? held : []).map(
+    each =>
+      others.find(other => other.year === each) ??
+      runningYear(ledger, viewer, each, counting),
+  );
+  const usual = usualRunning(usualYears.map(each => each.running));
+  const nameOf = (each: RunningYear): string =>
+    each.isPartial ? `${each.year}*` : each.year;
+  const lines: Line[] = [
+    {
+      label: nameOf(own),
+      color: colors.accent,
+      look: 'line',
+      values: own.running,
+    },
+    ...others.map((other): Line => {
+      const isHeld = baseline === 'lastYear' && other.year === held[0];
+      return {
+        label: nameOf(other),
+        color: isHeld ? colors.text : colors.muted,
+        look: isHeld ? 'dashed' : 'thin',
+        values: other.running,
+      };
+    }),
+  ];
+  const named = others
+    .filter(other => !other.isPartial)
+    .slice(0, NAMED_YEARS)
+    .map(({ year: name, running, spent }) => ({ name, running, spent }));
+  if (usual.length > 0) {
+    const name = t('insights.compare.usualYear.name');
+    const approximate = usualYears.some(({ spent }) => spent.approximate);
+    lines.push({
+      label: name,
+      color: colors.text,
+      look: 'dashed',
+      values: usual,
+    });
+    named.unshift({
+      name,
+      running: usual,
+      spent: { ...own.spent, approximate },
+    });
+  }
+
+  const marks = monthsOf(yearRange(year)).map((month, index): ColumnMark => {
+    const whole = { from: own.range.from, to: monthRange(month).to };
+    const isAhead = month > monthOf(viewer.today);
+    const range = isAhead ? whole : upTo(whole, viewer.today);
+    const query = { of: 'costs', ...counting, range } as const;
+    const spent = !isAhead && spendingOf(ledger, viewer, query);
+    const steps =
+      range.to === viewer.today
+        ? own.running.length
+        : (index + 1) * STEPS_A_MONTH;
+    const amounts = layersText(
+      named
+        .filter(({ running }) => running.length >= steps)
+        .map(each => [
+          each.name,
+          amountText(each.running[steps - 1], each.spent),
+        ]),
+    );
+    return {
+      key: month,
+      title: format.range(range),
+      tick: format.monthShort(month),
+      text: spent ? format.total(spent) : t('insights.costs.stillAhead'),
+      detail: amounts && t('insights.compare.byThen', { amounts }),
+      query: spent && hasMoney(spent) ? query : undefined,
+    };
+  });
+
+  return (
+    <ChartCard
+      title={t('insights.compare.years')}
+      hint={
+        usual.length > 0
+          ? t('insights.compare.usualYear.median', { count: held.length })
+          : t('insights.compare.yearsHint')
+      }>
+      <LineChart
+        namesEnds
+        marks={marks}
+        lines={lines}
+        stepsPerMark={STEPS_A_MONTH}
+        axis={moneyAxis(counting.currency)}
+        height={220}
+        initialKey={monthOf(own.range.to)}
+      />
+      {[own, ...others].some(each => each.isPartial) && (
+        <Text variant="caption" tone="muted">
+          {t('insights.compare.partial')}
+        </Text>
+      )}
+    </ChartCard>
+  );
+};
