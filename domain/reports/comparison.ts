@@ -127,10 +127,17 @@ export const comparisonOf = (
   };
   if (baseline === 'usual') {
     const { periods, doubt } = usualPeriods(ledger, viewer, period, subject);
-    const isWholePeriod = range.to === rangeOf(period).to;
+    const earlier =
+      range.to === rangeOf(period).to
+        ? periods
+        : periods.map(each => sameDaysIn(each.period));
+    // A logged period may lack its first days. Half of them would decide the median.
+    const doubts = earlier.flatMap(
+      each => doubtAbout(ledger, viewer, each.range) ?? [],
+    );
     return held(
-      isWholePeriod ? periods : periods.map(each => sameDaysIn(each.period)),
-      doubt,
+      earlier,
+      doubts.length * 2 >= earlier.length ? (doubts[0] ?? doubt) : null,
     );
   }
   const back = baseline === 'lastYear' && period.unit === 'month' ? 12 : 1;

@@ -4,7 +4,7 @@ import { aRecord, aViewer, ledgerOf, periodRow } from '../testing';
 import { columnsOf } from './columns';
 import { costSummary, totalsByEvent, totalsByProject } from './costs';
 import { paceOf, usualMonth } from './pace';
-import { previousRange } from './period';
+import { sameDaysOf, shiftPeriod } from './period';
 
 const aCost = (date, amount, fields = {}) =>
   aRecord('costs', { date, amount, ...fields });
@@ -21,7 +21,11 @@ it.each([
 ])(
   'compares the %s of %s, seen on %s, with %s to %s',
   (unit, anchor, today, from, to) => {
-    expect(previousRange({ unit, anchor }, today)).toEqual({ from, to });
+    const period = { unit, anchor };
+    expect(sameDaysOf(shiftPeriod(period, -1), period, today)).toEqual({
+      from,
+      to,
+    });
   },
 );
 

@@ -83,11 +83,6 @@ export const sameDaysOf = (
   return { from: range.from, to };
 };
 
-export const previousRange = (period: Period, today: Day): DayRange | null =>
-  period.unit === 'all'
-    ? null
-    : sameDaysOf(shiftPeriod(period, -1), period, today);
-
 /** A `ratio` of 0.1 is 10% more. A rise from zero, or from below it, has none. */
 export type Change = { difference: number; ratio: number | null };
 

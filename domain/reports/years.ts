@@ -1,4 +1,11 @@
-import { type DayRange, monthsOf, yearRange } from '../dates/days';
+import {
+  type Day,
+  type DayRange,
+  monthOf,
+  monthRange,
+  monthsOf,
+  yearRange,
+} from '../dates/days';
 import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { hasMoney, type Total } from '../money/total';
@@ -13,6 +20,12 @@ export const STEPS_A_MONTH = 31;
 const DATES = Array.from({ length: STEPS_A_MONTH }, (_, index) =>
   String(index + 1).padStart(2, '0'),
 );
+
+/** A day's place in a year's running total. A month's last day takes in the steps that it lacks. */
+export const stepOf = (day: Day): number =>
+  (Number(day.slice(5, 7)) - 1) * STEPS_A_MONTH +
+  (day === monthRange(monthOf(day)).to ? STEPS_A_MONTH : Number(day.slice(8))) -
+  1;
 
 export type RunningYear = {
   year: string;

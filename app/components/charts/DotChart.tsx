@@ -6,6 +6,7 @@ import type { Shape } from '@libs/skia';
 
 import { Stack } from '../Stack/Stack';
 import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
+import { dotRows } from './dotRows';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';
 import { NearestTarget } from './MarkTarget/NearestTarget';
@@ -32,18 +33,15 @@ type DotChartProps = Picking<Dot> & {
   formatValue: (value: number) => string;
 };
 
-const ROWS_HEIGHT = 240;
-const [LEAST_ROW, MOST_ROW] = [52, 96];
 const FOOT = 22;
-const [LEAST_RADIUS, MOST_RADIUS] = [5, 14];
+const [LEAST_RADIUS, MOST_RADIUS] = [5, 13];
 const RING = 4;
-const [SURE_NAMES, MOST_NAMES] = [4, 24];
-const WIDEST_NAME = 124;
+const [SURE_NAMES, MOST_NAMES] = [3, 24];
+const WIDEST_NAME = 170;
 /** Past this many dots, the rest are reached by a tap nearby or by stepping. */
 const MOST_TARGETS = 60;
 /** Dots are dealt into see-through layers, so that a crowd of them is darker. */
 const LAYERS = [0, 1, 2, 3, 4, 5, 6];
-const GOLDEN_RATIO = 0.618034;
 
 /** Named dots in rows, on a scale of powers of ten so that a coffee and a trip both fit. */
 export const DotChart = ({
@@ -56,11 +54,11 @@ export const DotChart = ({
   const { colors } = useUnistyles().theme;
   const marks = [...dots].sort((a, b) => a.row - b.row || a.value - b.value);
   const [picked, pick] = usePicked(marks, initialKey);
-  const rowHeight = Math.max(
-    LEAST_ROW,
-    Math.min(MOST_ROW, ROWS_HEIGHT / rows.length),
+  const { edges, heights, isCrowd } = dotRows(
+    marks.map(dot => dot.row),
+    rows.length,
   );
-  const foot = rows.length * rowHeight;
+  const foot = edges[rows.length];
 
   const sceneAt = (width: number): Drawing => {
     const left = widthOfLabels(rows);
@@ -71,15 +69,12 @@ export const DotChart = ({
     );
     const largest = dots.reduce((most, dot) => Math.max(most, dot.size), 1);
     const unit = Math.min(LEAST_RADIUS, MOST_RADIUS / Math.sqrt(largest));
-    // Neighbours fan out within their row, so that they do not hide each other.
     const discs = new Map(
       marks.map((dot, index): [Dot, Disc] => [
         dot,
         {
           x: x(dot.value),
-          y:
-            (dot.row + 0.18 + ((0.5 + index * GOLDEN_RATIO) % 1) * 0.64) *
-            rowHeight,
+          y: heights[index],
           radius: Math.max(LEAST_RADIUS - 1, unit * Math.sqrt(dot.size)),
         },
       ]),
@@ -93,21 +88,29 @@ export const DotChart = ({
       pick(marks.reduce((best, dot) => (far(dot) < far(best) ? dot : best)));
     };
 
-    const order = picked
+    const ranked = picked
       ? [picked, ...dots.filter(dot => dot !== picked)]
       : dots;
+    // In a crowd, a name that many dots share is written once.
+    const named = ranked
+      .slice(0, MOST_NAMES)
+      .filter(
+        (dot, index) =>
+          !isCrowd ||
+          ranked.findIndex(({ title }) => title === dot.title) === index,
+      );
+    const order = [...new Set([...named, ...ranked])];
     const names = placeNames(
       order.map(dot => ({
         ...discOf(dot),
         radius: discOf(dot).radius + (dot === picked ? RING : 0),
       })),
-      order
-        .slice(0, MOST_NAMES)
-        .map(dot => Math.min(WIDEST_NAME, widthOfName(dot.title))),
+      named.map(dot =>
+        Math.min(WIDEST_NAME, widthOfName(dot.title, dot === picked)),
+      ),
       { left, top: 0, width: width - left, height: foot },
       SURE_NAMES,
     ).flatMap((box, index) => (box ? { box, dot: order[index] } : []));
-    const isCrowd = dots.length > MOST_NAMES;
     let free = -Infinity;
     const labelled = ticks.filter(tick => {
       const half = widthOfLabels([formatValue(tick)]) / 2;
@@ -130,8 +133,8 @@ export const DotChart = ({
           path: [
             ...rows.map((_, row) =>
               linePath(
-                { x: 0, y: (row + 1) * rowHeight },
-                { x: width, y: (row + 1) * rowHeight },
+                { x: 0, y: edges[row + 1] },
+                { x: width, y: edges[row + 1] },
               ),
             ),
             ...labelled.map(tick =>
@@ -147,7 +150,7 @@ export const DotChart = ({
             .map(dot => pathOf(dot))
             .join(''),
           color: colors.accent,
-          opacity: isCrowd ? 0.35 : 0.8,
+          opacity: isCrowd ? 0.4 : 1,
         })),
         {
           path: names.map(({ box }) => boxPath(box, 5)).join(''),
@@ -155,7 +158,7 @@ export const DotChart = ({
           opacity: 0.85,
         },
         {
-          path: names.map(({ dot }) => pathOf(dot)).join(''),
+          path: isCrowd ? names.map(({ dot }) => pathOf(dot)).join('') : '',
           color: colors.accentText,
           stroke: 1.5,
         },
@@ -168,7 +171,11 @@ export const DotChart = ({
               key={label}
               text={label}
               align="left"
-              box={{ left: 0, top: (row + 0.5) * rowHeight - 7, width: left }}
+              box={{
+                left: 0,
+                top: (edges[row] + edges[row + 1]) / 2 - 7,
+                width: left,
+              }}
             />
           ))}
           {labelled.map(tick => (

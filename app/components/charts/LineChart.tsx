@@ -150,11 +150,19 @@ export const LineChart = <M extends ColumnMark>({
         align="left"
         isBold={end.line.look === 'line'}
         tone={end.line.look === 'line' ? 'accentText' : 'muted'}
-        box={{
-          left: end.x + PIN_GAP,
-          top: (heights[atEdge.indexOf(end)] ?? end.y) - 7,
-          width: endRoom,
-        }}
+        box={
+          atEdge.includes(end)
+            ? {
+                left: end.x + PIN_GAP,
+                top: heights[atEdge.indexOf(end)] - 7,
+                width: endRoom,
+              }
+            : {
+                left: Math.max(grid.x(-0.5), end.x - endRoom),
+                top: end.y - 26,
+                width: endRoom,
+              }
+        }
       />
     ));
   };

@@ -35,28 +35,34 @@ export const boxAround = ({ x, y, radius }: Disc): Box => ({
   height: radius * 2,
 });
 
+/** Where there is no room for a whole name at either side, it is cut short on the roomier one. */
 const placesBeside = (
   { x, y, radius }: Disc,
   width: number,
   bounds: Box,
 ): Box[] => {
+  const rooms = [
+    bounds.left + bounds.width - (x + radius + GAP),
+    x - radius - GAP - bounds.left,
+  ];
+  const beside = Math.min(width, Math.floor(Math.max(...rooms)));
   const centred = Math.max(
     bounds.left,
     Math.min(x - width / 2, bounds.left + bounds.width - width),
   );
   return [
-    { left: x + radius + GAP, top: y - LINE / 2 },
-    { left: x - radius - GAP - width, top: y - LINE / 2 },
-    { left: centred, top: y - radius - 1 - LINE },
-    { left: centred, top: y + radius + 1 },
+    { left: x + radius + GAP, top: y - LINE / 2, width: beside },
+    { left: x - radius - GAP - beside, top: y - LINE / 2, width: beside },
+    { left: centred, top: y - radius - 1 - LINE, width },
+    { left: centred, top: y + radius + 1, width },
   ]
-    .map(corner => ({ ...corner, width, height: LINE }))
+    .map(place => ({ ...place, height: LINE }))
     .filter(
-      ({ left, top }) =>
-        left >= bounds.left &&
-        left + width <= bounds.left + bounds.width &&
-        top >= bounds.top &&
-        top + LINE <= bounds.top + bounds.height,
+      box =>
+        box.left >= bounds.left &&
+        box.left + box.width <= bounds.left + bounds.width &&
+        box.top >= bounds.top &&
+        box.top + LINE <= bounds.top + bounds.height,
     );
 };
 
@@ -87,8 +93,12 @@ export const placeNames = (
 };
 
 /** About the width of a name in a chart. A full-width character counts nearly double. */
-export const widthOfName = (name: string): number =>
-  [...name].reduce((sum, letter) => sum + (letter >= '\u2e80' ? 11.5 : 6.3), 6);
+export const widthOfName = (name: string, isBold: boolean): number =>
+  [...name].reduce(
+    (sum, letter) =>
+      sum + (letter >= '\u2e80' ? 11.5 : 6.1 + Number(isBold) / 2),
+    6,
+  );
 
 /** A name hugs its dot. */
 export const alignOf = (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Stack } from '../../Stack/Stack';
 import { Text } from '../../Text/Text';
 import { Touch } from '../../Touch/Touch';
+import { widthOfLabels } from '../AxisLabel/AxisLabel';
 import { labelOf, type Mark } from '../mark';
 import { Readout } from '../Readout/Readout';
 import { styles } from './styles';
@@ -20,8 +21,8 @@ type DivergingBarsProps = {
   ends: { below: string; above: string };
 };
 
-/** The part of its half that the longest bar takes. Its figure has the rest. */
-const LONGEST = 0.5;
+/** The part of the width that is left for names where every bar goes the same way. */
+const NAMES_ONLY = 0.38;
 
 /** Bars to either side of zero, each named across the line. A tap opens the two figures behind one. */
 export const DivergingBars = ({
@@ -30,20 +31,31 @@ export const DivergingBars = ({
 }: DivergingBarsProps): ReactNode => {
   const [openKey, setOpenKey] = useState<string>();
   const most = Math.max(1, ...bars.map(bar => Math.abs(bar.value)));
+  const [hasBelow, hasAbove] = [-1, 1].map(sign =>
+    bars.some(({ value }) => value * sign > 0),
+  );
+  const oneWay = hasBelow ? 1 - NAMES_ONLY : NAMES_ONLY;
+  const below = hasBelow === hasAbove ? 0.5 : oneWay;
+  const room = widthOfLabels(bars.map(bar => bar.text)) + 8;
 
   return (
     <Stack gap={0}>
       <View aria-hidden style={styles.ends}>
-        <Text variant="caption" tone="muted" align="right" style={styles.end}>
+        <Text
+          variant="caption"
+          tone="muted"
+          align="right"
+          style={styles.end(below)}>
           ← {ends.below}
         </Text>
-        <Text variant="caption" tone="muted" style={styles.end}>
+        <Text variant="caption" tone="muted" style={styles.end(1 - below)}>
           {ends.above} →
         </Text>
       </View>
       {bars.map(bar => {
         const { key, title, text, value, sides } = bar;
         const isBelow = value < 0;
+        const side = isBelow ? below : 1 - below;
         const isOpen = key === openKey;
         return (
           <Fragment key={key}>
@@ -52,7 +64,7 @@ export const DivergingBars = ({
               aria-expanded={isOpen}
               onPress={() => setOpenKey(isOpen ? undefined : key)}
               style={styles.row(isBelow)}>
-              <View style={styles.half}>
+              <View style={styles.side(1 - side)}>
                 <Text
                   variant={isOpen ? 'strong' : 'body'}
                   numberOfLines={2}
@@ -62,27 +74,25 @@ export const DivergingBars = ({
                 </Text>
               </View>
               <View style={styles.zero} />
-              <View style={[styles.half, styles.reach(isBelow)]}>
-                {value !== 0 && (
-                  <View
-                    style={styles.bar(
-                      (LONGEST * Math.abs(value)) / most,
-                      isBelow,
-                    )}
-                  />
-                )}
-                <Text
-                  variant="label"
-                  maxFontSizeMultiplier={1.2}
-                  style={styles.figure}>
-                  {text}
-                </Text>
+              <View style={styles.side(side)}>
+                <View style={styles.reach(isBelow, room)}>
+                  {value !== 0 && (
+                    <View style={styles.bar(Math.abs(value) / most, isBelow)} />
+                  )}
+                  <Text
+                    variant="label"
+                    allowFontScaling={false}
+                    align={isBelow ? 'right' : 'left'}
+                    style={styles.figure(room)}>
+                    {text}
+                  </Text>
+                </View>
               </View>
             </Touch>
             {isOpen && (
               <Stack gap={4} style={styles.sides}>
-                {sides.map(side => (
-                  <Readout key={side.key} mark={side} />
+                {sides.map(mark => (
+                  <Readout key={mark.key} mark={mark} />
                 ))}
               </Stack>
             )}

@@ -74,15 +74,6 @@ export const CostReportScreen = (): ReactNode => {
   return (
     <Screen title={t('insights.costs.title')}>
       <ReportHead report={report} hasMoney>
-        <Headline
-          caption={caption}
-          figure={figure}
-          aside={aside}
-          lines={[
-            ...(comparison.total ? [answer, course || most] : [most, answer]),
-            !(pace && pace.projection !== null) && ahead,
-          ]}
-        />
         {baselines.length > 0 && (
           <Segmented
             label={t('insights.compare.label')}
@@ -94,6 +85,15 @@ export const CostReportScreen = (): ReactNode => {
             onChange={setChosen}
           />
         )}
+        <Headline
+          caption={caption}
+          figure={figure}
+          aside={aside}
+          lines={[
+            ...(comparison.total ? [answer, course || most] : [most, answer]),
+            !(pace && pace.projection !== null) && ahead,
+          ]}
+        />
       </ReportHead>
       {pace ? (
         pace.running.length > 0 &&

@@ -12,6 +12,8 @@ import { fixedSplitOf } from '@domain/reports/fixed';
 import { countedRange } from '@domain/reports/period';
 import type { Report } from '@hooks/useReport';
 
+import { useCategoryNames } from '../useCategoryNames';
+
 type FixedAndFlexibleProps = { report: Report };
 
 /** What the repeating costs took, against all that was chosen day by day. */
@@ -20,22 +22,19 @@ export const FixedAndFlexible = ({
 }: FixedAndFlexibleProps): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;
+  const namesIn = useCategoryNames();
 
   const query = { ...counting, range: countedRange(period, viewer.today) };
   const split = fixedSplitOf(ledger, viewer, query);
-  const { shares } = split;
+  const { share } = split;
   const parts = (['fixed', 'flexible'] as const).flatMap(
-    (key, index): SplitPart | [] =>
+    (key): SplitPart | [] =>
       hasMoney(split[key])
         ? {
             key,
             title: t(`insights.fixed.${key}`),
             text: format.total(split[key]),
-            detail: shares
-              ? t('insights.costs.ofTotal', {
-                  percent: format.percent(shares[index]),
-                })
-              : undefined,
+            detail: namesIn(split[key]),
             query: { of: 'costs', ...query, fixed: key === 'fixed' },
             value: split[key].amount,
             color: key === 'fixed' ? colors.muted : colors.accent,
@@ -50,10 +49,10 @@ export const FixedAndFlexible = ({
         hint={countedName(period, viewer.today)}>
         {hasMoney(split.fixed) ? (
           <>
-            {shares && (
+            {share !== null && (
               <Text variant="strong">
                 {t('insights.fixed.share', {
-                  percent: format.percent(shares[0]),
+                  percent: format.percent(share),
                 })}
               </Text>
             )}

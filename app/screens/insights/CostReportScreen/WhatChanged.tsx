@@ -9,7 +9,7 @@ import {
   DivergingBars,
   type Mark,
 } from '@components/charts';
-import { amountText, joined, rangeName } from '@components/reportWords';
+import { joined, rangeName } from '@components/reportWords';
 import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
 import type { Total } from '@domain/money/total';
@@ -63,14 +63,14 @@ export const WhatChanged = ({
           ? { of: 'costs', ...counting, ...conditions, range }
           : undefined,
     });
-    const size = amountText(Math.abs(difference), { ...now, approximate });
+    const size = format.signedMoney(difference, now.currency);
     return {
       key,
       title,
       text:
         difference === 0
           ? t('insights.change.none')
-          : `${difference > 0 ? '▲' : '▼'}\u00a0${size}`,
+          : `${approximate ? '≈\u00a0' : ''}${size}`,
       value: difference,
       sides: [sideOf(now, comparison.range), sideOf(was, other)],
     };

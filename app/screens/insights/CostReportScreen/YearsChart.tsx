@@ -12,15 +12,23 @@ import {
 } from '@components/charts';
 import { amountText, layersText } from '@components/reportWords';
 import { format } from '@config/format';
-import { monthOf, monthRange, monthsOf, yearRange } from '@domain/dates/days';
+import {
+  type Day,
+  monthOf,
+  monthRange,
+  monthsOf,
+  yearRange,
+} from '@domain/dates/days';
 import { hasMoney } from '@domain/money/total';
 import type { Baseline, Comparison } from '@domain/reports/comparison';
-import { upTo } from '@domain/reports/period';
+import { doubtAbout } from '@domain/reports/grounds';
+import { type Period, sameDaysOf, upTo } from '@domain/reports/period';
 import { spendingOf } from '@domain/reports/spending';
 import {
   type RunningYear,
   runningYear,
   runningYears,
+  stepOf,
   STEPS_A_MONTH,
   usualRunning,
 } from '@domain/reports/years';
@@ -36,6 +44,11 @@ type YearsChartProps = {
 
 const MOST_YEARS = 10;
 const NAMED_YEARS = 3;
+
+const yearAt = (year: string): Period => ({
+  unit: 'year',
+  anchor: `${year}-01`,
+});
 
 /** Each year's running total on one chart, with the year in view in front. */
 export const YearsChart = ({
@@ -60,7 +73,7 @@ export const YearsChart = ({
   }
 
   const held = comparison.earlier.map(({ range }) => range.from.slice(0, 4));
-  const usualYears = (baseline === 'usual' ? held : []).map(
+  const usualYears = (baseline === 'usual' && comparison.total ? held : []).map(
     each =>
       others.find(other => other.year === each) ??
       runningYear(ledger, viewer, each, counting),
@@ -76,7 +89,8 @@ export const YearsChart = ({
       values: own.running,
     },
     ...others.map((other): Line => {
-      const isHeld = baseline === 'lastYear' && other.year === held[0];
+      const isHeld =
+        baseline === 'lastYear' && comparison.total && other.year === held[0];
       return {
         label: nameOf(other),
         color: isHeld ? colors.text : colors.muted,
@@ -85,50 +99,53 @@ export const YearsChart = ({
       };
     }),
   ];
-  const named = others
-    .filter(other => !other.isPartial)
-    .slice(0, NAMED_YEARS)
-    .map(({ year: name, running, spent }) => ({ name, running, spent }));
+  const usualName = t('insights.compare.usualYear.name');
   if (usual.length > 0) {
-    const name = t('insights.compare.usualYear.name');
-    const approximate = usualYears.some(({ spent }) => spent.approximate);
     lines.push({
-      label: name,
+      label: usualName,
       color: colors.text,
       look: 'dashed',
       values: usual,
     });
-    named.unshift({
-      name,
-      running: usual,
-      spent: { ...own.spent, approximate },
-    });
   }
 
-  const marks = monthsOf(yearRange(year)).map((month, index): ColumnMark => {
+  /** What the nearest years, and the usual one, had come to by a day's date. */
+  const byThen = (day: Day): string => {
+    const step = stepOf(day);
+    const amounts = others.slice(0, NAMED_YEARS).flatMap(other => {
+      const range = sameDaysOf(yearAt(other.year), yearAt(year), day);
+      const spent = spendingOf(ledger, viewer, { ...counting, range });
+      return doubtAbout(ledger, viewer, range, spent)
+        ? []
+        : [[other.year, format.total(spent)]];
+    });
+    if (usual.length > 0) {
+      const approximate = usualYears.some(({ spent }) => spent.approximate);
+      amounts.unshift([
+        usualName,
+        amountText(usual[step], { ...counting, approximate }),
+      ]);
+    }
+    return amounts.length > 0
+      ? t('insights.compare.byThen', { amounts: layersText(amounts) })
+      : '';
+  };
+
+  const marks = monthsOf(yearRange(year)).map((month): ColumnMark => {
     const whole = { from: own.range.from, to: monthRange(month).to };
     const isAhead = month > monthOf(viewer.today);
     const range = isAhead ? whole : upTo(whole, viewer.today);
     const query = { of: 'costs', ...counting, range } as const;
     const spent = !isAhead && spendingOf(ledger, viewer, query);
-    const steps =
-      range.to === viewer.today
-        ? own.running.length
-        : (index + 1) * STEPS_A_MONTH;
-    const amounts = layersText(
-      named
-        .filter(({ running }) => running.length >= steps)
-        .map(each => [
-          each.name,
-          amountText(each.running[steps - 1], each.spent),
-        ]),
-    );
     return {
       key: month,
       title: format.range(range),
       tick: format.monthShort(month),
       text: spent ? format.total(spent) : t('insights.costs.stillAhead'),
-      detail: amounts && t('insights.compare.byThen', { amounts }),
+      // Worked out for the picked month alone.
+      get detail() {
+        return byThen(range.to);
+      },
       query: spent && hasMoney(spent) ? query : undefined,
     };
   });

@@ -11,10 +11,9 @@ import { format } from '@config/format';
 import { hasEnded } from '@domain/events/list';
 import type { Budget } from '@domain/goals/budget';
 import { hasMoney } from '@domain/money/total';
-import { byAmount } from '@domain/reports/costs';
 import { PHASES, phasesOf } from '@domain/reports/eventCost';
-import { useCategories } from '@hooks/useCategories';
 
+import { useCategoryNames } from '../useCategoryNames';
 import type { EventMoney } from './useEventMoney';
 
 type WhenPaidProps = EventMoney & {
@@ -22,8 +21,6 @@ type WhenPaidProps = EventMoney & {
   /** False while whole costs are shown, of which the budget counts only a share. */
   drawsBudget: boolean;
 };
-
-const NAMED_CATEGORIES = 2;
 
 const verdictOf = ({ left, spent }: Budget, isOver: boolean): string => {
   if (left === null) {
@@ -48,7 +45,7 @@ export const WhenPaid = ({
 }: WhenPaidProps): ReactNode => {
   const navigation = useNavigation();
   const { colors } = useUnistyles().theme;
-  const categories = useCategories();
+  const namesIn = useCategoryNames();
 
   const phases = phasesOf(ledger, viewer, event, counting);
   if (!budget && !hasMoney(phases.before) && !hasMoney(phases.after)) {
@@ -61,15 +58,12 @@ export const WhenPaid = ({
   };
   const parts = PHASES.filter(phase => hasMoney(phases[phase])).map(
     (phase): SplitPart => {
-      const { amount, range, totalByCategory } = phases[phase];
-      const names = byAmount(totalByCategory).map(([key]) => key);
+      const { amount, range } = phases[phase];
       return {
         key: phase,
         title: t(`insights.event.paid.${phase}`),
         text: format.total(phases[phase]),
-        detail:
-          names.slice(0, NAMED_CATEGORIES).map(categories.label).join(' · ') +
-          (names.length > NAMED_CATEGORIES ? ' …' : ''),
+        detail: namesIn(phases[phase]),
         query: { of: 'costs', ...counting, eventId: event.id, range },
         value: amount,
         color: tints[phase],
