@@ -86,10 +86,8 @@ test('Where did the money go, and is this month unusual?', async ({
   await expect(
     page.getByText(/^¥20,000 \(25%\) more than (a )?usual/),
   ).toBeVisible();
-  await expect(
-    buttonLike(page, /^Home, ¥80,000, 80% of the total, No change/),
-  ).toBeVisible();
-  await button(page, 'Fun, ¥20,000, 20% of the total, ▲ ¥20,000').click();
+  await expect(button(page, 'Home, ¥80,000, 80% of the total')).toBeVisible();
+  await button(page, 'Fun, ¥20,000, 20% of the total').click();
   await expect(buttonLike(page, /Festival/)).toBeVisible();
 });
 

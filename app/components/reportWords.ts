@@ -72,17 +72,6 @@ export const totalText = (total: Total): string =>
 export const isPercent = (ratio: number | null): ratio is number =>
   ratio !== null && Math.abs(ratio) >= 0.005;
 
-/** `▲ 12%`. A rise from zero is given as an amount. */
-export const changeBadge = (
-  { difference, ratio }: Change,
-  currency: string,
-): string => {
-  if (difference === 0) {
-    return t('insights.change.none');
-  }
-  return `${difference > 0 ? '▲' : '▼'} ${isPercent(ratio) ? format.percent(Math.abs(ratio)) : format.money(Math.abs(difference), currency)}`;
-};
-
 /** `¥1,200 (12%)`, either way. */
 export const changeSize = (
   { difference, ratio }: Change,

@@ -2,12 +2,15 @@ import { monthRange, monthsOf } from '@domain/dates/days';
 import { periodQuery, periodsWithin } from '@domain/goals/history';
 import { allRecords } from '@domain/ledger/table';
 import { findPatterns } from '@domain/patterns/find';
-import { slicesOf } from '@domain/reports/eventCost';
+import { changesOf, comparisonOf } from '@domain/reports/comparison';
+import { phasesOf, slicesOf } from '@domain/reports/eventCost';
 import { figuresOf } from '@domain/reports/events';
+import { fixedSplitOf } from '@domain/reports/fixed';
 import { paceOf, usualMonth } from '@domain/reports/pace';
 import { pastEvents, recordsOf } from '@domain/reports/records';
 import { eventTotal, spendingOf } from '@domain/reports/spending';
 import { ratesOf, tallyOf } from '@domain/reports/tasks';
+import { runningYear, stepOf } from '@domain/reports/years';
 import { costRecordOf } from '@domain/subjects/costs';
 import { eventRecordOf, groupsOf } from '@domain/subjects/events';
 import { spendingParts } from '@domain/subjects/parts';
@@ -82,6 +85,40 @@ const FIGURES = {
       ),
     };
   },
+  'the change against last year': ({ ledger, viewer, period }) => {
+    const comparison = comparisonOf(ledger, viewer, period, {}, 'lastYear');
+    const { named, rest } = changesOf(comparison, 3);
+    return (
+      comparison.total && {
+        headline: comparison.total.difference,
+        bars: sum(
+          [...named, ...(rest ? [rest] : [])].map(row => row.difference),
+        ),
+      }
+    );
+  },
+  'the running total of the year': screens => {
+    const { ledger, viewer, summary } = screens;
+    const year = summary.range.to.slice(0, 4);
+    const { running } = runningYear(ledger, viewer, year, {});
+    const range = { from: `${year}-01-01`, to: summary.range.to };
+    return {
+      line: running[stepOf(range.to)] ?? running.pop(),
+      records: sum(listed(screens, { of: 'costs', range })),
+    };
+  },
+  'fixed and flexible spending': screens => {
+    const { ledger, viewer, summary } = screens;
+    const { range } = summary;
+    const { fixed, flexible } = fixedSplitOf(ledger, viewer, { range });
+    const recordsIf = isFixed =>
+      sum(listed(screens, { of: 'costs', range, fixed: isFixed }));
+    return {
+      bar: [fixed.amount, flexible.amount],
+      records: [recordsIf(true), recordsIf(false)],
+      headline: [summary.spent.amount - flexible.amount, flexible.amount],
+    };
+  },
   'the whole of the percents': ({ summary: { categories } }) =>
     categories[0]?.share && {
       whole: 100,
@@ -136,8 +173,12 @@ const FIGURES = {
     return {
       report: costed.map(({ cost }) => cost.amount),
       page: costed.map(({ event }) => eventTotal(ledger, viewer, event).amount),
-      perDay: costed.map(({ event }) =>
-        sum(slicesOf(ledger, viewer, event, {})),
+      perDay: costed.map(({ event }) => {
+        const { before, after } = phasesOf(ledger, viewer, event, {});
+        return sum([before, ...slicesOf(ledger, viewer, event, {}), after]);
+      }),
+      whenPaid: costed.map(({ event }) =>
+        sum(Object.values(phasesOf(ledger, viewer, event, {}))),
       ),
       records: costed.map(({ event }) =>
         sum(listed(screens, { of: 'costs', eventId: event.id })),

@@ -9,8 +9,7 @@ import type { Total } from '../money/total';
 import { phasesOf } from '../reports/eventCost';
 import { isWhole } from '../reports/grounds';
 import { eventTotal } from '../reports/spending';
-import { isBudget } from './dates';
-import { goalsOf } from './overview';
+import { budgetGoalOf } from './dates';
 import { targetNow } from './targets';
 
 export type Budget = {
@@ -30,10 +29,7 @@ export const budgetOf = (
   viewer: Viewer,
   event: LifeEvent,
 ): Budget | null => {
-  const [goal] = goalsOf(ledger.goals)
-    .filter(each => isBudget(each) && each.filter.eventId === event.id)
-    .filter(({ filter }) => !filter.category)
-    .sort((a, b) => Number(a.archived) - Number(b.archived));
+  const goal = budgetGoalOf(ledger, event);
   if (!goal) {
     return null;
   }

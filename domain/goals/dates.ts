@@ -11,14 +11,17 @@ import { checkInsWithin } from './checkIn';
 export const isBudget = ({ kind, period, filter }: Goal): boolean =>
   kind === 'spend' && period === 'once' && Boolean(filter.eventId);
 
-/** An event's budget, if it has one. */
+/** The budget for all of an event's costs, if it has one. */
 export const budgetGoalOf = (
   { goals }: Pick<Ledger, 'goals'>,
   event: LifeEvent,
 ): Goal | undefined =>
   allRecords(goals).find(
     goal =>
-      isBudget(goal) && !goal.archived && goal.filter.eventId === event.id,
+      isBudget(goal) &&
+      !goal.archived &&
+      !goal.filter.category &&
+      goal.filter.eventId === event.id,
   );
 
 /** What makes a goal an event's budget. */

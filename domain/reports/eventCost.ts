@@ -11,7 +11,12 @@ import { costsByEvent } from '../ledger/links';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { columnsOver } from './columns';
-import { costedEvents, isComparable, isCostKnown } from './events';
+import {
+  costedEvents,
+  isComparable,
+  isCostKnown,
+  lengthOfEvent,
+} from './events';
 import { leastOf, mostOf, typicalTotal } from './grounds';
 import { daysOf, ALL_TIME } from './period';
 import type { Conditions, Counting } from './query';
@@ -79,7 +84,7 @@ export const slicesOf = (
 };
 
 export const costPerDay = (event: LifeEvent, amount: number): number =>
-  Math.round(amount / lengthOf(daysOfEvent(event)));
+  Math.round(amount / lengthOfEvent(event));
 
 /** Each currency of an event's total, for one of its days. */
 export const totalPerDay = (event: LifeEvent, total: Total): Total => ({

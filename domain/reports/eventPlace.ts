@@ -1,8 +1,6 @@
 import { mean, median } from 'simple-statistics';
 
-import { lengthOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
-import { daysOfEvent } from '../events/list';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { totalPerDay } from './eventCost';
@@ -11,6 +9,7 @@ import {
   costedEvents,
   isComparable,
   isCostKnown,
+  lengthOfEvent,
 } from './events';
 import { typicalTotal } from './grounds';
 import type { Counting } from './query';
@@ -30,9 +29,6 @@ export type Place = {
     rating: number | null;
   };
 };
-
-export const lengthOfEvent = (event: LifeEvent): number =>
-  lengthOf(daysOfEvent(event));
 
 /** Null until it is over, its whole cost is known, and there is another like it. */
 export const placeOf = (

@@ -40,6 +40,11 @@ export const spanOf = remember((event: LifeEvent): [number, number] => {
   return [dayNumber(from), dayNumber(to)];
 });
 
+export const lengthOfEvent = (event: LifeEvent): number => {
+  const [first, last] = spanOf(event);
+  return last - first + 1;
+};
+
 export const costedEvents = (
   ledger: Ledger,
   viewer: Viewer,

@@ -6,7 +6,7 @@ import type { Conditions } from './query';
 import { type Spending, spendingOf } from './spending';
 
 type FixedSplit = {
-  /** What repeating costs wrote. */
+  /** The payments of repeating costs, and those like them that were logged by hand. */
   fixed: Spending;
   flexible: Spending;
   /** The fixed part, from 0 to 1. Null if money is left out, or either is below zero. */

@@ -1,4 +1,5 @@
 import { categoryKey, resolveCategory } from '../costs/categories';
+import { isRepeating } from '../costs/startRepeating';
 import { type Day, isWithin, weekdayOf } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import { isOuting, type LifeEvent } from '../entities/event';
@@ -105,7 +106,7 @@ export const dayTest = ({
 
 /** What a query asks of a cost, its range aside, or null if it asks nothing. */
 export const costTest = (
-  ledger: Pick<Ledger, 'categories' | 'events' | 'projects'>,
+  ledger: Ledger,
   query: Conditions,
 ): Test<Line> | null => {
   const { ids, projectId, fixed } = query;
@@ -121,7 +122,7 @@ export const costTest = (
     isEvent && (line => Boolean(line.event && isEvent(line.event))),
     isListed && (line => isListed(line.cost)),
     isProject && (line => isProject(line.cost)),
-    fixed !== undefined && (line => Boolean(line.cost.repeatingId) === fixed),
+    fixed !== undefined && (line => isRepeating(ledger, line.cost) === fixed),
     names && (line => names.includes(categoryKey(line.cost.category))),
     note !== undefined && (line => noteKey(line.cost) === note),
     searchOf(ledger, query)?.cost,

@@ -83,10 +83,15 @@ export const sameDaysOf = (
   return { from: range.from, to };
 };
 
-/** A `ratio` of 0.1 is 10% more. A rise from zero, or from below it, has none. */
+export const previousRange = (period: Period, today: Day): DayRange | null =>
+  period.unit === 'all'
+    ? null
+    : sameDaysOf(shiftPeriod(period, -1), period, today);
+
+/** A `ratio` of 0.1 is 10% more. A rise from zero has none, nor has a change to or from below zero. */
 export type Change = { difference: number; ratio: number | null };
 
 export const changeOf = (now: number, before: number): Change => ({
   difference: now - before,
-  ratio: before <= 0 ? null : (now - before) / before,
+  ratio: before <= 0 || now < 0 ? null : (now - before) / before,
 });

@@ -31,7 +31,7 @@ export type Query = {
   /** Costs that hold any of these names themselves, whatever those have been renamed to since. */
   categoryNames?: string[];
   exceptCategories?: string[];
-  /** Costs: only the payments of repeating costs, or only the others. */
+  /** Costs: only the payments of repeating costs and those like them, or only the others. */
   fixed?: boolean;
   weekday?: Weekday;
   eventId?: string;

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { DotChart } from '@components/charts';
 import { countText, joined, starsText } from '@components/reportWords';
 import { format } from '@config/format';
-import { daysOfEvent } from '@domain/events/list';
+import { dayOf } from '@domain/dates/days';
 import { totalPerDay } from '@domain/reports/eventCost';
-import { type CostedEvent, spanOf } from '@domain/reports/events';
+import { type CostedEvent, lengthOfEvent } from '@domain/reports/events';
 import type { Counting } from '@domain/reports/query';
 
 type EventDotsProps = {
@@ -43,10 +43,11 @@ export const EventDots = ({
   const leading = new Set(first.map(({ event }) => event));
   const dots = [
     ...first,
-    ...events.filter(({ event }) => !leading.has(event)),
+    ...events
+      .filter(({ event }) => !leading.has(event))
+      .sort((a, b) => lengthOfEvent(b.event) - lengthOfEvent(a.event)),
   ].map(({ event, cost }) => {
-    const [from, to] = spanOf(event);
-    const days = to - from + 1;
+    const days = lengthOfEvent(event);
     const value = perDay ? totalPerDay(event, cost) : cost;
     return {
       key: event.id,
@@ -62,7 +63,7 @@ export const EventDots = ({
       },
       get detail() {
         return joined(
-          format.range(daysOfEvent(event)),
+          format.date(dayOf(event.startAt)),
           days > 1 && countText('days', days),
           perDay && t('insights.events.inAll', { amount: format.total(cost) }),
         );

@@ -16,7 +16,6 @@ import { type Column, columnsOf, reachOf } from '@domain/reports/columns';
 import { isWhole } from '@domain/reports/grounds';
 import { upTo } from '@domain/reports/period';
 import { type Spending, spendingOf } from '@domain/reports/spending';
-import { useCategories } from '@hooks/useCategories';
 import type { Report } from '@hooks/useReport';
 
 import { focusOf, moneyAxis, namesOf } from './columnMarks';
@@ -26,27 +25,20 @@ import { useLayers } from './useLayers';
 type SpendingBarsProps = {
   report: Report;
   isStacked?: boolean;
-  /** Only this category, with its usual month as a line. */
-  category?: string;
-  usual?: number | null;
 };
 
 /** Spending month by month. What is dated or spread after today is drawn pale. */
 export const SpendingBars = ({
   report,
   isStacked = false,
-  category,
-  usual,
 }: SpendingBarsProps): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;
-  const categories = useCategories();
   const layersOf = useLayers();
   const { ledger, viewer, period, counting } = report;
 
-  const subject = { ...counting, category };
   const reached = spendingOf(ledger, viewer, {
-    ...subject,
+    ...counting,
     range: reachOf(period),
   });
   const { byMonth } = reached;
@@ -60,21 +52,20 @@ export const SpendingBars = ({
     to: columns[columns.length - 1].range.to,
   };
   const layers = layersOf(
-    spendingOf(ledger, viewer, { ...subject, range: shown }),
+    spendingOf(ledger, viewer, { ...counting, range: shown }),
   );
-  const color = category ? categories.color(category) : colors.accent;
   const partsOf = ({ range }: Column, whole: Spending): BarPart[] => {
     const past =
       range.to > viewer.today
         ? spendingOf(ledger, viewer, {
-            ...subject,
+            ...counting,
             range: upTo(range, viewer.today),
           })
         : whole;
     if (!isStacked) {
       return [
-        { value: past.amount, color },
-        { value: whole.amount - past.amount, color, isFaded: true },
+        { value: past.amount },
+        { value: whole.amount - past.amount, isFaded: true },
       ];
     }
     const [soFar, inAll] = [past, whole].map(layers.partsOf);
@@ -87,9 +78,8 @@ export const SpendingBars = ({
       })),
     ];
   };
-  const hasUsual = Boolean(usual) && columns[0].months.length === 1;
   const bars = columns.map((column): Bar => {
-    const query = { of: 'costs', ...subject, range: column.range } as const;
+    const query = { of: 'costs', ...counting, range: column.range } as const;
     const whole = spendingOf(ledger, viewer, query);
     return {
       ...namesOf(column),
@@ -97,7 +87,6 @@ export const SpendingBars = ({
       detail: isStacked ? layers.detailOf(whole) : undefined,
       query: hasMoney(whole) ? query : undefined,
       parts: partsOf(column, whole),
-      target: hasUsual ? usual : null,
     };
   });
   const legend: LegendItem[] = isStacked ? [...layers.legend] : [];
@@ -106,7 +95,7 @@ export const SpendingBars = ({
   ) {
     legend.push({
       label: t('insights.costs.stillAhead'),
-      color: isStacked ? colors.muted : color,
+      color: isStacked ? colors.muted : colors.accent,
       look: 'faded',
     });
   }
@@ -118,7 +107,6 @@ export const SpendingBars = ({
         axis={moneyAxis(counting.currency)}
         height={isStacked ? 220 : 156}
         legend={legend}
-        targetLabel={hasUsual ? t('insights.costs.usualMonth') : undefined}
         initialKey={focusOf(columns, report)}
       />
       {byMonth.size === 1 && isWhole(reached) && (

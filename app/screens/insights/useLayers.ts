@@ -36,7 +36,7 @@ export const useLayers = (): ((whole: Spending) => Layers) => {
       color: categories.color(key),
     }));
     if (hasRest) {
-      legend.push({ label: t('insights.costs.rest'), color: colors.line });
+      legend.push({ label: t('insights.costs.rest'), color: colors.muted });
     }
     return {
       legend,

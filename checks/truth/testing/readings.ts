@@ -1,4 +1,5 @@
 import { hasMoney } from '@domain/money/total';
+import { changesOf, comparisonOf } from '@domain/reports/comparison';
 import { costSummary } from '@domain/reports/costs';
 import { standingOf } from '@domain/reports/eventCost';
 import { costedEvents, figuresOf } from '@domain/reports/events';
@@ -46,6 +47,16 @@ export const OF_THE_PERIOD = {
     ]),
   topCategory: ({ summary }) => summary.top?.category ?? null,
   change: ({ summary }) => summary.previous?.change ?? null,
+  againstLastYear: ({ ledger, viewer, period }) => {
+    const comparison = comparisonOf(ledger, viewer, period, {}, 'lastYear');
+    return {
+      difference: comparison.total?.difference ?? null,
+      categories: keyed(
+        changesOf(comparison, Infinity).named.filter(row => row.difference),
+        row => [row.category, row.difference],
+      ),
+    };
+  },
   largestMove: ({ review: { spending } }) =>
     spending?.previous
       ? Math.abs(spending.movers[0]?.change.difference ?? 0)

@@ -64,7 +64,6 @@ export const insights = {
     more: '{{by}} more than {{other}}',
     less: '{{by}} less than {{other}}',
     by: '{{amount}} ({{percent}})',
-    against: 'Change against {{other}}',
   },
   doubt: {
     toCome: 'Not compared: {{period}} is still to come.',
@@ -154,6 +153,7 @@ export const insights = {
   },
   fixed: {
     title: 'Fixed and flexible',
+    open: 'Repeating',
     fixed: 'Fixed',
     flexible: 'Flexible',
     share: '{{percent}} was fixed, by your repeating costs',

@@ -66,7 +66,6 @@ export const insights: typeof english = {
     more: '{{other}}より{{by}}多め',
     less: '{{other}}より{{by}}少なめ',
     by: '{{amount}}（{{percent}}）',
-    against: '増減は{{other}}との比較',
   },
   doubt: {
     toCome: '{{period}}はまだ先のため、比較していません。',
@@ -158,6 +157,7 @@ export const insights: typeof english = {
   },
   fixed: {
     title: '固定費と変動費',
+    open: '繰り返し',
     fixed: '固定費',
     flexible: '変動費',
     share: '{{percent}}が繰り返しの支出による固定費です',

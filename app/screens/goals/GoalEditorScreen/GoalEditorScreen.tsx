@@ -102,7 +102,8 @@ export const GoalEditorScreen = ({
         : reviseGoal(ledger, existing, edited, target.value, viewer);
     },
     onSaved: ({ id }) => {
-      if (isNew) {
+      // A budget made from its event's page is drawn there.
+      if (isNew && !params?.draft?.filter?.eventId) {
         navigation.replace('Goal', { id });
         return 'navigated';
       }

@@ -14,11 +14,13 @@ import {
   comparisonOf,
 } from '@domain/reports/comparison';
 import { costSummary } from '@domain/reports/costs';
+import { isWhole } from '@domain/reports/grounds';
 import { paceOf } from '@domain/reports/pace';
 import { rangeOf } from '@domain/reports/period';
 import { useCategories } from '@hooks/useCategories';
 import { useReport } from '@hooks/useReport';
 
+import { RangeRateOffer } from '../../rates/RateOffer';
 import { CategoryRows } from '../CategoryRows';
 import { Headline } from '../Headline';
 import { ReportHead } from '../ReportHead';
@@ -47,6 +49,7 @@ export const CostReportScreen = (): ReactNode => {
   const baselines = BASELINES[period.unit];
   const baseline = baselines.find(each => each === chosen) ?? baselines[0];
   const comparison = comparisonOf(ledger, viewer, period, counting, baseline);
+  const { doubt } = comparison;
   const summary = costSummary(ledger, viewer, period, counting);
   const { range, spent, top } = summary;
   const pace =
@@ -94,6 +97,9 @@ export const CostReportScreen = (): ReactNode => {
             !(pace && pace.projection !== null) && ahead,
           ]}
         />
+        {doubt?.reason === 'noRate' && isWhole(spent) && (
+          <RangeRateOffer range={doubt.range} />
+        )}
       </ReportHead>
       {pace ? (
         pace.running.length > 0 &&

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
@@ -7,7 +8,7 @@ import { Text } from '@components';
 import { ChartCard, SplitBar, type SplitPart } from '@components/charts';
 import { countedName } from '@components/reportWords';
 import { format } from '@config/format';
-import { hasMoney } from '@domain/money/total';
+import { hasMoney, sumTotals } from '@domain/money/total';
 import { fixedSplitOf } from '@domain/reports/fixed';
 import { countedRange } from '@domain/reports/period';
 import type { Report } from '@hooks/useReport';
@@ -21,12 +22,17 @@ export const FixedAndFlexible = ({
   report: { ledger, viewer, period, counting },
 }: FixedAndFlexibleProps): ReactNode => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { colors } = useUnistyles().theme;
   const namesIn = useCategoryNames();
 
   const query = { ...counting, range: countedRange(period, viewer.today) };
   const split = fixedSplitOf(ledger, viewer, query);
   const { share } = split;
+  const { leftOut } = sumTotals(
+    [split.fixed, split.flexible],
+    counting.currency,
+  );
   const parts = (['fixed', 'flexible'] as const).flatMap(
     (key): SplitPart | [] =>
       hasMoney(split[key])
@@ -46,7 +52,11 @@ export const FixedAndFlexible = ({
     parts.length > 0 && (
       <ChartCard
         title={t('insights.fixed.title')}
-        hint={countedName(period, viewer.today)}>
+        hint={countedName(period, viewer.today)}
+        link={{
+          label: t('insights.fixed.open'),
+          onPress: () => navigation.navigate('RepeatingCosts'),
+        }}>
         {hasMoney(split.fixed) ? (
           <>
             {share !== null && (
@@ -57,6 +67,13 @@ export const FixedAndFlexible = ({
               </Text>
             )}
             <SplitBar parts={parts} />
+            {leftOut.length > 0 && (
+              <Text variant="caption" tone="muted">
+                {t('insights.costs.notDrawn', {
+                  amount: format.moneys(leftOut),
+                })}
+              </Text>
+            )}
           </>
         ) : (
           <Text tone="muted">{t('insights.fixed.none')}</Text>

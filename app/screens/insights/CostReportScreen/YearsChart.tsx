@@ -111,6 +111,9 @@ export const YearsChart = ({
 
   /** What the nearest years, and the usual one, had come to by a day's date. */
   const byThen = (day: Day): string => {
+    if (own.isPartial) {
+      return '';
+    }
     const step = stepOf(day);
     const amounts = others.slice(0, NAMED_YEARS).flatMap(other => {
       const range = sameDaysOf(yearAt(other.year), yearAt(year), day);

@@ -13,7 +13,8 @@ import {
 } from '@components/reportWords';
 import { format } from '@config/format';
 import { standingOf, totalPerDay } from '@domain/reports/eventCost';
-import { lengthOfEvent, type Place, placeOf } from '@domain/reports/eventPlace';
+import { type Place, placeOf } from '@domain/reports/eventPlace';
+import { lengthOfEvent } from '@domain/reports/events';
 import { changeOf } from '@domain/reports/period';
 
 import { EventDots } from '../EventDots';

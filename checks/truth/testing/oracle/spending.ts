@@ -11,9 +11,9 @@ const categoriesIn = ({ parts, total }, range) => {
   );
 };
 
-/** The period before: whole, or by the same days while this one runs. */
-const daysBefore = ({ today }, period) => {
-  const before = daysOf(period, -1);
+/** An earlier period: whole, or by the same days while this one runs. */
+const daysBefore = ({ today }, period, back = 1) => {
+  const before = daysOf(period, -back);
   if (daysOf(period).to < today) {
     return before;
   }
@@ -64,9 +64,31 @@ export const spending = {
     return ranges.every(range => isSound(world, range))
       ? {
           difference: now - before,
-          ratio: before > 0 ? (now - before) / before : null,
+          ratio: before > 0 && now >= 0 ? (now - before) / before : null,
         }
       : null;
+  },
+
+  againstLastYear: (world, period) => {
+    const ranges = [
+      soFar(daysOf(period), world.today),
+      daysBefore(world, period, period.unit === 'year' ? 1 : 12),
+    ];
+    if (!ranges.every(world.isLogged)) {
+      return { difference: null, categories: {} };
+    }
+    const [now, before] = ranges.map(range => categoriesIn(world, range));
+    const nothing = { amount: 0, leftOut: {} };
+    const sides = Object.keys({ ...now, ...before })
+      .map(name => [name, now[name] ?? nothing, before[name] ?? nothing])
+      .filter(([, a, b]) => isWhole(a) && isWhole(b) && a.amount !== b.amount);
+    const [a, b] = ranges.map(world.spent);
+    return {
+      difference: isWhole(a) && isWhole(b) ? a.amount - b.amount : null,
+      categories: Object.fromEntries(
+        sides.map(([name, x, y]) => [name, x.amount - y.amount]),
+      ),
+    };
   },
 
   largestMove: (world, period) => {
@@ -104,7 +126,15 @@ export const spending = {
       passed.to === month.to
         ? whole(range)
         : whole(soFar(range, range.from.slice(0, 8) + passed.to.slice(8)));
-    const hasGrounds = isSound(world, passed);
+    const unlogged = logged.filter(
+      range =>
+        passed.to < month.to &&
+        !world.isLogged(
+          soFar(range, range.from.slice(0, 8) + passed.to.slice(8)),
+        ),
+    );
+    const hasGrounds =
+      isSound(world, passed) && unlogged.length < logged.length / 2;
     const restOf = range =>
       world.total(
         within(world.parts, range).filter(
