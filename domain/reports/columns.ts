@@ -10,7 +10,7 @@ import {
 } from '../dates/days';
 import { type Period, rangeOf } from './period';
 
-/** One bar of a chart over time: a month (`2027-01`) or longer (`2027`). */
+/** One bar of a chart over time: a month (`2027-01`), longer (`2027`), or a day, which holds no months. */
 export type Column = { key: string; months: Month[]; range: DayRange };
 
 const MONTHS_SHOWN = 12;

@@ -5,7 +5,7 @@ import { spanOf } from './events';
 import { typicalOf } from './grounds';
 
 /** Fewer gaps than this show no habit. */
-const LEAST_GAPS = 3;
+const LEAST_GAPS = 2;
 
 export type Rhythm = {
   /** Since the last one ended: 0 while it lasts. */

@@ -27,6 +27,7 @@ const eventText = remember((event: LifeEvent) =>
     [
       event.title,
       event.place,
+      event.note,
       ...event.tags,
       ...event.dimensions.flatMap(({ key, value }) => [key, value]),
     ].join('\n'),

@@ -1,4 +1,5 @@
 import {
+  addDays,
   addMonths,
   type Day,
   dayNumber,
@@ -14,11 +15,17 @@ import type { Viewer } from '../ledger/viewer';
 import { emptyTotal, hasMoney, sumTotals, type Total } from '../money/total';
 import type { Column } from '../reports/columns';
 import { type Doubt, doubtAbout, isWhole } from '../reports/grounds';
-import { ALL_TIME, type Change, changeOf, upTo } from '../reports/period';
+import {
+  ALL_TIME,
+  type Change,
+  changeOf,
+  daysOf,
+  upTo,
+} from '../reports/period';
 import type { Conditions } from '../reports/query';
 import { type Rhythm, rhythmOf } from '../reports/recency';
 import { scanCosts } from '../reports/scan';
-import { spendingOf, totalsBy } from '../reports/spending';
+import { spendingByDay, spendingOf, totalsBy } from '../reports/spending';
 import { columnsOfSpan, daysBefore, daysOfSpan, type Span } from './span';
 import { loggedMonths, type Monthly, monthlyOf } from './trend';
 
@@ -45,8 +52,33 @@ export type CostRecord = Times & {
   doubt: Doubt | null;
 };
 
-/** With more bars than this, last year is on the chart already. */
-const MOST_WITH_LAST_YEAR = 13;
+const LEAST_DAYS = 7;
+const MOST_DAYS = 28;
+
+/** What began in the last four weeks is drawn by its days, as months would give it one bar. */
+const firstDaysOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  conditions: Conditions,
+): Column[] | null => {
+  const { today } = viewer;
+  const before = { ...ALL_TIME, to: addDays(today, -MOST_DAYS) };
+  if (hasMoney(spendingOf(ledger, viewer, { ...conditions, range: before }))) {
+    return null;
+  }
+  const range = { from: before.to, to: today };
+  const days = [
+    ...spendingByDay(ledger, viewer, { ...conditions, range }).keys(),
+  ];
+  const [from] = [...days, addDays(today, 1 - LEAST_DAYS)].sort();
+  return days.length === 0
+    ? null
+    : daysOf({ from, to: today }).map(day => ({
+        key: day,
+        months: [],
+        range: { from: day, to: day },
+      }));
+};
 
 /** When it was last paid for is told whatever the range. */
 const timesOf = (
@@ -108,16 +140,21 @@ export const costRecordOf = (
   const of = (month: Month): Total =>
     byMonth.get(month) ?? emptyTotal(currency);
 
-  const columns = columnsOfSpan(span, today, [...byMonth.keys()]);
+  const filled = [...byMonth.keys()];
+  const daily =
+    (span.unit === 'pastYear' || span.unit === 'all') &&
+    filled.every(month => month >= addMonths(monthOf(today), -1)) &&
+    firstDaysOf(ledger, viewer, conditions);
+  const columns = daily || columnsOfSpan(span, today, filled);
+  const isByMonths = !daily && span.unit !== 'days';
   const logged = loggedMonths(ledger, viewer, columns);
   const unrated = logged.find(month => !isWhole(of(month)));
   const monthly = unrated ? null : monthlyOf(logged, month => of(month).amount);
 
-  const lastYearOf = ({ months, range }: Column): Total | null => {
-    const month = addMonths(months[0], -12);
-    return span.unit !== 'days' &&
+  const lastYearOf = ({ range }: Column): Total | null => {
+    const month = addMonths(monthOf(range.from), -12);
+    return isByMonths &&
       span.unit !== 'all' &&
-      columns.length <= MOST_WITH_LAST_YEAR &&
       range.from <= today &&
       !doubtAbout(ledger, viewer, monthRange(month), of(month))
       ? of(month)
@@ -148,10 +185,9 @@ export const costRecordOf = (
     range,
     spent,
     columns: columns.map(column => {
-      const whole =
-        span.unit === 'days'
-          ? within(column.range)
-          : sumTotals(column.months.map(of), currency);
+      const whole = isByMonths
+        ? sumTotals(column.months.map(of), currency)
+        : within(column.range);
       return {
         ...column,
         spent: whole,

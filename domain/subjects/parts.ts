@@ -123,12 +123,15 @@ export const spendingParts = (
   }));
 };
 
-/** The first way that divides a query's money at all. */
+/** The first way that divides a query's money into unequal parts. */
 export const firstFacetOf = (
   ledger: Ledger,
   viewer: Viewer,
   query: Conditions,
 ): CostFacet =>
-  (['shop', 'category'] as const).find(
-    facet => partsBy(ledger, viewer, facet, query).length > 1,
-  ) ?? 'cost';
+  (['shop', 'category', 'cost'] as const).find(facet => {
+    const parts = partsBy(ledger, viewer, facet, query);
+    return facet === 'cost'
+      ? parts.some(({ total }) => total.amount !== parts[0].total.amount)
+      : parts.length > 1;
+  }) ?? 'shop';

@@ -1,12 +1,13 @@
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
+import { hasBegun } from '../events/list';
 import { type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { chargesWithin } from '../patterns/charges';
 import { eventTest } from '../reports/match';
 import { ALL_TIME, upTo } from '../reports/period';
 import type { Conditions } from '../reports/query';
-import { pastEvents } from '../reports/records';
+import { eventsOf } from '../reports/records';
 import { scanCosts } from '../reports/scan';
 
 /** A subject is told by its costs or by its events, never by both added up. */
@@ -25,6 +26,7 @@ export type Subject = Pick<
   | 'place'
   | 'dimension'
   | 'eventIds'
+  | 'anyEvent'
 > & {
   /** Only this side. */
   of?: Side;
@@ -54,7 +56,7 @@ export const conditionsOf = (
 ): Conditions =>
   regular ? { ...conditions, ids: regularIds(ledger, viewer) } : conditions;
 
-/** The sides that have records, the one that tells more first. An event's costs speak for the event. */
+/** The sides that have records of their own, the larger first. An event's costs are told with the event. */
 export const sidesOf = (
   ledger: Ledger,
   viewer: Viewer,
@@ -64,17 +66,19 @@ export const sidesOf = (
   if (of || regular || category || note !== undefined) {
     return [of ?? 'costs'];
   }
-  const events = new Set(pastEvents(ledger, viewer, subject));
-  let costs = 0;
+  const events = new Set(eventsOf(ledger, subject));
   let apart = 0;
   scanCosts(ledger, viewer, { ...subject, onDate: true }, ({ event }) => {
-    costs += 1;
     apart += event && events.has(event) ? 0 : 1;
   });
-  if (events.size === 0) {
-    return [costs === 0 && eventTest(subject) ? 'events' : 'costs'];
+  if (![...events].some(event => hasBegun(event, viewer))) {
+    return [
+      apart === 0 && (events.size > 0 || eventTest(subject))
+        ? 'events'
+        : 'costs',
+    ];
   }
-  if (costs === 0) {
+  if (apart === 0) {
     return ['events'];
   }
   return apart > events.size ? ['costs', 'events'] : ['events', 'costs'];

@@ -21,7 +21,7 @@ import { Legend, type LegendItem } from './Legend/Legend';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';
 import { NearestTarget } from './MarkTarget/NearestTarget';
-import { circlePath, linePath, type Point } from './paths';
+import { type Box, boxPath, circlePath, linePath, type Point } from './paths';
 import { Readout } from './Readout/Readout';
 import { type Drawing, Surface } from './Surface/Surface';
 import { timeTicks } from './timeAxis';
@@ -43,14 +43,22 @@ const TICK_ROOM = 52;
 const EDGE = 12;
 const LONGEST_ROW = 366;
 const LEAST_RADIUS = 3;
+const LARGEST_RADIUS = 10;
 /** Past this many dots, they are reached by a tap nearby or by stepping. */
-const MOST_TARGETS = 200;
+const MOST_TARGETS = 120;
 /** How many earlier dots a new one makes way for. */
 const NEIGHBOURS = 12;
 /** The heights that a dot tries, as parts of the room above and below its line. */
 const LANES = [0, -0.35, 0.35, -0.7, 0.7, -1, 1];
 /** Dots above this share of the sizes are all the largest, so that one trip does not shrink every dinner. */
 const FULL_SIZE = 0.95;
+
+const boxOf = ({ x, y, radius }: Placed, scale: number = 1): Box => ({
+  left: x - radius * scale,
+  top: y - radius * scale,
+  width: 2 * radius * scale,
+  height: 2 * radius * scale,
+});
 
 /** One row, or for a longer range one for each year. A run of empty years is drawn as its last. */
 const rowsOf = (range: DayRange, dots: readonly Dot[]): DayRange[] => {
@@ -84,7 +92,7 @@ const spread = (row: Placed[], room: number): void =>
     dot.y = heights[clearances.indexOf(Math.max(...clearances))];
   });
 
-/** Rated things on a time axis, so that their gaps show. A better one is stronger, and a poor one hollow. */
+/** Rated things on a time axis, so that their gaps show. A better one is stronger, a poor one hollow, and an unrated one square. */
 export const TimeDots = ({
   range,
   dots,
@@ -95,7 +103,7 @@ export const TimeDots = ({
   const { colors, ratings } = useUnistyles().theme;
   const [picked, pick] = usePicked(dots, initialKey);
   const rows = rowsOf(range, dots);
-  const height = rows.length === 1 ? 84 : rows.length <= 5 ? 52 : 36;
+  const height = rows.length === 1 ? 72 : rows.length <= 5 ? 46 : 36;
   const foot = rows.length * height;
 
   const looks: (LegendItem & { stars: (number | null)[] })[] = [
@@ -126,7 +134,11 @@ export const TimeDots = ({
     const crowd = Math.max(...[...byYear.values()].map(row => row.length));
     const largest = Math.max(
       LEAST_RADIUS + 1,
-      Math.min(height / 4.2, 0.4 * Math.sqrt((width * height) / crowd)),
+      Math.min(
+        LARGEST_RADIUS,
+        height / 4.5,
+        0.4 * Math.sqrt((width * height) / crowd),
+      ),
     );
     const sizes = dots.map(({ size }) => size).sort((a, b) => a - b);
     const full = sizes[Math.ceil(FULL_SIZE * (sizes.length - 1))];
@@ -149,6 +161,8 @@ export const TimeDots = ({
     });
     const circles = (some: Placed[], grow: number = 0): string =>
       some.map(dot => circlePath(dot, dot.radius + grow)).join('');
+    const squares = (some: Placed[]): string =>
+      some.map(dot => boxPath(boxOf(dot, 0.85), 2)).join('');
     const ticks = timeTicks(
       rows[0],
       Math.floor((width - left) / (rows.length > 1 ? 40 : TICK_ROOM)),
@@ -183,6 +197,9 @@ export const TimeDots = ({
         },
         ...[...looks].reverse().flatMap(({ stars, color, look }): Shape[] => {
           const some = placed.filter(({ mark }) => stars.includes(mark.rating));
+          if (stars.includes(null)) {
+            return [{ path: squares(some), color }];
+          }
           return [
             { path: circles(some, 1), color: colors.surface },
             look === 'ring'
@@ -220,15 +237,9 @@ export const TimeDots = ({
         )),
         <NearestTarget key="nearest" onPress={pickNear} />,
         markTargets(
-          placed.slice(-MOST_TARGETS).map(({ mark, x: at, y, radius }) => ({
-            mark,
-            box: {
-              left: at - radius,
-              top: y - radius,
-              width: 2 * radius,
-              height: 2 * radius,
-            },
-          })),
+          placed
+            .slice(-MOST_TARGETS)
+            .map(dot => ({ mark: dot.mark, box: boxOf(dot) })),
           picked,
           pick,
         ),

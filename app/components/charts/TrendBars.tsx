@@ -39,7 +39,11 @@ export const TrendBars = ({
   const { colors } = useUnistyles().theme;
   const hasBehind = bars.some(bar => bar.behind);
   const legend: (LegendItem | false)[] = [
-    hasBehind && { label: t('subject.aYearEarlier'), color: colors.line },
+    hasBehind && {
+      label: t('subject.aYearEarlier'),
+      color: colors.placeholder,
+      look: 'faded',
+    },
     bars.some(bar => bar.ahead) && {
       label: t('insights.costs.stillAhead'),
       color,
@@ -75,7 +79,11 @@ export const TrendBars = ({
       ),
     );
     return [
-      { path: barsOf(bar => bar.behind ?? 0, -shift), color: colors.line },
+      {
+        path: barsOf(bar => bar.behind ?? 0, -shift),
+        color: colors.placeholder,
+        opacity: 0.35,
+      },
       { path: barsOf(bar => bar.value, shift), color: colors.surface },
       { path: barsOf(bar => bar.value, shift), color, opacity: 0.35 },
       { path: barsOf(bar => bar.value - bar.ahead, shift), color },

@@ -45,6 +45,18 @@ export const ProjectDetailScreen = ({
         <TotalFigure
           totalBy={basis => projectTotal(ledger, viewer, id, { basis })}
         />
+        <Stack row>
+          <Button
+            icon="stats-chart-outline"
+            label={t('subject.open')}
+            onPress={() =>
+              navigation.navigate('Subject', {
+                title: project.name,
+                subject: { projectId: id },
+              })
+            }
+          />
+        </Stack>
       </Card>
       <RateOffer total={projectTotal(ledger, viewer, id, { basis: 'total' })} />
       <Stack row wrap>

@@ -5,18 +5,25 @@ import { monthOf } from '@domain/dates/days';
 import type { Column } from '@domain/reports/columns';
 import type { Report } from '@hooks/useReport';
 
-/** A month's or year's names, for its bar. */
+/** A day's, month's or year's names, for its bar. */
 export const namesOf = ({
   key,
   months,
   range,
-}: Column): Omit<ColumnMark, 'text'> => ({
-  key,
-  title: rangeName(range),
-  ...(months.length > 1
-    ? { tick: key }
-    : { tick: format.monthShort(key), era: key.slice(0, 4) }),
-});
+}: Column): Omit<ColumnMark, 'text'> => {
+  const title = rangeName(range);
+  if (months.length === 0) {
+    return {
+      key,
+      title,
+      tick: key.slice(8).replace(/^0/, ''),
+      era: format.monthShort(key),
+    };
+  }
+  return months.length > 1
+    ? { key, title, tick: key }
+    : { key, title, tick: format.monthShort(key), era: key.slice(0, 4) };
+};
 
 /** The bar to pick at first: the month in view, or else the present one where it is shown. */
 export const focusOf = (

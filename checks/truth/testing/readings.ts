@@ -138,7 +138,7 @@ export const READINGS = {
     const { spent, monthly, columns } = costRecordOf(
       ledger,
       viewer,
-      { category: 'groceries' },
+      { category: 'home' },
       year,
     );
     return {

@@ -56,7 +56,9 @@ export const CostBars = ({
           halvesText(monthly, average =>
             amountText(Math.round(average), { ...spent, ...monthly }),
           )) ||
-        (filled.length === 1 ? t('insights.sparse.costs') : undefined)
+        (filled.length === 1 && columns[0].months.length > 0
+          ? t('insights.sparse.costs')
+          : undefined)
       }>
       <TrendBars
         bars={bars}

@@ -40,6 +40,15 @@ export const CostLead = ({
     span.unit === 'month'
       ? usualMonth(ledger, viewer, span.anchor, conditions)
       : null;
+  const change =
+    previous &&
+    changeSentence(
+      previous.change,
+      { ...spent, ...previous },
+      span.unit === 'pastYear'
+        ? t('subject.yearBefore')
+        : rangeName(previous.range),
+    );
 
   return (
     <Headline
@@ -48,28 +57,31 @@ export const CostLead = ({
         spent.isShared && t(`insights.basis.${counting.basis}`),
       )}
       figure={leadsByMonth ? average : total}
-      aside={leadsByMonth ? t('subject.aMonth') : leftOutText(paid)}
+      aside={
+        leadsByMonth
+          ? t('subject.aMonth')
+          : leftOutText(paid) ||
+            (subject.regular && span.unit === 'pastYear'
+              ? t('subject.aYear')
+              : '')
+      }
       lines={[
         months?.trend && t(`subject.trend.${months.trend.direction}`),
-        previous &&
-          changeSentence(
-            previous.change,
-            { ...spent, ...previous },
-            span.unit === 'pastYear'
-              ? t('subject.yearBefore')
-              : rangeName(previous.range),
-          ),
+        leadsByMonth
+          ? joined(
+              t('insights.events.inAll', { amount: format.total(spent) }),
+              change,
+            )
+          : change,
+        !leadsByMonth && average && t('subject.onAverage', { amount: average }),
+        !!usual &&
+          t('insights.pace.usually', {
+            usual: amountText(usual, { ...spent, ...monthly }),
+          }),
         doubt?.reason === 'noRate' && doubtText(doubt),
       ]}>
       <Facts
         facts={[
-          leadsByMonth
-            ? { label: t('subject.facts.total'), value: format.total(spent) }
-            : { label: t('subject.facts.average'), value: average },
-          {
-            label: t('insights.costs.usualMonth'),
-            value: !!usual && amountText(usual, { ...spent, ...monthly }),
-          },
           {
             label: t('subject.facts.often'),
             value:

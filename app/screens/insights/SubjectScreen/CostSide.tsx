@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Group, Row } from '@components';
 import { hasMoney } from '@domain/money/total';
+import { isWhole } from '@domain/reports/grounds';
 import { costRecordOf } from '@domain/subjects/costs';
 
-import { RateOffer } from '../../rates/RateOffer';
+import { RangeRateOffer, RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Nudge } from '../Nudge';
 import { CostBars } from './CostBars';
@@ -25,7 +26,7 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
     () => costRecordOf(ledger, viewer, conditions, span),
     [ledger, viewer, conditions, span],
   );
-  const { spent, range, columns, rhythm } = record;
+  const { spent, range, columns, rhythm, doubt } = record;
   const hasBars = columns.some(column => hasMoney(column.spent));
   const ranking = hasMoney(spent) && <CostRanking view={view} range={range} />;
 
@@ -46,7 +47,11 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
   return (
     <>
       <CostLead view={view} record={record} />
-      <RateOffer total={spent} />
+      {isWhole(spent) && doubt?.reason === 'noRate' ? (
+        <RangeRateOffer range={doubt.range} />
+      ) : (
+        <RateOffer total={spent} />
+      )}
       {costsBy && ranking}
       {hasBars && <CostBars view={view} record={record} />}
       <CountingSwitch report={report} />

@@ -4,9 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { Text } from '@components';
 import { ChartCard, LineChart, TimeDots } from '@components/charts';
 import {
   countText,
+  figureTexts,
   joined,
   rangeName,
   starsText,
@@ -14,6 +16,7 @@ import {
 } from '@components/reportWords';
 import { format } from '@config/format';
 import { dayOf } from '@domain/dates/days';
+import { hasMoney } from '@domain/money/total';
 import {
   drawnDays,
   type EventRecord,
@@ -31,10 +34,11 @@ const STARS_AXIS = {
 };
 
 /** A dot for each event, sized by its cost and coloured by its rating. */
-export const EventDots = ({ record }: EventChartProps): ReactNode => {
+export const EventDots = ({ view, record }: EventChartProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { events, recency, total } = record;
+  const { typical } = figureTexts(record);
   const dots = useMemo(
     () =>
       events
@@ -82,6 +86,15 @@ export const EventDots = ({ record }: EventChartProps): ReactNode => {
           onPress: ({ key }) => navigation.navigate('EventDetail', { id: key }),
         }}
       />
+      {events.length > 1 && hasMoney(total) && (
+        <Text variant="caption" tone="muted">
+          {joined(
+            total.isShared && t(`insights.basis.${view.report.counting.basis}`),
+            t('insights.events.inAll', { amount: totalText(total) }),
+            typical,
+          )}
+        </Text>
+      )}
     </ChartCard>
   );
 };
@@ -98,10 +111,7 @@ export const RatingLine = ({ record }: EventChartProps): ReactNode => {
 
   const marks = columns.map(({ key, range, ids, rating }) => ({
     key,
-    title:
-      months === 1 || months === 12
-        ? rangeName(range)
-        : `${format.monthShort(key)} – ${format.month(range.to)}`,
+    title: rangeName(range),
     text:
       rating === null
         ? t('subject.unrated')
@@ -127,6 +137,9 @@ export const RatingLine = ({ record }: EventChartProps): ReactNode => {
         marks={marks}
         axis={STARS_AXIS}
         height={156}
+        pins={columns.flatMap(({ rating }, index) =>
+          rating === null ? [] : { index, text: '' },
+        )}
         initialKey={marks[marks.length - 1].key}
         lines={[
           {

@@ -1,11 +1,13 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Group, Row } from '@components';
+import { hasMoney } from '@domain/money/total';
 import { measureSums } from '@domain/reports/dimensions';
 import { eventRecordOf } from '@domain/subjects/events';
+import type { StackParams } from '@routes/types';
 
 import { RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
@@ -57,9 +59,26 @@ export const EventSide = ({ view }: { view: View }): ReactNode => {
           <RatingLine {...parts} />
           <MeasureRows view={view} events={events} />
           {!eventsBy && ranking}
-          <CountingSwitch report={report} />
+          {hasMoney(total) && <CountingSwitch report={report} />}
           {count > 1 && <EventRanking {...parts} />}
           <Group>
+            {hasMoney(total) && (
+              <Row
+                flat
+                chevron
+                icon="wallet-outline"
+                title={t('subject.theirCosts')}
+                onPress={() =>
+                  navigation.dispatch(
+                    StackActions.push('Subject', {
+                      title,
+                      subject: { ...subject, of: 'costs', anyEvent: true },
+                      span,
+                    } satisfies StackParams['Subject']),
+                  )
+                }
+              />
+            )}
             <Row
               flat
               chevron

@@ -4,11 +4,13 @@ export const styles = StyleSheet.create(theme => ({
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: 10,
+    justifyContent: 'space-between',
+    columnGap: 14,
+    rowGap: 8,
     marginTop: 4,
     paddingTop: 12,
     borderTopWidth: 1,
     borderTopColor: theme.colors.divider,
   },
-  fact: { width: '50%', paddingRight: 8 },
+  fact: { maxWidth: '100%' },
 }));

@@ -36,6 +36,14 @@ export const gapText = ({ daysSince, usualGap }: Rhythm): string =>
         days: countText('days', usualGap),
       });
 
+/** From an average month: `About 2.5 a month`, `About 9 a year`. */
+export const oftenText = (aMonth: number): string =>
+  aMonth >= 1
+    ? t('subject.often.month', { number: format.number(aMonth, 1) })
+    : t('subject.often.year', {
+        number: format.number(aMonth * 12, aMonth * 12 < 2 ? 1 : 0),
+      });
+
 /** When last, and the usual gap. */
 export const rhythmFacts = (rhythm: Rhythm | null): Fact[] => [
   { label: t('subject.facts.last'), value: rhythm && sinceText(rhythm) },

@@ -19,7 +19,7 @@ export const subjects = {
     const spent = range =>
       world.total(
         within(world.parts, range).filter(
-          ({ category }) => category === 'groceries',
+          ({ category }) => category === 'home',
         ),
       );
     const totals = monthsIn(period)
