@@ -59,7 +59,18 @@ export const eventRecordOf = (
   const events = costedEvents(ledger, viewer, { ...conditions, range });
   const ever = pastEvents(ledger, viewer, conditions);
   const byMonth = eventsByMonth(ever);
-  const halves = halvesOf(ratingsOf(events).reverse());
+  // Events of one moment go by their ratings, so that every device halves them alike.
+  const halves = halvesOf(
+    ratingsOf(
+      [...events].sort(({ event: a }, { event: b }) =>
+        a.startAt === b.startAt
+          ? (a.rating ?? 0) - (b.rating ?? 0)
+          : a.startAt < b.startAt
+            ? -1
+            : 1,
+      ),
+    ),
+  );
   const change = halves ? halves.later - halves.earlier : 0;
   const way = change > 0 ? 'rising' : 'falling';
   const latest = recencyOf(ever, viewer);

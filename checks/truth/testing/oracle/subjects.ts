@@ -56,7 +56,7 @@ export const subjects = {
       .filter(month => isOver(world, month))
       .map(month => during(month).length);
     const ratings = during(yearOf(period))
-      .sort((a, b) => a.startAt.localeCompare(b.startAt))
+      .sort((a, b) => a.startAt.localeCompare(b.startAt) || a.rating - b.rating)
       .flatMap(event => event.rating ?? []);
     return {
       aMonth:
