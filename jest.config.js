@@ -14,6 +14,7 @@ const NATIVE_PACKAGES = [
   '@shopify',
   '@notifee',
   '@invertase',
+  '@kayahr',
   '@reduxjs',
   'react-redux',
   'immer',
@@ -34,7 +35,7 @@ module.exports = {
       transform: {
         '\\.[mt]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }],
       },
-      transformIgnorePatterns: ['/node_modules/(?!(jose|env-paths)/)'],
+      transformIgnorePatterns: ['/node_modules/(?!(jose|env-paths|@kayahr)/)'],
       moduleNameMapper,
     },
     {

@@ -19,5 +19,7 @@ export const LIMITS = {
   syncChanges: 500,
   syncBytes: 2 * 1024 * 1024,
   imageBytes: 10 * 1024 * 1024,
+  importBytes: 20 * 1024 * 1024,
+  importRows: 100_000,
   requestMs: 30_000,
 } as const;

@@ -1,3 +1,4 @@
+import type { Work } from '@domain/work';
 import { logError } from '@libs/log';
 
 /** Whatever is being drawn or tapped goes first. */
@@ -25,4 +26,33 @@ export const inBackground = (
   };
   let timer = setTimeout(() => take(stepsOf()), START_MS);
   return () => clearTimeout(timer);
+};
+
+export type Watcher = {
+  onProgress?: (share: number) => void;
+  /** Stops the work at its next pause. */
+  signal?: { aborted: boolean };
+};
+
+/** Short enough for a tap to be answered in time. */
+const WAITED_SLICE_MS = 40;
+
+/** Does work that the user waits for, and lets the screen answer in between. Null when it was stopped. */
+export const inSlices = async <Result>(
+  work: Work<Result>,
+  { onProgress, signal }: Watcher = {},
+): Promise<Result | null> => {
+  while (!signal?.aborted) {
+    const end = Date.now() + WAITED_SLICE_MS;
+    let step = work.next();
+    while (!step.done && Date.now() < end) {
+      step = work.next();
+    }
+    if (step.done) {
+      return step.value;
+    }
+    onProgress?.(step.value);
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+  }
+  return null;
 };

@@ -1,10 +1,16 @@
 import { ENTITIES } from '@domain/entities';
 import { currentRecord } from '@domain/entities/stored';
 import { newId } from '@domain/ids';
+import { LIMITS } from '@domain/limits';
 
 import type { Edit } from './slices/records';
 
 const PLACE_DIGITS = 10;
+
+/** A save of more edits than this is stored in bundles, since each key written has its price. */
+const BUNDLE_SIZE = LIMITS.syncChanges;
+
+export const storedKeyOf = (edit: Edit): string => edit.bundle ?? edit.key;
 
 export const inQueueOrder = (a: Edit, b: Edit): number =>
   a.key < b.key ? -1 : 1;
@@ -16,8 +22,13 @@ export const toFollow = (
 ): Edit[] => {
   const last = Number(queue[queue.length - 1]?.key.slice(0, PLACE_DIGITS) ?? 0);
   const id = newId();
+  const keyAt = (index: number): string =>
+    `${String(last + index + 1).padStart(PLACE_DIGITS, '0')}-${id}`;
   return edits.map((edit, index) => ({
-    key: `${String(last + index + 1).padStart(PLACE_DIGITS, '0')}-${id}`,
+    key: keyAt(index),
+    ...(edits.length > BUNDLE_SIZE && {
+      bundle: keyAt(index - (index % BUNDLE_SIZE)),
+    }),
     ...edit,
   }));
 };

@@ -1,18 +1,5 @@
+import { chooseFiles } from '../chooseFiles.web';
 import { type ImagePicker, PHOTO } from './types';
-
-const chooseFile = (): Promise<File | undefined> =>
-  new Promise(resolve => {
-    const input = document.createElement('input');
-    const finish = (): void => {
-      input.remove();
-      resolve(input.files?.[0]);
-    };
-    Object.assign(input, { type: 'file', accept: 'image/*', hidden: true });
-    input.addEventListener('change', finish);
-    input.addEventListener('cancel', finish);
-    document.body.append(input);
-    input.click();
-  });
 
 const shrink = async (file: File): Promise<string> => {
   const image = await createImageBitmap(file);
@@ -36,7 +23,7 @@ export const imagePicker: ImagePicker = {
   sources: ['library'],
 
   pick: async () => {
-    const file = await chooseFile();
+    const [file] = await chooseFiles({ accept: 'image/*' });
     return file
       ? shrink(file).then(
           photo => ({ photo }),

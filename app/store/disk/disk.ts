@@ -3,7 +3,7 @@ import { logError } from '@libs/log';
 import type { Storage } from '@libs/storage/types';
 
 import { applyChanges } from '../ledger/apply';
-import { withCurrentRecords } from '../queue';
+import { storedKeyOf, withCurrentRecords } from '../queue';
 import { createSerial } from '../serial';
 import { NO_ACCOUNT } from '../slices/account';
 import type { PersistedState } from '../slices/opened';
@@ -30,8 +30,8 @@ export type Disk = {
   open(session: SessionState): Promise<PersistedState>;
   /** Writes what differs from the last successful write, all or nothing. */
   store(state: PersistedState): Promise<void>;
-  /** The stored queue, which another browser tab may have added to. */
-  readQueue(): Promise<Edit[]>;
+  /** What another browser tab has added to this queue. */
+  readNewEdits(queue: readonly Edit[]): Promise<Edit[]>;
 };
 
 /** The open account as last read or written, with its checkpoint's text. */
@@ -126,9 +126,16 @@ export const createDisk = (storage: Storage): Disk => {
     storedSession = session;
   };
 
-  const readQueue = async (): Promise<Edit[]> => {
-    const prefix = baseline && baseline.prefix + KEYS.queue;
-    return prefix ? readEdits(await storage.list(prefix), prefix) : [];
+  const readNewEdits = async (queue: readonly Edit[]): Promise<Edit[]> => {
+    if (!baseline) {
+      return [];
+    }
+    const prefix = baseline.prefix + KEYS.queue;
+    const entries = await storage.list(prefix);
+    new Set(queue.map(storedKeyOf)).forEach(key =>
+      entries.delete(prefix + key),
+    );
+    return readEdits(entries, prefix);
   };
 
   const writeBack = async ({
@@ -172,6 +179,6 @@ export const createDisk = (storage: Storage): Disk => {
     load: () => whenWhole(load),
     open: session => whenWhole(() => open(session)),
     store: state => whenWhole(() => store(state)),
-    readQueue: () => whenWhole(readQueue),
+    readNewEdits: queue => whenWhole(() => readNewEdits(queue)),
   };
 };

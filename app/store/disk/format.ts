@@ -1,8 +1,9 @@
 import { ENTITY_PATHS } from '@domain/entities';
+import { groupBy } from '@domain/group';
 import type { Ledger } from '@domain/ledger/table';
 import FIELDS_1_1 from '@domain/sync/fields-1.1.json';
 
-import { inQueueOrder, withCurrentRecords } from '../queue';
+import { inQueueOrder, storedKeyOf, withCurrentRecords } from '../queue';
 import type { AccountState } from '../slices/account';
 import {
   type Checkpoint,
@@ -54,7 +55,7 @@ export const readEdits = <T extends Edit>(
   prefix: string,
 ): T[] =>
   under(entries, prefix)
-    .map(([, text]) => JSON.parse(text) as T)
+    .flatMap(([, text]) => JSON.parse(text) as T | T[])
     .sort(inQueueOrder);
 
 const readCheckpoint = (text: string | undefined): Checkpoint => {
@@ -133,11 +134,19 @@ export const diffEdits = (
     same += 1;
   }
   const gone = new Set(before.slice(same));
-  after
-    .slice(same)
-    .filter(edit => !gone.delete(edit))
-    .forEach(edit => entries.set(prefix + edit.key, JSON.stringify(edit)));
-  gone.forEach(edit => entries.set(prefix + edit.key, null));
+  const added = after.slice(same).filter(edit => !gone.delete(edit));
+  const changed = new Set([...gone, ...added].map(storedKeyOf));
+  const hasBundle = [...gone, ...added].some(edit => edit.bundle);
+  const kept = groupBy(hasBundle ? after : added, edit =>
+    changed.has(storedKeyOf(edit)) ? storedKeyOf(edit) : null,
+  );
+  changed.forEach(key => {
+    const edits = kept.get(key);
+    entries.set(
+      prefix + key,
+      edits ? JSON.stringify(edits[0].bundle ? edits : edits[0]) : null,
+    );
+  });
 };
 
 export const diffShelves = (

@@ -19,6 +19,7 @@ import {
   nextStamp,
   recordFor,
 } from './changes';
+import { createImporter, type Importer } from './imports';
 import { foreseenRefusal } from './refusals';
 import type {
   RecordWriter,
@@ -36,9 +37,10 @@ const failed = (failure: SaveFailure): Unsaved => ({
 });
 
 export const createRecordWriter = (
-  { store, inTurn, flush }: Core,
+  core: Core,
   clock: () => number,
-): RecordWriter & { onSaved: Emitter<Edit[]>['listen'] } => {
+): RecordWriter & Importer & { onSaved: Emitter<Edit[]>['listen'] } => {
+  const { store, inTurn, flush } = core;
   const saved = createEmitter<Edit[]>();
   /** What this run deleted, under the deletion's stamp, which an Undo has to pass. */
   const deleted = new Map<string, AnyRecord>();
@@ -160,6 +162,7 @@ export const createRecordWriter = (
     inTurn(() => saveNow(savings));
 
   return {
+    ...createImporter(core, { enqueue, serverNow }),
     saveAll,
     save: async (entity, draft, options) => {
       const result = await saveAll([{ entity, draft, options } as Saving]);

@@ -12,6 +12,8 @@ import { applyChanges } from '../ledger/apply';
 export type Edit = {
   /** Unique, and sorts in the order of saving. */
   key: string;
+  /** The key that it is stored under, with others of the same large save. */
+  bundle?: string;
   change: Change;
   /** What a deletion removed, so that it can be named. */
   removed?: AnyRecord;

@@ -18,7 +18,7 @@ const rejectionsOf = (
   sent: readonly Edit[],
   { results }: Answer,
 ): Rejection[] =>
-  sent.flatMap((edit, index) => {
+  sent.flatMap(({ bundle: _, ...edit }, index) => {
     const { status, reason = 'invalid', problem } = results[index];
     return status === 'rejected'
       ? [{ ...withCurrentRecords(edit), reason, ...(problem && { problem }) }]

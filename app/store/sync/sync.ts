@@ -253,9 +253,9 @@ export const createSync = (
   const adoptEdits = (): Promise<void> =>
     inTurn(async () => {
       const { records, activity } = store.getState();
-      const own = new Set(records.queue.map(edit => edit.key));
-      const stored = activity.cannotStore ? [] : await disk.readQueue();
-      const edits = stored.filter(edit => !own.has(edit.key));
+      const edits = activity.cannotStore
+        ? []
+        : await disk.readNewEdits(records.queue);
       if (edits.length > 0) {
         store.dispatch(editsQueued(edits));
         store.dispatch(

@@ -1,0 +1,22 @@
+import '@kayahr/text-encoding/encodings/shift_jis';
+import '@kayahr/text-encoding/encodings/utf-16be';
+import '@kayahr/text-encoding/encodings/utf-16le';
+import '@kayahr/text-encoding/encodings/windows-1252';
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
+
+import { encodingOf } from './encoding';
+import type { DecodeText } from './types';
+
+const PIECE_BYTES = 2 ** 16;
+
+/** Hermes has no decoder of its own, so the screen gets its turn between pieces. */
+export const decodeText: DecodeText = async bytes => {
+  const decoder = new TextDecoder(encodingOf(bytes));
+  const pieces: string[] = [];
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    const piece = bytes.subarray(start, start + PIECE_BYTES);
+    pieces.push(decoder.decode(piece, { stream: true }));
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+  }
+  return pieces.join('') + decoder.decode();
+};
