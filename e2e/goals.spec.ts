@@ -174,8 +174,9 @@ test('a weekly routine, whose streak grows when its task is checked', async ({
   await expect(figure(page, 'Current streak: 2 weeks')).toBeVisible();
 
   await button(page, 'Back').click();
-  await page.getByRole('checkbox', { name: 'Laundry' }).click();
-  await row(page, 'Laundry Reached this week').click();
+  await page.getByRole('checkbox', { name: 'Laundry', exact: true }).click();
+  await row(page, /^Laundry, .*Reached this week/).click();
+  await button(page, 'Open goal').click();
   await expect(figure(page, 'Current streak: 3 weeks')).toBeVisible();
 });
 

@@ -13,17 +13,24 @@ type Toggle<Filter> = { label: string; isOn: boolean; toggled: Filter };
 
 export type ToggleGroup<Filter> = { title: string; toggles: Toggle<Filter>[] };
 
+/** The others are found by typing their name. */
+const MOST_CHOICES = 40;
+
 /** The chips of a condition that holds one value at most. */
 export const oneOf = <Filter,>(
   filter: Filter,
   name: keyof Filter,
   choices: readonly { value: unknown; label: string }[],
 ): Toggle<Filter>[] =>
-  choices.map(({ value, label }) => {
-    const isOn = filter[name] === value;
-    const toggled = { ...filter, [name]: isOn ? undefined : value };
-    return { label, isOn, toggled };
-  });
+  choices
+    .filter(
+      ({ value }, index) => index < MOST_CHOICES || value === filter[name],
+    )
+    .map(({ value, label }) => {
+      const isOn = filter[name] === value;
+      const toggled = { ...filter, [name]: isOn ? undefined : value };
+      return { label, isOn, toggled };
+    });
 
 type FilterSheetProps<Filter> = {
   groups: ToggleGroup<Filter>[];
@@ -31,6 +38,8 @@ type FilterSheetProps<Filter> = {
   count: number | undefined;
   onChange: (filter: Filter) => void;
   onClose: () => void;
+  /** Further fields, above the chips. */
+  children?: ReactNode;
 };
 
 export const FilterSheet = <Filter,>({
@@ -38,12 +47,14 @@ export const FilterSheet = <Filter,>({
   count,
   onChange,
   onClose,
+  children,
 }: FilterSheetProps<Filter>): ReactNode => {
   const { t } = useTranslation();
 
   return (
     <Sheet visible title={t('timeline.filters')} onClose={onClose}>
       <Stack gap={16}>
+        {children}
         {groups.map(({ title, toggles }) => (
           <Field key={title} label={title}>
             <Stack row wrap role="group" aria-label={title}>

@@ -6,6 +6,14 @@ import { selectSyncSummary } from './sync/summary';
 
 let server, me, phone, bytes;
 
+// Phones and browsers have it, and Node does not.
+global.FileReader = class {
+  async readAsDataURL(blob) {
+    this.result = dataUriOf(Buffer.from(await blob.arrayBuffer()));
+    this.onload();
+  }
+};
+
 const dataUriOf = content =>
   `data:image/png;base64,${content.toString('base64')}`;
 

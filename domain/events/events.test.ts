@@ -68,7 +68,13 @@ it('reads several tags at once', () => {
 it('heads past events by year and month, and narrows them by words and filters', () => {
   const ledger = ledgerOf({
     events: [
-      { title: 'Ski', startAt: at('2026-12-30'), kind: 'trip', rating: 5 },
+      {
+        title: 'Ski',
+        startAt: at('2026-12-30'),
+        kind: 'trip',
+        rating: 5,
+        note: 'Powder',
+      },
       { title: 'Café', startAt: at('2027-01-02'), sharedWith: [PARTNER] },
       { title: 'Zoo', startAt: at('2027-02-09'), rating: 3 },
       { title: 'Rome', startAt: at('2027-06-01'), kind: 'trip' },
@@ -83,6 +89,7 @@ it('heads past events by year and month, and narrows them by words and filters',
     'upcoming Rome 2027 2027-02 Zoo 2027-01 Café 2026 2026-12 Ski',
   );
   expect(listed({ text: 'CAFE' })).toBe('2027 2027-01 Café');
+  expect(listed({ text: 'powder' })).toBe('2026 2026-12 Ski');
   expect(listed({ sharing: 'unsettled' })).toBe('2027 2027-01 Café');
   expect(listed({ kind: 'trip', rating: 'best' })).toBe('2026 2026-12 Ski');
   expect(listed({ kind: 'trip', rating: 'unrated' })).toBe('upcoming Rome');

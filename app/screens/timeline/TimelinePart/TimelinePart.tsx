@@ -15,6 +15,7 @@ import {
   Chip,
   DayPicker,
   EmptyState,
+  FilterSheet,
   ListScreen,
   SearchField,
   Strip,
@@ -32,10 +33,11 @@ import { RateOffer } from '../../rates/RateOffer';
 import { OnThisDay } from '../OnThisDay';
 import { type ListRow, rowsOf } from '../TimelineRow/rows';
 import { TimelineRow } from '../TimelineRow/TimelineRow';
-import { FilterSheet, useToggles } from './FilterSheet';
+import { DaysField } from './DaysField';
 import type { Search } from './search';
 import { SubjectLink } from './SubjectLink';
 import { SummaryCard } from './SummaryCard';
+import { useToggles } from './useToggles';
 import { YearCard, type YearView } from './YearCard';
 
 type TimelinePartProps = {
@@ -218,10 +220,10 @@ export const TimelinePart = ({
         <FilterSheet
           groups={groups}
           count={summary?.count}
-          search={search}
           onChange={onSearch}
-          onClose={() => setSheet(null)}
-        />
+          onClose={() => setSheet(null)}>
+          <DaysField search={search} onChange={onSearch} />
+        </FilterSheet>
       )}
       {sheet === 'day' && (
         <DayPicker
