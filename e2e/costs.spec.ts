@@ -59,7 +59,7 @@ test('a repeat cost takes three taps and the amount, and a double tap saves once
   await page.keyboard.type('1200+350');
   await expect(text(page, '= ¥1,550')).toBeVisible();
   await button(page, 'Save').evaluate(save => [save.click(), save.click()]);
-  await expect(text(page, '¥1,550')).toBeVisible();
+  await expect(button(page, 'Today ¥1,550')).toBeVisible();
   await expect
     .poll(async () =>
       (await stored(owner, 'costs')).filter(cost => cost.amount === 1550),

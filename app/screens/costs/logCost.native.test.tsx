@@ -12,7 +12,9 @@ it('logs a cost in three taps, and the server has it', async () => {
   await press('Cost');
   fireEvent.changeText(await screen.findByLabelText('Amount'), '1200+50');
   await press('Save');
-  expect(await screen.findByText('¥1,250')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Today ¥1,250/ }),
+  ).toBeOnTheScreen();
 
   await act(() => phone.sync());
   const { records } = await phone.call({ method: 'GET', path: '/costs' });
