@@ -39,13 +39,13 @@ const termsOf = (terms: Terms): Terms => pick(terms, termsSchema.shape);
 const earliest = (...days: (Day | null)[]): Day =>
   days.filter(day => day !== null).sort()[0];
 
+const weekOf = (day: Day): string => `week ${startOfWeek(day, MONDAY)}`;
+
 const periodOf = (day: Day, { type, weekdays }: Recurrence): string => {
   if (type === 'monthly') {
     return monthOf(day);
   }
-  return type === 'weekly' && weekdays.length === 1
-    ? `week ${startOfWeek(day, MONDAY)}`
-    : day;
+  return type === 'weekly' && weekdays.length === 1 ? weekOf(day) : day;
 };
 
 const daysOf = (terms: Terms, through: Day): Day[] => {
@@ -79,12 +79,40 @@ const turnsOf = (record: RepeatingCost, through: Day): Turn[] => {
   return [...turns.values()];
 };
 
+const paymentId = (repeatingId: string, period: string): string =>
+  uuidFrom(`${repeatingId}/${period}`, NAMESPACE);
+
+/** How far from its own day a payment is still recognised, once the user has redated it. */
+const REDATED_DAYS = 366;
+
+/** The id that a payment has as one of another repeating cost. Null for a cost whose id derives from none. */
+export const paymentIdUnder = (
+  otherId: string,
+  { id, date, repeatingId }: Pick<Cost, 'id' | 'date' | 'repeatingId'>,
+): string | null => {
+  const tried = new Set<string>();
+  const isDerived = repeatingId && id[14] === '5';
+  for (let step = 0; isDerived && step <= 2 * REDATED_DAYS; step += 1) {
+    const day = addDays(date, step % 2 ? -(step + 1) / 2 : step / 2);
+    const period = [monthOf(day), weekOf(day), day].find(
+      each =>
+        !tried.has(each) &&
+        tried.add(each) &&
+        paymentId(repeatingId, each) === id,
+    );
+    if (period) {
+      return paymentId(otherId, period);
+    }
+  }
+  return null;
+};
+
 const paymentOf = (
   repeatingId: string,
   { period, date, terms }: Turn,
 ): Payment => ({
   ...repeatedOf(terms),
-  id: uuidFrom(`${repeatingId}/${period}`, NAMESPACE),
+  id: paymentId(repeatingId, period),
   date,
   repeatingId,
   household: terms.household,

@@ -5,6 +5,10 @@ export type Values = Record<string, unknown>;
 /** What a schema says of one field, as far as stored records need it. */
 export type Field = {
   name: string;
+  /** It holds the id of a record or a user, or a list of them. */
+  isId: boolean;
+  /** It holds one text, as opposed to a number, a flag, a list or an object. */
+  isText: boolean;
   /** Undefined when it has none. */
   defaultValue: unknown;
   /** The values of an enum, and null where that is allowed. */
@@ -29,6 +33,10 @@ export const shapeOf = (schema: z.ZodObject): readonly Field[] => {
       const core = layers[layers.length - 1];
       return {
         name,
+        isId: core instanceof z.ZodGUID,
+        isText:
+          ['string', 'enum'].includes(core.type) &&
+          !layers.some(layer => layer instanceof z.ZodArray),
         defaultValue:
           field instanceof z.ZodDefault ? field.parse(undefined) : undefined,
         options: [

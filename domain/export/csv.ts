@@ -27,8 +27,15 @@ export type ExportRange = { from: Day | null; to: Day | null };
 
 const BOM = '\ufeff';
 
-/** Papa's own escaping misses text with a line break in it, and would take a refund's minus for a formula. */
-const FORMULA_START = /^[=+\-@\t\r]/;
+/**
+ * Papa's own escaping misses text with a line break in it, and would take a refund's minus for a
+ * formula. Text that only looks guarded is guarded too, so that it reads back as it was.
+ */
+const FORMULA_START = /^'*[=+\-@\t\r]/;
+
+/** A cell's text without the apostrophe that an export put before it. */
+export const unguarded = (cell: string): string =>
+  cell[0] === "'" && FORMULA_START.test(cell) ? cell.slice(1) : cell;
 
 const LAST_COLUMNS: Partial<Record<Entity, string[]>> = {
   costs: ['amountDecimal', 'rate', 'refund', 'repeatingId', 'payerName'],

@@ -1,4 +1,5 @@
 import { type Wish, WISH_PHASES } from '../entities/wish';
+import { DELETED_PARTNER } from './kept';
 
 type Phase = Wish['phase'];
 type Progress = Pick<Wish, 'phase' | 'approvedBy'>;
@@ -48,3 +49,22 @@ export const moveWish = (userId: string, wish: Wish, phase: Phase): Wish => {
     approvedBy: isPastProposal(phase) ? approver : null,
   };
 };
+
+/**
+ * A wish from an export, as an account takes it in. An old approval does not bind today's partner,
+ * who is asked again unless the wish is done.
+ */
+export const restoredWish = (wish: Wish, hasPartner: boolean): Wish => {
+  if (!hasPartner || !isPastProposal(wish.phase)) {
+    return wish;
+  }
+  return wish.phase === 'done'
+    ? { ...wish, approvedBy: DELETED_PARTNER }
+    : { ...wish, phase: 'proposed', approvedBy: null };
+};
+
+/** Whether a new wish may bring along the approval of a partner who is gone. */
+export const keepsApproval = (wish: Wish, hasPartner: boolean): boolean =>
+  wish.approvedBy === DELETED_PARTNER &&
+  isPastProposal(wish.phase) &&
+  restoredWish(wish, hasPartner).phase === wish.phase;

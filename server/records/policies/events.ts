@@ -57,13 +57,17 @@ export const householdSent = (
   return household?.id === id ? household : undefined;
 };
 
-/** What an event keeps of an unlinking. A Household that arrives unshared was made just before one. */
+/**
+ * What an event keeps of an unlinking. A Household that arrives unshared was made just before one,
+ * and a new event that names a deleted partner comes from an export.
+ */
 const unlinkingOf = (
   event: LifeEvent,
   { before, past, isResent }: Write<'events'>,
 ): Pick<LifeEvent, 'formerPartnerId' | 'copyOf'> => {
   const { formerPartnerId = null, copyOf = null } = isResent ? event : past;
-  return !formerPartnerId && !before && event.household && !isShared(event)
+  const isKept = event.household || event.formerPartnerId === DELETED_PARTNER;
+  return !formerPartnerId && !before && isKept && !isShared(event)
     ? { formerPartnerId: DELETED_PARTNER, copyOf: event.copyOf }
     : { formerPartnerId, copyOf };
 };
