@@ -68,7 +68,7 @@ const watchStops = rowStops => {
         isCut() &&
         scrollerOf(last).contains(node) &&
         node.getBoundingClientRect().top >= last.getBoundingClientRect().top;
-      // A readout's arrows lead to the marks.
+      // A readout's arrows lead to the marks, and a habit's name to its past days.
       const missed = [
         ...(sheet ?? document).querySelectorAll(
           'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]',
@@ -76,7 +76,9 @@ const watchStops = rowStops => {
       ].filter(
         node =>
           isShown(node) &&
-          !node.matches('[aria-disabled=true], [data-testid=mark]') &&
+          !node.matches(
+            '[aria-disabled=true], [data-testid=mark], [data-testid=past-day]',
+          ) &&
           !stops.includes(node) &&
           !isFurtherDown(node),
       );

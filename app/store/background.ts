@@ -41,9 +41,10 @@ const WAITED_SLICE_MS = 40;
 export const inSlices = async <Result>(
   work: Work<Result>,
   { onProgress, signal }: Watcher = {},
+  sliceMs: number = WAITED_SLICE_MS,
 ): Promise<Result | null> => {
   while (!signal?.aborted) {
-    const end = Date.now() + WAITED_SLICE_MS;
+    const end = Date.now() + sliceMs;
     let step = work.next();
     while (!step.done && Date.now() < end) {
       step = work.next();

@@ -13,6 +13,7 @@ import {
   PARTNER,
   periodRow,
 } from '../testing';
+import { finish } from '../work';
 import { eventsToRate } from './ratings';
 import { spendingNow, usualMonthNow } from './spending';
 import { streaksOf } from './streaks';
@@ -192,7 +193,9 @@ describe('the week', () => {
     const ledger = ledgerOf({
       tasks: routine('Run', `dm${'d'.repeat(50)}sdo`),
     });
-    const [streak] = streaksOf(ledger, viewer, weekOf(ledger, viewer)).values();
+    const [streak] = finish(
+      streaksOf(ledger, viewer, weekOf(ledger, viewer)),
+    ).values();
     expect(streak.count).toBe(51);
   });
 
@@ -201,7 +204,7 @@ describe('the week', () => {
       generateLife({ seed: 1, today, userId: ME, partnerId: PARTNER }),
     );
     const week = weekOf(ledger, viewer);
-    const streaks = streaksOf(ledger, viewer, week);
+    const streaks = finish(streaksOf(ledger, viewer, week));
     expect(week.goals.length).toBeGreaterThan(1);
     for (const { goal: each } of week.goals) {
       expect(streaks.get(each.id)).toEqual(

@@ -5,6 +5,7 @@ import { type Ledger, monthsWithRecords, recordsById } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { ALL_TIME } from '../reports/period';
 import { routineDays } from '../tasks/routines';
+import type { Work } from '../work';
 import { rememberByGoal } from './progress';
 import type { Habit, Week } from './week';
 
@@ -51,14 +52,19 @@ const streakOf = (
 };
 
 /** The current streak of each habit and goal, by its id. */
-export const streaksOf = (
+export function* streaksOf(
   ledger: Ledger,
   viewer: Viewer,
   { habits, goals }: Pick<Week, 'habits' | 'goals'>,
-): Map<string, StreakLength> =>
-  new Map(
-    [
-      ...habits,
-      ...goals.map(progress => ({ id: progress.goal.id, progress })),
-    ].map(each => [each.id, streakOf(ledger, viewer, each)]),
-  );
+): Work<Map<string, StreakLength>> {
+  const all = [
+    ...habits,
+    ...goals.map(progress => ({ id: progress.goal.id, progress })),
+  ];
+  const streaks = new Map<string, StreakLength>();
+  for (const each of all) {
+    streaks.set(each.id, streakOf(ledger, viewer, each));
+    yield streaks.size / all.length;
+  }
+  return streaks;
+}

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
+import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { Row, totalValue } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
+import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { daysOfEvent } from '@domain/events/list';
+import type { Ledger } from '@domain/ledger/table';
+import type { Viewer } from '@domain/ledger/viewer';
 import { eventTotal } from '@domain/reports/spending';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
@@ -20,23 +24,33 @@ type EventRowProps = {
   value?: string;
 };
 
+/** The user's share, with the whole under it where no other currency needs that line. */
+const shareValue = (
+  ledger: Ledger,
+  viewer: Viewer,
+  event: LifeEvent,
+): ReturnType<typeof totalValue> => {
+  const share = eventTotal(ledger, viewer, event);
+  const whole =
+    share.isShared && eventTotal(ledger, viewer, event, { basis: 'total' });
+  return whole && whole.leftOut.length === 0
+    ? {
+        value: format.total(share),
+        valueNote: i18next.t('costs.partOf', { whole: format.total(whole) }),
+      }
+    : totalValue(share);
+};
+
 export const EventRow = ({ event, value }: EventRowProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
+  const { day: dayText } = useFormat();
   const ledger = useLedger();
   const viewer = useViewer();
-  const share = eventTotal(ledger, viewer, event);
-  const figure = value ? { value } : totalValue(share);
-  const whole =
-    !value &&
-    share.isShared &&
-    share.leftOut.length === 0 &&
-    eventTotal(ledger, viewer, event, { basis: 'total' });
   const days = daysOfEvent(event);
   const [photo] = event.imagePaths;
   const details = [
-    days.from === days.to ? format.day(days.from) : format.range(days),
+    days.from === days.to ? dayText(days.from) : format.range(days),
     event.rating && `★\u00a0${event.rating}`,
     event.place,
     (event.settled || event.sharedWith.length > 0) &&
@@ -49,12 +63,7 @@ export const EventRow = ({ event, value }: EventRowProps): ReactNode => {
       cover={photo && <Thumbnail key={photo} path={photo} />}
       title={event.title}
       subtitle={details.filter(Boolean).join(' · ')}
-      {...figure}
-      {...(whole &&
-        whole.leftOut.length === 0 && {
-          value: format.total(share),
-          valueNote: t('costs.partOf', { whole: format.total(whole) }),
-        })}
+      {...(value ? { value } : shareValue(ledger, viewer, event))}
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}
     />
   );

@@ -3,7 +3,6 @@ export const events = {
   new: 'New event',
   edit: 'Edit event',
   addTask: 'Add task',
-  setBudget: 'Set a budget',
   upcoming: 'Upcoming',
   search: 'Search events',
   filters: {

@@ -5,7 +5,6 @@ export const events: typeof english = {
   new: '新しいイベント',
   edit: 'イベントを編集',
   addTask: 'タスクを追加',
-  setBudget: '予算を決める',
   upcoming: 'これから',
   search: 'イベントを検索',
   filters: { best: '★ {{rating}}以上', unrated: '未評価', unsettled: '未精算' },

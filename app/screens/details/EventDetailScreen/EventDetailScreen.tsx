@@ -16,6 +16,7 @@ import { EventCostReport } from '../../insights/EventCostReport/EventCostReport'
 import { EventDrawings } from '../../insights/EventCostReport/EventDrawings';
 import { EventSummary } from '../../insights/EventCostReport/EventSummary';
 import { SettlementPanel } from '../../partner/SettlementPanel/SettlementPanel';
+import { Album } from '../../photos/Album/Album';
 import { RateOffer } from '../../rates/RateOffer';
 import { ContentsScreen } from '../ContentsScreen/ContentsScreen';
 import { TotalFigure } from '../TotalFigure';
@@ -55,6 +56,7 @@ export const EventDetailScreen = ({
         )
       }>
       <EventRefusals eventId={id} />
+      <Album paths={event.imagePaths} name={event.title} />
       <Card tone="feature">
         <TotalFigure
           totalBy={basis => eventTotal(ledger, viewer, event, { basis })}

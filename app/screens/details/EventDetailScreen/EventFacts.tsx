@@ -14,7 +14,6 @@ import { usePeople } from '@hooks/usePeople';
 import { useRecordActions } from '@hooks/useRecordActions';
 
 import { Stars } from '../../events/Stars/Stars';
-import { Album } from '../../photos/Album/Album';
 
 type EventFactsProps = { event: LifeEvent };
 
@@ -60,29 +59,26 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
   ];
 
   return (
-    <>
-      <Album paths={event.imagePaths} name={event.title} />
-      <Card>
-        {facts.map(
-          ([icon, text], index) =>
-            !!text && (
-              <Stack key={index} row gap={10} align="flex-start">
-                <Icon name={icon} size={20} tone="muted" />
-                <Stack grow>
-                  <Text selectable>{text}</Text>
-                </Stack>
+    <Card>
+      {facts.map(
+        ([icon, text], index) =>
+          !!text && (
+            <Stack key={index} row gap={10} align="flex-start">
+              <Icon name={icon} size={20} tone="muted" />
+              <Stack grow>
+                <Text selectable>{text}</Text>
               </Stack>
-            ),
-        )}
-        {(isOwn || event.rating !== null) && (
-          <Stars
-            value={event.rating}
-            onChange={
-              isOwn ? rating => save('events', { ...event, rating }) : undefined
-            }
-          />
-        )}
-      </Card>
-    </>
+            </Stack>
+          ),
+      )}
+      {(isOwn || event.rating !== null) && (
+        <Stars
+          value={event.rating}
+          onChange={
+            isOwn ? rating => save('events', { ...event, rating }) : undefined
+          }
+        />
+      )}
+    </Card>
   );
 };

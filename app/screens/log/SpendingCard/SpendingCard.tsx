@@ -117,7 +117,7 @@ export const SpendingCard = (): ReactNode => {
         {!!notes.against && <Text variant="caption">{notes.against}</Text>}
         {trip && !limit && (
           <Button
-            label={t('events.setBudget')}
+            label={t('insights.event.budget.set')}
             onPress={() =>
               navigation.navigate('GoalEditor', {
                 draft: { ...budgetFor(trip.event), title: trip.event.title },

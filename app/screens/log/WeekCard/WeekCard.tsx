@@ -19,7 +19,7 @@ import { isOpen } from '@domain/entities/task';
 import { streaksOf } from '@domain/log/streaks';
 import { weekOf } from '@domain/log/week';
 import { useDeviceStorage, useDeviceValue } from '@hooks/useDeviceStorage';
-import { useLater } from '@hooks/useLater';
+import { useWorkLater } from '@hooks/useLater';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
@@ -57,7 +57,7 @@ export const WeekCard = (): ReactNode => {
     [week, showsAll],
   );
   // Streaks read history, so they wait until a launch or a tick has been drawn.
-  const streaks = useLater(
+  const streaks = useWorkLater(
     useCallback(
       () => streaksOf(ledger, viewer, shown),
       [ledger, viewer, shown],
