@@ -60,7 +60,7 @@ export const runningYear = (
   };
 };
 
-/** The other years that hold money, nearest to `year` first, and of two as near the earlier. */
+/** The other years that are over and hold money, nearest to `year` first, and of two as near the earlier. */
 export const runningYears = (
   ledger: Ledger,
   viewer: Viewer,
@@ -73,7 +73,7 @@ export const runningYears = (
   return [
     ...new Set(monthsWithRecords(ledger.costs).map(month => month.slice(0, 4))),
   ]
-    .filter(other => other !== year && other <= viewer.today)
+    .filter(other => other !== year && yearRange(other).to <= viewer.today)
     .sort((a, b) => distance(a) - distance(b))
     .slice(0, most)
     .map(other => runningYear(ledger, viewer, other, subject))

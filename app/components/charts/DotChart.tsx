@@ -35,11 +35,13 @@ type DotChartProps = Picking<Dot> & {
 
 const FOOT = 22;
 const [LEAST_RADIUS, MOST_RADIUS] = [5, 13];
+/** Past this many dots, they shrink. */
+const FULL_SIZE_DOTS = 100;
 const RING = 4;
 const [SURE_NAMES, MOST_NAMES] = [3, 24];
 const WIDEST_NAME = 170;
 /** Past this many dots, the rest are reached by a tap nearby or by stepping. */
-const MOST_TARGETS = 60;
+const MOST_TARGETS = 40;
 /** Dots are dealt into see-through layers, so that a crowd of them is darker. */
 const LAYERS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -69,13 +71,16 @@ export const DotChart = ({
     );
     const largest = dots.reduce((most, dot) => Math.max(most, dot.size), 1);
     const unit = Math.min(LEAST_RADIUS, MOST_RADIUS / Math.sqrt(largest));
+    const shrink = Math.min(1, (FULL_SIZE_DOTS / dots.length) ** 0.4);
     const discs = new Map(
       marks.map((dot, index): [Dot, Disc] => [
         dot,
         {
-          x: x(dot.value),
-          y: heights[index],
-          radius: Math.max(LEAST_RADIUS - 1, unit * Math.sqrt(dot.size)),
+          x: Math.round(x(dot.value)),
+          y: Math.round(heights[index]),
+          radius: Math.ceil(
+            shrink * Math.max(LEAST_RADIUS - 1, unit * Math.sqrt(dot.size)),
+          ),
         },
       ]),
     );
@@ -159,8 +164,8 @@ export const DotChart = ({
         },
         {
           path: isCrowd ? names.map(({ dot }) => pathOf(dot)).join('') : '',
-          color: colors.accentText,
-          stroke: 1.5,
+          color: colors.text,
+          stroke: 1.25,
         },
         ...ring,
       ],

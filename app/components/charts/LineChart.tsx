@@ -36,6 +36,7 @@ type LineChartProps<M extends ColumnMark> = Picking<M> & {
 };
 
 const PIN_GAP = 9;
+const ABOVE_END = 26;
 
 const DASHES: Record<Line['look'], Shape['dash']> = {
   line: undefined,
@@ -143,6 +144,13 @@ export const LineChart = <M extends ColumnMark>({
       PIN_GAP,
       grid.y(0),
     );
+    // A line that stops short is named above its end, clear of those that rise past it.
+    const cornerOf = (end: (typeof ends)[number]) => {
+      const y = heights[atEdge.indexOf(end)] ?? end.y;
+      return atEdge.includes(end) || y < ABOVE_END
+        ? { left: end.x + PIN_GAP, top: y - 7 }
+        : { left: Math.max(grid.x(-0.5), end.x - endRoom), top: y - ABOVE_END };
+    };
     return ends.map(end => (
       <AxisLabel
         key={end.line.label}
@@ -150,19 +158,7 @@ export const LineChart = <M extends ColumnMark>({
         align="left"
         isBold={end.line.look === 'line'}
         tone={end.line.look === 'line' ? 'accentText' : 'muted'}
-        box={
-          atEdge.includes(end)
-            ? {
-                left: end.x + PIN_GAP,
-                top: heights[atEdge.indexOf(end)] - 7,
-                width: endRoom,
-              }
-            : {
-                left: Math.max(grid.x(-0.5), end.x - endRoom),
-                top: end.y - 26,
-                width: endRoom,
-              }
-        }
+        box={{ ...cornerOf(end), width: endRoom }}
       />
     ));
   };

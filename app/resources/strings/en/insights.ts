@@ -252,7 +252,7 @@ export const insights = {
     compare: 'Compare',
     perDay: 'Day by day',
     aDay: '{{amount}} a day',
-    duringOnly: 'What was paid beforehand or afterwards is not in these bars.',
+    duringOnly: 'Without what was paid beforehand or afterwards',
     whenPaid: 'When it was paid',
     paid: {
       before: 'Paid beforehand',

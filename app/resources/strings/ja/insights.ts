@@ -255,7 +255,7 @@ export const insights: typeof english = {
     compare: '比較',
     perDay: '日ごと',
     aDay: '1日あたり{{amount}}',
-    duringOnly: '事前と事後の支払いは、このグラフに含めていません。',
+    duringOnly: '事前と事後の支払いを除きます。',
     whenPaid: '支払いの時期',
     paid: {
       before: '事前の支払い',

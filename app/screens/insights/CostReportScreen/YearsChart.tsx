@@ -162,7 +162,7 @@ export const YearsChart = ({
           : t('insights.compare.yearsHint')
       }>
       <LineChart
-        namesEnds
+        namesEnds={lines.length > 1}
         marks={marks}
         lines={lines}
         stepsPerMark={STEPS_A_MONTH}
@@ -170,7 +170,7 @@ export const YearsChart = ({
         height={220}
         initialKey={monthOf(own.range.to)}
       />
-      {[own, ...others].some(each => each.isPartial) && (
+      {others.length > 0 && [own, ...others].some(each => each.isPartial) && (
         <Text variant="caption" tone="muted">
           {t('insights.compare.partial')}
         </Text>
