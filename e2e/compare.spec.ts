@@ -56,9 +56,9 @@ test('This month and this year against last, what changed, and how much is fixed
   await seed(owner, twoYears());
   await open(owner);
   await openTab(page, 'Insights');
-  const answer = page.getByText(
-    new RegExp(`^¥6,000 \\(7%\\) more than .*${year - 1}$`),
-  );
+  const answer = page
+    .getByText(new RegExp(`^¥6,000 \\(7%\\) more than .*${year - 1}$`))
+    .filter({ visible: true });
 
   await button(page, 'This month').click();
   await radio(page, 'Last year').click();
