@@ -139,11 +139,12 @@ export const evidenceOf = (
   { days }: Everyday,
   lines: readonly Line[],
   from: Day = days[DAYS - 1],
+  to: Day = days[0],
 ): Evidence => ({
   query: {
     of: 'costs',
     ids: lines.flatMap(({ cost }) => (cost.date >= from ? cost.id : [])),
-    range: { from, to: days[0] },
+    range: { from, to },
     onDate: true,
   },
   approximate: lines.some(line => line.approximate),

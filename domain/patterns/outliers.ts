@@ -1,15 +1,35 @@
 import { studentt } from 'jstat';
 import { quantileSorted, sum } from 'simple-statistics';
 
+import { newestFirst } from '../costs/recent';
 import type { Line } from '../reports/lines';
 import { enter, type Everyday, evidenceOf, type Tally } from './everyday';
-import type { Search, Trial } from './pattern';
+import type { Sample, Search, Trial } from './pattern';
 
 const LEAST_COSTS = 15;
 const RECENT_DAYS = 31;
 const TOP = 3;
 const TIMES_MEDIAN = 5;
 const TIMES_95TH = 3;
+const NEIGHBOURS = 10;
+
+const samplesAround = (
+  everyday: Everyday,
+  lines: readonly Line[],
+  outlier: Line,
+): Sample[] => {
+  const byDate = [...lines].sort((a, b) => newestFirst(b.cost, a.cost));
+  const end = Math.max(byDate.indexOf(outlier), NEIGHBOURS) + NEIGHBOURS + 1;
+  return byDate
+    .slice(0, end)
+    .slice(-2 * NEIGHBOURS - 1)
+    .map(line => ({
+      days: { from: line.cost.date, to: line.cost.date },
+      value: line.mine,
+      isClaimed: line === outlier,
+      ...evidenceOf(everyday, [line]),
+    }));
+};
 
 const trialsIn = (
   everyday: Everyday,
@@ -53,6 +73,7 @@ const trialsIn = (
         amount: line.mine,
         usual: Math.round(usual),
         among,
+        samples: samplesAround(everyday, lines, line),
         ...evidenceOf(everyday, [line]),
       }),
     };

@@ -1,4 +1,4 @@
-import type { Day, Weekday } from '../dates/days';
+import type { Day, DayRange, Weekday } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { Query } from '../reports/query';
 
@@ -21,6 +21,16 @@ export type Charge = {
   dueOn: Day;
 };
 
+/** One bar of a finding's chart. Those that `isClaimed` are what it speaks of, the others what it compares them with. */
+export type Sample = {
+  days: DayRange;
+  value: number;
+  isClaimed: boolean;
+} & Evidence;
+
+/** `kept` of `due` days of a routine. */
+export type KeptSample = Sample & { kept: number; due: number };
+
 type Finding =
   | {
       kind: 'weekday';
@@ -28,6 +38,8 @@ type Finding =
       average: number;
       others: number;
       weeks: number;
+      /** Each weekday's average, by its latest day. */
+      samples: Sample[];
     }
   /** `now` and `before` are amounts per logged week, of which there are `weeks` since then. */
   | {
@@ -37,6 +49,8 @@ type Finding =
       weeks: number;
       now: number;
       before: number;
+      /** Each logged week, oldest first. */
+      samples: Sample[];
     }
   | {
       kind: 'outlier';
@@ -46,6 +60,8 @@ type Finding =
       amount: number;
       usual: number;
       among: number;
+      /** The cost and those of its category around it, oldest first. */
+      samples: Sample[];
     }
   | {
       kind: 'rating';
@@ -54,6 +70,7 @@ type Finding =
       count: number;
       others: number;
       otherCount: number;
+      otherQuery: Query;
     }
   | {
       kind: 'routine';
@@ -62,6 +79,8 @@ type Finding =
       due: number;
       keptBefore: number;
       dueBefore: number;
+      /** The share kept in each run of days, oldest first. */
+      samples: KeptSample[];
     }
   | { kind: 'charge'; charge: Charge }
   | { kind: 'price'; charge: Charge; was: number; since: Day };

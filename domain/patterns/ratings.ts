@@ -120,6 +120,13 @@ export const searchRatings = (ledger: Ledger, { today }: Viewer): Search => {
           count,
           others,
           otherCount,
+          otherQuery: {
+            of: 'events',
+            ids: events.flatMap(event =>
+              group.events.has(event) ? [] : event.id,
+            ),
+            range,
+          },
           query: { of: 'events', ids, range },
         };
       },

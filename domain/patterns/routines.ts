@@ -8,16 +8,43 @@ import {
   runningRoutines,
 } from '../tasks/routines';
 import { DAYS } from './everyday';
-import type { Search, Trial } from './pattern';
+import type { KeptSample, Search, Trial } from './pattern';
 import { fewerHits } from './statistics';
 
 const RECENT_DAYS = 13 * 7;
 const MOST_RECENT = 40;
 const LEAST_DUE = 6;
 const LEAST_DROP = 0.25;
+const RECENT_RUNS = 4;
+const LEAST_RUN = 3;
 
 const keptOf = (days: readonly RoutineDay[]): number =>
   days.filter(({ outcome }) => outcome === 'onTime').length;
+
+/** Cuts days into runs of about `size`. */
+const samplesOf = (
+  seriesId: string,
+  days: readonly RoutineDay[],
+  size: number,
+  isClaimed: boolean,
+): KeptSample[] => {
+  const count = Math.max(1, Math.round(days.length / size));
+  const edge = (index: number): number =>
+    Math.round((index * days.length) / count);
+  return Array.from({ length: count }, (_, index) => {
+    const run = days.slice(edge(index), edge(index + 1));
+    const range = { from: run[0].day, to: run[run.length - 1].day };
+    const [kept, due] = [keptOf(run), run.length];
+    return {
+      days: range,
+      value: kept / due,
+      kept,
+      due,
+      isClaimed,
+      query: { of: 'tasks', seriesId, outcomes: COUNTED_OUTCOMES, range },
+    };
+  });
+};
 
 /** Running routines that are done on their day less often than they were. Skipped days count neither way. */
 export const searchRoutines = (
@@ -40,6 +67,7 @@ export const searchRoutines = (
       }
       const kept = keptOf(recent);
       const keptBefore = keptOf(past) - kept;
+      const size = Math.max(LEAST_RUN, due / RECENT_RUNS);
       const query = {
         of: 'tasks' as const,
         seriesId,
@@ -60,6 +88,15 @@ export const searchRoutines = (
                   keptBefore,
                   dueBefore,
                   query,
+                  samples: [
+                    ...samplesOf(
+                      seriesId,
+                      past.slice(0, dueBefore),
+                      size,
+                      false,
+                    ),
+                    ...samplesOf(seriesId, recent, size, true),
+                  ],
                 },
         },
       ];

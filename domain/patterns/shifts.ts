@@ -1,5 +1,6 @@
 import { sum } from 'simple-statistics';
 
+import { groupBy } from '../group';
 import {
   across,
   dearnessOf,
@@ -9,7 +10,7 @@ import {
   type Tally,
   weekly,
 } from './everyday';
-import type { Search, Trial } from './pattern';
+import type { Sample, Search, Trial } from './pattern';
 import { contrastOf, fewerHits, upperTail, winsorised } from './statistics';
 
 /** A shift may have begun this many weeks ago. */
@@ -68,6 +69,28 @@ const sizeTails = (scores: readonly number[], recentDays: number): Tails => {
   ];
 };
 
+const samplesOf = (
+  everyday: Everyday,
+  { lines, sums }: Tally,
+  weeks: readonly number[],
+  beginning: number,
+): Sample[] => {
+  const { days, ages } = everyday;
+  const totals = weekly(sums);
+  const byWeek = groupBy(lines, ({ cost }) =>
+    Math.floor((ages.get(cost.date) as number) / 7),
+  );
+  return [...weeks].reverse().map(week => {
+    const [from, to] = [days[week * 7 + 6], days[week * 7]];
+    return {
+      days: { from, to },
+      value: totals[week],
+      isClaimed: week < beginning,
+      ...evidenceOf(everyday, byWeek.get(week) ?? [], from, to),
+    };
+  });
+};
+
 const trialsIn = (
   everyday: Everyday,
   tally: Tally,
@@ -113,6 +136,7 @@ const trialsIn = (
               weeks: recent.length,
               now,
               before,
+              samples: samplesOf(everyday, tally, weeks, beginning),
               ...evidenceOf(everyday, lines, since),
             },
     };

@@ -1,6 +1,7 @@
 import { quantile, sum } from 'simple-statistics';
 
 import { weekdayOf } from '../dates/days';
+import { groupBy } from '../group';
 import {
   across,
   dearnessOf,
@@ -45,25 +46,34 @@ export const searchWeekdays = (everyday: Everyday): Search => {
     capped(sums).map(Math.sqrt),
   ];
 
+  const totalOn = (offset: number): number =>
+    sum(weeks.map(week => sums[week * 7 + offset]));
+
   const describe = (offset: number): Pattern | null => {
-    const total = sum(weeks.map(week => sums[week * 7 + offset]));
+    const total = totalOn(offset);
     const average = Math.round(total / weeks.length);
     const others = Math.round((sum(sums) - total) / (weeks.length * 6));
     if (average < LEAST_RATIO * others) {
       return null;
     }
-    const lines = tallies.flatMap(tally =>
-      tally.lines.filter(
-        ({ cost }) => (ages.get(cost.date) as number) % 7 === offset,
-      ),
+    const lines = groupBy(
+      tallies.flatMap(tally => tally.lines),
+      ({ cost }) => (ages.get(cost.date) as number) % 7,
     );
+    const samples = OFFSETS.map(each => ({
+      days: { from: days[each], to: days[each] },
+      value: Math.round(totalOn(each) / weeks.length),
+      isClaimed: each === offset,
+      ...evidenceOf(everyday, lines.get(each) ?? []),
+    }));
     return {
       kind: 'weekday',
       weekday: weekdayOf(days[offset]),
       average,
       others,
       weeks: weeks.length,
-      ...evidenceOf(everyday, lines),
+      samples,
+      ...evidenceOf(everyday, lines.get(offset) ?? []),
     };
   };
 

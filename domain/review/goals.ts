@@ -14,7 +14,12 @@ export type GoalPast = {
   during: GoalPeriod[];
 };
 
-export type GoalTally = { goal: Goal; met: number; missed: number };
+export type GoalTally = {
+  goal: Goal;
+  met: number;
+  missed: number;
+  periods: GoalPeriod[];
+};
 
 /** A period belongs to the day that settled it, so that a week across two months counts in one. */
 const settledOn = ({ reachedOn, counted }: GoalPeriod): string =>
@@ -40,5 +45,5 @@ export const goalPasts = (
 export const goalTallies = (pasts: readonly GoalPast[]): GoalTally[] =>
   pasts.flatMap(({ goal, during }) => {
     const { met, missed } = trackRecordOf(during);
-    return met + missed > 0 ? { goal, met, missed } : [];
+    return met + missed > 0 ? { goal, met, missed, periods: during } : [];
   });

@@ -3,20 +3,19 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Fade, Icon, Row, Stack, Text } from '@components';
+import { Badge, Card, Fade, Icon, Row, Stack, Text, Touch } from '@components';
 import type { Pattern } from '@domain/patterns/pattern';
 import { useCategories } from '@hooks/useCategories';
 import { useViewer } from '@hooks/useViewer';
 
+import { PatternChart } from './PatternChart';
+import { PaymentBeats } from './PaymentBeats';
 import { chargeAmount, patternWords } from './patternWords';
 
-type PatternCardProps = { pattern: Pattern; isLead?: boolean };
+type PatternCardProps = { pattern: Pattern };
 
-/** A sentence with its evidence, which opens the records behind it. A charge is a row. */
-export const PatternCard = ({
-  pattern,
-  isLead = false,
-}: PatternCardProps): ReactNode => {
+/** A sentence, which opens the records behind it, over a drawing of its evidence. */
+export const PatternCard = ({ pattern }: PatternCardProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const categories = useCategories();
@@ -31,34 +30,42 @@ export const PatternCard = ({
 
   if (pattern.kind === 'charge') {
     const { charge } = pattern;
+    const color = categories.color(charge.latest.category);
     return (
-      <Row
-        icon={icon}
-        iconColor={categories.color(charge.latest.category)}
-        title={name}
-        subtitle={evidence}
-        value={chargeAmount(charge, charge.yearly)}
-        valueNote={t('review.patterns.aYear')}
-        accessibilityLabel={`${sentence} ${evidence}`}
-        onPress={handleOpen}
-      />
+      <Card>
+        <Row
+          flat
+          icon={icon}
+          iconColor={color}
+          title={name}
+          subtitle={evidence}
+          value={chargeAmount(charge, charge.yearly)}
+          valueNote={t('review.patterns.aYear')}
+          accessibilityLabel={`${sentence} ${evidence}`}
+          onPress={handleOpen}
+        />
+        <PaymentBeats charge={charge} color={color} />
+      </Card>
     );
   }
   return (
     <Fade>
-      <Card tone={isLead ? 'feature' : 'surface'} onPress={handleOpen}>
-        <Stack row gap={12}>
-          {!isLead && <Badge icon={icon} />}
-          <Stack grow>
-            <Text variant={isLead ? 'heading' : 'strong'}>{sentence}</Text>
+      <Card>
+        <Touch aria-label={`${sentence} ${evidence}`} onPress={handleOpen}>
+          <Stack>
+            <Stack row gap={12}>
+              <Badge icon={icon} />
+              <Stack grow>
+                <Text variant="heading">{sentence}</Text>
+              </Stack>
+              <Icon name="chevron-forward" size={18} tone="muted" />
+            </Stack>
+            <Text variant="caption" tone="muted">
+              {evidence}
+            </Text>
           </Stack>
-          <Icon
-            name="chevron-forward"
-            size={18}
-            tone={isLead ? 'text' : 'muted'}
-          />
-        </Stack>
-        <Text tone={isLead ? 'text' : 'muted'}>{evidence}</Text>
+        </Touch>
+        <PatternChart pattern={pattern} name={name} />
       </Card>
     </Fade>
   );

@@ -35,7 +35,7 @@ export const PatternsScreen = (): ReactNode => {
       {others.length > 0 && (
         <Stack gap={10}>
           {others.map((pattern, index) => (
-            <PatternCard key={index} pattern={pattern} isLead={index === 0} />
+            <PatternCard key={index} pattern={pattern} />
           ))}
         </Stack>
       )}

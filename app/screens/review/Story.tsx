@@ -10,6 +10,7 @@ import type { ReviewPeriod } from '@domain/review/periods';
 import { RangeRateOffer } from '../rates/RateOffer';
 import { EventCards } from './EventCards';
 import { AchievementCards } from './AchievementCards';
+import { PictureCard } from './Sun/PictureCard';
 import { SpendingCards } from './SpendingCards';
 import { useReview } from './useReview';
 
@@ -41,16 +42,11 @@ export const Story = ({ period }: StoryProps): ReactNode => {
   }
   return (
     <>
+      <PictureCard review={review} />
       <RangeRateOffer range={range} />
       {spending && <SpendingCards review={review} spending={spending} />}
       {events && <EventCards events={events} range={range} />}
       <AchievementCards review={review} />
-      <Button
-        kind="main"
-        icon="share-outline"
-        label={t('review.share.open')}
-        onPress={() => navigation.navigate('ShareReview', { period })}
-      />
     </>
   );
 };

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { ReviewPeriod } from '@domain/review/periods';
+import { type Picture, pictureOf } from '@domain/review/picture';
 import { type Review, reviewOf } from '@domain/review/review';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -11,5 +12,14 @@ export const useReview = ({ unit, anchor }: ReviewPeriod): Review => {
   return useMemo(
     () => reviewOf(ledger, viewer, { unit, anchor }),
     [ledger, viewer, unit, anchor],
+  );
+};
+
+export const usePicture = (review: Review): Picture => {
+  const ledger = useLedger();
+  const viewer = useViewer();
+  return useMemo(
+    () => pictureOf(ledger, viewer, review),
+    [ledger, viewer, review],
   );
 };

@@ -8,6 +8,9 @@ import { periodName } from '@components/charts';
 import type { Review } from '@domain/review/review';
 import { useCategories } from '@hooks/useCategories';
 
+import { Sun } from '../Sun/Sun';
+import { SunKey } from '../Sun/SunKey';
+import { usePicture } from '../useReview';
 import { factsOf } from './facts';
 import { styles } from './styles';
 
@@ -19,38 +22,52 @@ export const ShareCard = ({
   ref,
 }: ShareCardProps): ReactNode => {
   const { t } = useTranslation();
+  const picture = usePicture(review);
+  const { figures, lines } = factsOf(
+    review,
+    picture,
+    withAmounts,
+    useCategories(),
+  );
   const name = periodName(review.period);
-  const { figures, lines } = factsOf(review, withAmounts, useCategories());
 
   return (
     <View style={styles.frame}>
       <View ref={ref} collapsable={false}>
         <View testID="share-card" style={styles.card}>
-          <View style={styles.sun} />
-          <Stack gap={0}>
-            <Text variant="label">{t('common.appName')}</Text>
-            <Text variant="title">
+          <Stack row justify="space-between">
+            <Text variant="strong">
               {review.isUnfinished ? t('review.soFar', { period: name }) : name}
             </Text>
+            <Text variant="label" tone="accentText">
+              {t('common.appName')}
+            </Text>
           </Stack>
+          <Sun review={review} picture={picture} />
+          <SunKey picture={picture} />
           {figures.length > 0 && (
-            <Stack row wrap align="stretch" gap={10}>
+            <View style={styles.figures}>
               {figures.map(({ label, value }) => (
-                <View key={label} style={styles.tile}>
-                  <Text variant="title">{value}</Text>
-                  <Text variant="label" tone="muted">
+                <Stack key={label} grow gap={0}>
+                  <Text variant="heading" align="center">
+                    {value}
+                  </Text>
+                  <Text variant="caption" align="center">
                     {label}
                   </Text>
-                </View>
+                </Stack>
               ))}
-            </Stack>
+            </View>
           )}
-          {lines.map(({ label, value }) => (
-            <Stack key={label} gap={0}>
-              <Text variant="caption">{label}</Text>
-              <Text variant="heading">{value}</Text>
-            </Stack>
-          ))}
+          <Stack gap={2}>
+            {lines.map(({ label, value }) => (
+              <Text key={label} variant="caption" tone="muted" align="center">
+                {label}
+                {'  '}
+                <Text variant="label">{value}</Text>
+              </Text>
+            ))}
+          </Stack>
         </View>
       </View>
     </View>

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import { isPercent } from '@components/reportWords';
 import { format } from '@config/format';
+import type { Picture } from '@domain/review/picture';
 import type { Review } from '@domain/review/review';
 import type { Categories } from '@hooks/useCategories';
 
@@ -9,7 +10,8 @@ import { bestText, earlierName, ratingText, targetCounts } from '../storyWords';
 
 export type Fact = { label: string; value: string };
 
-const MOST_FIGURES = 4;
+const MOST_FIGURES = 3;
+const MOST_TRIPS = 3;
 
 const given = (facts: (Fact | false | null | undefined)[]): Fact[] =>
   facts.filter((fact): fact is Fact => Boolean(fact));
@@ -17,6 +19,7 @@ const given = (facts: (Fact | false | null | undefined)[]): Fact[] =>
 /** What the shared image says. Without `withAmounts` it holds no money, nor a goal's name. */
 export const factsOf = (
   review: Review,
+  { trips }: Picture,
   withAmounts: boolean,
   categories: Categories,
 ): { figures: Fact[]; lines: Fact[] } => {
@@ -59,19 +62,28 @@ export const factsOf = (
         ),
         value: events.bestRated.title,
       },
+      trips.length > 0 && {
+        label: t('review.picture.key.trips'),
+        value:
+          trips.length > MOST_TRIPS
+            ? format.number(trips.length)
+            : trips.map(({ event }) => event.title).join(t('review.list')),
+      },
       withAmounts &&
         spending && {
           label: t('review.share.spent'),
           value: format.total(spending.spent),
         },
-      isPercent(ratio) && {
-        label: t('review.share.against', { period: earlierName(review) }),
-        value: `${ratio < 0 ? '−' : '+'}${format.percent(Math.abs(ratio))}`,
-      },
-      spending?.top && {
-        label: t('review.share.largest'),
-        value: categories.label(spending.top.category),
-      },
+      withAmounts &&
+        isPercent(ratio) && {
+          label: t('review.share.against', { period: earlierName(review) }),
+          value: `${ratio < 0 ? '−' : '+'}${format.percent(Math.abs(ratio))}`,
+        },
+      withAmounts &&
+        spending?.top && {
+          label: t('review.share.largest'),
+          value: categories.label(spending.top.category),
+        },
       best && { label: t('review.bests.title'), value: bestText(best, review) },
     ]),
   };
