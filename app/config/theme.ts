@@ -12,6 +12,14 @@ const shape = {
 const light = {
   ...shape,
   isDark: false,
+  /** The picture of a month or year. `band` runs from the outside in, `ratings` from 5 stars to 3 or fewer. */
+  sun: {
+    band: ['#FED29D', '#FEB261', '#EF7E06'],
+    ratings: ['#D12F4B', '#EF7E06', '#E0A800'],
+    day: '#E8D6B8',
+    trip: '#2578B5',
+    tripDays: '#B5DFF3',
+  },
   shadow: '0 2px 12px rgba(0, 0, 0, 0.05)',
   lift: '0 4px 16px rgba(0, 0, 0, 0.18)',
   colors: {
@@ -69,6 +77,13 @@ export type Theme = typeof light;
 const dark: Theme = {
   ...shape,
   isDark: true,
+  sun: {
+    band: ['#6B3B0E', '#B0611A', '#F79431'],
+    ratings: ['#FF6F84', '#F79431', '#E6C869'],
+    day: '#5E4C37',
+    trip: '#6FBDEB',
+    tripDays: '#27587A',
+  },
   shadow: '0 2px 12px rgba(0, 0, 0, 0.2)',
   lift: '0 4px 16px rgba(0, 0, 0, 0.5)',
   colors: {

@@ -1,3 +1,4 @@
+export { AxisLabel } from './AxisLabel/AxisLabel';
 export { type Bar, BarChart, type BarPart } from './BarChart';
 export { ChartCard } from './ChartCard/ChartCard';
 export type { Axis, ColumnMark } from './Columns';
@@ -10,7 +11,12 @@ export { Donut, type Slice } from './Donut/Donut';
 export { DotChart } from './DotChart';
 export type { LegendItem } from './Legend/Legend';
 export { type Line, LineChart } from './LineChart';
-export type { Mark } from './mark';
+export { type Mark, usePicked } from './mark';
+export { markTargets } from './MarkTarget/MarkTarget';
+export { NearestTarget } from './MarkTarget/NearestTarget';
+export { circlePath, linePath, type Point } from './paths';
+export { Readout } from './Readout/Readout';
+export { type Drawing, Surface } from './Surface/Surface';
 export { OutcomeStrip } from './OutcomeStrip/OutcomeStrip';
 export { SignLegend } from './OutcomeStrip/SignLegend';
 export type { Sign } from './OutcomeStrip/signs';
