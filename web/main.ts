@@ -6,7 +6,7 @@ import { AppRegistry, type RootTag } from 'react-native';
 import ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url';
 import { enableScreens } from 'react-native-screens';
 
-import { language } from '@config/locale';
+import i18next, { language } from '@config/i18n';
 import { startWorker } from '@libs/install/worker.web';
 
 import { App } from '../App';
@@ -24,7 +24,8 @@ orderRows();
 splitStyleSheet();
 fitViewport();
 startWorker();
-document.documentElement.lang = language;
+document.documentElement.lang = language();
+i18next.on('languageChanged', code => (document.documentElement.lang = code));
 document.fonts.add(new FontFace('Ionicons', `url(${ionicons})`));
 
 AppRegistry.registerComponent('App', () => App);

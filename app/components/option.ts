@@ -5,5 +5,7 @@ export type Option<Value> = {
   value: Value;
   label: string;
   icon?: IconName;
+  /** Of its icon. */
+  color?: string;
   hint?: string;
 };

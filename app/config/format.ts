@@ -8,8 +8,8 @@ import {
 import { timeAt } from '@domain/dates/typed';
 import { digitsOf, type Money } from '@domain/money/currency';
 
-import i18next from './i18n';
-import { dateLocale, language, numberLocale } from './locale';
+import i18next, { language } from './i18n';
+import { dateLocaleOf, type Language, numberLocale } from './locale';
 
 const A_SUNDAY = '2023-01-01';
 
@@ -36,15 +36,18 @@ const numberFormat = cached(
     new Intl.NumberFormat(numberLocale, { maximumFractionDigits }),
 );
 
-const dateFormat = cached(
-  (options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(dateLocale, { ...options, timeZone: 'UTC' }),
-);
-
-const dates =
-  (options: Intl.DateTimeFormatOptions) =>
-  (iso: string): string =>
-    dateFormat(options).format(new Date(iso));
+const dates = (
+  options: Intl.DateTimeFormatOptions,
+): ((iso: string) => string) => {
+  const formatIn = cached(
+    (spoken: Language) =>
+      new Intl.DateTimeFormat(dateLocaleOf(spoken), {
+        ...options,
+        timeZone: 'UTC',
+      }),
+  );
+  return iso => formatIn(language()).format(new Date(iso));
+};
 
 const monthDay = dates({ month: 'short', day: 'numeric' });
 const date = dates({ year: 'numeric', month: 'short', day: 'numeric' });
@@ -76,22 +79,21 @@ const moneys = (parts: readonly Money[]): string =>
 const symbol = (currency: string): string =>
   money(0, currency).replace(/[\d\s.,]/g, '');
 
-const STEPS: [number, string][] =
-  language === 'ja'
-    ? [
-        [1e8, '億'],
-        [1e4, '万'],
-      ]
-    : [
-        [1e6, 'M'],
-        [1e3, 'k'],
-      ];
+const STEPS: Record<Language, [number, string][]> = {
+  ja: [
+    [1e8, '億'],
+    [1e4, '万'],
+  ],
+  en: [
+    [1e6, 'M'],
+    [1e3, 'k'],
+  ],
+};
 
 const compact = (value: number): string => {
-  const [size, suffix] = STEPS.find(([step]) => Math.abs(value) >= step) ?? [
-    1,
-    '',
-  ];
+  const [size, suffix] = STEPS[language()].find(
+    ([step]) => Math.abs(value) >= step,
+  ) ?? [1, ''];
   return `${number(value / size, 1)}${suffix}`;
 };
 
@@ -140,7 +142,7 @@ export const format = {
     if (from.slice(0, 4) !== to.slice(0, 4)) {
       return `${date(from)} – ${date(to)}`;
     }
-    return language === 'ja'
+    return language() === 'ja'
       ? `${date(from)} – ${monthDay(to)}`
       : `${monthDay(from)} – ${date(to)}`;
   },

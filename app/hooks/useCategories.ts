@@ -4,32 +4,18 @@ import i18next from 'i18next';
 import { useSelector } from 'react-redux';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { IconName } from '@components';
+import type { IconName, Option } from '@components';
+import { CATEGORY_ICONS } from '@components/categoryIcons';
 import {
   BUILT_IN_CATEGORIES,
-  type BuiltInCategory,
   categoriesOf,
+  categoryKey,
   categoryNamed,
   isBuiltIn,
 } from '@domain/costs/categories';
 import type { State } from '@store/core';
 
-/** By the word that a category's record holds. */
-const ICONS = new Map<string, IconName>(
-  Object.entries({
-    groceries: 'basket-outline',
-    'eating out': 'restaurant-outline',
-    transport: 'train-outline',
-    home: 'home-outline',
-    utilities: 'flash-outline',
-    shopping: 'bag-handle-outline',
-    fun: 'ticket-outline',
-    health: 'heart-outline',
-    travel: 'airplane-outline',
-    gifts: 'gift-outline',
-    other: 'ellipsis-horizontal-outline',
-  } satisfies Record<BuiltInCategory, IconName>),
-);
+const ICONS = new Map<string, IconName>(Object.entries(CATEGORY_ICONS));
 
 /** Each function takes a category in any spelling, by its key, or by a name that it had. */
 export type Categories = {
@@ -41,6 +27,10 @@ export type Categories = {
   color: (category: string) => string;
   icon: (category: string) => IconName;
   isHidden: (category: string) => boolean;
+  /** For a picker. */
+  option: (category: string) => Option<string>;
+  /** The name to store for one that was typed, which may be a built-in one's in the app's language. */
+  meant: (typed: string) => string;
 };
 
 /** A category's name, colour and icon, the same everywhere. */
@@ -55,7 +45,7 @@ export const useCategories = (): Categories => {
 
   return useMemo(() => {
     const tables = { categories, preferences };
-    return {
+    const looks: Categories = {
       // Lazy, since every row of costs uses this hook and few screens list them all.
       get all() {
         return categoriesOf(tables).map(({ name }) => name);
@@ -75,8 +65,21 @@ export const useCategories = (): Categories => {
       color: category =>
         series[categoryNamed(tables, category).color % series.length],
       icon: category =>
-        ICONS.get(categoryNamed(tables, category).icon) ?? 'pricetag-outline',
+        ICONS.get(categoryNamed(tables, category).icon) ?? CATEGORY_ICONS.tag,
       isHidden: category => categoryNamed(tables, category).hidden,
+      option: value => ({
+        value,
+        label: looks.label(value),
+        icon: looks.icon(value),
+        color: looks.color(value),
+      }),
+      meant: typed =>
+        BUILT_IN_CATEGORIES.find(
+          key =>
+            categoryKey(i18next.t(`common.categories.${key}`)) ===
+            categoryKey(typed),
+        ) ?? typed.trim(),
     };
+    return looks;
   }, [categories, preferences, series]);
 };

@@ -24,6 +24,7 @@ export const useRecordWriter = (): RecordWriter => {
       save: shielded(phone.save),
       saveAll: shielded(phone.saveAll),
       remove: shielded(phone.remove),
+      removeAll: shielded(phone.removeAll),
     }),
     [phone],
   );

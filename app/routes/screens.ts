@@ -1,6 +1,8 @@
 import { DeleteAccountScreen } from '@screens/account/DeleteAccountScreen';
 import { PasswordScreen } from '@screens/account/PasswordScreen';
 import { SyncStateScreen } from '@screens/account/SyncStateScreen/SyncStateScreen';
+import { CategoriesScreen } from '@screens/categories/CategoriesScreen';
+import { CategoryEditorScreen } from '@screens/categories/CategoryEditorScreen/CategoryEditorScreen';
 import { CostEditorScreen } from '@screens/costs/CostEditorScreen/CostEditorScreen';
 import { CostsScreen } from '@screens/costs/CostsScreen/CostsScreen';
 import { RepeatingCostEditorScreen } from '@screens/costs/repeating/RepeatingCostEditorScreen';
@@ -49,6 +51,8 @@ export const SCREENS: Screens = {
   Home: Tabs,
   Costs: CostsScreen,
   CostEditor: CostEditorScreen,
+  Categories: CategoriesScreen,
+  CategoryEditor: CategoryEditorScreen,
   RepeatingCosts: RepeatingCostsScreen,
   RepeatingCostEditor: RepeatingCostEditorScreen,
   EventDetail: EventDetailScreen,

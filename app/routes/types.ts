@@ -46,6 +46,9 @@ export type StackParams = {
   Costs: undefined;
   /** With a `rhythm`, the cost starts out as one that repeats. */
   CostEditor: (EditorParams<'costs'> & { rhythm?: Rhythm }) | undefined;
+  Categories: undefined;
+  /** A category need have no record, so it goes by its name. */
+  CategoryEditor: { name?: string } | undefined;
   RepeatingCosts: undefined;
   RepeatingCostEditor: EditorParams<'repeating-costs'> | undefined;
   EventDetail: { id: string };

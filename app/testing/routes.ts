@@ -34,6 +34,7 @@ const period = { unit: 'year', anchor: today.slice(0, 7) };
 
 /** Parameters for the other routes that need some. */
 export const PARAMS = {
+  CategoryEditor: { name: 'groceries' },
   Subject: { title: 'Outdoors', subject: { tag: 'outdoors' } },
   Review: { period },
   ShareReview: { period },

@@ -63,3 +63,27 @@ export const renameCategory = (
     })),
   ];
 };
+
+type Look = Pick<Draft<'categories'>, 'icon' | 'color' | 'hidden'>;
+
+/** What to save for a category's name and look, also for a new one. One that is merged takes the other's look. */
+export const editCategory = (
+  ledger: Ledger,
+  viewer: Viewer,
+  { look, ...names }: { from: string; to: string; look: Look },
+  now: DateTime,
+): Write[] =>
+  renameCategory(ledger, viewer, names, now).map(write =>
+    write.entity === 'categories' &&
+    categoryKey(write.draft.name) === categoryKey(names.to)
+      ? { ...write, draft: { ...write.draft, ...look } }
+      : write,
+  );
+
+/** Makes a merged name a category of its own again. */
+export const unmerged = (
+  ledger: Ledger,
+  { userId }: Viewer,
+  name: string,
+): Draft<'categories'> =>
+  categoryDraft(ledger, userId, name, { aliasOf: null, aliasedAt: null });

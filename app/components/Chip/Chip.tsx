@@ -11,6 +11,7 @@ type ChipProps = {
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   icon?: IconName;
+  iconColor?: string;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
 };
@@ -21,6 +22,7 @@ export const Chip = ({
   selected = false,
   role = 'button',
   icon,
+  iconColor,
   trailingIcon,
   accessibilityLabel,
 }: ChipProps): ReactNode => {
@@ -32,7 +34,14 @@ export const Chip = ({
       aria-label={accessibilityLabel}
       onPress={onPress}
       style={styles.chip(selected)}>
-      {icon && <Icon name={icon} size={18} tone={tone} />}
+      {icon && (
+        <Icon
+          name={icon}
+          size={18}
+          tone={tone}
+          color={selected ? undefined : iconColor}
+        />
+      )}
       <Text variant="label" tone={tone} numberOfLines={1}>
         {label}
       </Text>

@@ -64,6 +64,7 @@ export const OptionSheet = <Value,>({
             title={item.label}
             subtitle={item.hint}
             icon={item.icon}
+            iconColor={item.color}
             tone={item.value === value ? 'accentText' : 'text'}
             trailing={
               item.value === value && (

@@ -27,6 +27,7 @@ export const ChipsField = <Value,>({
           role="radio"
           label={option.label}
           icon={option.icon}
+          iconColor={option.color}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { currencyOptions, Group, OptionSheet, Row } from '@components';
+import { chooseLanguage } from '@config/i18n';
+import { type Language, languageChoice, LANGUAGES } from '@config/locale';
 import { useFormat } from '@hooks/useFormat';
 import { usePreferences } from '@hooks/usePreferences';
 import { useRecordActions } from '@hooks/useRecordActions';
@@ -18,7 +20,21 @@ export const PreferenceRows = (): ReactNode => {
   const format = useFormat();
   const { currency, weekStart, update } = usePreferences();
   const { report } = useRecordActions();
-  const [choosing, setChoosing] = useState<'currency' | 'weekStart'>();
+  const [choosing, setChoosing] = useState<
+    'currency' | 'weekStart' | 'language'
+  >();
+
+  const language = languageChoice();
+
+  const handleLanguage = async (choice: Language | null): Promise<void> => {
+    await chooseLanguage(choice);
+    // The other tabs hold sentences that were made in the old language, so they start afresh.
+    navigation.dispatch(
+      CommonActions.reset({
+        routes: [{ name: 'Home', params: { screen: 'Settings' } }],
+      }),
+    );
+  };
 
   const handleClose = (): void => setChoosing(undefined);
 
@@ -48,6 +64,23 @@ export const PreferenceRows = (): ReactNode => {
           value={format.weekday(weekStart)}
           onPress={() => setChoosing('weekStart')}
         />
+        <Row
+          flat
+          chevron
+          icon="language-outline"
+          title={t('account.settings.language')}
+          value={
+            language ? LANGUAGES[language] : t('account.settings.asDevice')
+          }
+          onPress={() => setChoosing('language')}
+        />
+        <Row
+          flat
+          chevron
+          icon="pricetags-outline"
+          title={t('categories.title')}
+          onPress={() => navigation.navigate('Categories')}
+        />
         <NotificationSetting />
       </Group>
       {choosing === 'currency' && (
@@ -56,6 +89,21 @@ export const PreferenceRows = (): ReactNode => {
           options={currencyOptions(currency)}
           value={currency}
           onChange={value => update({ currency: value }).then(report)}
+          onClose={handleClose}
+        />
+      )}
+      {choosing === 'language' && (
+        <OptionSheet
+          title={t('account.settings.language')}
+          options={[
+            { value: null, label: t('account.settings.asDevice') },
+            ...(Object.keys(LANGUAGES) as Language[]).map(value => ({
+              value,
+              label: LANGUAGES[value],
+            })),
+          ]}
+          value={language}
+          onChange={handleLanguage}
           onClose={handleClose}
         />
       )}

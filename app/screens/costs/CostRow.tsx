@@ -25,6 +25,8 @@ type CostRowProps = {
   showDate?: boolean;
   showLink?: boolean;
   trailing?: ReactNode;
+  /** In place of opening the cost. */
+  onPress?: () => void;
 };
 
 export const CostRow = ({
@@ -33,6 +35,7 @@ export const CostRow = ({
   showDate = false,
   showLink = true,
   trailing,
+  onPress,
 }: CostRowProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -72,7 +75,9 @@ export const CostRow = ({
       value={isWhole ? whole : shown}
       valueNote={isWhole ? converted : t('costs.partOf', { whole })}
       trailing={trailing}
-      onPress={() => navigation.navigate('CostEditor', { id: cost.id })}
+      onPress={
+        onPress ?? (() => navigation.navigate('CostEditor', { id: cost.id }))
+      }
     />
   );
 };

@@ -21,20 +21,18 @@ const axisIn = (currency: string): Axis => ({
   leastStep: 10,
 });
 
-/** Opens on the highest of the bars that the pattern speaks of. */
+/** Opens on the last of the bars that the pattern speaks of. */
 const chartOf = <S extends Sample>(
   samples: readonly S[],
   axis: Axis,
   targetLabel: string | undefined,
   describe: (sample: S) => Pick<Bar, 'text'> & Partial<Bar>,
 ): Chart => {
-  const claimed = samples.filter(({ isClaimed }) => isClaimed);
-  const most = Math.max(...claimed.map(({ value }) => value));
-  const top = claimed.filter(({ value }) => value === most).pop() as S;
+  const last = samples.map(({ isClaimed }) => isClaimed).lastIndexOf(true);
   return {
     axis,
     targetLabel,
-    initialKey: String(samples.indexOf(top)),
+    initialKey: String(last),
     bars: samples.map((sample, index) => ({
       key: String(index),
       title: format.range(sample.days),

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { format } from '@config/format';
-import { language } from '@config/locale';
+import { language } from '@config/i18n';
 import type { Summary } from '@domain/analysis';
 import type { Viewer } from '@domain/ledger/viewer';
 import { hasMoney, inPaidCurrency } from '@domain/money/total';
@@ -165,7 +165,7 @@ export const summaryOf = (
     ),
   ];
   return {
-    language,
+    language: language(),
     range,
     sections: sections.filter(({ lines }) => lines.length > 0),
   };

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { t } from 'i18next';
+import { useTranslation } from 'react-i18next';
 
 import type { Ledger } from '@domain/ledger/table';
 import { planReminders } from '@domain/tasks/reminders';
@@ -37,6 +38,7 @@ export const ReminderKeeper = (): ReactNode => {
   const { tasks } = useLedger();
   const { today } = useViewer();
   const { permission, isPunctual } = usePermission();
+  const { language } = useTranslation().i18n;
 
   useEffect(() => {
     const timer = setTimeout(() => schedule(tasks), QUIET_MS);
@@ -46,7 +48,7 @@ export const ReminderKeeper = (): ReactNode => {
       clearTimeout(timer);
       change.remove();
     };
-  }, [tasks, today, permission, isPunctual]);
+  }, [tasks, today, permission, isPunctual, language]);
 
   useOpenOnPress('taskId');
 

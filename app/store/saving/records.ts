@@ -25,7 +25,6 @@ import type {
   RecordWriter,
   SaveAllResult,
   SaveFailure,
-  SaveResult,
   Saving,
   Unsaved,
 } from './types';
@@ -136,27 +135,35 @@ export const createRecordWriter = (
       : failed('storage');
   };
 
-  const removeNow = async <E extends Entity>(
-    entity: E,
-    record: RecordOf<E>,
-  ): Promise<SaveResult<RecordOf<E>>> => {
-    const { id } = record;
-    const removed = findRecord(store.getState().records.ledger, entity, id);
-    if (!removed) {
-      return { ok: true, record };
-    }
-    const updatedAt = nextStamp(serverNow(), lastStamp(id, removed));
-    const change = { entity, id, updatedAt, record: null };
-    const refusal = refusalOf(removed, change);
+  const removeNow = async (
+    entity: Entity,
+    asked: readonly AnyRecord[],
+  ): Promise<SaveAllResult> => {
+    const { ledger } = store.getState().records;
+    const edits = asked
+      .flatMap(({ id }) => findRecord(ledger, entity, id) ?? [])
+      .map(removed => {
+        const { id } = removed;
+        const updatedAt = nextStamp(serverNow(), lastStamp(id, removed));
+        return { change: { entity, id, updatedAt, record: null }, removed };
+      });
+    const refusal = edits
+      .map(({ removed, change }) => refusalOf(removed, change))
+      .find(Boolean);
     if (refusal) {
       return failed(refusal);
     }
-    if (!(await enqueue([{ change, removed }], false))) {
+    if (!(await enqueue(edits, false))) {
       return failed('storage');
     }
-    deleted.set(id, { ...removed, updatedAt });
-    return { ok: true, record: removed as RecordOf<E> };
+    for (const { change, removed } of edits) {
+      deleted.set(change.id, { ...removed, updatedAt: change.updatedAt });
+    }
+    return { ok: true, records: edits.map(({ removed }) => removed) };
   };
+
+  const removeAll: RecordWriter['removeAll'] = (entity, records) =>
+    inTurn(() => removeNow(entity, records));
 
   const saveAll = (savings: Saving[]): Promise<SaveAllResult> =>
     inTurn(() => saveNow(savings));
@@ -170,7 +177,13 @@ export const createRecordWriter = (
         ? { ok: true, record: result.records[0] as RecordOf<typeof entity> }
         : result;
     },
-    remove: (entity, record) => inTurn(() => removeNow(entity, record)),
+    removeAll,
+    remove: async (entity, record) => {
+      const result = await removeAll(entity, [record]);
+      return result.ok
+        ? { ok: true, record: (result.records[0] ?? record) as typeof record }
+        : result;
+    },
     now: clock,
     onSaved: saved.listen,
   };

@@ -42,6 +42,11 @@ export type RecordWriter = {
     entity: E,
     record: RecordOf<E>,
   ): Promise<SaveResult<RecordOf<E>>>;
+  /** Deletes all or nothing. Gives back those that were there, which `saveAll` takes to undo this. */
+  removeAll<E extends Entity>(
+    entity: E,
+    records: readonly RecordOf<E>[],
+  ): Promise<SaveAllResult>;
   /** The time that the device shows. */
   now(): number;
 };

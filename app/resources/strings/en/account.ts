@@ -40,6 +40,8 @@ export const account = {
   settings: {
     title: 'Settings',
     preferences: 'Preferences',
+    language: 'Language',
+    asDevice: 'As the device',
     weekStart: 'Week starts on',
     notLinked: 'Not linked',
     subscription: 'Subscription',

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { categories } from './categories';
 import { common } from './common';
 import { costs } from './costs';
 import { dataExport } from './dataExport';
@@ -23,6 +24,7 @@ import { wishes } from './wishes';
 
 export const en = {
   account,
+  categories,
   common,
   costs,
   dataExport,

@@ -7,9 +7,12 @@ import { resolveCategory } from '@domain/costs/categories';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 
+import { CategorySheet } from '../../categories/CategorySheet';
 import { NewCategorySheet } from './NewCategorySheet';
 
 const FOLDED = 4;
+/** With more than this, "More" opens a list that can be searched. */
+const MOST_CHIPS = 18;
 
 type CategoryFieldProps = ControlProps<string> & {
   /** Those to offer, most used first. */
@@ -27,9 +30,14 @@ export const CategoryField = ({
   const ledger = useLedger();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
-  const offered = isUnfolded
-    ? [...ranked, ...categories.all.filter(name => !categories.isHidden(name))]
-    : ranked.slice(0, FOLDED);
+  const isLong = ranked.length > MOST_CHIPS;
+  const offered =
+    isUnfolded && !isLong
+      ? [
+          ...ranked,
+          ...categories.all.filter(name => !categories.isHidden(name)),
+        ]
+      : ranked.slice(0, FOLDED);
   // One chip for each category. The chosen one keeps the name that the cost holds.
   const shown = new Map(
     [...offered, value].map(name => [resolveCategory(ledger, name), name]),
@@ -38,25 +46,30 @@ export const CategoryField = ({
   return (
     <ChipsField
       {...field}
-      options={[...shown.values()].map(name => ({
-        value: name,
-        label: categories.label(name),
-        icon: categories.icon(name),
-      }))}
+      options={[...shown.values()].map(categories.option)}
       value={value}
       onChange={onChange}>
-      {isUnfolded ? (
-        <Chip
-          icon="add"
-          label={t('costs.newCategory')}
-          onPress={() => setIsAdding(true)}
-        />
-      ) : (
+      {(isLong || !isUnfolded) && (
         <Chip
           label={t('costs.more')}
           accessibilityLabel={t('costs.moreCategories')}
           trailingIcon="chevron-down"
           onPress={() => setIsUnfolded(true)}
+        />
+      )}
+      {(isLong || isUnfolded) && (
+        <Chip
+          icon="add"
+          label={t('costs.newCategory')}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+      {isLong && isUnfolded && (
+        <CategorySheet
+          title={t('costs.category')}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsUnfolded(false)}
         />
       )}
       {isAdding && (

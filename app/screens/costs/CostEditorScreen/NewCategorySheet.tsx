@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, TextField } from '@components';
 import {
-  BUILT_IN_CATEGORIES,
   categoryDraft,
   categoryKey,
   categoryNamed,
@@ -31,13 +30,11 @@ export const NewCategorySheet = ({
   const ledger = useLedger();
   const { userId } = useViewer();
   const { save } = useRecordWriter();
-  const { all, label } = useCategories();
+  const categories = useCategories();
+  const { all, label } = categories;
   const form = useForm({ name: '' });
   const typed = form.values.name.trim();
-  const meant =
-    BUILT_IN_CATEGORIES.find(
-      key => categoryKey(t(`common.categories.${key}`)) === categoryKey(typed),
-    ) ?? typed;
+  const meant = typed && categories.meant(typed);
   const target = categoryNamed(ledger, meant);
   const isOldName = typed !== '' && target.key !== categoryKey(meant);
   const isKnown =

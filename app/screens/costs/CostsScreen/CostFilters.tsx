@@ -41,14 +41,7 @@ export const CostFilters = ({
             label: format.month(month),
           })),
       ],
-      categories: [
-        all,
-        ...rankCategories(ledger).map(name => ({
-          value: name,
-          label: categories.label(name),
-          icon: categories.icon(name),
-        })),
-      ],
+      categories: [all, ...rankCategories(ledger).map(categories.option)],
       links: [all, ...linkOptions(ledger, { archivedToo: true })],
     };
   }, [t, ledger, categories, value.month]);

@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   EmptyState,
+  IconButton,
   ListHeading,
   ListScreen,
   SwipeToDelete,
@@ -29,9 +30,11 @@ import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
 import { RateOffer } from '../../rates/RateOffer';
+import { CheckCircle } from '../../tasks/CheckCircle/CheckCircle';
 import { CostMenu } from '../CostMenu';
 import { CostRow } from '../CostRow';
 import { CostFilters } from './CostFilters';
+import { SelectionBar } from './SelectionBar';
 
 type Item =
   { type: 'day'; day: Day; lines: Line[] } | { type: 'cost'; cost: Cost };
@@ -54,6 +57,7 @@ export const CostsScreen = ({
   const { remove } = useRecordActions();
   const [filter, setFilter] = useState(NO_FILTER);
   const [count, setCount] = useState(PAGE);
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const isFiltered = Object.values(filter).some(value => value !== null);
 
   const costs = useMemo(
@@ -73,6 +77,19 @@ export const CostsScreen = ({
     [ledger, viewer, filter, isFiltered],
   );
 
+  // A filter also narrows the selection, so that nothing out of sight is changed.
+  const selected = ids
+    ? (isFiltered ? matches : costs).flatMap(({ cost }) =>
+        ids.has(cost.id) ? cost : [],
+      )
+    : [];
+
+  const handleToggle = ({ id }: Cost): void =>
+    setIds(before => {
+      const after = new Set(before);
+      return after.delete(id) ? after : after.add(id);
+    });
+
   const totalOf = (lines: readonly Line[]): Total =>
     addLines(emptyTotal(viewer.currency), lines, 'total');
 
@@ -90,6 +107,24 @@ export const CostsScreen = ({
         />
       );
     }
+    if (ids) {
+      const { cost } = item;
+      return (
+        <CostRow
+          cost={cost}
+          onPress={() => handleToggle(cost)}
+          trailing={
+            <CheckCircle
+              label={t('categories.selection.one', {
+                name: cost.note || format.money(cost.amount, cost.currency),
+              })}
+              state={ids.has(cost.id) ? 'done' : 'open'}
+              onPress={() => handleToggle(cost)}
+            />
+          }
+        />
+      );
+    }
     const row = (
       <CostRow cost={item.cost} trailing={<CostMenu cost={item.cost} />} />
     );
@@ -104,8 +139,24 @@ export const CostsScreen = ({
 
   return (
     <ListScreen
-      title={t('costs.title')}
-      add={{ label: t('costs.add'), onPress: handleAdd }}
+      title={
+        ids
+          ? t('categories.selection.title', { number: selected.length })
+          : t('costs.title')
+      }
+      actions={
+        (ids || costs.length > 0) && (
+          <IconButton
+            icon={ids ? 'close' : 'checkmark-circle-outline'}
+            label={t(`categories.selection.${ids ? 'stop' : 'start'}`)}
+            onPress={() => setIds(ids ? null : new Set())}
+          />
+        )
+      }
+      add={ids ? undefined : { label: t('costs.add'), onPress: handleAdd }}
+      footer={
+        ids && <SelectionBar costs={selected} onDone={() => setIds(null)} />
+      }
       items={items}
       keyOf={item => (item.type === 'day' ? item.day : item.cost.id)}
       typeOf={item => item.type}
@@ -123,6 +174,14 @@ export const CostsScreen = ({
               </Text>
               <Text variant="figure">{format.total(totalOf(matches))}</Text>
             </Card>
+          )}
+          {ids && selected.length < matches.length && (
+            <Button
+              label={t('categories.selection.all')}
+              onPress={() =>
+                setIds(new Set(matches.map(({ cost }) => cost.id)))
+              }
+            />
           )}
           <RateOffer total={totalOf(isFiltered ? matches : costs)} />
         </>

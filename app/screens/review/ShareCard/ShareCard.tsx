@@ -59,13 +59,16 @@ export const ShareCard = ({
               ))}
             </View>
           )}
-          <Stack gap={2}>
+          <Stack gap={4}>
             {lines.map(({ label, value }) => (
-              <Text key={label} variant="caption" tone="muted" align="center">
-                {label}
-                {'  '}
-                <Text variant="label">{value}</Text>
-              </Text>
+              <Stack key={label} row align="flex-start">
+                <Text variant="caption" tone="muted" style={styles.label}>
+                  {label}
+                </Text>
+                <Stack grow>
+                  <Text variant="label">{value}</Text>
+                </Stack>
+              </Stack>
             ))}
           </Stack>
         </View>

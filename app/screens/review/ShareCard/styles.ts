@@ -10,6 +10,7 @@ export const styles = StyleSheet.create(theme => ({
     overflow: 'hidden',
   },
   card: { gap: 10, padding: 16, backgroundColor: theme.colors.page },
+  label: { width: '30%' },
   figures: {
     flexDirection: 'row',
     paddingVertical: 10,

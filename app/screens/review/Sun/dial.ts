@@ -5,6 +5,7 @@ import {
   dayNumber,
   lengthOf,
 } from '@domain/dates/days';
+import { typicalOf } from '@domain/reports/grounds';
 import type { Picture } from '@domain/review/picture';
 
 /** Where things lie on the sun. Radii are in points, and a turn runs clockwise from the top, 0 to 1. */
@@ -32,16 +33,19 @@ export type Dial = {
 const YEAR = { days: 0.385, pitch: 0.0445, dot: 0.0245, streaks: 0.32 };
 const MONTH = { days: 0.555, pitch: 0, dot: 0.047, streaks: 0.445 };
 const RIM = 0.775;
+const BAND = 0.2;
 const LABELS = 0.722;
 const STREAK_PITCH = 0.034;
 
-/** By square roots, so that one large payment does not flatten the rest. */
+/** The typical slot reaches about half way, so that one large payment does not flatten the rest. */
 const heightsOf = ({ slots, stretches }: Picture): number[] => {
   const amounts = slots.map((_, index) =>
     Math.max(0, stretches[index]?.spent.amount ?? 0),
   );
-  const most = Math.max(1, ...amounts);
-  return amounts.map(amount => Math.sqrt(amount / most));
+  const typical = typicalOf(amounts.filter(Boolean)) ?? 1;
+  const eased = (amount: number): number => amount / (amount + typical);
+  const most = eased(Math.max(1, ...amounts));
+  return amounts.map(amount => eased(amount) / most);
 };
 
 export const dialOf = (picture: Picture, size: number): Dial => {
@@ -86,7 +90,7 @@ export const dialOf = (picture: Picture, size: number): Dial => {
       const height =
         heights[slot % count] * (1 - eased) +
         heights[(slot + 1) % count] * eased;
-      return height * (1 - RIM) * radius;
+      return height * BAND * radius;
     },
   };
 };

@@ -1,4 +1,4 @@
-import { circlePath, linePath } from '@components/charts';
+import { circlePath, linePath, type Point } from '@components/charts';
 import type { Theme } from '@config/theme';
 import { daysOf } from '@domain/reports/period';
 import type { Picture, Trip } from '@domain/review/picture';
@@ -54,18 +54,17 @@ export const ribbonTurn = (
   return dial.turnOf(Math.floor(((from + to) / 2) * slots));
 };
 
-/** A swallow-tailed ribbon that flies out from the rim. */
+/** A swallow-tailed ribbon that flutters out from the rim. */
 const ribbon = ({ at, rim, radius }: Dial, turn: number): string => {
-  const corner = (distance: number, side: number) =>
-    at(distance, turn + (side * radius * 0.024) / (2 * Math.PI * distance));
-  const tip = radius - 1;
-  return `${linePath(
-    corner(rim - 2, -1),
-    corner(tip, -1),
-    corner(tip - radius * 0.035, 0),
-    corner(tip, 1),
-    corner(rim - 2, 1),
-  )}Z`;
+  const pointAt = (along: number, side: number): Point => {
+    const distance = rim - 2 + along * (radius - rim);
+    const across =
+      radius * (side * 0.028 + along * 0.018 * Math.sin(along * 6.5));
+    return at(distance, turn + across / (2 * Math.PI * distance));
+  };
+  const edge = (side: number): Point[] =>
+    pointsAlong([0, 1], along => pointAt(along, side), 12);
+  return `${linePath(...edge(-1), pointAt(0.84, 0), ...edge(1).reverse())}Z`;
 };
 
 /** Joins a trip's days. In a year it breaks where a week does. */
@@ -154,8 +153,14 @@ export const shapesOf = (
     .map(trip => ribbon(dial, ribbonTurn(dial, trip, slots.length)))
     .join('');
   return [
+    {
+      path: circlePath(dial.at(0, 0), dial.radius - 1),
+      color: theme.sun.band[0],
+      opacity: 0.22,
+    },
     ...band(dial, theme, slots.length),
     ...exceptions(picture, dial, theme),
+    { path: ribbons, color: theme.colors.page, stroke: 2 },
     { path: ribbons, color: theme.sun.trip },
     { path: disc, color: theme.colors.surface },
     { path: disc, color: theme.colors.accent, stroke: 1.5 },

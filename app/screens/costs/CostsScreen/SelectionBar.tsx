@@ -1,0 +1,122 @@
+import { type ReactNode, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Button, OptionSheet, Stack, Text, useFeedback } from '@components';
+import {
+  linkChange,
+  type SharedChange,
+  sortByLock,
+} from '@domain/costs/selection';
+import type { Cost } from '@domain/entities/cost';
+import { useLedger } from '@hooks/useLedger';
+import { useRecordActions } from '@hooks/useRecordActions';
+import { type Saving, useRecordWriter } from '@hooks/useRecordWriter';
+import { useViewer } from '@hooks/useViewer';
+
+import { CategorySheet } from '../../categories/CategorySheet';
+import { linkFromKey, linkOptions } from '../../links/links';
+
+type SelectionBarProps = { costs: readonly Cost[]; onDone: () => void };
+
+const saving = (draft: Cost, base?: Cost): Saving => ({
+  entity: 'costs',
+  draft,
+  options: { base },
+});
+
+/** Recategorises, links or deletes the selected costs, all or none, with one Undo. */
+export const SelectionBar = ({
+  costs,
+  onDone,
+}: SelectionBarProps): ReactNode => {
+  const { t } = useTranslation();
+  const { notify } = useFeedback();
+  const ledger = useLedger();
+  const { userId } = useViewer();
+  const { saveAll, removeAll } = useRecordWriter();
+  const { report } = useRecordActions();
+  const [choosing, setChoosing] = useState<'category' | 'link'>();
+  const { free, settled, partners } = sortByLock(ledger, userId, costs);
+  const leftOut = [
+    settled > 0 && t('categories.selection.settled', { count: settled }),
+    partners > 0 && t('categories.selection.partners', { count: partners }),
+  ].filter(Boolean);
+
+  const finish = (what: 'changed' | 'deleted', undo: Saving[]): void => {
+    const done = t(`categories.selection.${what}`, { count: free.length });
+    notify([done, ...leftOut].join(t('review.between')), {
+      label: t('common.undo'),
+      onPress: () => saveAll(undo).then(report),
+    });
+    onDone();
+  };
+
+  const handleChange = async (change: SharedChange): Promise<void> => {
+    const changed = (cost: Cost): Cost => ({ ...cost, ...change });
+    if (report(await saveAll(free.map(cost => saving(changed(cost), cost))))) {
+      finish(
+        'changed',
+        free.map(cost => saving(cost, changed(cost))),
+      );
+    }
+  };
+
+  const handleDelete = async (): Promise<void> => {
+    if (report(await removeAll('costs', free))) {
+      finish(
+        'deleted',
+        free.map(cost => saving(cost)),
+      );
+    }
+  };
+
+  const handleClose = (): void => setChoosing(undefined);
+  const disabled = free.length === 0;
+
+  return (
+    <>
+      {leftOut.length > 0 && (
+        <Text role="status" variant="caption" tone="muted">
+          {leftOut.join(t('review.between'))}
+        </Text>
+      )}
+      <Stack row wrap justify="space-between">
+        <Button
+          label={t('categories.selection.recategorise')}
+          disabled={disabled}
+          onPress={() => setChoosing('category')}
+        />
+        <Button
+          label={t('categories.selection.link')}
+          disabled={disabled}
+          onPress={() => setChoosing('link')}
+        />
+        <Button
+          kind="danger"
+          label={t('common.delete')}
+          disabled={disabled}
+          onPress={handleDelete}
+        />
+      </Stack>
+      {choosing === 'category' && (
+        <CategorySheet
+          title={t('costs.category')}
+          onChange={category => handleChange({ category })}
+          onClose={handleClose}
+        />
+      )}
+      {choosing === 'link' && (
+        <OptionSheet
+          title={t('common.link')}
+          options={[
+            { value: null, label: t('common.none') },
+            ...linkOptions(ledger, { unsettledOnly: true }),
+          ]}
+          onChange={key => handleChange(linkChange(linkFromKey(key)))}
+          onClose={handleClose}
+        />
+      )}
+    </>
+  );
+};
