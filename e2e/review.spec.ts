@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+
+import sharp from 'sharp';
 
 import { seedDemo } from '../domain/demo/seed';
 import { startModel } from '../server/testing/aiStandIn';
@@ -17,6 +18,7 @@ import {
 } from './fixtures';
 import { goTo } from './inspect';
 import { startServer } from './server';
+import { expectPainted } from './steps';
 
 const TODAY = '2026-03-10';
 
@@ -77,6 +79,11 @@ test('a review compares the same days, and leads to its records', async ({
   await expect(button(page, 'Picnic ★ 5')).toBeVisible();
   await expect(button(page, 'Ueno')).toBeVisible();
 
+  await button(page, 'Sat, Mar 7, 2026, Picnic · ★ 5').click();
+  await button(page, 'Records: Sat, Mar 7, 2026').click();
+  await expect(text(page, 'Picnic')).toBeVisible();
+  await button(page, 'Back').click();
+
   await button(page, 'Previous month').click();
   await expect(
     part(page, /Not compared: .* was not fully logged/),
@@ -129,13 +136,19 @@ test('the shared image holds amounts only when they are added', async ({
   await page.getByRole('switch', { name: 'Include amounts' }).click();
   await expect(image).toContainText('¥1,500');
 
+  await expectPainted(image);
   const downloading = page.waitForEvent('download');
   await button(page, 'Share image').click();
   const download = await downloading;
   expect(download.suggestedFilename()).toBe('review-2026-03.png');
-  expect(readFileSync(await download.path()).toString('latin1', 1, 4)).toBe(
-    'PNG',
-  );
+  // Only the drawing has the colour of a day rated 5 in the image's upper half.
+  const file = sharp(await download.path());
+  const { width, height } = await file.metadata();
+  const pixels = await file
+    .extract({ left: 0, top: 0, width, height: Math.floor(height / 2) })
+    .raw()
+    .toBuffer();
+  expect(pixels.includes(Buffer.from('D12F4B', 'hex'))).toBe(true);
 });
 
 test('Log offers the month’s and the year’s review in January', async ({

@@ -14,6 +14,7 @@ import { runningYear, stepOf } from '@domain/reports/years';
 import { costRecordOf } from '@domain/subjects/costs';
 import { eventRecordOf, groupsOf } from '@domain/subjects/events';
 import { spendingParts } from '@domain/subjects/parts';
+import { pictureOf } from '@domain/review/picture';
 import { calendarOf } from '@domain/timeline/calendar';
 import { timelineOf } from '@domain/timeline/timeline';
 
@@ -32,6 +33,9 @@ const FIGURES = {
     return {
       overview: summary.spent.amount,
       review: review.spending?.spent.amount ?? 0,
+      picture: sum(
+        pictureOf(ledger, viewer, review).stretches.map(each => each.spent),
+      ),
       donut: sum(summary.categories),
       records: sum(listed(screens, { of: 'costs', range })),
       runningTotals: sum(
@@ -185,6 +189,22 @@ const FIGURES = {
       ),
     };
   },
+  'the marks of the picture': screens => {
+    const { ledger, viewer, review } = screens;
+    const { stretches, eventDays, streaks } = pictureOf(ledger, viewer, review);
+    const added = ({ query }) =>
+      sum(listed(screens, query).map(row => row.amount ?? row.value ?? 1));
+    return {
+      marks: [
+        ...stretches.map(({ spent }) => spent.amount),
+        ...eventDays.map(({ events }) => events.length),
+        ...streaks.map(streak => streak.added.value),
+      ].map(Math.round),
+      records: [...stretches, ...eventDays, ...streaks]
+        .map(added)
+        .map(Math.round),
+    };
+  },
   'the tasks done': screens => {
     const { ledger, viewer, review } = screens;
     const { range } = review;
@@ -272,4 +292,28 @@ it('opens, from a pattern, the records that show it', () => {
       });
     }
   }
+});
+
+it('opens, from each bar of a pattern, the records that make its height', () => {
+  const kinds = new Set();
+  for (const { seed, ledger, viewer } of all) {
+    for (const { kind, weeks, samples = [] } of findPatterns(ledger, viewer)
+      .patterns) {
+      const heights = samples.map(({ query }) => {
+        const records = listed({ ledger, viewer }, query);
+        kinds.add(kind);
+        return kind === 'routine'
+          ? tallyOf(records, viewer.today).onTime / records.length
+          : Math.round(sum(records) / (kind === 'weekday' ? weeks : 1));
+      });
+      expect([seed, kind, heights]).toEqual([
+        seed,
+        kind,
+        samples.map(({ value }) => value),
+      ]);
+    }
+  }
+  expect([...kinds]).toEqual(
+    expect.arrayContaining(['weekday', 'shift', 'routine']),
+  );
 });

@@ -3,7 +3,7 @@ import { chargesWithin } from '../patterns/charges';
 import { spendingOf } from '../reports/spending';
 import { aRecord, aViewer, ledgerOf, PARTNER } from '../testing';
 import { categoriesOf, categoryNamed, resolveCategory } from './categories';
-import { renameCategory } from './categoryChanges';
+import { editCategory, renameCategory } from './categoryChanges';
 import { rankCategories } from './suggest';
 
 const viewer = aViewer();
@@ -99,4 +99,20 @@ it('finds one charge across a renamed category', () => {
   const ledger = ledgerOf(renamed({ costs: rents }, 'home', 'Flat'));
   const range = { from: '2026-12-01', to: viewer.today };
   expect(chargesWithin(ledger, viewer, range)).toHaveLength(1);
+});
+
+it('gives a new look to the new name, and none to a category that is merged into', () => {
+  const look = { icon: 'music', color: 3, hidden: true };
+  const lookAfter = to => {
+    const categories = editCategory(
+      ledgerOf({}),
+      viewer,
+      { from: 'fun', to, look },
+      at(15),
+    ).map(({ draft }) => aRecord('categories', draft));
+    return categoryNamed(ledgerOf({ categories }), 'fun');
+  };
+  expect(lookAfter('fun')).toMatchObject({ key: 'fun', ...look });
+  expect(lookAfter('Gigs')).toMatchObject({ name: 'Gigs', ...look });
+  expect(lookAfter('gifts')).toMatchObject({ icon: 'gifts', hidden: false });
 });

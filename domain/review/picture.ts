@@ -9,9 +9,8 @@ import {
 import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
 import { daysOfEvent, hasBegun, latestEvents } from '../events/list';
-import type { GoalPeriod } from '../goals/history';
 import { bestStreaks } from '../goals/streaks';
-import { daysCounted, queriesOver } from '../goals/sum';
+import { daysCounted, queriesOver, sumOf } from '../goals/sum';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Total } from '../money/total';
@@ -45,8 +44,11 @@ export type Trip = { event: LifeEvent; days: DayRange; query: Query };
 /** A goal's longest run of met periods within the review. */
 type Streak = {
   goal: Goal;
-  periods: GoalPeriod[];
-  /** Those of their days that lie in the review. */
+  count: number;
+  days: DayRange;
+  /** Also in its periods that counted neither way. */
+  added: ReturnType<typeof sumOf>;
+  /** Those of its days that lie in the review. */
   shown: DayRange;
   query: Query;
 };
@@ -110,15 +112,17 @@ const streaksOf = (
     })
     .sort((a, b) => lengthOf(b.shown) - lengthOf(a.shown))
     .slice(0, MOST_STREAKS)
-    .map(({ all, ...streak }) => ({
-      ...streak,
-      query: queriesOver(
-        ledger,
-        streak.goal,
-        viewer,
-        all,
-      )(daysCounted(streak.periods)),
-    }));
+    .map(({ goal, all, periods, shown }) => {
+      const days = daysCounted(periods);
+      return {
+        goal,
+        count: periods.length,
+        days,
+        shown,
+        added: sumOf(all.filter(({ counted }) => overlap(counted, days))),
+        query: queriesOver(ledger, goal, viewer, all)(days),
+      };
+    });
 
 export const pictureOf = (
   ledger: Ledger,

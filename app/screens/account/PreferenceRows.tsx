@@ -70,7 +70,9 @@ export const PreferenceRows = (): ReactNode => {
           icon="language-outline"
           title={t('account.settings.language')}
           value={
-            language ? LANGUAGES[language] : t('account.settings.asDevice')
+            language
+              ? LANGUAGES[language]
+              : t('account.settings.deviceLanguage')
           }
           onPress={() => setChoosing('language')}
         />
@@ -96,7 +98,7 @@ export const PreferenceRows = (): ReactNode => {
         <OptionSheet
           title={t('account.settings.language')}
           options={[
-            { value: null, label: t('account.settings.asDevice') },
+            { value: null, label: t('account.settings.deviceLanguage') },
             ...(Object.keys(LANGUAGES) as Language[]).map(value => ({
               value,
               label: LANGUAGES[value],

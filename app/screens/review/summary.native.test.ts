@@ -1,6 +1,7 @@
 import '@config/i18n';
 
 import { format } from '@config/format';
+import { pictureOf } from '@domain/review/picture';
 import { reviewOf } from '@domain/review/review';
 
 import { lives } from '../../../checks/truth/testing/lives';
@@ -21,7 +22,12 @@ it('says in the analysis and on the shared image what the oracle finds, and no m
       const text = summaryOf(review, [], viewer, categories)
         .sections.flatMap(({ lines }) => lines)
         .join('\n');
-      const { figures, lines } = factsOf(review, true, categories);
+      const { figures, lines } = factsOf(
+        review,
+        pictureOf(ledger, viewer, review),
+        true,
+        categories,
+      );
       const image = [...figures, ...lines]
         .map(({ label, value }) => `${label}: ${value}`)
         .join('\n');

@@ -8,6 +8,7 @@ import { rangeOf } from '@domain/reports/period';
 import { eventsOf } from '@domain/reports/records';
 import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
 import { bestValue } from '@domain/reports/value';
+import { pictureOf } from '@domain/review/picture';
 import { reviewOf } from '@domain/review/review';
 import { costRecordOf } from '@domain/subjects/costs';
 import { eventRecordOf, groupsOf } from '@domain/subjects/events';
@@ -25,13 +26,14 @@ const keyed = (rows, entryOf) => Object.fromEntries(rows.map(entryOf));
 /** What the screens of a period are made from. */
 export const screensOf = (ledger, viewer, period) => {
   const range = rangeOf(period);
+  const review = reviewOf(ledger, viewer, period);
   return {
     ledger,
     viewer,
     period,
     range,
     summary: costSummary(ledger, viewer, period, {}),
-    review: reviewOf(ledger, viewer, period),
+    review,
     costed: costedEvents(ledger, viewer, { range }),
   };
 };
@@ -121,6 +123,17 @@ export const OF_THE_PERIOD = {
 /** Every figure, by the name that the oracle has for it. A new chart adds a line here and one there. */
 export const READINGS = {
   ...OF_THE_PERIOD,
+  picture: ({ ledger, viewer, review }) => {
+    const { eventDays, trips, stretches } = pictureOf(ledger, viewer, review);
+    return {
+      days: keyed(eventDays, ({ day, events, rating }) => [
+        day,
+        [events.length, rating],
+      ]),
+      trips: keyed(trips, ({ event, days }) => [event.id, days]),
+      band: stretches.map(({ spent }) => plain(spent)),
+    };
+  },
   standings: ({ ledger, viewer, range }) =>
     keyed(eventsOf(ledger, { range }), event => [
       event.id,

@@ -41,7 +41,7 @@ export const account = {
     title: 'Settings',
     preferences: 'Preferences',
     language: 'Language',
-    asDevice: 'As the device',
+    deviceLanguage: 'Automatic',
     weekStart: 'Week starts on',
     notLinked: 'Not linked',
     subscription: 'Subscription',

@@ -48,7 +48,7 @@ export const account: typeof english = {
     title: '設定',
     preferences: '基本設定',
     language: '言語',
-    asDevice: '端末の設定',
+    deviceLanguage: '端末の設定',
     weekStart: '週の始まり',
     notLinked: '未設定',
     subscription: 'サブスクリプション',

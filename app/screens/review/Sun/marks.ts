@@ -9,7 +9,6 @@ import {
 } from '@components/reportWords';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
-import { daysCounted, sumOf } from '@domain/goals/sum';
 import { hasMoney } from '@domain/money/total';
 import type { Picture } from '@domain/review/picture';
 
@@ -52,22 +51,24 @@ export const marksOf = (picture: Picture): SunMark[] => {
       query,
       points: dial => [dial.pointOf(day)],
     })),
-    ...streaks.map(({ goal, periods, shown, query }, rank): SunMark => ({
-      key: `streak ${goal.id}`,
-      from: shown.from,
-      title: joined(goal.title, format.range(daysCounted(periods))),
-      text: joined(
-        t('review.picture.inARow', { span: spanText(goal, periods.length) }),
-        countedText(goal, sumOf(periods)),
-      ),
-      query,
-      points: dial =>
-        pointsAlong(
-          dial.turnsOf(shown),
-          turn => dial.at(dial.streakRadius(rank), turn),
-          40,
+    ...streaks.map(
+      ({ goal, count, days, added, shown, query }, rank): SunMark => ({
+        key: `streak ${goal.id}`,
+        from: shown.from,
+        title: joined(goal.title, format.range(days)),
+        text: joined(
+          t('review.picture.inARow', { span: spanText(goal, count) }),
+          countedText(goal, added),
         ),
-    })),
+        query,
+        points: dial =>
+          pointsAlong(
+            dial.turnsOf(shown),
+            turn => dial.at(dial.streakRadius(rank), turn),
+            40,
+          ),
+      }),
+    ),
     ...stretches.flatMap(({ range, spent, doubt, query }, slot): SunMark[] =>
       hasMoney(spent)
         ? [

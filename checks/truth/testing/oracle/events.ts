@@ -1,4 +1,13 @@
-import { apart, daysOf, each, inside, middle, soFar, sum } from './days';
+import {
+  apart,
+  daysOf,
+  each,
+  inside,
+  middle,
+  soFar,
+  sum,
+  weekday,
+} from './days';
 import { ifSure, isWhole } from './money';
 
 const spanOf = ({ startAt, endAt }) => ({
@@ -43,6 +52,45 @@ export const events = {
         world,
         withCosts(world, during(over(world), period)),
         typical,
+      ),
+    };
+  },
+
+  picture: (world, period) => {
+    const days = each(soFar(daysOf(period), world.today));
+    const held = begun(world)
+      .map(event => [event, days.filter(day => inside(day, spanOf(event)))])
+      .filter(([, own]) => own.length > 0);
+    const on = day =>
+      held.filter(([, own]) => own.includes(day)).map(([event]) => event);
+    const starts = days.filter(
+      (day, index) =>
+        period.unit === 'month' ||
+        index === 0 ||
+        weekday(day) === world.weekStart,
+    );
+    return {
+      days: Object.fromEntries(
+        held
+          .flatMap(([, own]) => own)
+          .map(day => [
+            day,
+            [
+              on(day).length,
+              Math.max(...on(day).map(event => event.rating)) || null,
+            ],
+          ]),
+      ),
+      trips: Object.fromEntries(
+        held
+          .filter(([event]) => event.kind === 'trip')
+          .map(([event, own]) => [event.id, { from: own[0], to: own.at(-1) }]),
+      ),
+      band: starts.map((from, index) =>
+        world.spent({
+          from,
+          to: days.findLast(day => day < (starts[index + 1] ?? '9')),
+        }),
       ),
     };
   },
