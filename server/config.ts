@@ -32,6 +32,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   REGISTRATION_OPEN: flag(true),
   OPERATOR_CONTACT: z.string().optional(),
+  RECORD_QUOTA_MB: z.coerce.number().int().min(0).default(200),
   PHOTO_QUOTA_MB: z.coerce.number().int().min(0).default(2_048),
   APPLE_CLIENT_IDS: list,
   GOOGLE_CLIENT_IDS: list,

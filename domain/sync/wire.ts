@@ -80,7 +80,8 @@ export type RejectionReason =
   | 'notPartner'
   | 'unlinked'
   | 'household'
-  | 'partnerApproves';
+  | 'partnerApproves'
+  | 'recordsFull';
 
 export type ChangeResult = {
   entity: Entity;

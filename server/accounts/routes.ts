@@ -46,7 +46,12 @@ export const accountRoutes = (app: FastifyInstance, context: Context): void => {
             .where('id', '=', userId)
             .executeTakeFirstOrThrow(unauthorized);
           const current = body.currentPassword ?? '';
-          if (hash && !(await matchesPassword(current, hash))) {
+          const isKnown =
+            !hash ||
+            (await matchesPassword(current, hash)) ||
+            // The repeat of a change whose answer was lost.
+            (await matchesPassword(body.newPassword, hash));
+          if (!isKnown) {
             // Not 401, which would make a client refresh and try again.
             throw new Refusal(403, 'wrongPassword', 'Wrong current password');
           }

@@ -1,6 +1,7 @@
 import { createHash, randomBytes, randomUUID, webcrypto } from 'node:crypto';
 
 import { SignJWT } from 'jose';
+import { sql } from 'kysely';
 
 import type { Grant } from '@domain/sync/wire';
 
@@ -10,8 +11,11 @@ import { Refusal } from '../http/errors';
 import { readUser, unauthorized } from './users';
 
 const ACCESS_MS = 60 * 60_000;
-/** A session ends after this long without a refresh. */
+/** A session ends after this long without a refresh. An ended one is remembered for as long again. */
 const IDLE_MS = 365 * 86_400_000;
+
+/** Put before a session's id, which no access token then finds. */
+const REVOKED = 'revoked:';
 
 type Session = { id: string; user_id: string };
 
@@ -54,7 +58,7 @@ export const startSession = async (
   await db
     .deleteFrom('sessions')
     .where('user_id', '=', userId)
-    .where('expires_at', '<=', now())
+    .where('expires_at', '<=', now() - IDLE_MS)
     .execute();
   await db
     .insertInto('sessions')
@@ -68,14 +72,25 @@ export const startSession = async (
 };
 
 /** An unknown token may only be newer than a restored backup, so it never reads as a deletion. */
-const refusalFor = async (db: Db, hash: string): Promise<Refusal> =>
-  (await db
+const refusalFor = async (db: Db, hash: string): Promise<Refusal> => {
+  const orphan = await db
     .selectFrom('orphan_tokens')
     .select('token_hash')
     .where('token_hash', '=', hash)
-    .executeTakeFirst())
-    ? new Refusal(401, 'accountDeleted', 'This account has been deleted')
+    .executeTakeFirst();
+  if (orphan) {
+    return new Refusal(401, 'accountDeleted', 'This account has been deleted');
+  }
+  const revoked = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where(eb => eb('token_hash', '=', hash).or('previous_hash', '=', hash))
+    .where('id', 'like', `${REVOKED}%`)
+    .executeTakeFirst();
+  return revoked
+    ? new Refusal(401, 'passwordChanged', 'Sign in with the new password')
     : unauthorized();
+};
 
 /** A refresh token works until its successor has been used. */
 export const refreshSession = async (
@@ -93,12 +108,28 @@ export const refreshSession = async (
     })
     .where(eb => eb('token_hash', '=', hash).or('previous_hash', '=', hash))
     .where('expires_at', '>', context.now())
+    .where('id', 'not like', `${REVOKED}%`)
     .returning(['id', 'user_id'])
     .executeTakeFirst();
   if (!session) {
     throw await refusalFor(context.db, hash);
   }
   return grantOf(context, session, successor);
+};
+
+/** Ends an account's other sessions. Their rows stay, so that their devices can be told of a later deletion. */
+export const revokeSessions = async (
+  db: Db,
+  userId: string,
+  keptSessionId: string,
+): Promise<void> => {
+  await db
+    .updateTable('sessions')
+    .set({ id: sql<string>`${sql.lit(REVOKED)} || id` })
+    .where('user_id', '=', userId)
+    .where('id', '!=', keptSessionId)
+    .where('id', 'not like', `${REVOKED}%`)
+    .execute();
 };
 
 /** Remembers an account's refresh tokens past its deletion, so that its devices can be told. */
@@ -117,7 +148,7 @@ export const orphanSessions = async (
       .expression(
         db
           .selectFrom('sessions')
-          .select([column, 'expires_at'])
+          .select(eb => [column, eb.lit(now() + IDLE_MS).as('expires_at')])
           .where('user_id', '=', userId)
           .where(column, 'is not', null),
       )

@@ -1,5 +1,6 @@
 import type { Db } from '../database/tables';
 import { hashPassword } from './passwords';
+import { revokeSessions } from './sessions';
 
 /** Signs out every session but the one named. */
 export const setPassword = async (
@@ -15,10 +16,6 @@ export const setPassword = async (
       .set({ password_hash: hash })
       .where('id', '=', userId)
       .execute();
-    await trx
-      .deleteFrom('sessions')
-      .where('user_id', '=', userId)
-      .where('id', '!=', keptSessionId)
-      .execute();
+    await revokeSessions(trx, userId, keptSessionId);
   });
 };

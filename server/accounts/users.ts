@@ -106,6 +106,7 @@ export const createUser = async (
       display_name: displayName || email.split('@')[0].slice(0, LIMITS.name),
       password_hash: passwordHash,
       seq: 0,
+      record_bytes: 0,
       created_at: now(),
     })
     .onConflict(conflict => conflict.column('email').doNothing())

@@ -4,6 +4,7 @@ import { initial } from './migrations/0001-initial';
 import { leftovers } from './migrations/0002-leftovers';
 import { shelves } from './migrations/0003-shelves';
 import { positions } from './migrations/0004-positions';
+import { recordBytes } from './migrations/0005-record-bytes';
 import type { Db } from './tables';
 
 const MIGRATIONS = {
@@ -11,6 +12,7 @@ const MIGRATIONS = {
   '0002-leftovers': leftovers,
   '0003-shelves': shelves,
   '0004-positions': positions,
+  '0005-record-bytes': recordBytes,
 };
 
 const isFromNewerRelease = (db: Db): Promise<boolean> =>

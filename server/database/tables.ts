@@ -17,6 +17,8 @@ export type UserRow = {
   subscription_expires_at: Instant | null;
   /** The last position given out in this account's feed of changes. */
   seq: number;
+  /** What its records count for against their quota. */
+  record_bytes: number;
   created_at: Instant;
 };
 

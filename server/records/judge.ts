@@ -9,6 +9,7 @@ import type { ChangeResult, RejectionReason } from '@domain/sync/wire';
 import type { PendingWrites } from './pendingWrites';
 import type { Edit } from './edit';
 import { checkSent, policyOf } from './policies';
+import type { Room } from './quota';
 import {
   fieldStampOf,
   latestOf,
@@ -22,7 +23,7 @@ import { isSeenBy, type Stored } from './stored';
 
 export type Verdict = Omit<ChangeResult, 'entity' | 'id'>;
 
-type Moment = { now: number; restoredAt: number | null };
+type Moment = { now: number; restoredAt: number | null; room: Room };
 
 const APPLIED: Verdict = { status: 'applied' };
 const SUPERSEDED: Verdict = { status: 'superseded' };
@@ -203,6 +204,10 @@ export const judge = (
     return rejected(reason);
   }
   const record = after && (policy.adjust?.(after, write, batch) ?? after);
+  if (ownerId === batch.userId && !moment.room.take(stored, record)) {
+    // The deletion of what was never stored has nothing to do.
+    return record ? rejected('recordsFull') : APPLIED;
+  }
   const guestId = stored?.guestId ?? null;
   const history = historyAfter(edit, stored, claim);
   batch.put({ entity, id, ownerId, guestId, updatedAt, record, history });

@@ -9,6 +9,7 @@ import type { RecordRow } from '../database/tables';
 import type { Pair } from './pair';
 import { policyOf } from './policies';
 import type { PolicyContext } from './policies/policy';
+import { sizeOf } from './quota';
 import { type Delivery, saveRows } from './saveRows';
 import { fromRow, type Stored, toRow } from './stored';
 
@@ -115,6 +116,7 @@ export class PendingWrites implements PolicyContext {
           row,
           formerGuestId: before?.guest_id ?? null,
           isKnown,
+          growth: sizeOf(row.body) - (before ? sizeOf(before.body) : 0),
         });
       }
     }

@@ -32,6 +32,7 @@ const STATUSES: Record<RejectionReason, number> = {
   unlinked: 409,
   household: 409,
   balancesChanged: 409,
+  recordsFull: 413,
 };
 
 const params = z.object({ id });
@@ -43,9 +44,19 @@ const envelope = {
   balances: editSchema.shape.balances,
 };
 
-const refusalOf = ({ reason, problem }: Verdict): Refusal => {
+const refusalOf = (
+  { reason, problem }: Verdict,
+  { config }: Context,
+): Refusal => {
   if (problem) {
     return invalid(problem);
+  }
+  if (reason === 'recordsFull') {
+    return new Refusal(
+      STATUSES[reason],
+      reason,
+      `An account's records have a quota of ${config.RECORD_QUOTA_MB} MB. Delete some first`,
+    );
   }
   return reason
     ? new Refusal(STATUSES[reason], reason, problems[reason])
@@ -137,7 +148,7 @@ const entityRoutes = (
         verdict.status === 'applied' ||
         (verdict.status === 'superseded' && copy && isRepeat(body, copy));
       if (!isDone) {
-        throw refusalOf(verdict);
+        throw refusalOf(verdict, context);
       }
       return copy;
     },
@@ -159,7 +170,7 @@ const entityRoutes = (
         { entity, id: address.id, record: null },
       ]);
       if (verdict.status !== 'applied') {
-        throw refusalOf(verdict);
+        throw refusalOf(verdict, context);
       }
     },
   });

@@ -8,6 +8,8 @@ export type Delivery = {
   formerGuestId: string | null;
   /** The writing device already holds exactly this. */
   isKnown: boolean;
+  /** How much more of its owner's quota the row takes than before. */
+  growth: number;
 };
 
 const ROWS_PER_STATEMENT = 100;
@@ -57,8 +59,12 @@ const upsert = async (db: Db, rows: RecordRow[]): Promise<void> => {
   }
 };
 
-const advanceFeeds = prepared((db, [seq, ...userIds]: [number, ...string[]]) =>
-  db.updateTable('users').set({ seq }).where('id', 'in', userIds),
+const advanceAccount = prepared(
+  (db, [userId, seq, growth]: [string, number, number]) =>
+    db
+      .updateTable('users')
+      .set(eb => ({ seq, record_bytes: eb('record_bytes', '+', growth) }))
+      .where('id', '=', userId),
 );
 
 /** A record is in a partner's feed either as itself or as a withdrawal, never both. */
@@ -128,9 +134,12 @@ export const saveRows = async (
     );
     await updateWithdrawals(db, chunk);
   }
-  await advanceFeeds(db, [
-    start + ordered.length,
-    ...readers.map(({ id }) => id),
-  ]);
+  for (const { id } of readers) {
+    const growth = deliveries.reduce(
+      (sum, each) => (each.row.owner_id === id ? sum + each.growth : sum),
+      0,
+    );
+    await advanceAccount(db, [id, start + ordered.length, growth]);
+  }
   return start + known.length;
 };

@@ -6,6 +6,7 @@ import type { Edit } from './edit';
 import { judge, type Verdict } from './judge';
 import { eventIdsOf, movedToCopies } from './lateEdits';
 import { type Pair, withPair } from './pair';
+import { roomOf } from './quota';
 
 export type Written = {
   verdicts: Verdict[];
@@ -67,7 +68,8 @@ export const writeEdits = (
 ): Promise<Written> =>
   withPair(context, userId, async pair => {
     const { batch, edits: judged } = await loadPendingWrites(pair, edits);
-    const moment = { now: context.now(), restoredAt };
+    const room = roomOf(pair.user, context.config);
+    const moment = { now: context.now(), restoredAt, room };
     const verdicts = judged.map(edit => judge(batch, edit, moment));
     const sent = new Map(
       edits.map(({ entity, id, record }) => [

@@ -4,6 +4,8 @@ import { newId } from '@domain/ids';
 import { type ImportEntry, importedIds } from '@domain/import/history';
 import { undoingOf } from '@domain/import/undo';
 import { type Ledger, recordsById, type Table } from '@domain/ledger/table';
+import type { Restore } from '@domain/restore/restore';
+import { isDerivedStamp } from '@domain/sync/stamps';
 import type { Change } from '@domain/sync/wire';
 import { forEachOf, type Work } from '@domain/work';
 
@@ -19,14 +21,18 @@ const KEY = 'imports/';
 export type ImportResult =
   { ok: true; entry: ImportEntry } | { ok: false; isCancelled: true } | Unsaved;
 
+/** A new record, or the deletion of one that the app would otherwise write by itself. */
+export type ImportItem = Saving | { entity: Entity; deletedId: string };
+
 export type Importer = {
   /**
    * Adds any number of new records, all or nothing. A draft whose id is already in the ledger is
-   * passed over, and a second draft with one id is an edit of the first.
+   * passed over, unless the app wrote that record by itself. A second draft with one id is an edit
+   * of the first.
    */
   importAll(
     name: string,
-    savings: readonly Saving[],
+    savings: readonly ImportItem[],
     watcher?: Watcher,
   ): Promise<ImportResult>;
   /** Deletes what an import added, all or nothing. Resolves to how many records had to stay, or to null if it failed. */
@@ -48,11 +54,25 @@ export const importsIn = (device: State['account']['device']): ImportEntry[] =>
     .reverse()
     .map(key => device[key] as ImportEntry);
 
-const holds = (ledger: Ledger, entity: Entity, id: string): boolean =>
-  recordsById(ledger[entity] as Table<AnyRecord>).has(id);
+const storedFor = (
+  ledger: Ledger,
+  { entity, id }: Change,
+): AnyRecord | undefined =>
+  recordsById(ledger[entity] as Table<AnyRecord>).get(id);
+
+const isTaken = (ledger: Ledger, change: Change): boolean => {
+  const stored = storedFor(ledger, change);
+  return Boolean(stored && !isDerivedStamp(Date.parse(stored.updatedAt)));
+};
+
+/** What `importAll` takes to bring in this app's own export. */
+export const itemsOf = ({ records, deletedCostIds }: Restore): ImportItem[] => [
+  ...deletedCostIds.map(deletedId => ({ entity: 'costs' as const, deletedId })),
+  ...records.map(({ entity, record }) => ({ entity, draft: record }) as Saving),
+];
 
 function* changesOf(
-  savings: readonly Saving[],
+  savings: readonly ImportItem[],
   userId: string,
   stamp: string,
 ): Work<{ changes: Change[]; problems: Problem[] }> {
@@ -60,6 +80,11 @@ function* changesOf(
   const changes: Change[] = [];
   const problems: Problem[] = [];
   yield* forEachOf(savings, saving => {
+    if ('deletedId' in saving) {
+      const { entity, deletedId: id } = saving;
+      changes.push({ entity, id, updatedAt: stamp, record: null });
+      return;
+    }
     const previous = drafted.get(saving.entity + saving.draft.id);
     const first = saving.options?.derived ? nextStamp(0, 0) : stamp;
     const checked = recordFor(
@@ -93,10 +118,14 @@ export const createImporter = (
     edits: Omit<Edit, 'key'>[],
   ): Promise<boolean> => {
     const key = KEY + id;
-    const before = store.getState().account.device[key];
+    const { account, records } = store.getState();
+    const before = account.device[key];
+    const areNew = edits.every(
+      ({ change }) => !storedFor(records.ledger, change),
+    );
     store.dispatch(deviceValueSet({ key, value: entry }));
     const isStored = await (edits.length > 0
-      ? enqueue(edits, Boolean(entry))
+      ? enqueue(edits, areNew)
       : flush());
     if (!isStored) {
       store.dispatch(deviceValueSet({ key, value: before }));
@@ -121,9 +150,10 @@ export const createImporter = (
           return { ok: false, problems: made.problems };
         }
         const changes = made.changes.filter(
-          ({ entity, id }) => !holds(state.records.ledger, entity, id),
+          change => !isTaken(state.records.ledger, change),
         );
-        const entry = { id: newId(), name, at, ids: importedIds(changes) };
+        const ids = importedIds(changes.filter(change => change.record));
+        const entry = { id: newId(), name, at, ids };
         const edits = changes.map(change => ({ change }));
         return edits.length === 0 || (await write(entry.id, entry, edits))
           ? { ok: true, entry }

@@ -44,6 +44,8 @@ export const problems = {
   forbidden: 'Only its owner can change this',
   settled: 'The event is settled, so it and its costs are locked',
   balancesChanged: 'The balances changed after you saw them',
+  recordsFull:
+    'Your records have filled their quota on the server. Delete some, or ask whoever runs it for more room',
   notPartner: 'This can involve only you and your partner',
   unlinked: 'An event from before an unlinking cannot be shared again',
   household: 'A Household stays shared for as long as you are linked',

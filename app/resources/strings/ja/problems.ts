@@ -42,6 +42,8 @@ export const problems: typeof english = {
   forbidden: '変更できるのは作成した人だけです',
   settled: 'イベントが精算済みのため、イベントと支出はロックされています',
   balancesChanged: '確認した後に残高が変わりました',
+  recordsFull:
+    '記録がサーバーの容量の上限に達しました。不要な記録を削除するか、管理者に上限の引き上げを依頼してください',
   notPartner: '指定できるのは自分とパートナーだけです',
   unlinked: '連携を解除する前のイベントは、もう一度共有することはできません',
   household: '家計は、連携している間は共有されたままです',
