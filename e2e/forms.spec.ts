@@ -62,6 +62,25 @@ test('a form outlives a reload, a relaunch and an ended session, but not Discard
   await expect(text(page, 'No costs yet')).toBeVisible();
 });
 
+test('a second tab leaves the first its form, and takes it over once that is closed', async ({
+  open,
+  owner,
+}) => {
+  const first = await open(owner);
+  await startNew(first, 'Cost');
+  await input(first, 'Amount').fill('64');
+  await syncNow(first);
+
+  const second = await first.context().newPage();
+  await second.goto(first.url());
+  await openList(second, 'Costs');
+  await expect(text(second, 'No costs yet')).toBeVisible();
+
+  await first.close();
+  await relaunch(second);
+  await expect(input(second, 'Amount')).toHaveValue('64');
+});
+
 test('a double tap acts once, and one Undo restores several deletions', async ({
   open,
   owner,

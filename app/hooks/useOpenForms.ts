@@ -6,6 +6,7 @@ import {
   useRoute,
 } from '@react-navigation/native';
 
+import { place } from '@libs/place';
 import type { DeviceStorage } from '@store/device';
 
 import { useDeviceStorage } from './useDeviceStorage';
@@ -13,15 +14,12 @@ import { useDeviceStorage } from './useDeviceStorage';
 /** An editor's route, and the values that it would lose. */
 type OpenForm = { name: string; params?: object; values: object };
 
-const KEY = 'openForms';
-
-const formsOn = (device: DeviceStorage): Record<string, OpenForm> =>
-  device.get(KEY) ?? {};
+/** Each form has a key of its own, so that one browser tab never overwrites another's. */
+const PREFIX = 'openForm/';
 
 const store = (device: DeviceStorage, key: string, form?: OpenForm): void => {
-  const { [key]: before, ...others } = formsOn(device);
-  if (form || before) {
-    device.set(KEY, form ? { ...others, [key]: form } : others);
+  if (form || device.get(PREFIX + key)) {
+    device.set(PREFIX + key, form);
   }
 };
 
@@ -31,7 +29,7 @@ export const useRestoredValues = (): object | undefined => {
   const { key, params = {} } = useRoute();
   const [values] = useState(
     () =>
-      formsOn(device)[key]?.values ??
+      device.get<OpenForm>(PREFIX + key)?.values ??
       (params as { restored?: object }).restored,
   );
   return values;
@@ -47,23 +45,27 @@ export const useKeptValues = (values: object | null): void => {
     () => store(device, key, JSON.parse(text) ?? undefined),
     [device, key, text],
   );
+  useEffect(() => place.hold(key), [key]);
   // An ended session has closed the account by now, so its forms stay with it.
   useEffect(() => () => store(device, key), [device, key]);
 };
 
-/** Opens again the editors that the app was closed on. After a reload they are open already. */
+/** Opens again the editors that the app was closed on. Some are open already: after a reload, or in another tab. */
 export const useReopenedForms = (): void => {
   const device = useDeviceStorage();
   const navigation = useNavigation();
 
   useEffect(() => {
     // The navigator takes actions only once all of it has mounted.
-    const timer = setTimeout(() => {
-      const open = navigation.getState()?.routes.map(route => route.key);
-      for (const [key, { name, params, values }] of Object.entries(
-        formsOn(device),
-      )) {
-        if (!open?.includes(key)) {
+    const timer = setTimeout(async () => {
+      const open = [
+        ...(await place.held()),
+        ...(navigation.getState()?.routes.map(route => route.key) ?? []),
+      ];
+      for (const stored of device.keys()) {
+        const key = stored.slice(PREFIX.length);
+        if (stored.startsWith(PREFIX) && !open.includes(key)) {
+          const { name, params, values } = device.get(stored) as OpenForm;
           store(device, key);
           navigation.dispatch(
             CommonActions.navigate(name, { ...params, restored: values }),

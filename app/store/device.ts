@@ -4,6 +4,7 @@ import { deviceValueSet } from './slices/account';
 /** What one device keeps for an account, and never syncs. */
 export type DeviceStorage = {
   get<T>(key: string): T | undefined;
+  keys(): string[];
   /** Takes any JSON value. Resolves to whether it was stored. */
   set(key: string, value: unknown): Promise<boolean>;
   remove(key: string): Promise<boolean>;
@@ -20,6 +21,7 @@ export const createDeviceStorage = ({
   };
   return {
     get: <T>(key: string) => store.getState().account.device[key] as T,
+    keys: () => Object.keys(store.getState().account.device),
     set,
     remove: key => set(key, undefined),
   };

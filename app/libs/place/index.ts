@@ -4,7 +4,7 @@ import type { Place } from './types';
 
 const kept = new Map<string, InitialState | undefined>();
 
-/** A phone has no reload and no shortcuts, and its navigators handle Back themselves. */
+/** A phone has no reload, shortcuts or browser tabs, and its navigators handle Back themselves. */
 export const place: Place = {
   take: userId => {
     const state = kept.get(userId);
@@ -17,4 +17,6 @@ export const place: Place = {
     return navigation.addListener('state', store);
   },
   forget: userId => kept.delete(userId),
+  hold: () => () => {},
+  held: async () => [],
 };

@@ -98,4 +98,15 @@ export const place: Place = {
   },
 
   forget: userId => sessionStorage.removeItem(keyOf(userId)),
+
+  // Plain HTTP has no locks.
+  hold: key => {
+    let release = (): void => {};
+    const released = new Promise<void>(resolve => (release = resolve));
+    navigator.locks?.request(key, { mode: 'shared' }, () => released);
+    return release;
+  },
+
+  held: async () =>
+    (await navigator.locks?.query())?.held?.map(({ name }) => name) ?? [],
 };

@@ -19,4 +19,8 @@ export type Place = {
   /** Notes the open screens, and ties a browser's Back to them, until the result is called. */
   keep(userId: string, navigation: Navigation): () => void;
   forget(userId: string): void;
+  /** Marks a screen as open in this browser tab, until the result is called or the tab closes. */
+  hold(key: string): () => void;
+  /** The screens that any tab holds. */
+  held(): Promise<(string | undefined)[]>;
 };
