@@ -3,7 +3,7 @@ import type { Goal } from '../entities/goal';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Query } from '../reports/query';
-import { countedOn, eventsOf, tasksOf } from '../reports/records';
+import { countedOn, pastEvents, tasksOf } from '../reports/records';
 import { addTo, spendingByDay } from '../reports/spending';
 import { type RoutineDay, routineDays } from '../tasks/routines';
 import { checkInsWithin } from './checkIn';
@@ -60,7 +60,7 @@ export const queryOf = (
         basis: 'mine',
       };
     case 'events':
-      return { ...linked, of: 'events' };
+      return { ...linked, of: 'events', done: true };
     case 'tasks':
       return {
         ...linked,
@@ -89,7 +89,7 @@ export const amountsByDay = (
   }
   const amounts = new Map<Day, number>();
   if (goal.kind === 'events') {
-    for (const event of eventsOf(ledger, query)) {
+    for (const event of pastEvents(ledger, viewer, query)) {
       addTo(amounts, dayOf(event.startAt), 1);
     }
   } else if (goal.kind === 'tasks') {

@@ -5,7 +5,7 @@ import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
 import { allRecords, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { eventsOf } from '../reports/records';
+import { pastEvents } from '../reports/records';
 import { spendingOf } from '../reports/spending';
 import { inCurrency } from './counting';
 import { type GoalPeriod, periodOn, periodQuery } from './history';
@@ -41,7 +41,7 @@ export const effectOf = (
     const query = { ...periodQuery(goal, viewer, period), ids: [saved.id] };
     const counts = isCost
       ? spendingOf(ledger, viewer, query).amount !== 0
-      : eventsOf(ledger, query).length > 0;
+      : pastEvents(ledger, viewer, query).length > 0;
     const isCurrent = isWithin(viewer.today, period.range);
     return counts
       ? [{ goal: inCurrency(goal, viewer), period, isCurrent }]

@@ -5,6 +5,8 @@ import { openSince } from './periods';
 
 type PastFilters = Goal['pastFilters'];
 
+type Calendar = Pick<Viewer, 'today' | 'weekStart'>;
+
 /** What a period counts. */
 export type Filter = Omit<PastFilters[number], 'replacedOn'>;
 
@@ -25,7 +27,10 @@ export const filterFor = (goal: Goal, { to }: DayRange): Filter =>
   goal.pastFilters.find(({ replacedOn }) => replacedOn > to) ?? goal.filter;
 
 /** Puts today's filter on record for the closed periods that have none of their own yet. */
-const closeFilter = (goal: Goal, { today, weekStart }: Viewer): PastFilters => {
+const closeFilter = (
+  goal: Goal,
+  { today, weekStart }: Calendar,
+): PastFilters => {
   const since = openSince(goal, today, weekStart);
   return since <= goal.startsOn ||
     goal.pastFilters.some(({ replacedOn }) => replacedOn >= since)
@@ -37,9 +42,9 @@ const closeFilter = (goal: Goal, { today, weekStart }: Viewer): PastFilters => {
 export const pastFiltersBefore = (
   goal: Goal,
   filter: Filter,
-  viewer: Viewer,
+  calendar: Calendar,
 ): PastFilters =>
-  isSame(goal.filter, filter) ? goal.pastFilters : closeFilter(goal, viewer);
+  isSame(goal.filter, filter) ? goal.pastFilters : closeFilter(goal, calendar);
 
 /**
  * A goal's past filters with the names written out that their categories stand for. Save them

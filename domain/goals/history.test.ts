@@ -299,3 +299,15 @@ describe('on a generated life', () => {
     }
   });
 });
+
+it('counts tonight’s event once it has begun, as the reports do', () => {
+  const goal = aGoal('events', 'month', '2027-03-01', 1);
+  const startAt = '2027-03-15T19:00:00+09:00';
+  const records = { events: [aRecord('events', { startAt })] };
+  const at = time => ({
+    today: '2027-03-15',
+    now: Date.parse(`2027-03-15T${time}:00+09:00`),
+  });
+  expect(outcomes(goal, records, at('11:00'))).toEqual(['open']);
+  expect(outcomes(goal, records, at('19:00'))).toEqual(['met']);
+});

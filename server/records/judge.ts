@@ -193,6 +193,7 @@ export const judge = (
     after,
     past: before ?? stored?.history.remains ?? {},
     stamp: stamp.time,
+    listed: edit.fields ?? undefined,
     balances: edit.balances ?? undefined,
     isResent: isResent(edit, stamp, moment),
   };

@@ -4,6 +4,7 @@ import type { Cost } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
 import { effectOf } from '@domain/goals/effect';
 import { useLedgerReader } from '@hooks/useLedgerReader';
+import { usePhone } from '@hooks/usePhone';
 import { useViewer } from '@hooks/useViewer';
 
 import { periodName, standingNowText, standingText } from './words';
@@ -15,9 +16,11 @@ export const useGoalEffect = (): ((
   const { t } = useTranslation();
   const readLedger = useLedgerReader();
   const viewer = useViewer();
+  const { now } = usePhone();
 
   return saved => {
-    const effect = effectOf(readLedger(), viewer, saved);
+    // The viewer's clock moves only for events that were already stored.
+    const effect = effectOf(readLedger(), { ...viewer, now: now() }, saved);
     if (!effect) {
       return null;
     }

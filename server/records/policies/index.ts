@@ -11,6 +11,7 @@ import { remember } from '@domain/ledger/table';
 
 import { costs } from './costs';
 import { events } from './events';
+import { goals } from './goals';
 import type { Policy } from './policy';
 import { preferences } from './preferences';
 import { repeatingCosts } from './repeatingCosts';
@@ -20,6 +21,7 @@ import { wishes } from './wishes';
 const POLICIES: { [E in Entity]?: Policy<E> } = {
   costs,
   events,
+  goals,
   preferences,
   'repeating-costs': repeatingCosts,
   tasks,

@@ -26,6 +26,8 @@ export type Write<E extends Entity> = {
   /** The record as it is, or what its tombstone kept. */
   past: Partial<RecordOf<E>>;
   stamp: number;
+  /** The fields that the caller says it changed. */
+  listed?: readonly string[];
   balances?: Balance[];
   /** The server had accepted it before a restore. */
   isResent: boolean;
