@@ -3,6 +3,7 @@ import { v5 as uuidFrom } from 'uuid';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import { NO_SPLIT, peopleRows, type Split } from '../entities/split';
+import { currentRecord } from '../entities/stored';
 import { groupBy } from '../group';
 
 /** Stands for a former partner whose account is deleted. */
@@ -51,57 +52,50 @@ export const withOwnShare = (cost: Cost, event: LifeEvent | undefined): Cost =>
     ? withRowsFor([cost.ownerId], cost)
     : cost;
 
-// The copies list every field, so that the compiler asks whether a new one may be kept.
+// A copy takes only the fields listed here. Any other, such as a note, gets its default.
 
 const copyOfEvent = (
   event: LifeEvent,
   id: string,
   ownerId: string,
-): LifeEvent => ({
-  id,
-  ownerId,
-  updatedAt: event.updatedAt,
-  sharedWith: [],
-  title: event.title,
-  kind: event.kind,
-  startAt: event.startAt,
-  endAt: event.endAt,
-  place: event.place,
-  rating: event.rating,
-  tags: event.tags,
-  dimensions: event.dimensions,
-  note: '',
-  imagePaths: [],
-  projectId: null,
-  settled: event.settled,
-  // They converted costs for the other alone.
-  rates: [],
-  formerPartnerId: event.ownerId,
-  copyOf: event.id,
-  household: event.household,
-});
+): LifeEvent =>
+  currentRecord('events', {
+    id,
+    ownerId,
+    updatedAt: event.updatedAt,
+    title: event.title,
+    kind: event.kind,
+    startAt: event.startAt,
+    endAt: event.endAt,
+    place: event.place,
+    rating: event.rating,
+    tags: event.tags,
+    dimensions: event.dimensions,
+    settled: event.settled,
+    formerPartnerId: event.ownerId,
+    copyOf: event.id,
+    household: event.household,
+  } satisfies Partial<LifeEvent>);
 
-const copyOfCost = (cost: Cost, id: string, ownerId: string): Cost => ({
-  id,
-  ownerId,
-  updatedAt: cost.updatedAt,
-  amount: cost.amount,
-  currency: cost.currency,
-  date: cost.date,
-  category: cost.category,
-  note: '',
-  payerId: cost.payerId,
-  eventId: cost.eventId,
-  projectId: null,
-  splits: cost.splits,
-  source: 'manual',
-  imagePath: null,
-  locked: cost.locked,
-  rate: cost.rate,
-  refund: cost.refund,
-  repeatingId: null,
-  payerName: cost.payerName,
-});
+const copyOfCost = (cost: Cost, id: string, ownerId: string): Cost =>
+  currentRecord('costs', {
+    id,
+    ownerId,
+    updatedAt: cost.updatedAt,
+    amount: cost.amount,
+    currency: cost.currency,
+    date: cost.date,
+    category: cost.category,
+    payerId: cost.payerId,
+    payerName: cost.payerName,
+    eventId: cost.eventId,
+    splits: cost.splits,
+    locked: cost.locked,
+    rate: cost.rate,
+    refund: cost.refund,
+    // Rent stays a fixed cost, and no sign that its month was logged.
+    repeatingId: cost.repeatingId,
+  } satisfies Partial<Cost>);
 
 type Shared = { events: readonly LifeEvent[]; costs: readonly Cost[] };
 

@@ -1,4 +1,5 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
+import { link } from '@domain/entities/fields';
 import { newId } from '@domain/ids';
 import {
   copyIdOf,
@@ -9,9 +10,10 @@ import {
 
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
+import type { Edit } from '../records/edit';
 import { type Pair, withPair } from '../records/pair';
 import { PendingWrites } from '../records/pendingWrites';
-import type { Stored } from '../records/stored';
+import { isSeenBy, type Stored } from '../records/stored';
 import { setPartner } from './links';
 
 const IDS_PER_STATEMENT = 1_000;
@@ -111,6 +113,31 @@ export const unlink = async (pair: Pair): Promise<void> => {
   await keepPast(db, batch, user.id, shared);
   await keepPast(db, batch, partner.id, shared);
   await batch.save();
+};
+
+/**
+ * A restore can bring back a link that ended after the backup. It ends again when a device resends
+ * what it kept of an event that is shared once more, whose costs would otherwise count twice.
+ */
+export const unlinkAgain = async (
+  context: Context,
+  userId: string,
+  edits: Edit[],
+): Promise<void> => {
+  const originalIds = edits.flatMap(({ entity, id, resent, record }) =>
+    entity === 'events' && resent && record?.formerPartnerId
+      ? [link.safeParse(record.copyOf).data ?? id]
+      : [],
+  );
+  if (originalIds.length === 0) {
+    return;
+  }
+  await withPair(context, userId, async pair => {
+    const originals = await new PendingWrites(pair).load('id', originalIds);
+    if (originals.some(event => event.guestId && isSeenBy(userId, event))) {
+      await unlink(pair);
+    }
+  });
 };
 
 /** Takes a deleted account's id out of what its former partners keep. */

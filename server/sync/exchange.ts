@@ -5,6 +5,7 @@ import type { Change, ChangeResult, SyncAnswer } from '@domain/sync/wire';
 import { readUserRow, toUser } from '../accounts/users';
 import type { Context } from '../context';
 import { readEpoch } from '../database/settings';
+import { unlinkAgain } from '../partner/unlink';
 import { type Edit, parseChange } from '../records/edit';
 import { malformed } from '../records/judge';
 import { copyFor, isSeenBy } from '../records/stored';
@@ -60,6 +61,7 @@ export const exchange = async (
   const epoch = await readEpoch(context.db);
   const parsed = changes.map(parseChange);
   const edits = parsed.filter(edit => 'entity' in edit);
+  await unlinkAgain(context, userId, edits);
   const written =
     edits.length > 0
       ? await writeEdits(context, userId, edits, epoch.restoredAt)

@@ -66,7 +66,9 @@ export const costs: Policy<'costs'> = {
     const { after } = write;
     const repeating = context.repeatingCost(after?.repeatingId ?? '');
     return (
-      isPayment(write) && !(after && repeating && yields(repeating, after))
+      isPayment(write) &&
+      !write.isResent &&
+      !(after && repeating && yields(repeating, after))
     );
   },
   isShared: (cost, context) => {
