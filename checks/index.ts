@@ -9,6 +9,7 @@ const CHECKS: Record<
   products: () => import('./products'),
   receipts: () => import('./receipts'),
   patterns: () => import('./patterns'),
+  imports: () => import('./imports'),
 };
 
 const main = async ([dataDir, ...asked]: string[]): Promise<number> => {

@@ -11,6 +11,7 @@ import { EventDetailScreen } from '@screens/details/EventDetailScreen/EventDetai
 import { ProjectDetailScreen } from '@screens/details/ProjectDetailScreen';
 import { EventEditorScreen } from '@screens/events/EventEditorScreen/EventEditorScreen';
 import { ExportScreen } from '@screens/export/ExportScreen';
+import { ImportScreen } from '@screens/import/ImportScreen';
 import { CheckInScreen } from '@screens/goals/CheckInScreen';
 import { GoalEditorScreen } from '@screens/goals/GoalEditorScreen/GoalEditorScreen';
 import { GoalScreen } from '@screens/goals/GoalScreen/GoalScreen';
@@ -97,6 +98,7 @@ export const SCREENS: Screens = {
   RateEditor: RateEditorScreen,
   Paywall: PaywallScreen,
   Export: ExportScreen,
+  Import: ImportScreen,
 
   SyncState: SyncStateScreen,
   Password: PasswordScreen,

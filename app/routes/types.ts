@@ -103,6 +103,7 @@ export type StackParams = {
   RateEditor: EditorParams<'rates'> | undefined;
   Paywall: undefined;
   Export: undefined;
+  Import: undefined;
 
   SyncState: undefined;
   Password: undefined;

@@ -107,6 +107,13 @@ export const SettingsScreen = (): ReactNode => {
           <Row
             flat
             chevron
+            icon="document-text-outline"
+            title={t('dataImport.title')}
+            onPress={() => navigation.navigate('Import')}
+          />
+          <Row
+            flat
+            chevron
             icon="download-outline"
             title={t('account.settings.export')}
             onPress={() => navigation.navigate('Export')}

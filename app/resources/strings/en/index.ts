@@ -3,6 +3,7 @@ import { categories } from './categories';
 import { common } from './common';
 import { costs } from './costs';
 import { dataExport } from './dataExport';
+import { dataImport } from './dataImport';
 import { events } from './events';
 import { goals } from './goals';
 import { insights } from './insights';
@@ -28,6 +29,7 @@ export const en = {
   common,
   costs,
   dataExport,
+  dataImport,
   events,
   goals,
   insights,

@@ -13,6 +13,7 @@ import { leadingCurrency } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useReport } from '@hooks/useReport';
 
+import { ImportOffer } from '../../import/ImportOffer';
 import { RangeRateOffer } from '../../rates/RateOffer';
 import { CompletionBars } from '../CompletionBars';
 import { EventBars } from '../EventBars';
@@ -105,6 +106,7 @@ export const Overview = ({ header }: OverviewProps): ReactNode => {
           <AddButton kind="cost" />
           <AddButton kind="event" />
           <AddButton kind="task" />
+          <ImportOffer />
         </EmptyState>
       </Screen>
     );

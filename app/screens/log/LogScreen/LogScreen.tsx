@@ -22,6 +22,7 @@ import { useViewer } from '@hooks/useViewer';
 import { SyncBanner } from '../../account/SyncBanner';
 import { CostMenu } from '../../costs/CostMenu';
 import { CostRow } from '../../costs/CostRow';
+import { ImportOffer } from '../../import/ImportOffer';
 import { ExpiringSoon } from '../../pantry/ExpiringSoon';
 import { PartnerNotices } from '../../partner/PartnerNotices';
 import { ReviewOffers } from '../../review/LogOffers/ReviewOffers';
@@ -71,6 +72,7 @@ export const LogScreen = (): ReactNode => {
               onPress={() => navigation.navigate(route)}
             />
           ))}
+          {isDownloaded && <ImportOffer />}
         </EmptyState>
       ) : (
         <>

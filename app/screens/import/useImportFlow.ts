@@ -1,0 +1,113 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import type { TextFile } from '@domain/import/files';
+import type { ImportEntry } from '@domain/import/history';
+import { LIMITS } from '@domain/limits';
+import { useImports } from '@hooks/useImports';
+import { refusalText } from '@hooks/useRecordActions';
+import type { Saving } from '@hooks/useRecordWriter';
+import { decodeText } from '@libs/decode';
+import { pickFiles } from '@libs/filePicker';
+import { logError } from '@libs/log';
+
+import { refusedText } from './words';
+
+export type ImportFlow = {
+  /** The files on preview. None before they are chosen, and after they are stored. */
+  files: TextFile[];
+  /** Counts the times that files were chosen, so that each starts afresh. */
+  round: number;
+  /** What is under way. */
+  busy: { step: 'reading' | 'storing'; share: number } | null;
+  error: string | null;
+  /** What was last stored. */
+  stored: ImportEntry | null;
+  choose(): Promise<void>;
+  store(savings: Saving[]): Promise<boolean>;
+  /** Stops what is under way, and leaves nothing of it. */
+  cancel(): void;
+  /** Puts the files away. */
+  close(): void;
+};
+
+/** The way from choosing files to storing them. Leaving the screen cancels it. */
+export const useImportFlow = (): ImportFlow => {
+  const { t } = useTranslation();
+  const { importAll } = useImports();
+  const [files, setFiles] = useState<TextFile[]>([]);
+  const [round, setRound] = useState(0);
+  const [busy, setBusy] = useState<ImportFlow['busy']>(null);
+  const [error, setError] = useState<string | null>(null);
+  const [stored, setStored] = useState<ImportEntry | null>(null);
+  const running = useRef<AbortController>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  const begin = (step: 'reading' | 'storing'): AbortSignal => {
+    running.current?.abort();
+    running.current = new AbortController();
+    setError(null);
+    setStored(null);
+    setBusy({ step, share: 0 });
+    return running.current.signal;
+  };
+
+  const readChosen = async (): Promise<void> => {
+    const picked = await pickFiles();
+    if (picked.reduce((sum, { size }) => sum + size, 0) > LIMITS.importBytes) {
+      const name = picked.map(file => file.name).join(', ');
+      setError(refusedText({ name, problem: 'tooLarge' }));
+    } else if (picked.length > 0) {
+      const signal = begin('reading');
+      const texts: TextFile[] = [];
+      for (const { name, read } of picked) {
+        texts.push({ name, text: await decodeText(await read()) });
+        if (signal.aborted) {
+          return;
+        }
+      }
+      setFiles(texts);
+      setRound(round + 1);
+      setBusy(null);
+    }
+  };
+
+  return {
+    files,
+    round,
+    busy,
+    error,
+    stored,
+    choose: () =>
+      readChosen().catch(failure => {
+        logError('A file could not be read', failure);
+        setBusy(null);
+        setError(t('dataImport.unopened'));
+      }),
+    store: async savings => {
+      const signal = begin('storing');
+      const result = await importAll(
+        files.map(file => file.name).join(', '),
+        savings,
+        { signal, onProgress: share => setBusy({ step: 'storing', share }) },
+      );
+      setBusy(null);
+      if (result.ok) {
+        setStored(result.entry);
+        setFiles([]);
+      } else if (!('isCancelled' in result)) {
+        setError(refusalText(result));
+      }
+      return result.ok;
+    },
+    cancel: () => {
+      running.current?.abort();
+      setBusy(null);
+    },
+    close: () => {
+      setError(null);
+      setFiles([]);
+    },
+  };
+};

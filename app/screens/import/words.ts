@@ -1,0 +1,18 @@
+import i18next from 'i18next';
+
+import { format } from '@config/format';
+import type { RefusedFile } from '@domain/import/files';
+import { LIMITS } from '@domain/limits';
+
+/** For a plural sentence that also shows its number. */
+export const counted = (count: number): { count: number; number: string } => ({
+  count,
+  number: format.number(count),
+});
+
+export const refusedText = ({ name, problem }: RefusedFile): string =>
+  i18next.t(`dataImport.problems.${problem}`, {
+    name,
+    megabytes: LIMITS.importBytes / 2 ** 20,
+    rows: format.number(LIMITS.importRows),
+  });

@@ -1,0 +1,258 @@
+import type { Work } from '../work';
+import { currencyNamed, type Figure, figureIn } from './amounts';
+import { dateIn } from './dates';
+import { type FileProblem, isEntry, type Row, rowsOf } from './table';
+import {
+  CARD_HEADERS,
+  HEADER_PARTS,
+  HEADERS,
+  MARKER_HEADERS,
+  type Role,
+  wordOf,
+} from './words';
+
+/** Each role's place in a row. */
+export type Columns = Partial<Record<Role, number>>;
+
+/** A file, with what its columns hold. */
+export type Layout = {
+  /** The same for every export of one bank or app. */
+  key: string;
+  /** Empty when the file has none. */
+  header: string[];
+  /** Those under the header. */
+  rows: Row[];
+  /** The first of them that have a date and an amount. */
+  sample: string[][];
+  columns: Columns;
+  markers: number[];
+  /** The columns of the people in a group's export, with what each paid less their share. */
+  people: number[];
+  isCard: boolean;
+  isJapanese: boolean;
+  /** As its header names it, such as in `Betrag (€)`. */
+  currency: string | null;
+};
+
+const HEAD_ROWS = 60;
+const SAMPLE_ROWS = 200;
+const MOST_COLUMNS = 100;
+const MONEY = ['amount', 'out', 'in'] as const;
+const ROLES = Object.keys(HEADERS) as Role[];
+const KNOWN = new Set([...Object.values(HEADERS).flat(), ...MARKER_HEADERS]);
+const JAPANESE = /[\u3040-\u30ff\u4e00-\u9fff]/;
+const CODE = /\b[A-Z]{3}\b|[€£円]|\beuros?\b/g;
+
+const filled = (sample: readonly string[][], at: number): string[] =>
+  sample.map(cells => cells[at]).filter(cell => cell && cell !== '-');
+
+const mostly = (cells: string[], test: (cell: string) => unknown): boolean =>
+  cells.filter(test).length > cells.length / 2;
+
+export const figuresAt = (sample: readonly string[][], at = -1): Figure[] =>
+  filled(sample, at).flatMap(cell => figureIn(cell) ?? []);
+
+/** The row with the most header words. In another language, the row of words just above the entries. */
+const headerAt = (rows: readonly Row[]): number => {
+  const head = rows.slice(0, HEAD_ROWS).map(({ cells }) => cells);
+  const scores = head.map(cells =>
+    isEntry(cells) ? 0 : cells.filter(cell => KNOWN.has(wordOf(cell))).length,
+  );
+  const best = Math.max(...scores);
+  const first = head.findIndex(isEntry);
+  const above = head[first - 1];
+  if (best >= 2) {
+    return scores.indexOf(best);
+  }
+  return above &&
+    above.filter(Boolean).length >= head[first].filter(Boolean).length &&
+    !above.some(cell => /\d/.test(cell))
+    ? first - 1
+    : -1;
+};
+
+/** The columns after a currency's, if there are several and each row of them adds up to nothing. */
+const peopleIn = (header: string[], sample: string[][]): number[] => {
+  const first = sample[0]?.findIndex(currencyNamed) + 1;
+  const places = header.flatMap((name, at) => (name && at >= first ? at : []));
+  const addsUp = (cells: string[]): boolean =>
+    Math.abs(
+      places.reduce((sum, at) => sum + Number(cells[at]?.replace(',', '.')), 0),
+    ) < 0.05;
+  return first > 2 &&
+    places.length > 1 &&
+    !places.some(at => KNOWN.has(wordOf(header[at]))) &&
+    sample.filter(addsUp).length > sample.length / 2
+    ? places
+    : [];
+};
+
+const byHeader = (words: string[], sample: string[][]): Columns => {
+  const columns: Columns = {};
+  const isFree = (at: number): boolean => !Object.values(columns).includes(at);
+  const fits = (role: Role, at: number): boolean => {
+    const cells = filled(sample, at);
+    if (MONEY.some(money => money === role)) {
+      return cells.length === 0 || mostly(cells, figureIn);
+    }
+    const isMarker = MARKER_HEADERS.includes(words[at]);
+    return (
+      role !== 'payee' ||
+      (cells.length > 0 && !(isMarker && words.includes('description')))
+    );
+  };
+  const assign = (role: Role, places: number[]): void => {
+    const place = places.find(at => at >= 0 && isFree(at) && fits(role, at));
+    if (place !== undefined) {
+      columns[role] ??= place;
+    }
+  };
+  const placesOf = (role: Role): number[] =>
+    HEADERS[role].map(word => words.indexOf(word));
+
+  ROLES.forEach(role => assign(role, placesOf(role)));
+  assign('memo', placesOf('payee'));
+  for (const [role, part] of Object.entries(HEADER_PARTS)) {
+    const isNeeded =
+      !MONEY.some(money => money === role) ||
+      (columns.amount ?? columns[role === 'in' ? 'in' : 'out']) === undefined;
+    if (isNeeded) {
+      assign(
+        role as Role,
+        words.flatMap((word, at) => (part.test(word) ? at : [])),
+      );
+    }
+  }
+  return columns;
+};
+
+/** How much a column looks like amounts, as against account, cheque or row numbers. */
+const moneyScore = (sample: string[][], at: number): number => {
+  const figures = figuresAt(sample, at);
+  const some = (test: (figure: Figure) => unknown): number =>
+    Number(figures.some(test));
+  const values = figures.map(({ digits }) => Number(digits));
+  const stepsBy = (step: number): number =>
+    Number(
+      values.length > 1 &&
+        values.every((value, row) => value === values[0] + row * step),
+    );
+  return mostly(filled(sample, at), figureIn)
+    ? 3 +
+        2 * some(({ digits, unit }) => unit || /\D/.test(digits)) +
+        some(({ isNegative }) => isNegative) -
+        2 * some(({ digits }) => /^0\d|^\d{10}/.test(digits)) -
+        stepsBy(0) -
+        stepsBy(1)
+    : 0;
+};
+
+/** Fills the roles that the header leaves open by what the cells hold. */
+const byCells = (named: Columns, sample: string[][]): Columns => {
+  const columns = { ...named };
+  const width = Math.max(0, ...sample.map(cells => cells.length));
+  const places = Array.from(Array(Math.min(width, MOST_COLUMNS)).keys());
+  const isDate = (at: number): boolean => mostly(filled(sample, at), dateIn);
+  const best = (score: (at: number) => number): number | undefined =>
+    places
+      .filter(at => !Object.values(columns).includes(at) && !isDate(at))
+      .map(at => ({ at, value: score(at) }))
+      .filter(({ value }) => value > 0)
+      .sort((a, b) => b.value - a.value)[0]?.at;
+  const takeTurns = (at: number): boolean =>
+    moneyScore(sample, at) > 0 &&
+    (moneyScore(sample, at + 1) > 0 || filled(sample, at + 1).length === 0) &&
+    sample.some(cells => cells[at + 1]) &&
+    sample.every(cells => !cells[at] !== !cells[at + 1]);
+
+  columns.date ??= places.find(isDate);
+  if ((columns.amount ?? columns.out) === undefined) {
+    const out = best(at => Number(takeTurns(at)));
+    Object.assign(
+      columns,
+      out === undefined
+        ? { amount: best(at => moneyScore(sample, at)) }
+        : { out, in: out + 1 },
+    );
+  }
+  if (named.date === undefined) {
+    columns.currency ??= best(at =>
+      Number(mostly(filled(sample, at), cell => currencyNamed(cell) === cell)),
+    );
+  }
+  if ((columns.payee ?? columns.memo ?? columns.category) === undefined) {
+    columns.payee = best(
+      at =>
+        [...new Set(filled(sample, at))].join('').replace(/[\d\s!-@]/g, '')
+          .length,
+    );
+  }
+  return columns;
+};
+
+/** Some files give an amount twice: signed, and again under in or out. */
+const withOneAmount = (columns: Columns, sample: string[][]): Columns => {
+  const { amount, out, in: incoming, ...rest } = columns;
+  const isSigned = figuresAt(sample, amount).some(figure => figure.isNegative);
+  return amount === undefined ||
+    (out !== undefined && incoming !== undefined && !isSigned)
+    ? { ...rest, out, in: incoming }
+    : { ...rest, amount };
+};
+
+const layoutOf = (all: readonly Row[]): Layout => {
+  const at = headerAt(all);
+  const header = all[at]?.cells ?? [];
+  const words = header.map(wordOf);
+  const first = all.slice(0, HEAD_ROWS).findIndex(row => isEntry(row.cells));
+  const heading = header.join();
+  const rows = all
+    .slice(at < 0 ? Math.max(first, 0) : at + 1)
+    .filter(({ cells }) => cells[0] !== header[0] || cells.join() !== heading);
+  const head = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
+  const sample = head.some(isEntry) ? head.filter(isEntry) : head;
+  const people = peopleIn(header, sample);
+  const named =
+    people.length > 0
+      ? {
+          payee: 1,
+          category: 2,
+          amount: people[0] - 2,
+          currency: people[0] - 1,
+        }
+      : byHeader(words, sample);
+  const columns = withOneAmount(byCells(named, sample), sample);
+  const moneyHeader = header[columns.amount ?? columns.out ?? -1] ?? '';
+  return {
+    // Some cards name a month in their headers.
+    key:
+      words.join().replace(/\d/g, '') ||
+      `${sample[0]?.length} ${JSON.stringify(columns)}`,
+    header,
+    rows,
+    sample,
+    columns,
+    markers: words.flatMap((word, place) =>
+      MARKER_HEADERS.includes(word) ? place : [],
+    ),
+    people,
+    isCard: words.some(word => CARD_HEADERS.includes(word)),
+    isJapanese: JAPANESE.test(words[columns.date ?? -1] ?? ''),
+    currency: moneyHeader.match(CODE)?.map(currencyNamed).find(Boolean) ?? null,
+  };
+};
+
+/** Splits a file and finds its columns, or says why it holds no costs. */
+export function* openFile(text: string): Work<Layout | FileProblem> {
+  const rows = yield* rowsOf(text);
+  if (typeof rows === 'string') {
+    return rows;
+  }
+  const layout = layoutOf(rows);
+  const { date, amount, out } = layout.columns;
+  return layout.rows.length === 0 ||
+    date === undefined ||
+    (amount ?? out) === undefined
+    ? 'noCosts'
+    : layout;
+}

@@ -1,0 +1,146 @@
+import { between, forEachOf, type Work } from '../work';
+import { currencyNamed } from './amounts';
+import {
+  dateIn,
+  type DateOrder,
+  daysOf,
+  orderOf,
+  serialAsDay,
+  type WrittenDate,
+} from './dates';
+import { areCostsPositive, moneyColumnOf } from './direction';
+import { cellAt, entriesOf, type Entry } from './entries';
+import { type Columns, figuresAt, type Layout } from './layout';
+import { peopleNamed } from './shares';
+import type { Role } from './words';
+
+/** What the user has said about a file. */
+export type Answers = {
+  order?: DateOrder;
+  /** Of the latest row. */
+  year?: number;
+  currency?: string;
+  /** Their name among a group's people. */
+  me?: string;
+  columns?: Columns;
+  costsArePositive?: boolean;
+};
+
+/** What a file cannot tell. */
+export type Question = 'order' | 'year' | 'currency' | 'me';
+
+export type Reading = {
+  /** The answered ones too. */
+  questions: Question[];
+  people: string[];
+  costsArePositive: boolean;
+  /** None until every question is answered. */
+  entries: Entry[];
+};
+
+/** The columns that the user can reassign. */
+export const CHOSEN_ROLES = [
+  'date',
+  'amount',
+  'out',
+  'in',
+  'currency',
+  'payee',
+  'memo',
+  'category',
+] as const;
+
+/** A column has one role, and a file has either an amount or its money out and in. */
+export const withColumn = (
+  columns: Columns,
+  role: Role,
+  at: number | undefined,
+): Columns => {
+  const rivals =
+    { amount: ['out', 'in'], out: ['amount'] }[role as string] ?? [];
+  const kept = Object.entries(columns).filter(
+    ([other, place]) =>
+      at === undefined || (place !== at && !rivals.includes(other)),
+  );
+  return { ...Object.fromEntries(kept), [role]: at };
+};
+
+function* datesOf(layout: Layout): Work<(WrittenDate | null)[]> {
+  const known = new Map<string, WrittenDate | null>();
+  const dates: (WrittenDate | null)[] = [];
+  yield* forEachOf(layout.rows, ({ cells }) => {
+    const cell = cellAt(cells, layout.columns.date).replace(/ \d\d:.*/, '');
+    if (!known.has(cell)) {
+      known.set(cell, dateIn(serialAsDay(cell), layout.isJapanese));
+    }
+    dates.push(known.get(cell) ?? null);
+  });
+  return dates;
+}
+
+/** The currency that the signs beside a file's amounts agree on. */
+const signedCurrency = (layout: Layout): string | null => {
+  const { columns, sample, isJapanese } = layout;
+  const [unit, other] = new Set(
+    [moneyColumnOf(layout), columns.in, columns.balance]
+      .flatMap(at => figuresAt(sample, at))
+      .map(figure => figure.unit)
+      .filter(Boolean),
+  );
+  if (!unit || other) {
+    return null;
+  }
+  return unit === '¥' && isJapanese ? 'JPY' : currencyNamed(unit);
+};
+
+/** Reads a file's rows, once the user has answered what it cannot tell. */
+export function* read(found: Layout, answers: Answers): Work<Reading> {
+  const layout = { ...found, columns: answers.columns ?? found.columns };
+  const { columns, sample, header } = layout;
+  const dates = yield* between(0, 0.2, datesOf(layout));
+  const written = [...new Set(dates)].filter(date => date !== null);
+  // A posting date can show the order where the purchase's does not.
+  const others = sample
+    .flat()
+    .flatMap(cell => (/\d\D\d+\D\d/.test(cell) && dateIn(cell)) || []);
+  const told = {
+    order: orderOf(written) ?? orderOf([...written, ...others]),
+    year: written.some(date => (date.dmy ?? date.mdy)?.year === null)
+      ? null
+      : 0,
+    currency:
+      currencyNamed(
+        sample.map(cells => cellAt(cells, columns.currency)).find(Boolean) ??
+          '',
+      ) ??
+      layout.currency ??
+      signedCurrency(layout),
+    me: layout.people.length > 0 ? null : '',
+  };
+  const questions = (Object.keys(told) as Question[]).filter(
+    question => told[question] === null,
+  );
+  const people = peopleNamed(layout.people.map(at => header[at]));
+  const costsArePositive = answers.costsArePositive ?? areCostsPositive(layout);
+  const reading = { questions, people, costsArePositive, entries: [] };
+  const isOpen = (question: Question): boolean =>
+    question === 'me' ? !people.includes(answers.me ?? '') : !answers[question];
+  if (questions.some(isOpen)) {
+    return reading;
+  }
+  const order = told.order ?? (answers.order as DateOrder);
+  const days = daysOf(
+    dates.map(date => date?.[order]),
+    answers.year ?? 0,
+  );
+  const entries = yield* between(
+    0.2,
+    1,
+    entriesOf(layout, days, {
+      currency: told.currency ?? (answers.currency as string),
+      me: answers.me,
+      costsArePositive,
+    }),
+  );
+  return { ...reading, entries };
+}
