@@ -111,7 +111,7 @@ test('What did that trip cost, and how does it compare with our others?', async 
   await open(owner);
   await openTab(page, 'Insights');
   await button(page, 'Trips').click();
-  await buttonLike(page, /^Lisbon, ¥8,000 and €340/).click();
+  await buttonLike(page, /^Lisbon, ¥8,000 and €340.*Not ranked/).click();
 
   await buttonLike(page, /this event’s rate for EUR/).click();
   await input(page, '1 EUR in JPY').fill('0');
@@ -179,7 +179,7 @@ test('When did we last go out?', async ({ page, owner, open }) => {
     ),
   ).toBeVisible();
   await button(page, 'Break down by: Kind').click();
-  await radio(page, 'Tag').click();
+  await button(page, 'Tag').click();
   await buttonLike(page, /^food, 12 days ago/).click();
   await expect(text(page, '3 events')).toBeVisible();
 });

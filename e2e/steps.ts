@@ -66,7 +66,7 @@ export const pickDay = async (page, control, day) => {
   await control.click();
   await page.getByRole('dialog').getByRole('textbox').fill(day);
   await button(page, 'OK').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button(page, 'OK')).toBeHidden();
 };
 
 /** Waits until the first chart holds the accent colour. */

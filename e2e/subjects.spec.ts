@@ -167,7 +167,7 @@ test('a report in euros leaves Overview in the home currency', async ({
   await openTab(page, 'Insights');
   await button(page, 'This month').click();
   await button(page, 'Currency: JPY').click();
-  await radio(page, 'EUR').click();
+  await button(page, 'EUR').click();
   await button(page, 'Back').click();
   await expect(text(page, 'and €9.00')).toBeVisible();
 });

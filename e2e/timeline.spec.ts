@@ -71,7 +71,7 @@ test('What did I do on any given day?', async ({ owner, open }) => {
   await pickDay(page, button(page, 'Go to a day'), '2027-02-13');
   await expect(text(page, '¥18,700')).toBeVisible();
   for (const name of [
-    /^Hot springs.*¥18,000 ★ 5/,
+    /^Hot springs.*★.5.*¥18,000/,
     /^Ryokan/,
     /^Café au lait/,
     'Running Goal reached · 6 of 5 km',
@@ -151,7 +151,7 @@ test('a shared event shows your share, as its day does', async ({
   });
   const page = await open(owner);
   await openTimeline(page);
-  await expect(row(page, /^Concert.*¥4,500$/)).toBeVisible();
+  await expect(row(page, /^Concert.*¥4,500 of ¥9,000$/)).toBeVisible();
   await expect(row(page, /^Tickets.*¥4,500 of ¥9,000$/)).toBeVisible();
 });
 

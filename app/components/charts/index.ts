@@ -23,7 +23,7 @@ export type { Sign } from './OutcomeStrip/signs';
 export { periodName, RangeControl } from './RangeControl/RangeControl';
 export { RankedRow } from './RankedRow/RankedRow';
 export { SpanChart } from './SpanChart';
-export { TimeDots } from './TimeDots';
+export { TimeDots } from './TimeDots/TimeDots';
 export { TrendBars } from './TrendBars';
 export { SplitBar, type SplitPart } from './SplitBar/SplitBar';
 export { type YearCell, YearGrid } from './YearGrid';

@@ -65,5 +65,6 @@ export const SkiaDrawing: DrawingComponent = memo(
   (a, b) =>
     a.width === b.width &&
     a.height === b.height &&
-    JSON.stringify(a.shapes) === JSON.stringify(b.shapes),
+    (a.shapes === b.shapes ||
+      JSON.stringify(a.shapes) === JSON.stringify(b.shapes)),
 );

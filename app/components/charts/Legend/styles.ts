@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
     backgroundColor: look === 'ring' ? 'transparent' : color,
     opacity: look === 'faded' ? 0.35 : 1,
   }),
+  round: { borderRadius: 5 },
   stroke: (backgroundColor: string, width: number) => ({
     width,
     height: 3,

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, type IconName, Stack, Text } from '@components';
+import { Card, Chip, Icon, type IconName, Stack, Text } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
 import { format } from '@config/format';
 import { type DateTime, dayOf, timeOf } from '@domain/dates/days';
@@ -12,6 +13,7 @@ import { projectOf } from '@domain/ledger/links';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 import { useRecordActions } from '@hooks/useRecordActions';
+import type { StackParams } from '@routes/types';
 
 import { Stars } from '../../events/Stars/Stars';
 
@@ -23,6 +25,7 @@ const momentText = (moment: DateTime): string =>
 /** When, where and how it was. Its owner can rate it in place. */
 export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { me, nameOf } = usePeople();
   const { save } = useRecordActions();
   const project = projectOf(useLedger(), event);
@@ -40,9 +43,7 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
         ? `${format.fullDate(days.from)} · ${times}`
         : [event.startAt, event.endAt].map(momentText).join(' –\n'),
     ],
-    ['location-outline', event.place],
     ['document-text-outline', event.note.trim()],
-    ['pricetag-outline', event.tags.join(' · ')],
     ...event.dimensions.map(({ key, value }): [IconName, string] => [
       'options-outline',
       `${key}: ${value}`,
@@ -57,6 +58,12 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
     ],
     ['people-outline', !!event.formerPartnerId && t('partner.wasShared')],
   ];
+  const subjects = [
+    ...(event.place.trim()
+      ? [['location-outline', event.place, { place: event.place }] as const]
+      : []),
+    ...event.tags.map(tag => ['pricetag-outline', tag, { tag }] as const),
+  ];
 
   return (
     <Card>
@@ -70,6 +77,27 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
               </Stack>
             </Stack>
           ),
+      )}
+      {subjects.length > 0 && (
+        <Stack row wrap>
+          {subjects.map(([icon, title, subject]) => (
+            <Chip
+              key={icon + title}
+              icon={icon}
+              trailingIcon="chevron-forward"
+              label={title}
+              accessibilityLabel={`${t('subject.open')}: ${title}`}
+              onPress={() =>
+                navigation.dispatch(
+                  StackActions.push('Subject', {
+                    title,
+                    subject,
+                  } satisfies StackParams['Subject']),
+                )
+              }
+            />
+          ))}
+        </Stack>
       )}
       {(isOwn || event.rating !== null) && (
         <Stars

@@ -70,18 +70,22 @@ export const RecordsHeadline = ({
       const sum = joined(
         ...sums.map(each => measureText(sumWithin(each, range))),
       );
-      const amount = totalText(
-        spendingOf(ledger, viewer, {
-          basis: 'total',
-          eventIds: found.records.map(({ id }) => id),
-        }),
-      );
+      const spent = spendingOf(ledger, viewer, {
+        eventIds: found.records.map(({ id }) => id),
+      });
+      const amount = totalText(spent);
       return (
         <Headline
           caption={caption}
           figure={sum || count}
           lines={[
-            sum ? count : amount && t('insights.events.inAll', { amount }),
+            sum
+              ? count
+              : amount &&
+                joined(
+                  t('insights.events.inAll', { amount }),
+                  spent.isShared && t('insights.basis.mine'),
+                ),
           ]}
         />
       );

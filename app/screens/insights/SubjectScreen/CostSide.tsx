@@ -11,6 +11,7 @@ import { costRecordOf } from '@domain/subjects/costs';
 import { RangeRateOffer, RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Nudge } from '../Nudge';
+import { Below } from './Below';
 import { CostBars } from './CostBars';
 import { CostLead } from './CostLead';
 import { CostRanking } from './CostRanking';
@@ -54,24 +55,27 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
       )}
       {costsBy && ranking}
       {hasBars && <CostBars view={view} record={record} />}
-      <CountingSwitch report={report} />
-      {!costsBy && ranking}
-      {(hasMoney(spent) || record.count > 0) && (
-        <Group>
-          <Row
-            flat
-            chevron
-            icon="list-outline"
-            title={t('subject.allCosts')}
-            onPress={() =>
-              navigation.navigate('Records', {
-                title,
-                query: { of: 'costs', ...conditions, range },
-              })
-            }
-          />
-        </Group>
-      )}
+      <Below>
+        {' '}
+        <CountingSwitch report={report} />
+        {!costsBy && ranking}
+        {(hasMoney(spent) || record.count > 0) && (
+          <Group>
+            <Row
+              flat
+              chevron
+              icon="list-outline"
+              title={t('subject.allCosts')}
+              onPress={() =>
+                navigation.navigate('Records', {
+                  title,
+                  query: { of: 'costs', ...conditions, range },
+                })
+              }
+            />
+          </Group>
+        )}
+      </Below>{' '}
     </>
   );
 };

@@ -12,6 +12,7 @@ import type { StackParams } from '@routes/types';
 import { RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Nudge } from '../Nudge';
+import { Below } from './Below';
 import { EventDots, RatingLine } from './EventCharts';
 import { EventLead } from './EventLead';
 import { EventRanking } from './EventRanking';
@@ -42,56 +43,63 @@ export const EventSide = ({ view }: { view: View }): ReactNode => {
 
   const events = record.events.map(({ event }) => event);
   const { key = '', value } = subject.dimension ?? {};
-  const sums = value ? [] : measureSums(events, key);
+  const sums = key && !value ? measureSums(events, key) : [];
   const parts = { view, record };
   const ranking = <GroupRanking {...parts} />;
+  const charts = (
+    <>
+      {sums.map(sum => (
+        <MeasureBars key={sum.unit} view={view} sum={sum} />
+      ))}
+      <EventDots {...parts} />
+    </>
+  );
   return (
     <>
       <EventLead {...parts} sums={sums} />
       <RateOffer total={total} />
       {count > 0 && (
         <>
-          {eventsBy && ranking}
-          {sums.map(sum => (
-            <MeasureBars key={sum.unit} view={view} sum={sum} />
-          ))}
-          <EventDots {...parts} />
-          <RatingLine {...parts} />
-          <MeasureRows view={view} events={events} />
-          {!eventsBy && ranking}
-          {hasMoney(total) && <CountingSwitch report={report} />}
-          {count > 1 && <EventRanking {...parts} />}
-          <Group>
-            {hasMoney(total) && (
+          {eventsBy ? ranking : charts}
+          <Below>
+            {eventsBy && charts}
+            <RatingLine {...parts} />
+            <MeasureRows view={view} events={events} />
+            {!eventsBy && ranking}
+            {hasMoney(total) && <CountingSwitch report={report} />}
+            {count > 1 && <EventRanking {...parts} />}
+            <Group>
+              {hasMoney(total) && (
+                <Row
+                  flat
+                  chevron
+                  icon="wallet-outline"
+                  title={t('subject.theirCosts')}
+                  onPress={() =>
+                    navigation.dispatch(
+                      StackActions.push('Subject', {
+                        title,
+                        subject: { ...subject, of: 'costs', anyEvent: true },
+                        span,
+                      } satisfies StackParams['Subject']),
+                    )
+                  }
+                />
+              )}
               <Row
                 flat
                 chevron
-                icon="wallet-outline"
-                title={t('subject.theirCosts')}
+                icon="list-outline"
+                title={t('subject.allEvents')}
                 onPress={() =>
-                  navigation.dispatch(
-                    StackActions.push('Subject', {
-                      title,
-                      subject: { ...subject, of: 'costs', anyEvent: true },
-                      span,
-                    } satisfies StackParams['Subject']),
-                  )
+                  navigation.navigate('Records', {
+                    title,
+                    query: { of: 'events', ...conditions, range, done: true },
+                  })
                 }
               />
-            )}
-            <Row
-              flat
-              chevron
-              icon="list-outline"
-              title={t('subject.allEvents')}
-              onPress={() =>
-                navigation.navigate('Records', {
-                  title,
-                  query: { of: 'events', ...conditions, range, done: true },
-                })
-              }
-            />
-          </Group>
+            </Group>
+          </Below>
         </>
       )}
     </>
