@@ -12,7 +12,7 @@ type RankingProps<Item> = {
 };
 
 const AT_FIRST = 6;
-const MORE = 20;
+const MORE = 12;
 
 /** The first of a ranking, and one row for the rest, which unfolds. */
 export const Ranking = <Item,>({
