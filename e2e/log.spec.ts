@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, dateTimeAt, localDay } from '../domain/dates/days';
+import { addDays, localDay } from '../domain/dates/days';
 import { seedDemo } from '../domain/demo/seed';
 import {
   button,
@@ -15,7 +15,12 @@ import {
 
 const today = localDay(Date.now());
 const ago = days => addDays(today, -days);
+const at = (days, time) => `${ago(days)}T${time}:00+09:00`;
 const like = (page, name) => page.getByRole('button', { name });
+
+test.beforeEach(({ page }) =>
+  page.clock.install({ time: new Date(at(0, '12:00')) }),
+);
 
 test('the demo shows today without scrolling, and the latest costs within a swipe', async ({
   server,
@@ -78,8 +83,8 @@ test('during a trip Log leads with it, and its budget leaves a part for today', 
   const trip = await owner.put('events', {
     title: 'Sapporo',
     kind: 'trip',
-    startAt: dateTimeAt(ago(1), '08:00'),
-    endAt: dateTimeAt(ago(-1), '20:00'),
+    startAt: at(1, '08:00'),
+    endAt: at(-1, '20:00'),
   });
   await owner.put('costs', { eventId: trip.id, date: ago(9), amount: 40_000 });
   await owner.put('costs', { eventId: trip.id, date: today, amount: 3000 });
@@ -88,7 +93,6 @@ test('during a trip Log leads with it, and its budget leaves a part for today', 
   await button(page, 'Set a budget').click();
   await page.getByRole('textbox', { name: /^(Limit|At most)/ }).fill('60000');
   await button(page, 'Save').click();
-  await button(page, 'Back').click();
   await expect(button(page, 'Left for today ¥7,000')).toBeVisible();
   await expect(text(page, 'Day 2 of 3 · ¥17,000 left')).toBeVisible();
 });
@@ -99,7 +103,7 @@ test('past days of a habit are ticked in the grid, and skipped from its name', a
 }) => {
   await owner.put('tasks', {
     title: 'Stretch',
-    dueAt: dateTimeAt(ago(2), '08:00'),
+    dueAt: at(2, '08:00'),
     recurrence: { type: 'daily' },
   });
   const page = await open(owner);
@@ -121,7 +125,7 @@ test('Log asks once how an event was', async ({ open, owner }) => {
   await seed(owner, {
     events: ['Picnic', 'Film'].map((title, index) => ({
       title,
-      startAt: dateTimeAt(ago(index + 1), '12:00'),
+      startAt: at(index + 1, '12:00'),
     })),
   });
   const page = await open(owner);
