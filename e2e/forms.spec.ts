@@ -86,7 +86,7 @@ test('a double tap acts once, and one Undo restores several deletions', async ({
   owner,
 }) => {
   await seed(owner, {
-    costs: [{ note: 'Bus' }, { note: 'Tea' }],
+    costs: ['Bus', 'Tea'].map(note => ({ note, date: inDays(-1) })),
     'expiry-items': [
       { name: 'Eggs', expiresOn: inDays(1) },
       { name: 'Fish', expiresOn: inDays(2) },
