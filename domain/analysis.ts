@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** How long an analysis may take. A model at home can need minutes. */
+export const ANALYSIS_MS = 4 * 60_000;
+
 /** What the app sends to be analysed: sentences in its language, shown to the user as they are. */
 export const summarySchema = z.object({
   language: z.string(),

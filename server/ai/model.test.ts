@@ -48,6 +48,11 @@ it.each([
   ['an error', () => model.fails(401, 'Bad key test-key'), 'aiFailed'],
   ['broken JSON', () => model.answers('{"choi'), 'aiFailed'],
   ['a redirect', () => model.answers({}, 307, { location: '/b' }), 'aiFailed'],
+  [
+    'a model without vision',
+    () => model.fails(500, 'image input is not supported'),
+    'aiNoImages',
+  ],
   ['no choices', () => model.answers({}), 'aiEmpty'],
   ['null', () => model.says(null), 'aiEmpty'],
   ['blank text', () => model.says(' \n'), 'aiEmpty'],
@@ -64,6 +69,26 @@ it.each([
 it('gives up on an answer that never ends', async () => {
   model.hangs();
   await expect(ask(user, 300)).rejects.toMatchObject({ code: 'aiTimeout' });
+});
+
+it('gives back as many time-outs and empty answers as a day has calls', async () => {
+  model.hangs();
+  await expect(ask(user, 300)).rejects.toMatchObject({ code: 'aiTimeout' });
+  model.says('');
+  for (const code of ['aiEmpty', 'aiEmpty', 'aiEmpty', 'aiLimit']) {
+    await expect(ask()).rejects.toMatchObject({ code });
+  }
+});
+
+it('asks again without a schema that the endpoint refuses', async () => {
+  model.fails(400, 'This response_format type is unavailable');
+  await expect(
+    askModel(server.context, user.id, { ...QUESTION, schema: {} }),
+  ).rejects.toMatchObject({ code: 'aiFailed' });
+  expect(model.requests.map(({ body }) => body.response_format?.type)).toEqual([
+    'json_schema',
+    undefined,
+  ]);
 });
 
 it('limits each account by the day, and does not count errors', async () => {

@@ -1,4 +1,7 @@
-import type { ChatCompletionMessageParam } from 'openai/resources/chat/completions';
+import type {
+  ChatCompletion,
+  ChatCompletionMessageParam,
+} from 'openai/resources/chat/completions';
 
 import { LIMITS } from '@domain/limits';
 
@@ -6,18 +9,28 @@ import type { Context } from '../context';
 import { Refusal } from '../http/errors';
 import { type Limit, refund, spend } from '../limits';
 
-/** Ends before the app gives up, so that it hears why. */
-export const ANSWER_MS = LIMITS.requestMs - 3_000;
+/** The server gives up this long before the app does, so that the app hears why. */
+export const HEAD_START_MS = 3_000;
+export const ANSWER_MS = LIMITS.requestMs - HEAD_START_MS;
 
 const DAY_MS = 86_400_000;
 
-type Question = { system: string; text: string; jpeg?: Buffer };
+type Question = {
+  system: string;
+  text: string;
+  jpeg?: Buffer;
+  /** A JSON Schema for the answer. */
+  schema?: Record<string, unknown>;
+};
+
+/** What an endpoint answered with. It has no status if there was no answer. */
+type EndpointError = { status?: number; message: string };
 
 export const hasModel = ({ config }: Pick<Context, 'config'>): boolean =>
   config.AI_BASE_URL !== undefined;
 
-const dailyLimit = ({ config }: Context, userId: string): Limit => ({
-  key: `ai:${userId}`,
+const dailyLimit = ({ config }: Context, key: string): Limit => ({
+  key,
   max: config.AI_DAILY_LIMIT,
   windowMs: DAY_MS,
   error: 'aiLimit',
@@ -46,32 +59,36 @@ const messagesOf = ({
   },
 ];
 
+const tooLong = (): Refusal =>
+  new Refusal(424, 'aiTooLong', 'The AI model’s context is too short');
+
 /** Names the cause without the endpoint's own words, which can quote its key. */
-const failureOf = (error: unknown): Refusal => {
-  const { status } = error as { status?: number };
+const failureOf = ({ status, message }: EndpointError): Refusal => {
+  if (status === 400 && /context (size|length|window)/i.test(message)) {
+    return tooLong();
+  }
+  if (status && /image|multimodal/i.test(message) && /support/i.test(message)) {
+    return new Refusal(424, 'aiNoImages', 'The AI model takes no images');
+  }
   const cause = status
     ? `answered with status ${status}`
     : 'could not be reached or understood';
   return new Refusal(424, 'aiFailed', `The AI endpoint ${cause}`);
 };
 
-/**
- * Asks the operator's model on behalf of a user, and returns its text. Refuses with
- * `aiLimit` (429), or `aiFailed`, `aiTimeout` or `aiEmpty` (424). Check `hasModel` first.
- */
-export const askModel = async (
+/** Whether a question failed because this model cannot take it, however often it is asked. */
+export const isBeyondModel = (error: unknown): boolean =>
+  error instanceof Refusal && ['aiTooLong', 'aiNoImages'].includes(error.code);
+
+const complete = async (
   context: Context,
-  userId: string,
-  question: Question,
-  timeoutMs: number = ANSWER_MS,
-): Promise<string> => {
+  { schema, ...question }: Question,
+  signal: AbortSignal,
+): Promise<ChatCompletion> => {
   const { AI_BASE_URL, AI_MODEL, AI_API_KEY } = context.config;
   if (!AI_BASE_URL || !AI_MODEL) {
     throw new Error('No AI endpoint is named');
   }
-  const limit = dailyLimit(context, userId);
-  await spend(context, limit);
-
   const { OpenAI } = await import('openai');
   // Each is given, or the client would take it from an OPENAI_ variable.
   const client = new OpenAI({
@@ -84,23 +101,33 @@ export const askModel = async (
     maxRetries: 0,
     fetchOptions: { redirect: 'error' },
   });
-  // The client's own time-out ends at the headers; a signal covers the body too.
-  const signal = AbortSignal.timeout(timeoutMs);
-  const completion = await client.chat.completions
-    .create({ model: AI_MODEL, messages: messagesOf(question) }, { signal })
-    .catch(async (error: unknown) => {
-      if (signal.aborted) {
-        throw new Refusal(
-          424,
-          'aiTimeout',
-          'The AI endpoint took too long',
-        ).because(error);
+  return client.chat.completions
+    .create(
+      {
+        model: AI_MODEL,
+        messages: messagesOf(question),
+        response_format: schema && {
+          type: 'json_schema',
+          json_schema: { name: 'answer', schema },
+        },
+      },
+      { signal },
+    )
+    .catch((error: EndpointError) => {
+      // An endpoint without structured output still has the instructions.
+      if (schema && /response_format|json_schema/.test(error.message)) {
+        return complete(context, question, signal);
       }
-      await refund(context, limit);
-      throw failureOf(error).because(error);
+      throw error;
     });
+};
 
-  const content: unknown = completion?.choices?.[0]?.message?.content;
+const textOf = (completion: ChatCompletion | null): string => {
+  const choice = completion?.choices?.[0];
+  if (choice?.finish_reason === 'length') {
+    throw tooLong();
+  }
+  const content: unknown = choice?.message?.content;
   // Reasoning models served by llama.cpp or Ollama can leave their thoughts in the text.
   const text =
     typeof content === 'string'
@@ -110,4 +137,55 @@ export const askModel = async (
     throw new Refusal(424, 'aiEmpty', 'The AI endpoint gave an empty answer');
   }
   return text;
+};
+
+/**
+ * Gives back a call that the model worked on to no use. That work may have cost the operator
+ * money, so only as many are given back as the day allows calls.
+ */
+const giveBackWasted = async (
+  context: Context,
+  limit: Limit,
+): Promise<void> => {
+  try {
+    await spend(context, dailyLimit(context, `wasted-${limit.key}`));
+    await refund(context, limit);
+  } catch (error) {
+    if (!(error instanceof Refusal)) {
+      throw error;
+    }
+  }
+};
+
+/**
+ * Asks the operator's model on behalf of a user, and returns its text. Refuses with `aiLimit`
+ * (429), or `aiFailed`, `aiTimeout`, `aiEmpty` or what `isBeyondModel` (424). Check `hasModel` first.
+ */
+export const askModel = async (
+  context: Context,
+  userId: string,
+  question: Question,
+  timeoutMs: number = ANSWER_MS,
+): Promise<string> => {
+  const limit = dailyLimit(context, `ai:${userId}`);
+  await spend(context, limit);
+
+  // The client's own time-out ends at the headers; a signal covers the body too.
+  const signal = AbortSignal.timeout(timeoutMs);
+  try {
+    return textOf(await complete(context, question, signal));
+  } catch (error) {
+    if (error instanceof Refusal || signal.aborted) {
+      await giveBackWasted(context, limit);
+      throw error instanceof Refusal
+        ? error
+        : new Refusal(
+            424,
+            'aiTimeout',
+            'The AI endpoint took too long',
+          ).because(error);
+    }
+    await refund(context, limit);
+    throw failureOf(error as EndpointError).because(error);
+  }
 };

@@ -2,19 +2,29 @@ import { summarySchema } from '@domain/analysis';
 
 const WORDS = {
   en: {
-    notice:
+    noModel:
       'No AI model wrote this: this server has none, so these are the app’s own findings.',
+    strayFigure:
+      'No AI model wrote this: the model’s text held a figure that is not in your summary, so these are the app’s own findings.',
+    tooLong:
+      'No AI model wrote this: the summary and its answer are too long for this server’s model, so these are the app’s own findings.',
     nothing: 'The summary holds nothing to report yet.',
   },
   ja: {
-    notice:
+    noModel:
       'この文章はAIモデルが書いたものではありません。このサーバーにはAIが設定されていないため、アプリが見つけたことをまとめています。',
+    strayFigure:
+      'この文章はAIモデルが書いたものではありません。AIの文章に要約にない数字があったため、アプリが見つけたことをまとめています。',
+    tooLong:
+      'この文章はAIモデルが書いたものではありません。このサーバーのAIには要約と回答が長すぎるため、アプリが見つけたことをまとめています。',
     nothing: 'お伝えできる内容はまだありません。',
   },
 };
 
+export type WhyOwnText = 'noModel' | 'strayFigure' | 'tooLong';
+
 /** Any JSON as lines of `path: value`. */
-const outline = (value: unknown, path: string[] = []): string[] => {
+export const outline = (value: unknown, path: string[] = []): string[] => {
   if (Array.isArray(value)) {
     return value.flatMap(item => outline(item, path));
   }
@@ -29,8 +39,12 @@ const outline = (value: unknown, path: string[] = []): string[] => {
   return [path.length > 0 ? `${path.join(' › ')}: ${value}` : String(value)];
 };
 
-/** The analysis when no model is named: the summary's findings, under a line that says so. */
-export const ownText = (summary: unknown, language: string): string => {
+/** The analysis in place of a model's: the summary's findings, under a line that says why. */
+export const ownText = (
+  summary: unknown,
+  language: string,
+  why: WhyOwnText,
+): string => {
   const words = /^ja\b/i.test(language) ? WORDS.ja : WORDS.en;
   const sections = summarySchema.safeParse(summary).data?.sections;
   const paragraphs = sections
@@ -38,5 +52,5 @@ export const ownText = (summary: unknown, language: string): string => {
         .filter(({ background, lines }) => !background && lines.length > 0)
         .map(({ title, lines }) => [title, ...lines].join('\n• '))
     : [outline(summary).join('\n')];
-  return `${words.notice}\n\n${paragraphs.join('\n\n') || words.nothing}`;
+  return `${words[why]}\n\n${paragraphs.join('\n\n') || words.nothing}`;
 };

@@ -1,3 +1,4 @@
+import { newId } from '@domain/ids';
 import { LIMITS } from '@domain/limits';
 
 import { startModel } from '../testing/aiStandIn';
@@ -94,6 +95,26 @@ describe('with a model', () => {
       status: 424,
       body: { error },
     });
+  });
+
+  it.each([
+    ['a figure that is not', () => model.says('You spent ¥2,500.')],
+    ['too long for', () => model.fails(400, 'exceeds the context size')],
+  ])('gives its own text, with "%s"', async (why, arrange) => {
+    arrange();
+    const { text } = (await analyse(SUMMARY)).body;
+    expect(text).toContain(why);
+    expect(text).toMatch(/^No AI model wrote this[^]*You spent ¥2,200/);
+  });
+
+  it('gives an account the same answer for the same id', async () => {
+    const url = `/ai/analyse?id=${newId()}`;
+    const textFor = async who =>
+      (await who.call('POST', url, SUMMARY)).body.text;
+    await textFor(me);
+    model.says('Another text.');
+    expect(await textFor(me)).toBe('A calm month.');
+    expect(await textFor(await server.register())).toBe('Another text.');
   });
 
   it('gives up on silence', async () => {

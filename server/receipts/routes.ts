@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { dayOf } from '@domain/dates/days';
 import { currency } from '@domain/entities/fields';
 import { LIMITS } from '@domain/limits';
-import { receiptDraftSchema } from '@domain/receipts/draft';
+import { type ReceiptDraft, receiptDraftSchema } from '@domain/receipts/draft';
 
-import { ANSWER_MS, hasModel } from '../ai/model';
+import { ANSWER_MS, hasModel, isBeyondModel } from '../ai/model';
 import { requireSubscription } from '../billing/subscriptions';
 import type { Context } from '../context';
 import { route } from '../http/route';
@@ -38,10 +38,13 @@ export const receiptRoutes = (app: FastifyInstance, context: Context): void => {
         locale: body.locale ?? undefined,
         today: dayOf(new Date(context.now()).toISOString()),
       };
-      if (hasModel(context)) {
-        return readWithModel(context, userId, bytes, hints);
-      }
-      return inTurn(signal => context.readPhoto(bytes, hints, signal));
+      const readWithOcr = (): Promise<ReceiptDraft> =>
+        inTurn(signal => context.readPhoto(bytes, hints, signal));
+      return hasModel(context)
+        ? readWithModel(context, userId, bytes, hints).catch(error =>
+            isBeyondModel(error) ? readWithOcr() : Promise.reject(error),
+          )
+        : readWithOcr();
     },
   });
 };
