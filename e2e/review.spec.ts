@@ -230,7 +230,7 @@ test('Analyse shows what it sends, keeps the text, and deletes it', async ({
   const shown = await page.getByRole('dialog').textContent();
   await button(page, 'Close').click();
 
-  const sending = page.waitForRequest('**/ai/analyse');
+  const sending = page.waitForRequest('**/ai/analyse?*');
   await button(page, 'Analyse').click();
   const lines = (await sending)
     .postDataJSON()
@@ -296,9 +296,16 @@ test('with a model, failures save nothing and an answer stays text', async ({
     model.says('');
     await failsWith('The answer was empty');
     model.hangs();
-    await failsWith('No answer came within 30 seconds', async () => {
+    await failsWith('No answer came within 4 minutes', async () => {
       await expect.poll(() => model.requests.length).toBe(3);
+      await button(page, 'Back').click();
+      const askedAgain = page.waitForRequest('**/ai/analyse?*');
       await page.clock.fastForward(30_000);
+      await askedAgain;
+      await button(page, 'Analyse').click();
+      await expect(part(page, /^Analysing Mar 1/)).toBeVisible();
+      expect(model.requests).toHaveLength(3);
+      await page.clock.fastForward(210_000);
     });
 
     const answer = '<b>Calm</b> **month** {{name}}';

@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
 
+import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { Card, IconButton, Stack, Text } from '@components';
 import { format } from '@config/format';
-import { dayOf } from '@domain/dates/days';
+import { type DateTime, dayOf, timeOf } from '@domain/dates/days';
 import type { Insight } from '@domain/entities/insight';
 import { useRecordActions } from '@hooks/useRecordActions';
+
+export const writtenText = (createdAt: DateTime): string =>
+  i18next.t('review.analyse.written', {
+    date: format.date(dayOf(createdAt)),
+    time: format.time(timeOf(createdAt)),
+  });
 
 type InsightCardProps = { insight: Insight; onDeleted?: () => void };
 
@@ -31,9 +38,7 @@ export const InsightCard = ({
             {format.range({ from: insight.rangeStart, to: insight.rangeEnd })}
           </Text>
           <Text variant="caption" tone="muted">
-            {t('review.analyse.written', {
-              date: format.date(dayOf(insight.createdAt)),
-            })}
+            {writtenText(insight.createdAt)}
           </Text>
         </Stack>
         <IconButton

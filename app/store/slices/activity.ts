@@ -1,9 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { REHYDRATE, type RehydrateAction } from 'redux-persist';
 
+import type { DayRange } from '@domain/dates/days';
+
 import { opened } from './opened';
 
 export type SyncTrouble = 'offline' | 'server' | 'oldServer' | 'oldApp';
+
+export type Analysis = {
+  range: DayRange;
+  isUnderWay: boolean;
+  failure?: string;
+  /** An answer that the device could not store, so that it can still be read. */
+  unsaved?: string;
+};
 
 export type ActivityState = {
   load: 'loading' | 'failed' | 'ready';
@@ -12,6 +22,7 @@ export type ActivityState = {
   /** Why the last sync failed, or left edits waiting. */
   trouble: SyncTrouble | null;
   syncedAt: number | null;
+  analysis: Analysis | null;
 };
 
 const STARTING: ActivityState = {
@@ -19,6 +30,7 @@ const STARTING: ActivityState = {
   cannotStore: false,
   trouble: null,
   syncedAt: null,
+  analysis: null,
 };
 
 /** What is going on now. None of it is stored. */
@@ -33,6 +45,9 @@ export const activitySlice = createSlice({
       state.trouble = null;
       state.syncedAt = payload;
     },
+    analysisChanged: (state, { payload }: PayloadAction<Analysis>) => {
+      state.analysis = payload;
+    },
     syncFailed: (state, { payload }: PayloadAction<SyncTrouble>) => {
       state.trouble = payload;
     },
@@ -45,4 +60,5 @@ export const activitySlice = createSlice({
       }),
 });
 
-export const { writeEnded, syncSucceeded, syncFailed } = activitySlice.actions;
+export const { writeEnded, syncSucceeded, syncFailed, analysisChanged } =
+  activitySlice.actions;

@@ -197,12 +197,16 @@ export const review = {
     nothing:
       'Nothing is logged in this period. Log something, or go back and choose another.',
     working: 'Analysing…',
+    underWay:
+      'Analysing {{period}}. This can take a few minutes, and you can use the rest of the app meanwhile.',
+    ready: 'Your analysis is ready in Review → Analyse',
+    notReady: 'Your analysis failed. See Review → Analyse',
     saved: 'Saved analyses',
     savedTitle: 'Analysis',
-    written: 'Written {{date}}',
+    written: 'Written {{date}}, {{time}}',
     failures: {
       timeout:
-        'No answer came within 30 seconds. Nothing was saved; try again.',
+        'No answer came within {{minutes}} minutes. Nothing was saved; try again.',
       empty: 'The answer was empty. Nothing was saved; try again.',
       limit: 'You have used today’s AI calls. Try again tomorrow.',
       failed: 'The analysis failed. Nothing was saved; try again.',

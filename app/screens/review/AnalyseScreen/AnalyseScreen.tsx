@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,14 +14,14 @@ import {
 } from '@components';
 import { periodName } from '@components/charts';
 import { format } from '@config/format';
-import { dayOf, monthOf } from '@domain/dates/days';
+import { monthOf } from '@domain/dates/days';
 import { allRecords } from '@domain/ledger/table';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
-import { InsightCard } from '../InsightCard';
+import { InsightCard, writtenText } from '../InsightCard';
 import { summaryOf } from '../summary';
 import { SummarySheet } from '../SummarySheet';
 import { usePatterns } from '../usePatterns';
@@ -40,7 +41,11 @@ export const AnalyseScreen = ({
   const { range, isEmpty } = review;
   const name = periodName(review.period);
   const findings = usePatterns(range.to);
-  const { isBusy, failure, unsaved, analyse } = useAnalysis();
+  const { analysis, analyse } = useAnalysis(navigation.isFocused);
+  const isBusy = analysis?.isUnderWay;
+  const { failure, unsaved } = isEqual(analysis?.range, range)
+    ? { ...analysis }
+    : {};
   const [isShowingSummary, setIsShowingSummary] = useState(false);
 
   const summary =
@@ -84,6 +89,14 @@ export const AnalyseScreen = ({
   );
   const footer = (
     <>
+      {isBusy && (
+        <Banner
+          icon="hourglass-outline"
+          text={t('review.analyse.underWay', {
+            period: format.range(analysis.range),
+          })}
+        />
+      )}
       {!!failure && <Banner isError text={failure} />}
       <Button
         kind="main"
@@ -113,9 +126,7 @@ export const AnalyseScreen = ({
         <Row
           icon="document-text-outline"
           title={format.range({ from: rangeStart, to: rangeEnd })}
-          subtitle={t('review.analyse.written', {
-            date: format.date(dayOf(createdAt)),
-          })}
+          subtitle={writtenText(createdAt)}
           chevron
           onPress={() => navigation.navigate('Insight', { id })}
         />

@@ -1,20 +1,17 @@
-import { useRef, useState } from 'react';
-
 import { t } from 'i18next';
+import { useSelector } from 'react-redux';
 
-import type { Summary } from '@domain/analysis';
+import { useFeedback } from '@components';
+import { ANALYSIS_MS, type Summary } from '@domain/analysis';
 import { localDateTime } from '@domain/dates/days';
-import { useApi } from '@hooks/useApi';
+import { usePhone } from '@hooks/usePhone';
 import { refusalText } from '@hooks/useRecordActions';
-import { useRecordWriter } from '@hooks/useRecordWriter';
 import { ApiError } from '@services/api/errors';
+import { requestAnalysis } from '@services/requestAnalysis';
+import type { State } from '@store/core';
+import { type Analysis, analysisChanged } from '@store/slices/activity';
 
-type State = {
-  isBusy?: boolean;
-  failure?: string;
-  /** An answer that the device could not store, so that it can still be read. */
-  unsaved?: string;
-};
+type Outcome = Pick<Analysis, 'failure' | 'unsaved'>;
 
 const CAUSES: Record<string, 'timeout' | 'empty' | 'limit'> = {
   timeout: 'timeout',
@@ -27,46 +24,52 @@ const failureText = (error: unknown): string => {
   const cause = error instanceof ApiError ? (error.code ?? error.kind) : '';
   return cause === 'offline'
     ? t('common.needsConnection')
-    : t(`review.analyse.failures.${CAUSES[cause] ?? 'failed'}`);
+    : t(`review.analyse.failures.${CAUSES[cause] ?? 'failed'}`, {
+        minutes: ANALYSIS_MS / 60_000,
+      });
+};
+
+type Analyser = {
+  /** The latest one since the app opened. It goes on when its screen is left. */
+  analysis: Analysis | null;
+  analyse: (summary: Summary) => Promise<void>;
 };
 
 /** Sends a summary, and keeps the answer as an Insight. A failure saves nothing. */
-export const useAnalysis = (): State & {
-  analyse: (summary: Summary) => Promise<void>;
-} => {
-  const api = useApi();
-  const records = useRecordWriter();
-  const [state, setState] = useState<State>({});
-  const isRunning = useRef(false);
+export const useAnalysis = (isOnScreen: () => boolean): Analyser => {
+  const { store, call, save, now } = usePhone();
+  const { notify } = useFeedback();
+  const analysis = useSelector((state: State) => state.activity.analysis);
 
-  const run = async (summary: Summary): Promise<State> => {
-    const { text } = await api.call<{ text: string }>(
-      'POST',
-      '/ai/analyse',
-      summary,
-    );
-    if (!text.trim()) {
-      return { failure: t('review.analyse.failures.empty') };
-    }
-    const result = await records.save('insights', {
+  const keep = async (text: string, { range }: Summary): Promise<Outcome> => {
+    const result = await save('insights', {
       text,
-      createdAt: localDateTime(records.now()),
-      rangeStart: summary.range.from,
-      rangeEnd: summary.range.to,
+      createdAt: localDateTime(now()),
+      rangeStart: range.from,
+      rangeEnd: range.to,
     });
     return result.ok ? {} : { failure: refusalText(result), unsaved: text };
   };
 
   const analyse = async (summary: Summary): Promise<void> => {
-    if (!isRunning.current) {
-      isRunning.current = true;
-      setState({ isBusy: true });
-      setState(
-        await run(summary).catch(error => ({ failure: failureText(error) })),
-      );
-      isRunning.current = false;
+    const { activity, session } = store.getState();
+    if (activity.analysis?.isUnderWay) {
+      return;
+    }
+    const { range } = summary;
+    const isSignedIn = (): boolean => store.getState().session === session;
+    store.dispatch(analysisChanged({ range, isUnderWay: true }));
+    const outcome = await requestAnalysis(call, summary, isSignedIn).then(
+      text => (isSignedIn() ? keep(text, summary) : null),
+      (error): Outcome => ({ failure: failureText(error) }),
+    );
+    if (outcome && isSignedIn()) {
+      store.dispatch(analysisChanged({ range, isUnderWay: false, ...outcome }));
+      if (!isOnScreen()) {
+        notify(t(`review.analyse.${outcome.failure ? 'notReady' : 'ready'}`));
+      }
     }
   };
 
-  return { ...state, analyse };
+  return { analysis, analyse };
 };
