@@ -25,10 +25,10 @@ const operate = ({ dataDir }, ...words) =>
     { env: { DATA_DIR: dataDir } },
   );
 
-const choosePhoto = async (page, file = RECEIPT) => {
+const choosePhoto = async (page, file = RECEIPT, name = 'From photo') => {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, 'From photo').click(),
+    button(page, name).click(),
   ]);
   await chooser.setFiles(file);
 };
@@ -83,6 +83,71 @@ test('the operator grants what the server will not sell', async ({ page }) => {
   } finally {
     await Promise.all([server.stop(), model.close()]);
   }
+});
+
+test('a reading keeps what was typed, and leaves with its photo', async ({
+  page,
+}) => {
+  const model = await startModel();
+  const server = await startServer({
+    ...model.env,
+    ALLOW_LOCAL_PURCHASE: 'true',
+  });
+  const reads = async fields => {
+    model.says(JSON.stringify(fields));
+    await choosePhoto(page);
+  };
+  const cafe = {
+    total: 20.35,
+    currency: 'GBP',
+    date: '2031-01-20',
+    note: 'CAFE',
+  };
+  try {
+    const owner = await server.register();
+    await owner.call('POST', '/subscription');
+    await signIn(page, server.url, owner);
+    await startNew(page, 'Cost');
+    await input(page, 'Note').fill('With Mum');
+    await reads(cafe);
+    await expect(input(page, 'Amount')).toHaveValue('20.35');
+    await expect(page.getByText('2031, which is still to come')).toBeVisible();
+
+    await reads({});
+    await expect(page.getByText('No total or date')).toBeVisible();
+    await expect(input(page, 'Amount')).toHaveValue('');
+
+    await input(page, 'Amount').fill('500');
+    await reads({ ...cafe, date: null });
+    await expect(page.getByText('The photo says £20.35')).toBeVisible();
+    await button(page, 'Save').click();
+    await expect
+      .poll(() => costsOf(owner))
+      .toMatchObject([
+        {
+          amount: 500,
+          currency: 'JPY',
+          note: 'With Mum',
+          date: expect.not.stringContaining('2031'),
+        },
+      ]);
+  } finally {
+    await Promise.all([server.stop(), model.close()]);
+  }
+});
+
+test('anyone can attach a photo unread', async ({ page, owner, open }) => {
+  await open(owner);
+  await startNew(page, 'Cost');
+  await input(page, 'Amount').fill('500');
+  await choosePhoto(page, RECEIPT, 'Attach a photo only');
+  await expect(photo(page)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => costsOf(owner))
+    .toMatchObject([
+      { amount: 500, source: 'manual', imagePath: expect.any(String) },
+    ]);
 });
 
 test.describe('a subscriber', () => {

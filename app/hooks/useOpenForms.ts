@@ -7,19 +7,16 @@ import {
 } from '@react-navigation/native';
 
 import { place } from '@libs/place';
-import type { DeviceStorage } from '@store/device';
+import { type DeviceStorage, OPEN_FORM } from '@store/device';
 
 import { useDeviceStorage } from './useDeviceStorage';
 
 /** An editor's route, and the values that it would lose. */
 type OpenForm = { name: string; params?: object; values: object };
 
-/** Each form has a key of its own, so that one browser tab never overwrites another's. */
-const PREFIX = 'openForm/';
-
 const store = (device: DeviceStorage, key: string, form?: OpenForm): void => {
-  if (form || device.get(PREFIX + key)) {
-    device.set(PREFIX + key, form);
+  if (form || device.get(OPEN_FORM + key)) {
+    device.set(OPEN_FORM + key, form);
   }
 };
 
@@ -29,7 +26,7 @@ export const useRestoredValues = (): object | undefined => {
   const { key, params = {} } = useRoute();
   const [values] = useState(
     () =>
-      device.get<OpenForm>(PREFIX + key)?.values ??
+      device.get<OpenForm>(OPEN_FORM + key)?.values ??
       (params as { restored?: object }).restored,
   );
   return values;
@@ -63,8 +60,8 @@ export const useReopenedForms = (): void => {
         ...(navigation.getState()?.routes.map(route => route.key) ?? []),
       ];
       for (const stored of device.keys()) {
-        const key = stored.slice(PREFIX.length);
-        if (stored.startsWith(PREFIX) && !open.includes(key)) {
+        const key = stored.slice(OPEN_FORM.length);
+        if (stored.startsWith(OPEN_FORM) && !open.includes(key)) {
           const { name, params, values } = device.get(stored) as OpenForm;
           store(device, key);
           navigation.dispatch(

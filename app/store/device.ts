@@ -1,6 +1,9 @@
 import type { Core } from './core';
 import { deviceValueSet } from './slices/account';
 
+/** Each open form has a key of its own under this, so that one browser tab never overwrites another's. */
+export const OPEN_FORM = 'openForm/';
+
 /** What one device keeps for an account, and never syncs. */
 export type DeviceStorage = {
   get<T>(key: string): T | undefined;

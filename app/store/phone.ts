@@ -64,6 +64,7 @@ export const createPhone = (options: PhoneOptions): Phone => {
     photos: createPhotos(core, {
       call: sessions.call,
       files: options.files,
+      storage,
       clock,
       onSaved: records.onSaved,
       onSynced: sync.onSynced,

@@ -5,6 +5,7 @@ import { isPhotoHeld, photoPathOf, photosOf } from '@domain/photos';
 import { toDataUri } from '@libs/files/dataUri';
 import type { Files } from '@libs/files/types';
 import { logError } from '@libs/log';
+import type { Storage } from '@libs/storage/types';
 import type { Client } from '@services/api/client';
 import {
   ApiError,
@@ -13,6 +14,8 @@ import {
 } from '@services/api/errors';
 
 import type { Core, State } from './core';
+import { OPEN_FORM } from './device';
+import { KEYS, prefixOf } from './disk/format';
 import { createPhotoCopies } from './photoCopies';
 import { createSerial } from './serial';
 import { deviceValueSet } from './slices/account';
@@ -20,7 +23,7 @@ import type { Edit } from './slices/records';
 
 const PREFIX = 'photo/';
 
-/** How long a photo waits for a record to hold it, such as in a form that is still open. */
+/** How long a photo waits for a record or a form to hold it. */
 const WEEK_MS = 7 * 86_400_000;
 
 /** What the store knows of a photo on this device. Its bytes are a file named by its path. */
@@ -46,6 +49,8 @@ export type Photos = {
   discard(path: string): Promise<void>;
   /** Uploads the photos that records hold, and removes the abandoned. Follows each sync. */
   sync(): Promise<void>;
+  /** How many photos the server does not have, other browser tabs' included. */
+  countWaiting(): Promise<number>;
   /** A source for an Image, from the device or the server. */
   load(path: string): Promise<string>;
 };
@@ -53,6 +58,7 @@ export type Photos = {
 type PhotosOptions = {
   call: Client;
   files: Files;
+  storage: Storage;
   clock: () => number;
   onSaved: (listener: (edits: readonly Edit[]) => void) => unknown;
   onSynced: (listener: () => void) => unknown;
@@ -76,15 +82,24 @@ const pathsIn = ({ account }: State): string[] =>
 const photoAt = ({ account }: State, path: string): LocalPhoto | undefined =>
   account.device[PREFIX + path] as LocalPhoto | undefined;
 
+const isInOpenForm = ({ account }: State, path: string): boolean =>
+  Object.entries(account.device).some(
+    ([key, form]) =>
+      key.startsWith(OPEN_FORM) && JSON.stringify(form).includes(path),
+  );
+
+const isWaiting = (photo: LocalPhoto): boolean =>
+  photo.state === 'saved' && !photo.sentAt;
+
 /** The photos of saved records that the server does not have. */
 export const selectWaitingPhotos = (state: State): LocalPhoto[] =>
   pathsIn(state)
     .map(path => photoAt(state, path) as LocalPhoto)
-    .filter(photo => photo.state === 'saved' && !photo.sentAt);
+    .filter(isWaiting);
 
 export const createPhotos = (
   core: Core,
-  { call, files, clock, onSaved, onSynced }: PhotosOptions,
+  { call, files, storage, clock, onSaved, onSynced }: PhotosOptions,
 ): Photos => {
   const { store, inTurn, flush } = core;
   const copies = createPhotoCopies(core, files);
@@ -191,7 +206,10 @@ export const createPhotos = (
     } else if (photo.state === 'saved') {
       // Its record was deleted, which can be undone.
       await update(path, { state: 'unsaved', keptAt: clock() });
-    } else if (photo.state === 'discarded' || isOld(photo.keptAt)) {
+    } else if (
+      photo.state === 'discarded' ||
+      (isOld(photo.keptAt) && !isInOpenForm(store.getState(), path))
+    ) {
       // Also without `sentAt`, since an upload's answer can be lost.
       await call({ method: 'DELETE', path: `/media/${path}` }).catch(error => {
         // An older server has no such call, and leaves the photo to its sweep.
@@ -240,6 +258,14 @@ export const createPhotos = (
   return {
     sync,
     upload: path => oneByOne(() => upload(path)),
+
+    countWaiting: () =>
+      inTurn(async () => {
+        const prefix = prefixOf(store.getState().session) + KEYS.device;
+        const stored = await storage.list(prefix + PREFIX);
+        return [...stored.values()].filter(text => isWaiting(JSON.parse(text)))
+          .length;
+      }),
 
     keep: async dataUri => {
       const id = newId();

@@ -44,7 +44,7 @@ const ORDERS: Record<string, Order | null> = {
   CA: null,
 };
 
-const dayFrom = (
+export const dayFrom = (
   year: number | string,
   month: number | string,
   date: string,
@@ -99,7 +99,10 @@ const meaningsOn = (line: string): Meanings[] => {
 };
 
 /** The currency says where a receipt is from; the locale, only where its reader is. */
-const usualOrder = ({ currency, locale }: ReceiptHints): Order | null => {
+export const usualOrder = ({
+  currency,
+  locale,
+}: ReceiptHints): Order | null => {
   const region =
     currency?.slice(0, 2) ??
     regionOf(locale) ??

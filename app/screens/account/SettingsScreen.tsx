@@ -16,6 +16,7 @@ import {
 } from '@components';
 import { failureText } from '@hooks/failures';
 import { useAccount } from '@hooks/useAccount';
+import { usePhotos } from '@hooks/usePhotos';
 import { useSession } from '@hooks/useSession';
 import { useCountUnsent, useSyncSummary } from '@hooks/useSyncState';
 
@@ -30,11 +31,12 @@ export const SettingsScreen = (): ReactNode => {
   const { server, signOut } = useSession();
   const summary = useSyncSummary();
   const countUnsent = useCountUnsent();
+  const photos = usePhotos();
   const { confirm, notify } = useFeedback();
 
   const askAndSignOut = async (): Promise<void> => {
     const count = await countUnsent();
-    const { waitingPhotos } = summary;
+    const waitingPhotos = await photos.countWaiting();
     const message =
       count > 0
         ? t('account.settings.signOutHint', { count })

@@ -3,7 +3,15 @@ import { Linking } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, IconButton, Row, Sheet, Stack } from '@components';
+import {
+  Banner,
+  Button,
+  IconButton,
+  type IconName,
+  Row,
+  Sheet,
+  Stack,
+} from '@components';
 import { usePhotos } from '@hooks/usePhotos';
 import { imagePicker } from '@libs/imagePicker';
 import type { PhotoSource, PickProblem } from '@libs/imagePicker/types';
@@ -18,6 +26,7 @@ type PhotoFieldProps = {
   onChange: (path: string | null) => void;
   /** The button's text. */
   label: string;
+  icon?: IconName;
   /** What the photo is called. */
   name: string;
   busy?: boolean;
@@ -32,6 +41,7 @@ export const PhotoField = ({
   path,
   onChange,
   label,
+  icon = 'camera-outline',
   name,
   busy,
   canPick = () => true,
@@ -94,12 +104,7 @@ export const PhotoField = ({
     <Stack>
       <Stack row gap={4}>
         <Stack grow>
-          <Button
-            icon="camera-outline"
-            label={label}
-            busy={busy}
-            onPress={handlePress}
-          />
+          <Button icon={icon} label={label} busy={busy} onPress={handlePress} />
         </Stack>
         {!!path && (
           <IconButton

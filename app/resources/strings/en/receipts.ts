@@ -1,5 +1,15 @@
 export const receipts = {
   fromPhoto: 'From photo',
+  attach: 'Attach a photo only',
+  differs: 'What you entered was kept. The photo says {{read}}.',
+  useRead: 'Use the photo’s',
+  useDate: 'Use {{date}}',
+  doubts: {
+    ambiguous:
+      'Check the date. It was read as {{date}}, but its day and month could be the other way round.',
+    toCome: 'Check the date. It was read as {{date}}, which is still to come.',
+    longAgo: 'Check the date. It was read as {{date}}, over a year ago.',
+  },
   reading: 'Reading the receipt…',
   photo: 'Receipt photo',
   status: {

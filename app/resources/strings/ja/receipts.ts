@@ -2,6 +2,18 @@ import type { receipts as english } from '../en/receipts';
 
 export const receipts: typeof english = {
   fromPhoto: '写真から入力',
+  attach: '読み取らずに写真を添付',
+  differs: '入力した内容はそのままです。写真では{{read}}です。',
+  useRead: '写真の内容にする',
+  useDate: '{{date}}にする',
+  doubts: {
+    ambiguous:
+      '日付を確認してください。{{date}}と読み取りましたが、月と日が逆かもしれません。',
+    toCome:
+      '日付を確認してください。{{date}}と読み取りましたが、未来の日付です。',
+    longAgo:
+      '日付を確認してください。{{date}}と読み取りましたが、1年以上前の日付です。',
+  },
   reading: 'レシートを読み取り中…',
   photo: 'レシートの写真',
   status: {

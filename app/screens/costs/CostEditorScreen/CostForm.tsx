@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
-import { amountFrom, amountText, FormScreen, TextField } from '@components';
+import { amountFrom, FormScreen, TextField } from '@components';
 import { nameToday } from '@domain/costs/categories';
 import type { Rhythm } from '@domain/costs/rhythms';
 import {
@@ -29,7 +29,6 @@ import { useViewer } from '@hooks/useViewer';
 import type { Link } from '../../links/links';
 import { CostRateField } from '../../rates/CostRateField/CostRateField';
 import { ReceiptField } from '../../receipts/ReceiptField/ReceiptField';
-import type { OnRead } from '../../receipts/ReceiptField/useReceipt';
 import { AmountCard } from '../AmountCard/AmountCard';
 import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
@@ -38,6 +37,7 @@ import { EventChips } from './EventChips';
 import { LockBanner } from './LockBanner';
 import { RepeatOrRefund } from './RepeatOrRefund';
 import { rescaledSplit } from './shareRows';
+import { useReceiptFill } from './useReceiptFill';
 import { useSaveCost } from './useSaveCost';
 import { useSubmitCost } from './useSubmitCost';
 import {
@@ -127,12 +127,13 @@ export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
     const guess = categoryOfNote(ledger.costs, note);
     set({
       note,
-      ...(!chosen.current.category && {
-        category:
-          guess === undefined || categories.isHidden(guess)
-            ? initial.category
-            : nameToday(ledger, guess),
-      }),
+      ...(!chosen.current.category &&
+        !receiptForm.isFilled('category') && {
+          category:
+            guess === undefined || categories.isHidden(guess)
+              ? initial.category
+              : nameToday(ledger, guess),
+        }),
     });
   };
 
@@ -195,31 +196,20 @@ export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
     });
   };
 
-  const handleReceipt: OnRead = ({ amount, ...read }) => {
-    chosen.current.category ||= read.category !== undefined;
-    chosen.current.currency ||= read.currency !== undefined;
-    if (read.date) {
-      handleDate(read.date);
-    }
-    set({
-      ...read,
-      source: read.imagePath ? 'photo' : 'manual',
-      ...(amount !== undefined && {
-        amount: amountText(amount, read.currency ?? values.currency),
-      }),
-    });
-  };
+  const receiptForm = useReceiptFill({
+    editor,
+    onDate: handleDate,
+    guessed: () => ({
+      currency: !chosen.current.currency,
+      category:
+        !chosen.current.category && values.category === initial.category,
+      date: given.date === undefined && values.date === initial.date,
+    }),
+  });
 
   // A photo moves up beside the amount, to check it against. The key keeps its state.
   const hasPhoto = values.imagePath !== null;
-  const receipt = (
-    <ReceiptField
-      key="receipt"
-      imagePath={values.imagePath}
-      currency={values.currency}
-      onRead={handleReceipt}
-    />
-  );
+  const receipt = <ReceiptField key="receipt" form={receiptForm} />;
 
   return (
     <FormScreen

@@ -3,35 +3,21 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@components';
+import { Banner, Stack } from '@components';
 import { useBilling } from '@hooks/useBilling';
 import { PhotoField } from '@screens/photos/PhotoField';
 
-import { type OnRead, type Status, useReceipt } from './useReceipt';
+import { ReadingNotices } from './ReadingNotices';
+import { type Failure, type ReceiptForm, useReceipt } from './useReceipt';
 
-const READINGS: Status[] = ['read', 'noAmount', 'noDate', 'nothing'];
-const WORTH_RETRYING: Status[] = ['offline', 'timeout', 'failed'];
+const WORTH_RETRYING: Failure[] = ['offline', 'timeout', 'failed'];
 
-type ReceiptFieldProps = {
-  imagePath: string | null;
-  currency: string;
-  onRead: OnRead;
-};
-
-export const ReceiptField = ({
-  imagePath,
-  currency,
-  onRead,
-}: ReceiptFieldProps): ReactNode => {
+export const ReceiptField = ({ form }: { form: ReceiptForm }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const billing = useBilling();
-  const { status, attach } = useReceipt(currency, onRead);
-  const isReading = status === 'reading';
-  const retry = {
-    label: t('photos.tryAgain'),
-    onPress: () => attach(imagePath),
-  };
+  const { isReading, read, failure, attachAndRead, attach } = useReceipt(form);
+  const { imagePath } = form;
 
   const canPick = (): boolean => {
     const isActive = billing.isActive();
@@ -41,30 +27,47 @@ export const ReceiptField = ({
     return isActive;
   };
 
-  return (
-    <PhotoField
-      path={imagePath}
-      onChange={attach}
-      label={t(isReading ? 'receipts.reading' : 'receipts.fromPhoto')}
-      name={t('receipts.photo')}
-      busy={isReading}
-      canPick={canPick}
-      notice={
-        status &&
-        !isReading && (
-          <Banner
-            isError={!READINGS.includes(status)}
-            text={t(
-              status === 'notAnImage' || status === 'tooLarge'
-                ? `photos.${status}`
-                : `receipts.status.${status}`,
-            )}
-            action={
-              imagePath && WORTH_RETRYING.includes(status) ? retry : undefined
+  const notice = failure ? (
+    <Banner
+      isError
+      text={t(
+        failure === 'notAnImage' || failure === 'tooLarge'
+          ? `photos.${failure}`
+          : `receipts.status.${failure}`,
+      )}
+      action={
+        imagePath && WORTH_RETRYING.includes(failure)
+          ? {
+              label: t('photos.tryAgain'),
+              onPress: () => attachAndRead(imagePath),
             }
-          />
-        )
+          : undefined
       }
     />
+  ) : (
+    read && <ReadingNotices read={read} form={form} />
+  );
+
+  return (
+    <Stack>
+      <PhotoField
+        path={imagePath}
+        onChange={path => (path ? attachAndRead(path) : attach(null))}
+        label={t(isReading ? 'receipts.reading' : 'receipts.fromPhoto')}
+        name={t('receipts.photo')}
+        busy={isReading}
+        canPick={canPick}
+        notice={notice}
+      />
+      {!imagePath && (
+        <PhotoField
+          path={null}
+          onChange={attach}
+          icon="attach-outline"
+          label={t('receipts.attach')}
+          name={t('receipts.photo')}
+        />
+      )}
+    </Stack>
   );
 };

@@ -11,29 +11,34 @@ import { isUnusable, usePhotos } from '@hooks/usePhotos';
 import { type ApiError, logUnlessOffline } from '@services/api/errors';
 import { readReceipt } from '@services/readReceipt';
 
-type ReadFields = Partial<Pick<Cost, keyof ReceiptDraft>>;
+export type ReadFields = Partial<Pick<Cost, keyof ReceiptDraft>>;
 
-/** Hands the form its photo, and the fields that were read from it. */
-export type OnRead = (fields: ReadFields & Pick<Cost, 'imagePath'>) => void;
-
-type Reading = 'read' | 'noAmount' | 'noDate' | 'nothing';
-type Failure = 'offline' | 'timeout' | 'limit' | 'full' | 'failed';
-type Refusal = 'notAnImage' | 'tooLarge';
-
-export type Status = Reading | Failure | Refusal | 'reading';
-
-type Receipt = {
-  status: Status | null;
+/** The cost's form, as a receipt needs it. */
+export type ReceiptForm = Pick<Cost, 'imagePath' | 'currency' | 'date'> & {
+  amount?: number;
   /** Null takes the photo off. */
   attach(path: string | null): void;
+  /** Takes out what an earlier reading filled in and the user left alone. Gives the currency that remains. */
+  clear(): string;
+  /** Fills in only what the user has not entered. */
+  fillBlanks(read: ReadFields): void;
+  /** Takes the amount and date, whatever the user has entered. */
+  overwrite(read: ReadFields): void;
 };
 
-const readingOf = ({ amount, date }: ReadFields): Reading => {
-  if (amount) {
-    return date ? 'read' : 'noDate';
-  }
-  return date ? 'noAmount' : 'nothing';
-};
+export type Failure =
+  | 'offline'
+  | 'timeout'
+  | 'limit'
+  | 'full'
+  | 'failed'
+  | 'notAnImage'
+  | 'tooLarge';
+
+type Progress = { isReading?: boolean; read?: ReadFields; failure?: Failure };
+
+type Receipt = Progress &
+  Pick<ReceiptForm, 'attach'> & { attachAndRead(path: string): void };
 
 const failureOf = ({ kind, code }: ApiError): Failure => {
   if (kind === 'offline') {
@@ -57,18 +62,18 @@ const fieldsOf = (draft: ReceiptDraft): ReadFields =>
   );
 
 /** Attaches a photo at once, so that it outlasts any failure, then has it read. */
-export const useReceipt = (currency: string, onRead: OnRead): Receipt => {
+export const useReceipt = (form: ReceiptForm): Receipt => {
   const navigation = useNavigation();
   const { call } = usePhone();
   const billing = useBilling();
   const photos = usePhotos();
-  const [status, setStatus] = useState<Status | null>(null);
-  const latest = useRef(onRead);
+  const [progress, setProgress] = useState<Progress>({});
+  const latest = useRef(form);
   /** The photo whose reading is still wanted. */
   const wanted = useRef<string | null>(null);
 
   useEffect(() => {
-    latest.current = onRead;
+    latest.current = form;
   });
   useEffect(
     () => () => {
@@ -79,11 +84,11 @@ export const useReceipt = (currency: string, onRead: OnRead): Receipt => {
 
   const fail = (error: ApiError): void => {
     if (isUnusable(error)) {
-      latest.current({ imagePath: null });
-      setStatus(error.code as Refusal);
+      latest.current.attach(null);
+      setProgress({ failure: error.code as Failure });
       return;
     }
-    setStatus(failureOf(error));
+    setProgress({ failure: failureOf(error) });
     if (error.code === 'subscriptionRequired') {
       // The phone's copy of the account is out of date.
       billing.restore().catch(logUnlessOffline);
@@ -91,29 +96,29 @@ export const useReceipt = (currency: string, onRead: OnRead): Receipt => {
     }
   };
 
-  const read = async (path: string): Promise<void> => {
-    try {
-      const request = { path, currency, locale: numberLocale };
-      const fields = fieldsOf(await readReceipt(call, photos.upload, request));
-      if (wanted.current === path) {
-        latest.current({ ...fields, imagePath: path });
-        setStatus(readingOf(fields));
-      }
-    } catch (error) {
-      if (wanted.current === path) {
-        fail(error as ApiError);
-      }
-    }
-  };
-
   return {
-    status,
+    ...progress,
     attach: path => {
+      wanted.current = null;
+      setProgress({});
+      form.attach(path);
+    },
+    attachAndRead: async path => {
       wanted.current = path;
-      setStatus(path ? 'reading' : null);
-      onRead({ imagePath: path });
-      if (path) {
-        read(path);
+      setProgress({ isReading: true });
+      const currency = form.clear();
+      form.attach(path);
+      try {
+        const request = { path, currency, locale: numberLocale };
+        const read = fieldsOf(await readReceipt(call, photos.upload, request));
+        if (wanted.current === path) {
+          latest.current.fillBlanks(read);
+          setProgress({ read });
+        }
+      } catch (error) {
+        if (wanted.current === path) {
+          fail(error as ApiError);
+        }
       }
     },
   };
