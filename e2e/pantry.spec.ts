@@ -256,10 +256,11 @@ test('a tap buys and offers a cost, a second undoes it, and Clear bought archive
   await expect(bread).toBeChecked();
   await bread.click();
   await expect(bread).not.toBeChecked();
-  await expect(button(page, 'Add cost')).toHaveCount(0);
+  await expect(button(page, 'Add cost for Bread')).toHaveCount(0);
 
   await bread.click();
-  await button(page, 'Add cost').click();
+  await page.reload();
+  await button(page, 'Add cost for Bread').click();
   await input(page, 'Amount').fill('320');
   await button(page, 'Save').click();
   await expectStored(owner, 'costs', [{ amount: 320, note: 'Bread' }]);
@@ -269,6 +270,22 @@ test('a tap buys and offers a cost, a second undoes it, and Clear bought archive
   await expectStored(owner, 'shopping-items', [
     { status: 'archived', boughtAt: expect.any(String) },
   ]);
+});
+
+test('scanning a product that is on the list opens its row', async ({
+  owner,
+  open,
+  hold,
+}) => {
+  await owner.put('products', { code: MILK, name: 'Milk' });
+  await owner.put('shopping-items', { name: 'milk' });
+  await hold('EAN13', MILK);
+  const page = await open(owner);
+  await scanFrom(page, 'Shopping');
+  await expect(page.getByText('already on your list')).toBeVisible();
+  await input(page, 'Quantity').fill('2');
+  await button(page, 'Save').click();
+  await expectStored(owner, 'shopping-items', [{ quantity: 2 }]);
 });
 
 test('products are added, edited and deleted, one for each code', async ({

@@ -93,7 +93,8 @@ export type StackParams = {
   Expiry: undefined;
   ExpiryEditor: ItemParams<'expiry-items'> | undefined;
   Shopping: undefined;
-  ShoppingEditor: ItemParams<'shopping-items'> | undefined;
+  ShoppingEditor:
+    (ItemParams<'shopping-items'> & { isListed?: boolean }) | undefined;
   Products: undefined;
   ProductEditor:
     (EditorParams<'products'> & { continueTo?: ScanTarget }) | undefined;

@@ -1,6 +1,7 @@
 import { alphabetically } from '../alphabet';
 import type { DateTime } from '../dates/days';
 import type { ShoppingItem } from '../entities/pantry';
+import { foldLabel } from '../fold';
 import { type Ledger, recordsIn, remember } from '../ledger/table';
 
 /** Open and bought items by name, so that a tap never moves one from under the finger. */
@@ -10,6 +11,19 @@ export const shoppingList = remember(
       (a, b) => alphabetically(a.name, b.name) || alphabetically(a.id, b.id),
     ),
 );
+
+/** The row that a product has on the list, whether it was scanned or typed there. */
+export const listedItemOf = (
+  items: Ledger['shopping-items'],
+  product: { id?: string; name: string },
+): ShoppingItem | undefined => {
+  const rows = shoppingList(items).filter(({ productId, name }) =>
+    productId
+      ? productId === product.id
+      : foldLabel(name) === foldLabel(product.name),
+  );
+  return rows.find(row => row.status === 'open') ?? rows[0];
+};
 
 export const toggleBought = (
   item: ShoppingItem,

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, numberFrom, numberText, TextField } from '@components';
+import {
+  Banner,
+  FormScreen,
+  numberFrom,
+  numberText,
+  TextField,
+} from '@components';
 import { findRecord } from '@domain/ledger/table';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
@@ -13,7 +19,7 @@ import { useItemSave } from './useItemSave';
 export const ShoppingEditorScreen = ({
   route,
 }: ScreenProps<'ShoppingEditor'>): ReactNode => {
-  const { id, draft, found } = route.params ?? {};
+  const { id, draft, found, isListed } = route.params ?? {};
   const { t } = useTranslation();
   const existing = findRecord(useLedger()['shopping-items'], id);
   const start = { ...existing, ...draft };
@@ -32,6 +38,7 @@ export const ShoppingEditorScreen = ({
     <FormScreen
       title={t(id ? 'pantry.editItem' : 'pantry.shopping.new')}
       editor={editor}>
+      {isListed && <Banner text={t('pantry.shopping.listed')} />}
       <TextField
         label={t('pantry.name')}
         hint={found && t('pantry.foundHint')}

@@ -3,6 +3,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Product } from '@domain/entities/pantry';
 import { expiryFrom } from '@domain/pantry/expiry';
 import type { CatalogueProduct } from '@domain/pantry/products';
+import { listedItemOf } from '@domain/pantry/shopping';
+import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { StackParams, ScanTarget } from '@routes/types';
 
@@ -11,10 +13,11 @@ type OpenItem = (
   product: Product | CatalogueProduct,
 ) => void;
 
-/** Replaces the screen with the form of a new item, filled in from a product. */
+/** Replaces the screen with the form of a new item, filled in from a product, or of its row on the shopping list. */
 export const useOpenItem = (): OpenItem => {
   const navigation = useNavigation();
   const { today } = useViewer();
+  const ledger = useLedger();
 
   return (target, product) => {
     const { name } = product;
@@ -28,10 +31,23 @@ export const useOpenItem = (): OpenItem => {
             },
           }
         : { draft: { name }, found: product };
+    const listed =
+      target === 'shopping-items' && listedItemOf(ledger[target], product);
+    const again: StackParams['ShoppingEditor'] = listed
+      ? {
+          id: listed.id,
+          isListed: listed.status === 'open',
+          draft: {
+            productId: params.draft?.productId,
+            status: 'open',
+            boughtAt: null,
+          },
+        }
+      : undefined;
     navigation.dispatch(
       StackActions.replace(
         target === 'expiry-items' ? 'ExpiryEditor' : 'ShoppingEditor',
-        params,
+        { ...params, ...again },
       ),
     );
   };

@@ -54,6 +54,9 @@ export const pantry = {
     bought: 'Bought {{name}}',
     unbought: '{{name}} is back on the list',
     addCost: 'Add cost',
+    addCostFor: 'Add cost for {{name}}',
+    listed:
+      'This is already on your list. Change its quantity if you need more.',
     clear: 'Clear bought',
     cleared_one: 'Cleared {{count}} item',
     cleared_other: 'Cleared {{count}} items',

@@ -58,6 +58,8 @@ export const pantry: typeof english = {
     bought: '{{name}}を購入しました',
     unbought: '{{name}}を未購入に戻しました',
     addCost: '支出を記録',
+    addCostFor: '{{name}}の支出を記録',
+    listed: 'すでにリストにあります。もっと必要なら数量を変えてください。',
     clear: '購入済みを片付ける',
     cleared_one: '{{count}}件を片付けました',
     cleared_other: '{{count}}件を片付けました',

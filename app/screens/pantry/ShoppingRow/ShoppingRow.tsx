@@ -3,7 +3,15 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, IconButton, Stack, Text, Touch, useFeedback } from '@components';
+import {
+  Button,
+  Icon,
+  IconButton,
+  Stack,
+  Text,
+  Touch,
+  useFeedback,
+} from '@components';
 import { localDateTime } from '@domain/dates/days';
 import type { ShoppingItem } from '@domain/entities/pantry';
 import { labelOf } from '@domain/pantry/label';
@@ -33,15 +41,7 @@ export const ShoppingRow = ({ item }: ShoppingRowProps): ReactNode => {
       return;
     }
     tap();
-    if (isBought) {
-      notify(t('pantry.shopping.unbought', { name }));
-    } else {
-      notify(t('pantry.shopping.bought', { name }), {
-        label: t('pantry.shopping.addCost'),
-        onPress: () =>
-          navigation.navigate('CostEditor', { draft: { note: label } }),
-      });
-    }
+    notify(t(`pantry.shopping.${isBought ? 'unbought' : 'bought'}`, { name }));
   };
 
   return (
@@ -66,6 +66,16 @@ export const ShoppingRow = ({ item }: ShoppingRowProps): ReactNode => {
           </Text>
         </Stack>
       </Touch>
+      {isBought && (
+        <Button
+          kind="plain"
+          label={t('pantry.shopping.addCost')}
+          accessibilityLabel={t('pantry.shopping.addCostFor', { name })}
+          onPress={() =>
+            navigation.navigate('CostEditor', { draft: { note: label } })
+          }
+        />
+      )}
       <IconButton
         icon="create-outline"
         tone="muted"
