@@ -171,6 +171,29 @@ test('7. Wish approval', async ({ open, owner, partner }) => {
   expect(await notifications(other)).toHaveLength(1);
 });
 
+test('several notices all show on Log, and Lists marks what waits', async ({
+  open,
+  owner,
+  partner,
+}) => {
+  const mine = await owner.put('wishes', { title: 'Boat', phase: 'proposed' });
+  const page = await open(owner);
+  await partner.put('wishes', { ...mine, phase: 'idea' });
+  await partner.put('wishes', { title: 'Opera', phase: 'proposed' });
+  await syncNow(page);
+  await expect(text(page, 'Partner proposed a wish')).toBeVisible();
+  await text(page, 'Partner rejected your wish').click();
+  await button(page, 'Back').click();
+  await expect(text(page, 'Partner rejected your wish')).toBeHidden();
+
+  await openList(page, 'Wish list 1 to decide');
+  await button(page, 'Approve').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Wish list')).toBeVisible();
+  await openTab(page, 'Log');
+  await expect(text(page, 'Partner proposed a wish')).toBeHidden();
+});
+
 test('a reopened cost says what locks it, asks before it is left, and saves once unsettled', async ({
   open,
   owner,

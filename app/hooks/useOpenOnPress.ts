@@ -9,10 +9,8 @@ import { notifications } from '@libs/notifications';
 
 const EDITORS = { taskId: 'TaskEditor', wishId: 'WishEditor' } as const;
 
-/** Opens the record of a pressed notification, and gives the function that does so. */
-export const useOpenOnPress = (
-  key: keyof typeof EDITORS,
-): ((id: string) => void) => {
+/** Opens the record of a pressed notification. */
+export const useOpenOnPress = (key: keyof typeof EDITORS): void => {
   const navigation = useContext(NavigationContainerRefContext);
   const open = useCallback(
     (id: string): void => {
@@ -27,5 +25,4 @@ export const useOpenOnPress = (
   );
 
   useEffect(() => notifications.onPress(key, open), [key, open]);
-  return open;
 };

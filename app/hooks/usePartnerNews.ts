@@ -7,13 +7,11 @@ import { notifications } from '@libs/notifications';
 import type { Words } from '@services/push';
 
 import { useAccount } from './useAccount';
-import { useDeviceStorage, useDeviceValue } from './useDeviceStorage';
+import { useDeviceStorage } from './useDeviceStorage';
+import { type PartnerNotice, usePartnerNotices } from './usePartnerNotices';
 import { usePhone } from './usePhone';
 import { usePulled } from './usePulled';
 
-export type PartnerNotice = Words & { id: string };
-
-const NOTICES = 'partner.notices';
 /** The partner whom this device last knew of. */
 const LAST_PARTNER = 'partner.last';
 
@@ -29,14 +27,11 @@ type Wording = {
 export const usePartnerNews = (wording: Wording): void => {
   const { store } = usePhone();
   const device = useDeviceStorage();
+  const { keep } = usePartnerNotices();
   const { id: me, partnerId, partnerName } = useAccount();
 
   const raise = (notice: PartnerNotice): void => {
-    const earlier = device.get<PartnerNotice[]>(NOTICES) ?? [];
-    device.set(NOTICES, [
-      ...earlier.filter(({ id }) => id !== notice.id),
-      notice,
-    ]);
+    keep(notice);
     notifications.show({ ...notice, data: {} });
   };
 
@@ -69,24 +64,8 @@ export const usePartnerNews = (wording: Wording): void => {
   });
 };
 
-type PartnerNotices = {
-  notices: PartnerNotice[];
-  dismiss: (id: string) => void;
-  /** Keeps this device from announcing an unlinking that is made on it. */
-  expectUnlink: () => void;
-};
-
-/** The notices that have not been dismissed on this device. */
-export const usePartnerNotices = (): PartnerNotices => {
+/** Gives a function that keeps this device from announcing an unlinking that is made on it. */
+export const useExpectUnlink = (): (() => void) => {
   const device = useDeviceStorage();
-  const notices = useDeviceValue<PartnerNotice[]>(NOTICES) ?? [];
-  return {
-    notices,
-    dismiss: id =>
-      device.set(
-        NOTICES,
-        notices.filter(notice => notice.id !== id),
-      ),
-    expectUnlink: () => device.remove(LAST_PARTNER),
-  };
+  return () => device.remove(LAST_PARTNER);
 };

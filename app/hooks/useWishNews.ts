@@ -8,6 +8,7 @@ import { createLocalPush, type Words } from '@services/push';
 import type { State } from '@store/core';
 
 import { useAccount } from './useAccount';
+import { usePartnerNotices } from './usePartnerNotices';
 import { usePhone } from './usePhone';
 import { usePulled } from './usePulled';
 
@@ -22,12 +23,11 @@ const wordsOf = (
   body: findRecord(records.ledger.wishes, wishId)?.title ?? '',
 });
 
-/** Raises a notification for each wish or approval that sync brings, and tells the listener. */
-export const useWishNews = (
-  listener: (wishId: string, words: Words) => void,
-): void => {
+/** Raises a notice for each wish or decision that sync brings, and drops one that is overtaken. */
+export const useWishNews = (): void => {
   const { store } = usePhone();
   const { partnerId } = useAccount();
+  const { keep, dismiss } = usePartnerNotices();
   const push = useMemo(
     () =>
       createLocalPush((kind, wishId) =>
@@ -48,8 +48,11 @@ export const useWishNews = (
     const { user } = state.account;
     const kind = user && noticeOf(user, before, after);
     if (kind && after) {
-      push.notifyPartner(user.id, kind, after.id);
-      listener(after.id, wordsOf(state, kind, after.id));
+      const { id } = after;
+      keep({ id, isWish: true, ...wordsOf(state, kind, id) });
+      push.notifyPartner(user.id, kind, id);
+    } else if (before && before.phase !== after?.phase) {
+      dismiss(notice => notice.id === before.id);
     }
   });
 };

@@ -13,7 +13,6 @@ import { useWarmUp } from '@hooks/useWarmUp';
 import { RefusalSnackbar } from '@screens/account/RefusalNotices';
 import { PartnerNews } from '@screens/partner/PartnerNotices';
 import { ReminderKeeper } from '@screens/tasks/ReminderKeeper';
-import { WishNotices } from '@screens/wishes/WishNotices';
 
 import { onceShown } from './onceShown';
 import { SCREENS } from './screens';
@@ -63,7 +62,6 @@ export const SignedIn = ({ userId }: { userId: string }): ReactNode => {
               {screens}
             </Stack.Navigator>
           </ScopeProvider>
-          <WishNotices />
           <PartnerNews />
           <RefusalSnackbar />
           <ReminderKeeper />

@@ -34,6 +34,8 @@ export const wishSchema = z
     sourceRef: refSchema.nullable().default(null),
     destRef: refSchema.nullable().default(null),
     approvedBy: link,
+    /** The partner sent it back to Idea. The server sets it. */
+    rejected: z.boolean().default(false),
   })
   .refine(
     wish => (wish.estCost ?? 0) <= maxAmountOf(wish.currency),

@@ -27,7 +27,7 @@ it.each([
   ['projects', 'id,ownerId,name,color,archived'],
   [
     'wishes',
-    'id,ownerId,title,note,estCost,phase,sourceRef,destRef,approvedBy,updatedAt,currency',
+    'id,ownerId,title,note,estCost,phase,sourceRef,destRef,approvedBy,updatedAt,currency,rejected',
   ],
   ['insights', 'id,ownerId,createdAt,rangeStart,rangeEnd,text'],
 ])('heads %s with one BOM and the field names', (entity, header) => {

@@ -39,7 +39,7 @@ export const unguarded = (cell: string): string =>
 
 const LAST_COLUMNS: Partial<Record<Entity, string[]>> = {
   costs: ['amountDecimal', 'rate', 'refund', 'repeatingId', 'payerName'],
-  wishes: ['updatedAt', 'currency'],
+  wishes: ['updatedAt', 'currency', 'rejected'],
 };
 
 const LINKS: Record<string, Entity | undefined> = {

@@ -68,3 +68,26 @@ export const keepsApproval = (wish: Wish, hasPartner: boolean): boolean =>
   wish.approvedBy === DELETED_PARTNER &&
   isPastProposal(wish.phase) &&
   restoredWish(wish, hasPartner).phase === wish.phase;
+
+export const isRejected = (wish: Wish): boolean =>
+  wish.rejected && wish.phase === 'idea';
+
+export type Estimate = Pick<Wish, 'estCost' | 'currency'>;
+
+/** Whether a wish may now cost more than was agreed. Adding or removing the estimate counts. */
+export const exceeds = (now: Estimate, agreed: Estimate): boolean =>
+  now.estCost === null || agreed.estCost === null
+    ? now.estCost !== agreed.estCost
+    : now.estCost > agreed.estCost ||
+      (agreed.currency !== null && now.currency !== agreed.currency);
+
+/** Whether a new estimate sends an approved wish back to Proposed. One that is done stays done. */
+export const needsNewApproval = (
+  wish: Wish,
+  estimate: Estimate,
+  partnerId: string | null,
+): boolean =>
+  partnerId !== null &&
+  wish.approvedBy !== null &&
+  wish.phase !== 'done' &&
+  exceeds(estimate, wish);

@@ -80,6 +80,7 @@ export type RejectionReason =
   | 'notPartner'
   | 'unlinked'
   | 'household'
+  | 'estimateChanged'
   | 'partnerApproves'
   | 'recordsFull';
 

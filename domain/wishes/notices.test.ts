@@ -34,6 +34,18 @@ it.each([
     null,
   ],
   ['my wish approved', wish(ME, 'proposed'), approved(ME), 'approved'],
+  [
+    'my wish rejected',
+    wish(ME, 'proposed'),
+    wish(ME, 'idea', { rejected: true }),
+    'rejected',
+  ],
+  [
+    'my wish withdrawn on my other phone',
+    wish(ME, 'proposed'),
+    wish(ME, 'idea'),
+    null,
+  ],
   ['my approved wish edited', approved(ME), approved(ME), null],
   [
     'my own approval, from my other phone',

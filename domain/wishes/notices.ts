@@ -1,7 +1,8 @@
 import type { Wish } from '../entities/wish';
+import { isRejected } from '../sharing/wishes';
 import type { User } from '../sync/wire';
 
-export type NoticeKind = 'added' | 'proposed' | 'approved';
+export type NoticeKind = 'added' | 'proposed' | 'approved' | 'rejected';
 
 /** What a wish that sync brought should tell this user, if anything. */
 export const noticeOf = (
@@ -13,6 +14,9 @@ export const noticeOf = (
     return null;
   }
   if (after.ownerId === user.id) {
+    if (before && isRejected(after) && !isRejected(before)) {
+      return 'rejected';
+    }
     return before && after.approvedBy && !before.approvedBy ? 'approved' : null;
   }
   // Linking delivers the partner's older wishes too, and those are no news.

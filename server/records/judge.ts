@@ -191,6 +191,7 @@ export const judge = (
     id,
     before,
     after,
+    sent: edit.record,
     past: before ?? stored?.history.remains ?? {},
     stamp: stamp.time,
     listed: edit.fields ?? undefined,

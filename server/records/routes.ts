@@ -32,6 +32,7 @@ const STATUSES: Record<RejectionReason, number> = {
   unlinked: 409,
   household: 409,
   balancesChanged: 409,
+  estimateChanged: 409,
   recordsFull: 413,
 };
 

@@ -232,6 +232,55 @@ describe('wishes', () => {
     expect(b.held.get(wish.id)).toEqual(a.held.get(wish.id));
   });
 
+  it.each([
+    [{ estCost: 800_000 }, 'proposed'],
+    [{ estCost: 800_000, phase: 'planned' }, 'proposed'],
+    [{ estCost: null }, 'proposed'],
+    [{ currency: 'KWD' }, 'proposed'],
+    [{ estCost: 7000, note: 'On sale' }, 'approved'],
+  ])('after approval, %j leaves it %s', async (patch, phase) => {
+    const asked = { phase: 'proposed', estCost: 8000, currency: 'USD' };
+    const wish = a.make('wishes', asked);
+    await a.sync([save('wishes', wish)]);
+    // Made offline, before the approval.
+    const change = edit('wishes', wish, patch);
+    await b.sync([edit('wishes', wish, { phase: 'approved' })]);
+    await a.sync([change]);
+    expect(a.held.get(wish.id)).toMatchObject({
+      ...patch,
+      phase,
+      approvedBy: phase === 'approved' ? b.id : null,
+    });
+  });
+
+  it('refuses an approval of a lower estimate than it has by now', async () => {
+    const asked = { phase: 'proposed', estCost: 5000, currency: 'USD' };
+    const wish = a.make('wishes', asked);
+    await a.sync([save('wishes', wish)]);
+    const approval = edit('wishes', wish, { phase: 'approved' });
+    await a.sync([edit('wishes', wish, { estCost: 500_000 })]);
+    expect(await send(b, approval)).toBe('estimateChanged');
+    const seen = b.held.get(wish.id);
+    expect(seen).toMatchObject({ phase: 'proposed', estCost: 500_000 });
+    expect(await send(b, edit('wishes', seen, { phase: 'approved' }))).toBe(
+      'applied',
+    );
+  });
+
+  it('is marked rejected from the partner’s rejection to its next move', async () => {
+    const wish = a.make('wishes', { phase: 'proposed' });
+    await a.sync([save('wishes', wish)]);
+    for (const [who, patch, rejected] of [
+      [b, { phase: 'idea' }, true],
+      [a, { note: 'Next year' }, true],
+      [a, { phase: 'proposed' }, false],
+      [a, { phase: 'idea' }, false],
+    ]) {
+      await who.sync([edit('wishes', wish, patch)]);
+      expect(who.held.get(wish.id).rejected).toBe(rejected);
+    }
+  });
+
   it('cannot start approved, but comes back approved by Undo', async () => {
     const wish = a.make('wishes', { phase: 'approved', approvedBy: b.id });
     expect(await send(a, save('wishes', wish))).toBe('partnerApproves');

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@components';
 import { format } from '@config/format';
 import type { Wish } from '@domain/entities/wish';
+import { isRejected } from '@domain/sharing/wishes';
 import { usePeople } from '@hooks/usePeople';
 import { useViewer } from '@hooks/useViewer';
 
@@ -24,6 +25,7 @@ export const WishRow = ({
     showPhase && t(`wishes.phases.${wish.phase}`),
     wish.estCost !== null &&
       format.money(wish.estCost, wish.currency ?? currency),
+    isRejected(wish) && t('wishes.rejected'),
     wish.ownerId !== me && t('wishes.by', { name: nameOf(wish.ownerId) }),
   ];
 

@@ -23,6 +23,8 @@ export type Write<E extends Entity> = {
   before: RecordOf<E> | null;
   /** Null for a deletion. */
   after: RecordOf<E> | null;
+  /** The record as its writer saw it, with the fields that the edit does not write. */
+  sent: Record<string, unknown> | null;
   /** The record as it is, or what its tombstone kept. */
   past: Partial<RecordOf<E>>;
   stamp: number;

@@ -1,8 +1,10 @@
 import type { Wish } from '@domain/entities/wish';
 import {
+  exceeds,
   keepsApproval,
   mayMoveWish,
   moveWish,
+  needsNewApproval,
   PARTNER_WISH_FIELDS,
 } from '@domain/sharing/wishes';
 
@@ -23,21 +25,61 @@ const isTakenAsItIs = (
   isResent ||
   Boolean(!before && after && keepsApproval(after, partnerId !== null));
 
+/** A partner approves the estimate that they saw, which an offline phone shows out of date. */
+const approvesLess = (
+  { before, after, sent }: Write<'wishes'>,
+  { userId }: PolicyContext,
+): boolean =>
+  before?.phase === 'proposed' &&
+  after?.phase === 'approved' &&
+  after.ownerId !== userId &&
+  exceeds(after, { ...after, ...sent });
+
+const movedBy = (
+  wish: Wish,
+  { before, past }: Write<'wishes'>,
+  { userId, partnerId }: PolicyContext,
+): Wish => {
+  const start = startOf(wish, past);
+  const hasLapsed =
+    before &&
+    wish.phase !== 'idea' &&
+    needsNewApproval(before, wish, partnerId);
+  const phase = hasLapsed ? 'proposed' : wish.phase;
+  const isRejection =
+    phase === start.phase ? Boolean(past.rejected) : userId !== wish.ownerId;
+  return {
+    ...moveWish(userId, start, phase),
+    rejected: phase === 'idea' && isRejection,
+  };
+};
+
 export const wishes: Policy<'wishes'> = {
   isShared: () => true,
   partnerFields: PARTNER_WISH_FIELDS,
   refuse: (write, context) => {
     const { after, past } = write;
     const { userId, partnerId } = context;
-    return !after ||
-      isTakenAsItIs(write, context) ||
-      mayMoveWish(userId, startOf(after, past), after.phase, partnerId !== null)
+    if (!after || isTakenAsItIs(write, context)) {
+      return null;
+    }
+    if (approvesLess(write, context)) {
+      return 'estimateChanged';
+    }
+    return mayMoveWish(
+      userId,
+      startOf(after, past),
+      after.phase,
+      partnerId !== null,
+    )
       ? null
       : 'partnerApproves';
   },
   adjust: (wish, write, context) =>
-    isTakenAsItIs(write, context)
-      ? wish
-      : moveWish(context.userId, startOf(wish, write.past), wish.phase),
-  remains: ({ phase, approvedBy }) => ({ phase, approvedBy }),
+    isTakenAsItIs(write, context) ? wish : movedBy(wish, write, context),
+  remains: ({ phase, approvedBy, rejected }) => ({
+    phase,
+    approvedBy,
+    rejected,
+  }),
 };

@@ -49,5 +49,7 @@ export const problems = {
   notPartner: 'This can involve only you and your partner',
   unlinked: 'An event from before an unlinking cannot be shared again',
   household: 'A Household stays shared for as long as you are linked',
+  estimateChanged:
+    'Its estimated cost changed before your approval arrived. Look at it again',
   partnerApproves: 'Only the partner can approve or reject a proposed wish',
 } satisfies Record<ProblemCode | RejectionReason, string>;

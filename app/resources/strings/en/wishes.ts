@@ -15,6 +15,11 @@ export const wishes = {
   by: 'From {{name}}',
   approve: 'Approve',
   reject: 'Reject',
+  rejected: 'Rejected',
+  toDecide_one: '{{count}} to decide',
+  toDecide_other: '{{count}} to decide',
+  needsNewApproval:
+    'This is more than {{name}} approved, so the wish goes back to Proposed.',
   saved: 'Saved under {{phase}}',
   moved: 'Moved to {{phase}}',
   open: 'Open',
@@ -31,5 +36,6 @@ export const wishes = {
     added: '{{name}} added a wish',
     proposed: '{{name}} proposed a wish',
     approved: '{{name}} approved your wish',
+    rejected: '{{name}} rejected your wish',
   },
 };

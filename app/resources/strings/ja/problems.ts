@@ -47,5 +47,7 @@ export const problems: typeof english = {
   notPartner: '指定できるのは自分とパートナーだけです',
   unlinked: '連携を解除する前のイベントは、もう一度共有することはできません',
   household: '家計は、連携している間は共有されたままです',
+  estimateChanged:
+    '承認が届く前に見積もりが変わりました。もう一度確認してください',
   partnerApproves: '提案を承認・却下できるのはパートナーだけです',
 };

@@ -17,6 +17,11 @@ export const wishes: typeof english = {
   by: '{{name}}から',
   approve: '承認',
   reject: '却下',
+  rejected: '却下済み',
+  toDecide_one: '承認待ち{{count}}件',
+  toDecide_other: '承認待ち{{count}}件',
+  needsNewApproval:
+    '{{name}}が承認した金額を超えるため、「提案中」に戻ります。',
   saved: '「{{phase}}」に保存しました',
   moved: '「{{phase}}」に移動しました',
   open: '開く',
@@ -33,5 +38,6 @@ export const wishes: typeof english = {
     added: '{{name}}がやりたいことを追加しました',
     proposed: '{{name}}から提案が届きました',
     approved: '{{name}}が提案を承認しました',
+    rejected: '{{name}}が提案を却下しました',
   },
 };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Group, Icon, Row, Screen, Stack, Text } from '@components';
 import { allRecords } from '@domain/ledger/table';
+import { awaitsDecisionBy } from '@domain/sharing/wishes';
 import { useAccount } from '@hooks/useAccount';
 import { useLedger } from '@hooks/useLedger';
 
@@ -32,8 +33,11 @@ const OTHER_LISTS = [
 export const ListsScreen = (): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { partnerId } = useAccount();
-  const { events } = useLedger();
+  const { id: me, partnerId } = useAccount();
+  const { events, wishes } = useLedger();
+  const toDecide = allRecords(wishes).filter(wish =>
+    awaitsDecisionBy(me, wish),
+  ).length;
   const hasHousehold =
     partnerId !== null || allRecords(events).some(event => event.household);
 
@@ -62,6 +66,11 @@ export const ListsScreen = (): ReactNode => {
                   chevron
                   icon={icon}
                   title={t(`log.lists.${route}`)}
+                  value={
+                    route === 'Wishes' && toDecide > 0
+                      ? t('wishes.toDecide', { count: toDecide })
+                      : undefined
+                  }
                   onPress={() => navigation.navigate(route)}
                 />
               ),

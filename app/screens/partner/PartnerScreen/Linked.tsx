@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Text, useFeedback } from '@components';
 import { useApi } from '@hooks/useApi';
 import { useForm } from '@hooks/useForm';
-import { usePartnerNotices } from '@hooks/usePartnerNews';
+import { useExpectUnlink } from '@hooks/usePartnerNews';
 import { usePeople } from '@hooks/usePeople';
 
 import { NotificationBanner } from '../../tasks/NotificationBanner';
@@ -16,7 +16,7 @@ export const Linked = (): ReactNode => {
   const { t } = useTranslation();
   const api = useApi();
   const { unsettledText } = useDebtText();
-  const { expectUnlink } = usePartnerNotices();
+  const expectUnlink = useExpectUnlink();
   const { partnerId, nameOf } = usePeople();
   const { confirm } = useFeedback();
   const { attempt, isBusy, error } = useForm({});

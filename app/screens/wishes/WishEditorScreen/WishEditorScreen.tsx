@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Gone } from '@components';
 import { findRecord } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
+import { useWishSeen } from '@hooks/usePartnerNotices';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
@@ -17,6 +18,7 @@ export const WishEditorScreen = ({
   const [isForm] = useState(
     wish ? wish.ownerId === userId : !params?.id || params.draft !== undefined,
   );
+  useWishSeen(params?.id);
 
   if (isForm) {
     return <WishForm wish={wish} draft={params?.draft} />;

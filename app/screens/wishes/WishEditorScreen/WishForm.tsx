@@ -7,6 +7,7 @@ import {
   AmountField,
   amountFrom,
   amountText,
+  Banner,
   ChipsField,
   FormScreen,
   TextField,
@@ -14,7 +15,11 @@ import {
 } from '@components';
 import type { Draft } from '@domain/entities';
 import type { Wish } from '@domain/entities/wish';
-import { moveWish, ownerPhases } from '@domain/sharing/wishes';
+import {
+  moveWish,
+  needsNewApproval,
+  ownerPhases,
+} from '@domain/sharing/wishes';
 import { useEditor } from '@hooks/useEditor';
 import { usePeople } from '@hooks/usePeople';
 import { useViewer } from '@hooks/useViewer';
@@ -33,6 +38,13 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
   const [initialPhase] = useState(wish?.phase);
   const given = { ...wish, ...draft };
   const currency = given.currency ?? viewer.currency;
+  const isOverApproval = (values: {
+    estCost: string;
+    currency: string;
+  }): boolean => {
+    const estCost = amountFrom(values.estCost, values.currency).value ?? null;
+    return !!wish && needsNewApproval(wish, { ...values, estCost }, partnerId);
+  };
   const editor = useEditor({
     entity: 'wishes',
     existing: wish,
@@ -44,7 +56,11 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
       sourceRef: linkOfRef(given.sourceRef),
       destRef: linkOfRef(given.destRef),
     },
-    toDraft: ({ phase, ...values }) => {
+    toDraft: values => {
+      const phase =
+        values.phase !== 'idea' && isOverApproval(values)
+          ? 'proposed'
+          : values.phase;
       const estimate = values.estCost.trim()
         ? amountFrom(values.estCost, values.currency)
         : null;
@@ -108,6 +124,11 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
           editor.set({ currency: chosen, estCost: values.estCost })
         }
       />
+      {partnerId && isOverApproval(values) && (
+        <Banner
+          text={t('wishes.needsNewApproval', { name: nameOf(partnerId) })}
+        />
+      )}
       <TextField {...field('note')} label={t('wishes.note')} multiline />
       <LinkField {...field('sourceRef')} label={t('wishes.source')} />
       <LinkField {...field('destRef')} label={t('wishes.destination')} />
