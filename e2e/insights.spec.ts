@@ -125,7 +125,7 @@ test('What did that trip cost, and how does it compare with our others?', async 
     text(page, '≈ ¥31,200 (100%) more than a typical trip'),
   ).toBeVisible();
   await expect(button(page, 'Travel, ≈ ¥54,400')).toBeVisible();
-  await expect(text(page, '≈ ¥15,600 a day')).toBeVisible();
+  await expect(button(page, 'Lisbon, ≈ ¥15,600 a day')).toBeVisible();
   await expect
     .poll(
       async () =>

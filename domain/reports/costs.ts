@@ -35,9 +35,6 @@ export type CostSummary = {
   top: RankedCategory | null;
 };
 
-export const largestFirst = <Key>(amounts: Map<Key, number>): [Key, number][] =>
-  [...amounts].sort((a, b) => b[1] - a[1]);
-
 /** Largest first, by what each counts. Equals go by their names, so that every screen agrees. */
 export const byAmount = <Key>(totals: Map<Key, Total>): [Key, Total][] =>
   [...totals].sort(
