@@ -47,7 +47,14 @@ export const RankedRow = ({
         </Text>
       </Stack>
       <View style={styles.track}>
-        {share > 0 && <View style={styles.bar(Math.min(1, share), color)} />}
+        {share > 0 && (
+          <View
+            style={styles.bar(
+              Math.min(1, Math.round(share * 100) / 100),
+              color,
+            )}
+          />
+        )}
       </View>
       {!!(note || sideNote) && (
         <Stack row justify="space-between" align="flex-start">

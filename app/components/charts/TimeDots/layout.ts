@@ -105,7 +105,7 @@ export const layoutOf = (
   const least = crowd > CROWD ? 1.75 : 3;
   const largest = Math.min(
     LARGEST_RADIUS,
-    height / 4.5,
+    height / 5.5,
     0.4 * Math.sqrt((width * height) / crowd),
   );
   const sizes = dots.map(({ size }) => size).sort((a, b) => a - b);

@@ -20,7 +20,9 @@ export const subject = {
   aYearEarlier: 'A year earlier',
   until: 'Until {{day}}',
   aMonth: 'a month',
-  aYear: 'a year',
+  overDays: 'over {{days}}',
+  noAverage:
+    'No average month yet: some of the money in {{period}} has no rate.',
   onAverage: '{{amount}} a month on average',
   overTime: 'Over time',
   trend: {

@@ -22,7 +22,9 @@ export const subject: typeof english = {
   aYearEarlier: '1年前',
   until: '{{day}}まで',
   aMonth: '／月',
-  aYear: '／年',
+  overDays: '計{{days}}',
+  noAverage:
+    '{{period}}にレート未設定の支出があるため、月平均は出していません。',
   onAverage: '月平均{{amount}}',
   overTime: '推移',
   trend: {

@@ -57,14 +57,7 @@ export const CostLead = ({
         spent.isShared && t(`insights.basis.${counting.basis}`),
       )}
       figure={leadsByMonth ? average : total}
-      aside={
-        leadsByMonth
-          ? t('subject.aMonth')
-          : leftOutText(paid) ||
-            (subject.regular && span.unit === 'pastYear'
-              ? t('subject.aYear')
-              : '')
-      }
+      aside={leadsByMonth ? t('subject.aMonth') : leftOutText(paid)}
       lines={[
         months?.trend && t(`subject.trend.${months.trend.direction}`),
         leadsByMonth
@@ -78,7 +71,10 @@ export const CostLead = ({
           t('insights.pace.usually', {
             usual: amountText(usual, { ...spent, ...monthly }),
           }),
-        doubt?.reason === 'noRate' && doubtText(doubt),
+        doubt?.reason === 'noRate' &&
+          (previous
+            ? t('subject.noAverage', { period: rangeName(doubt.range) })
+            : doubtText(doubt)),
       ]}>
       <Facts
         facts={[

@@ -36,14 +36,17 @@ export const EventLead = ({
 
   return (
     <Headline
-      caption={joined(
-        spanName(span, report.viewer.today),
-        days > count && countText('days', days),
-      )}
+      caption={spanName(span, report.viewer.today)}
       figure={first ? measureText(first) : events}
-      aside={others
-        .map(other => t('insights.and', { amount: measureText(other) }))
-        .join(' ')}
+      aside={
+        first
+          ? others
+              .map(other => t('insights.and', { amount: measureText(other) }))
+              .join(' ')
+          : days > count
+            ? t('subject.overDays', { days: countText('days', days) })
+            : undefined
+      }
       lines={[
         first
           ? t('subject.measure.each', {

@@ -13,7 +13,7 @@ export const Facts = ({ facts }: { facts: readonly Fact[] }): ReactNode => {
   const shown = facts.filter(({ value }) => value);
   return (
     shown.length > 0 && (
-      <View style={styles.facts}>
+      <View style={styles.facts(shown.length > 2)}>
         {shown.map(({ label, value }) => (
           <View
             key={label}
