@@ -1,9 +1,12 @@
 import { generateLife } from '@domain/demo/generate';
 import { ENTITY_PATHS } from '@domain/entities';
 import { toCsv } from '@domain/export/csv';
+import { openFiles, readFiles } from '@domain/import/files';
 import { ledgerOf } from '@domain/ledger/build';
 import { findPatterns } from '@domain/patterns/find';
 import { reviewOf } from '@domain/review/review';
+import { finish } from '@domain/work';
+import { decodeText } from '@libs/decode';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const PARTNER_ID = '00000000-0000-4000-8000-000000000002';
@@ -16,6 +19,22 @@ const comparable = (_key: string, value: unknown): unknown => {
   return typeof value === 'number' && !Number.isInteger(value)
     ? value.toPrecision(10)
     : value;
+};
+
+/** A statement in Shift_JIS. */
+const STATEMENT =
+  '93fa95742c93e097652c8be08a7a8169897e816a0a338c8e3293fa2c8358815b8370815b837d815b8350836283672c222d312c323830220a';
+
+/** The rows of a statement, decoded and read as an import does. */
+export const importedRows = async (): Promise<string> => {
+  const bytes = Uint8Array.from(STATEMENT.match(/../g) ?? [], pair =>
+    parseInt(pair, 16),
+  );
+  const text = await decodeText(bytes);
+  const { files } = finish(openFiles([{ name: 'statement.csv', text }]));
+  const account = { ledger: ledgerOf({}), userId: USER_ID, history: [] };
+  const { candidates } = finish(readFiles(files, [{ year: 2026 }], account));
+  return JSON.stringify(candidates);
 };
 
 /** What the rules say of a generated life, as text by name. Reviews reach most reports. */

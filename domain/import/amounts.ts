@@ -10,6 +10,7 @@ export type Figure = {
 };
 
 const PLAIN = /^(-?)(\d+(?:[.,]\d+)?)$/;
+const EXPONENT = /^-?\d(?:\.\d+)?e[-+]?\d\d?$/i;
 const PARTS = /^(\D*?)(\d(?:[\d.,' ]*\d)?|[.,]\d+)(\D*)$/;
 const UNIT =
   /^(?:[a-z]{0,3}[$¢£¥₠-₿฿\\]|[円元원]|[\u0600-\u06ff.]+|(?:s?fr|kr|zł|kč|ft|lei|rm|rp|rs|r|tl|euros?|yen|ден|руб|лв|грн)\.?)?$/;
@@ -21,7 +22,9 @@ const GROUPED = /^[1-9]\d{0,2}(?:(?:\D\d{3})+|(?:\D\d{2})+\D\d{3})$/;
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 export const figureIn = (cell: string): Figure | null => {
-  const plain = PLAIN.exec(cell);
+  const plain = PLAIN.exec(
+    EXPONENT.test(cell) ? Number(cell).toFixed(6) : cell,
+  );
   if (plain) {
     return { isNegative: plain[1] === '-', digits: plain[2], unit: '' };
   }
@@ -119,7 +122,7 @@ const SIGNS = new Map(
 );
 
 /** The one currency that a code or sign stands for. */
-export const currencyNamed = (unit: string): string | null =>
-  isCurrency(unit.toUpperCase())
-    ? unit.toUpperCase()
-    : (SIGNS.get(unit.toLowerCase()) ?? null);
+export const currencyNamed = (unit: string): string | null => {
+  const code = unit.normalize('NFKC').replace(/\.$/, '').toUpperCase();
+  return isCurrency(code) ? code : (SIGNS.get(unit.toLowerCase()) ?? null);
+};

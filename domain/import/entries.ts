@@ -10,7 +10,12 @@ import {
 } from './amounts';
 import { hasSigns, markersOf, moneyColumnOf } from './direction';
 import { figuresAt, type Layout } from './layout';
-import { peopleNamed, type Sharing, sharingOf } from './shares';
+import {
+  addsUpToNothing,
+  peopleNamed,
+  type Sharing,
+  sharingOf,
+} from './shares';
 import {
   BALANCE_TEXT,
   IS_NO,
@@ -115,7 +120,12 @@ export function* entriesOf(
       ['payee', 'memo', 'category'] as const
     ).map(role => plainText(text(role)));
     const day = days[index];
+    const balances = layout.people.map((place, person) => ({
+      name: names[person] === me ? null : names[person],
+      amount: units(place) * Math.sign(amount),
+    }));
     const isReadable =
+      addsUpToNothing(balances.map(balance => balance.amount)) &&
       Math.abs(amount) <= maxAmountOf(currency) &&
       (!text('currency') || currencyNamed(text('currency')));
 
@@ -152,10 +162,6 @@ export function* entriesOf(
       return amount < 0 ? 'moneyIn' : null;
     };
 
-    const balances = layout.people.map((place, person) => ({
-      name: names[person] === me ? null : names[person],
-      amount: units(place) * Math.sign(amount),
-    }));
     entries.push({
       line,
       cells,

@@ -1,6 +1,7 @@
 import type { Work } from '../work';
-import { currencyNamed, type Figure, figureIn } from './amounts';
+import { currencyNamed, type Figure, figureIn, minorUnitsOf } from './amounts';
 import { dateIn } from './dates';
+import { addsUpToNothing } from './shares';
 import { type FileProblem, isEntry, type Row, rowsOf } from './table';
 import {
   CARD_HEADERS,
@@ -71,18 +72,33 @@ const headerAt = (rows: readonly Row[]): number => {
     : -1;
 };
 
-/** The columns after a currency's, if there are several and each row of them adds up to nothing. */
-const peopleIn = (header: string[], sample: string[][]): number[] => {
-  const first = sample[0]?.findIndex(currencyNamed) + 1;
-  const places = header.flatMap((name, at) => (name && at >= first ? at : []));
-  const addsUp = (cells: string[]): boolean =>
-    Math.abs(
-      places.reduce((sum, at) => sum + Number(cells[at]?.replace(',', '.')), 0),
-    ) < 0.05;
-  return first > 2 &&
-    places.length > 1 &&
-    !places.some(at => KNOWN.has(wordOf(header[at]))) &&
-    sample.filter(addsUp).length > sample.length / 2
+/** In a file with a currency column, the columns of amounts under names, if each row of them adds up to nothing. */
+const peopleIn = (words: string[], sample: string[][]): number[] => {
+  const currencyAt = sample[0]?.findIndex(currencyNamed) ?? -1;
+  // In another language, the cost is the amount before the currency.
+  const first = words.some(word => HEADERS.amount.includes(word))
+    ? 0
+    : currencyAt;
+  const places = words.flatMap((word, at) =>
+    at >= first &&
+    word &&
+    !KNOWN.has(word) &&
+    mostly(filled(sample, at), figureIn)
+      ? at
+      : [],
+  );
+  const isBalanced = (cells: string[]): boolean =>
+    addsUpToNothing(
+      places.map(at => {
+        const figure = figureIn(cells[at] ?? '');
+        return (figure && minorUnitsOf(figure, 'USD', null)) ?? NaN;
+      }),
+    );
+  return currencyAt >= 0 &&
+    places.some(at =>
+      figuresAt(sample, at).some(figure => figure.isNegative),
+    ) &&
+    sample.filter(isBalanced).length > sample.length / 2
     ? places
     : [];
 };
@@ -211,16 +227,12 @@ const layoutOf = (all: readonly Row[]): Layout => {
     .filter(({ cells }) => cells[0] !== header[0] || cells.join() !== heading);
   const head = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
   const sample = head.some(isEntry) ? head.filter(isEntry) : head;
-  const people = peopleIn(header, sample);
-  const named =
-    people.length > 0
-      ? {
-          payee: 1,
-          category: 2,
-          amount: people[0] - 2,
-          currency: people[0] - 1,
-        }
-      : byHeader(words, sample);
+  const people = peopleIn(words, sample);
+  const named = byHeader(words, sample);
+  if (people.length > 0 && named.amount === undefined) {
+    const [amount, currency] = [people[0] - 2, people[0] - 1];
+    Object.assign(named, { payee: 1, category: 2, amount, currency });
+  }
   const columns = withOneAmount(byCells(named, sample), sample);
   const moneyHeader = header[columns.amount ?? columns.out ?? -1] ?? '';
   return {

@@ -90,6 +90,14 @@ Datum,Beschreibung,Kategorie,Kosten,Währung,Ada,Ben,Cleo
     { me: 'Ben' },
     ['2026-03-02 3000 EUR Pizza', 'transfer', 'notACost'],
   ],
+  'Splitwise in a language with no header words, saved by a spreadsheet': [
+    `Fecha;Descripción;Categoría;Coste;Moneda;Ada;Ben
+14/03/2026;Piso;General;3.000,00;EUR;1.500,00;-1.500,00
+15/03/2026;Pan;General;3,00;EUR;1,50;-1,50
+16/03/2026;Sal;General;3,00;EUR;#REF!;-1,50`,
+    { me: 'Ben' },
+    ['2026-03-14 300000 EUR Piso', '2026-03-15 300 EUR Pan', 'unreadable'],
+  ],
   Monefy: [
     `date,account,category,amount,currency,converted amount,currency,description
 13/03/2026,Cash,Car,"-1,200",EUR,"-1,300",USD,Tyres

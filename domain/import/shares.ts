@@ -18,6 +18,11 @@ export const peopleNamed = (names: readonly string[]): string[] =>
         : `${name} ${index + 1}`,
     );
 
+/** Each balance may have been rounded. */
+export const addsUpToNothing = (balances: readonly number[]): boolean =>
+  Math.abs(balances.reduce((sum, balance) => sum + balance, 0)) <=
+  balances.length;
+
 /**
  * The shares of a cost from each person's balance, which is what they paid less their share.
  * Balances do not tell how several payers shared the rest, so they share it equally.

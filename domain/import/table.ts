@@ -21,7 +21,7 @@ const SPARE_ROWS = 20;
 
 /** The control characters of a binary file, or the start of a PDF, a web page or JSON. */
 // eslint-disable-next-line no-control-regex
-const NOT_CSV = /[\0-\x08]|^\s*(?:%PDF|<|\{|OFXHEADER)/;
+const NOT_CSV = /(?:[\0-\x08][^\0-\x08]*){2}|^\s*(?:%PDF|<|\{|OFXHEADER)/;
 
 const lineBreaksIn = (text: string, from: number, to: number): number => {
   let count = 0;
