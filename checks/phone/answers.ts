@@ -26,7 +26,7 @@ const STATEMENT =
   '93fa95742c93e097652c8be08a7a8169897e816a0a338c8e3293fa2c8358815b8370815b837d815b8350836283672c222d312c323830220a';
 
 /** The rows of a statement, decoded and read as an import does. */
-export const importedRows = async (): Promise<string> => {
+const importedRows = async (): Promise<unknown> => {
   const bytes = Uint8Array.from(STATEMENT.match(/../g) ?? [], pair =>
     parseInt(pair, 16),
   );
@@ -34,11 +34,11 @@ export const importedRows = async (): Promise<string> => {
   const { files } = finish(openFiles([{ name: 'statement.csv', text }]));
   const account = { ledger: ledgerOf({}), userId: USER_ID, history: [] };
   const { candidates } = finish(readFiles(files, [{ year: 2026 }], account));
-  return JSON.stringify(candidates);
+  return candidates;
 };
 
 /** What the rules say of a generated life, as text by name. Reviews reach most reports. */
-export const answers = (): Record<string, string> => {
+export const answers = async (): Promise<Record<string, string>> => {
   const setting = { userId: USER_ID, today: '2026-11-20' };
   const life = generateLife({
     ...setting,
@@ -53,6 +53,7 @@ export const answers = (): Record<string, string> => {
     month: reviewOf(ledger, viewer, { unit: 'month', anchor: '2026-10' }),
     year: reviewOf(ledger, viewer, { unit: 'year', anchor: '2026-01' }),
     patterns: findPatterns(ledger, viewer),
+    import: await importedRows(),
     exports: ENTITY_PATHS.map(entity =>
       toCsv(ledger, entity, { from: null, to: null }),
     ),

@@ -124,7 +124,9 @@ const saveCost = async () => {
 };
 
 const main = async () => {
-  report({ answers: answers() });
+  // Decoding pauses between pieces, and timers run only while the app settles.
+  const [answered] = await Promise.all([answers(), settle()]);
+  report({ answers: answered });
   await step('Sign-in', async () => {
     AppRegistry.runApplication(appName, {
       rootTag: 1,

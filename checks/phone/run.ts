@@ -48,8 +48,10 @@ const programFor = (platform: string): string => {
   return file;
 };
 
-const differences = (ofHermes: Record<string, string>): string[] =>
-  Object.entries(answers()).flatMap(([name, ofNode]) => {
+const differences = async (
+  ofHermes: Record<string, string>,
+): Promise<string[]> =>
+  Object.entries(await answers()).flatMap(([name, ofNode]) => {
     const other = ofHermes[name] ?? '';
     if (other === ofNode) {
       return [];
@@ -65,7 +67,7 @@ const differences = (ofHermes: Record<string, string>): string[] =>
 const firstLines = (text: string): string =>
   text.split('\n').slice(0, 6).join('\n');
 
-const passes = (platform: string): boolean => {
+const passes = async (platform: string): Promise<boolean> => {
   const { stdout, stderr, error } = spawnSync(
     `node_modules/hermes-engine-cli/${HERMES[process.platform]}`,
     ['-w', '-lazy', '-Xmicrotask-queue', programFor(platform)],
@@ -83,7 +85,7 @@ const passes = (platform: string): boolean => {
     found.slice(0, 2).map(problem => `${step}: ${firstLines(problem)}`),
   );
   if (reports[0]?.answers) {
-    problems.unshift(...differences(reports[0].answers));
+    problems.unshift(...(await differences(reports[0].answers)));
   }
   if (!reports.some(({ isDone }) => isDone)) {
     const said = [...lines.filter(line => !line.startsWith('{')), stderr];
@@ -108,4 +110,6 @@ const passes = (platform: string): boolean => {
 process.env.TZ = 'America/New_York';
 mkdirSync(OUT, { recursive: true });
 const platforms = process.argv[2] ? [process.argv[2]] : ['android', 'ios'];
-process.exitCode = platforms.map(passes).every(Boolean) ? 0 : 1;
+Promise.all(platforms.map(passes)).then(results => {
+  process.exitCode = results.every(Boolean) ? 0 : 1;
+});

@@ -55,12 +55,12 @@ const ENTITIES: Record<string, string> = { amp: '&', quot: '"', apos: "'" };
 
 /** Some apps write their text as it would stand in a web page. */
 const plainText = (cell: string): string =>
-  cell
-    .replace(/&(amp|quot|apos|#0?39);/g, (_, name) => ENTITIES[name] ?? "'")
-    .replace(/\s+/g, ' ');
+  cell.replace(/&(amp|quot|apos|#0?39);|\s{2,}|[\n\t]/g, (_, name) =>
+    name ? (ENTITIES[name] ?? "'") : ' ',
+  );
 
 export const cellAt = (cells: readonly string[], at: number = -1): string =>
-  cells[at] === '-' ? '' : (cells[at] ?? '');
+  at < 0 || at >= cells.length || cells[at] === '-' ? '' : cells[at];
 
 /** Some apps write a transfer as two rows of one day and category, on two accounts, that cancel out. */
 const markPairs = (entries: readonly Entry[], account: number): void =>

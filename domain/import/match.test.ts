@@ -41,6 +41,17 @@ test('equal rows stay two, and overlapping files add nothing twice', () => {
   ).toHaveLength(2);
 });
 
+test("a row's id stays what stored costs have, and is one user's alone", () => {
+  const idOf = (line, account?) =>
+    readTexts(file(line), {}, account).taken[0].id;
+  expect(idOf(COFFEE)).toBe('fdaa3685-7e82-8a24-add7-2a6fc4e6d052');
+  expect(idOf(COFFEE, { userId: 'other' })).not.toBe(idOf(COFFEE));
+  const ids = readTexts(
+    ['薬局', '本屋', '書店'].map(shop => file(`2026-03-02,${shop},-300,JPY,`)),
+  ).taken;
+  expect(ids).toHaveLength(3);
+});
+
 test('a cost that was imported and deleted does not come back', () => {
   const [{ id }] = readTexts(file(COFFEE)).taken;
   const history = [{ ids: { costs: id } }];

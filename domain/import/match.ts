@@ -1,5 +1,3 @@
-import { parse, v5 as uuidFrom } from 'uuid';
-
 import { countedAmount } from '../costs/shares';
 import { addDays } from '../dates/days';
 import type { Cost } from '../entities/cost';
@@ -10,6 +8,7 @@ import { between, forEachOf, type Work } from '../work';
 import { categorizer, NOTE_JOINT } from './categories';
 import type { Entry, Reason } from './entries';
 import { idsIn, type ImportEntry } from './history';
+import { identifier, isImportedId } from './ids';
 
 type LeftOut = Reason | 'imported' | 'twin';
 
@@ -27,35 +26,11 @@ export type Candidate = {
   twin?: Cost;
 };
 
-const NAMESPACE = parse('2c1f6f5e-8a3b-4d7c-9e41-5b0d7a9c3e62');
-
-/** UUIDs keep version 8 for an app's own use. Here it tells an imported cost from one logged by hand. */
-const VERSION_AT = 14;
-const IMPORTED = '8';
-
 /** How many days before a row its twin may be dated, nearest first. Banks book a purchase late. */
 const TWIN_GAPS = [0, 1, -1, 2, 3];
 
 export const canBeCost = ({ day, amount }: Entry): boolean =>
   day !== null && amount !== 0;
-
-/**
- * Makes what derives the ids of one file's rows. A row has the same in every file that holds it,
- * and equal rows are told apart by their count.
- */
-const identifier = (userId: string): ((entry: Entry) => string) => {
-  const counts = new Map<string, number>();
-  return ({ reference, day, payee, memo, amount, currency, reason }) => {
-    const row = `${reference || `${day} ${payee || memo}`} ${amount} ${currency} ${reason === 'pending'}`;
-    const count = reference ? 0 : (counts.get(row) ?? 0);
-    counts.set(row, count + 1);
-    const id = uuidFrom(
-      `${userId} ${row.replace(/[\ud800-\udfff]/g, '')} ${count}`,
-      NAMESPACE,
-    );
-    return id.slice(0, VERSION_AT) + IMPORTED + id.slice(VERSION_AT + 1);
-  };
-};
 
 /** Pairs each cost logged by hand with at most one row of its amount, the nearest in time. */
 function* markTwins(
@@ -63,9 +38,7 @@ function* markTwins(
   costs: readonly Cost[],
 ): Work<void> {
   const typed = groupBy(costs, cost =>
-    cost.id[VERSION_AT] === IMPORTED
-      ? null
-      : `${countedAmount(cost)} ${cost.currency}`,
+    isImportedId(cost.id) ? null : `${countedAmount(cost)} ${cost.currency}`,
   );
   const byDay = new Map(
     [...typed].map(([key, same]) => [key, groupBy(same, cost => cost.date)]),

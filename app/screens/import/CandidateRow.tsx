@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row } from '@components';
+import { format } from '@config/format';
 import { type Candidate, canBeCost } from '@domain/import/match';
 import { canBeTaken } from '@domain/import/preview';
 import { useCategories } from '@hooks/useCategories';
-import { useFormat } from '@hooks/useFormat';
 
 type CandidateRowProps = {
   candidate: Candidate;
@@ -24,7 +24,6 @@ export const CandidateRow = ({
   onToggle,
 }: CandidateRowProps): ReactNode => {
   const { t } = useTranslation();
-  const format = useFormat();
   const categories = useCategories();
   const { entry, note, category, twin } = candidate;
   const { day, amount, currency, line, cells, sharing } = entry;
@@ -43,14 +42,16 @@ export const CandidateRow = ({
   const title = note || categories.label(category);
   const share = sharing?.shares.find(({ name }) => name === null)?.amount ?? 0;
   const details = [
-    format.day(day),
+    format.date(day),
     isTaken && amount < 0 && t('costs.refund'),
+    sharing &&
+      t('dataImport.myShare', { share: format.money(share, currency) }),
     twin
       ? t('dataImport.twinOf', {
           name: twin.note || categories.label(twin.category),
           day: format.monthDay(twin.date),
         })
-      : note && categories.label(category),
+      : note && category && categories.label(category),
   ];
   return (
     <Row
@@ -60,11 +61,6 @@ export const CandidateRow = ({
       tone={isTaken ? 'text' : 'muted'}
       subtitle={details.filter(Boolean).join(' · ')}
       value={format.money(isTaken ? amount : Math.abs(amount), currency)}
-      valueNote={
-        sharing
-          ? t('dataImport.myShare', { share: format.money(share, currency) })
-          : undefined
-      }
       trailing={
         canBeTaken(candidate) && (
           <IconButton

@@ -69,6 +69,9 @@ export const CostsPreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
         <Banner key={index} isError text={refusedText(file)} />
       ))}
       <Questions reading={reading} />
+      {!preview && progress === null && files.length > 0 && (
+        <Text tone="muted">{t('dataImport.questions.why')}</Text>
+      )}
       {preview && (
         <>
           <Summary preview={preview} />

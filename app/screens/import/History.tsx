@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, Section, useFeedback } from '@components';
+import { IconButton, Row, Section, useFeedback } from '@components';
 import { format } from '@config/format';
 import { localDay } from '@domain/dates/days';
 import type { Entity } from '@domain/entities';
@@ -28,7 +28,7 @@ export const History = (): ReactNode => {
   const { t } = useTranslation();
   const { history, undoImport } = useImports();
   const { confirm, notify } = useFeedback();
-  const [undoing, setUndoing] = useState<string | null>(null);
+  const [isUndoing, setIsUndoing] = useState(false);
 
   const handleUndo = async (entry: ImportEntry): Promise<void> => {
     const isSure = await confirm({
@@ -40,9 +40,9 @@ export const History = (): ReactNode => {
     if (!isSure) {
       return;
     }
-    setUndoing(entry.id);
+    setIsUndoing(true);
     const locked = await undoImport(entry.id);
-    setUndoing(null);
+    setIsUndoing(false);
     if (locked === null) {
       notify(t('common.storageFailed'));
     } else {
@@ -63,11 +63,11 @@ export const History = (): ReactNode => {
             title={entry.name}
             subtitle={`${addedText(entry)} · ${format.date(localDay(Date.parse(entry.at)))}`}
             trailing={
-              <Button
-                kind="plain"
-                label={t('common.undo')}
-                accessibilityLabel={`${t('common.undo')}: ${entry.name}`}
-                busy={undoing === entry.id}
+              <IconButton
+                icon="arrow-undo-outline"
+                tone="accentText"
+                label={`${t('common.undo')}: ${entry.name}`}
+                disabled={isUndoing}
                 onPress={() => handleUndo(entry)}
               />
             }

@@ -62,6 +62,7 @@ export const dataImport = {
     currency: 'In which currency are the amounts?',
     me: 'Which one is you?',
     choose: 'Choose',
+    why: 'The file does not say. Answer to see its costs.',
   },
   columns: {
     show: 'Change columns',

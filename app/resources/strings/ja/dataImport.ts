@@ -63,6 +63,7 @@ export const dataImport: typeof english = {
     currency: '金額の通貨は何ですか？',
     me: 'あなたはどの人ですか？',
     choose: '選ぶ',
+    why: 'ファイルからは分かりません。答えると支出が表示されます。',
   },
   columns: {
     show: '列を変更',
