@@ -331,8 +331,14 @@ test('deleting the account clears the device, and the partner carries on', async
 
   await openTab(page, 'Settings');
   await button(page, 'Delete account').click();
-  await button(page, 'Delete my account').click();
-  await button(page, 'Delete').click();
+  const deleteWith = async password => {
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await button(page, 'Delete my account').click();
+    await button(page, 'Delete').click();
+  };
+  await deleteWith('not the password');
+  await expect(text(page, 'That is not your current password')).toBeVisible();
+  await deleteWith(PASSWORD);
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await storedKeys(page)).toEqual(['#identity', 'session']);
   const login = await page.request.post(`${server.url}/auth/login`, {

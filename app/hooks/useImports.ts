@@ -8,6 +8,8 @@ import { type Importer, importsIn } from '@store/saving/imports';
 
 import { usePhone } from './usePhone';
 
+export { type ImportItem, itemsOf } from '@store/saving/imports';
+
 /** Stores and undoes imports. `history` has this device's, the latest first. */
 export const useImports = (): Importer & { history: ImportEntry[] } => {
   const { importAll, undoImport } = usePhone();

@@ -8,7 +8,10 @@ import { usePhone } from './usePhone';
 
 type Status = 'loading' | 'failed' | 'signedOut' | 'signedIn';
 
-type Session = SessionState & Omit<Sessions, 'call'> & { status: Status };
+type Session = SessionState &
+  Pick<Sessions, 'signIn' | 'signOut' | 'deleteAccount' | 'reload'> & {
+    status: Status;
+  };
 
 const selectStatus = ({ activity, session }: State): Status => {
   if (activity.load !== 'ready') {

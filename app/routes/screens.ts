@@ -10,6 +10,7 @@ import { RepeatingCostsScreen } from '@screens/costs/repeating/RepeatingCostsScr
 import { EventDetailScreen } from '@screens/details/EventDetailScreen/EventDetailScreen';
 import { ProjectDetailScreen } from '@screens/details/ProjectDetailScreen';
 import { EventEditorScreen } from '@screens/events/EventEditorScreen/EventEditorScreen';
+import { ExportEverythingScreen } from '@screens/export/ExportEverythingScreen';
 import { ExportScreen } from '@screens/export/ExportScreen';
 import { ImportScreen } from '@screens/import/ImportScreen';
 import { CheckInScreen } from '@screens/goals/CheckInScreen';
@@ -98,6 +99,7 @@ export const SCREENS: Screens = {
   RateEditor: RateEditorScreen,
   Paywall: PaywallScreen,
   Export: ExportScreen,
+  ExportEverything: ExportEverythingScreen,
   Import: ImportScreen,
 
   SyncState: SyncStateScreen,

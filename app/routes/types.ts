@@ -104,7 +104,8 @@ export type StackParams = {
   RateEditor: EditorParams<'rates'> | undefined;
   Paywall: undefined;
   Export: undefined;
-  Import: undefined;
+  ExportEverything: undefined;
+  Import: { earlierCopy?: boolean } | undefined;
 
   SyncState: undefined;
   Password: undefined;

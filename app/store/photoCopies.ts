@@ -1,50 +1,71 @@
-import { allRecords } from '@domain/ledger/table';
-import { photoPathOf } from '@domain/photos';
+import { type AnyRecord, ENTITIES, ENTITY_PATHS } from '@domain/entities';
+import { summarize, type Table } from '@domain/ledger/table';
+import { photoPathOf, photosOf } from '@domain/photos';
 import type { Files } from '@libs/files/types';
 
 import type { Core } from './core';
 import { deviceValueSet } from './slices/account';
 
-const KEY = 'photoCopies';
+export const PHOTO_COPIES = 'photoCopies';
+
+/** How the copies' file names start: as the user's own, so that they go with the rest of their data. */
+export const photoCopiesOf = (userId: string): string =>
+  photoPathOf(userId, 'copy_');
+
+const HELD_PATHS = ENTITY_PATHS.filter(
+  entity => ENTITIES[entity].photoField,
+).map(entity => ({
+  entity,
+  read: summarize((records: readonly AnyRecord[]) =>
+    records.flatMap(record => photosOf(entity, record)),
+  ),
+}));
 
 /** Each is under a megabyte. Past this many, the one fetched longest ago goes. */
 const MOST = 200;
 
 type PhotoCopies = {
+  listed(): string[];
   isWanted(path: string): boolean;
+  /** The value for a FormData field. */
+  read(path: string): Promise<Blob | undefined>;
   uriOf(path: string): Promise<string | undefined>;
   add(path: string, dataUri: string): Promise<void>;
-  /** Removes those that no event holds any more. */
+  /** Removes those that no record holds any more. */
   tidy(): Promise<void>;
 };
 
-/** Events' photos that the server has also stay on the device, since lists show them, offline too. */
+/** Photos that the server has also stay on the device: they show offline, and refill a restored server. */
 export const createPhotoCopies = (
   { store, inTurn, flush }: Core,
   files: Files,
 ): PhotoCopies => {
   const listed = (): string[] =>
-    (store.getState().account.device[KEY] as string[] | undefined) ?? [];
+    (store.getState().account.device[PHOTO_COPIES] as string[] | undefined) ??
+    [];
 
-  /** Named as the user's own, so that it goes with the rest of their data. */
   const nameOf = (path: string): string =>
-    photoPathOf(store.getState().session.userId as string, `copy_${path}`);
+    photoCopiesOf(store.getState().session.userId as string) + path;
 
-  const wanted = (): Set<string> =>
-    new Set(
-      allRecords(store.getState().records.ledger.events).flatMap(
-        event => event.imagePaths,
+  const wanted = (): Set<string> => {
+    const { ledger } = store.getState().records;
+    return new Set(
+      HELD_PATHS.flatMap(({ entity, read }) =>
+        read(ledger[entity] as Table<AnyRecord>).flat(),
       ),
     );
+  };
 
   const keepOnly = async (paths: string[]): Promise<void> => {
     const dropped = listed().filter(path => !paths.includes(path));
-    store.dispatch(deviceValueSet({ key: KEY, value: paths }));
+    store.dispatch(deviceValueSet({ key: PHOTO_COPIES, value: paths }));
     await Promise.all(dropped.map(path => files.remove(nameOf(path))));
     await inTurn(flush);
   };
 
   return {
+    listed,
+    read: path => files.read(nameOf(path)),
     isWanted: path => wanted().has(path),
     uriOf: async path =>
       listed().includes(path) ? files.uriOf(nameOf(path)) : undefined,

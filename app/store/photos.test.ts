@@ -22,7 +22,9 @@ const keep = (content = bytes) => phone.photos.keep(dataUriOf(content));
 
 const uploadWaiting = () => phone.photos.sync();
 
-const waiting = () => [...phone.files.map.keys()];
+const files = () => [...phone.files.map.keys()];
+
+const waiting = () => files().filter(name => !name.includes('_copy_'));
 
 const summary = () => selectSyncSummary(phone.state());
 
@@ -181,5 +183,26 @@ it('shows an event’s photos offline once they are uploaded, until the event le
 
   await phone.save('events', { ...event, imagePaths: [imagePaths[0]] });
   await uploadWaiting();
-  expect(waiting()).toEqual([expect.stringContaining(imagePaths[0])]);
+  expect(files()).toEqual([expect.stringContaining(imagePaths[0])]);
+
+  await phone.signOut();
+  expect(files()).toEqual([]);
+});
+
+it('gives a restored server the photos that came after its backup', async () => {
+  await server.close();
+  server = await startServer({ onDisk: true });
+  me = await server.register();
+  phone = await phoneOf(server, me);
+  const backup = await server.backup();
+  const imagePath = await keep();
+  await phone.add('costs', { imagePath });
+  await phone.sync();
+  await uploadWaiting();
+
+  await server.restore(backup);
+  expect((await onServer(imagePath)).status).toBe(404);
+  await phone.sync();
+  await uploadWaiting();
+  expect((await onServer(imagePath)).body).toEqual(bytes);
 });

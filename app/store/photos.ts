@@ -20,6 +20,7 @@ import { createPhotoCopies } from './photoCopies';
 import { createSerial } from './serial';
 import { deviceValueSet } from './slices/account';
 import type { Edit } from './slices/records';
+import { PHOTOS_TO_RESEND } from './sync/restore';
 
 const PREFIX = 'photo/';
 
@@ -148,6 +149,33 @@ export const createPhotos = (
     }
   };
 
+  const send = (id: string, file: Blob): Promise<unknown> => {
+    const body = new FormData();
+    body.append('file', file);
+    return call({ method: 'POST', path: `/media?id=${id}`, body });
+  };
+
+  /** A restored server lacks the photos that came after its backup. It stores none twice. */
+  const resendCopies = async (): Promise<void> => {
+    const { session, account } = store.getState();
+    if (!account.device[PHOTOS_TO_RESEND]) {
+      return;
+    }
+    const own = photoPathOf(session.userId as string, '');
+    for (const path of copies.listed().filter(each => each.startsWith(own))) {
+      const file = await copies.read(path);
+      if (file) {
+        await send(path.slice(own.length), file);
+      }
+    }
+    if (store.getState().session === session) {
+      store.dispatch(
+        deviceValueSet({ key: PHOTOS_TO_RESEND, value: undefined }),
+      );
+      await inTurn(flush);
+    }
+  };
+
   const upload = async (path: string): Promise<void> => {
     await moveToFile(path);
     const file = await files.read(path);
@@ -156,10 +184,8 @@ export const createPhotos = (
     if (!file || !photo || (photo.sentAt && !isOld(photo.sentAt))) {
       return;
     }
-    const body = new FormData();
-    body.append('file', file);
     try {
-      await call({ method: 'POST', path: `/media?id=${photo.id}`, body });
+      await send(photo.id, file);
     } catch (error) {
       await (isUnusable(error)
         ? forget(path)
@@ -230,7 +256,7 @@ export const createPhotos = (
         logUnlessOffline(error);
       });
     }
-    await copies.tidy().catch(logUnlessOffline);
+    await copies.tidy().then(resendCopies).catch(logUnlessOffline);
   };
 
   let syncing: Promise<void> | null = null;

@@ -1,3 +1,4 @@
+import type { Ledger } from '@domain/ledger/table';
 import { photoPathOf } from '@domain/photos';
 import type { Grant } from '@domain/sync/wire';
 import type { Storage } from '@libs/storage/types';
@@ -10,6 +11,13 @@ import { logError } from '@libs/log';
 import type { Core } from './core';
 import { KEYS, prefixOf } from './disk/format';
 import { createKeyring, type StoredKeyring } from './disk/keyring';
+import {
+  EARLIER_COPY,
+  type LeftCopy,
+  leftCopiesIn,
+  readLedger,
+} from './leftCopies';
+import { photoCopiesOf, PHOTO_COPIES } from './photoCopies';
 import { opened } from './slices/opened';
 import type { SessionState } from './slices/session';
 
@@ -20,8 +28,14 @@ export type Sessions = {
   signIn(server: string, path: string, body: object): Promise<void>;
   /** Removes the account's records from the device. Unsent edits wait for its next sign-in. */
   signOut(): Promise<void>;
-  /** Deletes the account on the server, then all of it on the device. */
-  deleteAccount(): Promise<void>;
+  /** Deletes the account on the server, then all of it on the device. A password that is given must be right. */
+  deleteAccount(password?: string): Promise<void>;
+  /** What ended sessions have left on this device. */
+  leftCopies(): Promise<LeftCopy[]>;
+  /** Asks a copy's server, and removes the copy if its account was deleted. */
+  checkCopy(copy: LeftCopy): Promise<void>;
+  readCopy(copy: LeftCopy): Promise<Ledger>;
+  removeCopy(copy: LeftCopy): Promise<void>;
   /** Tries again after a failed load. */
   reload(): Promise<void>;
 };
@@ -40,7 +54,15 @@ type Connection = {
 };
 
 /** What signing out removes. All of it comes back from the server. */
-const DOWNLOADED = [KEYS.tokens, KEYS.account, KEYS.checkpoint, KEYS.shelves];
+const DOWNLOADED = [
+  KEYS.tokens,
+  KEYS.account,
+  KEYS.checkpoint,
+  KEYS.shelves,
+  KEYS.device + PHOTO_COPIES,
+];
+
+type Whose = Pick<SessionState, 'server' | 'userId' | 'email'>;
 
 export const createSessions = (
   { store, disk, ready, inTurn, flush }: Core,
@@ -64,20 +86,41 @@ export const createSessions = (
       await flush();
     });
 
+  const removeFiles = (prefix: string): Promise<void> =>
+    files
+      .remove(prefix)
+      .catch(error => logError('Photos could not be removed', error));
+
   /** Removes all of an account from the device, unsent edits included. */
-  const forget = (session: SessionState): Promise<void> =>
+  const forget = (whose: Whose): Promise<void> =>
     inTurn(async () => {
-      const clear = [prefixOf(session) as string];
+      const clear = [prefixOf(whose) as string];
       await storage.write({ entries: new Map(), clear });
-      if (store.getState().session === session) {
-        const closed = { ...session, email: '', userId: null };
+      const { session } = store.getState();
+      if (session.userId ? session === whose : session.email === whose.email) {
+        const closed = {
+          ...session,
+          email: '',
+          userId: null,
+          hasExpired: false,
+        };
         store.dispatch(opened(await disk.open(closed)));
         await flush();
       }
-      await files
-        .remove(photoPathOf(session.userId as string, ''))
-        .catch(error => logError('Photos could not be removed', error));
+      await removeFiles(photoPathOf(whose.userId as string, ''));
     });
+
+  /** Changing the password is how a user shuts out a lost device. */
+  const lockIfRevoked = async (
+    whose: Whose,
+    code?: string | null,
+  ): Promise<void> => {
+    if (code === 'passwordChanged') {
+      await storage.write({
+        entries: new Map([[prefixOf(whose) + KEYS.locked, 'true']]),
+      });
+    }
+  };
 
   const connect = (): Connection => {
     const { session } = store.getState();
@@ -87,7 +130,10 @@ export const createSessions = (
     }
     if (connection?.session !== session) {
       const keyring = createKeyring(storage, prefix);
-      const onEnded = (): Promise<void> => close(session, [], true);
+      const onEnded = async (code?: string | null): Promise<void> => {
+        await lockIfRevoked(session, code);
+        await close(session, [], true);
+      };
       const onDeleted = (): Promise<void> => forget(session);
       const { server } = session;
       const client = createClient({ api, server, keyring, onEnded, onDeleted });
@@ -113,8 +159,16 @@ export const createSessions = (
     const { id: userId, email } = user;
     const session = { server, email, userId, hasExpired: false };
     const prefix = prefixOf(session);
+    const earlier = (await leftCopiesIn(storage)).find(
+      copy => copy.email === email && copy.userId !== userId && !copy.isLocked,
+    );
+    const offer = prefix + KEYS.device + EARLIER_COPY;
+    // False, once the user has answered the offer.
+    const isAnswered = (await storage.get(offer)) === 'false';
     await storage.write({
       entries: new Map([
+        [prefix + KEYS.locked, null],
+        [offer, earlier ? JSON.stringify(!isAnswered && earlier) : null],
         [prefix + KEYS.tokens, JSON.stringify({ accessToken, refreshToken })],
         [prefix + KEYS.account, JSON.stringify({ user, clockOffset })],
       ]),
@@ -142,6 +196,7 @@ export const createSessions = (
       const { session, keyring } = connect();
       const body = { refreshToken: (await keyring.read())?.refreshToken };
       await close(session, DOWNLOADED);
+      await removeFiles(photoCopiesOf(session.userId as string));
       // Offline, the token is gone from here and left to expire on the server.
       api(session.server as string, {
         method: 'POST',
@@ -150,10 +205,37 @@ export const createSessions = (
       }).catch(logUnlessOffline);
     },
 
-    deleteAccount: async () => {
+    deleteAccount: async password => {
       const { session, client } = connect();
+      if (password !== undefined) {
+        // The session that this starts goes with the account.
+        await api(session.server as string, {
+          method: 'POST',
+          path: '/auth/login',
+          body: { email: session.email, password },
+        });
+      }
       await client({ method: 'DELETE', path: '/account' });
       await forget(session);
+    },
+
+    leftCopies: () => leftCopiesIn(storage),
+    readCopy: copy => readLedger(storage, prefixOf(copy) as string),
+    removeCopy: forget,
+
+    checkCopy: async copy => {
+      const tokens = await createKeyring(
+        storage,
+        prefixOf(copy) as string,
+      ).read();
+      const body = { refreshToken: tokens?.refreshToken };
+      await api(copy.server, {
+        method: 'POST',
+        path: '/auth/refresh',
+        body,
+      }).catch(({ code }: ApiError) =>
+        code === 'accountDeleted' ? forget(copy) : lockIfRevoked(copy, code),
+      );
     },
 
     reload: () =>

@@ -6,7 +6,7 @@ import { generateLife } from '@domain/demo/generate';
 import { sendLife } from '@domain/demo/seed';
 import { ENTITY_PATHS } from '@domain/entities';
 import { toCsv } from '@domain/export/csv';
-import { toEverything } from '@domain/export/everything';
+import { everythingFile } from '@domain/export/everything';
 import { goalsOf, reportOf } from '@domain/goals/overview';
 import { costsByEvent } from '@domain/ledger/links';
 import { restoreOf } from '@domain/restore/restore';
@@ -31,10 +31,7 @@ const sorted = rows => rows.map(row => JSON.stringify(row)).sort();
 
 const FILES = {
   'one file': phone => [
-    {
-      name: 'all.json',
-      text: toEverything(ledgerOn(phone), userOn(phone).id, TODAY),
-    },
+    everythingFile(ledgerOn(phone), userOn(phone).id, TODAY),
   ],
   'CSV files': phone =>
     ENTITY_PATHS.map(entity => ({

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { ENTITY_PATHS } from '../entities';
 import { anId, aRecord, ledgerOf, periodRow } from '../testing';
-import { fileNameOf, toCsv } from './csv';
+import { fileNameOf, toCsv, unguarded } from './csv';
 
 const ALL = { from: null, to: null };
 
@@ -55,8 +55,10 @@ it('gives any text back, marked only where it would be a formula', () => {
   const unit = fc.constantFrom(...'a ,"\r\n\t=+-@\'\ufeff晚🍜');
   fc.assert(
     fc.property(fc.string({ unit }), note => {
-      const isFormula = note !== '' && '=+-@\t\r'.includes(note[0]);
+      const first = [...note].find(letter => letter !== "'");
+      const isFormula = first !== undefined && '=+-@\t\r'.includes(first);
       expect(noteOf(note)).toBe(isFormula ? `'${note}` : note);
+      expect(unguarded(noteOf(note))).toBe(note);
     }),
     { seed: 4180 },
   );

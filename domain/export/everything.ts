@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Day } from '../dates/days';
+import { type Day, localDay } from '../dates/days';
 import {
   type AnyRecord,
   ENTITIES,
@@ -48,21 +48,34 @@ const linesOf = (ledger: Ledger, entity: Entity, userId: string): string[] => {
   });
 };
 
+export const everythingFileName = (day: Day): string =>
+  `${EXPORT_FORMAT}_${day}.json`;
+
+/** A ledger that was left on a device is known to be kept up only until its last change. */
+const lastDayOf = (ledger: Ledger): Day =>
+  localDay(
+    ENTITY_PATHS.flatMap(entity => everythingOf(ledger, entity)).reduce(
+      (last, { updatedAt }) => Math.max(last, Date.parse(updatedAt)),
+      0,
+    ),
+  );
+
 /**
  * All that a user sees as one JSON text, a record to a line. A field at its default is left out, and
- * so is the owner of the user's own records. `day` is the last on which the ledger was kept up.
+ * so is the owner of the user's own records. A payment that is missing through `day` was deleted.
  */
-export const toEverything = (
+export const everythingFile = (
   ledger: Ledger,
   userId: string,
-  day: Day,
-): string => {
+  day: Day = lastDayOf(ledger),
+): { name: string; type: string; text: string } => {
   const head = { format: EXPORT_FORMAT, version: EXPORT_VERSION, userId, day };
   const lists = ENTITY_PATHS.map(
     entity => `"${entity}":[\n${linesOf(ledger, entity, userId).join(',\n')}]`,
   );
-  return `${JSON.stringify(head).slice(0, -1)},"records":{\n${lists.join(',\n')}}}\n`;
+  return {
+    name: everythingFileName(day),
+    type: 'application/json',
+    text: `${JSON.stringify(head).slice(0, -1)},"records":{\n${lists.join(',\n')}}}\n`,
+  };
 };
-
-export const everythingFileName = (day: Day): string =>
-  `${EXPORT_FORMAT}_${day}.json`;

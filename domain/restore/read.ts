@@ -37,7 +37,7 @@ export type Exported = {
 };
 
 export type ExportRefusal = {
-  refusal: 'damaged' | 'newer' | 'tooManyRows' | 'severalAccounts';
+  refusal: 'damaged' | 'newer' | 'tooManyRows' | 'severalAccounts' | 'foreign';
   file: string;
 };
 
@@ -165,6 +165,9 @@ export function* readExports(
   let origin: Exported['origin'];
   let rows: (Rows['rows'][number] & { file: string })[] = [];
   for (const { name: file, text } of files) {
+    if (!isOwnExport(text)) {
+      return { refusal: 'foreign', file };
+    }
     const entity = entityOfCsv(text);
     const read = entity ? csvRows(text, entity) : everythingRows(text);
     if (typeof read === 'string') {

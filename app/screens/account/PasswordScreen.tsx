@@ -11,6 +11,7 @@ import { useAccount } from '@hooks/useAccount';
 import { useApi } from '@hooks/useApi';
 import { errorsOf, useForm } from '@hooks/useForm';
 import type { ScreenProps } from '@routes/types';
+import { needsConnection } from '@services/api/errors';
 
 import { PasswordField } from './PasswordField/PasswordField';
 
@@ -35,6 +36,9 @@ export const PasswordScreen = ({
       } catch (failure) {
         if (codeOf(failure) === 'wrongPassword') {
           return { currentPassword: t('account.errors.wrongCurrent') };
+        }
+        if (needsConnection(failure)) {
+          return { root: t('account.newPassword.unanswered') };
         }
         throw failure;
       }

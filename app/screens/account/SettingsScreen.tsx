@@ -120,6 +120,13 @@ export const SettingsScreen = (): ReactNode => {
             title={t('account.settings.export')}
             onPress={() => navigation.navigate('Export')}
           />
+          <Row
+            flat
+            chevron
+            icon="archive-outline"
+            title={t('dataExport.everything.title')}
+            onPress={() => navigation.navigate('ExportEverything')}
+          />
         </Group>
       </Section>
       <Section title={t('account.settings.account')}>

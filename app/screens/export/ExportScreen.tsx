@@ -2,16 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  Card,
-  DateField,
-  Screen,
-  SelectField,
-  Stack,
-  Text,
-} from '@components';
+import { Card, DateField, Screen, SelectField, Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { Entity } from '@domain/entities';
 import {
@@ -22,15 +13,16 @@ import {
   toCsv,
 } from '@domain/export/csv';
 import { useLedger } from '@hooks/useLedger';
-import { shareFile } from '@libs/shareFile';
-import { logError } from '@libs/log';
+import { useIsDownloaded } from '@hooks/useSyncState';
+
+import { ExportButton } from './ExportButton';
 
 export const ExportScreen = (): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
   const [entity, setEntity] = useState<Entity>('costs');
   const [range, setRange] = useState<ExportRange>({ from: null, to: null });
-  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const isDownloaded = useIsDownloaded();
   const count = useMemo(
     () => recordsToExport(ledger, entity, range).length,
     [ledger, entity, range],
@@ -44,41 +36,28 @@ export const ExportScreen = (): ReactNode => {
     isBounded && Boolean(range.from && range.to && range.to < range.from);
   const emptyHint = isBounded ? 'noneInRange' : 'none';
 
-  const handleExport = async (): Promise<void> => {
-    setState('busy');
-    try {
-      const text = toCsv(ledger, entity, range);
-      await shareFile({ name, type: 'text/csv', text });
-      setState('idle');
-    } catch (error) {
-      logError('The export failed', error);
-      setState('failed');
-    }
-  };
-
   return (
     <Screen
       title={t('dataExport.title')}
       footer={
-        <>
-          {state === 'failed' && (
-            <Banner isError text={t('dataExport.failed')} />
-          )}
-          <Button
-            kind="main"
-            label={t('dataExport.export')}
-            busy={state === 'busy'}
-            disabled={isBackwards}
-            onPress={handleExport}
-          />
-        </>
+        <ExportButton
+          label={t('dataExport.export')}
+          disabled={isBackwards}
+          fileOf={() => ({
+            name,
+            type: 'text/csv',
+            text: toCsv(ledger, entity, range),
+          })}
+        />
       }>
       <Card tone="feature">
         <Stack gap={4} role="status">
           <Text variant="figure">
             {t('dataExport.rows', { count, number: format.number(count) })}
           </Text>
-          <Text>{count > 0 ? name : t(`dataExport.${emptyHint}`)}</Text>
+          <Text>
+            {count > 0 || !isDownloaded ? name : t(`dataExport.${emptyHint}`)}
+          </Text>
         </Stack>
       </Card>
       <SelectField

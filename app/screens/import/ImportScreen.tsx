@@ -4,21 +4,41 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, EmptyState, Screen, Stack, Text } from '@components';
+import { isOwnExport } from '@domain/restore/read';
 import { useImports } from '@hooks/useImports';
+import { useIsDownloaded } from '@hooks/useSyncState';
+import type { ScreenProps } from '@routes/types';
 
 import { RangeRateOffer } from '../rates/RateOffer';
 import { CostsPreview } from './CostsPreview';
 import { FlowFooter } from './FlowFooter';
 import { addedText, History } from './History';
+import { RestorePreview } from './RestorePreview';
 import { useImportFlow } from './useImportFlow';
 
-export const ImportScreen = (): ReactNode => {
+export const ImportScreen = ({ route }: ScreenProps<'Import'>): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const flow = useImportFlow();
+  const flow = useImportFlow(Boolean(route.params?.earlierCopy));
+  const isDownloaded = useIsDownloaded();
   const { history } = useImports();
   const stored = history.find(({ id }) => id === flow.stored?.id);
 
+  // Until all of the account is here, there is no telling what it already has.
+  if (!isDownloaded) {
+    return (
+      <Screen title={t('dataImport.title')}>
+        <EmptyState
+          icon="cloud-download-outline"
+          title={t('log.coming')}
+          hint={t('dataExport.restore.waits')}
+        />
+      </Screen>
+    );
+  }
+  if (flow.files.some(({ text }) => isOwnExport(text))) {
+    return <RestorePreview key={flow.round} flow={flow} />;
+  }
   if (flow.files.length > 0) {
     return <CostsPreview key={flow.round} flow={flow} />;
   }

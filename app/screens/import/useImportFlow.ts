@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { TextFile } from '@domain/import/files';
 import type { ImportEntry } from '@domain/import/history';
 import { LIMITS } from '@domain/limits';
-import { useImports } from '@hooks/useImports';
+import { type ImportItem, useImports } from '@hooks/useImports';
+import { useEarlierCopy } from '@hooks/useLeftCopies';
 import { refusalText } from '@hooks/useRecordActions';
-import type { Saving } from '@hooks/useRecordWriter';
 import { decodeText } from '@libs/decode';
 import { pickFiles } from '@libs/filePicker';
 import { logError } from '@libs/log';
@@ -25,15 +25,15 @@ export type ImportFlow = {
   /** What was last stored. */
   stored: ImportEntry | null;
   choose(): Promise<void>;
-  store(savings: Saving[]): Promise<boolean>;
+  store(savings: ImportItem[]): Promise<boolean>;
   /** Stops what is under way, and leaves nothing of it. */
   cancel(): void;
   /** Puts the files away. */
   close(): void;
 };
 
-/** The way from choosing files to storing them. Leaving the screen cancels it. */
-export const useImportFlow = (): ImportFlow => {
+/** The way from choosing files to storing them. Leaving the screen cancels it. It can start with the device's copy of an earlier account. */
+export const useImportFlow = (startsWithCopy: boolean): ImportFlow => {
   const { t } = useTranslation();
   const { importAll } = useImports();
   const [files, setFiles] = useState<TextFile[]>([]);
@@ -43,6 +43,18 @@ export const useImportFlow = (): ImportFlow => {
   const [stored, setStored] = useState<ImportEntry | null>(null);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
+
+  const earlier = useEarlierCopy();
+  const [copy] = useState(startsWithCopy ? earlier : null);
+  useEffect(() => {
+    copy?.read().then(
+      ({ text }) => setFiles([{ name: t('dataExport.left.name'), text }]),
+      failure => {
+        logError('The earlier account could not be read', failure);
+        setError(t('common.loadFailed'));
+      },
+    );
+  }, [copy, t]);
 
   const begin = (step: 'reading' | 'storing'): AbortSignal => {
     running.current?.abort();
@@ -96,6 +108,9 @@ export const useImportFlow = (): ImportFlow => {
       if (result.ok) {
         setStored(result.entry);
         setFiles([]);
+        if (round === 0) {
+          copy?.dismiss();
+        }
       } else if (!('isCancelled' in result)) {
         setError(refusalText(result));
       }

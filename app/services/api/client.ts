@@ -17,8 +17,8 @@ type ClientOptions = {
   api: Api;
   server: string;
   keyring: Keyring;
-  /** The server has refused the refresh token, or it is gone. */
-  onEnded: () => Promise<void>;
+  /** The server has refused the refresh token, with this code, or the token is gone. */
+  onEnded: (code?: string | null) => Promise<void>;
   /** The server has said that the account no longer exists. */
   onDeleted: () => Promise<void>;
 };
@@ -68,7 +68,7 @@ export const createClient = ({
       if (latest.refreshToken !== tokens.refreshToken) {
         return latest;
       }
-      await onEnded();
+      await onEnded((error as ApiError).code);
       throw error;
     }
   };

@@ -24,6 +24,7 @@ export const SESSION_KEY = 'session';
 export const KEYS = {
   tokens: 'tokens',
   account: 'account',
+  locked: 'locked',
   checkpoint: 'checkpoint',
   queue: 'queue/',
   rejected: 'rejected/',

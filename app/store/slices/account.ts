@@ -17,6 +17,9 @@ export const NO_ACCOUNT: AccountState = {
   device: {},
 };
 
+/** The device value with the last invite made here. A link ends it. */
+export const OPEN_INVITE = 'invite';
+
 /** A smaller change of the offset is only the network's delay. */
 const CLOCK_NOISE_MS = 500;
 
@@ -30,6 +33,9 @@ export const accountSlice = createSlice({
     ) => {
       if (!isEqual({ ...state.user }, payload.user)) {
         state.user = payload.user;
+      }
+      if (payload.user.partnerId) {
+        delete state.device[OPEN_INVITE];
       }
       if (Math.abs(state.clockOffset - payload.clockOffset) > CLOCK_NOISE_MS) {
         state.clockOffset = payload.clockOffset;

@@ -1,6 +1,7 @@
 import { applyChanges, type Difference } from '../ledger/apply';
 import type { Put } from '../ledger/puts';
 import { toFollow, withCurrentRecords } from '../queue';
+import type { AccountState } from '../slices/account';
 import {
   type Edit,
   type RecordsState,
@@ -30,6 +31,7 @@ export const mergeAnswer = (
   state: RecordsState,
   sent: readonly Edit[],
   answer: Answer,
+  device: AccountState['device'],
 ): Merged => {
   const { cursor, more, restored, user } = answer;
   const rejections = rejectionsOf(sent, answer);
@@ -37,7 +39,7 @@ export const mergeAnswer = (
 
   let queue = withoutEdits(state.queue, sent);
   if (restored) {
-    const resent = editsToResend(state.ledger, user.id, refusedIds);
+    const resent = editsToResend(state.ledger, device, user.id, refusedIds);
     queue = queue.concat(toFollow(state.queue, resent));
   }
 

@@ -12,7 +12,7 @@ import type { Core } from '../core';
 import { createEmitter, type Emitter } from '../emitter';
 import type { Difference } from '../ledger/apply';
 import { withCurrentRecords } from '../queue';
-import { serverHeard } from '../slices/account';
+import { deviceValueSet, serverHeard } from '../slices/account';
 import {
   syncFailed,
   syncSucceeded,
@@ -32,6 +32,7 @@ import { nextBatch } from './batch';
 import { mergeAnswer } from './merge';
 import { createOutbox, type Outbox } from './outbox';
 import { gatherPages } from './pages';
+import { deletionNotes, PHOTOS_TO_RESEND } from './restore';
 
 /** `earlier` is the ledger as it was before the answer that brought the difference. */
 type Pulled = Difference & { earlier: Ledger };
@@ -104,8 +105,14 @@ export const createSync = (
       if (!isOpen(session)) {
         return;
       }
-      const { records, activity } = store.getState();
-      const merged = mergeAnswer(records, sent, answer);
+      const { records, account, activity } = store.getState();
+      const merged = mergeAnswer(records, sent, answer, account.device);
+      if (answer.restored) {
+        store.dispatch(deviceValueSet({ key: PHOTOS_TO_RESEND, value: true }));
+      }
+      deletionNotes(account.device, sent, answer).forEach(note =>
+        store.dispatch(deviceValueSet(note)),
+      );
       const clockOffset = Date.parse(answer.serverTime) - heardAt;
       store.dispatch(serverHeard({ user: answer.user, clockOffset }));
       // After a failed write, a changed state makes redux-persist try again.

@@ -69,11 +69,15 @@ export const account = {
     next: 'New password',
     hint: 'Your other devices will ask you to sign in again.',
     changed: 'Password changed',
+    unanswered:
+      'Needs connection. The password may have changed already: save again to be sure.',
   },
   deletion: {
     title: 'Delete account',
     what: 'This removes every record and photo of {{email}} from the server and from this device. It cannot be undone.',
     exportFirst: 'Export your records first',
+    typeEmail: 'Type your e-mail to confirm',
+    wrongEmail: 'That is not this account’s e-mail',
     confirmTitle: 'Delete everything?',
     confirmHint: 'Your account and its records will be gone for good.',
     action: 'Delete my account',

@@ -11,6 +11,65 @@ export const dataExport = {
   undated: 'These records have no date, so all of them are exported.',
   export: 'Export',
   failed: 'The file could not be made. Free some space and try again.',
+  fetching:
+    'Your records are still arriving. You can export once they are all here.',
+  incomplete:
+    'Not all of your records are on this device yet, so the file would lack some. Connect to fetch the rest.',
+  everything: {
+    title: 'Export everything',
+    records_one: '{{number}} record',
+    records_other: '{{number}} records',
+    what: 'One file with all that you have logged. Import it into another account or on another server, and your totals, goals and routines are the same.',
+    shared:
+      'What you share with your partner arrives there as your own past, without their notes or wishes.',
+    photos: 'Photos are not in the file. They stay with this account.',
+  },
+  left: {
+    title: 'On this device',
+    hint: 'Signing in opens these records again. If the account is gone, create it again with the same e-mail and bring them in, or export them.',
+    lockedHint:
+      'The password was changed. Sign in with the new one to open these records.',
+    exportNamed: 'Export the records of {{email}}',
+    remove: 'Remove',
+    removeNamed: 'Remove the records of {{email}}',
+    removeTitle: 'Remove them from this device?',
+    removeHint:
+      'Whatever the server lacks is lost: unsent edits and photos, or everything if the account is gone.',
+    offer: 'This device still holds the records of your earlier account.',
+    bringIn: 'Bring them in',
+    notNow: 'Leave them',
+    name: 'Earlier account',
+  },
+  restore: {
+    import_one: 'Import {{number}} record',
+    import_other: 'Import {{number}} records',
+    nothing: 'There is nothing to add.',
+    own: 'From an export of this app.',
+    leftOut: 'Left out',
+    held: 'Already here',
+    heldHint: 'They stay as they are.',
+    partners: 'Your partner’s',
+    partnersHint: 'Their wishes, and their part of what is still shared.',
+    settled: 'Costs of settled events',
+    settledHint: 'Unsettle the event, then import again.',
+    photos: 'Photos',
+    photosHint: 'An export holds none. Their records come without them.',
+    unreadable_one: '{{number}} unreadable record',
+    unreadable_other: '{{number}} unreadable records',
+    added: 'To be added',
+    waits:
+      'You can import once they are all here, so that nothing is added twice.',
+    row: '{{file}}: {{entity}}, row {{row}}',
+    refusals: {
+      damaged: '{{name}} is cut off or damaged. Export it again.',
+      newer:
+        '{{name}} is from a newer version of this app. Update, then try again.',
+      severalAccounts:
+        '{{name}} is from another account than the other files. Import it by itself.',
+      foreign:
+        '{{name}} is not an export of this app, as the other files are. Import it by itself.',
+    },
+  },
   entities: {
     costs: 'Costs',
     events: 'Events',

@@ -76,11 +76,15 @@ export const account: typeof english = {
     next: '新しいパスワード',
     hint: 'ほかの端末では、もう一度ログインが必要になります。',
     changed: 'パスワードを変更しました',
+    unanswered:
+      '接続が必要です。パスワードはすでに変更されている可能性があります。もう一度保存してください。',
   },
   deletion: {
     title: 'アカウントを削除',
     what: '{{email}} のすべての記録と写真を、サーバーとこの端末から削除します。元には戻せません。',
     exportFirst: '先に記録を書き出す',
+    typeEmail: '確認のためメールアドレスを入力',
+    wrongEmail: 'このアカウントのメールアドレスではありません',
     confirmTitle: 'すべて削除しますか？',
     confirmHint: 'アカウントと記録は完全に削除されます。',
     action: 'アカウントを削除する',

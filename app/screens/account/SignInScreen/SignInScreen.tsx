@@ -16,6 +16,7 @@ import {
 import { useSession } from '@hooks/useSession';
 
 import { PasswordField } from '../PasswordField/PasswordField';
+import { LeftCopies } from './LeftCopies';
 import { useSignIn } from './useSignIn';
 
 export const SignInScreen = (): ReactNode => {
@@ -138,6 +139,7 @@ export const SignInScreen = (): ReactNode => {
             onPress={() => setHasForgotten(true)}
           />
         ))}
+      <LeftCopies />
     </Screen>
   );
 };

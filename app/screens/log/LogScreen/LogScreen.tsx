@@ -22,6 +22,7 @@ import { useViewer } from '@hooks/useViewer';
 import { SyncBanner } from '../../account/SyncBanner';
 import { CostMenu } from '../../costs/CostMenu';
 import { CostRow } from '../../costs/CostRow';
+import { EarlierCopyOffer } from '../../import/EarlierCopyOffer';
 import { ImportOffer } from '../../import/ImportOffer';
 import { ExpiringSoon } from '../../pantry/ExpiringSoon';
 import { PartnerNotices } from '../../partner/PartnerNotices';
@@ -57,6 +58,7 @@ export const LogScreen = (): ReactNode => {
       }
       add={{ label: t('common.add'), onPress: () => setIsChoosing(true) }}>
       <SyncBanner />
+      <EarlierCopyOffer />
       <PartnerNotices />
       <NotificationBanner />
       {isBlank(ledger) ? (

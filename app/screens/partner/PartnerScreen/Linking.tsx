@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { localDateTime, timeOf } from '@domain/dates/days';
 import type { Invite } from '@domain/sync/wire';
 import { useApi } from '@hooks/useApi';
 import { useForm } from '@hooks/useForm';
+import { useInvite } from '@hooks/useInvite';
 import { logUnlessOffline } from '@services/api/errors';
 
 import { linkFailureText } from './linkFailureText';
@@ -19,7 +20,7 @@ export const Linking = (): ReactNode => {
   const api = useApi();
   const inviting = useForm({});
   const joining = useForm({ code: '' });
-  const [invite, setInvite] = useState<Invite>();
+  const [invite, setInvite] = useInvite();
 
   // While a code is on show, the link appears here soon after the other person enters it.
   useEffect(() => {
