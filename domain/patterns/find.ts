@@ -35,7 +35,13 @@ const supported = (
   trials
     .filter(trial => trial.p * tried <= risk)
     .sort((a, b) => a.p - b.p)
-    .flatMap(trial => trial.confirm() ?? []);
+    .reduce<Pattern[]>(
+      (found, trial) =>
+        found.length < MOST_OF_A_KIND
+          ? found.concat(trial.confirm() ?? [])
+          : found,
+      [],
+    );
 
 /** What the records up to the viewer's `today` support. */
 export const findPatterns = (ledger: Ledger, viewer: Viewer): Findings => {
@@ -51,7 +57,7 @@ export const findPatterns = (ledger: Ledger, viewer: Viewer): Findings => {
   let hasEnoughData = false;
   const judge = (kind: keyof typeof RISKS, search: Search): Pattern[] => {
     hasEnoughData ||= Boolean(search.tried ?? search.trials.length);
-    return supported(search, RISKS[kind]).slice(0, MOST_OF_A_KIND);
+    return supported(search, RISKS[kind]);
   };
 
   const outliers = judge('outlier', searchOutliers(everyday));

@@ -56,16 +56,17 @@ const chanceOf = (
   size: number,
   total: number,
   all: readonly number[],
+  allStars: number,
   unit: number,
 ): number => {
-  const excess = total - (size * sum(all as number[])) / all.length;
+  const excess = total - (size * allStars) / all.length;
   const variance = (unit * size * (all.length - size)) / (all.length - 1);
   const rough = upperTail({ excess: Math.abs(excess) - 0.5, variance });
   const smaller = Math.min(size, all.length - size);
   if (rough > 0.01 || smaller > EXACT_UP_TO) {
     return 2 * rough;
   }
-  const stars = smaller === size ? total : sum(all as number[]) - total;
+  const stars = smaller === size ? total : allStars - total;
   const counts = STARS.map(
     star => all.filter(rating => rating === star).length,
   );
@@ -103,7 +104,7 @@ export const searchRatings = (ledger: Ledger, { today }: Viewer): Search => {
     const otherCount = all.length - count;
     const [average, others] = [total / count, (allStars - total) / otherCount];
     return {
-      p: chanceOf(count, total, all, unit),
+      p: chanceOf(count, total, all, allStars, unit),
       confirm: () => {
         if (
           Math.abs(average - others) < LEAST_STARS ||

@@ -3,9 +3,8 @@ import type { Goal } from '../entities/goal';
 import { type GoalPeriod, periodsWithin } from '../goals/history';
 import { goalsOf } from '../goals/overview';
 import { trackRecordOf } from '../goals/streaks';
-import type { Ledger } from '../ledger/table';
+import { type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { ALL_TIME } from '../reports/period';
 
 /** A goal's periods up to the end of a range. */
 export type GoalPast = {
@@ -25,22 +24,33 @@ export type GoalTally = {
 const settledOn = ({ reachedOn, counted }: GoalPeriod): string =>
   reachedOn ?? counted.to;
 
+type History = { goal: Goal; periods: GoalPeriod[] };
+
+const knownHistories = remember((_: Ledger) => new Map<string, History[]>());
+
+/** Every review reads all of each goal's past, so stepping between them reads it once. */
+const historiesOf = (ledger: Ledger, viewer: Viewer): History[] => {
+  const key = JSON.stringify(viewer);
+  const histories =
+    knownHistories(ledger).get(key) ??
+    goalsOf(ledger.goals).map(goal => ({
+      goal,
+      periods: periodsWithin(ledger, goal, viewer),
+    }));
+  knownHistories(ledger).set(key, histories);
+  return histories;
+};
+
 export const goalPasts = (
   ledger: Ledger,
   viewer: Viewer,
   range: DayRange,
 ): GoalPast[] =>
-  goalsOf(ledger.goals).map(goal => {
-    const periods = periodsWithin(ledger, goal, viewer, {
-      from: ALL_TIME.from,
-      to: range.to,
-    });
-    return {
-      goal,
-      before: periods.filter(period => settledOn(period) < range.from),
-      during: periods.filter(period => isWithin(settledOn(period), range)),
-    };
-  });
+  historiesOf(ledger, viewer).map(({ goal, periods }) => ({
+    goal,
+    before: periods.filter(period => settledOn(period) < range.from),
+    during: periods.filter(period => isWithin(settledOn(period), range)),
+  }));
 
 export const goalTallies = (pasts: readonly GoalPast[]): GoalTally[] =>
   pasts.flatMap(({ goal, during }) => {

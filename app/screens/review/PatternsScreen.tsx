@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,8 @@ import { usePatterns } from './usePatterns';
 
 export const PatternsScreen = (): ReactNode => {
   const { t } = useTranslation();
-  const findings = usePatterns();
+  // Deferred, so that drawing many charts never holds up a tap.
+  const findings = useDeferredValue(usePatterns());
   const patterns = findings?.patterns ?? [];
   const charges = patterns.flatMap(each =>
     each.kind === 'charge' ? [each] : [],

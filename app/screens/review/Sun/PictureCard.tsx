@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
@@ -11,6 +11,7 @@ import {
   Readout,
   usePicked,
 } from '@components/charts';
+import type { Picture } from '@domain/review/picture';
 import type { Review } from '@domain/review/review';
 
 import { usePicture } from '../useReview';
@@ -37,7 +38,9 @@ export const PictureCard = ({ review }: PictureCardProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const picture = usePicture(review);
-  const marks = useMemo(() => marksOf(picture), [picture]);
+  // Hundreds of labelled targets follow the drawing.
+  const drawn = useDeferredValue<Picture | null>(picture, null);
+  const marks = useMemo(() => (drawn ? marksOf(drawn) : []), [drawn]);
   const [picked, pick] = usePicked(marks, undefined);
 
   const overlay = (dial: Dial): ReactNode =>
@@ -64,7 +67,7 @@ export const PictureCard = ({ review }: PictureCardProps): ReactNode => {
           <Readout mark={picked} steps={{ marks, pick }} />
         </View>
       ) : (
-        marks.length > 0 && (
+        (!drawn || marks.length > 0) && (
           <Text variant="caption" tone="muted" align="center">
             {t('review.picture.hint')}
           </Text>
