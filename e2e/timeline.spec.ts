@@ -82,7 +82,7 @@ test('What did I do on any given day?', async ({ owner, open }) => {
   }
 
   await button(page, 'Next day').click();
-  await expect(text(page, '1 record')).toBeVisible();
+  await expect(text(page, '1 event')).toBeVisible();
   await button(page, 'Next day').click();
   await expect(text(page, 'Nothing logged on this day')).toBeVisible();
 });

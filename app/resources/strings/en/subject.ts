@@ -101,6 +101,7 @@ export const subject = {
   rest_one: 'The rest ({{count}})',
   rest_other: 'The rest ({{count}})',
   theirCosts: 'What they cost over time',
+  repeating: 'Repeating costs, at today’s prices',
   allCosts: 'List these costs',
   allEvents: 'List these events',
   empty: {

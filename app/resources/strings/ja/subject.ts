@@ -101,6 +101,7 @@ export const subject: typeof english = {
   rest_one: '残り（{{count}}件）',
   rest_other: '残り（{{count}}件）',
   theirCosts: 'かかった金額の推移',
+  repeating: '繰り返しの支出（現在の金額）',
   allCosts: '支出を一覧で見る',
   allEvents: 'イベントを一覧で見る',
   empty: {

@@ -61,6 +61,15 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
         {!costsBy && ranking}
         {(hasMoney(spent) || record.count > 0) && (
           <Group>
+            {view.subject.regular && (
+              <Row
+                flat
+                chevron
+                icon="repeat-outline"
+                title={t('subject.repeating')}
+                onPress={() => navigation.navigate('RepeatingCosts')}
+              />
+            )}
             <Row
               flat
               chevron
