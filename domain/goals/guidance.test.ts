@@ -34,6 +34,15 @@ describe('pace', () => {
   });
 
   it.each([
+    [15_000, { standing: 'offPace', evenShare: 11 / 60 }],
+    [25_000, { standing: 'overLater', perDay: null }],
+    [45_000, { standing: 'overLater', evenShare: 0 }],
+  ])('of a limit with %i logged for later', (amount, expected) => {
+    const costs = [aCost('2027-04-02', 6_000), aCost('2027-04-25', amount)];
+    expect(pace(aGoal('spend', 30_000), { costs })).toMatchObject(expected);
+  });
+
+  it.each([
     [2, 'unpaced'],
     [3, 'offPace'],
   ])('owes no part of an event: none of %i is %s', (target, standing) => {

@@ -107,7 +107,7 @@ export const onTrackOf = (
     pace && pace.standing !== 'noRate' ? pace.standing : [],
   );
   const behind = standings.filter(
-    each => each === 'over' || each === 'offPace',
+    each => each === 'over' || each === 'overLater' || each === 'offPace',
   );
   return { count: standings.length - behind.length, total: standings.length };
 };

@@ -6,9 +6,18 @@ import type { GoalPeriod } from './history';
 import { couldOverturn } from './outcome';
 import { NO_END } from './periods';
 
-/** `unpaced`: neither ahead nor behind can be claimed. `noRate`: money with no rate could decide. */
+/**
+ * `overLater`: what is logged for later days takes it over. `unpaced`: neither ahead nor behind
+ * can be claimed. `noRate`: money with no rate could decide.
+ */
 type Standing =
-  'reached' | 'over' | 'onPace' | 'offPace' | 'unpaced' | 'noRate';
+  | 'reached'
+  | 'over'
+  | 'overLater'
+  | 'onPace'
+  | 'offPace'
+  | 'unpaced'
+  | 'noRate';
 
 export type Pace = {
   standing: Standing;
@@ -18,8 +27,8 @@ export type Pace = {
   daysLeft: number | null;
   /** `left`, less what is already logged for later, spread over those days. */
   perDay: number | null;
-  /** The share of the period gone by the end of today, where an even pace makes sense. */
-  elapsed: number | null;
+  /** The share of the target that an even pace reaches by the end of today, allowing for what is logged for later. */
+  evenShare: number | null;
   /** For a one-off goal: when it gets there, going on as it has so far. */
   likelyOn: Day | null;
 };
@@ -53,8 +62,11 @@ const standingOfLimit = (period: GoalPeriod, isPaced: boolean): Standing => {
     return 'noRate';
   }
   const free = target - (ahead?.amount ?? 0);
+  if (value > free) {
+    return 'overLater';
+  }
   if (!isPaced) {
-    return value > free ? 'offPace' : 'unpaced';
+    return 'unpaced';
   }
   const [all, gone] = daysOf(period);
   return value <= (free * gone) / all ? 'onPace' : 'offPace';
@@ -95,6 +107,10 @@ export const paceOf = (goal: Goal, period: GoalPeriod): Pace => {
     daysLeft !== null && range.from !== range.to && !isBudget(goal);
   const isLimit = goal.kind === 'spend';
   const [all, gone] = daysOf(period);
+  const spreadShare = Math.max(
+    0,
+    1 - (ahead?.amount ?? 0) / (period.target || 1),
+  );
   return {
     standing: isLimit
       ? standingOfLimit(period, isPaced)
@@ -105,7 +121,7 @@ export const paceOf = (goal: Goal, period: GoalPeriod): Pace => {
       daysLeft !== null && free > 0 && !leavesOut(period)
         ? free / daysLeft
         : null,
-    elapsed: isPaced ? gone / all : null,
+    evenShare: isPaced ? (gone / all) * spreadShare : null,
     likelyOn:
       goal.period === 'once' && !isLimit ? likelyFinish(period, left) : null,
   };

@@ -5,7 +5,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import type { Shape } from '@libs/skia';
 
 import { Stack } from '../Stack/Stack';
-import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
+import { AxisLabel, widthOfLabels } from './AxisLabel';
 import { Legend, type LegendItem } from './Legend/Legend';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';

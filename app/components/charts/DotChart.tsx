@@ -5,7 +5,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import type { Shape } from '@libs/skia';
 
 import { Stack } from '../Stack/Stack';
-import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
+import { AxisLabel, widthOfLabels } from './AxisLabel';
 import { dotRows } from './dotRows';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';

@@ -4,7 +4,7 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import type { Shape } from '@libs/skia';
 
-import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
+import { AxisLabel, widthOfLabels } from './AxisLabel';
 import { type Axis, type ColumnMark, Columns, type Grid } from './Columns';
 import type { Picking } from './mark';
 import { spreadApart } from './names';

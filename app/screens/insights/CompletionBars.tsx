@@ -8,6 +8,7 @@ import { type Bar, BarChart } from '@components/charts';
 import { doneText, joined, layersText } from '@components/reportWords';
 import { format } from '@config/format';
 import { columnsOf, reachOf } from '@domain/reports/columns';
+import { rangeOf } from '@domain/reports/period';
 import {
   COUNTED_OUTCOMES,
   ratesOf,
@@ -29,7 +30,14 @@ export const CompletionBars = ({ report }: CompletionBarsProps): ReactNode => {
   const { colors } = useUnistyles().theme;
   const { ledger, viewer, period } = report;
 
-  const byMonth = talliesByMonth(ledger, viewer, reachOf(period));
+  // A task done early must not draw a month to come as 100% done.
+  const [, to] = [viewer.today, rangeOf(period).to].sort();
+  const reach = reachOf(period);
+  const byMonth = talliesByMonth(
+    ledger,
+    viewer,
+    to < reach.to ? { ...reach, to } : reach,
+  );
   const { counted } = ratesOf(sumTallies(byMonth.values()));
   if (counted === 0) {
     return <Nudge kind="task" text={t('insights.empty.tasks')} />;

@@ -27,7 +27,7 @@ export const accountSlice = createSlice({
   name: 'account',
   initialState: NO_ACCOUNT,
   reducers: {
-    serverHeard: (
+    serverAnswered: (
       state,
       { payload }: PayloadAction<{ user: User; clockOffset: number }>,
     ) => {
@@ -54,4 +54,4 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { serverHeard, deviceValueSet } = accountSlice.actions;
+export const { serverAnswered, deviceValueSet } = accountSlice.actions;

@@ -12,7 +12,7 @@ import type { Core } from '../core';
 import { createEmitter, type Emitter } from '../emitter';
 import type { Difference } from '../ledger/apply';
 import { withCurrentRecords } from '../queue';
-import { deviceValueSet, serverHeard } from '../slices/account';
+import { deviceValueSet, serverAnswered } from '../slices/account';
 import {
   syncFailed,
   syncSucceeded,
@@ -114,7 +114,7 @@ export const createSync = (
         store.dispatch(deviceValueSet(note)),
       );
       const clockOffset = Date.parse(answer.serverTime) - heardAt;
-      store.dispatch(serverHeard({ user: answer.user, clockOffset }));
+      store.dispatch(serverAnswered({ user: answer.user, clockOffset }));
       // After a failed write, a changed state makes redux-persist try again.
       store.dispatch(
         recordsMerged(

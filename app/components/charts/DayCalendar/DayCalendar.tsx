@@ -12,7 +12,7 @@ import {
 import { daysOf } from '@domain/reports/period';
 
 import { Stack } from '../../Stack/Stack';
-import { AxisLabel } from '../AxisLabel/AxisLabel';
+import { AxisLabel } from '../AxisLabel';
 import { type Mark, type Picking, usePicked } from '../mark';
 import { markTargets } from '../MarkTarget/MarkTarget';
 import { type Box, boxPath } from '../paths';

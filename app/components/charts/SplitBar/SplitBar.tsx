@@ -10,7 +10,7 @@ import { Icon } from '../../Icon';
 import { Stack } from '../../Stack/Stack';
 import { Text } from '../../Text/Text';
 import { Touch } from '../../Touch/Touch';
-import { AxisLabel, widthOfLabels } from '../AxisLabel/AxisLabel';
+import { AxisLabel, widthOfLabels } from '../AxisLabel';
 import { labelOf, type Mark } from '../mark';
 import { boxPath, linePath } from '../paths';
 import { type Drawing, Surface } from '../Surface/Surface';

@@ -10,7 +10,7 @@ import { type DayRange, overlap } from '@domain/dates/days';
 import type { Shape } from '@libs/skia';
 
 import { Stack } from '../../Stack/Stack';
-import { AxisLabel } from '../AxisLabel/AxisLabel';
+import { AxisLabel } from '../AxisLabel';
 import { Legend, type LegendItem } from '../Legend/Legend';
 import { type Picking, usePicked } from '../mark';
 import { markTargets } from '../MarkTarget/MarkTarget';

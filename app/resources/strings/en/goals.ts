@@ -94,6 +94,7 @@ export const goals = {
   pace: {
     onPace: 'On pace',
     tooFast: 'Spending faster than the pace',
+    overLater: 'Set to go over',
     behind: 'Behind the pace',
     even: 'Even pace',
     perDay_one: '{{amount}} for today, the last day',

@@ -95,6 +95,7 @@ export const goals: typeof english = {
   pace: {
     onPace: '順調です',
     tooFast: '使うペースが速めです',
+    overLater: '上限を超える見込みです',
     behind: 'ペースが遅れています',
     even: '均等なペース',
     perDay_one: '最終日の今日は{{amount}}',

@@ -8,6 +8,7 @@ import { format } from '@config/format';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
 import type { Pace } from '@domain/goals/pace';
+import { hasMoney } from '@domain/money/total';
 import { useViewer } from '@hooks/useViewer';
 
 import { recordsParams } from '../marks';
@@ -28,7 +29,9 @@ const standingOf = (goal: Goal, { standing }: Pace): string | null => {
       goal.kind === 'spend' ? 'goals.pace.tooFast' : 'goals.pace.behind',
     );
   }
-  return standing === 'onPace' ? t('goals.pace.onPace') : null;
+  return standing === 'onPace' || standing === 'overLater'
+    ? t(`goals.pace.${standing}`)
+    : null;
 };
 
 /** What is left per day; a count that comes to under one a day is told by its days alone. */
@@ -59,7 +62,7 @@ export const ProgressCard = ({
   const standing = pace && standingOf(goal, pace);
   const notes = [
     ahead &&
-      (ahead.amount > 0 || ahead.leftOut.length > 0) &&
+      hasMoney(ahead) &&
       t('goals.pace.ahead', { amount: format.total(ahead) }),
     pace && remainderOf(goal, pace),
     pace?.likelyOn &&
@@ -89,7 +92,7 @@ export const ProgressCard = ({
           {pace ? standingText(goal, period) : outcomeText(goal, period)}
         </Text>
       </Stack>
-      <Meter isFeature period={period} pace={pace?.elapsed} />
+      <Meter isFeature period={period} pace={pace?.evenShare} />
       <Stack row wrap justify="space-between" gap={4}>
         <Text variant="strong">{progressText(goal, period)}</Text>
         {!!standing && <Text variant="strong">{standing}</Text>}

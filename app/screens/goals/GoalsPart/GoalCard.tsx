@@ -88,7 +88,7 @@ export const GoalCard = ({
           <Icon name="chevron-forward" size={18} tone="muted" />
         </Stack>
         {latest && (pace || isOnce) && (
-          <Meter period={latest} pace={pace?.elapsed} />
+          <Meter period={latest} pace={pace?.evenShare} />
         )}
       </Touch>
       {!isOnce && periods.length > 0 && (

@@ -34,7 +34,7 @@ export const SubjectScreen = ({ route }: ScreenProps<'Subject'>): ReactNode => {
   const [span, setSpan] = useState<Span>(
     () => route.params.span ?? firstSpanOf(ledger, viewer, conditions, side),
   );
-  const Page = side === 'costs' ? CostSide : EventSide;
+  const Side = side === 'costs' ? CostSide : EventSide;
 
   return (
     <Screen title={title}>
@@ -50,7 +50,7 @@ export const SubjectScreen = ({ route }: ScreenProps<'Subject'>): ReactNode => {
         />
       )}
       <SpanControl span={span} now={monthOf(viewer.today)} onChange={setSpan} />
-      <Page view={{ ...route.params, span, conditions, report }} />
+      <Side view={{ ...route.params, span, conditions, report }} />
     </Screen>
   );
 };

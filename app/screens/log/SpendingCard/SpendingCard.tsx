@@ -76,13 +76,13 @@ export const SpendingCard = (): ReactNode => {
       );
     }
     const { value, target, added } = limit.period;
-    const elapsed = paceOf(limit.goal, limit.period).elapsed;
+    const { evenShare } = paceOf(limit.goal, limit.period);
     return (
       <Gauge
         spent={value}
         today={added.find(({ day }) => day === viewer.today)?.amount ?? 0}
         against={target}
-        mark={elapsed === null ? undefined : elapsed * target}
+        mark={evenShare === null ? undefined : evenShare * target}
         isOver={value > target}
       />
     );

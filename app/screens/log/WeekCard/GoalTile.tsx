@@ -27,7 +27,7 @@ const Tile = ({ progress, streak }: GoalTileProps): ReactNode => {
         {goal.title}
       </Text>
       <Standing progress={progress} streak={streak} />
-      <Meter period={period} pace={paceOf(goal, period).elapsed} />
+      <Meter period={period} pace={paceOf(goal, period).evenShare} />
     </Touch>
   );
 };

@@ -11,7 +11,7 @@ import type { Habit } from '@domain/log/week';
 import { scheduledDay } from '@domain/tasks/occurrence';
 
 import { ruleText } from '../../tasks/describe';
-import { Mark } from './Mark';
+import { DayDot } from './DayDot';
 import { Standing } from './Standing';
 import { styles } from './styles';
 import { cellName, checkedOf, offerText, summaryOf } from './words';
@@ -72,7 +72,7 @@ const Row = ({
         const { day, state } = cell;
         const isToday = day === today;
         const mark = (
-          <Mark
+          <DayDot
             state={state}
             isToday={isToday}
             offer={isToday ? offerText(habit) : undefined}

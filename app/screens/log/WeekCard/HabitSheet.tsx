@@ -12,7 +12,7 @@ import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { Mark } from './Mark';
+import { DayDot } from './DayDot';
 import { styles } from './styles';
 import { useHabitActions } from './useHabitActions';
 import { cellName, checkedOf, offerText, summaryOf } from './words';
@@ -81,7 +81,7 @@ export const HabitSheet = ({
               aria-label={cellName(habit, cell, today)}
               onPress={() => actions.tick(habit, day)}
               style={styles.column(true)}>
-              <Mark isToday state={state} offer={offerText(habit)} />
+              <DayDot isToday state={state} offer={offerText(habit)} />
             </Touch>
           </>
         }

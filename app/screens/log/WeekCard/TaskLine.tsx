@@ -15,7 +15,7 @@ import { useViewer } from '@hooks/useViewer';
 import { linkName } from '../../links/links';
 import { standingOf } from '../../tasks/describe';
 import { useTaskActions } from '../../tasks/useTaskActions';
-import { Mark } from './Mark';
+import { DayDot } from './DayDot';
 import { styles } from './styles';
 
 type TaskLineProps = { task: Task };
@@ -69,7 +69,7 @@ export const TaskLine = ({ task }: TaskLineProps): ReactNode => {
         aria-label={title}
         onPress={() => actions.toggle(task)}
         style={styles.column(true)}>
-        <Mark isToday state={isDone ? 'done' : 'due'} />
+        <DayDot isToday state={isDone ? 'done' : 'due'} />
       </Touch>
     </View>
   );

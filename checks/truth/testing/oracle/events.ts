@@ -16,7 +16,7 @@ const spanOf = ({ startAt, endAt }) => ({
 });
 const nameOf = event => (event ? `${event.title} ${spanOf(event).from}` : null);
 
-const begun = ({ life, now }) =>
+export const begun = ({ life, now }) =>
   life.events.filter(event => Date.parse(event.startAt) <= now);
 const over = ({ life, now }) =>
   life.events.filter(event => Date.parse(event.endAt) <= now);

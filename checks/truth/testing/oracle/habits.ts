@@ -8,6 +8,7 @@ import {
   sum,
   weekday,
 } from './days';
+import { begun } from './events';
 import { isWhole, within } from './money';
 
 /** Every task, with an undone one for each day that a weekly routine has left unwritten. */
@@ -49,9 +50,9 @@ const spansOf = ({ today, weekStart }, { period, startsOn }) =>
     });
 
 /** What a goal of "at least" counts, as days with their amounts. */
-const stepsOf = ({ life, tasks }, { id, kind, filter }) =>
+const stepsOf = ({ life, tasks, now }, { id, kind, filter }) =>
   ({
-    events: life.events
+    events: begun({ life, now })
       .filter(event => event.kind === filter.eventKind)
       .map(event => ({ day: event.startAt.slice(0, 10), amount: 1 })),
     tasks: tasks

@@ -6,7 +6,7 @@ import type { CellState } from '@domain/log/week';
 
 import { styles } from './styles';
 
-type MarkProps = {
+type DayDotProps = {
   state: CellState;
   isToday: boolean;
   /** What a tap would check in, such as `+5`. */
@@ -14,7 +14,7 @@ type MarkProps = {
 };
 
 /** How a day stands: a tick, a dash for a skip, a ring for a day undone, a dot for a day off. */
-export const Mark = ({ state, isToday, offer }: MarkProps): ReactNode => {
+export const DayDot = ({ state, isToday, offer }: DayDotProps): ReactNode => {
   const size = isToday ? 19 : 12;
   return (
     <View style={styles.mark(state, isToday)}>

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { Tone } from '../../Text/Text';
-import type { Box } from '../paths';
+import type { Tone } from '../Text/Text';
+import type { Box } from './paths';
 
 type AxisLabelProps = {
   text: string;
