@@ -2,7 +2,16 @@ import { readFileSync } from 'node:fs';
 
 import { parse } from 'csv-parse/sync';
 
-import { button, expect, openTab, pickDay, seed, test, text } from './fixtures';
+import {
+  button,
+  expect,
+  openTab,
+  pickDay,
+  seed,
+  stored,
+  test,
+  text,
+} from './fixtures';
 
 const NOTE = 'tea, "large"\n晚餐 crème 🍜';
 
@@ -83,4 +92,38 @@ test('exports other records, offline', async ({ page, owner, open }) => {
   expect(name).toBe('goals.csv');
   expect(rows).toMatchObject([{ title: 'Two trips' }]);
   expect(JSON.parse(rows[0].targets)).toHaveLength(1);
+});
+
+test('brings everything into another account, once', async ({
+  page,
+  server,
+  owner,
+  open,
+}) => {
+  await seed(owner, { costs: COSTS, goals: [{ title: 'Two trips' }] });
+  await open(owner);
+  await openTab(page, 'Settings');
+  await button(page, 'Export everything').click();
+  const [file] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export').click(),
+  ]);
+
+  const newcomer = await server.register();
+  const theirs = await open(newcomer, {});
+  await openTab(theirs, 'Settings');
+  await button(theirs, 'Import').click();
+  const choose = async () => {
+    const chooser = theirs.waitForEvent('filechooser');
+    await button(theirs, 'Choose files').click();
+    await (await chooser).setFiles(await file.path());
+  };
+  await choose();
+  await button(theirs, 'Import 4 records').click();
+  await expect
+    .poll(async () => (await stored(newcomer, 'costs')).map(({ note }) => note))
+    .toEqual(expect.arrayContaining([NOTE, '=1+1']));
+
+  await choose();
+  await expect(text(theirs, 'There is nothing to add.')).toBeVisible();
 });

@@ -228,7 +228,7 @@ export const createSessions = (
         storage,
         prefixOf(copy) as string,
       ).read();
-      const body = { refreshToken: tokens?.refreshToken };
+      const body = { refreshToken: tokens?.refreshToken, explain: true };
       await api(copy.server, {
         method: 'POST',
         path: '/auth/refresh',

@@ -72,7 +72,11 @@ export const startSession = async (
 };
 
 /** An unknown token may only be newer than a restored backup, so it never reads as a deletion. */
-const refusalFor = async (db: Db, hash: string): Promise<Refusal> => {
+const refusalFor = async (
+  db: Db,
+  hash: string,
+  explains: boolean,
+): Promise<Refusal> => {
   const orphan = await db
     .selectFrom('orphan_tokens')
     .select('token_hash')
@@ -87,15 +91,16 @@ const refusalFor = async (db: Db, hash: string): Promise<Refusal> => {
     .where(eb => eb('token_hash', '=', hash).or('previous_hash', '=', hash))
     .where('id', 'like', `${REVOKED}%`)
     .executeTakeFirst();
-  return revoked
+  return revoked && explains
     ? new Refusal(401, 'passwordChanged', 'Sign in with the new password')
     : unauthorized();
 };
 
-/** A refresh token works until its successor has been used. */
+/** A refresh token works until its successor has been used. `explains` tells a change of password from other refusals. */
 export const refreshSession = async (
   context: Context,
   token: string,
+  explains: boolean,
 ): Promise<Grant> => {
   const hash = hashOf(token);
   const successor = await successorOf(context, token);
@@ -112,7 +117,7 @@ export const refreshSession = async (
     .returning(['id', 'user_id'])
     .executeTakeFirst();
   if (!session) {
-    throw await refusalFor(context.db, hash);
+    throw await refusalFor(context.db, hash, explains);
   }
   return grantOf(context, session, successor);
 };

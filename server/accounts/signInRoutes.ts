@@ -109,9 +109,10 @@ export const signInRoutes = (app: FastifyInstance, context: Context): void => {
     url: '/auth/refresh',
     summary: 'Trade a refresh token for new tokens',
     public: true,
-    body: tokenSchema,
+    body: tokenSchema.extend({ explain: z.boolean().nullish() }),
     answer: grantSchema,
-    handler: ({ body }) => refreshSession(context, body.refreshToken),
+    handler: ({ body }) =>
+      refreshSession(context, body.refreshToken, Boolean(body.explain)),
   });
 
   route(app, {

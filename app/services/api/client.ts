@@ -51,7 +51,7 @@ export const createClient = ({
       const { accessToken, refreshToken } = await api<Grant>(server, {
         method: 'POST',
         path: '/auth/refresh',
-        body: { refreshToken: tokens.refreshToken },
+        body: { refreshToken: tokens.refreshToken, explain: true },
       });
       await keyring.keep({ accessToken, refreshToken });
       return { accessToken, refreshToken };
