@@ -80,7 +80,7 @@ export const dateIn = (
     .replace(TIME, '')
     .replace(WEEKDAY, '')
     .replace(REIWA, (_, year) => String(BEFORE_REIWA + Number(year)))
-    .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
+    .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{6}(?:\[.*)?)?$/, '$1-$2-$3');
   const [, first, mark, second, third] = NUMBERS.exec(text) ?? [];
   if (first && third) {
     return first.length === 4 || (isYearFirst && third.length <= 2)

@@ -1,6 +1,6 @@
 import type { Work } from '../work';
 import { currencyNamed, type Figure, figureIn, minorUnitsOf } from './amounts';
-import { dateIn } from './dates';
+import { dateIn, serialAsDay } from './dates';
 import { addsUpToNothing } from './shares';
 import { type FileProblem, isEntry, type Row, rowsOf } from './table';
 import {
@@ -8,6 +8,7 @@ import {
   HEADER_PARTS,
   HEADERS,
   MARKER_HEADERS,
+  MARKER_OF,
   type Role,
   wordOf,
 } from './words';
@@ -111,6 +112,9 @@ const byHeader = (words: string[], sample: string[][]): Columns => {
     if (MONEY.some(money => money === role)) {
       return cells.length === 0 || mostly(cells, figureIn);
     }
+    if (role === 'date') {
+      return mostly(cells, cell => dateIn(serialAsDay(cell)));
+    }
     const isMarker = MARKER_HEADERS.includes(words[at]);
     return (
       role !== 'payee' ||
@@ -175,11 +179,12 @@ const byCells = (named: Columns, sample: string[][]): Columns => {
       .map(at => ({ at, value: score(at) }))
       .filter(({ value }) => value > 0)
       .sort((a, b) => b.value - a.value)[0]?.at;
+  const hasMoney = (cell: string = ''): boolean => /[1-9]/.test(cell);
   const takeTurns = (at: number): boolean =>
     moneyScore(sample, at) > 0 &&
-    (moneyScore(sample, at + 1) > 0 || filled(sample, at + 1).length === 0) &&
-    sample.some(cells => cells[at + 1]) &&
-    sample.every(cells => !cells[at] !== !cells[at + 1]);
+    moneyScore(sample, at + 1) > 0 &&
+    sample.some(cells => hasMoney(cells[at + 1])) &&
+    sample.every(cells => hasMoney(cells[at]) !== hasMoney(cells[at + 1]));
 
   columns.date ??= places.find(isDate);
   if ((columns.amount ?? columns.out) === undefined) {
@@ -205,6 +210,18 @@ const byCells = (named: Columns, sample: string[][]): Columns => {
   }
   return columns;
 };
+
+/** The columns that say what kind of row each is: by their header, or since every cell says in or out. */
+const markersIn = (words: string[], sample: string[][]): number[] =>
+  (sample[0] ?? []).flatMap((_, at) =>
+    MARKER_HEADERS.includes(words[at]) ||
+    (!KNOWN.has(words[at]) &&
+      sample.every(
+        ({ [at]: cell = '' }) => cell.length > 1 && MARKER_OF.has(wordOf(cell)),
+      ))
+      ? at
+      : [],
+  );
 
 /** Some files give an amount twice: signed, and again under in or out. */
 const withOneAmount = (columns: Columns, sample: string[][]): Columns => {
@@ -244,9 +261,7 @@ const layoutOf = (all: readonly Row[]): Layout => {
     rows,
     sample,
     columns,
-    markers: words.flatMap((word, place) =>
-      MARKER_HEADERS.includes(word) ? place : [],
-    ),
+    markers: markersIn(words, sample),
     people,
     isCard: words.some(word => CARD_HEADERS.includes(word)),
     isJapanese: JAPANESE.test(words[columns.date ?? -1] ?? ''),

@@ -253,6 +253,24 @@ TRANSFER-100000001,14-03-2026,"14-03-2026 10:00:00.000",-1.00,EUR,"Charges",,0.0
     { currency: 'CAD' },
     ['2026-03-14 420 CAD BAKERY', 'moneyIn'],
   ],
+  'zeros for no money, with no header': [
+    `03/14/2026,0,Deposit,0,50.00,50.00
+03/15/2026,101,Bakery,4.20,0,45.80`,
+    { currency: 'USD' },
+    ['moneyIn', '2026-03-15 420 USD Bakery'],
+  ],
+  'marked amounts with no header': [
+    `20260302,Bakker op de hoek,Af,"4,20"
+20260303,Werk,Bij,"900,00"`,
+    { currency: 'EUR' },
+    ['2026-03-02 420 EUR Bakker op de hoek', 'moneyIn'],
+  ],
+  'a header that only sounds like the date': [
+    `When,Note,Amount (total),Fees year to date
+2026-03-02T13:00:00,Lunch,- $8.00,`,
+    { currency: 'USD' },
+    ['2026-03-02 800 USD Lunch'],
+  ],
   'a header in another language': [
     `Fecha;Concepto;Importe;Disponible
 14/03/2026;Panadería;-4,20 €;95,80 €

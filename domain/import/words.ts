@@ -14,12 +14,12 @@ export const HEADERS = {
   date: wordsIn(
     'transaction date|trans date|purchase date|started date|date started|利用日|ご利用日|ご利用年月日|利用年月日|利用日/キャンセル日|' +
       "belegdatum|transaktionsdatum|umsatzdatum|date d'opération|date de l'opération|date opération|dateop|date de transaction|" +
-      'date|日付|取引日|お取引日|取扱日付|お取扱日|年月日|日時|datum|buchungsdatum|buchungstag|buchung|booking date|' +
-      'date de comptabilisation|created|created on|date time|timestamp|posting date|posted date|post date|completed date|' +
+      'date|日付|取引日|お取引日|取扱日付|お取扱日|年月日|月日|日時|datum|buchungsdatum|buchungstag|buchung|booking date|' +
+      'date de comptabilisation|created|created on|date time|datetime|timestamp|posting date|posted date|post date|completed date|' +
       'time|day|period|value date|wertstellung|valuta|date de valeur',
   ),
   amount: wordsIn(
-    'amount|transaction amount|金額|betrag|umsatz|montant|bedrag|cost|gross|value|price|total|sum|入出金|取引金額|お取引金額|brutto',
+    'amount|transaction amount|金額|betrag|umsatz|montant|bedrag|cost|gross|value|item total|total|sum|price|入出金|入金・利用額|合計|取引金額|お取引金額|brutto',
   ),
   out: wordsIn(
     'debit|debits|debit amount|outflow|money out|paid out|out|withdrawal|withdrawals|withdrawal amount|expense|expenses|spent|charge|charges|' +
@@ -33,7 +33,7 @@ export const HEADERS = {
   ),
   payee: wordsIn(
     'payee|merchant|merchant name|counter party|counterparty|partner name|shop|store|name|title|' +
-      'お店|店名|利用店名・商品名|ご利用店名|ご利用店名及び商品名|ご利用箇所|ご利用先|利用先|ご利用先など|取引先|摘要内容|' +
+      'お店|店名|名前|商品名|利用店舗|利用場所|利用店名・商品名|ご利用店名|ご利用店名及び商品名|ご利用箇所|ご利用先|利用先|ご利用先など|取引先|摘要内容|' +
       'zahlungsempfänger*in|zahlungsempfänger|empfänger|auftraggeber/empfänger|begünstigter/zahlungspflichtiger|' +
       'auftraggeber/begünstigter|name zahlungsbeteiligter|bénéficiaire|naam/omschrijving|' +
       'description|transaction description|details|narrative|内容|ご利用内容|お取引内容|お取り扱い内容|入出金内容|摘要|' +
@@ -47,7 +47,7 @@ export const HEADERS = {
   ),
   currency: wordsIn('currency|currency code|通貨|währung|devise|monnaie'),
   fee: wordsIn('fee'),
-  id: wordsIn('id|transaction id|transferwise id'),
+  id: wordsIn('id|transaction id|transferwise id|取引id'),
   account: wordsIn('account|account name|wallet|口座|konto|compte'),
   balance: wordsIn(
     'balance|running balance|running bal|残高|差引残高|取引後残高|saldo|kontostand|solde',

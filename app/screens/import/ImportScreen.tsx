@@ -12,7 +12,7 @@ import type { ScreenProps } from '@routes/types';
 import { RangeRateOffer } from '../rates/RateOffer';
 import { CostsPreview } from './CostsPreview';
 import { FlowFooter } from './FlowFooter';
-import { addedText, History } from './History';
+import { addedText, History } from './History/History';
 import { RestorePreview } from './RestorePreview';
 import { useImportFlow } from './useImportFlow';
 

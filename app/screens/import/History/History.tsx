@@ -3,14 +3,15 @@ import { type ReactNode, useState } from 'react';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Row, Section, useFeedback } from '@components';
+import { Button, Row, Section, Stack, useFeedback } from '@components';
 import { format } from '@config/format';
 import { localDay } from '@domain/dates/days';
 import type { Entity } from '@domain/entities';
 import { idsIn, type ImportEntry } from '@domain/import/history';
 import { useImports } from '@hooks/useImports';
 
-import { counted } from './words';
+import { counted } from '../words';
+import { styles } from './styles';
 
 /** `120 costs`, or `3,400 records` for an import of other things too. */
 export const addedText = (entry: ImportEntry): string => {
@@ -63,13 +64,15 @@ export const History = (): ReactNode => {
             title={entry.name}
             subtitle={`${addedText(entry)} · ${format.date(localDay(Date.parse(entry.at)))}`}
             trailing={
-              <IconButton
-                icon="arrow-undo-outline"
-                tone="accentText"
-                label={`${t('common.undo')}: ${entry.name}`}
-                disabled={isUndoing}
-                onPress={() => handleUndo(entry)}
-              />
+              <Stack style={styles.undo}>
+                <Button
+                  kind="plain"
+                  label={t('common.undo')}
+                  accessibilityLabel={`${t('common.undo')}: ${entry.name}`}
+                  disabled={isUndoing}
+                  onPress={() => handleUndo(entry)}
+                />
+              </Stack>
             }
           />
         ))}

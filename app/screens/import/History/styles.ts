@@ -1,0 +1,3 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+export const styles = StyleSheet.create({ undo: { paddingRight: 8 } });
