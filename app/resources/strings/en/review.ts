@@ -103,7 +103,7 @@ export const review = {
     inARow: '{{span}} in a row',
     key: {
       rated: 'Events, by rating',
-      unrated: 'Not rated',
+      unrated: 'Unrated event',
       trips: 'Trips',
       spending: 'Spending',
       streaks: 'Streaks',

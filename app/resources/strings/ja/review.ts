@@ -107,7 +107,7 @@ export const review: typeof english = {
     inARow: '{{span}}連続',
     key: {
       rated: 'イベントと評価',
-      unrated: '評価なし',
+      unrated: '未評価のイベント',
       trips: '旅行',
       spending: '支出',
       streaks: '連続達成',

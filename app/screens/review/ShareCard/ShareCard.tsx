@@ -35,7 +35,7 @@ export const ShareCard = ({
     <View style={styles.frame}>
       <View ref={ref} collapsable={false}>
         <View testID="share-card" style={styles.card}>
-          <Stack row justify="space-between">
+          <Stack row wrap gap={2} justify="space-between">
             <Text variant="strong">
               {review.isUnfinished ? t('review.soFar', { period: name }) : name}
             </Text>
