@@ -24,6 +24,7 @@ export const Surface = ({ height, drawAt }: SurfaceProps): ReactNode => {
 
   return (
     <View
+      testID="chart"
       style={{ height: drawing?.height ?? height }}
       // A screen that is covered measures 0 in a browser, and keeps its drawing.
       onLayout={({ nativeEvent: { layout } }) =>
