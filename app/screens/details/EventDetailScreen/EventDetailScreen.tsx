@@ -7,6 +7,7 @@ import { eventTitle } from '@components/eventKinds';
 import { closestDayOf } from '@domain/events/list';
 import { findRecord } from '@domain/ledger/table';
 import { eventTotal } from '@domain/reports/spending';
+import { copyIdOf } from '@domain/sharing/kept';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
@@ -29,7 +30,10 @@ export const EventDetailScreen = ({
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const event = findRecord(ledger.events, route.params.id);
+  // An unlinking may replace the event with the user's copy while its page is open.
+  const event =
+    findRecord(ledger.events, route.params.id) ??
+    findRecord(ledger.events, copyIdOf(viewer.userId, route.params.id));
   if (!event) {
     return <Gone />;
   }
