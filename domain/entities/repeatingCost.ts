@@ -5,30 +5,18 @@ import { costSchema, hasOnePayer, sharesAddUp } from './cost';
 import { day, fails, recordFields } from './fields';
 import { recurrenceSchema } from './task';
 
-const {
-  amount,
-  currency,
-  category,
-  note,
-  payerId,
-  payerName,
-  projectId,
-  splits,
-  refund,
-} = costSchema.shape;
-
 /** What each of its costs is given. A period row spreads each one up to the next. */
-export const repeatedFields = {
-  amount,
-  currency,
-  category,
-  note,
-  payerId,
-  payerName,
-  projectId,
-  splits,
-  refund,
-};
+export const repeatedFields = z.object(costSchema.shape).pick({
+  amount: true,
+  currency: true,
+  category: true,
+  note: true,
+  payerId: true,
+  payerName: true,
+  projectId: true,
+  splits: true,
+  refund: true,
+}).shape;
 
 /** What is paid, and when. */
 export const termsSchema = z.object({

@@ -6,6 +6,7 @@ import {
   overlap,
 } from '../dates/days';
 import type { Goal } from '../entities/goal';
+import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Total } from '../money/total';
@@ -190,13 +191,9 @@ export const periodsWithin = (
     within.from <= stored.startsOn ||
     spanAt(stored, within.from, viewer.weekStart).from <= stored.startsOn;
   const goal = reachesStart ? withDatesOfRecords(ledger, stored) : stored;
-  const groups = new Map<Filter, Frame[]>();
-  for (const frame of framesOf(goal, viewer, within)) {
-    const filter = filterFor(goal, frame.range);
-    if (!groups.get(filter)?.push(frame)) {
-      groups.set(filter, [frame]);
-    }
-  }
+  const groups = groupBy(framesOf(goal, viewer, within), ({ range }) =>
+    filterFor(goal, range),
+  );
   return [...groups].flatMap(([filter, frames]) =>
     judge(ledger, goal, viewer, filter, frames),
   );

@@ -82,3 +82,10 @@ export const reachOf = (period: Period): DayRange =>
         to: monthRange(addMonths(period.anchor, MONTHS_AHEAD)).to,
       }
     : rangeOf(period);
+
+/** The same without the months to come, unless the period holds them. One task done early is no month's rate. */
+export const reachSoFar = (period: Period, today: Day): DayRange => {
+  const reach = reachOf(period);
+  const [, last] = [today, rangeOf(period).to].sort();
+  return last < reach.to ? { ...reach, to: last } : reach;
+};

@@ -1,5 +1,6 @@
 import { monthRange, yearRange } from '../dates/days';
 import { anId, aRecord, aViewer, ledgerOf } from '../testing';
+import { reachSoFar } from './columns';
 import { tasksOf } from './records';
 import {
   countDone,
@@ -94,4 +95,19 @@ it("finds a routine's done days by the days that they were for", () => {
   expect(tasksOf(ledger, viewer, { range, done: true, seriesId })).toEqual(
     tasks.slice(1, 4).reverse(),
   );
+});
+
+it('charts no month to come from a task done early, unless that month is asked for', () => {
+  const early = ledgerOf({
+    tasks: [aTask('04-20', '03-09', { seriesId: null })],
+  });
+  const monthsFor = anchor => [
+    ...talliesByMonth(
+      early,
+      viewer,
+      reachSoFar({ unit: 'month', anchor }, viewer.today),
+    ).keys(),
+  ];
+  expect(monthsFor('2027-03')).not.toContain('2027-04');
+  expect(monthsFor('2027-04')).toContain('2027-04');
 });

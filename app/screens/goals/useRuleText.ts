@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Goal } from '@domain/entities/goal';
 import { isBudget } from '@domain/goals/dates';
-import { findRecord, recordsById } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { routinesOf } from '@domain/tasks/routines';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
@@ -24,7 +24,7 @@ export const useRuleText = (goal: Goal): RuleText => {
   const routine = seriesId
     ? routinesOf(ledger.tasks).find(row => row.seriesId === seriesId)
     : undefined;
-  const project = recordsById(ledger.projects).get(projectId ?? '')?.name;
+  const project = findRecord(ledger.projects, projectId)?.name;
   const event = findRecord(ledger.events, eventId)?.title;
   const name = category
     ? categories.label(category)

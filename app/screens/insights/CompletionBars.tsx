@@ -7,8 +7,7 @@ import { Text } from '@components';
 import { type Bar, BarChart } from '@components/charts';
 import { doneText, joined, layersText } from '@components/reportWords';
 import { format } from '@config/format';
-import { columnsOf, reachOf } from '@domain/reports/columns';
-import { rangeOf } from '@domain/reports/period';
+import { columnsOf, reachSoFar } from '@domain/reports/columns';
 import {
   COUNTED_OUTCOMES,
   ratesOf,
@@ -30,13 +29,10 @@ export const CompletionBars = ({ report }: CompletionBarsProps): ReactNode => {
   const { colors } = useUnistyles().theme;
   const { ledger, viewer, period } = report;
 
-  // A task done early must not draw a month to come as 100% done.
-  const [, to] = [viewer.today, rangeOf(period).to].sort();
-  const reach = reachOf(period);
   const byMonth = talliesByMonth(
     ledger,
     viewer,
-    to < reach.to ? { ...reach, to } : reach,
+    reachSoFar(period, viewer.today),
   );
   const { counted } = ratesOf(sumTallies(byMonth.values()));
   if (counted === 0) {

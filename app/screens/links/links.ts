@@ -8,7 +8,7 @@ import { dayOf } from '@domain/dates/days';
 import type { Ref } from '@domain/entities/wish';
 import { latestEvents } from '@domain/events/list';
 import { eventOf } from '@domain/ledger/links';
-import { allRecords, type Ledger, recordsById } from '@domain/ledger/table';
+import { allRecords, type Ledger, findRecord } from '@domain/ledger/table';
 
 export type Link = { eventId: string | null; projectId: string | null };
 
@@ -19,7 +19,7 @@ export const linkKey = (ledger: Targets, link: Link): string | null => {
   if (eventOf(ledger, link)) {
     return `event:${link.eventId}`;
   }
-  return recordsById(ledger.projects).has(link.projectId ?? '')
+  return findRecord(ledger.projects, link.projectId)
     ? `project:${link.projectId}`
     : null;
 };
@@ -38,7 +38,7 @@ export const linkName = (ledger: Targets, link: Link): string | undefined => {
   if (event) {
     return event.household ? i18next.t('partner.household.title') : event.title;
   }
-  return recordsById(ledger.projects).get(link.projectId ?? '')?.name;
+  return findRecord(ledger.projects, link.projectId)?.name;
 };
 
 /** Projects in use, then events from the latest back. The chosen one, `keep`, always stays. */

@@ -13,7 +13,7 @@ import {
   totalText,
 } from '@components/reportWords';
 import { format } from '@config/format';
-import { recordsById } from '@domain/ledger/table';
+import { findRecord } from '@domain/ledger/table';
 import { measureSums, sumWithin } from '@domain/reports/dimensions';
 import { ALL_TIME } from '@domain/reports/period';
 import type { Query } from '@domain/reports/query';
@@ -106,7 +106,7 @@ export const RecordsHeadline = ({
       return <Headline caption={caption} figure={count} lines={lines} />;
     }
     case 'goal-entries': {
-      const goal = recordsById(ledger.goals).get(query.goalId ?? '');
+      const goal = findRecord(ledger.goals, query.goalId);
       const sum =
         goal &&
         goalAmount(
