@@ -102,6 +102,8 @@ test('a past period marks what it converts, and names what it leaves out', async
     ],
   });
   const page = await open(owner);
+  await openTab(page, 'Insights');
+  await choose(page, 'Goals');
   await row(page, /^Thrift/).click();
   await choose(page, 'History');
   await expect(
@@ -268,7 +270,7 @@ test('money put aside and taken out, with a likely finishing date', async ({
   await button(page, 'Delete').click();
   await expect(page.getByRole('tablist')).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(row(page, /^Savings ¥[\d,]+ to go/)).toBeVisible();
+  await expect(row(page, /^Savings, ¥[\d,]+ to go/)).toBeVisible();
 });
 
 test("a long goal's whole life: its total, a milestone, all of its weeks and their records", async ({
