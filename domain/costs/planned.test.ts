@@ -1,4 +1,6 @@
 import { addDays } from '../dates/days';
+import { currentPeriod } from '../goals/history';
+import { paceOf as paceOfGoal } from '../goals/pace';
 import { paceOf } from '../reports/pace';
 import { aRecord, aViewer, ledgerOf, ME, percentRow } from '../testing';
 import { repeatingOverview } from './planned';
@@ -33,6 +35,26 @@ it('adds up the viewer’s share of what is running, and lists it by what comes 
     paused: [records[3]],
     ended: [records[4]],
   });
+});
+
+it('keeps the payments still to come out of what a limit leaves for each day', () => {
+  const records = [
+    repeating('2027-03-25', 'month', { amount: 83_000, category: 'home' }),
+    repeating('2027-03-20', 'month', { amount: 900, paused: true }),
+  ];
+  const perDay = fields => {
+    const goal = aRecord('goals', {
+      kind: 'spend',
+      period: 'month',
+      targets: [{ from: '2027-03-01', value: 170_000 }],
+      ...fields,
+    });
+    const ledger = ledgerOf({ goals: [goal], 'repeating-costs': records });
+    return paceOfGoal(goal, currentPeriod(ledger, goal, viewer)).perDay;
+  };
+  expect(perDay({})).toBe(87_000 / 17);
+  expect(perDay({ filter: { category: 'fun' } })).toBe(10_000);
+  expect(perDay({ period: 'week' })).toBe(170_000 / 7);
 });
 
 describe('the forecast of a month at 100 a day', () => {

@@ -2,6 +2,7 @@ import { addDays, type Day, type DayRange } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { RepeatingCost } from '../entities/repeatingCost';
 import { NO_SPLIT, type Split } from '../entities/split';
+import { ledgerOf } from '../ledger/build';
 import { allRecords, type Ledger, recordsIn } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { addToTotal, emptyTotal, type Total } from '../money/total';
@@ -43,16 +44,17 @@ const plannedCost = (
   };
 };
 
-/** The costs that repeating costs will add on a range's days, which are all still to come. */
-export const plannedCosts = (ledger: Ledger, range: DayRange): Cost[] => {
+/** The ledger with no costs but those that repeating costs will add on a range's days, which are all still to come. */
+export const plannedLedger = (ledger: Ledger, range: DayRange): Ledger => {
   const logged = new Set(
     recordsIn(ledger.costs, { range }).map(({ id }) => id),
   );
-  return allRecords(ledger['repeating-costs']).flatMap(record =>
+  const costs = allRecords(ledger['repeating-costs']).flatMap(record =>
     paymentsOf(record, range.to, addDays(range.from, -1))
       .filter(({ id }) => !logged.has(id))
       .map(payment => plannedCost(ledger, record, payment)),
   );
+  return { ...ledger, costs: ledgerOf({ costs }).costs };
 };
 
 export type Running = {

@@ -2,8 +2,9 @@ import { periodOf } from '../costs/prorate';
 import { type Day, dayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
+import { daysOfEvent } from '../events/list';
 import { costsByEvent } from '../ledger/links';
-import { allRecords, type Ledger } from '../ledger/table';
+import { allRecords, findRecord, type Ledger } from '../ledger/table';
 import { ALL_TIME } from '../reports/period';
 import { checkInsWithin } from './checkIn';
 
@@ -35,16 +36,19 @@ export const budgetFor = (
   endsOn: dayOf(event.endAt),
 });
 
-const budgetDays = (ledger: Ledger, { filter }: Goal): Day[] =>
-  (costsByEvent(ledger.costs).get(filter.eventId ?? '') ?? []).flatMap(cost => {
-    const spread = periodOf(cost);
-    return spread ? [spread.from, spread.to] : cost.date;
-  });
+const budgetDays = (ledger: Ledger, { filter }: Goal): Day[] => {
+  const event = findRecord(ledger.events, filter.eventId);
+  const costs = costsByEvent(ledger.costs).get(filter.eventId ?? '') ?? [];
+  return [
+    ...(event ? [daysOfEvent(event)] : []),
+    ...costs.map(cost => periodOf(cost) ?? { from: cost.date, to: cost.date }),
+  ].flatMap(({ from, to }) => [from, to]);
+};
 
 /**
  * A goal with the dates that its records need: an early check-in brings the start forward,
- * and a budget takes in a flight paid beforehand and a bill that came after. Never store it,
- * so that correcting the record puts the goal back as it was.
+ * and a budget takes in a flight paid beforehand, a trip made longer and a bill that came after.
+ * Never store it, so that correcting the record puts the goal back as it was.
  */
 export const withDatesOfRecords = (ledger: Ledger, goal: Goal): Goal => {
   let { startsOn, endsOn } = goal;

@@ -1,3 +1,4 @@
+import { plannedLedger } from '../costs/planned';
 import {
   addDays,
   type Day,
@@ -9,7 +10,7 @@ import type { Goal } from '../entities/goal';
 import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import type { Total } from '../money/total';
+import { sumTotals, type Total } from '../money/total';
 import { ALL_TIME } from '../reports/period';
 import type { Query } from '../reports/query';
 import { spendingOf } from '../reports/spending';
@@ -35,7 +36,7 @@ export type GoalPeriod = Conversion & {
   value: number;
   /** What each day added to `value`, oldest first. */
   added: { day: Day; amount: number }[];
-  /** For today's period of a limit: what is already logged for its later days. */
+  /** For today's period of a limit: what is already logged for its later days, and what repeating costs will add on them. */
   ahead: Total | null;
   outcome: Outcome;
   /** For a met period: the day that it reached its target, or for a limit its last day. */
@@ -124,12 +125,21 @@ const judge = (
       skipped += 1;
     }
 
-    const spentOn = (some: DayRange): Total =>
+    const spentOn = (some: DayRange, from = ledger): Total =>
       spendingOf(
-        ledger,
+        from,
         viewer,
         periodQuery(goal, viewer, { filter, counted: some, paused }),
       );
+    const aheadOf = (rest: DayRange): Total => {
+      const logged = spentOn(rest);
+      return rest.to === NO_END
+        ? logged
+        : sumTotals(
+            [logged, spentOn(rest, plannedLedger(ledger, rest))],
+            logged.currency,
+          );
+    };
     const { approximate, leftOut } =
       limit && limit.hasForeign(counted) ? spentOn(counted) : EXACT;
     const facts = {
@@ -169,7 +179,7 @@ const judge = (
       leftOut,
       ahead:
         limit && !facts.abandoned && range.to > today
-          ? spentOn({ from: addDays(today, 1), to: range.to })
+          ? aheadOf({ from: addDays(today, 1), to: range.to })
           : null,
       outcome,
       reachedOn: outcome === 'met' ? day : null,

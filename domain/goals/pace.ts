@@ -25,7 +25,7 @@ export type Pace = {
   left: number;
   /** Today included, or for a budget the event's days to come; null with no end date. */
   daysLeft: number | null;
-  /** `left`, less what is already logged for later, spread over those days. */
+  /** `left`, less what is logged or planned for later, spread over those days. */
   perDay: number | null;
   /** The share of the target that an even pace reaches by the end of today, allowing for what is logged for later. */
   evenShare: number | null;

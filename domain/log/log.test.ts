@@ -81,6 +81,15 @@ describe('what today has cost', () => {
     expect(onTrip(...earlier, cost(0, 11_000)).trip.leftToday).toBe(-1000);
   });
 
+  it('keeps the budget of a trip that was made longer', () => {
+    const goals = [{ ...budget, endsOn: ago(1) }];
+    const { trip: now } = spendingNow(
+      ledgerOf({ events: [trip], goals }),
+      viewer,
+    );
+    expect(now.leftToday).toBe(33_333);
+  });
+
   it('leaves no figure for today while money has no rate', () => {
     expect(onTrip(cost(1, 900, { currency: 'EUR' })).trip.leftToday).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { plannedCosts } from '../costs/planned';
+import { plannedLedger } from '../costs/planned';
 import { isRepeating } from '../costs/startRepeating';
 import {
   addDays,
@@ -8,7 +8,6 @@ import {
   monthRange,
 } from '../dates/days';
 import type { Cost } from '../entities/cost';
-import { ledgerOf } from '../ledger/build';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Total } from '../money/total';
@@ -121,8 +120,7 @@ export const paceOf = (
   const rest = { ...whole, from: addDays(viewer.today, 1) };
 
   const courseOf = (): Pace['course'] => {
-    const { costs } = ledgerOf({ costs: plannedCosts(ledger, rest) });
-    const ahead = [ledger, { ...ledger, costs }];
+    const ahead = [ledger, plannedLedger(ledger, rest)];
     const query = { ...subject, range: rest };
     if (!ahead.every(each => isWhole(spendingOf(each, viewer, query)))) {
       return [];
