@@ -107,6 +107,32 @@ test('several costs change together, without the locked one, and one Undo takes 
     .toEqual(['fun', 'home', 'other']);
 });
 
+test('selected costs join the Households of their own months', async ({
+  page,
+  owner,
+  partner,
+  open,
+}) => {
+  await seed(owner, {
+    costs: [date, date, '2026-04-02'].map(day => ({ date: day, note: 'Milk' })),
+  });
+  await open(owner);
+  await openList(page, 'Costs');
+  await button(page, 'Select costs').click();
+  for (const index of [0, 1, 2]) {
+    await page
+      .getByRole('checkbox', { name: 'Select Milk' })
+      .nth(index)
+      .click();
+  }
+  await button(page, 'Link').click();
+  await page.getByRole('dialog').getByText('Household').click();
+  await expect.poll(() => stored(partner, 'costs')).toHaveLength(3);
+  expect(await stored(partner, 'events')).toHaveLength(2);
+  await button(page, 'Undo').click();
+  await expect.poll(() => stored(partner, 'costs')).toEqual([]);
+});
+
 test('the language is chosen in Settings, reaches dates, and is kept', async ({
   page,
   owner,

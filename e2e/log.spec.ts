@@ -91,7 +91,8 @@ test('during a trip Log leads with it, and its budget leaves a part for today', 
   const page = await open(owner);
   await expect(button(page, 'Sapporo ¥43,000')).toBeVisible();
   await button(page, 'Set a budget').click();
-  await page.getByRole('textbox', { name: /^(Limit|At most)/ }).fill('60000');
+  await expect(page.getByRole('textbox', { name: 'At most' })).toBeFocused();
+  await page.keyboard.type('60000');
   await button(page, 'Save').click();
   await expect(button(page, 'Left for today ¥7,000')).toBeVisible();
   await expect(text(page, 'Day 2 of 3 · ¥17,000 left')).toBeVisible();

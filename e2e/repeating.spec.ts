@@ -30,6 +30,7 @@ test('rent logs itself, at the amount of its day, until it is paused', async ({
   open,
   owner,
 }) => {
+  const flat = await owner.put('projects', { name: 'Flat' });
   await open(owner);
   await startNew(page, 'Cost');
   await input(page, 'Amount').fill('90000');
@@ -46,6 +47,8 @@ test('rent logs itself, at the amount of its day, until it is paused', async ({
   await page.reload();
   await text(page, 'Rent').click();
   await input(page, 'Amount').fill('95000');
+  await page.getByRole('button', { name: /^Project:/ }).click();
+  await text(page, 'Flat').click();
   await button(page, 'Save').click();
   await expect(text(page, '¥1,140,000 a year')).toBeVisible();
 
@@ -62,6 +65,9 @@ test('rent logs itself, at the amount of its day, until it is paused', async ({
   await expect
     .poll(() => paid(owner))
     .toEqual(['2026-03-10 90000', '2026-04-10 90000', '2026-05-10 95000']);
+  expect(
+    (await stored(owner, 'costs')).filter(cost => cost.projectId === flat.id),
+  ).toMatchObject([{ date: '2026-05-10' }]);
 });
 
 test('a trip’s cost with a note takes four taps, and the next keeps its day, currency and link', async ({
@@ -137,6 +143,10 @@ test('a partial refund unsettles its event, and is shared as its cost was', asyn
   await text(page, 'Log a refund').click();
   await button(page, 'Unsettle').click();
   await input(page, 'Amount').fill('3000');
+  await input(page, 'Share 1').fill('1500');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('¥500 is left to share.');
+  await input(page, 'Share 1').fill('2000');
   await button(page, 'Save').click();
   await expect(
     page.getByRole('button', { name: /Refund.*−¥3,000/ }),

@@ -48,6 +48,11 @@ it('ranks categories by use, in any spelling', () => {
   ]);
 });
 
+it('does not make rent’s category the first for a cost at a till', () => {
+  const rent = aRecord('costs', { category: 'home', repeatingId: anId() });
+  expect(rankCategories(ledgerOf({ costs: [rent] }))[0]).toBe('groceries');
+});
+
 it('brings the category that a note had last', () => {
   expect(categoryOfNote(ledger.costs, ' CAFÉ  blue')).toBe('fun');
   expect(categoryOfNote(ledger.costs, 'Café Blue with Mum')).toBe('fun');

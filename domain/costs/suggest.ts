@@ -15,13 +15,13 @@ import { newestFirst, recentMonths } from './recent';
 const CATEGORY_SAMPLE = 300;
 const NOTE_SAMPLE = 2_000;
 
-/** The user's categories and any others used lately, by today's names and most used first. */
+/** The user's categories and any others used lately, by today's names and most used first. Rent that logs itself is no use of one. */
 export const rankCategories = (ledger: Ledger): string[] => {
   const { costs } = ledger;
   const uses = new Map(
     categoriesOf(ledger).map(({ key, name }) => [key, { name, count: 0 }]),
   );
-  for (const { category } of recordsIn(
+  for (const { category, repeatingId } of recordsIn(
     costs,
     recentMonths(costs, CATEGORY_SAMPLE),
   ).reverse()) {
@@ -31,7 +31,7 @@ export const rankCategories = (ledger: Ledger): string[] => {
       count: 0,
     };
     uses.set(key, use);
-    use.count += 1;
+    use.count += repeatingId ? 0 : 1;
   }
   return [...uses.values()]
     .sort((a, b) => b.count - a.count)

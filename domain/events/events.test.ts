@@ -78,6 +78,7 @@ it('heads past events by year and month, and narrows them by words and filters',
       { title: 'Café', startAt: at('2027-01-02'), sharedWith: [PARTNER] },
       { title: 'Zoo', startAt: at('2027-02-09'), rating: 3 },
       { title: 'Rome', startAt: at('2027-06-01'), kind: 'trip' },
+      { title: 'Fair', startAt: at('2027-03-14'), endAt: at('2027-03-17') },
     ].map(fields => aRecord('events', fields)),
   });
   const listed = filter =>
@@ -86,7 +87,7 @@ it('heads past events by year and month, and narrows them by words and filters',
       .join(' ');
 
   expect(listed({})).toBe(
-    'upcoming Rome 2027 2027-02 Zoo 2027-01 Café 2026 2026-12 Ski',
+    'underWay Fair upcoming Rome 2027 2027-02 Zoo 2027-01 Café 2026 2026-12 Ski',
   );
   expect(listed({ text: 'CAFE' })).toBe('2027 2027-01 Café');
   expect(listed({ text: 'powder' })).toBe('2026 2026-12 Ski');

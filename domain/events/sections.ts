@@ -5,7 +5,7 @@ import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { isShared } from '../sharing/events';
 import { predicatesOf, type TimelineFilter } from '../timeline/filter';
-import { splitEvents } from './list';
+import { hasBegun, splitEvents } from './list';
 
 /** Every condition given must hold. */
 export type EventFilter = Pick<TimelineFilter, 'text' | 'projectId' | 'tag'> & {
@@ -19,7 +19,7 @@ export const GOOD_RATING = 4;
 
 export type EventItem =
   | { type: 'event'; key: string; event: LifeEvent }
-  | { type: 'upcoming'; key: string }
+  | { type: 'ahead'; key: 'underWay' | 'upcoming' }
   | { type: 'year' | 'month'; key: string; events: LifeEvent[] };
 
 const testOf = (
@@ -42,7 +42,7 @@ const itemOf = (event: LifeEvent): EventItem => ({
   event,
 });
 
-/** The events that a filter finds: those to come, then the rest under their years and months, latest first. */
+/** The events that a filter finds: those under way and to come, then the rest under their years and months, latest first. */
 export const eventItems = (
   ledger: Ledger,
   viewer: Viewer,
@@ -50,10 +50,12 @@ export const eventItems = (
 ): EventItem[] => {
   const isFound = testOf(ledger, filter);
   const { upcoming, past } = splitEvents(ledger.events, viewer);
-  const items = upcoming.filter(isFound).map(itemOf);
-  if (items.length > 0) {
-    items.unshift({ type: 'upcoming', key: 'upcoming' });
-  }
+  const items: EventItem[] = [];
+  groupBy(upcoming.filter(isFound), event =>
+    hasBegun(event, viewer) ? ('underWay' as const) : ('upcoming' as const),
+  ).forEach((events, key) =>
+    items.push({ type: 'ahead', key }, ...events.map(itemOf)),
+  );
   const years = groupBy(past.filter(isFound), ({ startAt }) =>
     startAt.slice(0, 4),
   );

@@ -27,6 +27,8 @@ type PhotoFieldProps = {
   /** The button's text. */
   label: string;
   icon?: IconName;
+  /** `plain` for the lesser of two. */
+  kind?: 'soft' | 'plain';
   /** What the photo is called. */
   name: string;
   busy?: boolean;
@@ -42,6 +44,7 @@ export const PhotoField = ({
   onChange,
   label,
   icon = 'camera-outline',
+  kind,
   name,
   busy,
   canPick = () => true,
@@ -104,7 +107,13 @@ export const PhotoField = ({
     <Stack>
       <Stack row gap={4}>
         <Stack grow>
-          <Button icon={icon} label={label} busy={busy} onPress={handlePress} />
+          <Button
+            kind={kind}
+            icon={icon}
+            label={label}
+            busy={busy}
+            onPress={handlePress}
+          />
         </Stack>
         {!!path && (
           <IconButton

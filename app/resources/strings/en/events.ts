@@ -3,6 +3,7 @@ export const events = {
   new: 'New event',
   edit: 'Edit event',
   addTask: 'Add task',
+  underWay: 'Now',
   upcoming: 'Upcoming',
   search: 'Search events',
   filters: {

@@ -101,7 +101,7 @@ export const goals = {
     perDay_other: '{{amount}} a day for the {{count}} days left',
     daysLeft_one: 'Today is the last day',
     daysLeft_other: '{{count}} days left',
-    ahead: '{{amount}} is already logged for later',
+    ahead: '{{amount}} is logged or planned for later',
     likely: 'At this rate you get there on {{date}}',
     reachedOn: 'Reached on {{date}}',
   },
@@ -219,6 +219,8 @@ export const goals = {
     any: 'Any',
     tag: 'Event tag',
     event: 'One event',
+    budgetHint:
+      'For your share of “{{title}}”, with what you pay before and after it.',
     eventHint: 'A budget for it: what you paid beforehand counts too.',
     gone: 'Deleted',
     routine: 'Routine',

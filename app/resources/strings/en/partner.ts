@@ -65,7 +65,7 @@ export const partner = {
   settlement: 'Settlement',
   settle: 'Mark settled',
   unsettle: 'Unsettle',
-  settleHint: 'Marking it settled locks this event’s costs.',
+  settleHint: 'Marking it settled locks these costs.',
   settledHint: 'Settled. Its costs are locked until you unsettle it.',
   even: 'Nobody owes anything in {{currency}}.',
   paidAndOwed: 'Paid {{paid}} · share {{owed}}',

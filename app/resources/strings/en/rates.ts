@@ -51,7 +51,7 @@ export const rates = {
     yours: 'Your totals use your own rates',
   },
   netted: {
-    title: 'Or all in one payment',
+    title: 'Or settle it all in {{currency}}',
     even: 'At these rates you are even.',
   },
 };

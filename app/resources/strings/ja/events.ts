@@ -5,6 +5,7 @@ export const events: typeof english = {
   new: '新しいイベント',
   edit: 'イベントを編集',
   addTask: 'タスクを追加',
+  underWay: 'いま',
   upcoming: 'これから',
   search: 'イベントを検索',
   filters: { best: '★ {{rating}}以上', unrated: '未評価', unsettled: '未精算' },

@@ -102,7 +102,7 @@ export const goals: typeof english = {
     perDay_other: '残り{{count}}日、1日あたり{{amount}}',
     daysLeft_one: '今日が最終日です',
     daysLeft_other: '残り{{count}}日',
-    ahead: 'この先の{{amount}}を記録済みです',
+    ahead: 'この先、{{amount}}の支出予定があります',
     likely: 'このペースなら{{date}}に達成します',
     reachedOn: '{{date}}に達成',
   },
@@ -221,6 +221,8 @@ export const goals: typeof english = {
     any: 'すべて',
     tag: 'イベントのタグ',
     event: '特定のイベント',
+    budgetHint:
+      '「{{title}}」での自分の負担分の予算です。前後に支払う分も含みます。',
     eventHint: 'イベントの予算です。事前に支払った分も数えます。',
     gone: '削除済み',
     routine: 'ルーティン',

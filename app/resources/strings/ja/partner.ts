@@ -70,7 +70,7 @@ export const partner: typeof english = {
   settlement: '精算',
   settle: '精算済みにする',
   unsettle: '精算を取り消す',
-  settleHint: '精算済みにすると、このイベントの支出はロックされます。',
+  settleHint: '精算済みにすると、これらの支出はロックされます。',
   settledHint: '精算済みです。取り消すまで支出はロックされます。',
   even: '{{currency}}の貸し借りはありません。',
   paidAndOwed: '支払い {{paid}} · 負担 {{owed}}',

@@ -53,7 +53,7 @@ export const rates: typeof english = {
     yours: '合計はあなた自身のレートで換算されます',
   },
   netted: {
-    title: 'まとめて1回で精算する場合',
+    title: '{{currency}}でまとめて精算する場合',
     even: 'このレートでは貸し借りはありません。',
   },
 };

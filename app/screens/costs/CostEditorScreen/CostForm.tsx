@@ -214,7 +214,9 @@ export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
   return (
     <FormScreen
       title={t(
-        `costs.${cost ? 'edit' : 'new'}${values.refund ? 'Refund' : ''}`,
+        rhythm && values.rhythm
+          ? 'repeating.one'
+          : `costs.${cost ? 'edit' : 'new'}${values.refund ? 'Refund' : ''}`,
       )}
       editor={{ ...editor, submit: () => submit('close') }}
       otherSave={

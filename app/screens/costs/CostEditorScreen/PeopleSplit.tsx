@@ -94,7 +94,10 @@ export const PeopleSplit = ({
     handlePeople([...rows, { ...person, typed: '' }]);
 
   return (
-    <Field label={label} error={error} hint={mismatch() ?? hint}>
+    <Field
+      label={label}
+      error={error && (mismatch() ?? error)}
+      hint={mismatch() ?? hint}>
       <Segmented
         label={label}
         options={[null, ...SHARE_MODES].map(value => ({

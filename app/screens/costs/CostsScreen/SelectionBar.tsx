@@ -9,15 +9,18 @@ import {
   sortByLock,
 } from '@domain/costs/selection';
 import type { Cost } from '@domain/entities/cost';
+import { householdOn } from '@domain/sharing/household';
+import { useAccount } from '@hooks/useAccount';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { type Saving, useRecordWriter } from '@hooks/useRecordWriter';
-import { useViewer } from '@hooks/useViewer';
 
 import { CategorySheet } from '../../categories/CategorySheet';
 import { linkFromKey, linkOptions } from '../../links/links';
 
 type SelectionBarProps = { costs: readonly Cost[]; onDone: () => void };
+
+const HOUSEHOLD = 'household';
 
 const saving = (draft: Cost, base?: Cost): Saving => ({
   entity: 'costs',
@@ -33,11 +36,11 @@ export const SelectionBar = ({
   const { t } = useTranslation();
   const { notify } = useFeedback();
   const ledger = useLedger();
-  const { userId } = useViewer();
+  const account = useAccount();
   const { saveAll, removeAll } = useRecordWriter();
   const { report } = useRecordActions();
   const [choosing, setChoosing] = useState<'category' | 'link'>();
-  const { free, settled, partners } = sortByLock(ledger, userId, costs);
+  const { free, settled, partners } = sortByLock(ledger, account.id, costs);
   const leftOut = [
     settled > 0 && t('categories.selection.settled', { count: settled }),
     partners > 0 && t('categories.selection.partners', { count: partners }),
@@ -52,8 +55,10 @@ export const SelectionBar = ({
     onDone();
   };
 
-  const handleChange = async (change: SharedChange): Promise<void> => {
-    const changed = (cost: Cost): Cost => ({ ...cost, ...change });
+  const handleChange = async (
+    changeOf: (cost: Cost) => SharedChange,
+  ): Promise<void> => {
+    const changed = (cost: Cost): Cost => ({ ...cost, ...changeOf(cost) });
     if (report(await saveAll(free.map(cost => saving(changed(cost), cost))))) {
       finish(
         'changed',
@@ -71,6 +76,19 @@ export const SelectionBar = ({
     }
   };
 
+  // Each cost joins the Household of its own month.
+  const handleLink = (key: string | null): Promise<void> =>
+    handleChange(({ date }) =>
+      key === HOUSEHOLD
+        ? { eventId: householdOn(ledger, account, date)?.id ?? null }
+        : linkChange(linkFromKey(key)),
+    );
+
+  const household = {
+    value: HOUSEHOLD,
+    label: t('partner.household.title'),
+    icon: 'home-outline',
+  } as const;
   const handleClose = (): void => setChoosing(undefined);
   const disabled = free.length === 0;
 
@@ -102,7 +120,7 @@ export const SelectionBar = ({
       {choosing === 'category' && (
         <CategorySheet
           title={t('costs.category')}
-          onChange={category => handleChange({ category })}
+          onChange={category => handleChange(() => ({ category }))}
           onClose={handleClose}
         />
       )}
@@ -111,9 +129,10 @@ export const SelectionBar = ({
           title={t('common.link')}
           options={[
             { value: null, label: t('common.none') },
+            ...(account.partnerId ? [household] : []),
             ...linkOptions(ledger, { unsettledOnly: true }),
           ]}
-          onChange={key => handleChange(linkChange(linkFromKey(key)))}
+          onChange={handleLink}
           onClose={handleClose}
         />
       )}

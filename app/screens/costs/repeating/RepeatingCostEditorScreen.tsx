@@ -12,6 +12,7 @@ import {
   Text,
   TextField,
 } from '@components';
+import { projectChoices } from '@components/choices';
 import { format } from '@config/format';
 import { distinctPeople, userWith } from '@domain/costs/people';
 import { unpausedPaymentDay } from '@domain/costs/planned';
@@ -74,6 +75,11 @@ const RepeatingCostForm = ({
     changedOn(today, given, { ...scheduleOf(values, initial), endsOn: null }),
     today,
   );
+  const projects = projectChoices(ledger.projects).filter(
+    ({ value }) =>
+      value === values.projectId ||
+      !findRecord(ledger.projects, value)?.archived,
+  );
   const couple = distinctPeople([me, partnerId ?? me].map(userWith));
 
   return (
@@ -123,6 +129,14 @@ const RepeatingCostForm = ({
         ranked={ranked}
       />
       <TextField {...field('note')} label={t('costs.note')} />
+      {projects.length > 0 && (
+        <SelectField
+          {...field('projectId')}
+          label={t('common.project')}
+          placeholder={t('common.none')}
+          options={[{ value: null, label: t('common.none') }, ...projects]}
+        />
+      )}
       {partnerId !== null && (
         <SwitchField
           {...field('household')}

@@ -17,8 +17,8 @@ export const Heading = ({ item }: HeadingProps): ReactNode => {
   const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
-  if (item.type === 'upcoming') {
-    return <ListHeading isMajor title={t('events.upcoming')} />;
+  if (item.type === 'ahead') {
+    return <ListHeading isMajor title={t(`events.${item.key}`)} />;
   }
   const { type, key, events } = item;
   const total = sumTotals(

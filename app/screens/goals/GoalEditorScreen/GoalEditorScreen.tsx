@@ -52,6 +52,7 @@ export const GoalEditorScreen = ({
   const viewer = useViewer();
   const existing = findRecord(ledger.goals, params?.id);
   const isNew = !params?.id;
+  const isNewBudget = isNew && Boolean(params?.draft?.filter?.eventId);
 
   const fromDraft = (draft: Partial<Draft<'goals'>> = {}): GoalValues => {
     const values = valuesOf(draft, draft.targets?.[0]?.value, viewer);
@@ -103,7 +104,7 @@ export const GoalEditorScreen = ({
     },
     onSaved: ({ id }) => {
       // A budget made from its event's page is drawn there.
-      if (isNew && !params?.draft?.filter?.eventId) {
+      if (isNew && !isNewBudget) {
         navigation.replace('Goal', { id });
         return 'navigated';
       }
@@ -140,6 +141,24 @@ export const GoalEditorScreen = ({
       placeholder={defaultTitle(goal) || t('goals.editor.nameExample')}
     />
   );
+
+  // Its event has settled all but the amount.
+  if (isNewBudget) {
+    return (
+      <FormScreen title={t('insights.event.budget.set')} editor={editor}>
+        <Text tone="muted">
+          {t('goals.editor.budgetHint', { title: goal.title })}
+        </Text>
+        <TargetField
+          isNew
+          autoFocus
+          editor={editor}
+          goal={goal}
+          suggestion={null}
+        />
+      </FormScreen>
+    );
+  }
 
   return (
     <FormScreen title={t(isNew ? 'goals.add' : 'goals.edit')} editor={editor}>

@@ -15,6 +15,7 @@ type TargetFieldProps = {
   goal: Goal;
   suggestion: Suggestion | null;
   isNew: boolean;
+  autoFocus?: boolean;
 };
 
 export const TargetField = ({
@@ -22,10 +23,12 @@ export const TargetField = ({
   goal,
   suggestion,
   isNew,
+  autoFocus,
 }: TargetFieldProps): ReactNode => {
   const { t } = useTranslation();
   const control = {
     ...field('target'),
+    autoFocus,
     label: t(`goals.editor.${goal.kind === 'spend' ? 'atMost' : 'atLeast'}`),
   };
 

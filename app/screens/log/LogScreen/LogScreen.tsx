@@ -60,7 +60,6 @@ export const LogScreen = (): ReactNode => {
       <SyncBanner />
       <EarlierCopyOffer />
       <PartnerNotices />
-      <NotificationBanner />
       {isBlank(ledger) ? (
         <EmptyState
           icon={isDownloaded ? 'pencil-outline' : 'cloud-download-outline'}
@@ -84,6 +83,7 @@ export const LogScreen = (): ReactNode => {
             <RatingQuestion />
             <WeekCard />
           </Stack>
+          <NotificationBanner />
           <TodaysEvents />
           <Section
             title={t('log.latestCosts')}

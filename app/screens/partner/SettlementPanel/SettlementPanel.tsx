@@ -61,7 +61,9 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
         ))}
         {netted && (
           <Card tone="group">
-            <Text variant="label">{t('rates.netted.title')}</Text>
+            <Text variant="label">
+              {t('rates.netted.title', { currency: netted.currency })}
+            </Text>
             <Text variant="strong">
               {netted.transfers
                 .map(transfer =>
@@ -70,7 +72,7 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
                     `≈ ${format.money(transfer.amount, netted.currency)}`,
                   ),
                 )
-                .join(' ') || t('rates.netted.even')}
+                .join('\n') || t('rates.netted.even')}
             </Text>
           </Card>
         )}

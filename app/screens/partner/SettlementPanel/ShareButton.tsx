@@ -68,7 +68,7 @@ export const ShareButton = ({
     const parts = [[eventTitle(event)], ...settlements.map(linesOf)];
     if (netted && netted.transfers.length > 0) {
       parts.push([
-        t('rates.netted.title'),
+        t('rates.netted.title', { currency: netted.currency }),
         ...netted.transfers.map(each => paymentOf(each, netted.currency, '≈ ')),
       ]);
     }

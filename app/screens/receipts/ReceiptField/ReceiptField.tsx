@@ -63,6 +63,7 @@ export const ReceiptField = ({ form }: { form: ReceiptForm }): ReactNode => {
         <PhotoField
           path={null}
           onChange={attach}
+          kind="plain"
           icon="attach-outline"
           label={t('receipts.attach')}
           name={t('receipts.photo')}
