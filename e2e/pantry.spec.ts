@@ -259,6 +259,7 @@ test('a tap buys and offers a cost, a second undoes it, and Clear bought archive
   await expect(button(page, 'Add cost for Bread')).toHaveCount(0);
 
   await bread.click();
+  await expect(text(page, 'Bought Bread')).toBeVisible();
   await page.reload();
   await button(page, 'Add cost for Bread').click();
   await input(page, 'Amount').fill('320');

@@ -19,7 +19,7 @@ export const wishes = {
   toDecide_one: '{{count}} to decide',
   toDecide_other: '{{count}} to decide',
   needsNewApproval:
-    'This is more than {{name}} approved, so the wish goes back to Proposed.',
+    '{{name}} approved another estimate, so the wish goes back to Proposed.',
   saved: 'Saved under {{phase}}',
   moved: 'Moved to {{phase}}',
   open: 'Open',

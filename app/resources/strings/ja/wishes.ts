@@ -21,7 +21,7 @@ export const wishes: typeof english = {
   toDecide_one: '承認待ち{{count}}件',
   toDecide_other: '承認待ち{{count}}件',
   needsNewApproval:
-    '{{name}}が承認した金額を超えるため、「提案中」に戻ります。',
+    '{{name}}が承認した見積もりと異なるため、「提案中」に戻ります。',
   saved: '「{{phase}}」に保存しました',
   moved: '「{{phase}}」に移動しました',
   open: '開く',
