@@ -195,6 +195,31 @@ it('gives every point and bar the records that add up to it, across a pause and 
   );
 });
 
+it('lists of a spread cost only the days on which the filter took it', () => {
+  const goal = aGoal('spend', 'month', '2026-11-01', 9000, {
+    filter: { category: 'fun' },
+    pastFilters: [{ category: 'home', replacedOn: '2026-12-05' }],
+  });
+  const splits = [
+    { mode: 'period', periodStart: '2026-11-01', periodEnd: '2026-12-31' },
+  ];
+  const records = {
+    costs: costs(['2026-11-01', 6100, { category: 'home', splits }]),
+  };
+  const ledger = ledgerOf(records);
+  const periods = history(goal, records);
+  const whole = queriesOver(
+    ledger,
+    goal,
+    viewer,
+    periods,
+  )(daysCounted(periods));
+  expect(sumOf(periods).value).toBe(3000);
+  expect(recordsOf(ledger, viewer, whole).records).toMatchObject([
+    { amount: 3000 },
+  ]);
+});
+
 it.each([
   'x',
   '.' + 'x'.repeat(19),

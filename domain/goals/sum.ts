@@ -1,3 +1,4 @@
+import { periodOf } from '../costs/prorate';
 import type { Day, DayRange } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { groupBy } from '../group';
@@ -54,19 +55,36 @@ export const queriesOver = (
     groupBy(periods, ({ filter }) => filter),
     ([filter, some]) => ({ filter, days: daysCounted(some) }),
   );
-  const ids =
-    eras.length < 2
-      ? []
-      : eras.flatMap(({ filter, days }) =>
-          recordsOf(ledger, viewer, queryIn(filter, days)).records.map(found =>
-            'cost' in found ? found.cost.id : found.id,
-          ),
-        );
+  const taken = (eras.length < 2 ? [] : eras).map(({ filter, days }) => ({
+    days,
+    records: new Set(
+      recordsOf(ledger, viewer, queryIn(filter, days)).records.map(found =>
+        'cost' in found ? found.cost : found,
+      ),
+    ),
+  }));
+  const all = [...new Set(taken.flatMap(({ records }) => [...records]))];
+  const named = {
+    ids: all.map(({ id }) => id),
+    // A spread cost reaches into the days of a filter that does not take it.
+    exceptDaysOf: Object.fromEntries(
+      all
+        .filter(record => 'splits' in record && periodOf(record))
+        .map(cost => [
+          cost.id,
+          taken
+            .filter(({ records }) => !records.has(cost))
+            .map(({ days }) => days),
+        ]),
+    ),
+  };
   return range => {
     const era = eras.find(
       ({ days }) => days.from <= range.from && range.to <= days.to,
     );
-    return era ? queryIn(era.filter, range) : { ...queryIn({}, range), ids };
+    return era
+      ? queryIn(era.filter, range)
+      : { ...queryIn({}, range), ...named };
   };
 };
 

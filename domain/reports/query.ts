@@ -15,6 +15,8 @@ export type Query = {
   /** Days of the range that do not count. */
   exceptDays?: DayRange[];
   ids?: string[];
+  /** Spread costs, by id: further days on which that one does not count. */
+  exceptDaysOf?: Record<string, DayRange[]>;
   /** Costs: counted in this currency (default: the viewer's), by their event's rate if need be. */
   currency?: string;
   /** Costs: `mine` unless given. */

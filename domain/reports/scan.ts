@@ -1,7 +1,6 @@
-import { partWithin } from '../costs/prorate';
+import { type MonthPart, partWithin } from '../costs/prorate';
 import {
   type Day,
-  type DayRange,
   daysInMonth,
   type Month,
   monthOf,
@@ -10,7 +9,7 @@ import {
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { type Line, linesByMonth, type MonthLines, type Sum } from './lines';
-import { categoryTest, costTest, dayTest, eventTest } from './match';
+import { allOf, categoryTest, costTest, dayTest, eventTest } from './match';
 import { ALL_TIME, daysOf } from './period';
 import type { Conditions } from './query';
 
@@ -18,10 +17,13 @@ import type { Conditions } from './query';
 type Visit<T> = (item: T, month: Month, mine: number, total: number) => void;
 
 /** The days of a spread line that a query counts. */
-export const countedDays = (days: DayRange, query: Conditions): Day[] => {
-  const within = overlap(days, query.range ?? ALL_TIME);
+export const countedDays = ({ days, cost }: Line, query: Conditions): Day[] => {
+  const within = days && overlap(days, query.range ?? ALL_TIME);
   const all = within ? daysOf(within) : [];
-  const isDay = dayTest(query);
+  const isDay = allOf<Day>([
+    dayTest(query) ?? undefined,
+    dayTest({ exceptDays: query.exceptDaysOf?.[cost.id] }) ?? undefined,
+  ]);
   return isDay ? all.filter(isDay) : all;
 };
 
@@ -37,7 +39,7 @@ export const scanCosts = (
   visitSum?: Visit<Sum>,
 ): void => {
   const { range = ALL_TIME, onDate } = query;
-  const picksDays = dayTest(query) !== null;
+  const picksDays = dayTest(query) !== null || Boolean(query.exceptDaysOf);
   const isCounted = costTest(ledger, query);
   const isCategory = categoryTest(ledger, query);
   const asksBeyondCategory = costTest(ledger, {
@@ -51,15 +53,13 @@ export const scanCosts = (
   const cutsFirst = !range.from.endsWith('-01');
   const cutsLast = Number(range.to.slice(8)) < daysInMonth(last);
 
-  const partOf = (month: Month, days: DayRange, amount: number): number => {
-    const part = { month, days, amount };
-    return !picksDays
+  const partOf = (line: Line, part: MonthPart): number =>
+    !picksDays
       ? partWithin(part, range)
-      : countedDays(days, query).reduce(
+      : countedDays(line, query).reduce(
           (sum, day) => sum + partWithin(part, { from: day, to: day }),
           0,
         );
-  };
 
   const scanMonth = ({ month, lines, sums }: MonthLines): void => {
     const isCut =
@@ -78,7 +78,9 @@ export const scanCosts = (
       }
       const { days, mine, total, cost } = line;
       if (days && (isCut || picksDays)) {
-        const parts = [mine, total].map(whole => partOf(month, days, whole));
+        const parts = [mine, total].map(amount =>
+          partOf(line, { month, days, amount }),
+        );
         visitLine(line, month, parts[0], parts[1]);
       } else if (!isCut || (cost.date >= range.from && cost.date <= range.to)) {
         visitLine(line, month, mine, total);

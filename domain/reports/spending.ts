@@ -157,7 +157,7 @@ export const spendingByDay = (
       days: line.days,
       amount: line[query.basis ?? 'mine'],
     };
-    for (const day of countedDays(line.days, query)) {
+    for (const day of countedDays(line, query)) {
       const part = partWithin(whole, { from: day, to: day });
       if (part !== 0) {
         addTo(byDay, day, part);
