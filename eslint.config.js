@@ -45,6 +45,14 @@ module.exports = [
     files: ['{app,domain}/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone shows no text outside Text, not even a space.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         {

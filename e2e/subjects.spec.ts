@@ -120,7 +120,7 @@ test('each question is answered by a drawing, two taps from Insights', async ({
       /^Grill/,
     ]),
   );
-  await ask('subscriptions', /^Subscriptions and bills/, async () => {
+  await ask('subscriptions', /^Subscriptions/, async () => {
     await expect(text(page, 'The past 12 months')).toBeVisible();
     await expect(buttonLike(page, /^Streaming, ¥9,000/)).toBeVisible();
   });

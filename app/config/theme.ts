@@ -12,10 +12,9 @@ const shape = {
 const light = {
   ...shape,
   isDark: false,
-  /** The picture of a month or year. `band` runs from the outside in, `ratings` from 5 stars to 3 or fewer. */
+  /** The picture of a month or year. `band` runs from the outside in. */
   sun: {
     band: ['#FED29D', '#FEB261', '#EF7E06'],
-    ratings: ['#D12F4B', '#EF7E06', '#E0A800'],
     day: '#E8D6B8',
     trip: '#2578B5',
     tripDays: '#B5DFF3',
@@ -47,10 +46,9 @@ const light = {
     toast: '#2C2218',
     onToast: '#FFF5E6',
     toastAction: '#FFB869',
-    unrated: '#BDB6AA',
   },
-  /** For five, four and three stars. They differ in lightness, so they read without colour. */
-  ratings: ['#9E3A00', '#F08A1C', '#FDCF94'],
+  /** For five, four, three and fewer stars. The first three differ in lightness, so they read without colour. */
+  ratings: ['#B81D3E', '#F0800C', '#F5CB45', '#8A8F9C'],
   /** For the built-in categories in their order, then for the user's own. */
   series: [
     '#4C9A52',
@@ -79,7 +77,6 @@ const dark: Theme = {
   isDark: true,
   sun: {
     band: ['#6B3B0E', '#B0611A', '#F79431'],
-    ratings: ['#FF6F84', '#F79431', '#E6C869'],
     day: '#5E4C37',
     trip: '#6FBDEB',
     tripDays: '#27587A',
@@ -109,9 +106,8 @@ const dark: Theme = {
     toast: '#FFF2D9',
     onToast: '#000000',
     toastAction: '#964600',
-    unrated: '#6F6A62',
   },
-  ratings: ['#FFE3B0', '#F08A1C', '#8A4E17'],
+  ratings: ['#FFA9B8', '#E67C14', '#857026', '#8A8F9C'],
   series: [
     '#6DBE73',
     '#F79431',

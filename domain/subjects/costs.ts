@@ -35,7 +35,7 @@ export type CostColumn = Column & {
   ahead: number;
   /** The same month a year before, where there are grounds to compare. */
   lastYear: Total | null;
-  /** The height of the trend's line. */
+  /** The height of the trend's line, which is drawn only where there is a clear one. */
   trend: number | null;
 };
 
@@ -48,6 +48,8 @@ export type CostRecord = Times & {
   columns: CostColumn[];
   /** Of the columns' months. Null where money with no rate could change it. */
   monthly: (Monthly & { approximate: boolean }) | null;
+  /** For what began among those months and has gone on: the average from its first. */
+  sinceFirst: Monthly | null;
   previous: { range: DayRange; change: Change; approximate: boolean } | null;
   doubt: Doubt | null;
 };
@@ -150,6 +152,14 @@ export const costRecordOf = (
   const logged = loggedMonths(ledger, viewer, columns);
   const unrated = logged.find(month => !isWhole(of(month)));
   const monthly = unrated ? null : monthlyOf(logged, month => of(month).amount);
+  const [first] = filled.filter(month => hasMoney(of(month))).sort();
+  const sinceFirst =
+    monthly && first > logged[0]
+      ? monthlyOf(
+          logged.filter(month => month >= first),
+          month => of(month).amount,
+        )
+      : null;
 
   const lastYearOf = ({ range }: Column): Total | null => {
     const month = addMonths(monthOf(range.from), -12);
@@ -163,6 +173,7 @@ export const costRecordOf = (
   const trendAt = ({ months }: Column): number | null => {
     const trend = monthly?.trend;
     return trend &&
+      trend.direction !== 'unclear' &&
       months[0] <= logged[logged.length - 1] &&
       months[months.length - 1] >= logged[0]
       ? Math.max(
@@ -203,6 +214,7 @@ export const costRecordOf = (
       ...monthly,
       approximate: logged.some(month => of(month).approximate),
     },
+    sinceFirst: sinceFirst?.isRegular ? sinceFirst : null,
     previous:
       before && !doubt && (hasMoney(spent) || hasMoney(before))
         ? {

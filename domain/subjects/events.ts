@@ -214,3 +214,15 @@ export const groupsOf = (
       viewer,
     ) as Recency,
   }));
+
+const LIKED = 4;
+const MOST_FAVOURITES = 3;
+
+/** The first places by rating, of those rated four stars or more. With one place there is no choice. */
+export const favouritesOf = (record: EventRecord, viewer: Viewer): string[] => {
+  const places = groupsOf(record, viewer, { by: 'place' });
+  return rankedBy(places.length > 1 ? places : [], likingOf)
+    .filter(({ rating }) => (rating ?? 0) >= LIKED)
+    .slice(0, MOST_FAVOURITES)
+    .map(({ label }) => label);
+};

@@ -19,6 +19,7 @@ export type Subject = Pick<
   | 'text'
   | 'shownAs'
   | 'category'
+  | 'exceptCategories'
   | 'note'
   | 'projectId'
   | 'eventKind'
@@ -32,6 +33,12 @@ export type Subject = Pick<
   of?: Side;
   /** Subscriptions and bills, whether they repeat by themselves or are logged by hand. */
   regular?: true;
+};
+
+/** What repeats, without the rent and the other bills of a home. */
+export const SUBSCRIPTIONS: Subject = {
+  regular: true,
+  exceptCategories: ['home', 'utilities'],
 };
 
 const repeatedIds = summarize((costs: readonly Cost[]) =>

@@ -7,13 +7,14 @@ import { timelineOf } from '../timeline/timeline';
 import { costRecordOf } from './costs';
 import {
   eventRecordOf,
+  favouritesOf,
   GROUP_ORDERS,
   groupsOf,
   rankedBy,
   ratingsOverTime,
 } from './events';
 import { spendingParts } from './parts';
-import { conditionsOf, narrowed, sidesOf } from './subject';
+import { conditionsOf, narrowed, sidesOf, SUBSCRIPTIONS } from './subject';
 import { subjectsOf, suggestSubjects } from './suggest';
 
 const viewer = aViewer();
@@ -71,6 +72,16 @@ describe('the trend of some spending', () => {
       isRegular: false,
       trend: null,
     });
+  });
+
+  it('averages what began lately from its first month', () => {
+    expect(coffeeOf(coffees([900, 1000, 1400])).sinceFirst).toMatchObject({
+      months: ['2026-12', '2027-01', '2027-02'],
+      average: 1100,
+    });
+    expect(coffeeOf(coffees([6000, 0, 0])).sinceFirst).toBeNull();
+    const resumed = coffees([500, ...Array(12).fill(0), 900, 1000]);
+    expect(coffeeOf(resumed).sinceFirst).toBeNull();
   });
 
   it('waits for a missing rate', () => {
@@ -146,6 +157,10 @@ describe('a subject with events', () => {
   });
   const record = eventRecordOf(ledger, viewer, { tag: 'cinema' }, all);
 
+  it('names the places worth going back to', () => {
+    expect(favouritesOf(record, viewer)).toEqual(['Odeon', 'Rex']);
+  });
+
   it('counts an event and its costs once', () => {
     expect(sidesOf(ledger, viewer, { text: 'cinema' })).toEqual(['events']);
     expect(record).toMatchObject({ count: 7, total: { amount: 14_000 } });
@@ -198,7 +213,31 @@ it('finds subscriptions that are logged by hand', () => {
   ]);
 });
 
+it('keeps the rent out of subscriptions', () => {
+  const rents = coffees([80_000, 80_000, 80_000]).map(each => ({
+    ...each,
+    category: 'home',
+    note: 'Rent',
+  }));
+  const ledger = ledgerOf({ costs: [...rents, ...coffees([900, 900, 900])] });
+  const shopsOf = subject =>
+    spendingParts(
+      ledger,
+      viewer,
+      'shop',
+      conditionsOf(ledger, viewer, subject),
+    ).map(({ label }) => label);
+  expect(shopsOf({ regular: true })).toEqual(['Rent', 'Coffee']);
+  expect(shopsOf(SUBSCRIPTIONS)).toEqual(['Coffee']);
+});
+
 describe('a search', () => {
+  const names = {
+    subscriptions: 'Subscriptions',
+    regular: 'Bills',
+    category: String,
+    kind: String,
+  };
   const project = aRecord('projects', { name: 'Kitchen' });
   const notes = [
     'Café',
@@ -260,12 +299,24 @@ describe('a search', () => {
     expect(between('2027-02-01', undefined)).toHaveLength(12);
   });
 
+  it('suggests a goal and a trip by their titles', () => {
+    const goal = aRecord('goals', { title: 'Running' });
+    const trip = event('2026-04-22', { kind: 'trip', title: 'Kyoto temples' });
+    const subjects = subjectsOf(
+      ledgerOf({ goals: [goal], events: [trip] }),
+      viewer,
+      names,
+    );
+    expect(suggestSubjects(subjects, 'run')).toMatchObject([
+      { subject: { goalId: goal.id } },
+    ]);
+    expect(suggestSubjects(subjects, 'kyoto')).toMatchObject([
+      { subject: { tripId: trip.id } },
+    ]);
+  });
+
   it('suggests a category for the word in the singular', () => {
-    const subjects = subjectsOf(ledger, viewer, {
-      regular: 'Bills',
-      category: String,
-      kind: String,
-    });
+    const subjects = subjectsOf(ledger, viewer, names);
     expect(suggestSubjects(subjects, 'grocery')).toMatchObject([
       { subject: { category: 'groceries' } },
     ]);

@@ -1,5 +1,7 @@
+import { type Day, dayOf } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import { foldSearch } from '../fold';
+import { isBudget } from '../goals/dates';
 import { groupBy } from '../group';
 import { allRecords, type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
@@ -9,14 +11,17 @@ import { noteKey } from '../reports/match';
 import { pastEvents } from '../reports/records';
 import { wordsOf } from '../reports/search';
 import { spendingOf } from '../reports/spending';
-import type { Subject } from './subject';
+import { type Subject, SUBSCRIPTIONS } from './subject';
 
 const TYPES = [
+  'subscriptions',
   'regular',
+  'goal',
   'category',
   'tag',
   'kind',
   'project',
+  'trip',
   'detail',
   'shop',
   'place',
@@ -25,16 +30,20 @@ const TYPES = [
 
 export type SubjectType = (typeof TYPES)[number];
 
+/** A goal and a trip have pages of their own. */
+type Page = Subject | { goalId: string } | { tripId: string; day: Day };
+
 export type NamedSubject = {
   type: SubjectType;
   name: string;
-  subject: Subject;
+  subject: Page;
   /** The name, folded for searching. */
   text: string;
 };
 
 /** How the app shows what is not in the user's own words. */
 type Names = {
+  subscriptions: string;
   regular: string;
   category: (key: string) => string;
   kind: (key: string) => string;
@@ -71,7 +80,19 @@ export const subjectsOf = (
   const categories = [...spendingOf(ledger, viewer, {}).totalByCategory].sort(
     (a, b) => b[1].amount - a[1].amount,
   );
-  const found: Record<SubjectType, [string, Subject][]> = {
+  const found: Record<SubjectType, [string, Page][]> = {
+    subscriptions:
+      categories.length > 0 ? [[names.subscriptions, SUBSCRIPTIONS]] : [],
+    goal: allRecords(ledger.goals)
+      .filter(goal => !isBudget(goal))
+      .sort((a, b) => Number(a.archived) - Number(b.archived))
+      .map(({ id, title }) => [title, { goalId: id }]),
+    trip: events
+      .filter(({ kind }) => kind === 'trip')
+      .map(({ id, title, startAt }) => [
+        title,
+        { tripId: id, day: dayOf(startAt) },
+      ]),
     regular: categories.length > 0 ? [[names.regular, { regular: true }]] : [],
     category: categories.map(([category]) => [
       names.category(category),
@@ -122,9 +143,9 @@ export const suggestSubjects = (
 ): NamedSubject[] => {
   const words = wordsOf(typed).map(stemOf);
   if (words.length === 0) {
-    return [...groupBy(subjects, ({ type }) => type).values()]
-      .map(([first]) => first)
-      .slice(0, MOST_SHOWN);
+    return [...groupBy(subjects, ({ type }) => type).values()].map(
+      ([first]) => first,
+    );
   }
   const found = subjects.filter(({ text }) =>
     words.every(word => text.includes(word)),

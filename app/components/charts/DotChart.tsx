@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useUnistyles } from 'react-native-unistyles';
 
+import { groupBy } from '@domain/group';
 import type { Shape } from '@libs/skia';
 
 import { Stack } from '../Stack/Stack';
@@ -30,6 +31,7 @@ type DotChartProps = Picking<Dot> & {
   dots: readonly Dot[];
   /** The rows' labels, from the top. */
   rows: readonly string[];
+  colorOf: (row: number) => string;
   formatValue: (value: number) => string;
 };
 
@@ -49,6 +51,7 @@ const LAYERS = [0, 1, 2, 3, 4, 5, 6];
 export const DotChart = ({
   dots,
   rows,
+  colorOf,
   formatValue,
   initialKey,
   open,
@@ -126,7 +129,7 @@ export const DotChart = ({
     const ring: Shape[] = picked
       ? [
           { path: pathOf(picked, RING), color: colors.surface },
-          { path: pathOf(picked), color: colors.text },
+          { path: pathOf(picked), color: colorOf(picked.row) },
           { path: pathOf(picked, RING - 1), color: colors.text, stroke: 1.5 },
         ]
       : [];
@@ -149,14 +152,16 @@ export const DotChart = ({
           color: colors.divider,
           stroke: 1,
         },
-        ...LAYERS.map(layer => ({
-          path: marks
-            .filter((_, index) => index % LAYERS.length === layer)
-            .map(dot => pathOf(dot))
-            .join(''),
-          color: colors.accent,
-          opacity: isCrowd ? 0.4 : 1,
-        })),
+        ...[...groupBy(marks, dot => dot.row)].flatMap(([row, some]) =>
+          LAYERS.map(layer => ({
+            path: some
+              .filter((_, index) => index % LAYERS.length === layer)
+              .map(dot => pathOf(dot))
+              .join(''),
+            color: colorOf(row),
+            opacity: isCrowd ? 0.5 : 1,
+          })),
+        ),
         {
           path: names.map(({ box }) => boxPath(box, 5)).join(''),
           color: colors.surface,

@@ -15,6 +15,7 @@ export { type Mark, usePicked } from './mark';
 export { markTargets } from './MarkTarget/MarkTarget';
 export { NearestTarget } from './MarkTarget/NearestTarget';
 export { circlePath, linePath, type Point } from './paths';
+export { ratingColor } from './ratingColor';
 export { Readout } from './Readout/Readout';
 export { type Drawing, Surface } from './Surface/Surface';
 export { OutcomeStrip } from './OutcomeStrip/OutcomeStrip';

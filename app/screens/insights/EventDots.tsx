@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useUnistyles } from 'react-native-unistyles';
 
-import { DotChart } from '@components/charts';
+import { DotChart, ratingColor } from '@components/charts';
 import { countText, joined, starsText } from '@components/reportWords';
 import { format } from '@config/format';
 import { dayOf } from '@domain/dates/days';
@@ -31,6 +32,7 @@ export const EventDots = ({
 }: EventDotsProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { theme } = useUnistyles();
 
   const given = new Set(events.map(({ event }) => event.rating));
   const used = RATINGS.filter(rating => given.has(rating));
@@ -81,6 +83,9 @@ export const EventDots = ({
       rows={rows.map(rating =>
         rating === null ? t('insights.event.place.unrated') : starsText(rating),
       )}
+      colorOf={row =>
+        rows[row] === null ? theme.colors.line : ratingColor(theme, rows[row])
+      }
       formatValue={amount => format.compactMoney(amount, counting.currency)}
       initialKey={dots[0].key}
       open={{

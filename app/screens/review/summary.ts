@@ -83,7 +83,7 @@ const eventLines = ({ events }: Review): (string | false | null)[] => {
   const places = newPlaces
     .slice(0, MOST_PLACES)
     .map(({ place }) => place)
-    .join(t('review.list'));
+    .join(t('common.list'));
   return [
     t('review.events.summary', { count }),
     count > 1 &&
@@ -98,7 +98,7 @@ const eventLines = ({ events }: Review): (string | false | null)[] => {
           cost && format.total(cost),
         ]
           .filter(Boolean)
-          .join(t('review.list')),
+          .join(t('common.list')),
       }),
     ),
     places !== '' && t('review.places.named', { places }),

@@ -12,16 +12,21 @@ import {
   shiftPeriod,
   withUnit,
 } from '@domain/reports/period';
+import type { Span } from '@domain/subjects/span';
 
 import { IconButton } from '../../IconButton/IconButton';
 import { Segmented } from '../../Segmented/Segmented';
 import { Text } from '../../Text/Text';
 import { styles } from './styles';
 
+type Unit = Period['unit'] | 'pastYear';
+
 type RangeControlProps = {
-  period: Period;
+  period: Span;
   today: Day;
   onChange: (period: Period) => void;
+  /** Offers the past 12 months too. */
+  onPastYear?: () => void;
   units?: readonly Period['unit'][];
 };
 
@@ -33,12 +38,16 @@ export const periodName = ({ unit, anchor }: Period): string =>
 
 /** Month, year or all time, with back and forward. */
 export const RangeControl = ({
-  period,
+  period: span,
   today,
   onChange,
+  onPastYear,
   units = PERIOD_UNITS,
 }: RangeControlProps): ReactNode => {
+  const now = monthOf(today);
+  const period: Period = 'anchor' in span ? span : { unit: 'all', anchor: now };
   const { unit, anchor } = period;
+  const offered = onPastYear ? (['pastYear', ...units] as const) : units;
 
   const stepper = (step: -1 | 1): ReactNode =>
     unit !== 'all' && (
@@ -60,22 +69,26 @@ export const RangeControl = ({
           aria-live="polite"
           maxFontSizeMultiplier={1.3}
           style={styles.name}>
-          {t(`insights.range.shown.${unit}`, {
+          {t(`insights.range.shown.${span.unit}`, {
             year: anchor.slice(0, 4),
             month: format.monthShort(anchor),
           })}
         </Text>
         {stepper(1)}
       </View>
-      <Segmented
+      <Segmented<Unit | null>
         quiet
         label={t('insights.range.label')}
-        options={units.map(value => ({
+        options={offered.map(value => ({
           value,
           label: t(`insights.range.${value}`),
         }))}
-        value={unit}
-        onChange={next => onChange(withUnit(period, next, monthOf(today)))}
+        value={span.unit === 'days' ? null : span.unit}
+        onChange={next =>
+          next === 'pastYear'
+            ? onPastYear?.()
+            : next && onChange(withUnit(period, next, now))
+        }
       />
     </View>
   );

@@ -16,6 +16,7 @@ import { type Picking, usePicked } from '../mark';
 import { markTargets } from '../MarkTarget/MarkTarget';
 import { NearestTarget } from '../MarkTarget/NearestTarget';
 import { boxPath, circlePath, linePath, type Point } from '../paths';
+import { ratingColor } from '../ratingColor';
 import { Readout } from '../Readout/Readout';
 import { type Drawing, Surface } from '../Surface/Surface';
 import { timeTicks } from '../timeAxis';
@@ -47,21 +48,25 @@ const TICK_ROOM = 46;
 const MOST_TARGETS = 60;
 const OVER = { position: 'absolute', pointerEvents: 'none' } as const;
 
-const looksOf = ({ colors, ratings }: Theme): Look[] => [
-  ...[5, 4, 3].map((stars, index) => ({
+const looksOf = (theme: Theme): Look[] => [
+  ...[5, 4, 3].map(stars => ({
     label: `★ ${format.number(stars)}`,
-    color: ratings[index],
+    color: ratingColor(theme, stars),
     isRound: true,
     stars: [stars],
   })),
   {
     label: `★ ${format.number(1)}–${format.number(2)}`,
-    color: colors.muted,
-    look: 'ring',
-    isRound: true,
+    color: ratingColor(theme, 2),
     stars: [1, 2],
   },
-  { label: t('subject.unrated'), color: colors.unrated, stars: [null] },
+  {
+    label: t('subject.unrated'),
+    color: theme.colors.muted,
+    look: 'ring',
+    isRound: true,
+    stars: [null],
+  },
 ];
 
 const sceneOf = (
@@ -139,7 +144,7 @@ const sceneOf = (
   };
 };
 
-/** Rated things on a time axis, so that their gaps show. A better one is stronger, a poor one hollow, and an unrated one square. */
+/** Rated things on a time axis, so that their gaps show. A better one is stronger, a poor one square, and an unrated one hollow. */
 export const TimeDots = ({
   range,
   dots,

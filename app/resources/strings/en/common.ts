@@ -3,6 +3,7 @@ export const common = {
   add: 'Add',
   all: 'All',
   and: ' and ',
+  list: ', ',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -17,7 +17,7 @@ export const insights = {
   },
   range: {
     label: 'Range',
-    pastYear: '12 months',
+    pastYear: '12 mo',
     month: 'Month',
     year: 'Year',
     all: 'All',
@@ -25,6 +25,8 @@ export const insights = {
       month: '{{month}} {{year}}',
       year: '{{year}}',
       all: 'All time',
+      pastYear: 'Past 12 months',
+      days: 'Chosen days',
     },
     back: {
       month: 'Previous month',
@@ -107,7 +109,7 @@ export const insights = {
     where: 'Where it went',
     most: '{{category}} took the most: {{percent}}',
     all: 'All of it went on {{category}}',
-    rest: 'Everything else',
+    rest: 'The rest',
     notDrawn: '{{amount}} is not drawn, as it has no rate yet.',
     ofTotal: '{{percent}} of the total',
     usualMonth: 'Usual month',

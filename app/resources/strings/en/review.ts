@@ -1,5 +1,4 @@
 export const review = {
-  list: ', ',
   between: ' ',
   soFar: '{{period}} so far',
   empty: 'Nothing to review yet',

@@ -1,9 +1,14 @@
 export const subject = {
   ask: 'Look up a shop, tag, place…',
   quoted: '“{{text}}”',
-  regular: 'Subscriptions and bills',
+  subscriptions: 'Subscriptions',
+  regular: 'Bills and subscriptions',
+  without: 'Leaves out {{categories}}',
   types: {
-    regular: 'Costs that repeat',
+    subscriptions: 'What repeats, without household bills',
+    regular: 'Every cost that repeats',
+    goal: 'Goal',
+    trip: 'Trip',
     category: 'Category',
     tag: 'Tag',
     kind: 'Kind of event',
@@ -20,6 +25,8 @@ export const subject = {
   aYearEarlier: 'A year earlier',
   until: 'Until {{day}}',
   aMonth: 'a month',
+  aMonthSince: 'a month since {{month}}',
+  favourites: 'Worth going back: {{places}}',
   overDays: 'over {{days}}',
   noAverage:
     'No average month yet: some of the money in {{period}} has no rate.',

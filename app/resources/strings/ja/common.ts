@@ -5,6 +5,7 @@ export const common: typeof english = {
   add: '追加',
   all: 'すべて',
   and: ' と ',
+  list: '、',
   back: '戻る',
   cancel: 'キャンセル',
   close: '閉じる',

@@ -19,7 +19,7 @@ export const insights: typeof english = {
   },
   range: {
     label: '期間',
-    pastYear: '12か月',
+    pastYear: '直近',
     month: '月',
     year: '年',
     all: '全期間',
@@ -27,6 +27,8 @@ export const insights: typeof english = {
       month: '{{year}}年{{month}}',
       year: '{{year}}年',
       all: '全期間',
+      pastYear: '直近12か月',
+      days: '指定した期間',
     },
     back: {
       month: '前の月',
@@ -111,7 +113,7 @@ export const insights: typeof english = {
     where: '使いみち',
     most: '最も多いのは{{category}}で{{percent}}',
     all: 'すべて{{category}}の支出です',
-    rest: '残りすべて',
+    rest: '残り',
     notDrawn: '{{amount}}はレートがないため図に含めていません。',
     ofTotal: '全体の{{percent}}',
     usualMonth: 'いつもの月',

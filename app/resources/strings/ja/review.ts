@@ -1,7 +1,6 @@
 import type { review as english } from '../en/review';
 
 export const review: typeof english = {
-  list: '、',
   between: '',
   soFar: '{{period}}（今日まで）',
   empty: '振り返る記録がまだありません',

@@ -3,9 +3,14 @@ import type { subject as english } from '../en/subject';
 export const subject: typeof english = {
   ask: 'お店、タグ、場所などを調べる',
   quoted: '「{{text}}」',
-  regular: 'サブスクと定期の支払い',
+  subscriptions: 'サブスクリプション',
+  regular: '定期の支払いとサブスク',
+  without: '{{categories}}は除く',
   types: {
-    regular: '繰り返す支出',
+    subscriptions: '家賃や光熱費以外の繰り返す支出',
+    regular: '繰り返す支出すべて',
+    goal: '目標',
+    trip: '旅行',
     category: 'カテゴリ',
     tag: 'タグ',
     kind: 'イベントの種類',
@@ -22,6 +27,8 @@ export const subject: typeof english = {
   aYearEarlier: '1年前',
   until: '{{day}}まで',
   aMonth: '／月',
+  aMonthSince: '／月（{{month}}以降）',
+  favourites: 'また行きたい場所：{{places}}',
   overDays: '計{{days}}',
   noAverage:
     '{{period}}にレート未設定の支出があるため、月平均は出していません。',

@@ -14,6 +14,7 @@ import { format } from '@config/format';
 import { inPaidCurrency } from '@domain/money/total';
 import { usualMonth } from '@domain/reports/pace';
 import type { CostRecord } from '@domain/subjects/costs';
+import { useCategories } from '@hooks/useCategories';
 
 import { Headline } from '../Headline';
 import { Facts } from './Facts';
@@ -25,17 +26,24 @@ type CostLeadProps = { view: View; record: CostRecord };
 /** How much a month, rising or falling, how often, and when last. What is seldom paid for leads with its total. */
 export const CostLead = ({
   view: { span, conditions, subject, report },
-  record: { spent, monthly, previous, doubt, count, rhythm },
+  record: { spent, monthly, sinceFirst, previous, doubt, count, rhythm },
 }: CostLeadProps): ReactNode => {
   const { t } = useTranslation();
+  const categories = useCategories();
   const { ledger, viewer, counting } = report;
   const paid = inPaidCurrency(spent);
   const total = amountText(paid.amount, paid);
   const months = span.unit === 'month' ? null : monthly;
+  const canLead = months && !subject.regular && !subject.projectId;
+  const since = canLead && sinceFirst;
   const average =
-    months && amountText(Math.round(months.average), { ...spent, ...months });
-  const leadsByMonth =
-    average && months.isRegular && !subject.regular && !subject.projectId;
+    months &&
+    count > 1 &&
+    amountText(Math.round((since || months).average), { ...spent, ...months });
+  const leadsByMonth = canLead && average && (since || months).isRegular;
+  const aMonth = since
+    ? t('subject.aMonthSince', { month: format.month(since.months[0]) })
+    : t('subject.aMonth');
   const usual =
     span.unit === 'month'
       ? usualMonth(ledger, viewer, span.anchor, conditions)
@@ -57,7 +65,7 @@ export const CostLead = ({
         spent.isShared && t(`insights.basis.${counting.basis}`),
       )}
       figure={leadsByMonth ? average : total}
-      aside={leadsByMonth ? t('subject.aMonth') : leftOutText(paid)}
+      aside={leadsByMonth ? aMonth : leftOutText(paid)}
       lines={[
         months?.trend && t(`subject.trend.${months.trend.direction}`),
         leadsByMonth
@@ -71,22 +79,30 @@ export const CostLead = ({
           t('insights.pace.usually', {
             usual: amountText(usual, { ...spent, ...monthly }),
           }),
+        subject.exceptCategories &&
+          t('subject.without', {
+            categories: subject.exceptCategories
+              .map(categories.label)
+              .join(t('common.and')),
+          }),
         doubt?.reason === 'noRate' &&
           (previous
             ? t('subject.noAverage', { period: rangeName(doubt.range) })
             : doubtText(doubt)),
       ]}>
-      <Facts
-        facts={[
-          {
-            label: t('subject.facts.often'),
-            value:
-              count > 0 &&
-              t('subject.times', { count, number: format.number(count) }),
-          },
-          ...rhythmFacts(rhythm),
-        ]}
-      />
+      {!subject.regular && (
+        <Facts
+          facts={[
+            {
+              label: t('subject.facts.often'),
+              value:
+                count > 0 &&
+                t('subject.times', { count, number: format.number(count) }),
+            },
+            ...rhythmFacts(rhythm),
+          ]}
+        />
+      )}
     </Headline>
   );
 };

@@ -48,6 +48,7 @@ export const CostRanking = ({ view, range }: CostRankingProps): ReactNode => {
         report.counting.currency,
       ),
     );
+  const isOneShop = subject.note !== undefined;
   const nameOf = ({ label, cost }: SpendingPart): string =>
     by === 'category'
       ? categories.label(label)
@@ -113,7 +114,11 @@ export const CostRanking = ({ view, range }: CostRankingProps): ReactNode => {
         renderItem={part => (
           <RankedRow
             key={part.key}
-            title={nameOf(part)}
+            title={
+              part.cost && isOneShop
+                ? format.date(part.cost.date)
+                : nameOf(part)
+            }
             text={format.total(part.total)}
             share={part.total.amount / Math.max(1, parts[0].total.amount)}
             color={
@@ -124,7 +129,7 @@ export const CostRanking = ({ view, range }: CostRankingProps): ReactNode => {
             }
             note={joined(
               part.event && format.range(daysOfEvent(part.event)),
-              part.cost && format.date(part.cost.date),
+              !isOneShop && part.cost && format.date(part.cost.date),
               !!part.share &&
                 t('insights.costs.ofTotal', {
                   percent: format.percent(part.share),

@@ -17,7 +17,7 @@ import { CostLead } from './CostLead';
 import { CostRanking } from './CostRanking';
 import type { View } from './view';
 
-/** A subject told by its costs. The ranking comes first where the user asked for one. */
+/** A subject told by its costs. The ranking comes first where the user asked for one, and for what repeats. */
 export const CostSide = ({ view }: { view: View }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,7 +29,11 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
   );
   const { spent, range, columns, rhythm, doubt } = record;
   const hasBars = columns.some(column => hasMoney(column.spent));
-  const ranking = hasMoney(spent) && <CostRanking view={view} range={range} />;
+  const isOneCost = record.count === 1 && view.subject.note !== undefined;
+  const ranking = hasMoney(spent) && !isOneCost && (
+    <CostRanking view={view} range={range} />
+  );
+  const rankingLeads = costsBy || view.subject.regular;
 
   if (!rhythm && !hasBars) {
     return (
@@ -53,12 +57,11 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
       ) : (
         <RateOffer total={spent} />
       )}
-      {costsBy && ranking}
+      {rankingLeads && ranking}
       {hasBars && <CostBars view={view} record={record} />}
       <Below>
-        {' '}
         <CountingSwitch report={report} />
-        {!costsBy && ranking}
+        {!rankingLeads && ranking}
         {(hasMoney(spent) || record.count > 0) && (
           <Group>
             {view.subject.regular && (
@@ -84,7 +87,7 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
             />
           </Group>
         )}
-      </Below>{' '}
+      </Below>
     </>
   );
 };

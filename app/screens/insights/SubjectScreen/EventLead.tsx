@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import {
   starsText,
 } from '@components/reportWords';
 import { type MeasureSum, sumWithin } from '@domain/reports/dimensions';
-import type { EventRecord } from '@domain/subjects/events';
+import { type EventRecord, favouritesOf } from '@domain/subjects/events';
 
 import { Headline } from '../Headline';
 import { Facts } from './Facts';
@@ -28,6 +28,11 @@ export const EventLead = ({
   const { count, days, rating, monthly, liking } = record;
   const events = countText(subject.eventKind ?? 'events', count);
   const [first, ...others] = sums.map(sum => sumWithin(sum, record.range));
+  const favourites = useMemo(
+    () =>
+      subject.tag || subject.text ? favouritesOf(record, report.viewer) : [],
+    [subject, record, report.viewer],
+  );
   const direction = monthly?.trend?.direction;
   const often = monthly && count > 2 && oftenText(monthly.average);
   const change =
@@ -58,6 +63,10 @@ export const EventLead = ({
             })
           : joined(often, change),
         !first && liking && t(`subject.liking.${liking.direction}`),
+        favourites.length > 0 &&
+          t('subject.favourites', {
+            places: favourites.join(t('common.list')),
+          }),
       ]}>
       <Facts
         facts={[

@@ -65,7 +65,7 @@ export const EventSide = ({ view }: { view: View }): ReactNode => {
             {eventsBy && charts}
             <RatingLine {...parts} />
             <MeasureRows view={view} events={events} />
-            {!eventsBy && ranking}
+            {!eventsBy && count > 1 && ranking}
             {hasMoney(total) && <CountingSwitch report={report} />}
             {count > 1 && <EventRanking {...parts} />}
             <Group>

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Segmented } from '@components';
-import { monthOf } from '@domain/dates/days';
+import { RangeControl } from '@components/charts';
 import { firstSpanOf, type Span } from '@domain/subjects/span';
 import { conditionsOf, type Side, sidesOf } from '@domain/subjects/subject';
 import { useReport } from '@hooks/useReport';
@@ -11,7 +11,6 @@ import type { ScreenProps } from '@routes/types';
 
 import { CostSide } from './CostSide';
 import { EventSide } from './EventSide';
-import { SpanControl } from './SpanControl';
 
 /** The track record of anything: a search, category, shop, tag, place, detail, kind or project. */
 export const SubjectScreen = ({ route }: ScreenProps<'Subject'>): ReactNode => {
@@ -49,7 +48,12 @@ export const SubjectScreen = ({ route }: ScreenProps<'Subject'>): ReactNode => {
           onChange={setChosen}
         />
       )}
-      <SpanControl span={span} now={monthOf(viewer.today)} onChange={setSpan} />
+      <RangeControl
+        period={span}
+        today={viewer.today}
+        onChange={setSpan}
+        onPastYear={() => setSpan({ unit: 'pastYear' })}
+      />
       <Side view={{ ...route.params, span, conditions, report }} />
     </Screen>
   );

@@ -67,7 +67,7 @@ export const factsOf = (
         value:
           trips.length > MOST_TRIPS
             ? format.number(trips.length)
-            : trips.map(({ event }) => event.title).join(t('review.list')),
+            : trips.map(({ event }) => event.title).join(t('common.list')),
       },
       withAmounts &&
         spending && {

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { Stack, Text } from '@components';
+import { ratingColor } from '@components/charts';
 import type { Picture } from '@domain/review/picture';
 
-import { dotRadius, ratingColor } from './shapes';
+import { dotRadius } from './shapes';
 import { styles } from './styles';
 
 type SunKeyProps = { picture: Picture };
@@ -32,7 +33,7 @@ export const SunKey = ({ picture }: SunKeyProps): ReactNode => {
   const entries = {
     rated:
       eventDays.some(({ rating }) => rating !== null) &&
-      swatches(dot(3), dot(4), dot(5)),
+      swatches(...[2, 3, 4, 5].map(dot)),
     unrated: eventDays.some(({ rating }) => rating === null) && (
       <View style={styles.unrated} />
     ),

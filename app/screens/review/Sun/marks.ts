@@ -42,7 +42,7 @@ export const marksOf = (picture: Picture): SunMark[] => {
       text: joined(
         events.length > MOST_TITLES
           ? countText('events', events.length)
-          : events.map(({ title }) => title).join(t('review.list')),
+          : events.map(({ title }) => title).join(t('common.list')),
         rating !== null &&
           (events.length > 1
             ? t('review.picture.best', { stars: starsText(rating) })

@@ -1,4 +1,9 @@
-import { circlePath, linePath, type Point } from '@components/charts';
+import {
+  circlePath,
+  linePath,
+  type Point,
+  ratingColor,
+} from '@components/charts';
 import type { Theme } from '@config/theme';
 import { daysOf } from '@domain/reports/period';
 import type { Picture, Trip } from '@domain/review/picture';
@@ -8,9 +13,6 @@ import { type Dial, pointsAlong } from './dial';
 
 /** A dot's size tells its rating without its colour. */
 const DOT_SIZES = [0.5, 0.56, 0.66, 0.82, 1];
-
-export const ratingColor = ({ sun }: Theme, rating: number): string =>
-  sun.ratings[Math.min(2, 5 - rating)];
 
 export const dotRadius = (dot: number, rating: number | null): number =>
   dot * (rating === null ? 0.62 : DOT_SIZES[rating - 1]);
