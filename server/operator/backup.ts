@@ -69,12 +69,31 @@ const openBackup = async (scratch: string, file: string): Promise<Db> => {
   }
 };
 
+/** Adds to a backup's copy the photos that its accounts have taken since, as phones keep only their latest. */
+const addLaterPhotos = async (current: Db, copy: Db): Promise<void> => {
+  const owners = await copy.selectFrom('users').select('id').execute();
+  const held = await copy.selectFrom('media').select('path').execute();
+  const ownerIds = new Set(owners.map(({ id }) => id));
+  const paths = new Set(held.map(photo => photo.path));
+  const photos = current.selectFrom('media');
+  for (const photo of await photos.select(['path', 'owner_id']).execute()) {
+    if (ownerIds.has(photo.owner_id) && !paths.has(photo.path)) {
+      const row = await photos
+        .selectAll()
+        .where('path', '=', photo.path)
+        .executeTakeFirstOrThrow();
+      await copy.insertInto('media').values(row).execute();
+    }
+  }
+};
+
 /** Replaces all data with a backup's, or none of it, and starts a new epoch so that phones notice. */
 export const restore = (context: Context, file: string): Promise<void> =>
   withScratchFile(context.config.DATA_DIR, async scratch => {
     const source = await openBackup(scratch, file);
     try {
       await context.db.transaction().execute(async target => {
+        await addLaterPhotos(target, source);
         await copyTables(source, target);
         await startEpoch(target, context.now());
       });

@@ -15,12 +15,15 @@ import { styles } from './styles';
 
 /** `120 costs`, or `3,400 records` for an import of other things too. */
 export const addedText = (entry: ImportEntry): string => {
-  const entities = (Object.keys(entry.ids) as Entity[]).filter(
-    entity => entity !== 'categories',
-  );
+  const entities = Object.keys(entry.ids) as Entity[];
+  const isCosts =
+    entities.filter(entity => entity !== 'categories').join() === 'costs';
+  const ids = isCosts
+    ? idsIn(entry, 'costs')
+    : entities.flatMap(entity => idsIn(entry, entity));
   return i18next.t(
-    entities.join() === 'costs' ? 'dataImport.costs' : 'dataImport.records',
-    counted(entities.flatMap(entity => idsIn(entry, entity)).length),
+    isCosts ? 'dataImport.costs' : 'dataImport.records',
+    counted(ids.length),
   );
 };
 
