@@ -362,7 +362,7 @@ test('Log does not call an account empty before its records have come', async ({
   server,
   owner,
 }) => {
-  await owner.put('costs', { note: 'Taxi' });
+  await owner.put('costs', { note: 'Taxi', date: '2026-12-01' });
   await cutSync(page);
   await page.goto(`${server.url}/app/`);
   await page.locator('input').first().fill(owner.email);
