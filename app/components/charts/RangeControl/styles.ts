@@ -12,7 +12,8 @@ export const styles = StyleSheet.create(theme => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: theme.touch,
-    marginLeft: hasArrows ? -12 : 4,
+    marginLeft: hasArrows ? -14 : 4,
+    marginRight: hasArrows ? -2 : 0,
   }),
-  name: { minWidth: 72, marginHorizontal: -4 },
+  name: { minWidth: 72, marginHorizontal: -8, pointerEvents: 'none' },
 }));

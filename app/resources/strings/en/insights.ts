@@ -250,6 +250,7 @@ export const insights = {
       trip: 'a typical trip',
       other: 'a typical event',
     },
+    tripRank: 'No. {{rank}} of your {{number}} trips by cost',
     rank: 'No. {{rank}} of {{number}} by cost. Typical is {{typical}}.',
     compare: 'Compare',
     perDay: 'Day by day',

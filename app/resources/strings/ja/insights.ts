@@ -253,6 +253,7 @@ export const insights: typeof english = {
       trip: 'いつもの旅行',
       other: 'いつものイベント',
     },
+    tripRank: '旅行{{number}}件のうち{{rank}}番目に高額',
     rank: '金額は{{number}}件中{{rank}}位。ほかの目安は{{typical}}です。',
     compare: '比較',
     perDay: '日ごと',

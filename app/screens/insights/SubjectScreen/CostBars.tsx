@@ -43,7 +43,8 @@ export const CostBars = ({
       value: total.amount,
       ahead,
       behind: lastYear && lastYear.amount,
-      trend,
+      // A line that would run below zero starts where it leaves it.
+      trend: trend || null,
     };
   });
   const filled = bars.filter(bar => bar.query);

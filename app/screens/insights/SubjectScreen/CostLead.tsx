@@ -49,6 +49,7 @@ export const CostLead = ({
       ? usualMonth(ledger, viewer, span.anchor, conditions)
       : null;
   const change =
+    !since &&
     previous &&
     changeSentence(
       previous.change,
@@ -86,6 +87,7 @@ export const CostLead = ({
               .join(t('common.and')),
           }),
         doubt?.reason === 'noRate' &&
+          !(previous && span.unit === 'month') &&
           (previous
             ? t('subject.noAverage', { period: rangeName(doubt.range) })
             : doubtText(doubt)),

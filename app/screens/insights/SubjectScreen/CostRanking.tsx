@@ -20,7 +20,7 @@ import {
 import { useCategories } from '@hooks/useCategories';
 import type { StackParams } from '@routes/types';
 
-import { Ranking } from './Ranking';
+import { Ranking } from '../Ranking';
 import type { View } from './view';
 import { partTitle } from './words';
 

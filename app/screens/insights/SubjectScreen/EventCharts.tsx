@@ -34,7 +34,7 @@ const STARS_AXIS = {
 };
 
 /** A dot for each event, sized by its cost and coloured by its rating. */
-export const EventDots = ({ view, record }: EventChartProps): ReactNode => {
+export const EachTime = ({ view, record }: EventChartProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { events, recency, total } = record;

@@ -25,7 +25,7 @@ import {
   rankedBy,
 } from '@domain/subjects/events';
 
-import { Ranking } from './Ranking';
+import { Ranking } from '../Ranking';
 
 /** A subject's events side by side. */
 export const EventRanking = ({

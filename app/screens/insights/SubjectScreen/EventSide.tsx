@@ -13,7 +13,7 @@ import { RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Nudge } from '../Nudge';
 import { Below } from './Below';
-import { EventDots, RatingLine } from './EventCharts';
+import { EachTime, RatingLine } from './EventCharts';
 import { EventLead } from './EventLead';
 import { EventRanking } from './EventRanking';
 import { GroupRanking } from './GroupRanking';
@@ -51,7 +51,7 @@ export const EventSide = ({ view }: { view: View }): ReactNode => {
       {sums.map(sum => (
         <MeasureBars key={sum.unit} view={view} sum={sum} />
       ))}
-      <EventDots {...parts} />
+      <EachTime {...parts} />
     </>
   );
   return (

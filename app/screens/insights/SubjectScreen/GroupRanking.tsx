@@ -28,7 +28,7 @@ import { narrowed } from '@domain/subjects/subject';
 import type { StackParams } from '@routes/types';
 
 import { useKindColors } from '../useKindColors';
-import { Ranking } from './Ranking';
+import { Ranking } from '../Ranking';
 import type { View } from './view';
 import { gapText, partTitle, sinceText } from './words';
 

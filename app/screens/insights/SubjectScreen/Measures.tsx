@@ -21,7 +21,7 @@ import { narrowed } from '@domain/subjects/subject';
 import type { StackParams } from '@routes/types';
 
 import { namesOf } from '../columnMarks';
-import { Ranking } from './Ranking';
+import { Ranking } from '../Ranking';
 import type { View } from './view';
 import { partTitle } from './words';
 
