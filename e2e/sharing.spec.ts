@@ -64,6 +64,7 @@ test('a cost that names the partner offers the Household, which both then see', 
 
   await openList(page, 'Household');
   await text(page, 'You pay Partner ¥1,500.').click();
+  await expect(button(page, 'Mark settled')).toBeInViewport();
   await button(page, 'Mark settled').click();
   await expect
     .poll(() => stored(partner, 'events'))

@@ -38,7 +38,7 @@ export const styles = StyleSheet.create((theme, runtime) => ({
     paddingBottom: hasAdd ? ADD_SIZE + 20 : 16,
   }),
   footer: { paddingHorizontal: theme.gutter, paddingTop: 8, paddingBottom: 12 },
-  otherSave: { maxWidth: '50%' },
+  otherSave: { maxWidth: '58%' },
   add: {
     position: 'absolute',
     zIndex: 1,

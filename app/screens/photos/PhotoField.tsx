@@ -3,15 +3,7 @@ import { Linking } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  IconButton,
-  type IconName,
-  Row,
-  Sheet,
-  Stack,
-} from '@components';
+import { Banner, Button, IconButton, Row, Sheet, Stack } from '@components';
 import { usePhotos } from '@hooks/usePhotos';
 import { imagePicker } from '@libs/imagePicker';
 import type { PhotoSource, PickProblem } from '@libs/imagePicker/types';
@@ -26,9 +18,6 @@ type PhotoFieldProps = {
   onChange: (path: string | null) => void;
   /** The button's text. */
   label: string;
-  icon?: IconName;
-  /** `plain` for the lesser of two. */
-  kind?: 'soft' | 'plain';
   /** What the photo is called. */
   name: string;
   busy?: boolean;
@@ -36,6 +25,8 @@ type PhotoFieldProps = {
   canPick?: () => boolean;
   /** Shown between the button and the photo. */
   notice?: ReactNode;
+  /** A paperclip beside the button, for a photo that is only kept. It skips `canPick`. */
+  attach?: { label: string; onChange: (path: string) => void };
 };
 
 /** Any record's photo in its form. One that leaves the field unsaved is removed for good. */
@@ -43,22 +34,23 @@ export const PhotoField = ({
   path,
   onChange,
   label,
-  icon = 'camera-outline',
-  kind,
   name,
   busy,
   canPick = () => true,
   notice,
+  attach,
 }: PhotoFieldProps): ReactNode => {
   const { t } = useTranslation();
   const photos = usePhotos();
   const [isChoosing, setIsChoosing] = useState(false);
   const [problem, setProblem] = useState<PickProblem | 'notStored'>();
   /** Null once the form has closed. */
-  const latest = useRef<typeof onChange | null>(null);
+  const latest = useRef<((kept: string) => void) | null>(null);
+  const isAttaching = useRef(false);
 
   useEffect(() => {
-    latest.current = onChange;
+    latest.current = kept =>
+      (isAttaching.current && attach ? attach.onChange : onChange)(kept);
     return () => {
       latest.current = null;
     };
@@ -87,11 +79,14 @@ export const PhotoField = ({
     }
   };
 
-  const handlePress = (): unknown =>
-    canPick() &&
-    (imagePicker.sources.length > 1
-      ? setIsChoosing(true)
-      : handleSource(imagePicker.sources[0]));
+  const pick = (attaches: boolean): void => {
+    isAttaching.current = attaches;
+    if (imagePicker.sources.length > 1) {
+      setIsChoosing(true);
+    } else {
+      handleSource(imagePicker.sources[0]);
+    }
+  };
 
   const handleRemove = (): void => {
     setProblem(undefined);
@@ -108,13 +103,19 @@ export const PhotoField = ({
       <Stack row gap={4}>
         <Stack grow>
           <Button
-            kind={kind}
-            icon={icon}
+            icon="camera-outline"
             label={label}
             busy={busy}
-            onPress={handlePress}
+            onPress={() => canPick() && pick(false)}
           />
         </Stack>
+        {attach && !path && (
+          <IconButton
+            icon="attach-outline"
+            label={attach.label}
+            onPress={() => pick(true)}
+          />
+        )}
         {!!path && (
           <IconButton
             icon="close-circle-outline"

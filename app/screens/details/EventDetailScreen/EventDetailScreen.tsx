@@ -45,7 +45,7 @@ export const EventDetailScreen = ({
       title={eventTitle(event)}
       after={
         <>
-          <SettlementPanel event={event} />
+          {!event.household && <SettlementPanel event={event} />}
           <EventCostReport event={event} />
         </>
       }
@@ -94,6 +94,8 @@ export const EventDetailScreen = ({
           />
         )}
       </Stack>
+      {/* A Household's month is opened to settle it. */}
+      {event.household && <SettlementPanel event={event} />}
       <EventDrawings event={event} />
       {!event.household && <EventFacts event={event} />}
     </ContentsScreen>

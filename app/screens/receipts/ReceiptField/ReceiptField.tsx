@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Stack } from '@components';
+import { Banner } from '@components';
 import { useBilling } from '@hooks/useBilling';
 import { PhotoField } from '@screens/photos/PhotoField';
 
@@ -49,26 +49,15 @@ export const ReceiptField = ({ form }: { form: ReceiptForm }): ReactNode => {
   );
 
   return (
-    <Stack>
-      <PhotoField
-        path={imagePath}
-        onChange={path => (path ? attachAndRead(path) : attach(null))}
-        label={t(isReading ? 'receipts.reading' : 'receipts.fromPhoto')}
-        name={t('receipts.photo')}
-        busy={isReading}
-        canPick={canPick}
-        notice={notice}
-      />
-      {!imagePath && (
-        <PhotoField
-          path={null}
-          onChange={attach}
-          kind="plain"
-          icon="attach-outline"
-          label={t('receipts.attach')}
-          name={t('receipts.photo')}
-        />
-      )}
-    </Stack>
+    <PhotoField
+      path={imagePath}
+      onChange={path => (path ? attachAndRead(path) : attach(null))}
+      label={t(isReading ? 'receipts.reading' : 'receipts.fromPhoto')}
+      name={t('receipts.photo')}
+      busy={isReading}
+      canPick={canPick}
+      notice={notice}
+      attach={{ label: t('receipts.attach'), onChange: attach }}
+    />
   );
 };
