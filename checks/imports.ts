@@ -4,12 +4,13 @@ import path from 'node:path';
 
 import { parse } from 'csv-parse/sync';
 
-import { decodeText } from '../app/libs/decode';
+import { decodeTexts } from '../app/libs/decode';
 import { costSchema } from '../domain/entities/cost';
 import { openFile } from '../domain/import/layout';
 import { candidatesOf } from '../domain/import/match';
 import { draftsOf, previewOf } from '../domain/import/preview';
 import { type Answers, read } from '../domain/import/read';
+import { spellingsOf } from '../domain/import/spellings';
 import { ledgerOf } from '../domain/ledger/build';
 import { finish } from '../domain/work';
 
@@ -25,7 +26,8 @@ const answersOf = ({ answers, currency }: Row): Answers => {
 
 /** What importing a file into an empty account would store, in the words of `expected.csv`. */
 const outcomeOf = async (file: string, answers: Answers): Promise<string> => {
-  const layout = finish(openFile(await decodeText(await readFile(file))));
+  const [{ text }] = spellingsOf(await decodeTexts(await readFile(file)));
+  const layout = finish(openFile(text));
   if (typeof layout === 'string') {
     return `refused (${layout})`;
   }

@@ -6,7 +6,7 @@ import { ledgerOf } from '@domain/ledger/build';
 import { findPatterns } from '@domain/patterns/find';
 import { reviewOf } from '@domain/review/review';
 import { finish } from '@domain/work';
-import { decodeText } from '@libs/decode';
+import { decodeTexts } from '@libs/decode';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const PARTNER_ID = '00000000-0000-4000-8000-000000000002';
@@ -30,7 +30,7 @@ const importedRows = async (): Promise<unknown> => {
   const bytes = Uint8Array.from(STATEMENT.match(/../g) ?? [], pair =>
     parseInt(pair, 16),
   );
-  const text = await decodeText(bytes);
+  const [text] = await decodeTexts(bytes);
   const { files } = finish(openFiles([{ name: 'statement.csv', text }]));
   const account = { ledger: ledgerOf({}), userId: USER_ID, history: [] };
   const { candidates } = finish(readFiles(files, [{ year: 2026 }], account));

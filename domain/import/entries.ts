@@ -62,11 +62,12 @@ const plainText = (cell: string): string =>
 export const cellAt = (cells: readonly string[], at: number = -1): string =>
   at < 0 || at >= cells.length || cells[at] === '-' ? '' : cells[at];
 
-/** Some apps write a transfer as two rows of one day and category, on two accounts, that cancel out. */
+/** Some apps write a transfer as two rows of one day that cancel out, on two accounts: in one category, or each paid to the other. */
 const markPairs = (entries: readonly Entry[], account: number): void =>
-  groupBy(entries, ({ day, category, amount }) =>
-    category && amount ? `${day} ${Math.abs(amount)} ${category}` : null,
-  ).forEach(([one, other, third]) => {
+  groupBy(entries, ({ day, category, amount, payee, cells }) => {
+    const link = category || [payee, cells[account]].sort().join();
+    return amount ? `${day} ${Math.abs(amount)} ${link}` : null;
+  }).forEach(([one, other, third]) => {
     if (
       other?.amount === -one.amount &&
       !third &&

@@ -1,12 +1,14 @@
 import type { Work } from '../work';
 import { currencyNamed, type Figure, figureIn, minorUnitsOf } from './amounts';
 import { dateIn, serialAsDay } from './dates';
+import { HEAD_ROWS, headerAt, rowsUnder } from './header';
 import { addsUpToNothing } from './shares';
 import { type FileProblem, isEntry, type Row, rowsOf } from './table';
 import {
   CARD_HEADERS,
   HEADER_PARTS,
   HEADERS,
+  KNOWN_HEADERS,
   MARKER_HEADERS,
   MARKER_OF,
   type Role,
@@ -36,12 +38,10 @@ export type Layout = {
   currency: string | null;
 };
 
-const HEAD_ROWS = 60;
 const SAMPLE_ROWS = 200;
 const MOST_COLUMNS = 100;
 const MONEY = ['amount', 'out', 'in'] as const;
 const ROLES = Object.keys(HEADERS) as Role[];
-const KNOWN = new Set([...Object.values(HEADERS).flat(), ...MARKER_HEADERS]);
 const JAPANESE = /[\u3040-\u30ff\u4e00-\u9fff]/;
 const CODE = /\b[A-Z]{3}\b|[€£円]|\beuros?\b/g;
 
@@ -54,25 +54,6 @@ const mostly = (cells: string[], test: (cell: string) => unknown): boolean =>
 export const figuresAt = (sample: readonly string[][], at = -1): Figure[] =>
   filled(sample, at).flatMap(cell => figureIn(cell) ?? []);
 
-/** The row with the most header words. In another language, the row of words just above the entries. */
-const headerAt = (rows: readonly Row[]): number => {
-  const head = rows.slice(0, HEAD_ROWS).map(({ cells }) => cells);
-  const scores = head.map(cells =>
-    isEntry(cells) ? 0 : cells.filter(cell => KNOWN.has(wordOf(cell))).length,
-  );
-  const best = Math.max(...scores);
-  const first = head.findIndex(isEntry);
-  const above = head[first - 1];
-  if (best >= 2) {
-    return scores.indexOf(best);
-  }
-  return above &&
-    above.filter(Boolean).length >= head[first].filter(Boolean).length &&
-    !above.some(cell => /\d/.test(cell))
-    ? first - 1
-    : -1;
-};
-
 /** In a file with a currency column, the columns of amounts under names, if each row of them adds up to nothing. */
 const peopleIn = (words: string[], sample: string[][]): number[] => {
   const currencyAt = sample[0]?.findIndex(currencyNamed) ?? -1;
@@ -83,7 +64,7 @@ const peopleIn = (words: string[], sample: string[][]): number[] => {
   const places = words.flatMap((word, at) =>
     at >= first &&
     word &&
-    !KNOWN.has(word) &&
+    !KNOWN_HEADERS.has(word) &&
     mostly(filled(sample, at), figureIn)
       ? at
       : [],
@@ -179,7 +160,7 @@ const byCells = (named: Columns, sample: string[][]): Columns => {
       .map(at => ({ at, value: score(at) }))
       .filter(({ value }) => value > 0)
       .sort((a, b) => b.value - a.value)[0]?.at;
-  const hasMoney = (cell: string = ''): boolean => /[1-9]/.test(cell);
+  const hasMoney = (cell: string = ''): boolean => /[1-9１-９]/.test(cell);
   const takeTurns = (at: number): boolean =>
     moneyScore(sample, at) > 0 &&
     moneyScore(sample, at + 1) > 0 &&
@@ -213,15 +194,29 @@ const byCells = (named: Columns, sample: string[][]): Columns => {
 
 /** The columns that say what kind of row each is: by their header, or since every cell says in or out. */
 const markersIn = (words: string[], sample: string[][]): number[] =>
-  (sample[0] ?? []).flatMap((_, at) =>
-    MARKER_HEADERS.includes(words[at]) ||
-    (!KNOWN.has(words[at]) &&
-      sample.every(
-        ({ [at]: cell = '' }) => cell.length > 1 && MARKER_OF.has(wordOf(cell)),
-      ))
+  (sample[0] ?? []).flatMap((first, at) => {
+    const said = new Set(
+      sample.map(cells => MARKER_OF.get(wordOf(cells[at] ?? ''))),
+    );
+    // One letter in every row, such as C, can mean anything.
+    const isMarked =
+      !said.has(undefined) && (first.length > 1 || said.size > 1);
+    return MARKER_HEADERS.includes(words[at]) ||
+      (!KNOWN_HEADERS.has(words[at]) && isMarked)
       ? at
-      : [],
+      : [];
+  });
+
+/** A currency that only some rows have, each just after a second amount, is that of a price abroad. */
+const isPriceAbroad = (columns: Columns, sample: string[][]): boolean => {
+  const at = columns.currency ?? 0;
+  const abroad = sample.filter(cells => currencyNamed(cells[at] ?? ''));
+  return (
+    abroad.length < sample.length &&
+    !Object.values(columns).includes(at - 1) &&
+    figuresAt(abroad, at - 1).length === abroad.length
   );
+};
 
 /** Some files give an amount twice: signed, and again under in or out. */
 const withOneAmount = (columns: Columns, sample: string[][]): Columns => {
@@ -238,10 +233,7 @@ const layoutOf = (all: readonly Row[]): Layout => {
   const header = all[at]?.cells ?? [];
   const words = header.map(wordOf);
   const first = all.slice(0, HEAD_ROWS).findIndex(row => isEntry(row.cells));
-  const heading = header.join();
-  const rows = all
-    .slice(at < 0 ? Math.max(first, 0) : at + 1)
-    .filter(({ cells }) => cells[0] !== header[0] || cells.join() !== heading);
+  const rows = at < 0 ? all.slice(Math.max(first, 0)) : rowsUnder(header, all);
   const head = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
   const sample = head.some(isEntry) ? head.filter(isEntry) : head;
   const people = peopleIn(words, sample);
@@ -252,6 +244,11 @@ const layoutOf = (all: readonly Row[]): Layout => {
   }
   const columns = withOneAmount(byCells(named, sample), sample);
   const moneyHeader = header[columns.amount ?? columns.out ?? -1] ?? '';
+  const currency =
+    moneyHeader.match(CODE)?.map(currencyNamed).find(Boolean) ?? null;
+  if (currency || isPriceAbroad(columns, sample)) {
+    delete columns.currency;
+  }
   return {
     // Some cards name a month in their headers.
     key:
@@ -265,7 +262,7 @@ const layoutOf = (all: readonly Row[]): Layout => {
     people,
     isCard: words.some(word => CARD_HEADERS.includes(word)),
     isJapanese: JAPANESE.test(words[columns.date ?? -1] ?? ''),
-    currency: moneyHeader.match(CODE)?.map(currencyNamed).find(Boolean) ?? null,
+    currency,
   };
 };
 

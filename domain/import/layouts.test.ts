@@ -271,6 +271,71 @@ TRANSFER-100000001,14-03-2026,"14-03-2026 10:00:00.000",-1.00,EUR,"Charges",,0.0
     { currency: 'USD' },
     ['2026-03-02 800 USD Lunch'],
   ],
+  'two accounts, each under a header of its own': [
+    `Buchungstag;Vorgang;Buchungstext;Umsatz in EUR
+20.03.2026;Lastschrift;Telefon;-39,95
+Buchungstag;Umsatztag;Vorgang;Referenz;Buchungstext;Umsatz in EUR
+19.03.2026;17.03.2026;Visa;123;Bücher;-25,00`,
+    {},
+    ['2026-03-20 3995 EUR Telefon', '2026-03-19 2500 EUR Bücher'],
+  ],
+  'one letter for in and out': [
+    `Buchungstag;Empfänger;Währung;Umsatz;
+20.03.2026;Markt;EUR;23,45;S
+15.03.2026;Werk;EUR;2.500,00;H`,
+    {},
+    ['2026-03-20 2345 EUR Markt', 'moneyIn'],
+  ],
+  'a Japanese card with wide digits': [
+    `2026/03/02,本屋,540,１,１,540,
+2026/03/14,電器店,12800,１,１,12800,`,
+    { currency: 'JPY' },
+    ['2026-03-02 540 JPY 本屋', '2026-03-14 12800 JPY 電器店'],
+  ],
+  PayPay: [
+    `取引日,出金金額（円）,入金金額（円）,海外出金金額,通貨,取引先
+2026/03/20 12:01:11,"1,280",-,-,-,食堂
+2026/03/10 09:00:00,"1,100",-,"10,000",KRW,売店`,
+    {},
+    ['2026-03-20 1280 JPY 食堂', '2026-03-10 1100 JPY 売店'],
+  ],
+  'a card that also gives the price abroad': [
+    `Date,Description,Amount,Foreign amount,Currency
+2026-03-02,Museum,-8.60,-10.00,EUR
+2026-03-09,Bakery,-2.00,,`,
+    { currency: 'GBP' },
+    ['2026-03-02 860 GBP Museum', '2026-03-09 200 GBP Bakery'],
+  ],
+  'a sheet that names only foreign currencies': [
+    `Date,Description,Amount,Currency
+2026-03-02,Museum,10.00,EUR
+2026-03-09,Bakery,2.00,`,
+    { currency: 'GBP' },
+    ['2026-03-02 1000 EUR Museum', '2026-03-09 200 GBP Bakery'],
+  ],
+  PayPal: [
+    `Date,Name,Type,Status,Currency,Gross,Fee,Balance Impact
+03/14/2026,Music,General Authorization,Completed,USD,-9.99,0.00,Memo
+03/14/2026,Music,Express Checkout Payment,Completed,USD,-9.99,0.00,Debit
+03/16/2026,,General Withdrawal,Completed,USD,-50.00,0.00,Debit`,
+    {},
+    ['pending', '2026-03-14 999 USD Music', 'transfer'],
+  ],
+  Spendee: [
+    `Date,Wallet,Type,Category name,Amount,Currency,Note
+2026-03-02T10:00:00+00:00,Cash,Expense,Food,-4.20000000,EUR,Bread
+2026-03-10T10:00:00+00:00,Cash,Outgoing Transfer,,-200.00000000,EUR,`,
+    {},
+    ['2026-03-02 420 EUR Bread', 'transfer'],
+  ],
+  Actual: [
+    `Account,Date,Payee,Notes,Category,Amount,Split_Amount,Cleared
+Checking,2026-03-10,Savings,,,-200,0,Cleared
+Savings,2026-03-10,Checking,,,200,0,Cleared
+Checking,2026-03-10,Garage,,,-200,0,Not cleared`,
+    { currency: 'USD' },
+    ['transfer', 'transfer', '2026-03-10 20000 USD Garage'],
+  ],
   'a header in another language': [
     `Fecha;Concepto;Importe;Disponible
 14/03/2026;Panadería;-4,20 €;95,80 €

@@ -48,8 +48,8 @@ test("a row's id stays what stored costs have, and is one user's alone", () => {
   expect(idOf(COFFEE, { userId: 'other' })).not.toBe(idOf(COFFEE));
   const ids = readTexts(
     ['薬局', '本屋', '書店'].map(shop => file(`2026-03-02,${shop},-300,JPY,`)),
-  ).taken;
-  expect(ids).toHaveLength(3);
+  ).candidates.map(row => row.id[14]);
+  expect(ids).toEqual(['8', '8', '8']);
 });
 
 test('a cost that was imported and deleted does not come back', () => {
@@ -68,6 +68,29 @@ test('a cost logged by hand is the twin of one row, the nearest', () => {
   expect(
     readTexts(file('2026-03-09,Coffee,-3.00,USD,'), {}, { ledger }).taken,
   ).toHaveLength(1);
+});
+
+test("a purchase in both a bank's and an app's file is added once", () => {
+  const bank = file(
+    '2026-03-01,FEE,-1.00,USD,',
+    '2026-03-05,CAFE 12,-3.00,USD,',
+    '2026-03-09,FEE,-1.00,USD,',
+  );
+  const app = file(COFFEE, '2026-03-06,Market,-8.00,USD,');
+  const after = first => ({
+    ledger: ledgerOf({ costs: costsOf(readTexts(first)) }),
+  });
+  expect(readTexts(app, {}, after(bank)).rows[0]).toBe('twin');
+  expect(readTexts(bank, {}, after(app)).rows[1]).toBe('twin');
+  expect(readTexts([bank, app]).total.amount).toBe(1300);
+});
+
+test('two accounts that share an amount by chance lose no row', () => {
+  const account = (shop, amounts) =>
+    file(...amounts.map(amount => `2026-03-02,${shop},-${amount},USD,`));
+  expect(
+    readTexts([account('A', [10, 1, 2, 3]), account('B', [10, 4, 5, 6])]).taken,
+  ).toHaveLength(8);
 });
 
 test("categories are matched, made, or taken from the shop's last cost", () => {

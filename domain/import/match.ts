@@ -1,14 +1,11 @@
-import { countedAmount } from '../costs/shares';
-import { addDays } from '../dates/days';
-import type { Cost } from '../entities/cost';
-import { groupBy } from '../group';
 import { allRecords, type Ledger } from '../ledger/table';
 import { LIMITS } from '../limits';
 import { between, forEachOf, type Work } from '../work';
 import { categorizer, NOTE_JOINT } from './categories';
 import type { Entry, Reason } from './entries';
 import { idsIn, type ImportEntry } from './history';
-import { identifier, isImportedId } from './ids';
+import { identifier } from './ids';
+import { type Purchase, type Source, twinsOf } from './twins';
 
 type LeftOut = Reason | 'imported' | 'twin';
 
@@ -22,49 +19,12 @@ export type Candidate = {
   note: string;
   category: string;
   leftOut: LeftOut | null;
-  /** The cost logged by hand that it seems to be. */
-  twin?: Cost;
+  /** The cost that it seems to be, logged by hand or from another source. */
+  twin?: Purchase;
 };
-
-/** How many days before a row its twin may be dated, nearest first. Banks book a purchase late. */
-const TWIN_GAPS = [0, 1, -1, 2, 3];
 
 export const canBeCost = ({ day, amount }: Entry): boolean =>
   day !== null && amount !== 0;
-
-/** Pairs each cost logged by hand with at most one row of its amount, the nearest in time. */
-function* markTwins(
-  candidates: readonly Candidate[],
-  costs: readonly Cost[],
-): Work<void> {
-  const typed = groupBy(costs, cost =>
-    isImportedId(cost.id) ? null : `${countedAmount(cost)} ${cost.currency}`,
-  );
-  const byDay = new Map(
-    [...typed].map(([key, same]) => [key, groupBy(same, cost => cost.date)]),
-  );
-  const open = candidates.filter(
-    ({ leftOut, entry }) =>
-      (leftOut === null || leftOut === 'moneyIn') &&
-      typed.has(`${entry.amount} ${entry.currency}`),
-  );
-  for (const gap of TWIN_GAPS) {
-    yield* between(
-      1,
-      1,
-      forEachOf(open, candidate => {
-        const { amount, currency, day } = candidate.entry;
-        candidate.twin ??= byDay
-          .get(`${amount} ${currency}`)
-          ?.get(addDays(day as string, -gap))
-          ?.pop();
-        if (candidate.twin) {
-          candidate.leftOut = 'twin';
-        }
-      }),
-    );
-  }
-}
 
 /** The rows of some files, less a row that two of them hold. A cost that was imported and then deleted stays deleted. */
 export function* candidatesOf(
@@ -81,6 +41,7 @@ export function* candidatesOf(
   const categoryOf = categorizer(ledger);
   const idsOf = files.map(() => identifier(userId));
   const candidates = new Map<string, Candidate>();
+  const sources = files.map((): Source => ({ held: new Map(), fresh: [] }));
   const rows = files.flatMap((entries, file) =>
     entries.map(entry => ({ entry, file })),
   );
@@ -89,7 +50,7 @@ export function* candidatesOf(
     const place = `${file}:${line}`;
     const id = canBeCost(entry) ? idsOf[file](entry) : place;
     const isRepeat = candidates.has(id);
-    candidates.set(isRepeat ? place : id, {
+    const candidate: Candidate = {
       id: isRepeat ? place : id,
       file,
       entry,
@@ -99,9 +60,21 @@ export function* candidatesOf(
         .slice(0, LIMITS.note),
       category: categoryOf(category, payee || memo),
       leftOut: isRepeat || imported.has(id) ? 'imported' : reason,
-    });
+    };
+    candidates.set(candidate.id, candidate);
+    const { day: date, amount, currency } = entry;
+    const { note, leftOut } = candidate;
+    if (date) {
+      sources[file].held.set(id, date);
+    }
+    if (date && (leftOut === null || leftOut === 'moneyIn')) {
+      const purchase = { id, date, amount, currency, note };
+      sources[file].fresh.push({ ...purchase, category: candidate.category });
+    }
   });
-  const all = [...candidates.values()];
-  yield* markTwins(all, costs);
-  return all;
+  const twins = yield* between(1, 1, twinsOf(sources, costs));
+  return [...candidates.values()].map(candidate => {
+    const twin = twins.get(candidate.id);
+    return twin ? { ...candidate, twin, leftOut: 'twin' } : candidate;
+  });
 }

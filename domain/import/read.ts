@@ -78,6 +78,18 @@ function* datesOf(layout: Layout): Work<(WrittenDate | null)[]> {
   return dates;
 }
 
+/** The first in the currency column. A column with gaps names only the exceptions. */
+const listedCurrency = (layout: Layout): string | null => {
+  const listed = layout.sample
+    .filter(cells => /[1-9]/.test(cellAt(cells, moneyColumnOf(layout))))
+    .map(cells => cellAt(cells, layout.columns.currency));
+  return listed.every(Boolean)
+    ? currencyNamed(
+        listed[0] ?? cellAt(layout.sample[0] ?? [], layout.columns.currency),
+      )
+    : null;
+};
+
 /** The currency that the signs beside a file's amounts agree on. */
 const signedCurrency = (layout: Layout): string | null => {
   const { columns, sample, isJapanese } = layout;
@@ -96,7 +108,7 @@ const signedCurrency = (layout: Layout): string | null => {
 /** Reads a file's rows, once the user has answered what it cannot tell. */
 export function* read(found: Layout, answers: Answers): Work<Reading> {
   const layout = { ...found, columns: answers.columns ?? found.columns };
-  const { columns, sample, header } = layout;
+  const { sample, header } = layout;
   const dates = yield* between(0, 0.2, datesOf(layout));
   const written = [...new Set(dates)].filter(date => date !== null);
   // A posting date can show the order where the purchase's does not.
@@ -109,12 +121,7 @@ export function* read(found: Layout, answers: Answers): Work<Reading> {
       ? null
       : 0,
     currency:
-      currencyNamed(
-        sample.map(cells => cellAt(cells, columns.currency)).find(Boolean) ??
-          '',
-      ) ??
-      layout.currency ??
-      signedCurrency(layout),
+      listedCurrency(layout) ?? layout.currency ?? signedCurrency(layout),
     me: layout.people.length > 0 ? null : '',
   };
   const questions = (Object.keys(told) as Question[]).filter(

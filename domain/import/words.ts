@@ -37,7 +37,7 @@ export const HEADERS = {
       'zahlungsempfänger*in|zahlungsempfänger|empfänger|auftraggeber/empfänger|begünstigter/zahlungspflichtiger|' +
       'auftraggeber/begünstigter|name zahlungsbeteiligter|bénéficiaire|naam/omschrijving|' +
       'description|transaction description|details|narrative|内容|ご利用内容|お取引内容|お取り扱い内容|入出金内容|摘要|' +
-      'beschreibung|libellé|libellé simplifié|libellé opération|label|omschrijving',
+      'beschreibung|libellé|libellé simplifié|libellé opération|label|omschrijving|buchungstext',
   ),
   memo: wordsIn(
     'memo|note|notes|notes and tags|comment|payment reference|品目|メモ|備考|verwendungszweck|notiz|commentaire|remarque',
@@ -65,15 +65,20 @@ export const HEADER_PARTS: Partial<Record<Role, RegExp>> = {
   date: /\bdate\b|datum|日$/,
   out: /^(?:debit|withdrawal)s? (?!card|credit)|出金|引出/,
   in: /^(?:credit|deposit)s? (?!card|debit)|^入金|預入/,
-  amount: /amount|betrag|montant|金額/,
+  amount: /amount|betrag|^umsatz in |montant|金額/,
   payee: /descri|libelle|店名|内容/,
 };
 
 /** Headers of columns that say what kind of row each is. A file can have several. */
 export const MARKER_HEADERS = wordsIn(
-  'type|transaction type|details|direction|debit/credit|credit/debit|credit debit indicator|dr/cr|cr/dr|income/expense|status|state|' +
+  'type|transaction type|details|direction|debit/credit|credit/debit|credit debit indicator|dr/cr|cr/dr|income/expense|status|state|balance impact|' +
     '方法|収支|収入/支出|収支区分|集計の設定|typ|umsatztyp|soll/haben|s/h|info|sens|statut|état|af bij',
 );
+
+export const KNOWN_HEADERS = new Set([
+  ...Object.values(HEADERS).flat(),
+  ...MARKER_HEADERS,
+]);
 
 /** Headers that only a card's statement has, where charges are positive. */
 export const CARD_HEADERS = wordsIn(
@@ -84,12 +89,13 @@ const MARKERS = {
   out: 'debit|dr|d|dbit|out|expense|expenses|exp|sale|purchase|withdrawal|支出|出金|ausgang|ausgabe|soll|s|dépense|af',
   in: 'credit|cr|c|crdt|in|income|deposit|refund|return|収入|入金|eingang|einnahme|haben|h|revenu|recette|bij',
   /** Between one's own accounts in an app, but any payment by wire at a bank. */
-  wire: 'transfer|transfer out|transfer in',
+  wire: 'transfer|transfer out|transfer in|outgoing transfer|incoming transfer',
   transfer:
-    'pot transfer|internal transfer|exchange|umbuchung|virement interne',
+    'pot transfer|internal transfer|acct xfer|standard transfer|exchange|general currency conversion|' +
+    'general withdrawal|user initiated withdrawal|umbuchung|virement interne',
   pending:
-    'pending|declined|denied|reverted|reversed|failed|cancelled|canceled|未確定|vorgemerkt|umsatz vorgemerkt|ausstehend|en attente',
-  excluded: '集計に含めない|balance',
+    'pending|general authorization|account hold for open authorization|declined|denied|reverted|reversed|failed|cancelled|canceled|未確定|vorgemerkt|umsatz vorgemerkt|ausstehend|en attente',
+  excluded: '集計に含めない|balance|memo',
 };
 
 export type Marker = keyof typeof MARKERS;
@@ -105,7 +111,7 @@ export const IS_NO = /^(?:0+(?:[.,]0+)?|false|no|nein|non)?$/i;
 
 /** Categories that apps give to money moved between one's own accounts. */
 export const TRANSFER_CATEGORY =
-  /^(?:(?:to|from) '.*'|transfer|credit card payments?|balance correction|残高修正|残高調整|振替|umbuchung|(?:saldo|kontostands?)korrektur|correction d[eu] solde|virements? internes?)$/i;
+  /^(?:(?:to|from) '.*'|transfer|credit card payments?|balance correction|残高修正|残高調整|振替|umbuchung|(?:saldo|kontostands?)korrektur|correction d[eu] solde|virements? internes?|virements .* de comptes à comptes)$/i;
 
 export const TRANSFER_PAYEE = /^transfer ?: /i;
 

@@ -1,6 +1,6 @@
-import type { DecodeText } from './types';
+import type { DecodeTexts } from './types';
 
-export const decodeText: DecodeText = async bytes => {
-  const { encodingOf } = await import('./encoding');
-  return new TextDecoder(encodingOf(bytes)).decode(bytes);
+export const decodeTexts: DecodeTexts = async bytes => {
+  const { encodingsOf } = await import('./encoding');
+  return encodingsOf(bytes).map(name => new TextDecoder(name).decode(bytes));
 };

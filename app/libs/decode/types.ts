@@ -1,2 +1,2 @@
-/** Turns a file's bytes into text, in the encoding that they seem to have. */
-export type DecodeText = (bytes: Uint8Array) => Promise<string>;
+/** Turns a file's bytes into text, in each encoding that they may have. The likeliest is first. */
+export type DecodeTexts = (bytes: Uint8Array) => Promise<string[]>;

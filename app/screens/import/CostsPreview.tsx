@@ -21,6 +21,7 @@ import {
   isTaken,
   previewOf,
 } from '@domain/import/preview';
+import { hasLostLetters } from '@domain/import/spellings';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
@@ -53,6 +54,14 @@ export const CostsPreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
     () => candidates && previewOf(candidates, choices, currency),
     [candidates, choices, currency],
   );
+  const garbled = useMemo(
+    () =>
+      flow.files.filter(
+        ({ name, text }) =>
+          files.some(file => file.name === name) && hasLostLetters(text),
+      ),
+    [flow.files, files],
+  );
   const groups = GROUPS.filter(name => preview?.groups.has(name));
   const group = groups.includes(chosenGroup) ? chosenGroup : groups[0];
   const taken = preview?.taken ?? [];
@@ -67,6 +76,9 @@ export const CostsPreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
     <>
       {refused.map((file, index) => (
         <Banner key={index} isError text={refusedText(file)} />
+      ))}
+      {garbled.map(({ name }, index) => (
+        <Banner key={index} text={t('dataImport.garbled', { name })} />
       ))}
       <Questions reading={reading} />
       {!preview && progress === null && files.length > 0 && (

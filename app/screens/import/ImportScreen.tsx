@@ -3,7 +3,15 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState, Screen, Stack, Text } from '@components';
+import {
+  Button,
+  Card,
+  ChipsField,
+  EmptyState,
+  Screen,
+  Stack,
+  Text,
+} from '@components';
 import { isOwnExport } from '@domain/restore/read';
 import { useImports } from '@hooks/useImports';
 import { useIsDownloaded } from '@hooks/useSyncState';
@@ -33,6 +41,24 @@ export const ImportScreen = ({ route }: ScreenProps<'Import'>): ReactNode => {
           title={t('log.coming')}
           hint={t('dataExport.restore.waits')}
         />
+      </Screen>
+    );
+  }
+  const unsure = flow.files.find(file => file.spellings);
+  if (unsure?.spellings) {
+    const { name, spellings } = unsure;
+    return (
+      <Screen title={t('dataImport.title')}>
+        <ChipsField<number | undefined>
+          label={t('dataImport.questions.spelling', { name })}
+          options={spellings.map(({ example }, value) => ({
+            value,
+            label: example,
+          }))}
+          value={undefined}
+          onChange={(chosen = 0) => flow.spell(unsure, spellings[chosen])}
+        />
+        <Text tone="muted">{t('dataImport.questions.why')}</Text>
       </Screen>
     );
   }

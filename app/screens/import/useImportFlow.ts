@@ -4,19 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import type { TextFile } from '@domain/import/files';
 import type { ImportEntry } from '@domain/import/history';
+import { type Spelling, spellingsOf } from '@domain/import/spellings';
 import { LIMITS } from '@domain/limits';
 import { type ImportItem, useImports } from '@hooks/useImports';
 import { useEarlierCopy } from '@hooks/useLeftCopies';
 import { refusalText } from '@hooks/useRecordActions';
-import { decodeText } from '@libs/decode';
+import { decodeTexts } from '@libs/decode';
 import { pickFiles } from '@libs/filePicker';
 import { logError } from '@libs/log';
 
 import { refusedText } from './words';
 
+/** A file, with its spellings for as long as the user has yet to choose one. */
+type ChosenFile = TextFile & { spellings?: Spelling[] };
+
 export type ImportFlow = {
   /** The files on preview. None before they are chosen, and after they are stored. */
-  files: TextFile[];
+  files: ChosenFile[];
   /** Counts the times that files were chosen, so that each starts afresh. */
   round: number;
   /** What is under way. */
@@ -25,6 +29,7 @@ export type ImportFlow = {
   /** What was last stored. */
   stored: ImportEntry | null;
   choose(): Promise<void>;
+  spell(file: ChosenFile, spelling: Spelling): void;
   store(savings: ImportItem[]): Promise<boolean>;
   /** Stops what is under way, and leaves nothing of it. */
   cancel(): void;
@@ -36,7 +41,7 @@ export type ImportFlow = {
 export const useImportFlow = (startsWithCopy: boolean): ImportFlow => {
   const { t } = useTranslation();
   const { importAll } = useImports();
-  const [files, setFiles] = useState<TextFile[]>([]);
+  const [files, setFiles] = useState<ChosenFile[]>([]);
   const [round, setRound] = useState(0);
   const [busy, setBusy] = useState<ImportFlow['busy']>(null);
   const [error, setError] = useState<string | null>(null);
@@ -72,9 +77,13 @@ export const useImportFlow = (startsWithCopy: boolean): ImportFlow => {
       setError(refusedText({ name, problem: 'tooLarge' }));
     } else if (picked.length > 0) {
       const signal = begin('reading');
-      const texts: TextFile[] = [];
+      const texts: ChosenFile[] = [];
       for (const { name, read } of picked) {
-        texts.push({ name, text: await decodeText(await read()) });
+        const spellings = spellingsOf(await decodeTexts(await read()));
+        const { text } = spellings[0];
+        texts.push(
+          spellings.length > 1 ? { name, text, spellings } : { name, text },
+        );
         if (signal.aborted) {
           return;
         }
@@ -97,6 +106,10 @@ export const useImportFlow = (startsWithCopy: boolean): ImportFlow => {
         setBusy(null);
         setError(t('dataImport.unopened'));
       }),
+    spell: (file, { text }) =>
+      setFiles(
+        files.map(each => (each === file ? { name: file.name, text } : each)),
+      ),
     store: async savings => {
       const signal = begin('storing');
       const result = await importAll(

@@ -42,7 +42,7 @@ export const dataImport = {
   },
   reasons: {
     cost: 'Untick a row to leave it out.',
-    twin: 'Left out: you logged the same amount at about that time. Tick a row that is another cost.',
+    twin: 'Left out: you logged the same amount at about that time, or another file has it. Tick a row that is another cost.',
     imported: 'Left out, so that nothing is added twice.',
     moneyIn: 'Left out. Tick a row to take it as a refund.',
     transfer:
@@ -61,6 +61,7 @@ export const dataImport = {
     year: 'In which year is the latest row?',
     currency: 'In which currency are the amounts?',
     me: 'Which one is you?',
+    spelling: 'Which of these is written in {{name}}?',
     choose: 'Choose',
     why: 'The file does not say. Answer to see its costs.',
   },
@@ -89,6 +90,8 @@ export const dataImport = {
       '{{name}} is not a CSV file. Export it again as CSV, or save it as CSV from a spreadsheet.',
     noCosts: '{{name}} has no rows with a date and an amount.',
   },
+  garbled:
+    'Some letters in {{name}} cannot be read, and would be imported as “�”. To keep them, save the file from a spreadsheet as “CSV UTF-8”.',
   unopened: 'The file could not be opened. Choose it again.',
   history: 'Imports on this device',
   undo: {
