@@ -2,6 +2,7 @@ import { addMonths } from '@domain/dates/days';
 
 import { startServer } from '../../../server/testing';
 import { memoryKeys, onServer, openPhone, phoneOf, syncAll } from '../testing';
+import { FORMAT_VERSION } from './format';
 
 let server;
 let user;
@@ -223,7 +224,7 @@ it('writes nothing after a failed load, and can load again', async () => {
 
 it('refuses data stored by a newer app', async () => {
   const key = phone.keys.getAllKeys().find(each => each.endsWith('checkpoint'));
-  phone.keys.map.set(key, JSON.stringify({ version: 2 }));
+  phone.keys.map.set(key, JSON.stringify({ version: FORMAT_VERSION + 1 }));
   expect((await phone.restart()).state().activity.load).toBe('failed');
 });
 

@@ -40,6 +40,9 @@ type Baseline = Stored & { prefix: string; fence: string | undefined };
 const checkpointText = (checkpoint: Checkpoint): string =>
   JSON.stringify({ version: FORMAT_VERSION, writer: newId(), ...checkpoint });
 
+const isOlderFormat = (checkpoint: string | undefined): boolean =>
+  checkpoint !== undefined && JSON.parse(checkpoint).version < FORMAT_VERSION;
+
 export const createDisk = (storage: Storage): Disk => {
   const inTurn = createSerial();
   /** Null until a load succeeds. Nothing is written before that. */
@@ -111,7 +114,12 @@ export const createDisk = (storage: Storage): Disk => {
     if (before) {
       diffAccount(entries, before.prefix, before, { account, records });
     }
-    if (before && records.checkpoint !== before.records.checkpoint) {
+    // The checkpoint names the format, so it also goes with the first write after an update.
+    if (
+      before &&
+      (records.checkpoint !== before.records.checkpoint ||
+        (entries.size > 0 && isOlderFormat(before.fence)))
+    ) {
       const fence = await storeCheckpoint(entries, before, records);
       baseline = { ...before, account, records, fence };
     } else {

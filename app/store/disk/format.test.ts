@@ -40,3 +40,26 @@ it('opens a phone stored in format 1, whole', async () => {
   }
   expect(keys.writes).toEqual([]);
 });
+
+it('marks it as format 2 with its first save, also offline, so that an older app refuses it', async () => {
+  const keys = memoryKeys(Object.entries(STORED));
+  const phone = await openPhone({ now: Date.now }, { keys });
+  const notesOf = each =>
+    each
+      .rows('costs')
+      .map(cost => cost.note)
+      .sort();
+  const before = notesOf(phone);
+  await phone.add('costs', { note: 'Z' });
+
+  const key = keys.getAllKeys().find(each => each.endsWith('/checkpoint'));
+  expect(JSON.parse(keys.getString(key))).toEqual({
+    ...JSON.parse(STORED[key]),
+    version: 2,
+    writer: expect.any(String),
+    entities: expect.any(Array),
+  });
+  const reopened = await phone.restart();
+  expect(notesOf(reopened)).toEqual([...before, 'Z']);
+  expect(reopened.state().records.queue).toHaveLength(4);
+});

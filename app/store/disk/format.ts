@@ -15,8 +15,8 @@ import {
 import type { SessionState } from '../slices/session';
 import { readShelves, writeShelves } from './shelfEntries';
 
-/** Raise this, and convert what older versions stored, when the format changes. */
-export const FORMAT_VERSION = 1;
+/** Raise this, and convert what older versions stored, when the format changes. Format 2 only adds to 1. */
+export const FORMAT_VERSION = 2;
 
 export const SESSION_KEY = 'session';
 
