@@ -1,5 +1,6 @@
 export { Badge } from './Badge/Badge';
 export { Banner } from './Banner/Banner';
+export { Below } from './Below';
 export { Button } from './Button/Button';
 export { Card } from './Card/Card';
 export { Chip } from './Chip/Chip';

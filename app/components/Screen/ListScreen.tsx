@@ -1,7 +1,17 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useState,
+} from 'react';
 import { Platform, View } from 'react-native';
 
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
 
 import { Cell } from './Cell';
 import { Shell, type ShellProps } from './Shell';
@@ -24,9 +34,27 @@ type ListScreenProps<Item> = ShellProps & {
 
 /** As on a phone. FlashList's distance for a browser is twice this, and a list opens slower for it. */
 const DRAW_DISTANCE = 250;
+/** This long after a list opens, it draws the rows that are out of sight. */
+const DRAW_AHEAD_AFTER_MS = 100;
+/** FlashList lays the page out anew after each batch of the first rows, and its own is two. */
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
 const FROM_THE_TOP = { disabled: true };
 /** A browser takes any scroll for a drag, also the one that brings a focused field into view. */
 const DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+/** Draws the rows in sight first. */
+const Rows = <Item,>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode => {
+  const [distance, setDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(setDistance, DRAW_AHEAD_AFTER_MS, DRAW_DISTANCE);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <FlashList {...props} drawDistance={distance} overrideProps={FIRST_ROWS} />
+  );
+};
 
 /**
  * A page that is one virtualised list. Rows are recycled, so they keep no state. Never feed
@@ -45,11 +73,10 @@ export const ListScreen = <Item,>({
   ...shell
 }: ListScreenProps<Item>): ReactNode => (
   <Shell isList {...shell}>
-    <FlashList
+    <Rows
       ref={listRef}
       CellRendererComponent={Cell}
       data={items}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({ item }) => (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
 
-import { Text } from 'react-native-paper';
 import { useUnistyles } from 'react-native-unistyles';
 
 import type { Tone } from '../Text/Text';
@@ -16,10 +16,8 @@ type AxisLabelProps = {
 
 const LABEL = {
   position: 'absolute',
-  fontFamily: 'System',
   fontSize: 11,
   lineHeight: 14,
-  letterSpacing: 0,
   pointerEvents: 'none',
 } as const;
 
@@ -33,10 +31,7 @@ export const widthOfLabels = (labels: readonly string[]): number =>
     7 +
   6;
 
-/**
- * Marks carry their own labels, so screen readers pass over the axes. The text is Paper's for
- * the same reason as a mark's target is.
- */
+/** Marks carry their own labels, so screen readers pass over the axes. */
 export const AxisLabel = ({
   text,
   box,

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 
 import {
   AlphaType,
@@ -43,11 +43,13 @@ const paint = (
 const Painted: DrawingComponent = ({ width, height, shapes }) => {
   const canvas = useRef<HTMLCanvasElement>(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     let isCurrent = true;
+    canvas.current?.setAttribute('aria-busy', 'true');
     drawAsPicture(<Shapes shapes={shapes} />).then(picture => {
       if (isCurrent && canvas.current) {
         paint(canvas.current, picture, { width, height });
+        canvas.current.removeAttribute('aria-busy');
       }
       picture.dispose();
     });

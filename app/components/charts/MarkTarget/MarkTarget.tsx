@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
-
-import { Text } from 'react-native-paper';
+import { Platform, Text } from 'react-native';
 
 import { labelOf, type Mark } from '../mark';
 import type { Box } from '../paths';
@@ -16,9 +14,8 @@ type MarkTargetProps = {
 const TARGET = { position: 'absolute', borderRadius: 6 } as const;
 
 /**
- * The labelled button that lies over a drawn mark. It is Paper's because Unistyles
- * rewrites a browser's whole style sheet for each new position, 365 times for a year,
- * and a text because that is the lightest thing that takes a press. Being picked shows the press.
+ * The labelled button that lies over a drawn mark. A year has 365, so it is a text, the lightest
+ * thing that takes a press. Being picked shows the press.
  */
 const MarkTarget = ({
   mark,

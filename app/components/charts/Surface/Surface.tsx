@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { Dimensions, Platform, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -22,8 +22,18 @@ export const Surface = ({ height, drawAt }: SurfaceProps): ReactNode => {
   const [width, setWidth] = useState(0);
   const drawing = width > 0 ? drawAt(width) : null;
 
+  // A browser reports a layout after the frame, which would show a chart in sight as a gap.
+  const view = useRef<View>(null);
+  useLayoutEffect(() => {
+    const box = Platform.OS === 'web' && view.current?.getBoundingClientRect();
+    if (box && box.top < Dimensions.get('window').height) {
+      setWidth(Math.round(box.width));
+    }
+  }, []);
+
   return (
     <View
+      ref={view}
       testID="chart"
       style={{ height: drawing?.height ?? height }}
       // A screen that is covered measures 0 in a browser, and keeps its drawing.

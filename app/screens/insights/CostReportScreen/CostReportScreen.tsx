@@ -1,8 +1,8 @@
-import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@components';
+import { Below, Screen } from '@components';
 import { costSummary } from '@domain/reports/costs';
 import { useReport } from '@hooks/useReport';
 
@@ -15,16 +15,13 @@ export const CostReportScreen = (): ReactNode => {
   const report = useReport();
   const { ledger, viewer, period, counting } = report;
   const summary = costSummary(ledger, viewer, period, counting);
-  // What lies below the fold does not hold up the answer.
-  const below = useDeferredValue<ComponentProps<typeof WhereItWent> | null>(
-    { report, summary },
-    null,
-  );
 
   return (
     <Screen title={t('insights.costs.title')}>
       <HowItCompares report={report} summary={summary} />
-      {below && <WhereItWent {...below} />}
+      <Below>
+        <WhereItWent report={report} summary={summary} />
+      </Below>
     </Screen>
   );
 };

@@ -4,7 +4,14 @@ import { Keyboard } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen, SearchField, Stack } from '@components';
+import {
+  Below,
+  Button,
+  EmptyState,
+  Screen,
+  SearchField,
+  Stack,
+} from '@components';
 import { ChartCard } from '@components/charts';
 import { countedName } from '@components/reportWords';
 import { monthsWithRecords } from '@domain/ledger/table';
@@ -57,30 +64,32 @@ const Charts = (): ReactNode => {
         link={linkTo('CostReport')}>
         <SpendingBars report={report} />
       </ChartCard>
-      <ChartCard
-        title={t('insights.costs.byCategory')}
-        hint={countedName(period, viewer.today)}
-        link={linkTo('CostReport')}>
-        <CategoryDonut report={report} summary={summary} />
-      </ChartCard>
-      <ChartCard
-        title={t('insights.events.monthly')}
-        link={{
-          label: t('insights.report'),
-          onPress: () =>
-            navigation.navigate('Subject', {
-              title: t('insights.events.title'),
-              subject: { of: 'events' },
-              span: period.unit === 'month' ? undefined : period,
-            }),
-        }}>
-        <EventBars report={report} />
-      </ChartCard>
-      <ChartCard
-        title={t('insights.tasks.completion')}
-        link={linkTo('TaskReport')}>
-        <CompletionBars report={report} />
-      </ChartCard>
+      <Below>
+        <ChartCard
+          title={t('insights.costs.byCategory')}
+          hint={countedName(period, viewer.today)}
+          link={linkTo('CostReport')}>
+          <CategoryDonut report={report} summary={summary} />
+        </ChartCard>
+        <ChartCard
+          title={t('insights.events.monthly')}
+          link={{
+            label: t('insights.report'),
+            onPress: () =>
+              navigation.navigate('Subject', {
+                title: t('insights.events.title'),
+                subject: { of: 'events' },
+                span: period.unit === 'month' ? undefined : period,
+              }),
+          }}>
+          <EventBars report={report} />
+        </ChartCard>
+        <ChartCard
+          title={t('insights.tasks.completion')}
+          link={linkTo('TaskReport')}>
+          <CompletionBars report={report} />
+        </ChartCard>
+      </Below>
     </>
   );
 };

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -39,24 +39,17 @@ import { TodaysEvents } from './TodaysEvents';
 
 const LATEST = 5;
 
-export const LogScreen = (): ReactNode => {
+/** Apart from its screen, so that opening and closing the choice of types leaves it alone. */
+const Cards = memo((): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useLedger();
   const { today } = useViewer();
   const isDownloaded = useIsDownloaded();
-  const [isChoosing, setIsChoosing] = useState(false);
   const costs = latestCosts(ledger.costs, LATEST, today);
 
   return (
-    <Screen
-      title={t('common.tabs.Log')}
-      actions={
-        <Text variant="label" tone="muted" style={styles.today}>
-          {format.weekdayDate(today)}
-        </Text>
-      }
-      add={{ label: t('common.add'), onPress: () => setIsChoosing(true) }}>
+    <>
       <SyncBanner />
       <EarlierCopyOffer />
       <PartnerNotices />
@@ -110,6 +103,25 @@ export const LogScreen = (): ReactNode => {
           <OnThisDay />
         </>
       )}
+    </>
+  );
+});
+
+export const LogScreen = (): ReactNode => {
+  const { t } = useTranslation();
+  const { today } = useViewer();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  return (
+    <Screen
+      title={t('common.tabs.Log')}
+      actions={
+        <Text variant="label" tone="muted" style={styles.today}>
+          {format.weekdayDate(today)}
+        </Text>
+      }
+      add={{ label: t('common.add'), onPress: () => setIsChoosing(true) }}>
+      <Cards />
       <TypeChooser visible={isChoosing} onClose={() => setIsChoosing(false)} />
     </Screen>
   );
