@@ -1,7 +1,7 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
 /**
- * What lies below the first screenful is drawn, and redrawn, after it, in steps that a tap can
+ * What is out of sight is drawn, and redrawn, after the first screenful, in steps that a tap can
  * interrupt. It trails its props by that much, so it is not for a form's fields.
  */
 export const Below = ({ children }: { children: ReactNode }): ReactNode =>

@@ -1,32 +1,37 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, Section, Stack, Text } from '@components';
+import { Below, EmptyState, Screen, Section, Stack, Text } from '@components';
+import { findPatterns } from '@domain/patterns/find';
+import { useLedger } from '@hooks/useLedger';
+import { useViewer } from '@hooks/useViewer';
 
 import { PatternCard } from './PatternCard';
 import { RepeatOffer } from './RepeatOffer';
-import { usePatterns } from './usePatterns';
+
+/** So many cards fill a phone's screen. */
+const IN_SIGHT = 3;
 
 export const PatternsScreen = (): ReactNode => {
   const { t } = useTranslation();
-  // Deferred, so that drawing many charts never holds up a tap.
-  const findings = useDeferredValue(usePatterns());
-  const patterns = findings?.patterns ?? [];
+  const ledger = useLedger();
+  const viewer = useViewer();
+  const { patterns, hasEnoughData } = useMemo(
+    () => findPatterns(ledger, viewer),
+    [ledger, viewer],
+  );
   const charges = patterns.flatMap(each =>
     each.kind === 'charge' ? [each] : [],
   );
-  const others = patterns.filter(({ kind }) => kind !== 'charge');
-  const why = findings?.hasEnoughData ? 'none' : 'tooLittle';
+  const others = patterns
+    .filter(({ kind }) => kind !== 'charge')
+    .map((pattern, index) => <PatternCard key={index} pattern={pattern} />);
+  const why = hasEnoughData ? 'none' : 'tooLittle';
 
   return (
     <Screen title={t('review.patterns.title')}>
-      {!findings && (
-        <Text role="status" tone="muted">
-          {t('review.patterns.looking')}
-        </Text>
-      )}
-      {findings && others.length === 0 && (
+      {others.length === 0 && (
         <EmptyState
           icon="bulb-outline"
           title={t(`review.patterns.${why}`)}
@@ -35,26 +40,27 @@ export const PatternsScreen = (): ReactNode => {
       )}
       {others.length > 0 && (
         <Stack gap={10}>
-          {others.map((pattern, index) => (
-            <PatternCard key={index} pattern={pattern} />
-          ))}
+          {others.slice(0, IN_SIGHT)}
+          <Below>{others.slice(IN_SIGHT)}</Below>
         </Stack>
       )}
-      {charges.length > 0 && (
-        <Section title={t('review.patterns.charges')}>
-          {charges.map(pattern => (
-            <Stack key={pattern.charge.key} gap={0}>
-              <PatternCard pattern={pattern} />
-              <RepeatOffer charge={pattern.charge} />
-            </Stack>
-          ))}
-        </Section>
-      )}
-      {patterns.length > 0 && (
-        <Text variant="caption" tone="muted">
-          {t('review.patterns.footnote')}
-        </Text>
-      )}
+      <Below>
+        {charges.length > 0 && (
+          <Section title={t('review.patterns.charges')}>
+            {charges.map(pattern => (
+              <Stack key={pattern.charge.key} gap={0}>
+                <PatternCard pattern={pattern} />
+                <RepeatOffer charge={pattern.charge} />
+              </Stack>
+            ))}
+          </Section>
+        )}
+        {patterns.length > 0 && (
+          <Text variant="caption" tone="muted">
+            {t('review.patterns.footnote')}
+          </Text>
+        )}
+      </Below>
     </Screen>
   );
 };

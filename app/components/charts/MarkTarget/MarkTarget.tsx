@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, Text } from 'react-native';
 
+import { Below } from '../../Below';
 import { labelOf, type Mark } from '../mark';
 import type { Box } from '../paths';
 
@@ -40,13 +41,17 @@ export const markTargets = <Of extends Mark>(
   cells: readonly { mark: Of; box: Box }[],
   picked: Of | undefined,
   pick: (mark: Of) => void,
-): ReactNode =>
-  cells.map(({ mark, box }, index) => (
-    <MarkTarget
-      key={mark.key}
-      mark={mark}
-      box={box}
-      isTabStop={!picked && index === cells.length - 1}
-      onPress={() => pick(mark)}
-    />
-  ));
+): ReactNode => (
+  // Nothing of them shows, so they follow the drawing.
+  <Below key="targets">
+    {cells.map(({ mark, box }, index) => (
+      <MarkTarget
+        key={mark.key}
+        mark={mark}
+        box={box}
+        isTabStop={!picked && index === cells.length - 1}
+        onPress={() => pick(mark)}
+      />
+    ))}
+  </Below>
+);

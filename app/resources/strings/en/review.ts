@@ -132,7 +132,6 @@ export const review = {
   },
   patterns: {
     title: 'Patterns',
-    looking: 'Looking for patterns',
     tooLittle: 'Too little data so far',
     tooLittleHint:
       'Patterns need about eight weeks of costs, a dozen rated events or a few months of a routine. Keep logging.',

@@ -136,7 +136,6 @@ export const review: typeof english = {
   },
   patterns: {
     title: '傾向',
-    looking: '傾向を探しています',
     tooLittle: 'まだデータが足りません',
     tooLittleHint:
       '約8週間分の支出、十数件の評価つきイベント、または数か月分のルーティンが必要です。記録を続けてみましょう。',

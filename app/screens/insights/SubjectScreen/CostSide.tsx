@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Group, Row } from '@components';
+import { Below, Group, Row } from '@components';
 import { hasMoney } from '@domain/money/total';
 import { isWhole } from '@domain/reports/grounds';
 import { costRecordOf } from '@domain/subjects/costs';
@@ -11,7 +11,6 @@ import { costRecordOf } from '@domain/subjects/costs';
 import { RangeRateOffer, RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Nudge } from '../Nudge';
-import { Below } from './Below';
 import { CostBars } from './CostBars';
 import { CostLead } from './CostLead';
 import { CostRanking } from './CostRanking';

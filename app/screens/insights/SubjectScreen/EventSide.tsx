@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Group, Row } from '@components';
+import { Below, Group, Row } from '@components';
 import { hasMoney } from '@domain/money/total';
 import { measureSums } from '@domain/reports/dimensions';
 import { eventRecordOf } from '@domain/subjects/events';
@@ -12,7 +12,6 @@ import type { StackParams } from '@routes/types';
 import { RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Nudge } from '../Nudge';
-import { Below } from './Below';
 import { EachTime, RatingLine } from './EventCharts';
 import { EventLead } from './EventLead';
 import { EventRanking } from './EventRanking';
