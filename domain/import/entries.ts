@@ -131,7 +131,8 @@ export function* entriesOf(
       (!text('currency') || currencyNamed(text('currency')));
 
     const reasonOf = (): Reason | null => {
-      if (BALANCE_TEXT.test(payee || memo) || BALANCE_TEXT.test(text('date'))) {
+      const labels = payee || memo ? [payee || memo, text('date')] : cells;
+      if (labels.some(label => BALANCE_TEXT.test(label))) {
         return 'notACost';
       }
       if (markers.includes('pending')) {

@@ -43,7 +43,7 @@ const MOST_COLUMNS = 100;
 const MONEY = ['amount', 'out', 'in'] as const;
 const ROLES = Object.keys(HEADERS) as Role[];
 const JAPANESE = /[\u3040-\u30ff\u4e00-\u9fff]/;
-const CODE = /\b[A-Z]{3}\b|[€£円]|\beuros?\b/g;
+const CODE = /\b[A-Z]{3}\b|[€£円]|\b(?:euros?|EUROS?)\b/g;
 
 const filled = (sample: readonly string[][], at: number): string[] =>
   sample.map(cells => cells[at]).filter(cell => cell && cell !== '-');
@@ -97,10 +97,13 @@ const byHeader = (words: string[], sample: string[][]): Columns => {
       return mostly(cells, cell => dateIn(serialAsDay(cell)));
     }
     const isMarker = MARKER_HEADERS.includes(words[at]);
-    return (
-      role !== 'payee' ||
-      (cells.length > 0 && !(isMarker && words.includes('description')))
-    );
+    if (role === 'payee' || role === 'memo') {
+      return (
+        (role === 'memo' || cells.length > 0) &&
+        !(isMarker && words.includes('description'))
+      );
+    }
+    return true;
   };
   const assign = (role: Role, places: number[]): void => {
     const place = places.find(at => at >= 0 && isFree(at) && fits(role, at));

@@ -280,11 +280,12 @@ Buchungstag;Umsatztag;Vorgang;Referenz;Buchungstext;Umsatz in EUR
     ['2026-03-20 3995 EUR Telefon', '2026-03-19 2500 EUR Bücher'],
   ],
   'one letter for in and out': [
-    `Buchungstag;Empfänger;Währung;Umsatz;
-20.03.2026;Markt;EUR;23,45;S
-15.03.2026;Werk;EUR;2.500,00;H`,
+    `Buchungstag;Empfänger;Kundenreferenz;Währung;Umsatz;
+20.03.2026;Markt;;EUR;23,45;S
+15.03.2026;Werk;;EUR;2.500,00;H
+01.03.2026;;Anfangssaldo;EUR;100,00;S`,
     {},
-    ['2026-03-20 2345 EUR Markt', 'moneyIn'],
+    ['2026-03-20 2345 EUR Markt', 'moneyIn', 'notACost'],
   ],
   'a Japanese card with wide digits': [
     `2026/03/02,本屋,540,１,１,540,
@@ -312,6 +313,26 @@ Buchungstag;Umsatztag;Vorgang;Referenz;Buchungstext;Umsatz in EUR
 2026-03-09,Bakery,2.00,`,
     { currency: 'GBP' },
     ['2026-03-02 1000 EUR Museum', '2026-03-09 200 GBP Bakery'],
+  ],
+  Sparkasse: [
+    `Buchungstag;Buchungstext;Verwendungszweck;Beguenstigter/Zahlungspflichtiger;Betrag;Waehrung
+18.03.26;LASTSCHRIFT;Strom;Stadtwerke;-89,00;EUR`,
+    {},
+    ['2026-03-18 8900 EUR Stadtwerke · Strom'],
+  ],
+  'Chase checking': [
+    `Details,Posting Date,Description,Amount,Type,Balance
+DEBIT,03/20/2026,GROCER,-23.45,DEBIT_CARD,76.55
+DEBIT,03/10/2026,To savings,-200.00,ACCT_XFER,100.00`,
+    { currency: 'USD' },
+    ['2026-03-20 2345 USD GROCER', 'transfer'],
+  ],
+  "Wise's history": [
+    `Status,Direction,Created on,Source fee amount,Source amount (after fees),Source currency,Target name
+COMPLETED,OUT,2026-03-02 10:00:00,0.10,12.50,EUR,Diner
+COMPLETED,IN,2026-03-15 10:00:00,0.00,90.00,EUR,Me`,
+    {},
+    ['2026-03-02 1260 EUR Diner', 'moneyIn'],
   ],
   PayPal: [
     `Date,Name,Type,Status,Currency,Gross,Fee,Balance Impact

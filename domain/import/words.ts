@@ -1,8 +1,9 @@
 import { foldSearch } from '../fold';
 
-/** One form for the spellings of a header or marker: `Betrag (€)` and `BETRAG` are both `betrag`. */
+/** One form for the spellings of a header or marker: `Betrag (€)` and `BETRAG` are both `betrag`, and `Waehrung` is `Währung`. */
 export const wordOf = (cell: string): string =>
   foldSearch(cell)
+    .replace(/([aou])e/g, '$1')
     .replace(/\(.*?\)|\[.*?\]/g, ' ')
     .replace(/[\s!-/:-@[-`{-~’€£¥・]+/g, ' ')
     .trim();
@@ -19,7 +20,7 @@ export const HEADERS = {
       'time|day|period|value date|wertstellung|valuta|date de valeur',
   ),
   amount: wordsIn(
-    'amount|transaction amount|金額|betrag|umsatz|montant|bedrag|cost|gross|value|item total|total|sum|price|入出金|入金・利用額|合計|取引金額|お取引金額|brutto',
+    'amount|transaction amount|source amount|金額|betrag|umsatz|montant|bedrag|cost|gross|value|item total|total|sum|price|入出金|入金・利用額|合計|取引金額|お取引金額|brutto',
   ),
   out: wordsIn(
     'debit|debits|debit amount|outflow|money out|paid out|out|withdrawal|withdrawals|withdrawal amount|expense|expenses|spent|charge|charges|' +
@@ -32,21 +33,23 @@ export const HEADERS = {
       'haben|eingang|einnahmen|gutschrift|recette|recettes',
   ),
   payee: wordsIn(
-    'payee|merchant|merchant name|counter party|counterparty|partner name|shop|store|name|title|' +
+    'payee|merchant|merchant name|counter party|counterparty|partner name|target name|shop|store|name|title|' +
       'お店|店名|名前|商品名|利用店舗|利用場所|利用店名・商品名|ご利用店名|ご利用店名及び商品名|ご利用箇所|ご利用先|利用先|ご利用先など|取引先|摘要内容|' +
-      'zahlungsempfänger*in|zahlungsempfänger|empfänger|auftraggeber/empfänger|begünstigter/zahlungspflichtiger|' +
+      'zahlungsempfänger*in|zahlungsempfänger|empfänger|empfänger/zahlungspflichtiger|auftraggeber/empfänger|begünstigter/zahlungspflichtiger|' +
       'auftraggeber/begünstigter|name zahlungsbeteiligter|bénéficiaire|naam/omschrijving|' +
-      'description|transaction description|details|narrative|内容|ご利用内容|お取引内容|お取り扱い内容|入出金内容|摘要|' +
+      'description|description 1|transaction description|details|narrative|内容|ご利用内容|お取引内容|お取り扱い内容|入出金内容|摘要|' +
       'beschreibung|libellé|libellé simplifié|libellé opération|label|omschrijving|buchungstext',
   ),
   memo: wordsIn(
     'memo|note|notes|notes and tags|comment|payment reference|品目|メモ|備考|verwendungszweck|notiz|commentaire|remarque',
   ),
   category: wordsIn(
-    'category|category name|master category|大項目|カテゴリ|カテゴリー|費目|分類|kategorie|catégorie',
+    'category|category name|master category|大項目|カテゴリ|カテゴリー|費目|項目|分類|kategorie|catégorie',
   ),
-  currency: wordsIn('currency|currency code|通貨|währung|devise|monnaie'),
-  fee: wordsIn('fee'),
+  currency: wordsIn(
+    'currency|currency code|source currency|通貨|währung|devise|monnaie',
+  ),
+  fee: wordsIn('fee|source fee amount'),
   id: wordsIn('id|transaction id|transferwise id|取引id'),
   account: wordsIn('account|account name|wallet|口座|konto|compte'),
   balance: wordsIn(
