@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -57,6 +57,8 @@ export const EventEditorScreen = ({
   });
   const guarded = useDebtGuard(editor, event);
   const { values, field, set } = editor;
+  // The fields below the first screenful follow it.
+  const isDrawn = useDeferredValue(true, false);
   const vocabulary = vocabularyOf(ledger.events);
   const projects = allRecords(ledger.projects).filter(
     project => !project.archived || project.id === values.projectId,
@@ -103,38 +105,44 @@ export const EventEditorScreen = ({
         <Stars {...field('rating')} />
       </Field>
       <TextField {...field('note')} multiline label={t('events.note')} />
-      <AlbumField {...field('imagePaths')} label={t('events.photos')} />
-      <TagsField
-        {...field('tags')}
-        label={t('events.tags')}
-        known={vocabulary.tags}
-      />
-      <DimensionsField
-        {...field('dimensions')}
-        label={t('events.dimensions')}
-        vocabulary={vocabulary}
-      />
-      {projects.length > 0 && (
-        <SelectField
-          {...field('projectId')}
-          label={t('common.project')}
-          value={projects.find(({ id }) => id === values.projectId)?.id ?? null}
-          options={[
-            { value: null, label: t('common.none') },
-            ...projects.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-        />
-      )}
-      {partnerId && !event?.formerPartnerId && (
-        <SwitchField
-          label={t('events.shareWith', { name: nameOf(partnerId) })}
-          hint={t('events.shareHint')}
-          error={field('sharedWith').error}
-          value={values.sharedWith.length > 0}
-          onChange={isShared =>
-            set({ sharedWith: isShared ? [partnerId] : [] })
-          }
-        />
+      {isDrawn && (
+        <>
+          <AlbumField {...field('imagePaths')} label={t('events.photos')} />
+          <TagsField
+            {...field('tags')}
+            label={t('events.tags')}
+            known={vocabulary.tags}
+          />
+          <DimensionsField
+            {...field('dimensions')}
+            label={t('events.dimensions')}
+            vocabulary={vocabulary}
+          />
+          {projects.length > 0 && (
+            <SelectField
+              {...field('projectId')}
+              label={t('common.project')}
+              value={
+                projects.find(({ id }) => id === values.projectId)?.id ?? null
+              }
+              options={[
+                { value: null, label: t('common.none') },
+                ...projects.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
+            />
+          )}
+          {partnerId && !event?.formerPartnerId && (
+            <SwitchField
+              label={t('events.shareWith', { name: nameOf(partnerId) })}
+              hint={t('events.shareHint')}
+              error={field('sharedWith').error}
+              value={values.sharedWith.length > 0}
+              onChange={isShared =>
+                set({ sharedWith: isShared ? [partnerId] : [] })
+              }
+            />
+          )}
+        </>
       )}
     </FormScreen>
   );
