@@ -34,7 +34,10 @@ export const monthParts = (amount: number, period: DayRange): MonthPart[] => {
 };
 
 /** A difference of rounded running totals, so that neighbouring ranges add up exactly. */
-export const partWithin = (part: MonthPart, range: DayRange): number => {
+export const partWithin = (
+  part: Omit<MonthPart, 'month'>,
+  range: DayRange,
+): number => {
   const days = overlap(part.days, range);
   if (!days) {
     return 0;

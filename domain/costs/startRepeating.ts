@@ -3,7 +3,6 @@ import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
 import type { RepeatingCost } from '../entities/repeatingCost';
 import type { Recurrence } from '../entities/task';
-import { foldLabel } from '../fold';
 import { groupBy } from '../group';
 import {
   allRecords,
@@ -16,6 +15,7 @@ import type { Viewer } from '../ledger/viewer';
 import { ALL_TIME } from '../reports/period';
 import { nextDay } from '../tasks/recurrence';
 import { resolveCategory } from './categories';
+import { noteKey } from './notes';
 import { unpausedPaymentDay } from './planned';
 import { type Repeated, repeatedOf } from './repeating';
 import { timesAYear } from './rhythms';
@@ -25,31 +25,29 @@ type Likeness = Pick<
   'amount' | 'currency' | 'category' | 'note' | 'refund'
 >;
 
-/** With no note, the amount has to tell what was paid for. */
-const keyOf = remember(
-  ({ currency, refund, note, amount }: Likeness) =>
-    `${currency} ${refund} ${foldLabel(note) || `\n${amount}`}`,
-);
-
-/** Two payments for one thing. */
+/** Two payments for one thing. With no note, the amount has to tell what was paid for. */
 const areAlike = (
   ledger: Pick<Ledger, 'categories'>,
   a: Likeness,
   b: Likeness,
 ): boolean =>
-  keyOf(a) === keyOf(b) &&
+  a.currency === b.currency &&
+  a.refund === b.refund &&
+  noteKey(a) === noteKey(b) &&
+  (noteKey(a) !== '' || a.amount === b.amount) &&
   resolveCategory(ledger, a.category) === resolveCategory(ledger, b.category);
 
-const byKey = remember((table: Ledger['repeating-costs']) =>
-  groupBy(allRecords(table), keyOf),
+const byNote = remember((table: Ledger['repeating-costs']) =>
+  groupBy(allRecords(table), noteKey),
 );
 
 /** A payment of a repeating cost, or one like it that was logged by hand. */
 export const isRepeating = (ledger: Ledger, cost: Cost): boolean =>
   cost.repeatingId !== null ||
-  (byKey(ledger['repeating-costs']).get(keyOf(cost)) ?? []).some(record =>
-    areAlike(ledger, record, cost),
-  );
+  (byNote(ledger['repeating-costs'])
+    .get(noteKey(cost))
+    ?.some(record => areAlike(ledger, record, cost)) ??
+    false);
 
 /** The repeating cost that wrote a cost, or else one like it that has not ended. */
 export const repeatingCostOf = (

@@ -1,10 +1,12 @@
 import { periodOf } from '../costs/prorate';
 import type { DayRange } from '../dates/days';
 import type { Cost } from '../entities/cost';
-import { type Ledger, summarize } from '../ledger/table';
+import { groupBy } from '../group';
+import { type Ledger, remember, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import type { MonthLines } from '../reports/lines';
 import type { Query } from '../reports/query';
-import { scanCosts } from '../reports/scan';
+import { countedMonths } from '../reports/scan';
 
 const daysOfCosts = summarize((costs: readonly Cost[]): DayRange[] => [
   ...[...new Set(costs.map(cost => cost.date))].map(day => ({
@@ -34,17 +36,22 @@ export const costFinder = (
 ): ((period: DayRange) => boolean) =>
   toucher(daysOfCosts(ledger.costs, { range, withSpread: true }).flat());
 
+/** A month's lines by the currency that they were paid in. */
+const byCurrency = remember(({ lines }: MonthLines) => [
+  ...groupBy(lines, ({ cost }) => cost.currency),
+]);
+
 /** For the periods of a query's range, oldest first: whether it counts a cost paid in another currency. */
 export const foreignFinder = (
   ledger: Ledger,
   viewer: Viewer,
   query: Query,
-): ((period: DayRange) => boolean) => {
-  const found: DayRange[] = [];
-  scanCosts(ledger, viewer, query, ({ cost, days }) => {
-    if (cost.currency !== query.currency) {
-      found.push(days ?? { from: cost.date, to: cost.date });
-    }
-  });
-  return toucher(found);
-};
+): ((period: DayRange) => boolean) =>
+  toucher(
+    countedMonths(ledger, viewer, query)
+      .flatMap(byCurrency)
+      .flatMap(([currency, lines]) =>
+        currency === query.currency ? [] : lines,
+      )
+      .map(({ cost, days }) => days ?? { from: cost.date, to: cost.date }),
+  );

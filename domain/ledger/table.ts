@@ -38,10 +38,12 @@ export const remember = <Source extends object, Result>(
 ): ((source: Source) => Result) => {
   const results = new WeakMap<Source, Result>();
   return source => {
-    if (!results.has(source)) {
-      results.set(source, compute(source));
+    let result = results.get(source);
+    if (result === undefined && !results.has(source)) {
+      result = compute(source);
+      results.set(source, result);
     }
-    return results.get(source) as Result;
+    return result as Result;
   };
 };
 
@@ -81,14 +83,20 @@ const select = <T>(
     : shelvesOf(table);
   const first = range && monthOf(range.from);
   const last = range && monthOf(range.to);
-  return shelves.filter(
-    entry =>
-      (!kinds || kinds.includes(entry.kind)) &&
-      (!first ||
-        !last ||
-        (entry.month >= first && entry.month <= last) ||
-        (withSpread && entry.kind === 'spread')),
-  );
+  const found: ShelfEntry<T>[] = [];
+  // A plain loop, since every figure comes through here.
+  for (let at = 0; at < shelves.length; at += 1) {
+    const entry = shelves[at];
+    const isInRange =
+      !first ||
+      !last ||
+      (entry.month >= first && entry.month <= last) ||
+      (withSpread && entry.kind === 'spread');
+    if (isInRange && (!kinds || kinds.includes(entry.kind))) {
+      found.push(entry);
+    }
+  }
+  return found;
 };
 
 /** The selected records, oldest month first. */

@@ -1,11 +1,16 @@
+import { notesOf } from '../costs/notes';
+import { monthRange } from '../dates/days';
+import { chargesWithin } from '../patterns/charges';
+import { fixedSplitOf } from '../reports/fixed';
 import { linesByMonth } from '../reports/lines';
-import { notesOf } from '../timeline/filter';
+import { wasLogged } from '../reports/logging';
+import { spendingByDay, spendingOf, totalsByNote } from '../reports/spending';
 import { type Ledger, monthsWithRecords, shelvesOf, type Table } from './table';
 import type { Viewer } from './viewer';
 
 /**
  * Small steps that between them read every shelf, and work out what all-time views and searches
- * remember of each. A step that was taken before costs nothing.
+ * remember of each. A step that was taken before costs little.
  */
 export const warmUpSteps = (
   ledger: Ledger,
@@ -18,12 +23,20 @@ export const warmUpSteps = (
         () =>
           shelf.rows,
     ),
-    ...monthsWithRecords(ledger.costs).flatMap(month => [
-      () => linesByMonth(ledger, viewer, { month }),
-      () =>
-        linesByMonth(ledger, { ...viewer, onDate: true }, { month }).map(
-          ({ costs }) => notesOf(costs),
-        ),
-    ]),
+    ...monthsWithRecords(ledger.costs).flatMap(month => {
+      const range = monthRange(month);
+      return [
+        () => spendingOf(ledger, viewer, { range }),
+        () => spendingByDay(ledger, viewer, { range }),
+        () => totalsByNote(ledger, viewer, { range }),
+        () => fixedSplitOf(ledger, viewer, { range }),
+        () => chargesWithin(ledger, viewer, range),
+        () => wasLogged(ledger, viewer.today, range),
+        () =>
+          linesByMonth(ledger, { ...viewer, onDate: true }, { month }).map(
+            ({ costs }) => notesOf(costs),
+          ),
+      ];
+    }),
   ];
 };

@@ -1,3 +1,4 @@
+import { noteKey } from '../costs/notes';
 import { periodOf } from '../costs/prorate';
 import { newestFirst } from '../costs/recent';
 import { repeatOf } from '../costs/suggest';
@@ -5,7 +6,6 @@ import { addDays, daysBetween, isWithin } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
 import { daysOfEvent, tripOn } from '../events/list';
-import { foldLabel } from '../fold';
 import { groupBy } from '../group';
 import { eventOf } from '../ledger/links';
 import { type Ledger, summarize } from '../ledger/table';
@@ -20,8 +20,8 @@ const LONGEST_GAP = 21;
 const alike = summarize((costs: readonly Cost[]) => [
   ...groupBy(
     costs.filter(cost => !cost.refund && !cost.repeatingId && !periodOf(cost)),
-    ({ amount, currency, note, category }) =>
-      `${amount} ${currency} ${foldLabel(note) || `\n${category}`}`,
+    cost =>
+      `${cost.amount} ${cost.currency} ${noteKey(cost) || `\n${cost.category}`}`,
   ),
 ]);
 

@@ -64,8 +64,8 @@ export const everydayOf = (
   );
   const unrated = new Set<string>();
 
-  scanCosts(ledger, viewer, { range, onDate: true }, (line, _, amount) => {
-    const { cost, category, event } = line;
+  scanCosts(ledger, viewer, { range, onDate: true }, line => {
+    const { cost, category, event, mine: amount } = line;
     const age = ages.get(cost.date) as number;
     if (
       amount <= 0 ||

@@ -8,13 +8,15 @@ import { groupBy } from '../group';
 import {
   type Ledger,
   recordsById,
+  remember,
   type Selection,
   summarize,
 } from '../ledger/table';
 import { convert } from '../money/rates';
 import { addToTotal, type Total } from '../money/total';
 import { eventRatesFor, ownRates, rateFor } from '../rates/conversion';
-import type { Basis } from './query';
+import { ALL_TIME } from './period';
+import type { Basis, Conditions } from './query';
 
 /** An amount of one category, by both bases. */
 export type Sum = {
@@ -31,15 +33,16 @@ export type Line = Sum & {
   cost: Cost;
   event: LifeEvent | undefined;
   days: DayRange | null;
+  /** A query counts only some of the `days`, and the amounts are theirs. */
+  cut?: { whole: Line; query: Conditions };
 };
 
-/** What some `costs` put into one month, cost by cost and summed. */
+/** What some `costs` put into one month. Their lines are all spread, or none is. */
 export type MonthLines = {
   month: Month;
   costs: readonly Cost[];
-  /** In the order of `costs`, unless they are spread. */
+  /** In the order of `costs`, unless they are spread or a query has picked among them. */
   lines: Line[];
-  sums: Sum[];
 };
 
 /** Who counts, in which currency, and whether prorating is set aside. */
@@ -79,10 +82,10 @@ export const lineOf = (
   return line;
 };
 
-/** Adds each line to a total: by the viewer's share, unless `basis` says otherwise. */
+/** Adds each line or sum to a total: by the viewer's share, unless `basis` says otherwise. */
 export const addLines = (
   total: Total,
-  lines: readonly Line[],
+  lines: readonly Sum[],
   basis: Basis = 'mine',
 ): Total => {
   for (const line of lines) {
@@ -92,8 +95,9 @@ export const addLines = (
   return total;
 };
 
-/** One sum for each category and currency. Most lines are in `usual`, and need no key built. */
-const sumsOf = (lines: readonly Line[], usual: string): Sum[] => {
+/** One sum for each category and currency. Most lines are in the first's, and need no key built. */
+export const sumsOf = (lines: readonly Line[]): Sum[] => {
+  const usual = lines[0]?.currency;
   const sums = new Map<string, Sum>();
   for (const { category, currency, mine, total, approximate } of lines) {
     const key = currency === usual ? category : `${currency}\n${category}`;
@@ -109,6 +113,8 @@ const sumsOf = (lines: readonly Line[], usual: string): Sum[] => {
   return [...sums.values()];
 };
 
+export const sumsOfMonth = remember(({ lines }: MonthLines) => sumsOf(lines));
+
 /** A prorated cost's line for each month of its period. */
 const spreadOut = (line: Line): Line[] => {
   const period = periodOf(line.cost) as DayRange;
@@ -123,6 +129,15 @@ const spreadOut = (line: Line): Line[] => {
   }));
 };
 
+const spreadMonths = (costs: readonly Cost[], wholes: Line[]): MonthLines[] =>
+  Array.from(
+    groupBy(
+      wholes.flatMap(spreadOut),
+      ({ days }) => days && monthOf(days.from),
+    ),
+    ([month, lines]) => ({ month, costs, lines }),
+  );
+
 /** Lines, with the tables that they depend on. */
 type Counted = Partial<Pick<Ledger, 'events' | 'rates'>> & {
   aliases: ReturnType<typeof aliasesOf>;
@@ -136,51 +151,49 @@ const countedSoFar = summarize((costs: readonly Cost[], month, kind) => ({
   counted: new Map<string, Counted>(),
 }));
 
-/** The lines of the selected costs. They outlive any edit in another month, and of an event or rate unless they use one. */
+/** The lines of the selected costs, in the months of the selection's range. They outlive any edit in another month, and of an event or rate unless they use one. */
 export const linesByMonth = (
   ledger: Pick<Ledger, 'categories' | 'costs' | 'events' | 'rates'>,
   counter: Counter,
   selection: Selection,
-): MonthLines[] =>
-  countedSoFar(ledger.costs, selection).flatMap(
-    ({ costs, month, kind, counted }) => {
-      const spreads = kind === 'spread' && !counter.onDate;
-      const events = kind ? ledger.events : undefined;
-      const key = `${counter.userId} ${counter.currency} ${spreads}`;
-      const aliases = aliasesOf(ledger.categories);
-      const known = counted.get(key);
-      if (
-        known?.aliases === aliases &&
-        known.events === events &&
-        (known.rates ?? ledger.rates) === ledger.rates
-      ) {
-        return known.months;
-      }
+): MonthLines[] => {
+  const aliases = aliasesOf(ledger.categories);
+  const key = `${counter.userId} ${counter.currency}`;
+  const spreadKey = counter.onDate ? key : `${key} spread`;
+  const { from, to } = selection.range ?? ALL_TIME;
+  const [first, last] = [monthOf(from), monthOf(to)];
+  const found: MonthLines[] = [];
+  for (const shelf of countedSoFar(ledger.costs, selection)) {
+    const shelfKey = shelf.kind === 'spread' ? spreadKey : key;
+    const events = shelf.kind ? ledger.events : undefined;
+    let known = shelf.counted.get(shelfKey);
+    if (
+      known?.aliases !== aliases ||
+      known.events !== events ||
+      (known.rates ?? ledger.rates) !== ledger.rates
+    ) {
+      const { costs, month } = shelf;
       const byId = events && recordsById(events);
-      const whole = costs.map(cost =>
+      const lines = costs.map(cost =>
         lineOf(ledger, cost, byId?.get(cost.eventId ?? ''), counter),
       );
-      const months = Array.from(
-        spreads
-          ? groupBy(
-              whole.flatMap(spreadOut),
-              ({ days }) => days && monthOf(days.from),
-            )
-          : new Map([[month, whole]]),
-        ([of, lines]) => ({
-          month: of,
-          costs,
-          lines,
-          sums: sumsOf(lines, counter.currency),
-        }),
-      );
       const isForeign = costs.some(cost => cost.currency !== counter.currency);
-      counted.set(key, {
+      known = {
         aliases,
         events,
         rates: isForeign ? ledger.rates : undefined,
-        months,
-      });
-      return months;
-    },
-  );
+        months:
+          shelfKey === key
+            ? [{ month, costs, lines }]
+            : spreadMonths(costs, lines),
+      };
+      shelf.counted.set(shelfKey, known);
+    }
+    for (const each of known.months) {
+      if (each.month >= first && each.month <= last) {
+        found.push(each);
+      }
+    }
+  }
+  return found;
+};

@@ -70,6 +70,30 @@ const knownBreaks = remember(
   (_: Ledger['costs']) => new Map<string, DayRange[]>(),
 );
 
+/** By a month's own dates: its breaks, and the day and dates that they were found from. */
+const lastFound = new WeakMap<Day[], [unknown[], DayRange[]]>();
+
+/** Finds a month's breaks again only once it or a month beside it has changed. */
+const findChangedBreaks: typeof findBreaks = (costs, month, today) => {
+  const [own, ...others] = [0, -1, 1].map(step =>
+    datesOf(costs, { month: addMonths(month, step) }),
+  );
+  const sources = [today, ...own, ...others.flat()];
+  const [known, found] = lastFound.get(own[0]) ?? [[]];
+  if (
+    found &&
+    known.length === sources.length &&
+    known.every((source, at) => source === sources[at])
+  ) {
+    return found;
+  }
+  const breaks = findBreaks(costs, month, today);
+  if (own[0]) {
+    lastFound.set(own[0], [sources, breaks]);
+  }
+  return breaks;
+};
+
 /**
  * The days of a month on which the user was not logging: all of an empty month or of one with a
  * stray cost, those before logging began or resumed, and any silence that is long for this user.
@@ -80,7 +104,8 @@ const breaksIn = (
   today: Day,
 ): DayRange[] => {
   const key = `${month} ${today}`;
-  const breaks = knownBreaks(costs).get(key) ?? findBreaks(costs, month, today);
+  const breaks =
+    knownBreaks(costs).get(key) ?? findChangedBreaks(costs, month, today);
   knownBreaks(costs).set(key, breaks);
   return breaks;
 };

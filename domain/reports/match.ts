@@ -1,7 +1,7 @@
 import { categoryKey, resolveCategory } from '../costs/categories';
+import { noteKey } from '../costs/notes';
 import { isRepeating } from '../costs/startRepeating';
 import { type Day, isWithin, weekdayOf } from '../dates/days';
-import type { Cost } from '../entities/cost';
 import { isOuting, type LifeEvent } from '../entities/event';
 import { type Linked, projectOf } from '../ledger/links';
 import { type Ledger, remember } from '../ledger/table';
@@ -36,8 +36,6 @@ export const labelsOf = remember((event: LifeEvent) => ({
     value: foldLabel(value),
   })),
 }));
-
-export const noteKey = remember(({ note }: Cost) => foldLabel(note));
 
 /** What a query asks of an event, or null if it asks nothing. */
 export const eventTest = (query: Conditions): Test<LifeEvent> | null => {

@@ -1,5 +1,4 @@
 import { plannedLedger } from '../costs/planned';
-import { isRepeating } from '../costs/startRepeating';
 import {
   addDays,
   type DayRange,
@@ -7,7 +6,6 @@ import {
   type Month,
   monthRange,
 } from '../dates/days';
-import type { Cost } from '../entities/cost';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Total } from '../money/total';
@@ -76,9 +74,8 @@ export const runningMonth = (
   viewer: Viewer,
   query: Subject & { range: DayRange },
   length: number,
-  isWanted?: (cost: Cost) => boolean,
 ): number[] => {
-  const byDay = spendingByDay(ledger, viewer, query, isWanted);
+  const byDay = spendingByDay(ledger, viewer, query);
   let sum = 0;
   const sums = daysOf(query.range).map(day => (sum += byDay.get(day) ?? 0));
   return Array.from({ length }, (_, index) =>
@@ -95,16 +92,10 @@ export const paceOf = (
   const length = daysInMonth(month);
   const runningOf = (
     of: Month,
-    isWanted?: (cost: Cost) => boolean,
+    query: Subject = subject,
     from: Ledger = ledger,
   ): number[] =>
-    runningMonth(
-      from,
-      viewer,
-      { ...subject, range: monthRange(of) },
-      length,
-      isWanted,
-    );
+    runningMonth(from, viewer, { ...query, range: monthRange(of) }, length);
   const within = (range: DayRange): Total =>
     spendingOf(ledger, viewer, { ...subject, range });
 
@@ -125,10 +116,10 @@ export const paceOf = (
     if (!ahead.every(each => isWhole(spendingOf(each, viewer, query)))) {
       return [];
     }
-    const planned = runningOf(month, undefined, ahead[1]);
+    const planned = runningOf(month, subject, ahead[1]);
     // What repeats is known, so only the rest is guessed from earlier months.
     const [others, ...othersBefore] = [month, ...months].map(each =>
-      runningOf(each, cost => !isRepeating(ledger, cost)),
+      runningOf(each, { ...subject, fixed: false }),
     );
     return logged.map((sum, index) => {
       const since = (sums: number[]): number => sums[index] - sums[now];

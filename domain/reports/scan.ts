@@ -1,23 +1,71 @@
-import { type MonthPart, partWithin } from '../costs/prorate';
+import { LruMap } from 'toad-cache';
+
+import { partWithin } from '../costs/prorate';
 import {
   type Day,
-  daysInMonth,
-  type Month,
+  type DayRange,
+  isWithin,
   monthOf,
+  monthRange,
   overlap,
 } from '../dates/days';
-import type { Ledger } from '../ledger/table';
+import { type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type Line, linesByMonth, type MonthLines, type Sum } from './lines';
-import { allOf, categoryTest, costTest, dayTest, eventTest } from './match';
+import { type Line, linesByMonth, type MonthLines } from './lines';
+import { allOf, costTest, dayTest, eventTest } from './match';
 import { ALL_TIME, daysOf } from './period';
 import type { Conditions } from './query';
+import { linesFound, searchOf } from './search';
 
-/** Takes a line, or a sum of lines, with what of it the query counts by each basis. */
-type Visit<T> = (item: T, month: Month, mine: number, total: number) => void;
+/** What a query picks of each month is kept while it is among this many last asked. */
+const KEPT_QUERIES = 64;
+
+/** The tables are those that a cost's test reads, and that its line does not follow. */
+type Picked = Pick<Ledger, 'projects' | 'repeating-costs'> & {
+  months: WeakMap<MonthLines, MonthLines>;
+};
+
+const pickedByQuery = new LruMap<Picked>(KEPT_QUERIES);
+
+/** Narrows a month to the lines that meet a query, its range aside. */
+const pickerOf = (
+  ledger: Ledger,
+  query: Conditions,
+): ((month: MonthLines) => MonthLines) => {
+  const key = JSON.stringify({
+    ...query,
+    of: undefined,
+    range: undefined,
+    basis: undefined,
+    currency: undefined,
+    onDate: undefined,
+  });
+  if (key === '{}') {
+    return month => month;
+  }
+  const { projects, 'repeating-costs': repeating } = ledger;
+  const known = pickedByQuery.get(key);
+  const months =
+    known?.projects === projects && known['repeating-costs'] === repeating
+      ? known.months
+      : new WeakMap<MonthLines, MonthLines>();
+  pickedByQuery.set(key, { projects, 'repeating-costs': repeating, months });
+
+  const search = searchOf(ledger, query);
+  const passes = costTest(ledger, { ...query, text: undefined });
+  return month => {
+    let picked = months.get(month);
+    if (!picked) {
+      const found = search ? linesFound(search, month) : month.lines;
+      picked = { ...month, lines: passes ? found.filter(passes) : found };
+      months.set(month, picked);
+    }
+    return picked;
+  };
+};
 
 /** The days of a spread line that a query counts. */
-export const countedDays = ({ days, cost }: Line, query: Conditions): Day[] => {
+const countedDays = ({ days, cost }: Line, query: Conditions): Day[] => {
   const within = days && overlap(days, query.range ?? ALL_TIME);
   const all = within ? daysOf(within) : [];
   const isDay = allOf<Day>([
@@ -27,68 +75,71 @@ export const countedDays = ({ days, cost }: Line, query: Conditions): Day[] => {
   return isDay ? all.filter(isDay) : all;
 };
 
+const picksDays = (query: Conditions): boolean =>
+  dayTest(query) !== null || Boolean(query.exceptDaysOf);
+
+/** What each counted day of a spread line takes of it. */
+export const dayPartsOf = (
+  line: Line,
+  basis: 'mine' | 'total',
+): [Day, number][] => {
+  const { whole, query } = line.cut ?? { whole: line, query: {} };
+  const part = { days: whole.days as DayRange, amount: whole[basis] };
+  return countedDays(whole, query).map(day => [
+    day,
+    partWithin(part, { from: day, to: day }),
+  ]);
+};
+
+/** A spread line with just what a query's days take of it. */
+const cutLine = (whole: Line, query: Conditions, range: DayRange): Line => {
+  const line = { ...whole, cut: { whole, query } };
+  for (const basis of ['mine', 'total'] as const) {
+    line[basis] = picksDays(query)
+      ? dayPartsOf(line, basis).reduce((sum, [, part]) => sum + part, 0)
+      : partWithin(
+          { days: whole.days as DayRange, amount: whole[basis] },
+          range,
+        );
+  }
+  return line;
+};
+
+const cutsOf = remember((_: MonthLines) => new Map<string, MonthLines>());
+
+/** Narrows what a query has picked of a month to the days that it counts. */
+const cutMonth = (month: MonthLines, query: Conditions): MonthLines => {
+  const range = overlap(monthRange(month.month), query.range ?? ALL_TIME);
+  if (!range) {
+    return { ...month, lines: [] };
+  }
+  const key = range.from + range.to;
+  const cut = cutsOf(month).get(key) ?? {
+    ...month,
+    lines: month.lines[0]?.days
+      ? month.lines.map(line => cutLine(line, query, range))
+      : month.lines.filter(({ cost }) => isWithin(cost.date, range)),
+  };
+  cutsOf(month).set(key, cut);
+  return cut;
+};
+
 /**
- * Visits what a query counts, in every currency. Where `visitSum` is given and a
- * month counts whole, its few sums are visited in place of its many lines.
+ * What a query counts, in every currency, oldest month first but for spread costs. A month is
+ * the very same object until one of its costs changes, so `remember` what you work out from it.
  */
-export const scanCosts = (
+export const countedMonths = (
   ledger: Ledger,
   viewer: Viewer,
   query: Conditions,
-  visitLine: Visit<Line>,
-  visitSum?: Visit<Sum>,
-): void => {
+): MonthLines[] => {
   const { range = ALL_TIME, onDate } = query;
-  const picksDays = dayTest(query) !== null || Boolean(query.exceptDaysOf);
-  const isCounted = costTest(ledger, query);
-  const isCategory = categoryTest(ledger, query);
-  const asksBeyondCategory = costTest(ledger, {
-    ...query,
-    category: undefined,
-    exceptCategories: undefined,
-  });
-
-  const first = monthOf(range.from);
+  const cutFirst = !range.from.endsWith('-01') && monthOf(range.from);
   const last = monthOf(range.to);
-  const cutsFirst = !range.from.endsWith('-01');
-  const cutsLast = Number(range.to.slice(8)) < daysInMonth(last);
-
-  const partOf = (line: Line, part: MonthPart): number =>
-    !picksDays
-      ? partWithin(part, range)
-      : countedDays(line, query).reduce(
-          (sum, day) => sum + partWithin(part, { from: day, to: day }),
-          0,
-        );
-
-  const scanMonth = ({ month, lines, sums }: MonthLines): void => {
-    const isCut =
-      (cutsFirst && month === first) || (cutsLast && month === last);
-    if (visitSum && !asksBeyondCategory && !isCut) {
-      for (const sum of sums) {
-        if (!isCategory || isCategory(sum.category)) {
-          visitSum(sum, month, sum.mine, sum.total);
-        }
-      }
-      return;
-    }
-    for (const line of lines) {
-      if (isCounted && !isCounted(line)) {
-        continue;
-      }
-      const { days, mine, total, cost } = line;
-      if (days && (isCut || picksDays)) {
-        const parts = [mine, total].map(amount =>
-          partOf(line, { month, days, amount }),
-        );
-        visitLine(line, month, parts[0], parts[1]);
-      } else if (!isCut || (cost.date >= range.from && cost.date <= range.to)) {
-        visitLine(line, month, mine, total);
-      }
-    }
-  };
-
-  linesByMonth(
+  const cutLast = range.to < monthRange(last).to && last;
+  const cutsAll = picksDays(query);
+  const pick = pickerOf(ledger, query);
+  return linesByMonth(
     ledger,
     { ...viewer, currency: query.currency ?? viewer.currency, onDate },
     {
@@ -96,7 +147,20 @@ export const scanCosts = (
       withSpread: !onDate,
       kinds: eventTest(query) ? ['event', 'spread'] : undefined,
     },
-  )
-    .filter(({ month }) => month >= first && month <= last)
-    .forEach(scanMonth);
+  ).map(month =>
+    cutsAll || month.month === cutFirst || month.month === cutLast
+      ? cutMonth(pick(month), query)
+      : pick(month),
+  );
 };
+
+/** Visits each line that a query counts, in every currency. */
+export const scanCosts = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+  visit: (line: Line) => void,
+): void =>
+  countedMonths(ledger, viewer, query).forEach(({ lines }) =>
+    lines.forEach(visit),
+  );

@@ -1,10 +1,11 @@
+import { notesOf } from '../costs/notes';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import { foldSearch } from '../fold';
 import { type Linked, projectOf } from '../ledger/links';
 import { allRecords, type Ledger, remember } from '../ledger/table';
 import { readAmount } from '../money/typed';
-import type { Line } from './lines';
+import type { Line, MonthLines } from './lines';
 import type { Conditions } from './query';
 
 /** Each is true of a record in which every word of a search is found. */
@@ -99,4 +100,13 @@ export const searchOf = (
         cost: (line, note) => words.every(word => word.cost(line, note)),
         other: (said, record) => words.every(word => word.other(said, record)),
       };
+};
+
+/** The lines that a search finds among all of a month's. */
+export const linesFound = (
+  search: Search,
+  { costs, lines }: MonthLines,
+): Line[] => {
+  const notes = lines[0]?.days ? [] : notesOf(costs);
+  return lines.filter((line, index) => search.cost(line, notes[index]));
 };

@@ -1,10 +1,10 @@
-import { partWithin } from '../costs/prorate';
+import { noteKey } from '../costs/notes';
 import { type Day, type DayRange, type Month, monthRange } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import { groupBy } from '../group';
 import { costsByEvent } from '../ledger/links';
-import { type Ledger, monthsWithRecords } from '../ledger/table';
+import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Money } from '../money/currency';
 import {
@@ -15,9 +15,18 @@ import {
   sumTotals,
   type Total,
 } from '../money/total';
-import { addLines, type Line, lineOf, type Sum } from './lines';
+import {
+  addLines,
+  type Line,
+  lineOf,
+  type MonthLines,
+  type Sum,
+  sumsOf,
+  sumsOfMonth,
+} from './lines';
+import { categoryTest } from './match';
 import type { Basis, Conditions, Counting } from './query';
-import { countedDays, scanCosts } from './scan';
+import { countedMonths, dayPartsOf, scanCosts } from './scan';
 
 /** The maps hold only what has costs, in no set order. Categories are by `resolveCategory`. */
 export type Spending = Total & {
@@ -39,18 +48,34 @@ export const addTo = <Key>(
   sums.set(key, (sums.get(key) ?? 0) + amount);
 };
 
+const countingOf = (query: Counting, viewer: Viewer): Required<Counting> => ({
+  currency: query.currency ?? viewer.currency,
+  basis: query.basis ?? 'mine',
+});
+
 /** Adds to a total, and answers with what its amount grew by. */
-const count = (
-  into: Total,
-  basis: Basis | undefined,
-  sum: Sum,
-  mine: number,
-  total: number,
-): number => {
-  const amount = basis === 'total' ? total : mine;
-  into.isShared ||= mine !== total;
-  addToTotal(into, amount, sum);
-  return sum.currency === into.currency ? amount : 0;
+const count = (into: Total, sum: Sum, basis: Basis = 'mine'): number => {
+  into.isShared ||= sum.mine !== sum.total;
+  addToTotal(into, sum[basis], sum);
+  return sum.currency === into.currency ? sum[basis] : 0;
+};
+
+/** Visits the few sums of each month that a query counts. Queries for one category after another share them. */
+const scanSums = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+  visit: (sum: Sum, month: Month) => void,
+): void => {
+  const isCategory = categoryTest(ledger, query);
+  const ofAll = { ...query, category: undefined, exceptCategories: undefined };
+  for (const each of countedMonths(ledger, viewer, ofAll)) {
+    for (const sum of sumsOfMonth(each)) {
+      if (!isCategory || isCategory(sum.category)) {
+        visit(sum, each.month);
+      }
+    }
+  }
 };
 
 /** A query's total, by month and by category. For "so far", end its range today (`upTo`). */
@@ -62,13 +87,13 @@ export const spendingOf = (
   const currency = query.currency ?? viewer.currency;
   const totals = new Map<string, Total>();
   const byMonthAndCategory = new Map<Month, Map<string, number>>();
-  const visit = (sum: Sum, month: Month, mine: number, total: number): void => {
+  scanSums(ledger, viewer, query, (sum, month) => {
     let ofCategory = totals.get(sum.category);
     if (!ofCategory) {
       ofCategory = emptyTotal(currency);
       totals.set(sum.category, ofCategory);
     }
-    const amount = count(ofCategory, query.basis, sum, mine, total);
+    const amount = count(ofCategory, sum, query.basis);
     if (amount !== 0) {
       let categories = byMonthAndCategory.get(month);
       if (!categories) {
@@ -77,8 +102,7 @@ export const spendingOf = (
       }
       addTo(categories, sum.category, amount);
     }
-  };
-  scanCosts(ledger, viewer, query, visit, visit);
+  });
   const byMonth = new Map<Month, number>();
   const byCategory = new Map<string, number>();
   byMonthAndCategory.forEach((categories, month) =>
@@ -100,6 +124,17 @@ export const spendingOf = (
   };
 };
 
+const addToTotalOf = <Key>(
+  totals: Map<Key, Total>,
+  key: Key,
+  sum: Sum,
+  { currency, basis }: Required<Counting>,
+): void => {
+  const into = totals.get(key) ?? emptyTotal(currency);
+  totals.set(key, into);
+  count(into, sum, basis);
+};
+
 /** A query's total for each key. A line with no key is left out. */
 export const totalsBy = <Key>(
   ledger: Ledger,
@@ -108,62 +143,98 @@ export const totalsBy = <Key>(
   keyOf: (line: Line) => Key | undefined,
 ): Map<Key, Total> => {
   const totals = new Map<Key, Total>();
-  scanCosts(ledger, viewer, query, (line, _, mine, total) => {
+  const counting = countingOf(query, viewer);
+  scanCosts(ledger, viewer, query, line => {
     const key = keyOf(line);
     if (key !== undefined) {
-      const into =
-        totals.get(key) ?? emptyTotal(query.currency ?? viewer.currency);
-      totals.set(key, into);
-      count(into, query.basis, line, mine, total);
+      addToTotalOf(totals, key, line, counting);
     }
   });
   return totals;
 };
 
-/** Visits each line that adds to a query's total. */
-const forEachCounted = (
+/** A query's total in each month that has a cost of it. */
+export const totalsByMonth = (
   ledger: Ledger,
   viewer: Viewer,
   query: Conditions,
-  visit: (line: Line, amount: number, month: Month) => void,
-): void => {
-  const currency = query.currency ?? viewer.currency;
-  const isWhole = query.basis === 'total';
-  scanCosts(ledger, viewer, query, (line, month, mine, total) => {
-    const amount = isWhole ? total : mine;
-    if (amount !== 0 && line.currency === currency) {
-      visit(line, amount, month);
-    }
-  });
+): Map<Month, Total> => {
+  const totals = new Map<Month, Total>();
+  const counting = countingOf(query, viewer);
+  scanSums(ledger, viewer, query, (sum, month) =>
+    addToTotalOf(totals, month, sum, counting),
+  );
+  return totals;
 };
+
+const sumsByNote = remember(({ lines }: MonthLines) =>
+  Array.from(
+    groupBy(lines, ({ cost }) => noteKey(cost)),
+    ([key, some]) => ({
+      key,
+      note: some[some.length - 1].cost.note,
+      sums: sumsOf(some),
+    }),
+  ),
+);
+
+/** A query's total for each note, by `noteKey`, and a recent spelling of each. */
+export const totalsByNote = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+): { totals: Map<string, Total>; spellings: Map<string, string> } => {
+  const totals = new Map<string, Total>();
+  const spellings = new Map<string, string>();
+  const counting = countingOf(query, viewer);
+  for (const month of countedMonths(ledger, viewer, query)) {
+    for (const { key, note, sums } of sumsByNote(month)) {
+      spellings.set(key, note);
+      sums.forEach(sum => addToTotalOf(totals, key, sum, counting));
+    }
+  }
+  return { totals, spellings };
+};
+
+const amountsByDay = (
+  lines: readonly Line[],
+  { currency, basis }: Required<Counting>,
+): Map<Day, number> => {
+  const byDay = new Map<Day, number>();
+  for (const line of lines) {
+    if (line[basis] === 0 || line.currency !== currency) {
+      continue;
+    }
+    if (line.days) {
+      dayPartsOf(line, basis).forEach(
+        ([day, part]) => part !== 0 && addTo(byDay, day, part),
+      );
+    } else {
+      addTo(byDay, line.cost.date, line[basis]);
+    }
+  }
+  return byDay;
+};
+
+/** By basis. A month's lines are in one currency's count, so that needs no key. */
+const daysOfMonth = remember(
+  (_: MonthLines): { [B in Basis]?: Map<Day, number> } => ({}),
+);
 
 export const spendingByDay = (
   ledger: Ledger,
   viewer: Viewer,
   query: Conditions,
-  isWanted: (cost: Cost) => boolean = () => true,
 ): Map<Day, number> => {
   const byDay = new Map<Day, number>();
-  forEachCounted(ledger, viewer, query, (line, amount, month) => {
-    if (!isWanted(line.cost)) {
-      return;
-    }
-    if (!line.days) {
-      addTo(byDay, line.cost.date, amount);
-      return;
-    }
-    const whole = {
-      month,
-      days: line.days,
-      amount: line[query.basis ?? 'mine'],
-    };
-    for (const day of countedDays(line, query)) {
-      const part = partWithin(whole, { from: day, to: day });
-      if (part !== 0) {
-        addTo(byDay, day, part);
-      }
-    }
-  });
+  const counting = countingOf(query, viewer);
+  for (const month of countedMonths(ledger, viewer, query)) {
+    const amounts = (daysOfMonth(month)[counting.basis] ??= amountsByDay(
+      month.lines,
+      counting,
+    ));
+    amounts.forEach((amount, day) => addTo(byDay, day, amount));
+  }
   return byDay;
 };
 
@@ -174,8 +245,13 @@ const forEachCost = (
   query: Conditions,
   visit: (line: Line, amount: number) => void,
 ): void => {
+  const { currency, basis } = countingOf(query, viewer);
   const spread = new Map<Cost, [Line, number]>();
-  forEachCounted(ledger, viewer, query, (line, amount) => {
+  scanCosts(ledger, viewer, query, line => {
+    const amount = line[basis];
+    if (amount === 0 || line.currency !== currency) {
+      return;
+    }
     if (line.days) {
       spread.set(line.cost, [line, amount + (spread.get(line.cost)?.[1] ?? 0)]);
     } else {

@@ -4,17 +4,18 @@ import {
   type Day,
   dayNumber,
   type DayRange,
-  isWithin,
   type Month,
   monthOf,
   monthRange,
+  overlap,
 } from '../dates/days';
 import { isOuting } from '../entities/event';
-import type { Ledger } from '../ledger/table';
+import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { emptyTotal, hasMoney, sumTotals, type Total } from '../money/total';
 import type { Column } from '../reports/columns';
 import { type Doubt, doubtAbout, isWhole } from '../reports/grounds';
+import type { MonthLines } from '../reports/lines';
 import {
   ALL_TIME,
   type Change,
@@ -22,10 +23,10 @@ import {
   daysOf,
   upTo,
 } from '../reports/period';
-import type { Conditions } from '../reports/query';
+import type { Basis, Conditions } from '../reports/query';
 import { type Rhythm, rhythmOf } from '../reports/recency';
-import { scanCosts } from '../reports/scan';
-import { spendingByDay, spendingOf, totalsBy } from '../reports/spending';
+import { countedMonths } from '../reports/scan';
+import { spendingByDay, spendingOf, totalsByMonth } from '../reports/spending';
 import { columnsOfSpan, daysBefore, daysOfSpan, type Span } from './span';
 import { loggedMonths, type Monthly, monthlyOf } from './trend';
 
@@ -82,6 +83,28 @@ const firstDaysOf = (
       }));
 };
 
+/** Of a month's payments: how many are on no outing, their days, and each outing's payments. */
+const paymentsBy = (basis: Basis) =>
+  remember(({ lines }: MonthLines) => {
+    const days = new Set<Day>();
+    const onOutings: [id: string, Day][] = [];
+    let count = 0;
+    for (const { cost, event, mine } of lines) {
+      if (cost.refund || (mine === 0 && basis === 'mine')) {
+        continue;
+      }
+      if (event && isOuting(event)) {
+        onOutings.push([event.id, cost.date]);
+      } else {
+        count += 1;
+        days.add(cost.date);
+      }
+    }
+    return { count, days: [...days], onOutings };
+  });
+
+const PAYMENTS = { mine: paymentsBy('mine'), total: paymentsBy('total') };
+
 /** When it was last paid for is told whatever the range. */
 const timesOf = (
   ledger: Ledger,
@@ -89,29 +112,43 @@ const timesOf = (
   conditions: Conditions,
   range: DayRange,
 ): Times => {
-  const within = new Map<string, Day>();
+  const soFar = upTo(ALL_TIME, viewer.today);
+  const paymentsIn = (some: DayRange | null) =>
+    (some
+      ? countedMonths(ledger, viewer, {
+          ...conditions,
+          onDate: true,
+          range: some,
+        })
+      : []
+    ).map(PAYMENTS[conditions.basis ?? 'mine']);
   let last: Day = '';
-  scanCosts(
-    ledger,
-    viewer,
-    { ...conditions, onDate: true, range: upTo(ALL_TIME, viewer.today) },
-    ({ cost, event }, _, mine) => {
-      if (cost.refund || (mine === 0 && conditions.basis !== 'total')) {
-        return;
-      }
-      last = cost.date > last ? cost.date : last;
-      const key = event && isOuting(event) ? event.id : cost.id;
-      if (
-        isWithin(cost.date, range) &&
-        cost.date <= (within.get(key) ?? cost.date)
-      ) {
-        within.set(key, cost.date);
-      }
-    },
-  );
-  const days = [...new Set(within.values())].sort().map(dayNumber);
+  for (const month of monthsWithRecords(ledger.costs, {
+    range: soFar,
+  }).reverse()) {
+    last ||=
+      paymentsIn(upTo(monthRange(month), viewer.today))
+        .flatMap(each => [
+          ...each.days,
+          ...each.onOutings.map(([, day]) => day),
+        ])
+        .sort()
+        .pop() ?? '';
+  }
+  const within = paymentsIn(overlap(range, soFar));
+  const outings = new Map<string, Day>();
+  for (const [id, day] of within.flatMap(each => each.onOutings)) {
+    if (day <= (outings.get(id) ?? day)) {
+      outings.set(id, day);
+    }
+  }
+  const days = [
+    ...new Set([...within.flatMap(each => each.days), ...outings.values()]),
+  ]
+    .sort()
+    .map(dayNumber);
   return {
-    count: within.size,
+    count: within.reduce((sum, { count }) => sum + count, outings.size),
     rhythm: last
       ? {
           ...rhythmOf(
@@ -136,9 +173,7 @@ export const costRecordOf = (
   const currency = conditions.currency ?? viewer.currency;
   const within = (range: DayRange): Total =>
     spendingOf(ledger, viewer, { ...conditions, range });
-  const byMonth = totalsBy(ledger, viewer, conditions, ({ days, cost }) =>
-    monthOf(days?.from ?? cost.date),
-  );
+  const byMonth = totalsByMonth(ledger, viewer, conditions);
   const of = (month: Month): Total =>
     byMonth.get(month) ?? emptyTotal(currency);
 

@@ -5,10 +5,9 @@ import type { Viewer } from '../ledger/viewer';
 import { hasMoney, type Total } from '../money/total';
 import { byAmount, totalsByEvent, totalsByProject } from '../reports/costs';
 import { isWhole } from '../reports/grounds';
-import { noteKey } from '../reports/match';
 import { roundedShares } from '../reports/percents';
 import type { Conditions } from '../reports/query';
-import { spendingOf, totalsBy } from '../reports/spending';
+import { spendingOf, totalsBy, totalsByNote } from '../reports/spending';
 
 export const COST_FACETS = [
   'shop',
@@ -42,11 +41,7 @@ const partsBy = (
 ): Omit<SpendingPart, 'share'>[] => {
   switch (facet) {
     case 'shop': {
-      const spellings = new Map<string, string>();
-      const totals = totalsBy(ledger, viewer, query, ({ cost }) => {
-        spellings.set(noteKey(cost), cost.note);
-        return noteKey(cost);
-      });
+      const { totals, spellings } = totalsByNote(ledger, viewer, query);
       return byAmount(totals).map(([note, total]) => ({
         key: note,
         label: (spellings.get(note) as string).trim(),

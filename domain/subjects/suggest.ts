@@ -1,4 +1,5 @@
 import { type Day, dayOf } from '../dates/days';
+import { noteKey } from '../costs/notes';
 import type { Cost } from '../entities/cost';
 import { foldSearch } from '../fold';
 import { isBudget } from '../goals/dates';
@@ -7,7 +8,6 @@ import { allRecords, type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { dimensionsOf } from '../reports/dimensions';
 import { type Facet, groupByFacet } from '../reports/events';
-import { noteKey } from '../reports/match';
 import { pastEvents } from '../reports/records';
 import { wordsOf } from '../reports/search';
 import { spendingOf } from '../reports/spending';

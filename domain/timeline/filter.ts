@@ -1,6 +1,5 @@
 import { resolveCategory } from '../costs/categories';
 import type { Day, DayRange } from '../dates/days';
-import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Goal, GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
@@ -10,7 +9,7 @@ import type { Line, MonthLines } from '../reports/lines';
 import { categoryOf, costTest, eventTest, projectTest } from '../reports/match';
 import { ALL_TIME } from '../reports/period';
 import type { Conditions } from '../reports/query';
-import { searchOf, wordsOf } from '../reports/search';
+import { linesFound, searchOf, wordsOf } from '../reports/search';
 import { foldLabel, foldSearch } from '../fold';
 
 export const TIMELINE_TYPES = ['events', 'costs', 'tasks', 'goals'] as const;
@@ -61,13 +60,6 @@ const titleText = remember(({ title }: { title: string }) => foldSearch(title));
 
 const entryText = remember(({ note }: GoalEntry) => foldSearch(note));
 
-/** The costs' notes, folded in one go and in their order. */
-export const notesOf = remember((costs: readonly Cost[]) =>
-  foldSearch(
-    costs.map(({ note }) => note.replace(/\n/g, ' ')).join('\n'),
-  ).split('\n'),
-);
-
 export const predicatesOf = (
   ledger: Ledger,
   filter: TimelineFilter,
@@ -84,11 +76,8 @@ export const predicatesOf = (
 
   const passes = costTest(ledger, { category, tag, projectId });
 
-  const costs: Predicates['costs'] = ({ costs: all, lines }) => {
-    const notes = search && notesOf(all);
-    const found = notes
-      ? lines.filter((line, index) => search.cost(line, notes[index]))
-      : lines;
+  const costs: Predicates['costs'] = month => {
+    const found = search ? linesFound(search, month) : month.lines;
     return passes ? found.filter(passes) : found;
   };
   const event: Predicates['event'] = record =>

@@ -1,0 +1,15 @@
+import type { Cost } from '../entities/cost';
+import { foldLabel, foldSearch } from '../fold';
+import { remember } from '../ledger/table';
+
+/** One key for every spelling of a cost's note. */
+export const noteKey = remember(({ note }: Pick<Cost, 'note'>) =>
+  foldLabel(note),
+);
+
+/** The costs' notes, folded for searching in one go and in their order. */
+export const notesOf = remember((costs: readonly Cost[]) =>
+  foldSearch(
+    costs.map(({ note }) => note.replace(/\n/g, ' ')).join('\n'),
+  ).split('\n'),
+);
