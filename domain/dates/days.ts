@@ -62,10 +62,13 @@ export const addMonths = (month: Month, count: number): Month => {
   return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
 };
 
+/** Making a `Date` is slow without a JIT, and every figure asks for these. */
+const monthLengths: Record<Month, number> = {};
+
 export const daysInMonth = (month: Month): number =>
-  getDaysInMonth(
+  (monthLengths[month] ??= getDaysInMonth(
     new Date(Number(month.slice(0, 4)), Number(month.slice(5, 7)) - 1, 15),
-  );
+  ));
 
 export const monthRange = (month: Month): DayRange => ({
   from: `${month}-01`,

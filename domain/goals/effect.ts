@@ -8,6 +8,7 @@ import type { Viewer } from '../ledger/viewer';
 import { pastEvents } from '../reports/records';
 import { spendingOf } from '../reports/spending';
 import { inCurrency } from './counting';
+import { isBudget } from './dates';
 import { type GoalPeriod, periodOn, periodQuery } from './history';
 
 type Effect = { goal: Goal; period: GoalPeriod; isCurrent: boolean };
@@ -34,6 +35,8 @@ export const effectOf = (
     const period =
       !goal.archived &&
       goal.kind === (isCost ? 'spend' : 'events') &&
+      // A budget's dates would read the costs of every event.
+      !(isCost && isBudget(goal) && !saved.eventId) &&
       periodOn(ledger, goal, viewer, day);
     if (!period || period.outcome === 'paused') {
       return [];

@@ -2,7 +2,13 @@ import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Project } from '../entities/project';
 import { groupBy } from '../group';
-import { type Ledger, recordsIn, remember, recordsById } from './table';
+import {
+  type Ledger,
+  recordsById,
+  remember,
+  rememberBySources,
+  summarize,
+} from './table';
 
 export type Linked = { eventId?: string | null; projectId: string | null };
 
@@ -25,13 +31,18 @@ export const projectOf = (
   );
 };
 
-/** Each event's costs, by the event's id. */
+const rowsOf = summarize((costs: readonly Cost[]) => costs);
+
+const lastGrouped = rememberBySources<Map<string, Cost[]>>();
+
+/** Each event's costs, by the event's id. They outlive the edit of an everyday cost. */
 export const costsByEvent = remember(
-  (costs: Ledger['costs']): ReadonlyMap<string, readonly Cost[]> =>
-    groupBy(
-      recordsIn(costs, { kinds: ['event', 'spread'] }),
-      cost => cost.eventId,
-    ),
+  (costs: Ledger['costs']): ReadonlyMap<string, readonly Cost[]> => {
+    const lists = rowsOf(costs, { kinds: ['event', 'spread'] });
+    return lastGrouped(lists[0] ?? lists, lists, () =>
+      groupBy(([] as Cost[]).concat(...lists), cost => cost.eventId),
+    );
+  },
 );
 
 export const isLocked = (ledger: Pick<Ledger, 'events'>, cost: Cost): boolean =>

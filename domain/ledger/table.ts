@@ -9,7 +9,7 @@ import {
 import { groupBy } from '../group';
 
 /**
- * The records of one month and kind, in no set order. A shelf never changes: an edit
+ * The records of one month and kind, in no set order. A shelf is never empty and never changes: an edit
  * replaces it. The store parses `rows` on first use, so read only the shelves you need.
  */
 export type Shelf<T> = { readonly rows: readonly T[] };
@@ -47,6 +47,27 @@ export const remember = <Source extends object, Result>(
   };
 };
 
+/** Makes a memory of one result for each key, which holds while its sources are the very same. */
+export const rememberBySources = <Result>(): ((
+  key: object,
+  sources: readonly unknown[],
+  compute: () => Result,
+) => Result) => {
+  const results = new WeakMap<object, [readonly unknown[], Result]>();
+  return (key, sources, compute) => {
+    const known = results.get(key);
+    if (
+      known?.[0].length === sources.length &&
+      known[0].every((source, index) => source === sources[index])
+    ) {
+      return known[1];
+    }
+    const result = compute();
+    results.set(key, [sources, result]);
+    return result;
+  };
+};
+
 const describeKeys = remember((table: Table<unknown>) =>
   Object.keys(table)
     .sort()
@@ -81,22 +102,23 @@ const select = <T>(
   const shelves = month
     ? ((shelvesByMonth(table).get(month) ?? []) as ShelfEntry<T>[])
     : shelvesOf(table);
-  const first = range && monthOf(range.from);
+  const first = range ? monthOf(range.from) : '';
   const last = range && monthOf(range.to);
   const found: ShelfEntry<T>[] = [];
-  // A plain loop, since every figure comes through here.
-  for (let at = 0; at < shelves.length; at += 1) {
+  // From the newest, which most figures are about, so that they need not pass the whole past.
+  for (let at = shelves.length - 1; at >= 0; at -= 1) {
     const entry = shelves[at];
+    if (entry.month < first && !withSpread) {
+      break;
+    }
     const isInRange =
-      !first ||
-      !last ||
-      (entry.month >= first && entry.month <= last) ||
+      (entry.month >= first && (!last || entry.month <= last)) ||
       (withSpread && entry.kind === 'spread');
     if (isInRange && (!kinds || kinds.includes(entry.kind))) {
       found.push(entry);
     }
   }
-  return found;
+  return found.reverse();
 };
 
 /** The selected records, oldest month first. */
@@ -179,5 +201,5 @@ export const isBlank = (ledger: Ledger): boolean =>
   Object.entries(ledger).every(
     ([entity, table]) =>
       ['preferences', 'categories', 'rates'].includes(entity) ||
-      Object.values(table).every(shelf => shelf.rows.length === 0),
+      shelvesOf<unknown>(table).length === 0,
   );

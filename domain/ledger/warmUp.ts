@@ -4,8 +4,15 @@ import { chargesWithin } from '../patterns/charges';
 import { fixedSplitOf } from '../reports/fixed';
 import { linesByMonth } from '../reports/lines';
 import { wasLogged } from '../reports/logging';
+import { labelsOf } from '../reports/match';
 import { spendingByDay, spendingOf, totalsByNote } from '../reports/spending';
-import { type Ledger, monthsWithRecords, shelvesOf, type Table } from './table';
+import {
+  type Ledger,
+  monthsWithRecords,
+  recordsIn,
+  shelvesOf,
+  type Table,
+} from './table';
 import type { Viewer } from './viewer';
 
 /**
@@ -22,6 +29,9 @@ export const warmUpSteps = (
       ({ shelf }) =>
         () =>
           shelf.rows,
+    ),
+    ...monthsWithRecords(ledger.events).map(
+      month => () => recordsIn(ledger.events, { month }).map(labelsOf),
     ),
     ...monthsWithRecords(ledger.costs).flatMap(month => {
       const range = monthRange(month);

@@ -1,7 +1,7 @@
 import type { Goal } from '../entities/goal';
 import { inCurrency } from '../goals/counting';
 import { currentPeriod, type GoalPeriod } from '../goals/history';
-import type { Ledger } from '../ledger/table';
+import { type Ledger, rememberBySources } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 
 /** A goal as it is shown, with today's period. */
@@ -24,17 +24,11 @@ type OfGoal<Result> = (ledger: Ledger, viewer: Viewer, goal: Goal) => Result;
 export const rememberByGoal = <Result>(
   compute: OfGoal<Result>,
 ): OfGoal<Result> => {
-  const results = new WeakMap<Goal, [object[], Result]>();
-  return (ledger, viewer, goal) => {
-    const sources = [viewer, ...sourcesOf(ledger, goal)];
-    const known = results.get(goal);
-    if (known?.[0].every((source, index) => source === sources[index])) {
-      return known[1];
-    }
-    const result = compute(ledger, viewer, goal);
-    results.set(goal, [sources, result]);
-    return result;
-  };
+  const remembered = rememberBySources<Result>();
+  return (ledger, viewer, goal) =>
+    remembered(goal, [viewer, ...sourcesOf(ledger, goal)], () =>
+      compute(ledger, viewer, goal),
+    );
 };
 
 /** Null unless the goal is active. */

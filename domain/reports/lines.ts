@@ -9,13 +9,13 @@ import {
   type Ledger,
   recordsById,
   remember,
+  rememberBySources,
   type Selection,
   summarize,
 } from '../ledger/table';
 import { convert } from '../money/rates';
 import { addToTotal, type Total } from '../money/total';
 import { eventRatesFor, ownRates, rateFor } from '../rates/conversion';
-import { ALL_TIME } from './period';
 import type { Basis, Conditions } from './query';
 
 /** An amount of one category, by both bases. */
@@ -151,49 +151,69 @@ const countedSoFar = summarize((costs: readonly Cost[], month, kind) => ({
   counted: new Map<string, Counted>(),
 }));
 
-/** The lines of the selected costs, in the months of the selection's range. They outlive any edit in another month, and of an event or rate unless they use one. */
+type Sources = Pick<Ledger, 'categories' | 'costs' | 'events' | 'rates'>;
+
+/** The lines of the selected costs. They outlive any edit in another month, and of an event or rate unless they use one. */
 export const linesByMonth = (
-  ledger: Pick<Ledger, 'categories' | 'costs' | 'events' | 'rates'>,
+  ledger: Sources,
   counter: Counter,
   selection: Selection,
 ): MonthLines[] => {
   const aliases = aliasesOf(ledger.categories);
-  const key = `${counter.userId} ${counter.currency}`;
-  const spreadKey = counter.onDate ? key : `${key} spread`;
-  const { from, to } = selection.range ?? ALL_TIME;
-  const [first, last] = [monthOf(from), monthOf(to)];
-  const found: MonthLines[] = [];
-  for (const shelf of countedSoFar(ledger.costs, selection)) {
-    const shelfKey = shelf.kind === 'spread' ? spreadKey : key;
-    const events = shelf.kind ? ledger.events : undefined;
-    let known = shelf.counted.get(shelfKey);
-    if (
-      known?.aliases !== aliases ||
-      known.events !== events ||
-      (known.rates ?? ledger.rates) !== ledger.rates
-    ) {
-      const { costs, month } = shelf;
+  const dated = `${counter.userId} ${counter.currency}`;
+  const spread = counter.onDate ? dated : `${dated} spread`;
+  return countedSoFar(ledger.costs, selection).flatMap(
+    ({ costs, month, kind, counted }) => {
+      const key = kind === 'spread' ? spread : dated;
+      const events = kind ? ledger.events : undefined;
+      const known = counted.get(key);
+      if (
+        known?.aliases === aliases &&
+        known.events === events &&
+        (known.rates ?? ledger.rates) === ledger.rates
+      ) {
+        return known.months;
+      }
       const byId = events && recordsById(events);
       const lines = costs.map(cost =>
         lineOf(ledger, cost, byId?.get(cost.eventId ?? ''), counter),
       );
+      const months =
+        key === dated ? [{ month, costs, lines }] : spreadMonths(costs, lines);
       const isForeign = costs.some(cost => cost.currency !== counter.currency);
-      known = {
+      counted.set(key, {
         aliases,
         events,
         rates: isForeign ? ledger.rates : undefined,
-        months:
-          shelfKey === key
-            ? [{ month, costs, lines }]
-            : spreadMonths(costs, lines),
-      };
-      shelf.counted.set(shelfKey, known);
-    }
-    for (const each of known.months) {
-      if (each.month >= first && each.month <= last) {
-        found.push(each);
-      }
-    }
-  }
-  return found;
+        months,
+      });
+      return months;
+    },
+  );
+};
+
+const lastSpread = rememberBySources<MonthLines[][]>();
+
+/** What prorated costs put into the months of a range, whenever they were paid. */
+export const spreadLinesWithin = (
+  ledger: Sources,
+  counter: Counter,
+  range: DayRange,
+): MonthLines[] => {
+  const { costs, categories, events, rates } = ledger;
+  const sources = [counter.userId, counter.currency, categories, events, rates];
+  const byMonth = lastSpread(costs, sources, () => [
+    ...groupBy(
+      linesByMonth(
+        ledger,
+        { ...counter, onDate: false },
+        { kinds: ['spread'] },
+      ),
+      ({ month }) => month,
+    ).values(),
+  ]);
+  const [first, last] = [monthOf(range.from), monthOf(range.to)];
+  return byMonth
+    .filter(months => months[0].month >= first && months[0].month <= last)
+    .flat();
 };

@@ -13,7 +13,12 @@ import {
   overlap,
 } from '../dates/days';
 import type { Cost } from '../entities/cost';
-import { type Ledger, remember, summarize } from '../ledger/table';
+import {
+  type Ledger,
+  remember,
+  rememberBySources,
+  summarize,
+} from '../ledger/table';
 import { upTo } from './period';
 
 const FEW_DAYS = 7;
@@ -70,28 +75,16 @@ const knownBreaks = remember(
   (_: Ledger['costs']) => new Map<string, DayRange[]>(),
 );
 
-/** By a month's own dates: its breaks, and the day and dates that they were found from. */
-const lastFound = new WeakMap<Day[], [unknown[], DayRange[]]>();
+const lastFound = rememberBySources<DayRange[]>();
 
 /** Finds a month's breaks again only once it or a month beside it has changed. */
 const findChangedBreaks: typeof findBreaks = (costs, month, today) => {
-  const [own, ...others] = [0, -1, 1].map(step =>
+  const [own, before, after] = [0, -1, 1].map(step =>
     datesOf(costs, { month: addMonths(month, step) }),
   );
-  const sources = [today, ...own, ...others.flat()];
-  const [known, found] = lastFound.get(own[0]) ?? [[]];
-  if (
-    found &&
-    known.length === sources.length &&
-    known.every((source, at) => source === sources[at])
-  ) {
-    return found;
-  }
-  const breaks = findBreaks(costs, month, today);
-  if (own[0]) {
-    lastFound.set(own[0], [sources, breaks]);
-  }
-  return breaks;
+  return lastFound(own[0] ?? own, [today, ...own, ...before, ...after], () =>
+    findBreaks(costs, month, today),
+  );
 };
 
 /**

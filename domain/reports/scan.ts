@@ -9,9 +9,15 @@ import {
   monthRange,
   overlap,
 } from '../dates/days';
+import type { ShelfKind } from '../entities';
 import { type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type Line, linesByMonth, type MonthLines } from './lines';
+import {
+  type Line,
+  linesByMonth,
+  type MonthLines,
+  spreadLinesWithin,
+} from './lines';
 import { allOf, costTest, dayTest, eventTest } from './match';
 import { ALL_TIME, daysOf } from './period';
 import type { Conditions } from './query';
@@ -125,7 +131,7 @@ const cutMonth = (month: MonthLines, query: Conditions): MonthLines => {
 };
 
 /**
- * What a query counts, in every currency, oldest month first but for spread costs. A month is
+ * What a query counts, in every currency, oldest month first and spread costs last. A month is
  * the very same object until one of its costs changes, so `remember` what you work out from it.
  */
 export const countedMonths = (
@@ -139,15 +145,18 @@ export const countedMonths = (
   const cutLast = range.to < monthRange(last).to && last;
   const cutsAll = picksDays(query);
   const pick = pickerOf(ledger, query);
-  return linesByMonth(
-    ledger,
-    { ...viewer, currency: query.currency ?? viewer.currency, onDate },
-    {
-      range,
-      withSpread: !onDate,
-      kinds: eventTest(query) ? ['event', 'spread'] : undefined,
-    },
-  ).map(month =>
+  const counter = {
+    ...viewer,
+    currency: query.currency ?? viewer.currency,
+    onDate,
+  };
+  const kinds: ShelfKind[] = eventTest(query) ? ['event'] : ['', 'event'];
+  const months = onDate
+    ? linesByMonth(ledger, counter, { range, kinds: [...kinds, 'spread'] })
+    : linesByMonth(ledger, counter, { range, kinds }).concat(
+        spreadLinesWithin(ledger, counter, range),
+      );
+  return months.map(month =>
     cutsAll || month.month === cutFirst || month.month === cutLast
       ? cutMonth(pick(month), query)
       : pick(month),
