@@ -9,9 +9,10 @@ import { goalsOf } from '../goals/overview';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Total } from '../money/total';
-import { isWhole } from '../reports/grounds';
-import { paceOf } from '../reports/pace';
-import { upTo } from '../reports/period';
+import { comparisonOf } from '../reports/comparison';
+import { isWhole, typicalOf } from '../reports/grounds';
+import { standingOf } from '../reports/pace';
+import { rangeOf, upTo } from '../reports/period';
 import type { Query } from '../reports/query';
 import { eventTotal, spendingOf } from '../reports/spending';
 import { type Progress, progressOf } from './progress';
@@ -97,7 +98,7 @@ export type UsualMonth = {
   whole: number;
   byToday: number;
   approximate: boolean;
-  standing: NonNullable<ReturnType<typeof paceOf>['standing']>;
+  standing: ReturnType<typeof standingOf>;
 };
 
 /** Null where this month may not be held against a usual one. It reads six earlier months. */
@@ -105,19 +106,17 @@ export const usualMonthNow = (
   ledger: Ledger,
   viewer: Viewer,
 ): UsualMonth | null => {
-  const month = monthOf(viewer.today);
-  const { usual, running, standing, approximate } = paceOf(
-    ledger,
-    viewer,
-    month,
-    {},
+  const month = { unit: 'month', anchor: monthOf(viewer.today) } as const;
+  const { earlier, total } = comparisonOf(ledger, viewer, month, {}, 'usual');
+  const wholes = earlier.map(({ period }) =>
+    spendingOf(ledger, viewer, { range: rangeOf(period) }),
   );
   return (
-    standing && {
-      whole: usual[usual.length - 1],
-      byToday: usual[running.length - 1],
-      approximate,
-      standing,
+    total && {
+      whole: typicalOf(wholes.map(({ amount }) => amount)) ?? 0,
+      byToday: total.was.amount,
+      approximate: [total.now, ...wholes].some(each => each.approximate),
+      standing: standingOf(total),
     }
   );
 };

@@ -17,13 +17,13 @@ const MOST = 8;
 /** Two payments further apart than this are a bill or a coincidence, not a habit. */
 const LONGEST_GAP = 21;
 
-const alike = summarize((costs: readonly Cost[]) => [
-  ...groupBy(
+const alike = summarize((costs: readonly Cost[]) =>
+  groupBy(
     costs.filter(cost => !cost.refund && !cost.repeatingId && !periodOf(cost)),
     cost =>
       `${cost.amount} ${cost.currency} ${noteKey(cost) || `\n${cost.category}`}`,
   ),
-]);
+);
 
 const isHabit = (newest: readonly Cost[]): boolean =>
   newest.some(
@@ -50,17 +50,23 @@ export const usualCosts = (
       (!event || event.household || isWithin(today, daysOfEvent(event)))
     );
   };
-  const months = groupBy(alike(ledger.costs, { range }).flat(), ([key]) => key);
+  const groups = new Map<string, readonly Cost[]>();
+  for (const month of alike(ledger.costs, { range })) {
+    month.forEach((costs, key) =>
+      groups.set(key, groups.get(key)?.concat(costs) ?? costs),
+    );
+  }
+  const repeated: { key: string; costs: Cost[] }[] = [];
+  groups.forEach((costs, key) => {
+    if (costs.length > 1) {
+      repeated.push({
+        key,
+        costs: costs.filter(isRepeatable).sort(newestFirst),
+      });
+    }
+  });
 
-  return Array.from(months, ([key, parts]) => ({
-    key,
-    costs: parts.flatMap(([, costs]) => costs),
-  }))
-    .filter(({ costs }) => costs.length > 1)
-    .map(({ key, costs }) => ({
-      key,
-      costs: costs.filter(isRepeatable).sort(newestFirst),
-    }))
+  return repeated
     .filter(({ costs }) => isHabit(costs))
     .map(({ key, costs }) => {
       const earlier = costs.filter(({ date }) => date < today);

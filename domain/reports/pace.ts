@@ -62,7 +62,9 @@ export const usualMonth = (
 export const isUsual = ({ difference, was }: Compared): boolean =>
   Math.abs(difference) <= was.amount * USUAL_MARGIN;
 
-const standingOf = (compared: Compared): Pace['standing'] => {
+export const standingOf = (
+  compared: Compared,
+): NonNullable<Pace['standing']> => {
   const { difference, ratio } = compared;
   const side = difference > 0 ? 'above' : 'below';
   return { difference, ratio, verdict: isUsual(compared) ? 'usual' : side };
