@@ -38,8 +38,11 @@ export const malformed = (problem: Problem): Verdict => ({
   problem,
 });
 
-const pick = (values: Values, fields: readonly string[]): Values =>
-  Object.fromEntries(fields.map(field => [field, values[field]]));
+const pick = (values: Values, fields: readonly string[]): Values => {
+  const picked: Values = {};
+  fields.forEach(field => (picked[field] = values[field]));
+  return picked;
+};
 
 const differ = (a: Values, b: Values, fields: string[]): boolean =>
   fields.some(field => !isEqual(a[field], b[field]));
@@ -206,7 +209,10 @@ export const judge = (
     return rejected(reason);
   }
   const record = after && (policy.adjust?.(after, write, batch) ?? after);
-  if (ownerId === batch.userId && !moment.room.take(stored, record)) {
+  if (
+    ownerId === batch.userId &&
+    !moment.room.take(batch.growthOf(entity, id, record))
+  ) {
     // The deletion of what was never stored has nothing to do.
     return record ? rejected('recordsFull') : APPLIED;
   }

@@ -1,4 +1,4 @@
-import type { Entity } from '@domain/entities';
+import type { AnyRecord, Entity } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
 import type { RepeatingCost } from '@domain/entities/repeatingCost';
 import type { Couple } from '@domain/sharing/household';
@@ -11,7 +11,7 @@ import { policyOf } from './policies';
 import type { PolicyContext } from './policies/policy';
 import { sizeOf } from './quota';
 import { type Delivery, saveRows } from './saveRows';
-import { fromRow, type Stored, toRow } from './stored';
+import { bodyOf, fromRow, type Stored, toRow } from './stored';
 
 export const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;
 
@@ -48,14 +48,17 @@ export class PendingWrites implements PolicyContext {
 
   /** Takes in rows that were read, and returns those that it did not hold yet. */
   add(rows: RecordRow[]): Stored[] {
-    return rows
-      .filter(row => !this.rows.has(keyOf(row.entity, row.id)))
-      .map(row => {
+    const added: Stored[] = [];
+    for (const row of rows) {
+      const key = keyOf(row.entity, row.id);
+      if (!this.rows.has(key)) {
         const stored = fromRow(row);
-        this.rows.set(keyOf(row.entity, row.id), row);
-        this.current.set(keyOf(row.entity, row.id), stored);
-        return stored;
-      });
+        this.rows.set(key, row);
+        this.current.set(key, stored);
+        added.push(stored);
+      }
+    }
+    return added;
   }
 
   /** Reads and takes in the records with these ids, or the costs on these events. */
@@ -72,6 +75,19 @@ export class PendingWrites implements PolicyContext {
   put(stored: Stored): void {
     this.current.set(keyOf(stored.entity, stored.id), stored);
     this.touched.set(keyOf(stored.entity, stored.id), stored);
+  }
+
+  /** How much more of the quota a record would take than it does now. */
+  growthOf(entity: Entity, id: string, record: AnyRecord | null): number {
+    const key = keyOf(entity, id);
+    const touched = this.touched.get(key);
+    const before = touched
+      ? touched.record && bodyOf(touched.record)
+      : this.rows.get(key)?.body;
+    return (
+      sizeOf(record && bodyOf(record)) -
+      (before === undefined ? 0 : sizeOf(before))
+    );
   }
 
   event = (id: string | null): Stored<'events'> | undefined =>
@@ -95,7 +111,8 @@ export class PendingWrites implements PolicyContext {
    */
   save(sent: ReadonlyMap<string, string> = new Map()): Promise<number> {
     for (const cost of this.costs()) {
-      if (this.touched.has(keyOf('events', cost.record?.eventId ?? ''))) {
+      const eventId = cost.record?.eventId;
+      if (eventId && this.touched.has(keyOf('events', eventId))) {
         this.put(cost);
       }
     }

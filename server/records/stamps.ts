@@ -17,8 +17,10 @@ export type Stamp = {
   ahead: number[] | undefined;
 };
 
+const timeOf = remember(({ updatedAt }: Stored) => Date.parse(updatedAt));
+
 export const latestOf = (stored: Stored | undefined): number =>
-  stored ? Date.parse(stored.updatedAt) : -Infinity;
+  stored ? timeOf(stored) : -Infinity;
 
 /** The stamp that an edit is judged by, or null for the repeat of one whose stamp was replaced. */
 export const stampOf = (

@@ -1,6 +1,6 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
 import { currentRecord } from '@domain/entities/stored';
-import { shelfKeyOf } from '@domain/ledger/table';
+import { remember, shelfKeyOf } from '@domain/ledger/table';
 import { photosOf } from '@domain/photos';
 
 import type { RecordRow } from '../database/tables';
@@ -46,6 +46,9 @@ export const fromRow = (row: RecordRow): Stored => {
   };
 };
 
+/** A record's JSON, written once for the quota and the row. */
+export const bodyOf = remember((record: AnyRecord) => JSON.stringify(record));
+
 export const toRow = (stored: Stored): RecordRow => {
   const cost = (
     stored.entity === 'costs' ? stored.record : null
@@ -62,7 +65,7 @@ export const toRow = (stored: Stored): RecordRow => {
     image_key: imageKeyOf(photosOf(stored.entity, stored.record)),
     shelf: stored.record && shelfKeyOf(stored.entity, stored.record),
     history: history === '{}' ? null : history,
-    body: stored.record && JSON.stringify(stored.record),
+    body: stored.record && bodyOf(stored.record),
   };
 };
 

@@ -39,13 +39,11 @@ const loadPendingWrites = async (
   );
   const edits = await movedToCopies(batch, sent);
   await batch.load('event_id', idsOf(edits, 'events'));
-  await batch.load('id', [
-    ...new Set(
-      edits.flatMap(
-        ({ record }) => link.safeParse(record?.repeatingId).data ?? [],
-      ),
-    ),
-  ]);
+  const repeatingIds = new Set(edits.map(edit => edit.record?.repeatingId));
+  await batch.load(
+    'id',
+    [...repeatingIds].flatMap(id => link.safeParse(id).data ?? []),
+  );
 
   const preferenceIds = idsOf(edits, 'preferences');
   if (preferenceIds.length > 0) {

@@ -129,13 +129,23 @@ export const diffEdits = (
   before: readonly Edit[],
   after: readonly Edit[],
 ): void => {
-  // A save only appends, so skip the part that the two lists start with.
-  let same = 0;
-  while (same < before.length && before[same] === after[same]) {
-    same += 1;
+  // A save only appends and a sync takes from the head, so skip what the lists start and end with.
+  const shorter = Math.min(before.length, after.length);
+  let head = 0;
+  while (head < shorter && before[head] === after[head]) {
+    head += 1;
   }
-  const gone = new Set(before.slice(same));
-  const added = after.slice(same).filter(edit => !gone.delete(edit));
+  let tail = 0;
+  while (
+    head + tail < shorter &&
+    before[before.length - 1 - tail] === after[after.length - 1 - tail]
+  ) {
+    tail += 1;
+  }
+  const gone = new Set(before.slice(head, before.length - tail));
+  const added = after
+    .slice(head, after.length - tail)
+    .filter(edit => !gone.delete(edit));
   const changed = new Set([...gone, ...added].map(storedKeyOf));
   const hasBundle = [...gone, ...added].some(edit => edit.bundle);
   const kept = groupBy(hasBundle ? after : added, edit =>

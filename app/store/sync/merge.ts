@@ -44,7 +44,9 @@ export const mergeAnswer = (
   }
 
   // The server's copy is taken unless an edit still waits.
-  const waiting = new Set(queue.map(edit => keyOf(edit.change)));
+  const waiting = new Set(
+    answer.changes.length > 0 ? queue.map(edit => keyOf(edit.change)) : [],
+  );
   const changes =
     waiting.size === 0
       ? answer.changes

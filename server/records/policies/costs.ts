@@ -64,12 +64,11 @@ export const costs: Policy<'costs'> = {
   complete: withPayer,
   isOutdated: (write, context) => {
     const { after } = write;
-    const repeating = context.repeatingCost(after?.repeatingId ?? '');
-    return (
-      isPayment(write) &&
-      !write.isResent &&
-      !(after && repeating && yields(repeating, after))
-    );
+    if (!after || !isPayment(write) || write.isResent) {
+      return false;
+    }
+    const repeating = context.repeatingCost(after.repeatingId ?? '');
+    return !(repeating && yields(repeating, after));
   },
   isShared: (cost, context) => {
     const event = linkedEvent(cost, context);
