@@ -334,6 +334,13 @@ COMPLETED,IN,2026-03-15 10:00:00,0.00,90.00,EUR,Me`,
     {},
     ['2026-03-02 1260 EUR Diner', 'moneyIn'],
   ],
+  'income before expenses': [
+    `Date,Income amount,Expense amount,Currency,Description
+2026-03-02,0,12.50,EUR,Noodles
+2026-03-15,90.00,0,EUR,Work`,
+    {},
+    ['2026-03-02 1250 EUR Noodles', 'moneyIn'],
+  ],
   PayPal: [
     `Date,Name,Type,Status,Currency,Gross,Fee,Balance Impact
 03/14/2026,Music,General Authorization,Completed,USD,-9.99,0.00,Memo

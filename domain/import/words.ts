@@ -66,8 +66,8 @@ export type Role = keyof typeof HEADERS;
 /** Parts of a header, for the roles that no whole one has filled. */
 export const HEADER_PARTS: Partial<Record<Role, RegExp>> = {
   date: /\bdate\b|datum|日$/,
-  out: /^(?:debit|withdrawal)s? (?!card|credit)|出金|引出/,
-  in: /^(?:credit|deposit)s? (?!card|debit)|^入金|預入/,
+  out: /^(?:debit|withdrawal|expense)s? (?!card|credit)|出金|引出/,
+  in: /^(?:credit|deposit|income)s? (?!card|debit)|^入金|預入/,
   amount: /amount|betrag|^umsatz in |montant|金額/,
   payee: /descri|libelle|店名|内容/,
 };

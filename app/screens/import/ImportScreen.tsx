@@ -58,7 +58,7 @@ export const ImportScreen = ({ route }: ScreenProps<'Import'>): ReactNode => {
           value={undefined}
           onChange={(chosen = 0) => flow.spell(unsure, spellings[chosen])}
         />
-        <Text tone="muted">{t('dataImport.questions.why')}</Text>
+        <Text tone="muted">{t('dataImport.questions.neither')}</Text>
       </Screen>
     );
   }

@@ -62,6 +62,8 @@ export const dataImport = {
     currency: 'In which currency are the amounts?',
     me: 'Which one is you?',
     spelling: 'Which of these is written in {{name}}?',
+    neither:
+      'If neither is, save the file from a spreadsheet as “CSV UTF-8”, and choose it again.',
     choose: 'Choose',
     why: 'The file does not say. Answer to see its costs.',
   },

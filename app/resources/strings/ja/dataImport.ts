@@ -63,6 +63,8 @@ export const dataImport: typeof english = {
     currency: '金額の通貨は何ですか？',
     me: 'あなたはどの人ですか？',
     spelling: '{{name}}の文字は、どちらが正しいですか？',
+    neither:
+      'どちらも違うときは、表計算ソフトで「CSV UTF-8」として保存し、もう一度選んでください。',
     choose: '選ぶ',
     why: 'ファイルからは分かりません。答えると支出が表示されます。',
   },
