@@ -12,7 +12,7 @@ export const styles = StyleSheet.create(theme => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: theme.touch,
-    marginLeft: hasArrows ? -14 : 4,
+    marginLeft: hasArrows ? -14 : 10,
     marginRight: hasArrows ? -2 : 0,
   }),
   name: { minWidth: 72, marginHorizontal: -8, pointerEvents: 'none' },
