@@ -10,6 +10,12 @@ export const PARTNER_WISH_FIELDS = ['phase', 'approvedBy'] as const;
 const isPastProposal = (phase: Phase): boolean =>
   phase !== 'idea' && phase !== 'proposed';
 
+/** A done wish may have come from an export or grown dearer, so it reopens only on a standing approval. */
+const staysDone = (wish: Progress | null, hasPartner: boolean): boolean =>
+  hasPartner &&
+  wish?.phase === 'done' &&
+  [null, DELETED_PARTNER].includes(wish.approvedBy);
+
 /** The phases that its owner may give a wish, which is null when new. */
 export const ownerPhases = (
   wish: Progress | null,
@@ -18,6 +24,9 @@ export const ownerPhases = (
   WISH_PHASES.filter(phase => {
     if (!isPastProposal(phase)) {
       return true;
+    }
+    if (staysDone(wish, hasPartner)) {
+      return phase === 'done';
     }
     return phase === 'approved'
       ? Boolean(wish?.approvedBy)
@@ -81,13 +90,20 @@ export const exceeds = (now: Estimate, agreed: Estimate): boolean =>
     : now.estCost > agreed.estCost ||
       (agreed.currency !== null && now.currency !== agreed.currency);
 
-/** Whether a new estimate sends an approved wish back to Proposed. One that is done stays done. */
-export const needsNewApproval = (
+/** Whether a new estimate is more than a wish's approval covers. */
+export const outgrowsApproval = (
   wish: Wish,
   estimate: Estimate,
   partnerId: string | null,
 ): boolean =>
-  partnerId !== null &&
-  wish.approvedBy !== null &&
-  wish.phase !== 'done' &&
-  exceeds(estimate, wish);
+  partnerId !== null && wish.approvedBy !== null && exceeds(estimate, wish);
+
+/** Whether an edit sends an approved wish back to Proposed. One that is done may stay done. */
+export const needsNewApproval = (
+  wish: Wish,
+  edited: Estimate & Pick<Wish, 'phase'>,
+  partnerId: string | null,
+): boolean =>
+  outgrowsApproval(wish, edited, partnerId) &&
+  edited.phase !== 'idea' &&
+  !(wish.phase === 'done' && edited.phase === 'done');

@@ -1,4 +1,4 @@
-import { copyIdOf } from '@domain/sharing/kept';
+import { copyIdOf, DELETED_PARTNER } from '@domain/sharing/kept';
 
 import { changeOf, deletionOf, startServer } from '../testing';
 import { maySeeImage } from './images';
@@ -291,6 +291,43 @@ describe('wishes', () => {
     );
     expect(a.held.get(wish.id).approvedBy).toBe(b.id);
   });
+
+  it.each(['approved', 'planned'])(
+    'cannot be imported as done and then moved to %s',
+    async phase => {
+      const imported = { phase: 'done', approvedBy: DELETED_PARTNER };
+      const wish = a.make('wishes', imported);
+      expect(
+        await send(a, save('wishes', wish), edit('wishes', wish, { phase })),
+      ).toBe('applied partnerApproves');
+    },
+  );
+
+  it.each([
+    ['done approved', 'approved', true],
+    ['done approved+', 'proposed', false],
+    ['done done+ approved', 'done', false],
+    ['done done+ planned', 'done', false],
+    ['deleted approved+', 'proposed', false],
+  ])(
+    'approved, then %s (+ raises the estimate), is %s',
+    async (moves, phase, isApproved) => {
+      const asked = { phase: 'proposed', estCost: 8000, currency: 'USD' };
+      let wish = a.make('wishes', asked);
+      await a.sync([save('wishes', wish)]);
+      await b.sync([edit('wishes', wish, { phase: 'approved' })]);
+      for (const move of moves.split(' ')) {
+        const estCost = move.endsWith('+') ? 800_000 : wish.estCost;
+        wish = { ...wish, estCost, phase: move.replace('+', '') };
+        await a.sync([(move === 'deleted' ? remove : save)('wishes', wish)]);
+      }
+      await b.sync();
+      expect(b.held.get(wish.id)).toMatchObject({
+        phase,
+        approvedBy: isApproved ? b.id : null,
+      });
+    },
+  );
 
   it('goes straight to Planned without a partner, and reaches a later one', async () => {
     const [alone, later] = [await server.register(), await server.register()];

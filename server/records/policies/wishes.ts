@@ -5,6 +5,7 @@ import {
   mayMoveWish,
   moveWish,
   needsNewApproval,
+  outgrowsApproval,
   PARTNER_WISH_FIELDS,
 } from '@domain/sharing/wishes';
 
@@ -37,19 +38,19 @@ const approvesLess = (
 
 const movedBy = (
   wish: Wish,
-  { before, past }: Write<'wishes'>,
+  { past }: Write<'wishes'>,
   { userId, partnerId }: PolicyContext,
 ): Wish => {
   const start = startOf(wish, past);
-  const hasLapsed =
-    before &&
-    wish.phase !== 'idea' &&
-    needsNewApproval(before, wish, partnerId);
-  const phase = hasLapsed ? 'proposed' : wish.phase;
+  const agreed = { ...start, ...past };
+  const phase = needsNewApproval(agreed, wish, partnerId)
+    ? 'proposed'
+    : wish.phase;
   const isRejection =
     phase === start.phase ? Boolean(past.rejected) : userId !== wish.ownerId;
   return {
     ...moveWish(userId, start, phase),
+    ...(outgrowsApproval(agreed, wish, partnerId) && { approvedBy: null }),
     rejected: phase === 'idea' && isRejection,
   };
 };
@@ -77,9 +78,10 @@ export const wishes: Policy<'wishes'> = {
   },
   adjust: (wish, write, context) =>
     isTakenAsItIs(write, context) ? wish : movedBy(wish, write, context),
-  remains: ({ phase, approvedBy, rejected }) => ({
+  remains: ({ phase, approvedBy, rejected, estCost, currency }) => ({
     phase,
     approvedBy,
     rejected,
+    ...(approvedBy && { estCost, currency }),
   }),
 };

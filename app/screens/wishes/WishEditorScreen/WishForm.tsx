@@ -41,9 +41,13 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
   const isOverApproval = (values: {
     estCost: string;
     currency: string;
+    phase: Wish['phase'] | null;
   }): boolean => {
     const estCost = amountFrom(values.estCost, values.currency).value ?? null;
-    return !!wish && needsNewApproval(wish, { ...values, estCost }, partnerId);
+    const phase = values.phase ?? wish?.phase ?? 'idea';
+    return (
+      !!wish && needsNewApproval(wish, { ...values, estCost, phase }, partnerId)
+    );
   };
   const editor = useEditor({
     entity: 'wishes',
@@ -57,10 +61,7 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
       destRef: linkOfRef(given.destRef),
     },
     toDraft: values => {
-      const phase =
-        values.phase !== 'idea' && isOverApproval(values)
-          ? 'proposed'
-          : values.phase;
+      const phase = isOverApproval(values) ? 'proposed' : values.phase;
       const estimate = values.estCost.trim()
         ? amountFrom(values.estCost, values.currency)
         : null;
