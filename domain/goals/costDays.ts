@@ -9,7 +9,7 @@ import type { Query } from '../reports/query';
 import { countedMonths } from '../reports/scan';
 
 const daysOfCosts = summarize((costs: readonly Cost[]): DayRange[] => [
-  ...[...new Set(costs.map(cost => cost.date))].map(day => ({
+  ...[...new Set(costs.map(cost => cost.date))].sort().map(day => ({
     from: day,
     to: day,
   })),

@@ -3,6 +3,7 @@ import { generateLife } from '../demo/generate';
 import { budgetFor } from '../goals/dates';
 import { reportOf } from '../goals/overview';
 import { streakLengths } from '../goals/streaks';
+import { paceOf } from '../reports/pace';
 import { occurrenceId } from '../tasks/occurrence';
 import {
   anId,
@@ -69,6 +70,23 @@ describe('what today has cost', () => {
     const ledger = ledgerOf({ costs: [cost(0, 500), cost(2, 800)] });
     expect(usualMonthNow(ledger, viewer)).toBeNull();
   });
+
+  it.each(['2027-03-15', '2027-03-30', '2027-03-31'])(
+    'is held against the usual month of the cost report on %s',
+    day => {
+      const costs = Array.from({ length: 150 }, (_, days) =>
+        cost(days - 16, 100 + days),
+      );
+      const [ledger, now] = [ledgerOf({ costs }), aViewer({ today: day })];
+      const { usual, running, standing } = paceOf(ledger, now, '2027-03', {});
+      expect(usualMonthNow(ledger, now)).toEqual({
+        whole: usual[30],
+        byToday: usual[running.length - 1],
+        approximate: false,
+        standing,
+      });
+    },
+  );
 
   it('takes today’s costs from today’s part of a budget, in full', () => {
     const earlier = [cost(30, 40_000), cost(1, 12_000), cost(-2, 18_000)];
