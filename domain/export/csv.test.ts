@@ -26,6 +26,10 @@ it.each([
   ],
   ['projects', 'id,ownerId,name,color,archived'],
   [
+    'goals',
+    'id,ownerId,title,kind,period,startsOn,endsOn,filter,currency,unit,targets,archived,pauses,pastFilters',
+  ],
+  [
     'wishes',
     'id,ownerId,title,note,estCost,phase,sourceRef,destRef,approvedBy,updatedAt,currency,rejected',
   ],

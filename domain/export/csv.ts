@@ -39,6 +39,7 @@ export const unguarded = (cell: string): string =>
 
 const LAST_COLUMNS: Partial<Record<Entity, string[]>> = {
   costs: ['amountDecimal', 'rate', 'refund', 'repeatingId', 'payerName'],
+  goals: ['pastFilters'],
   wishes: ['updatedAt', 'currency', 'rejected'],
 };
 
