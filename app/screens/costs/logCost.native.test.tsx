@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { localDay } from '@domain/dates/days';
+
 import { renderApp, signedInPhone } from '../../testing/app';
 
 const press = name =>
@@ -18,4 +20,15 @@ it('logs a cost in three taps, and the server has it', async () => {
   await act(() => phone.sync());
   const { records } = await phone.call({ method: 'GET', path: '/costs' });
   expect(records).toMatchObject([{ amount: 1250, currency: 'JPY' }]);
+});
+
+it('offers on Log the rate that today’s cost lacks', async () => {
+  const phone = await signedInPhone();
+  const date = localDay(Date.now());
+  await phone.add('costs', { amount: 1000, currency: 'EUR', date });
+  await renderApp(phone);
+  expect(await screen.findByText('Count EUR too?')).toBeTruthy();
+  await press('Use this rate');
+  await waitFor(() => expect(screen.queryByText('Count EUR too?')).toBeNull());
+  expect(screen.getByRole('button', { name: /^Today ≈/ })).toBeTruthy();
 });

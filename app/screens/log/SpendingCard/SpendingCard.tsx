@@ -13,10 +13,12 @@ import {
   todaysCosts,
   usualMonthNow,
 } from '@domain/log/spending';
+import { sumTotals } from '@domain/money/total';
 import { useLater } from '@hooks/useLater';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
+import { RateOffer } from '../../rates/RateOffer';
 import { Gauge } from './Gauge';
 import { styles } from './styles';
 import { leadOf, notesOf } from './words';
@@ -89,43 +91,49 @@ export const SpendingCard = (): ReactNode => {
   };
 
   return (
-    <Card tone="feature" style={styles.card}>
-      <Stack row gap={12} align="flex-start">
-        <Touch onPress={openToday} style={styles.side}>
-          <Text variant="label">{lead.label}</Text>
-          <Text
-            variant={isLong ? 'heading' : 'figure'}
-            style={!isLong && styles.today}>
-            {lead.figure}
-          </Text>
-        </Touch>
-        <Touch onPress={openWhole} style={[styles.side, styles.right]}>
-          <Text variant="label" align="right" numberOfLines={1}>
-            {name}
-          </Text>
-          <Text
-            variant={isLong ? 'strong' : 'heading'}
-            align="right"
-            style={styles.whole(isLong)}>
-            {total}
-          </Text>
-        </Touch>
-      </Stack>
-      {(limit || (!trip && usual !== null)) && renderGauge()}
-      <Stack row wrap gap={0} justify="space-between" style={styles.notes}>
-        <Text variant="caption">{notes.standing}</Text>
-        {!!notes.against && <Text variant="caption">{notes.against}</Text>}
-        {trip && !limit && (
-          <Button
-            label={t('insights.event.budget.set')}
-            onPress={() =>
-              navigation.navigate('GoalEditor', {
-                draft: { ...budgetFor(trip.event), title: trip.event.title },
-              })
-            }
-          />
-        )}
-      </Stack>
-    </Card>
+    <>
+      <Card tone="feature" style={styles.card}>
+        <Stack row gap={12} align="flex-start">
+          <Touch onPress={openToday} style={styles.side}>
+            <Text variant="label">{lead.label}</Text>
+            <Text
+              variant={isLong ? 'heading' : 'figure'}
+              style={!isLong && styles.today}>
+              {lead.figure}
+            </Text>
+          </Touch>
+          <Touch onPress={openWhole} style={[styles.side, styles.right]}>
+            <Text variant="label" align="right" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text
+              variant={isLong ? 'strong' : 'heading'}
+              align="right"
+              style={styles.whole(isLong)}>
+              {total}
+            </Text>
+          </Touch>
+        </Stack>
+        {(limit || (!trip && usual !== null)) && renderGauge()}
+        <Stack row wrap gap={0} justify="space-between" style={styles.notes}>
+          <Text variant="caption">{notes.standing}</Text>
+          {!!notes.against && <Text variant="caption">{notes.against}</Text>}
+          {trip && !limit && (
+            <Button
+              label={t('insights.event.budget.set')}
+              onPress={() =>
+                navigation.navigate('GoalEditor', {
+                  draft: { ...budgetFor(trip.event), title: trip.event.title },
+                })
+              }
+            />
+          )}
+        </Stack>
+      </Card>
+      <RateOffer
+        total={sumTotals([whole, today], viewer.currency)}
+        event={trip?.event}
+      />
+    </>
   );
 };
