@@ -14,10 +14,10 @@ import { spellingsOf } from '../domain/import/spellings';
 import { ledgerOf } from '../domain/ledger/build';
 import { finish } from '../domain/work';
 
-type Row = Record<string, string>;
+type CsvRow = Record<string, string>;
 
 /** `order=dmy;year=2024;me=Ann Lee`, and the currency. */
-const answersOf = ({ answers, currency }: Row): Answers => {
+const answersOf = ({ answers, currency }: CsvRow): Answers => {
   const { year, ...rest } = Object.fromEntries(
     answers.split(/[;,|&\s]+(?=\w+=)/).map(pair => pair.trim().split('=')),
   );
@@ -57,10 +57,13 @@ const outcomeOf = async (file: string, answers: Answers): Promise<string> => {
 /** Reads exports of banks and apps, and compares each one's count, total and dates with those listed. */
 export const check = async (dataDir: string): Promise<boolean> => {
   const folder = path.join(dataDir, 'imports');
-  const rows: Row[] = parse(await readFile(path.join(folder, 'expected.csv')), {
-    columns: true,
-    bom: true,
-  });
+  const rows: CsvRow[] = parse(
+    await readFile(path.join(folder, 'expected.csv')),
+    {
+      columns: true,
+      bom: true,
+    },
+  );
   let right = 0;
   for (const row of rows) {
     const found = await outcomeOf(path.join(folder, row.file), answersOf(row));

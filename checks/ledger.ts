@@ -9,11 +9,11 @@ import { costSchema } from '../domain/entities/cost';
 import { ledgerOf } from '../domain/ledger/build';
 import { costPartsOf, spendingOf } from '../domain/reports/spending';
 
-type Row = Record<string, string>;
+type CsvRow = Record<string, string>;
 
 /** Compares one home's gas and electricity bills, month by month, with the totals listed beside them. */
 export const check = async (dataDir: string): Promise<boolean> => {
-  const read = async (name: string): Promise<Row[]> =>
+  const read = async (name: string): Promise<CsvRow[]> =>
     parse(await readFile(path.join(dataDir, 'ledger', name)), {
       columns: true,
     });

@@ -8,12 +8,12 @@ import { type Task, taskSchema } from '../domain/entities/task';
 import { successorOf } from '../domain/tasks/occurrence';
 import { dueAtOn } from '../domain/tasks/recurrence';
 
-type Row = Record<string, string>;
+type CsvRow = Record<string, string>;
 
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const ID = '00000000-0000-4000-8000-000000000001';
 
-const taskOf = (row: Row): Task =>
+const taskOf = (row: CsvRow): Task =>
   taskSchema.parse({
     id: ID,
     ownerId: ID,
@@ -30,7 +30,7 @@ const taskOf = (row: Row): Task =>
     },
   });
 
-const isRight = (row: Row): boolean => {
+const isRight = (row: CsvRow): boolean => {
   process.env.TZ = row.zone;
   let task: Task | null = taskOf(row);
   return ['next1', 'next2', 'next3'].every(column => {
@@ -47,7 +47,7 @@ const isRight = (row: Row): boolean => {
 
 /** Compares three occurrences of each routine, on the wall clock and in UTC, with python-dateutil's. */
 export const check = async (dataDir: string): Promise<boolean> => {
-  const rows: Row[] = parse(
+  const rows: CsvRow[] = parse(
     await readFile(path.join(dataDir, 'recurrence.csv')),
     { columns: true },
   );

@@ -13,7 +13,7 @@ import {
   test,
   text,
 } from './fixtures';
-import { launchIn, sentBeforeSignIn, whenKept } from './installed';
+import { launchIn, sentBeforeSignIn, whenCached } from './installed';
 
 const TITLE = 'The next release';
 
@@ -89,7 +89,7 @@ test('with the server gone, a restarted browser saves a cost from its shortcut a
   const before = await launchIn(profile);
   const [first] = before.pages();
   await signIn(first, front.url, owner);
-  await whenKept(first);
+  await whenCached(first);
   const devtools = await before.newCDPSession(first);
   const { installabilityErrors } = await devtools.send(
     'Page.getInstallabilityErrors',
@@ -130,7 +130,7 @@ test.describe(() => {
   }) => {
     const { url, line, close } = await frontOf(server);
     await signIn(page, url, owner);
-    await whenKept(page);
+    await whenCached(page);
     line.canSync = false;
     await startNew(page, 'Cost');
     await input(page, 'Amount').fill('500');

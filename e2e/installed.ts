@@ -12,7 +12,7 @@ export const launchIn = (profile, options = {}) =>
   });
 
 /** Waits until the service worker has copied the build and serves the page. */
-export const whenKept = page =>
+export const whenCached = page =>
   expect
     .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'), {
       timeout: 60_000,

@@ -18,7 +18,7 @@ import { tap } from '@libs/haptics';
 import { type Errors, errorsOf, type Form, useForm } from './useForm';
 import { useKeyboardOnArrival } from './useKeyboardOnArrival';
 import { useLeaveGuard } from './useLeaveGuard';
-import { useKeptValues, useRestoredValues } from './useOpenForms';
+import { useStoredValues, useRestoredValues } from './useOpenForms';
 import { refusalText, useRecordActions } from './useRecordActions';
 import { type SaveResult, useRecordWriter } from './useRecordWriter';
 
@@ -104,7 +104,7 @@ export const useEditor = <E extends Entity, Own extends object = object>(
     !finish && (isUnsaved || enteredIn(form.values, false).length > 0);
   useLeaveGuard(hasEdits);
   // A new record keeps its first values too, since they come from the day and hour.
-  useKeptValues(
+  useStoredValues(
     hasEdits ? Object.fromEntries(enteredIn(form.values, !base)) : null,
   );
   useKeyboardOnArrival();

@@ -33,7 +33,7 @@ export const useRestoredValues = (): object | undefined => {
 };
 
 /** Keeps an editor's unsaved values on the device until it is left. */
-export const useKeptValues = (values: object | null): void => {
+export const useStoredValues = (values: object | null): void => {
   const device = useDeviceStorage();
   const { key, name, params } = useRoute();
   const text = JSON.stringify(values && { name, params, values });

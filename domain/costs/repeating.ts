@@ -162,8 +162,8 @@ export const changedOn = (
   change: Partial<RepeatingCost>,
 ): RepeatingCost => {
   const after = { ...before, ...change, pastTerms: before.pastTerms };
-  const isKept = before.pastTerms.some(({ until }) => until >= day);
-  return isKept || isEqual(termsOf(before), termsOf(after))
+  const isRecorded = before.pastTerms.some(({ until }) => until >= day);
+  return isRecorded || isEqual(termsOf(before), termsOf(after))
     ? after
     : {
         ...after,

@@ -1,4 +1,4 @@
-import { isEntry, type Row } from './table';
+import { isEntry, type FileRow } from './table';
 import { KNOWN_HEADERS, wordOf } from './words';
 
 /** How far down a header is looked for. */
@@ -8,7 +8,7 @@ export const HEAD_ROWS = 60;
 const LEAST_SHARED = 3;
 
 /** The row with the most header words. In another language, the row of words just above the entries. */
-export const headerAt = (rows: readonly Row[]): number => {
+export const headerAt = (rows: readonly FileRow[]): number => {
   const head = rows.slice(0, HEAD_ROWS).map(({ cells }) => cells);
   const scores = head.map(cells =>
     isEntry(cells)
@@ -29,11 +29,14 @@ export const headerAt = (rows: readonly Row[]): number => {
 };
 
 /** The rows under a header. Where a file has parts with headers of their own, their cells move to this one's columns. */
-export const rowsUnder = (header: string[], all: readonly Row[]): Row[] => {
+export const rowsUnder = (
+  header: string[],
+  all: readonly FileRow[],
+): FileRow[] => {
   const heading = header.join();
   const names = new Set(header.filter(Boolean));
-  const rows: Row[] = [];
-  let arrange: ((row: Row) => Row) | undefined;
+  const rows: FileRow[] = [];
+  let arrange: ((row: FileRow) => FileRow) | undefined;
   for (const row of all) {
     const { cells } = row;
     if (cells[0] === header[0] && cells.join() === heading) {

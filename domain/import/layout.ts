@@ -3,7 +3,7 @@ import { currencyNamed, type Figure, figureIn, minorUnitsOf } from './amounts';
 import { dateIn, serialAsDay } from './dates';
 import { HEAD_ROWS, headerAt, rowsUnder } from './header';
 import { addsUpToNothing } from './shares';
-import { type FileProblem, isEntry, type Row, rowsOf } from './table';
+import { type FileProblem, isEntry, type FileRow, rowsOf } from './table';
 import {
   CARD_HEADERS,
   HEADER_PARTS,
@@ -25,7 +25,7 @@ export type Layout = {
   /** Empty when the file has none. */
   header: string[];
   /** Those under the header. */
-  rows: Row[];
+  rows: FileRow[];
   /** The first of them that have a date and an amount. */
   sample: string[][];
   columns: Columns;
@@ -231,7 +231,7 @@ const withOneAmount = (columns: Columns, sample: string[][]): Columns => {
     : { ...rest, amount };
 };
 
-const layoutOf = (all: readonly Row[]): Layout => {
+const layoutOf = (all: readonly FileRow[]): Layout => {
   const at = headerAt(all);
   const header = all[at]?.cells ?? [];
   const words = header.map(wordOf);

@@ -6,7 +6,7 @@ import { figureIn } from './amounts';
 import { dateIn } from './dates';
 
 /** A row that is not blank, with the line of the file on which it starts. */
-export type Row = { line: number; cells: string[] };
+export type FileRow = { line: number; cells: string[] };
 
 export type FileProblem = 'tooLarge' | 'tooManyRows' | 'notCsv' | 'noCosts';
 
@@ -64,13 +64,13 @@ const separatorOf = (text: string): string =>
   }).sort((a, b) => b.entries - a.entries || b.cells - a.cells)[0].delimiter;
 
 /** Splits a file into rows. A quote that is never closed spoils only its own line. */
-export function* rowsOf(file: string): Work<Row[] | FileProblem> {
+export function* rowsOf(file: string): Work<FileRow[] | FileProblem> {
   if (NOT_CSV.test(file.slice(0, 1_000))) {
     return 'notCsv';
   }
   const text = file.replace(/\r\n?/g, '\n').replace(/[\0\ufeff]/g, '');
   const delimiter = separatorOf(text);
-  const rows: Row[] = [];
+  const rows: FileRow[] = [];
   let at = 0;
   let line = 1;
 

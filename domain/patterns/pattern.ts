@@ -29,7 +29,7 @@ export type Sample = {
 } & Evidence;
 
 /** `kept` of `due` days of a routine. */
-export type KeptSample = Sample & { kept: number; due: number };
+export type OnTimeSample = Sample & { kept: number; due: number };
 
 type Finding =
   | {
@@ -80,7 +80,7 @@ type Finding =
       keptBefore: number;
       dueBefore: number;
       /** The share kept in each run of days, oldest first. */
-      samples: KeptSample[];
+      samples: OnTimeSample[];
     }
   | { kind: 'charge'; charge: Charge }
   | { kind: 'price'; charge: Charge; was: number; since: Day };

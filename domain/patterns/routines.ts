@@ -8,7 +8,7 @@ import {
   runningRoutines,
 } from '../tasks/routines';
 import { DAYS } from './everyday';
-import type { KeptSample, Search, Trial } from './pattern';
+import type { OnTimeSample, Search, Trial } from './pattern';
 import { fewerHits } from './statistics';
 
 const RECENT_DAYS = 13 * 7;
@@ -18,7 +18,7 @@ const LEAST_DROP = 0.25;
 const RECENT_RUNS = 4;
 const LEAST_RUN = 3;
 
-const keptOf = (days: readonly RoutineDay[]): number =>
+const doneOnTime = (days: readonly RoutineDay[]): number =>
   days.filter(({ outcome }) => outcome === 'onTime').length;
 
 /** Cuts days into runs of about `size`. */
@@ -27,14 +27,14 @@ const samplesOf = (
   days: readonly RoutineDay[],
   size: number,
   isClaimed: boolean,
-): KeptSample[] => {
+): OnTimeSample[] => {
   const count = Math.max(1, Math.round(days.length / size));
   const edge = (index: number): number =>
     Math.round((index * days.length) / count);
   return Array.from({ length: count }, (_, index) => {
     const run = days.slice(edge(index), edge(index + 1));
     const range = { from: run[0].day, to: run[run.length - 1].day };
-    const [kept, due] = [keptOf(run), run.length];
+    const [kept, due] = [doneOnTime(run), run.length];
     return {
       days: range,
       value: kept / due,
@@ -65,8 +65,8 @@ export const searchRoutines = (
       if (Math.min(due, dueBefore) < LEAST_DUE) {
         return [];
       }
-      const kept = keptOf(recent);
-      const keptBefore = keptOf(past) - kept;
+      const kept = doneOnTime(recent);
+      const keptBefore = doneOnTime(past) - kept;
       const size = Math.max(LEAST_RUN, due / RECENT_RUNS);
       const query = {
         of: 'tasks' as const,

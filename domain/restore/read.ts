@@ -41,7 +41,7 @@ export type ExportRefusal = {
   file: string;
 };
 
-type Rows = Pick<Exported, 'origin'> & {
+type FileContents = Pick<Exported, 'origin'> & {
   rows: { entity: Entity; row: number; values(): unknown }[];
 };
 
@@ -106,7 +106,7 @@ const valueOf = ({ isText, options }: Field, cell: string): unknown => {
 /** Most CSV files hold no stamps. */
 const NO_STAMP = '2000-01-01T00:00:00.000Z';
 
-const csvRows = (text: string, entity: Entity): Rows => {
+const csvRows = (text: string, entity: Entity): FileContents => {
   const [header, ...lines] = parse(text);
   const columns = fieldsOf(entity)
     .map(field => ({ field, at: header.indexOf(field.name) }))
@@ -127,7 +127,9 @@ const csvRows = (text: string, entity: Entity): Rows => {
   };
 };
 
-const everythingRows = (text: string): Rows | ExportRefusal['refusal'] => {
+const everythingRows = (
+  text: string,
+): FileContents | ExportRefusal['refusal'] => {
   const parsed = fromJson(text.trim()) as { version?: number } | null;
   const { data } = everythingSchema.safeParse(parsed);
   const hasUnknown = Object.entries(data?.records ?? {}).some(
@@ -163,7 +165,7 @@ export function* readExports(
   files: readonly ExportFile[],
 ): Work<Exported | ExportRefusal> {
   let origin: Exported['origin'];
-  let rows: (Rows['rows'][number] & { file: string })[] = [];
+  let rows: (FileContents['rows'][number] & { file: string })[] = [];
   for (const { name: file, text } of files) {
     if (!isOwnExport(text)) {
       return { refusal: 'foreign', file };

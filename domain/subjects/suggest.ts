@@ -31,12 +31,12 @@ const TYPES = [
 export type SubjectType = (typeof TYPES)[number];
 
 /** A goal and a trip have pages of their own. */
-type Page = Subject | { goalId: string } | { tripId: string; day: Day };
+type Destination = Subject | { goalId: string } | { tripId: string; day: Day };
 
 export type NamedSubject = {
   type: SubjectType;
   name: string;
-  subject: Page;
+  subject: Destination;
   /** The name, folded for searching. */
   text: string;
 };
@@ -80,7 +80,7 @@ export const subjectsOf = (
   const categories = [...spendingOf(ledger, viewer, {}).totalByCategory].sort(
     (a, b) => b[1].amount - a[1].amount,
   );
-  const found: Record<SubjectType, [string, Page][]> = {
+  const found: Record<SubjectType, [string, Destination][]> = {
     subscriptions:
       categories.length > 0 ? [[names.subscriptions, SUBSCRIPTIONS]] : [],
     goal: allRecords(ledger.goals)

@@ -79,7 +79,7 @@ export type Closed = {
 
 const NONE: readonly Task[] = [];
 
-const keptIn = summarize((records: readonly Task[]): readonly Task[] =>
+const unwithdrawnIn = summarize((records: readonly Task[]): readonly Task[] =>
   records.filter(task => !isWithdrawn(task)),
 );
 
@@ -103,8 +103,8 @@ const closedOf = remember((plain: readonly Task[]) =>
 
 /** It keeps its identity until one of the month's closed tasks changes. */
 export const closedIn = rememberEach((tasks: Tasks, month: Month): Closed => {
-  const [plain = NONE] = keptIn(tasks, { month, kinds: [''] });
-  const [spread = NONE] = keptIn(tasks, { month, kinds: ['spread'] });
+  const [plain = NONE] = unwithdrawnIn(tasks, { month, kinds: [''] });
+  const [spread = NONE] = unwithdrawnIn(tasks, { month, kinds: ['spread'] });
   return closedOf(plain)(spread);
 });
 

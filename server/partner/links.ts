@@ -29,7 +29,7 @@ export const link = async (
     .where('owner_id', 'in', [user.id, partnerId])
     .where('entity', '=', 'wishes')
     .execute();
-  const batch = new PendingWrites(pair);
-  batch.add(wishes).forEach(wish => batch.put(wish));
-  await batch.save();
+  const pending = new PendingWrites(pair);
+  pending.add(wishes).forEach(wish => pending.put(wish));
+  await pending.save();
 };

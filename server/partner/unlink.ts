@@ -48,7 +48,7 @@ const copyIdsOf = async (
 /** Gives one person their own past, and points their tasks, goals and other records at it. */
 const keepPast = async (
   db: Db,
-  batch: PendingWrites,
+  pending: PendingWrites,
   userId: string,
   shared: Stored[],
 ): Promise<void> => {
@@ -70,7 +70,7 @@ const keepPast = async (
     const id = idOf(stored.id);
     const record = kept.get(`${stored.entity} ${id}`);
     if (record) {
-      batch.put({ ...stored, id, ownerId: userId, record });
+      pending.put({ ...stored, id, ownerId: userId, record });
     }
   }
 
@@ -86,10 +86,10 @@ const keepPast = async (
       ]),
     )
     .execute();
-  batch.add(others);
+  pending.add(others);
   for (const { entity, id } of others) {
-    const stored = batch.find(entity, id) as Stored;
-    batch.put({ ...stored, record: withEventLinks(stored.record, idOf) });
+    const stored = pending.find(entity, id) as Stored;
+    pending.put({ ...stored, record: withEventLinks(stored.record, idOf) });
   }
 };
 
@@ -101,18 +101,18 @@ export const unlink = async (pair: Pair): Promise<void> => {
   }
   await setPartner(pair, user.id, null);
   await setPartner(pair, partner.id, null);
-  const batch = new PendingWrites(pair, { isUnlinking: true });
-  const shared = batch.add(
+  const pending = new PendingWrites(pair, { isUnlinking: true });
+  const shared = pending.add(
     await db
       .selectFrom('records')
       .selectAll()
       .where('guest_id', 'in', [user.id, partner.id])
       .execute(),
   );
-  shared.forEach(stored => batch.put(stored));
-  await keepPast(db, batch, user.id, shared);
-  await keepPast(db, batch, partner.id, shared);
-  await batch.save();
+  shared.forEach(stored => pending.put(stored));
+  await keepPast(db, pending, user.id, shared);
+  await keepPast(db, pending, partner.id, shared);
+  await pending.save();
 };
 
 /**
@@ -164,19 +164,19 @@ export const forgetPartner = async (
         .selectAll()
         .where('owner_id', '=', ownerId)
         .execute();
-      const batch = new PendingWrites(pair);
+      const pending = new PendingWrites(pair);
       const eventIds = rows.flatMap(row => row.event_id ?? []);
-      const stored = batch.add(rows);
+      const stored = pending.add(rows);
       // Who sees a cost, and its lock, follow from its event.
-      await batch.load('id', [...new Set(eventIds)]);
+      await pending.load('id', [...new Set(eventIds)]);
       for (const { record, history, ...address } of stored) {
         const text = JSON.stringify({ record, history });
-        batch.put({
+        pending.put({
           ...address,
           ...JSON.parse(text.replaceAll(deletedId, DELETED_PARTNER)),
         });
       }
-      await batch.save();
+      await pending.save();
     });
   }
 };

@@ -149,9 +149,9 @@ const claimOf = (
     : null;
 };
 
-/** Judges one edit, and puts it in the batch if it holds. */
+/** Judges one edit, and adds it to the pending writes if it holds. */
 export const judge = (
-  batch: PendingWrites,
+  pending: PendingWrites,
   edit: Edit,
   moment: Moment,
 ): Verdict => {
@@ -159,12 +159,12 @@ export const judge = (
     return malformed(edit.problem);
   }
   const { entity, id } = edit;
-  const stored = batch.find(entity, id);
-  const claim = claimOf(edit, stored, batch.userId, moment.now);
+  const stored = pending.find(entity, id);
+  const claim = claimOf(edit, stored, pending.userId, moment.now);
   if (!claim) {
     return SUPERSEDED;
   }
-  if (!mayWrite(edit, stored, batch.userId)) {
+  if (!mayWrite(edit, stored, pending.userId)) {
     return rejected('forbidden');
   }
 
@@ -172,8 +172,8 @@ export const judge = (
   const policy = policyOf(entity);
   const ownerId =
     stored?.ownerId ??
-    policy.ownerOf?.({ ...edit.record, id }, batch) ??
-    batch.userId;
+    policy.ownerOf?.({ ...edit.record, id }, pending) ??
+    pending.userId;
   const before = stored?.record ?? null;
   const values: Values | null = edit.record && {
     ...valuesOf(edit, edit.record, before, fields && fields.concat(foreign)),
@@ -201,23 +201,23 @@ export const judge = (
     balances: edit.balances ?? undefined,
     isResent: isResent(edit, stamp, moment),
   };
-  if (policy.isOutdated?.(write, batch)) {
+  if (policy.isOutdated?.(write, pending)) {
     return SUPERSEDED;
   }
-  const reason = policy.refuse?.(write, batch);
+  const reason = policy.refuse?.(write, pending);
   if (reason) {
     return rejected(reason);
   }
-  const record = after && (policy.adjust?.(after, write, batch) ?? after);
+  const record = after && (policy.adjust?.(after, write, pending) ?? after);
   if (
-    ownerId === batch.userId &&
-    !moment.room.take(batch.growthOf(entity, id, record))
+    ownerId === pending.userId &&
+    !moment.room.take(pending.growthOf(entity, id, record))
   ) {
     // The deletion of what was never stored has nothing to do.
     return record ? rejected('recordsFull') : APPLIED;
   }
   const guestId = stored?.guestId ?? null;
   const history = historyAfter(edit, stored, claim);
-  batch.put({ entity, id, ownerId, guestId, updatedAt, record, history });
+  pending.put({ entity, id, ownerId, guestId, updatedAt, record, history });
   return APPLIED;
 };

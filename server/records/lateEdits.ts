@@ -23,12 +23,12 @@ export const eventIdsOf = ({
 };
 
 /** A Household that a device made under a link that has ended since. */
-const isLateHousehold = (edit: Edit, batch: PendingWrites): boolean =>
+const isLateHousehold = (edit: Edit, pending: PendingWrites): boolean =>
   edit.entity === 'events' &&
   edit.record?.household === true &&
   !edit.resent &&
   isDerivedStamp(Date.parse(edit.updatedAt ?? '')) &&
-  !householdSent({ ...edit.record, id: edit.id }, batch);
+  !householdSent({ ...edit.record, id: edit.id }, pending);
 
 /**
  * A device that has not heard of an unlinking still names the former partner's events.
@@ -36,23 +36,23 @@ const isLateHousehold = (edit: Edit, batch: PendingWrites): boolean =>
  * becomes the user's own.
  */
 export const movedToCopies = async (
-  batch: PendingWrites,
+  pending: PendingWrites,
   edits: Edit[],
 ): Promise<Edit[]> => {
-  const { userId } = batch;
+  const { userId } = pending;
   const copyIds = new Map<string, string>();
   for (const id of new Set(edits.flatMap(eventIdsOf))) {
-    const event = batch.event(id);
+    const event = pending.event(id);
     if (!event || !isSeenBy(userId, event)) {
       copyIds.set(id, copyIdOf(userId, id));
     }
   }
-  await batch.load('id', [...copyIds.values()]);
-  const households = edits.filter(edit => isLateHousehold(edit, batch));
+  await pending.load('id', [...copyIds.values()]);
+  const households = edits.filter(edit => isLateHousehold(edit, pending));
   const moves = new Map(
     [...copyIds].filter(
       ([id, copyId]) =>
-        batch.event(copyId)?.ownerId === userId ||
+        pending.event(copyId)?.ownerId === userId ||
         households.some(
           edit => edit.id === id && edit.record?.ownerId !== userId,
         ),
@@ -75,7 +75,7 @@ export const movedToCopies = async (
     const isSettling =
       edit.entity === 'events' &&
       edit.fields?.join() === 'settled' &&
-      batch.event(id)?.record !== null;
+      pending.event(id)?.record !== null;
     return isSettling
       ? { ...edit, id }
       : { ...edit, record: withEventLinks(edit.record, move) };

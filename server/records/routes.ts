@@ -133,7 +133,7 @@ const entityRoutes = (
       const { updatedAt, balances } = body;
       const {
         verdicts: [verdict],
-        batch,
+        pending,
       } = await writeEdits(context, userId, [
         {
           entity,
@@ -144,7 +144,7 @@ const entityRoutes = (
           replaces: true,
         },
       ]);
-      const copy = copyFor(userId, batch.find(entity, address.id));
+      const copy = copyFor(userId, pending.find(entity, address.id));
       const isDone =
         verdict.status === 'applied' ||
         (verdict.status === 'superseded' && copy && isRepeat(body, copy));

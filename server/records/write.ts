@@ -11,7 +11,7 @@ import { roomOf } from './quota';
 export type Written = {
   verdicts: Verdict[];
   /** The records as they are now. */
-  batch: PendingWrites;
+  pending: PendingWrites;
   /** The stretch of the user's feed that holds only what their device sent. */
   echo: { after: number; upTo: number };
 };
@@ -26,21 +26,21 @@ const idsOf = (edits: Edit[], entity: Edit['entity']): string[] =>
 const loadPendingWrites = async (
   pair: Pair,
   sent: Edit[],
-): Promise<{ batch: PendingWrites; edits: Edit[] }> => {
-  const batch = new PendingWrites(pair);
-  const stored = await batch.load(
+): Promise<{ pending: PendingWrites; edits: Edit[] }> => {
+  const pending = new PendingWrites(pair);
+  const stored = await pending.load(
     'id',
     sent.map(edit => edit.id),
   );
   const eventIds = new Set([...stored, ...sent].flatMap(eventIdsOf));
-  await batch.load(
+  await pending.load(
     'id',
-    [...eventIds].filter(id => !batch.event(id)),
+    [...eventIds].filter(id => !pending.event(id)),
   );
-  const edits = await movedToCopies(batch, sent);
-  await batch.load('event_id', idsOf(edits, 'events'));
+  const edits = await movedToCopies(pending, sent);
+  await pending.load('event_id', idsOf(edits, 'events'));
   const repeatingIds = new Set(edits.map(edit => edit.record?.repeatingId));
-  await batch.load(
+  await pending.load(
     'id',
     [...repeatingIds].flatMap(id => link.safeParse(id).data ?? []),
   );
@@ -52,9 +52,9 @@ const loadPendingWrites = async (
       .select('id')
       .where('id', 'in', preferenceIds)
       .execute();
-    accounts.forEach(({ id }) => batch.accountIds.add(id));
+    accounts.forEach(({ id }) => pending.accountIds.add(id));
   }
-  return { batch, edits };
+  return { pending, edits };
 };
 
 /** The one write path, for REST and sync: judges edits in order, in one transaction. */
@@ -65,16 +65,16 @@ export const writeEdits = (
   restoredAt: number | null = null,
 ): Promise<Written> =>
   withPair(context, userId, async pair => {
-    const { batch, edits: judged } = await loadPendingWrites(pair, edits);
+    const { pending, edits: judged } = await loadPendingWrites(pair, edits);
     const room = roomOf(pair.user, context.config);
     const moment = { now: context.now(), restoredAt, room };
-    const verdicts = judged.map(edit => judge(batch, edit, moment));
+    const verdicts = judged.map(edit => judge(pending, edit, moment));
     const sent = new Map(
       edits.map(({ entity, id, record }) => [
         keyOf(entity, id),
         JSON.stringify(record),
       ]),
     );
-    const upTo = await batch.save(sent);
-    return { verdicts, batch, echo: { after: pair.user.seq, upTo } };
+    const upTo = await pending.save(sent);
+    return { verdicts, pending, echo: { after: pair.user.seq, upTo } };
   });

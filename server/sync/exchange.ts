@@ -29,20 +29,21 @@ type SyncRequest = {
 /** For each record that was not written as asked: the copy that the caller may see, else a null record. */
 const correctionsOf = (
   edits: Edit[],
-  { verdicts, batch }: Written,
+  { verdicts, pending }: Written,
   now: string,
 ): Change[] => {
   const corrections = new Map<string, Change>();
   for (const [index, edit] of edits.entries()) {
     const { entity, id } = edit;
-    const stored = batch.find(entity, id);
-    const seen = stored && isSeenBy(batch.userId, stored) ? stored : undefined;
+    const stored = pending.find(entity, id);
+    const seen =
+      stored && isSeenBy(pending.userId, stored) ? stored : undefined;
     if (seen ? verdicts[index].status !== 'applied' : !edit.resent) {
       corrections.set(entity + id, {
         entity,
         id,
         updatedAt: seen?.updatedAt ?? edit.updatedAt ?? now,
-        record: copyFor(batch.userId, seen),
+        record: copyFor(pending.userId, seen),
       });
     }
   }

@@ -14,7 +14,7 @@ const PART_SPAN = 250;
 
 export type Stretch = [userId: string, after: number, upTo: number];
 
-type Page = {
+type FeedPage = {
   /** Runs of changes, in the layout asked for. */
   parts: string[];
   /** The position that the page reaches. */
@@ -45,9 +45,9 @@ export const readPage = async (
   db: Db,
   layout: Layout,
   [userId, after, head]: Stretch,
-): Promise<Page> => {
+): Promise<FeedPage> => {
   const end = Math.min(head, after + PAGE_SPAN);
-  const page: Page = { parts: [], upTo: after };
+  const page: FeedPage = { parts: [], upTo: after };
   let room = PAGE_BYTES;
   let span = PART_SPAN;
   while (page.upTo < end) {

@@ -6,7 +6,6 @@ import {
   Banner,
   Button,
   Chip,
-  IconButton,
   ListScreen,
   Section,
   Stack,
@@ -27,6 +26,7 @@ import { useViewer } from '@hooks/useViewer';
 
 import { CandidateRow } from './CandidateRow';
 import { ColumnFields } from './ColumnFields';
+import { CloseButton } from './CloseButton';
 import { FlowFooter } from './FlowFooter';
 import { Progress } from './Progress/Progress';
 import { Questions } from './Questions';
@@ -145,15 +145,7 @@ export const CostsPreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
   return (
     <ListScreen
       title={t('dataImport.title')}
-      actions={
-        !flow.busy && (
-          <IconButton
-            icon="close-outline"
-            label={t('dataImport.close')}
-            onPress={flow.close}
-          />
-        )
-      }
+      actions={<CloseButton flow={flow} />}
       footer={
         progress === null ? (
           <FlowFooter flow={flow}>{mainButton}</FlowFooter>

@@ -7,7 +7,6 @@ import {
   Button,
   Card,
   Group,
-  IconButton,
   Row,
   Screen,
   Section,
@@ -25,6 +24,7 @@ import { useLedger } from '@hooks/useLedger';
 import { refusalText } from '@hooks/useRecordActions';
 import { useWork } from '@hooks/useWork';
 
+import { CloseButton } from './CloseButton';
 import { FlowFooter } from './FlowFooter';
 import { Progress } from './Progress/Progress';
 import type { ImportFlow } from './useImportFlow';
@@ -143,15 +143,7 @@ export const RestorePreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
   return (
     <Screen
       title={t('dataImport.title')}
-      actions={
-        !flow.busy && (
-          <IconButton
-            icon="close-outline"
-            label={t('dataImport.close')}
-            onPress={flow.close}
-          />
-        )
-      }
+      actions={<CloseButton flow={flow} />}
       footer={
         progress === null ? (
           <FlowFooter flow={flow}>

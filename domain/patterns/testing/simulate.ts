@@ -114,11 +114,11 @@ const tasksOf = (chance: Chance, { slip }: Plant): object[] =>
     const slips = slip?.every === every;
     const usual = slips ? 0.9 : chance.between(60, 95) / 100;
     return DAYS.flatMap((day, age) => {
-      const isKept = chance.happens(slips && age <= 91 ? slip.to : usual);
-      const missed = age > 0 && !isKept && chance.happens(0.5);
+      const isOnTime = chance.happens(slips && age <= 91 ? slip.to : usual);
+      const missed = age > 0 && !isOnTime && chance.happens(0.5);
       const doneAt =
         age > 0 && !missed
-          ? `${DAYS[age - Number(!isKept)]}T20:00:00+09:00`
+          ? `${DAYS[age - Number(!isOnTime)]}T20:00:00+09:00`
           : null;
       const series = `every ${every}`;
       return age % every

@@ -9,7 +9,7 @@ import { fieldStampOf } from '../stamps';
 import type { Stored } from '../stored';
 import {
   isStranger,
-  peopleKept,
+  onlyPeople,
   peopleOf,
   type Person,
   withPayer,
@@ -106,5 +106,5 @@ export const costs: Policy<'costs'> = {
     const locked = linkedEvent(cost, context)?.settled ?? false;
     return locked === cost.locked ? cost : { ...cost, locked };
   },
-  remains: peopleKept,
+  remains: onlyPeople,
 };

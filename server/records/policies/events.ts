@@ -66,8 +66,9 @@ const unlinkingOf = (
   { before, past, isResent }: Write<'events'>,
 ): Pick<LifeEvent, 'formerPartnerId' | 'copyOf'> => {
   const { formerPartnerId = null, copyOf = null } = isResent ? event : past;
-  const isKept = event.household || event.formerPartnerId === DELETED_PARTNER;
-  return !formerPartnerId && !before && isKept && !isShared(event)
+  const isFromFormerLink =
+    event.household || event.formerPartnerId === DELETED_PARTNER;
+  return !formerPartnerId && !before && isFromFormerLink && !isShared(event)
     ? { formerPartnerId: DELETED_PARTNER, copyOf: event.copyOf }
     : { formerPartnerId, copyOf };
 };

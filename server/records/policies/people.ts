@@ -29,7 +29,7 @@ export const withPayer = (
     ? cost
     : { ...cost, payerId: cost.payerName ? null : cost.ownerId };
 
-export const peopleKept = ({ payerId, splits }: Naming): Naming => ({
+export const onlyPeople = ({ payerId, splits }: Naming): Naming => ({
   payerId,
   splits: splits.map(({ userId }) => ({ userId }) as Split),
 });

@@ -2,7 +2,7 @@ import { changedOn } from '@domain/costs/repeating';
 import { type Day, dayOf, daysBetween } from '@domain/dates/days';
 import type { RepeatingCost } from '@domain/entities/repeatingCost';
 
-import { isStranger, peopleKept, peopleOf, withPayer } from './people';
+import { isStranger, onlyPeople, peopleOf, withPayer } from './people';
 import type { Policy } from './policy';
 
 const lastChangeOf = ({ pastTerms }: RepeatingCost): Day | undefined =>
@@ -38,5 +38,5 @@ export const repeatingCosts: Policy<'repeating-costs'> = {
     before
       ? changedOn(dayOfChange(before, record, stamp), before, record)
       : record,
-  remains: peopleKept,
+  remains: onlyPeople,
 };

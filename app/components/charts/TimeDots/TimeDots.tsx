@@ -40,7 +40,7 @@ type TimeDotsProps = Picking<Dot> & {
 type Look = LegendItem & { stars: (number | null)[] };
 
 /** What stays the same whichever dot is picked. */
-type Scene = { placed: Placed[]; shapes: Shape[]; labels: ReactNode };
+type Placement = { placed: Placed[]; shapes: Shape[]; labels: ReactNode };
 
 const FOOT = 20;
 const TICK_ROOM = 46;
@@ -69,13 +69,13 @@ const looksOf = (theme: Theme): Look[] => [
   },
 ];
 
-const sceneOf = (
+const placementOf = (
   range: DayRange,
   rows: readonly DayRange[],
   dots: readonly Dot[],
   width: number,
   theme: Theme,
-): Scene => {
+): Placement => {
   const { colors } = theme;
   const { lines, placed, isCrowded } = layoutOf(rows, dots, width);
   const hasYears = lines.length > 1;
@@ -154,10 +154,10 @@ export const TimeDots = ({
   const { theme } = useUnistyles();
   const [picked, pick] = usePicked(dots, initialKey);
   const { from, to } = range;
-  const { rows, scenes } = useMemo(
+  const { rows, placements } = useMemo(
     () => ({
       rows: rowsOf({ from, to }, dots),
-      scenes: new Map<string, Scene>(),
+      placements: new Map<string, Placement>(),
     }),
     [from, to, dots],
   );
@@ -165,9 +165,10 @@ export const TimeDots = ({
 
   const drawAt = (width: number): Drawing => {
     const key = `${width} ${theme.isDark}`;
-    const scene = scenes.get(key) ?? sceneOf(range, rows, dots, width, theme);
-    scenes.set(key, scene);
-    const { placed, shapes, labels } = scene;
+    const placement =
+      placements.get(key) ?? placementOf(range, rows, dots, width, theme);
+    placements.set(key, placement);
+    const { placed, shapes, labels } = placement;
     const ring = placed.find(({ mark }) => mark === picked);
     const pickNear = (tap: Point): void => {
       const distance = (dot: Point): number =>

@@ -29,7 +29,7 @@ export const tasksOf = (life, today) => {
       ...task,
       day,
       counts: Boolean(task.doneAt) || (!task.skipped && day < today),
-      isKept: Boolean(task.doneAt) && task.doneAt.slice(0, 10) <= day,
+      isOnTime: Boolean(task.doneAt) && task.doneAt.slice(0, 10) <= day,
     };
   });
 };
@@ -129,7 +129,7 @@ export const habits = {
         return [
           title,
           {
-            kept: count(own, 'isKept'),
+            kept: count(own, 'isOnTime'),
             due: count(own, 'counts'),
             skipped: count(own, 'skipped'),
           },

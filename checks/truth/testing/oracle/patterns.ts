@@ -104,7 +104,7 @@ export const evidenceFor = (world, pattern, found) => {
             day >= pattern.query.range.from === side,
         ),
       );
-      const kept = tasks => tasks.filter(task => task.isKept).length;
+      const kept = tasks => tasks.filter(task => task.isOnTime).length;
       return {
         kept: kept(recent),
         due: recent.length,
