@@ -96,7 +96,7 @@ export const PeopleSplit = ({
   return (
     <Field
       label={label}
-      error={error && (mismatch() ?? error)}
+      error={(error && mode === 'exact' && mismatch()) || error}
       hint={mismatch() ?? hint}>
       <Segmented
         label={label}
