@@ -357,7 +357,7 @@ test('deleting the account clears the device, and the partner carries on', async
     .toMatchObject([{ note: 'Ferry', amount: 700 }]);
 });
 
-test('Log does not call an account empty before its records have come', async ({
+test('no screen calls an account empty before its records have come', async ({
   page,
   server,
   owner,
@@ -370,6 +370,17 @@ test('Log does not call an account empty before its records have come', async ({
   await page.keyboard.press('Enter');
   await expect(text(page, 'Your records are on their way')).toBeVisible();
   await expect(text(page, 'Nothing logged yet')).toBeHidden();
+  for (const tab of ['Events', 'Insights', 'Log']) {
+    await openTab(page, tab);
+    await expect(
+      page.getByRole('heading', { name: tab, exact: true }),
+    ).toBeVisible();
+    await expect(
+      text(page, 'Your records are on their way').and(
+        page.locator(':not([aria-hidden=true] *)'),
+      ),
+    ).toBeVisible();
+  }
 
   await mendSync(page);
   await syncNow(page);

@@ -2,11 +2,12 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListScreen, Segmented, Stack } from '@components';
+import { ListScreen, Segmented, Stack } from '@components';
 import { activeItems, finishedItems } from '@domain/pantry/expiry';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
 
+import { NothingYet } from '../NothingYet';
 import { ExpiryRow } from './ExpiryRow';
 import { ScanButton } from './ScanButton';
 
@@ -46,7 +47,7 @@ export const ExpiryScreen = ({
       keyOf={item => item.id}
       renderItem={item => <ExpiryRow item={item} />}
       empty={
-        <EmptyState
+        <NothingYet
           icon="nutrition-outline"
           title={t(`pantry.expiry.${part}.empty`)}
           hint={t(`pantry.expiry.${part}.emptyHint`)}

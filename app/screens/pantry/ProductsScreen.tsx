@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListScreen, Row } from '@components';
+import { ListScreen, Row } from '@components';
 import { productsByName } from '@domain/pantry/products';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
+
+import { NothingYet } from '../NothingYet';
 
 export const ProductsScreen = ({
   navigation,
@@ -36,7 +38,7 @@ export const ProductsScreen = ({
         />
       )}
       empty={
-        <EmptyState
+        <NothingYet
           icon="barcode-outline"
           title={t('pantry.products.empty')}
           hint={t('pantry.products.emptyHint')}

@@ -2,14 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  EmptyState,
-  ListScreen,
-  Stack,
-  Text,
-  useFeedback,
-} from '@components';
+import { Button, ListScreen, Stack, Text, useFeedback } from '@components';
 import type { ShoppingItem } from '@domain/entities/pantry';
 import { archiveBought, shoppingList } from '@domain/pantry/shopping';
 import { useLedger } from '@hooks/useLedger';
@@ -17,6 +10,7 @@ import { useRecordActions } from '@hooks/useRecordActions';
 import { useRecordWriter } from '@hooks/useRecordWriter';
 import type { ScreenProps } from '@routes/types';
 
+import { NothingYet } from '../NothingYet';
 import { ScanButton } from './ScanButton';
 import { ShoppingRow } from './ShoppingRow/ShoppingRow';
 
@@ -75,7 +69,7 @@ export const ShoppingScreen = ({
       keyOf={item => item.id}
       renderItem={item => <ShoppingRow item={item} />}
       empty={
-        <EmptyState
+        <NothingYet
           icon="cart-outline"
           title={t('pantry.shopping.empty')}
           hint={t('pantry.shopping.emptyHint')}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListScreen, Row } from '@components';
+import { ListScreen, Row } from '@components';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { eventTotal } from '@domain/reports/spending';
@@ -13,6 +13,7 @@ import { usePeople } from '@hooks/usePeople';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
+import { NothingYet } from '../NothingYet';
 import { useDebtText } from './useDebtText';
 
 /** The couple's everyday costs, month by month, with what is still owed for each. */
@@ -57,7 +58,7 @@ export const HouseholdScreen = ({
         />
       )}
       empty={
-        <EmptyState
+        <NothingYet
           icon="home-outline"
           title={t('partner.household.empty')}
           hint={

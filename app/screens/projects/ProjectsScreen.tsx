@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListScreen, Row, totalValue } from '@components';
+import { ListScreen, Row, totalValue } from '@components';
 import { alphabetically } from '@domain/alphabet';
 import { projectOf } from '@domain/ledger/links';
 import { allRecords } from '@domain/ledger/table';
@@ -10,6 +10,8 @@ import { totalsBy } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
+
+import { NothingYet } from '../NothingYet';
 
 export const ProjectsScreen = ({
   navigation,
@@ -56,7 +58,7 @@ export const ProjectsScreen = ({
         />
       )}
       empty={
-        <EmptyState
+        <NothingYet
           icon="folder-outline"
           title={t('projects.empty')}
           hint={t('projects.emptyHint')}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListScreen, Row, Stack, Text } from '@components';
+import { ListScreen, Row, Stack, Text } from '@components';
 import { format } from '@config/format';
 import { costsConvertedBy } from '@domain/rates/changes';
 import { ownRates } from '@domain/rates/conversion';
@@ -11,6 +11,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
+import { NothingYet } from '../NothingYet';
 import { RangeRateOffer } from './RateOffer';
 import { equationText } from './words';
 
@@ -46,7 +47,7 @@ export const RatesScreen = ({
         />
       )}
       empty={
-        <EmptyState
+        <NothingYet
           icon="swap-horizontal-outline"
           title={t('rates.empty')}
           hint={t('rates.emptyHint')}

@@ -2,11 +2,12 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Below, EmptyState, Screen, Section, Stack, Text } from '@components';
+import { Below, Screen, Section, Stack, Text } from '@components';
 import { findPatterns } from '@domain/patterns/find';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
+import { NothingYet } from '../NothingYet';
 import { PatternCard } from './PatternCard';
 import { RepeatOffer } from './RepeatOffer';
 
@@ -32,7 +33,7 @@ export const PatternsScreen = (): ReactNode => {
   return (
     <Screen title={t('review.patterns.title')}>
       {others.length === 0 && (
-        <EmptyState
+        <NothingYet
           icon="bulb-outline"
           title={t(`review.patterns.${why}`)}
           hint={t(`review.patterns.${why}Hint`)}

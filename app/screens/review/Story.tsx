@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Below, Button, EmptyState } from '@components';
+import { Below, Button } from '@components';
 import { periodName } from '@components/charts';
 import type { ReviewPeriod } from '@domain/review/periods';
 
+import { NothingYet } from '../NothingYet';
 import { RangeRateOffer } from '../rates/RateOffer';
 import { EventCards } from './EventCards';
 import { AchievementCards } from './AchievementCards';
@@ -25,7 +26,7 @@ export const Story = ({ period }: StoryProps): ReactNode => {
 
   if (review.isEmpty) {
     return (
-      <EmptyState
+      <NothingYet
         icon="book-outline"
         title={t('review.empty')}
         hint={t('review.emptyHint', { period: periodName(period) })}>
@@ -37,14 +38,13 @@ export const Story = ({ period }: StoryProps): ReactNode => {
           label={t('review.addEvent')}
           onPress={() => navigation.navigate('EventEditor')}
         />
-      </EmptyState>
+      </NothingYet>
     );
   }
   return (
     <>
       <PictureCard review={review} />
       <Below>
-        {' '}
         <RangeRateOffer range={range} />
         {spending && <SpendingCards review={review} spending={spending} />}
         {events && <EventCards events={events} range={range} />}

@@ -2,11 +2,12 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListScreen } from '@components';
+import { ListScreen } from '@components';
 import { onThisDay } from '@domain/timeline/onThisDay';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
+import { NothingYet } from '../NothingYet';
 import { rowsOf } from './TimelineRow/rows';
 import { TimelineRow } from './TimelineRow/TimelineRow';
 
@@ -28,7 +29,7 @@ export const MemoriesScreen = (): ReactNode => {
       typeOf={row => row.type}
       renderItem={row => <TimelineRow row={row} />}
       empty={
-        <EmptyState icon="time-outline" title={t('timeline.noMemories')} />
+        <NothingYet icon="time-outline" title={t('timeline.noMemories')} />
       }
     />
   );

@@ -51,7 +51,7 @@ export const account: typeof english = {
     deviceLanguage: '端末の設定',
     weekStart: '週の始まり',
     notLinked: '未設定',
-    subscription: 'サブスクリプション',
+    subscription: 'プラン',
     subscribed: '利用中',
     notSubscribed: '未登録',
     data: 'データ',

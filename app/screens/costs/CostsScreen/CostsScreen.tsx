@@ -29,6 +29,7 @@ import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
+import { NothingYet } from '../../NothingYet';
 import { RateOffer } from '../../rates/RateOffer';
 import { CheckCircle } from '../../tasks/CheckCircle/CheckCircle';
 import { CostMenu } from '../CostMenu';
@@ -195,7 +196,7 @@ export const CostsScreen = ({
             />
           </EmptyState>
         ) : (
-          <EmptyState
+          <NothingYet
             icon="wallet-outline"
             title={t('costs.empty')}
             hint={t('costs.emptyHint')}

@@ -2,13 +2,14 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, Screen, Section, Text } from '@components';
+import { Card, Screen, Section, Text } from '@components';
 import { format } from '@config/format';
 import { repeatingOverview } from '@domain/costs/planned';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
+import { NothingYet } from '../../NothingYet';
 import { RateOffer } from '../../rates/RateOffer';
 import { RepeatingCostRow } from './RepeatingCostRow';
 
@@ -76,7 +77,7 @@ export const RepeatingCostsScreen = ({
         </Section>
       ))}
       {running.length + stopped.length === 0 && (
-        <EmptyState
+        <NothingYet
           icon="repeat-outline"
           title={t('repeating.empty')}
           hint={t('repeating.emptyHint')}

@@ -17,6 +17,7 @@ import { type EventFilter, eventItems } from '@domain/events/sections';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
+import { NothingYet } from '../../NothingYet';
 import { EventRow } from '../EventRow';
 import { Heading } from './Heading';
 import { useToggles } from './useToggles';
@@ -102,7 +103,7 @@ export const EventsScreen = (): ReactNode => {
             <Button label={t('timeline.clear')} onPress={() => setFilter({})} />
           </EmptyState>
         ) : (
-          <EmptyState
+          <NothingYet
             icon="calendar-outline"
             title={t('events.empty')}
             hint={t('events.emptyHint')}

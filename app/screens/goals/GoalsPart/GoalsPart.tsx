@@ -3,14 +3,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  EmptyState,
-  ListHeading,
-  ListScreen,
-  Text,
-} from '@components';
+import { Button, Card, ListHeading, ListScreen, Text } from '@components';
 import { SignLegend } from '@components/charts';
 import {
   type GoalReport,
@@ -22,6 +15,7 @@ import { streakLengths } from '@domain/goals/streaks';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
+import { NothingYet } from '../../NothingYet';
 import { LOOKS } from '../marks';
 import { Starters } from '../Starters';
 import { streakText } from '../words';
@@ -129,7 +123,7 @@ export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
             </Card>
           )}
           {active.length + upcoming.length === 0 && (
-            <EmptyState
+            <NothingYet
               icon="flag-outline"
               title={t(
                 reports.length > 0 ? 'goals.noneActive' : 'goals.emptyTitle',
@@ -138,7 +132,7 @@ export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
               <Starters
                 onPick={draft => navigation.navigate('GoalEditor', { draft })}
               />
-            </EmptyState>
+            </NothingYet>
           )}
         </>
       }

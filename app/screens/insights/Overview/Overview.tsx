@@ -4,14 +4,7 @@ import { Keyboard } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Below,
-  Button,
-  EmptyState,
-  Screen,
-  SearchField,
-  Stack,
-} from '@components';
+import { Below, Button, Screen, SearchField, Stack } from '@components';
 import { ChartCard } from '@components/charts';
 import { countedName } from '@components/reportWords';
 import { monthsWithRecords } from '@domain/ledger/table';
@@ -21,6 +14,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useReport } from '@hooks/useReport';
 
 import { ImportOffer } from '../../import/ImportOffer';
+import { NothingYet } from '../../NothingYet';
 import { RangeRateOffer } from '../../rates/RateOffer';
 import { CompletionBars } from '../CompletionBars';
 import { EventBars } from '../EventBars';
@@ -108,7 +102,7 @@ export const Overview = ({ header }: OverviewProps): ReactNode => {
     return (
       <Screen>
         {header}
-        <EmptyState
+        <NothingYet
           icon="stats-chart-outline"
           title={t('insights.empty.title')}
           hint={t('insights.empty.hint')}>
@@ -116,7 +110,7 @@ export const Overview = ({ header }: OverviewProps): ReactNode => {
           <AddButton kind="event" />
           <AddButton kind="task" />
           <ImportOffer />
-        </EmptyState>
+        </NothingYet>
       </Screen>
     );
   }

@@ -3,15 +3,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  EmptyState,
-  Fade,
-  Screen,
-  Section,
-  Stack,
-  Text,
-} from '@components';
+import { Button, Fade, Screen, Section, Stack, Text } from '@components';
 import { format } from '@config/format';
 import { latestCosts } from '@domain/costs/recent';
 import { isBlank } from '@domain/ledger/table';
@@ -24,6 +16,7 @@ import { CostMenu } from '../../costs/CostMenu';
 import { CostRow } from '../../costs/CostRow';
 import { EarlierCopyOffer } from '../../import/EarlierCopyOffer';
 import { ImportOffer } from '../../import/ImportOffer';
+import { NothingYet } from '../../NothingYet';
 import { ExpiringSoon } from '../../pantry/ExpiringSoon';
 import { PartnerNotices } from '../../partner/PartnerNotices';
 import { ReviewOffers } from '../../review/LogOffers/ReviewOffers';
@@ -54,10 +47,10 @@ const Cards = memo((): ReactNode => {
       <EarlierCopyOffer />
       <PartnerNotices />
       {isBlank(ledger) ? (
-        <EmptyState
-          icon={isDownloaded ? 'pencil-outline' : 'cloud-download-outline'}
-          title={t(isDownloaded ? 'log.empty' : 'log.coming')}
-          hint={t(isDownloaded ? 'log.emptyHint' : 'log.comingHint')}>
+        <NothingYet
+          icon="pencil-outline"
+          title={t('log.empty')}
+          hint={t('log.emptyHint')}>
           {MAIN_TYPES.map(({ name, icon, route }) => (
             <Button
               key={name}
@@ -67,7 +60,7 @@ const Cards = memo((): ReactNode => {
             />
           ))}
           {isDownloaded && <ImportOffer />}
-        </EmptyState>
+        </NothingYet>
       ) : (
         <>
           <Stack gap={10} style={styles.first}>

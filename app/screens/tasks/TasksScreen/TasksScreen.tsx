@@ -2,17 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  EmptyState,
-  Icon,
-  ListHeading,
-  ListScreen,
-  Stack,
-  Text,
-} from '@components';
+import { Card, Icon, ListHeading, ListScreen, Stack, Text } from '@components';
 import type { ScreenProps } from '@routes/types';
 
+import { NothingYet } from '../../NothingYet';
 import { NotificationBanner } from '../NotificationBanner';
 import { TaskRow } from '../TaskRow/TaskRow';
 import { type TaskItem, useTaskItems } from './useTaskItems';
@@ -66,7 +59,7 @@ export const TasksScreen = ({
       renderItem={renderItem}
       onEndReached={showMore}
       empty={
-        <EmptyState
+        <NothingYet
           icon="checkmark-done-outline"
           title={t('tasks.empty')}
           hint={t('tasks.emptyHint')}

@@ -29,6 +29,7 @@ import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
+import { NothingYet } from '../../NothingYet';
 import { RateOffer } from '../../rates/RateOffer';
 import { OnThisDay } from '../OnThisDay';
 import { type ListRow, rowsOf } from '../TimelineRow/rows';
@@ -119,7 +120,7 @@ export const TimelinePart = ({
     }
     const draft = day ? { date: day } : undefined;
     return (
-      <EmptyState
+      <NothingYet
         icon="time-outline"
         title={t(day ? 'timeline.emptyDay' : 'timeline.emptyTitle')}
         hint={day ? undefined : t('timeline.emptyHint')}>
@@ -133,7 +134,7 @@ export const TimelinePart = ({
             onPress={() => navigation.navigate('EventEditor')}
           />
         )}
-      </EmptyState>
+      </NothingYet>
     );
   };
 

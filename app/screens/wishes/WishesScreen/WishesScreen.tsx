@@ -3,12 +3,13 @@ import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, Screen, Text } from '@components';
+import { Card, Screen, Text } from '@components';
 import { WISH_PHASES } from '@domain/entities/wish';
 import { allRecords } from '@domain/ledger/table';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
 
+import { NothingYet } from '../../NothingYet';
 import { Decision } from '../Decision';
 import { WishRow } from '../WishRow';
 import { styles } from './styles';
@@ -35,7 +36,7 @@ export const WishesScreen = ({
         onPress: () => navigation.navigate('WishEditor'),
       }}>
       {wishes.length === 0 ? (
-        <EmptyState
+        <NothingYet
           icon="star-outline"
           title={t('wishes.empty')}
           hint={t('wishes.emptyHint')}
