@@ -13,6 +13,7 @@ import { App } from '../App';
 import { keepFocus } from './keyboard/keepFocus';
 import { offerUndo } from './keyboard/offerUndo';
 import { orderRows } from './keyboard/orderRows';
+import { splitStyleSheet } from './styleTags';
 import { fitViewport } from './viewport';
 
 // Takes the tabs that are not in view out of the keyboard's reach, as on a phone.
@@ -20,6 +21,7 @@ enableScreens();
 keepFocus();
 offerUndo();
 orderRows();
+splitStyleSheet();
 fitViewport();
 startWorker();
 document.documentElement.lang = language();

@@ -1,14 +1,23 @@
-import { setRuntime } from './unistyles';
+import { UnistyleDependency, UnistylesRuntime } from 'react-native-unistyles';
+
+/** The parts of Unistyles that hold computed styles and announce a change: its `web/services.ts`. */
+type Services = {
+  registry: { stylesheets: Map<unknown, unknown> };
+  listener: { emitChange(what: UnistyleDependency): void };
+};
 
 /** No bar of a browser is this high, and no keyboard is lower. */
 const LOWEST_KEYBOARD = 120;
 
 /**
  * Keeps the app within what can be seen. Safari lays its keyboard over the page, where Chrome
- * shortens the page. Styles learn the safe areas and the screen's size from here.
+ * shortens the page, and Unistyles 3.3 reports no safe areas in any browser.
  */
 export const fitViewport = (): void => {
   const viewport = visualViewport as VisualViewport;
+  const { services } = UnistylesRuntime as unknown as { services: Services };
+  let { insets } = UnistylesRuntime;
+  Object.defineProperty(UnistylesRuntime, 'insets', { get: () => insets });
 
   const probe = document.body.appendChild(document.createElement('div'));
   probe.style.cssText =
@@ -25,13 +34,14 @@ export const fitViewport = (): void => {
     });
 
     const { paddingTop, paddingBottom } = getComputedStyle(probe);
-    setRuntime({
-      insets: {
-        top: parseFloat(paddingTop),
-        bottom: isCovered ? 0 : parseFloat(paddingBottom),
-      },
-      screen: { width: innerWidth, height: innerHeight },
-    });
+    const top = parseFloat(paddingTop);
+    const bottom = isCovered ? 0 : parseFloat(paddingBottom);
+    if (top !== insets.top || bottom !== insets.bottom) {
+      insets = { ...insets, top, bottom };
+      // A style that has not been used yet does not listen.
+      services.registry.stylesheets.clear();
+      services.listener.emitChange(UnistyleDependency.Insets);
+    }
   };
 
   viewport.addEventListener('resize', () => {

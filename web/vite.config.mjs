@@ -10,11 +10,15 @@ import aliases from '../aliases.js';
 import { iconFont } from './iconFont.mjs';
 import { manifest } from './manifest.mjs';
 
-/** Our own source, and the libraries that hold worklets. */
+/** Our own source, and the libraries that hold worklets or take our styles. */
 const NEEDS_BABEL =
   /^(?!.*\/node_modules\/react-native)|\/node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
 
-const BABEL_PLUGINS = ['react-native-worklets/plugin'];
+const BABEL_PLUGINS = [
+  // Relative to Vite's root, which is this folder.
+  ['react-native-unistyles/plugin', { root: '../app' }],
+  'react-native-worklets/plugin',
+];
 
 /** Skia imports a part of React Native that react-native-web keeps elsewhere. */
 const skiaAssets = {
@@ -47,14 +51,7 @@ const looseComponents = {
 export default defineConfig({
   root: import.meta.dirname,
   base: '/app/',
-  resolve: {
-    alias: {
-      ...aliases,
-      'react-native-unistyles': fileURLToPath(
-        new URL('unistyles.ts', import.meta.url),
-      ),
-    },
-  },
+  resolve: { alias: aliases },
   plugins: [
     rnw({
       babel: id => ({ plugins: NEEDS_BABEL.test(id) ? BABEL_PLUGINS : [] }),
