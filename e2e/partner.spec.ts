@@ -200,7 +200,11 @@ test('a reopened cost says what locks it, asks before it is left, and saves once
   partner,
 }) => {
   const event = await partner.put('events', { sharedWith: [owner.id] });
-  await owner.put('costs', { note: 'Taxi', eventId: event.id });
+  await owner.put('costs', {
+    note: 'Taxi',
+    date: '2026-12-01',
+    eventId: event.id,
+  });
   const page = await open(owner);
   await page.context().setOffline(true);
   await text(page, 'Taxi').click();

@@ -1,4 +1,4 @@
-import { type IDBPDatabase, openDB } from 'idb';
+import { type IDBPDatabase, type IDBPObjectStore, openDB } from 'idb';
 
 import { newId } from '@domain/ids';
 
@@ -15,13 +15,34 @@ let connection: Promise<IDBPDatabase> | undefined;
 let identity: string | undefined;
 let persisting: Promise<unknown> | undefined;
 
-const identify = async (database: IDBPDatabase): Promise<string> => {
-  const { store, done } = database.transaction(STORE, 'readwrite');
-  const stored = await store.get(IDENTITY);
-  const id = stored ?? newId();
-  await Promise.all([stored ?? store.put(id, IDENTITY), done]);
-  return id;
+/** Waits for the transaction too: clearing the storage aborts it, and nothing else would hear of that. */
+const transact = async <Mode extends IDBTransactionMode, Result>(
+  database: IDBPDatabase,
+  mode: Mode,
+  work: (
+    store: IDBPObjectStore<unknown, [string], string, Mode>,
+  ) => Promise<Result>,
+): Promise<Result> => {
+  const { store, done } = database.transaction<string, Mode>(STORE, mode, {
+    durability: 'strict',
+  });
+  const [result] = await Promise.all([work(store), done]);
+  return result;
 };
+
+const read = (
+  database: IDBPDatabase,
+  key: string,
+): Promise<string | undefined> =>
+  transact(database, 'readonly', store => store.get(key));
+
+const identify = (database: IDBPDatabase): Promise<string> =>
+  transact(database, 'readwrite', async store => {
+    const stored = await store.get(IDENTITY);
+    const id = stored ?? newId();
+    await (stored ?? store.put(id, IDENTITY));
+    return id;
+  });
 
 const reconnect = (): void => {
   connection = undefined;
@@ -43,8 +64,7 @@ const open = (): Promise<IDBPDatabase> =>
 
 const connect = async (): Promise<IDBPDatabase> => {
   const database = await (connection ??= open());
-  const found =
-    (await database.get(STORE, IDENTITY)) ?? (await identify(database));
+  const found = (await read(database, IDENTITY)) ?? (await identify(database));
   const isCleared = identity !== undefined && identity !== found;
   identity = found;
   if (isCleared) {
@@ -58,26 +78,22 @@ const under = (prefix: string): IDBKeyRange =>
 
 /** IndexedDB, since MMKV's browser build is localStorage and fills up at 5 MB. */
 export const storage: Storage = {
-  get: async key => (await connect()).get(STORE, key),
+  get: async key => read(await connect(), key),
 
   list: async prefix => {
-    const { store } = (await connect()).transaction(STORE);
-    const [keys, values] = await Promise.all([
-      store.getAllKeys(under(prefix)),
-      store.getAll(under(prefix)),
-    ]);
+    const [keys, values] = await transact(await connect(), 'readonly', store =>
+      Promise.all([
+        store.getAllKeys(under(prefix)),
+        store.getAll(under(prefix)),
+      ]),
+    );
     return new Map(keys.map((key, index) => [key as string, values[index]]));
   },
 
   write: async ({ entries, clear = [], fence }) => {
     // Without this, a browser that is short of space may clear it. Plain HTTP cannot ask.
     persisting ??= navigator.storage?.persist();
-    const transaction = (await connect()).transaction(STORE, 'readwrite', {
-      durability: 'strict',
-    });
-    const { store } = transaction;
-
-    const apply = async (): Promise<boolean> => {
+    return transact(await connect(), 'readwrite', async store => {
       if (fence && (await store.get(fence.key)) !== fence.value) {
         return false;
       }
@@ -90,15 +106,12 @@ export const storage: Storage = {
           ),
         );
       } catch (error) {
-        transaction.abort();
+        store.transaction.abort();
         requests.push(Promise.reject(error));
       }
       await Promise.all(requests);
       return true;
-    };
-
-    const [isWritten] = await Promise.all([apply(), transaction.done]);
-    return isWritten;
+    });
   },
 
   onCleared: listener => listeners.add(listener),
