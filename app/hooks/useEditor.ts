@@ -104,7 +104,7 @@ export const useEditor = <E extends Entity, Own extends object = object>(
     !finish && (isUnsaved || enteredIn(form.values, false).length > 0);
   useLeaveGuard(hasEdits);
   // A new record keeps its first values too, since they come from the day and hour.
-  useStoredValues(
+  const forgetValuesWith = useStoredValues(
     hasEdits ? Object.fromEntries(enteredIn(form.values, !base)) : null,
   );
   useKeyboardOnArrival();
@@ -129,8 +129,9 @@ export const useEditor = <E extends Entity, Own extends object = object>(
       ...Object.fromEntries(plain),
       ...converted,
     } as Draft<E>;
-    const result = await (options.save?.(draft) ??
-      records.save(entity, draft, { base }));
+    const result = await forgetValuesWith(
+      options.save?.(draft) ?? records.save(entity, draft, { base }),
+    );
     if (!result.ok) {
       return {
         root: result.failure && refusalText(result),

@@ -32,8 +32,16 @@ export const useRestoredValues = (): object | undefined => {
   return values;
 };
 
-/** Keeps an editor's unsaved values on the device until it is left. */
-export const useStoredValues = (values: object | null): void => {
+/** Takes a save that has just begun, and gives its result. */
+type ForgetWith = <Result extends { ok: boolean }>(
+  saving: Promise<Result>,
+) => Promise<Result>;
+
+/**
+ * Keeps an editor's unsaved values on the device until it is left. A save passed to the returned
+ * function drops them in the write that stores the record, so a restart never offers it twice.
+ */
+export const useStoredValues = (values: object | null): ForgetWith => {
   const device = useDeviceStorage();
   const { key, name, params } = useRoute();
   const text = JSON.stringify(values && { name, params, values });
@@ -45,6 +53,16 @@ export const useStoredValues = (values: object | null): void => {
   useEffect(() => place.hold(key), [key]);
   // An ended session has closed the account by now, so its forms stay with it.
   useEffect(() => () => store(device, key), [device, key]);
+
+  return async saving => {
+    const form = device.get<OpenForm>(OPEN_FORM + key);
+    store(device, key);
+    const result = await saving;
+    if (!result.ok && form) {
+      store(device, key, form);
+    }
+    return result;
+  };
 };
 
 /** Opens again the editors that the app was closed on. Some are open already: after a reload, or in another tab. */

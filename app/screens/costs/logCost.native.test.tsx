@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { localDay } from '@domain/dates/days';
+import { OPEN_FORM } from '@store/device';
 
-import { renderApp, signedInPhone } from '../../testing/app';
+import { renderApp, settle, signedInPhone } from '../../testing/app';
 
 const press = name =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
@@ -35,4 +36,25 @@ it('offers on Log the rate that today’s cost lacks', async () => {
   await press('Use this rate');
   await waitFor(() => expect(screen.queryByText('Count EUR too?')).toBeNull());
   expect(screen.getAllByText(/^≈\s?¥/).length).toBeGreaterThanOrEqual(2);
+});
+
+it('drops the open form in the write that stores its cost, and keeps a refused one', async () => {
+  const phone = await signedInPhone();
+  const openForms = () =>
+    phone.device.keys().filter(key => key.startsWith(OPEN_FORM));
+  const openWhenStored = [];
+  phone.onSaved(() => openWhenStored.push(openForms()));
+  await renderApp(phone);
+  await press('Add');
+  await press('Cost');
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '700');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(2001));
+  await press('Save');
+  await screen.findByRole('alert');
+  expect(openForms()).toHaveLength(1);
+
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Lunch');
+  await settle();
+  await press('Save');
+  await waitFor(() => expect(openWhenStored).toEqual([[]]));
 });
