@@ -29,11 +29,17 @@ export const hasSigns = (layout: Layout): boolean => {
   });
 };
 
+export type Direction = {
+  costsArePositive: boolean;
+  /** Only their number speaks for the positive amounts, which may as well be income. */
+  isDirectionGuessed: boolean;
+};
+
 /**
  * Whether costs are the positive amounts, as on many cards. Markers tell best, then rows that are
  * plainly income, then the kind of file, and last that costs outnumber the rest.
  */
-export const areCostsPositive = (layout: Layout): boolean => {
+export const directionOf = (layout: Layout): Direction => {
   const { columns, sample } = layout;
   const at = moneyColumnOf(layout);
   const figures = figuresAt(sample, at).filter(({ digits }) =>
@@ -42,10 +48,13 @@ export const areCostsPositive = (layout: Layout): boolean => {
   const negative = figures.filter(figure => figure.isNegative).length;
   const positive = figures.length - negative;
   if (layout.people.length > 0 || !hasSigns(layout)) {
-    return true;
+    return { costsArePositive: true, isDirectionGuessed: false };
   }
   if (columns.amount === undefined) {
-    return positive >= negative;
+    return {
+      costsArePositive: positive >= negative,
+      isDirectionGuessed: false,
+    };
   }
   const votes = (isCost: (cells: string[]) => number): number =>
     sample.reduce(
@@ -68,5 +77,10 @@ export const areCostsPositive = (layout: Layout): boolean => {
     ) ||
     Number(layout.isCard) ||
     votes(cells => -Number(INCOME_TEXT.test(cells[columns.payee ?? -1] ?? '')));
-  return lead === 0 ? !isAccount && positive >= 2 * negative : lead > 0;
+  const isDirectionGuessed =
+    lead === 0 && !isAccount && positive >= 2 * negative;
+  return {
+    costsArePositive: lead > 0 || isDirectionGuessed,
+    isDirectionGuessed,
+  };
 };

@@ -118,3 +118,16 @@ test('columns and the sign can be reassigned', () => {
     'moneyIn',
   ]);
 });
+
+it('says when only their number makes the positive amounts costs', () => {
+  const file = last =>
+    `Date,Description,Amount\n2026-03-02,Acme,300\n2026-03-09,Globex,400\n2026-03-20,${last},-23`;
+  expect(readTexts(file('Paper'), USD).isDirectionGuessed).toBe(true);
+  expect(readTexts(file('Refund'), USD).isDirectionGuessed).toBe(false);
+  expect(
+    readTexts(file('Paper'), { ...USD, costsArePositive: false }),
+  ).toMatchObject({
+    isDirectionGuessed: false,
+    rows: ['moneyIn', 'moneyIn', '2026-03-20 2300 USD Paper'],
+  });
+});

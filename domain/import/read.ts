@@ -8,7 +8,7 @@ import {
   serialAsDay,
   type WrittenDate,
 } from './dates';
-import { areCostsPositive, moneyColumnOf } from './direction';
+import { type Direction, directionOf, moneyColumnOf } from './direction';
 import { cellAt, entriesOf, type Entry } from './entries';
 import { type Columns, figuresAt, type Layout } from './layout';
 import { peopleNamed } from './shares';
@@ -29,11 +29,10 @@ export type Answers = {
 /** What a file cannot tell. */
 export type Question = 'order' | 'year' | 'currency' | 'me';
 
-export type Reading = {
+export type Reading = Direction & {
   /** The answered ones too. */
   questions: Question[];
   people: string[];
-  costsArePositive: boolean;
   /** None until every question is answered. */
   entries: Entry[];
 };
@@ -128,8 +127,14 @@ export function* read(found: Layout, answers: Answers): Work<Reading> {
     question => told[question] === null,
   );
   const people = peopleNamed(layout.people.map(at => header[at]));
-  const costsArePositive = answers.costsArePositive ?? areCostsPositive(layout);
-  const reading = { questions, people, costsArePositive, entries: [] };
+  const direction =
+    answers.costsArePositive === undefined
+      ? directionOf(layout)
+      : {
+          costsArePositive: answers.costsArePositive,
+          isDirectionGuessed: false,
+        };
+  const reading = { questions, people, ...direction, entries: [] };
   const isOpen = (question: Question): boolean =>
     question === 'me' ? !people.includes(answers.me ?? '') : !answers[question];
   if (questions.some(isOpen)) {
@@ -146,7 +151,7 @@ export function* read(found: Layout, answers: Answers): Work<Reading> {
     entriesOf(layout, days, {
       currency: told.currency ?? (answers.currency as string),
       me: answers.me,
-      costsArePositive,
+      costsArePositive: direction.costsArePositive,
     }),
   );
   return { ...reading, entries };

@@ -23,6 +23,7 @@ export const readTexts = (texts, answers = {}, account = {}) => {
     files,
     problem: refused[0]?.problem,
     questions: readings[0]?.questions,
+    isDirectionGuessed: readings[0]?.isDirectionGuessed,
     candidates,
     /** Each row as `day amount currency note`, or as why it is left out. */
     rows: candidates?.map(

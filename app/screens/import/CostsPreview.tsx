@@ -86,6 +86,22 @@ export const CostsPreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
       )}
       {preview && (
         <>
+          {reading.readings.map(
+            ({ isDirectionGuessed }, file) =>
+              isDirectionGuessed && (
+                <Banner
+                  key={file}
+                  text={t('dataImport.guessedDirection', {
+                    name: files[file].name,
+                  })}
+                  action={{
+                    label: t('dataImport.reverseDirection'),
+                    onPress: () =>
+                      reading.answer(file, { costsArePositive: false }),
+                  }}
+                />
+              ),
+          )}
           <Summary preview={preview} />
           <MonthsChart preview={preview} />
           <Section

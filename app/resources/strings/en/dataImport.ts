@@ -92,6 +92,9 @@ export const dataImport = {
       '{{name}} is not a CSV file. Export it again as CSV, or save it as CSV from a spreadsheet.',
     noCosts: '{{name}} has no rows with a date and an amount.',
   },
+  guessedDirection:
+    '{{name}} does not say which amounts are costs. Most are positive, so those were taken.',
+  reverseDirection: 'Costs are the negative ones',
   garbled:
     'Some letters in {{name}} cannot be read, and would be imported as “�”. To keep them, save the file from a spreadsheet as “CSV UTF-8”.',
   unopened: 'The file could not be opened. Choose it again.',

@@ -93,6 +93,9 @@ export const dataImport: typeof english = {
       '{{name}}はCSVファイルではありません。CSVで書き出し直すか、表計算ソフトでCSVとして保存してください。',
     noCosts: '{{name}}には、日付と金額のある行がありません。',
   },
+  guessedDirection:
+    '{{name}}には、どの金額が支出かの記載がありません。プラスの金額が多いため、それを支出としました。',
+  reverseDirection: 'マイナスの金額が支出',
   garbled:
     '{{name}}には読めない文字があり、「�」として取り込まれます。表計算ソフトで「CSV UTF-8」として保存し直すと読めます。',
   unopened: 'ファイルを開けませんでした。もう一度選んでください。',
