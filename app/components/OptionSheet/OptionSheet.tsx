@@ -55,7 +55,6 @@ export const OptionSheet = <Value,>({
         data={shown}
         keyExtractor={option => String(option.value)}
         initialNumToRender={SEARCH_FROM}
-        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={<Text tone="muted">{t('common.noMatches')}</Text>}

@@ -4,6 +4,7 @@ export const log = {
   coming: 'Your records are on their way',
   comingHint: 'You can log something new meanwhile.',
   latestCosts: 'Latest costs',
+  noCostsSoFar: 'No costs up to today. Tap + to log one.',
   allCosts: 'See all costs',
   underWay: 'Today’s events',
   savedFor: 'Saved · {{day}}',

@@ -6,6 +6,7 @@ export const log: typeof english = {
   coming: '記録がまもなく届きます',
   comingHint: '待っている間も、新しく記録できます。',
   latestCosts: '最近の支出',
+  noCostsSoFar: '今日までの支出はありません。＋をタップして記録しましょう。',
   allCosts: '支出をすべて見る',
   underWay: '今日のイベント',
   savedFor: '保存しました · {{day}}',

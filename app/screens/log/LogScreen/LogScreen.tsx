@@ -88,7 +88,7 @@ const Cards = memo((): ReactNode => {
               </Fade>
             ))}
             {costs.length === 0 && (
-              <Text tone="muted">{t('costs.emptyHint')}</Text>
+              <Text tone="muted">{t('log.noCostsSoFar')}</Text>
             )}
           </Section>
           <ExpiringSoon />
