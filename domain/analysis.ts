@@ -17,4 +17,4 @@ export const summarySchema = z.object({
   ),
 });
 
-export type Summary = z.infer<typeof summarySchema>;
+export type AnalysisSummary = z.infer<typeof summarySchema>;

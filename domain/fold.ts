@@ -1,18 +1,15 @@
+import { groupBy } from './group';
+
 /** One key for the spellings of a label: `Food`, `food ` and `ＦＯＯＤ` fold alike. */
 export const foldLabel = (label: string): string =>
   label.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 
 /** Keeps the first spelling of each label and drops blank ones. */
-export const distinctLabels = (labels: Iterable<string>): string[] => {
-  const spellings = new Map<string, string>();
-  for (const label of labels) {
-    const key = foldLabel(label);
-    if (key && !spellings.has(key)) {
-      spellings.set(key, label.trim());
-    }
-  }
-  return [...spellings.values()];
-};
+export const distinctLabels = (labels: Iterable<string>): string[] =>
+  Array.from(
+    groupBy(labels, label => foldLabel(label) || null).values(),
+    ([first]) => first.trim(),
+  );
 
 /** Letters that Unicode does not take apart into a plain one and a mark. */
 const PLAIN_LETTERS: Record<string, string> = {

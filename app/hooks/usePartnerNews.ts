@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { LifeEvent } from '@domain/entities/event';
 import { findRecord, type Ledger } from '@domain/ledger/table';
-import { copyIdOf } from '@domain/sharing/kept';
+import { copyIdOf } from '@domain/sharing/unlinking';
 import { notifications } from '@libs/notifications';
 import type { Words } from '@services/push';
 

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import i18next from 'i18next';
 
 import { findRecord } from '@domain/ledger/table';
-import { type NoticeKind, noticeOf } from '@domain/wishes/notices';
+import { type NoticeKind, noticeOf } from '@domain/sharing/wishNotices';
 import { createLocalPush, type Words } from '@services/push';
 import type { State } from '@store/core';
 

@@ -1,6 +1,6 @@
-import type { NoticeKind } from '@domain/wishes/notices';
-import { type Notice } from '@libs/notifications/types';
+import type { NoticeKind } from '@domain/sharing/wishNotices';
 import { notifications } from '@libs/notifications';
+import type { Notice } from '@libs/notifications/types';
 
 export type PushGateway = {
   registerToken(): Promise<string | null>;

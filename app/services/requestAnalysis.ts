@@ -1,4 +1,4 @@
-import { ANALYSIS_MS, type Summary } from '@domain/analysis';
+import { ANALYSIS_MS, type AnalysisSummary } from '@domain/analysis';
 import { newId } from '@domain/ids';
 
 import type { Client } from './api/client';
@@ -10,7 +10,7 @@ const UNREACHED_MS = 5_000;
 /** Waits for an analysis through as many requests as it takes. Their id makes them one call. */
 export const requestAnalysis = async (
   call: Client,
-  summary: Summary,
+  summary: AnalysisSummary,
   isWanted: () => boolean,
 ): Promise<string> => {
   const path = `/ai/analyse?id=${newId()}`;

@@ -1,5 +1,5 @@
-import { paymentsOf } from '@domain/costs/repeating';
 import { renameCategory } from '@domain/costs/categoryChanges';
+import { paymentsOf } from '@domain/costs/repeating';
 import { addDays, dateTimeAt, localInstant } from '@domain/dates/days';
 import { generateAwkwardLife } from '@domain/demo/awkward/generate';
 import { generateLife } from '@domain/demo/generate';
@@ -12,7 +12,11 @@ import { costsByEvent } from '@domain/ledger/links';
 import { restoreOf } from '@domain/restore/restore';
 import { settlementsOf } from '@domain/sharing/settlement';
 import { check, savingsOf } from '@domain/tasks/changes';
-import { routineDays, routinesOf, unsettledOf } from '@domain/tasks/routines';
+import {
+  pendingByRoutine,
+  routineDays,
+  routinesOf,
+} from '@domain/tasks/routines';
 import { finish } from '@domain/work';
 import { itemsOf } from '@store/saving/imports';
 import { phoneOf, syncAll } from '@store/testing';
@@ -115,7 +119,7 @@ const figuresOn = (phone, life) => {
 
 /** Ticks each routine's latest day, which derives its next occurrence. */
 const tickRoutines = async phone => {
-  for (const days of unsettledOf(ledgerOn(phone).tasks, TODAY).values()) {
+  for (const days of pendingByRoutine(ledgerOn(phone).tasks, TODAY).values()) {
     const task = (days.findLast(({ day }) => day <= TODAY) ?? days[0]).task();
     const subject = { tasks: ledgerOn(phone).tasks, today: TODAY, task };
     await phone.saveAll(savingsOf(check(subject, NOON)));

@@ -9,7 +9,7 @@ import { archiveGoal, restoreGoal } from '@domain/goals/archive';
 import { reviseGoal } from '@domain/goals/revise';
 import { rangeOf } from '@domain/reports/period';
 import { check, endRoutine, savingsOf } from '@domain/tasks/changes';
-import { unsettledOf } from '@domain/tasks/routines';
+import { pendingByRoutine } from '@domain/tasks/routines';
 import { phoneOf, syncAll } from '@store/testing';
 
 import { startServer } from '../../server/testing';
@@ -55,7 +55,10 @@ const HAPPENINGS = {
   },
   'catching up on routines, and ending them': async ({ phone }) => {
     for (const change of [subject => check(subject, NOON), endRoutine]) {
-      for (const days of unsettledOf(ledgerOn(phone).tasks, TODAY).values()) {
+      for (const days of pendingByRoutine(
+        ledgerOn(phone).tasks,
+        TODAY,
+      ).values()) {
         const task = days.findLast(({ day }) => day <= TODAY) ?? days[0];
         await saveAll(
           phone,

@@ -11,10 +11,10 @@ import { pastEvents, recordsOf } from '@domain/reports/records';
 import { eventTotal, spendingOf } from '@domain/reports/spending';
 import { ratesOf, tallyOf } from '@domain/reports/tasks';
 import { runningYear, stepOf } from '@domain/reports/years';
-import { costRecordOf } from '@domain/subjects/costs';
-import { eventRecordOf, groupsOf } from '@domain/subjects/events';
-import { spendingParts } from '@domain/subjects/parts';
 import { pictureOf } from '@domain/review/picture';
+import { costHistoryOf } from '@domain/subjects/costs';
+import { eventHistoryOf, groupsOf } from '@domain/subjects/events';
+import { spendingParts } from '@domain/subjects/parts';
 import { calendarOf } from '@domain/timeline/calendar';
 import { timelineOf } from '@domain/timeline/timeline';
 
@@ -81,7 +81,7 @@ const FIGURES = {
   },
   'the bars of a search': screens => {
     const { ledger, viewer, period } = screens;
-    const { columns } = costRecordOf(ledger, viewer, { text: 'e' }, period);
+    const { columns } = costHistoryOf(ledger, viewer, { text: 'e' }, period);
     return {
       bars: columns.map(({ spent }) => spent.amount),
       records: columns.map(({ range }) =>
@@ -161,7 +161,7 @@ const FIGURES = {
       report: costed.length,
       review: review.events?.count ?? 0,
       byKind: sum(
-        groupsOf(eventRecordOf(ledger, viewer, {}, period), viewer, {
+        groupsOf(eventHistoryOf(ledger, viewer, {}, period), viewer, {
           by: 'kind',
         }).map(group => group.count),
       ),

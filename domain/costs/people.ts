@@ -1,4 +1,5 @@
 import { foldLabel } from '../fold';
+import { groupBy } from '../group';
 
 /** A user, or with a null `userId` a guest. Guests with no name count as one. */
 export type Person = { userId: string | null; name: string | null };
@@ -15,11 +16,8 @@ export const payerOf = (cost: {
 }): Person => ({ userId: cost.payerId, name: cost.payerName });
 
 /** Each person once, as they first appear. */
-export const distinctPeople = (people: readonly Person[]): Person[] => {
-  const byKey = new Map<string, Person>();
-  for (const { userId, name } of people) {
-    const key = personKey({ userId, name });
-    byKey.set(key, byKey.get(key) ?? { userId, name });
-  }
-  return [...byKey.values()];
-};
+export const distinctPeople = (people: readonly Person[]): Person[] =>
+  Array.from(groupBy(people, personKey).values(), ([{ userId, name }]) => ({
+    userId,
+    name,
+  }));

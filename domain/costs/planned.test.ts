@@ -1,6 +1,6 @@
 import { addDays } from '../dates/days';
 import { currentPeriod } from '../goals/history';
-import { paceOf as paceOfGoal } from '../goals/pace';
+import { goalPaceOf } from '../goals/pace';
 import { paceOf } from '../reports/pace';
 import { aRecord, aViewer, ledgerOf, ME, percentRow } from '../testing';
 import { repeatingOverview } from './planned';
@@ -50,7 +50,7 @@ it('keeps the payments still to come out of what a limit leaves for each day', (
       ...fields,
     });
     const ledger = ledgerOf({ goals: [goal], 'repeating-costs': records });
-    return paceOfGoal(goal, currentPeriod(ledger, goal, viewer)).perDay;
+    return goalPaceOf(goal, currentPeriod(ledger, goal, viewer)).perDay;
   };
   expect(perDay({})).toBe(87_000 / 17);
   expect(perDay({ filter: { category: 'fun' } })).toBe(10_000);

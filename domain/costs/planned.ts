@@ -3,9 +3,10 @@ import type { Cost } from '../entities/cost';
 import type { RepeatingCost } from '../entities/repeatingCost';
 import { NO_SPLIT, type Split } from '../entities/split';
 import { ledgerOf } from '../ledger/build';
-import { allRecords, type Ledger, recordsIn, remember } from '../ledger/table';
+import { allRecords, type Ledger, recordsIn } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { addToTotal, emptyTotal, type Total } from '../money/total';
+import { rememberEach } from '../rememberEach';
 import { lineOf } from '../reports/lines';
 import { isShared } from '../sharing/events';
 import {
@@ -44,21 +45,11 @@ const plannedCost = (
   };
 };
 
-const knownPayments = remember(
-  (_: RepeatingCost) => new Map<string, Payment[]>(),
-);
-
 /** Remembered, since they are counted up from the first, and Log asks after every save. */
-const paymentsWithin = (
-  record: RepeatingCost,
-  { from, to }: DayRange,
-): Payment[] => {
-  const payments =
-    knownPayments(record).get(from + to) ??
-    paymentsOf(record, to, addDays(from, -1));
-  knownPayments(record).set(from + to, payments);
-  return payments;
-};
+const paymentsWithin = rememberEach(
+  (record: RepeatingCost, from: Day, to: Day): Payment[] =>
+    paymentsOf(record, to, addDays(from, -1)),
+);
 
 /** The ledger with no costs but those that repeating costs will add on a range's days, which are all still to come. */
 export const plannedLedger = (ledger: Ledger, range: DayRange): Ledger => {
@@ -66,7 +57,7 @@ export const plannedLedger = (ledger: Ledger, range: DayRange): Ledger => {
     recordsIn(ledger.costs, { range }).map(({ id }) => id),
   );
   const costs = allRecords(ledger['repeating-costs']).flatMap(record =>
-    paymentsWithin(record, range)
+    paymentsWithin(record, range.from, range.to)
       .filter(({ id }) => !logged.has(id))
       .map(payment => plannedCost(ledger, record, payment)),
   );

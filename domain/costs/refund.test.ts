@@ -10,8 +10,8 @@ import {
   percentRow,
   periodRow,
 } from '../testing';
-import { refundOf } from './refund';
 import { sharesOf } from './shares';
+import { refundOf } from './suggest';
 
 const event = aRecord('events', { sharedWith: [PARTNER] });
 const refunded = cost =>

@@ -1,7 +1,14 @@
 import isEqual from 'fast-deep-equal';
 import { v5 as uuidFrom } from 'uuid';
 
-import { addDays, type Day, monthOf, startOfWeek } from '../dates/days';
+import {
+  addDays,
+  type Day,
+  earlierOf,
+  laterOf,
+  monthOf,
+  startOfWeek,
+} from '../dates/days';
 import type { Cost } from '../entities/cost';
 import {
   repeatedFields,
@@ -10,12 +17,16 @@ import {
   termsSchema,
 } from '../entities/repeatingCost';
 import type { Recurrence } from '../entities/task';
-import { LIMITS } from '../limits';
-import { daysThrough, firstDay, nextDay, nextDays } from '../tasks/recurrence';
+import { ALL_TIME } from '../reports/period';
+import {
+  daysThrough,
+  firstDay,
+  MONDAY,
+  nextDay,
+  nextDays,
+} from '../tasks/recurrence';
 
 const NAMESPACE = 'b7c1e0a4-52d9-4f6b-8e37-0a9d4c6f21e5';
-const LAST_DAY = `${LIMITS.lastYear}-12-31`;
-const MONDAY = 1;
 
 export type Repeated = Pick<Cost, keyof typeof repeatedFields>;
 
@@ -36,9 +47,6 @@ export const repeatedOf = (cost: Repeated): Repeated =>
 
 const termsOf = (terms: Terms): Terms => pick(terms, termsSchema.shape);
 
-const earliest = (...days: (Day | null)[]): Day =>
-  days.filter(day => day !== null).sort()[0];
-
 const weekOf = (day: Day): string => `week ${startOfWeek(day, MONDAY)}`;
 
 const periodOf = (day: Day, { type, weekdays }: Recurrence): string => {
@@ -50,7 +58,7 @@ const periodOf = (day: Day, { type, weekdays }: Recurrence): string => {
 
 const daysOf = (terms: Terms, through: Day): Day[] => {
   const first = firstDay(terms.startsOn, terms.recurrence);
-  const last = earliest(through, terms.endsOn);
+  const last = earlierOf(through, terms.endsOn ?? through);
   return terms.paused || first > last
     ? []
     : [first, ...daysThrough(first, terms.recurrence, last)];
@@ -58,11 +66,14 @@ const daysOf = (terms: Terms, through: Day): Day[] => {
 
 const turnsOf = (record: RepeatingCost, through: Day): Turn[] => {
   const turns = new Map<string, Turn>();
-  const end = earliest(through, record.endsOn);
+  const end = earlierOf(through, record.endsOn ?? through);
   let changedOn = '';
   // A day that is moved back past the day of the change still has that period's payment.
   let owed = new Map<string, Day>();
-  for (const terms of [...record.pastTerms, { ...record, until: LAST_DAY }]) {
+  for (const terms of [
+    ...record.pastTerms,
+    { ...record, until: ALL_TIME.to },
+  ]) {
     const later = new Map<string, Day>();
     for (const day of daysOf(terms, end)) {
       const period = periodOf(day, terms.recurrence);
@@ -144,8 +155,7 @@ export const nextPaymentDay = (
 ): Day | null => {
   const { recurrence, startsOn } = record;
   // The nearest day may lie in a period that was paid before its day was moved.
-  const from = startsOn > today ? startsOn : today;
-  const [, latest] = nextDays(from, recurrence, 2);
+  const [, latest] = nextDays(laterOf(startsOn, today), recurrence, 2);
   return turnsOf(record, latest).find(({ date }) => date > today)?.date ?? null;
 };
 

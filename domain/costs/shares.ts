@@ -1,7 +1,7 @@
 import type { Cost } from '../entities/cost';
-import type { LifeEvent } from '../entities/event';
 import { peopleRows, type Split } from '../entities/split';
 import { basisPoints, shareOut } from '../money/shareOut';
+import type { Party } from '../sharing/events';
 import { type Person, userWith } from './people';
 
 /** What one person owes of a cost. */
@@ -9,7 +9,6 @@ export type Share = Person & { amount: number };
 
 type Signed = { amount: number; refund?: boolean };
 type Shared = Signed & Pick<Cost, 'ownerId' | 'splits'>;
-type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
 
 /** What a cost counts for in its own currency. Totals, shares and settlement all start here. */
 export const countedAmount = (cost: Signed): number =>

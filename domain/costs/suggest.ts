@@ -2,14 +2,15 @@ import { type Day, daysBetween } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
 import { eventsUnderWay, tripOn } from '../events/list';
+import { foldLabel } from '../fold';
 import { costsByEvent, eventOf } from '../ledger/links';
 import { findRecord, type Ledger, recordsIn, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { foldLabel } from '../fold';
 import { type Couple, householdIdFor } from '../sharing/household';
 import { peopleAgain } from '../sharing/reach';
 import { categoriesOf, nameToday, resolveCategory } from './categories';
 import { newestFirst, recentMonths } from './recent';
+import { repeatedOf } from './repeating';
 
 /** How many of the latest costs the habits are read from, so that a long ledger is no slower. */
 const CATEGORY_SAMPLE = 300;
@@ -133,3 +134,11 @@ export const repeatOf = (
     projectId: project && !project.archived ? project.id : null,
   };
 };
+
+/** A refund of all of a cost, which undoes it in every total, share and balance. */
+export const refundOf = (cost: Cost): Partial<Draft<'costs'>> => ({
+  ...repeatedOf(cost),
+  refund: true,
+  eventId: cost.eventId,
+  rate: cost.rate,
+});

@@ -14,13 +14,14 @@ export type DayRange = { from: Day; to: Day };
 export type Weekday = number;
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 // Days are counted in UTC, since local time is slower and has gaps.
 /** Days since 1970-01-01. */
 export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
 
-const twoDigits = (value: number): string => `${value < 10 ? '0' : ''}${value}`;
+export const twoDigits = (value: number): string =>
+  `${value < 10 ? '0' : ''}${value}`;
 
 // `toISOString` takes several times as long.
 export const dayFromNumber = (days: number): Day => {
@@ -34,6 +35,12 @@ export const addDays = (day: Day, count: number): Day =>
 /** Positive when `to` is later. */
 export const daysBetween = (from: Day, to: Day): number =>
   dayNumber(to) - dayNumber(from);
+
+export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
+
+export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
+
+export const oneDay = (day: Day): DayRange => ({ from: day, to: day });
 
 export const lengthOf = ({ from, to }: DayRange): number =>
   daysBetween(from, to) + 1;
@@ -54,7 +61,7 @@ export const timeOf = (moment: DateTime): string => moment.slice(11, 16);
 
 export const monthOf = (moment: DateTime | Day): Month => moment.slice(0, 7);
 
-const monthNumber = (month: Month): number =>
+export const monthNumber = (month: Month): number =>
   Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
 
 export const addMonths = (month: Month, count: number): Month => {

@@ -1,8 +1,5 @@
 import { day as daySchema } from '../entities/fields';
-import type { Day } from './days';
-
-const pad = (digits: string | number): string =>
-  String(digits).padStart(2, '0');
+import { type Day, twoDigits } from './days';
 
 /** Year first only, since `01/02/2027` is two different days: `2027-1-31`, `2027年1月31日`, `20270131`. */
 export const readDay = (text: string): Day | null => {
@@ -12,14 +9,15 @@ export const readDay = (text: string): Day | null => {
     /^(\d{4})(\d\d)(\d\d)$/.exec(plain);
   return (
     (parts &&
-      daySchema.safeParse(`${parts[1]}-${pad(parts[2])}-${pad(parts[3])}`)
-        .data) ??
+      daySchema.safeParse(
+        `${parts[1]}-${twoDigits(Number(parts[2]))}-${twoDigits(Number(parts[3]))}`,
+      ).data) ??
     null
   );
 };
 
 export const timeAt = (hours: number, minutes: number): string =>
-  `${pad(hours)}:${pad(minutes)}`;
+  `${twoDigits(hours)}:${twoDigits(minutes)}`;
 
 /** `HH:mm` from `8:05`, `0805`, `8.05 pm`, `20時5分` or `8`. */
 export const readTime = (text: string): string | null => {
@@ -30,11 +28,9 @@ export const readTime = (text: string): string | null => {
   if (!parts) {
     return null;
   }
-  const [hours, minutes, half] = [
-    Number(parts[1]),
-    Number(parts[2] ?? parts[3] ?? 0),
-    parts[4],
-  ];
+  const hours = Number(parts[1]);
+  const minutes = Number(parts[2] ?? parts[3] ?? 0);
+  const half = parts[4];
   if (hours > (half ? 12 : 23) || minutes > 59) {
     return null;
   }

@@ -3,7 +3,9 @@ import {
   type Day,
   dayOf,
   type DayRange,
+  earlierOf,
   isWithin,
+  laterOf,
 } from '../dates/days';
 import { isOuting, type LifeEvent } from '../entities/event';
 import { allRecords, type Ledger, remember } from '../ledger/table';
@@ -13,7 +15,7 @@ export const daysOfEvent = (event: LifeEvent): DayRange => {
   const from = dayOf(event.startAt);
   const to = dayOf(event.endAt);
   // Across the date line an event can end on an earlier day than it began.
-  return { from, to: to < from ? from : to };
+  return { from, to: laterOf(from, to) };
 };
 
 export const latestEvents = remember(
@@ -57,10 +59,8 @@ export const splitEvents = (
 };
 
 /** The day on which a cost added to an event was likeliest paid: today, or its last day once it is over. */
-export const closestDayOf = (event: LifeEvent, today: Day): Day => {
-  const { to } = daysOfEvent(event);
-  return to < today ? to : today;
-};
+export const closestDayOf = (event: LifeEvent, today: Day): Day =>
+  earlierOf(daysOfEvent(event).to, today);
 
 export const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] =>
   allRecords(events).filter(

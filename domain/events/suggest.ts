@@ -1,24 +1,15 @@
-import { type Ledger, remember } from '../ledger/table';
 import { foldLabel, foldSearch } from '../fold';
 import { groupBy } from '../group';
+import { type Ledger, remember } from '../ledger/table';
 import { latestEvents } from './list';
 
 const SHOWN = 8;
 
 /** One spelling of each label, most used first. */
-const byUse = (labels: readonly string[]): string[] => {
-  const uses = new Map<string, { label: string; count: number }>();
-  for (const label of labels) {
-    const key = foldLabel(label);
-    const use = uses.get(key) ?? { label: label.trim(), count: 0 };
-    uses.set(key, use);
-    use.count += 1;
-  }
-  uses.delete('');
-  return [...uses.values()]
-    .sort((a, b) => b.count - a.count)
-    .map(use => use.label);
-};
+const byUse = (labels: readonly string[]): string[] =>
+  [...groupBy(labels, label => foldLabel(label) || null).values()]
+    .sort((a, b) => b.length - a.length)
+    .map(([first]) => first.trim());
 
 export type Vocabulary = {
   tags: string[];

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { countedAmount } from '../costs/shares';
 import type { Day } from '../dates/days';
 import {
   type AnyRecord,
@@ -7,7 +8,6 @@ import {
   ENTITIES,
   type Entity,
 } from '../entities';
-import { countedAmount } from '../costs/shares';
 import type { Cost } from '../entities/cost';
 import type { Task } from '../entities/task';
 import { isLocked } from '../ledger/links';
@@ -18,8 +18,8 @@ import {
   recordsWithin,
   type Table,
 } from '../ledger/table';
-import { LIMITS } from '../limits';
 import { toDecimal } from '../money/currency';
+import { ALL_TIME } from '../reports/period';
 import { isVisible } from '../tasks/stored';
 
 /** Both ends are included, and either may be left open. */
@@ -85,8 +85,8 @@ const exportedWithin = (
 ): readonly AnyRecord[] =>
   hasDates(entity) && (from || to)
     ? recordsWithin(ledger, entity, {
-        from: from ?? `${LIMITS.firstYear}-01-01`,
-        to: to ?? `${LIMITS.lastYear}-12-31`,
+        from: from ?? ALL_TIME.from,
+        to: to ?? ALL_TIME.to,
       })
     : allRecords(ledger[entity] as Table<AnyRecord>);
 

@@ -1,24 +1,22 @@
 import { periodOf } from '../costs/prorate';
-import type { DayRange } from '../dates/days';
+import { type DayRange, oneDay } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import { groupBy } from '../group';
 import { type Ledger, remember, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { compare } from '../lists';
 import type { MonthLines } from '../reports/lines';
 import type { Query } from '../reports/query';
 import { countedMonths } from '../reports/scan';
 
 const daysOfCosts = summarize((costs: readonly Cost[]): DayRange[] => [
-  ...[...new Set(costs.map(cost => cost.date))].sort().map(day => ({
-    from: day,
-    to: day,
-  })),
+  ...[...new Set(costs.map(cost => cost.date))].sort().map(oneDay),
   ...costs.flatMap(cost => periodOf(cost) ?? []),
 ]);
 
 /** Tells whether any of some ranges touches another. Ask it about ranges in the order of time. */
 const toucher = (ranges: DayRange[]): ((range: DayRange) => boolean) => {
-  ranges.sort((a, b) => (a.from < b.from ? -1 : Number(a.from > b.from)));
+  ranges.sort((a, b) => compare(a.from, b.from));
   let next = 0;
   let reach = '';
   return ({ from, to }) => {
@@ -53,5 +51,5 @@ export const foreignFinder = (
       .flatMap(([currency, lines]) =>
         currency === query.currency ? [] : lines,
       )
-      .map(({ cost, days }) => days ?? { from: cost.date, to: cost.date }),
+      .map(({ cost, days }) => days ?? oneDay(cost.date)),
   );

@@ -1,4 +1,4 @@
-import { type Day, dayOf, type DayRange } from '../dates/days';
+import { type Day, dayOf, type DayRange, earlierOf } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
@@ -29,7 +29,7 @@ const withDaysDoneEarly = (
   { today, weekStart }: Viewer,
   range: DayRange,
 ): DayRange => {
-  const [to] = [spanAt(goal, today, weekStart).to, lifeOf(goal).to].sort();
+  const to = earlierOf(spanAt(goal, today, weekStart).to, lifeOf(goal).to);
   return range.to === today && to > today ? { ...range, to } : range;
 };
 
@@ -94,8 +94,7 @@ export const amountsByDay = (
     }
   } else if (goal.kind === 'tasks') {
     for (const task of tasksOf(ledger, viewer, query)) {
-      const day = countedOn(task, query);
-      addTo(amounts, day < range.to ? day : range.to, 1);
+      addTo(amounts, earlierOf(countedOn(task, query), range.to), 1);
     }
   } else {
     for (const { date, value } of checkInsWithin(ledger, goal, range)) {

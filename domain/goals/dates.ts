@@ -1,5 +1,5 @@
 import { periodOf } from '../costs/prorate';
-import { type Day, dayOf } from '../dates/days';
+import { type Day, dayOf, earlierOf, laterOf, oneDay } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
 import { daysOfEvent } from '../events/list';
@@ -41,7 +41,7 @@ const budgetDays = (ledger: Ledger, { filter }: Goal): Day[] => {
   const costs = costsByEvent(ledger.costs).get(filter.eventId ?? '') ?? [];
   return [
     ...(event ? [daysOfEvent(event)] : []),
-    ...costs.map(cost => periodOf(cost) ?? { from: cost.date, to: cost.date }),
+    ...costs.map(cost => periodOf(cost) ?? oneDay(cost.date)),
   ].flatMap(({ from, to }) => [from, to]);
 };
 
@@ -55,12 +55,12 @@ export const withDatesOfRecords = (ledger: Ledger, goal: Goal): Goal => {
   if (goal.kind === 'checkIn') {
     const before = { from: ALL_TIME.from, to: startsOn };
     for (const { date } of checkInsWithin(ledger, goal, before)) {
-      startsOn = date < startsOn ? date : startsOn;
+      startsOn = earlierOf(date, startsOn);
     }
   } else if (isBudget(goal)) {
     for (const day of budgetDays(ledger, goal)) {
-      startsOn = day < startsOn ? day : startsOn;
-      endsOn = endsOn && day > endsOn ? day : endsOn;
+      startsOn = earlierOf(day, startsOn);
+      endsOn = endsOn && laterOf(day, endsOn);
     }
   }
   return { ...goal, startsOn, endsOn };

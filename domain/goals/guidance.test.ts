@@ -1,10 +1,10 @@
 import { aRecord, aViewer, ledgerOf } from '../testing';
 import { checkInDayProblem, lastCheckIn } from './checkIn';
-import { climbOf } from './climb';
 import { effectOf } from './effect';
 import { currentPeriod } from './history';
-import { paceOf } from './pace';
-import { previewOf, suggestionFor } from './suggest';
+import { goalPaceOf } from './pace';
+import { runningTotalOf } from './runningTotal';
+import { recentPeriodsAgainst, suggestionFor } from './suggest';
 import { events } from './testing';
 
 const viewer = aViewer({ today: '2027-04-11' });
@@ -21,7 +21,7 @@ const aCost = (date, amount, fields = {}) =>
 const anEntry = (goal, date, value) =>
   aRecord('goal-entries', { goalId: goal.id, date, value });
 const pace = (goal, records) =>
-  paceOf(goal, currentPeriod(ledgerOf(records), goal, viewer));
+  goalPaceOf(goal, currentPeriod(ledgerOf(records), goal, viewer));
 
 describe('pace', () => {
   it.each([
@@ -61,7 +61,7 @@ describe('pace', () => {
         events: events(...Array(done).fill('2027-04-01')),
       });
       const period = currentPeriod(ledger, goal, aViewer({ today }));
-      expect(paceOf(goal, period).standing).toBe(standing);
+      expect(goalPaceOf(goal, period).standing).toBe(standing);
     },
   );
 
@@ -70,7 +70,7 @@ describe('pace', () => {
     const ledger = ledgerOf({
       costs: [aCost('2027-03-02', 1000), aCost('2027-03-25', 12_000)],
     });
-    const { perDay, daysLeft } = paceOf(
+    const { perDay, daysLeft } = goalPaceOf(
       goal,
       currentPeriod(ledger, goal, aViewer()),
     );
@@ -128,7 +128,9 @@ describe('the editor', () => {
 
   it('previews the periods since logging began', () => {
     expect(
-      previewOf(ledger, goal, viewer, 31_000).map(row => row.outcome),
+      recentPeriodsAgainst(ledger, goal, viewer, 31_000).map(
+        row => row.outcome,
+      ),
     ).toEqual(['met', 'noData', 'missed', 'missed']);
   });
 });
@@ -194,7 +196,7 @@ it("draws a one-off goal's running total up to today, and the pace to its deadli
     ],
   });
   const period = currentPeriod(ledger, goal, viewer);
-  const { points } = climbOf(goal, [period], viewer);
+  const { points } = runningTotalOf(goal, [period], viewer);
   expect(points.map(({ total }) => total)).toEqual([
     50,
     50,

@@ -14,8 +14,12 @@ import {
 } from '../testing';
 import { archiveGoal, restoreGoal } from './archive';
 import { isBudget } from './dates';
-import { currentPeriod, periodQuery, periodsWithin } from './history';
-import { reachedWithin } from './reached';
+import {
+  currentPeriod,
+  periodQuery,
+  periodsWithin,
+  reachedWithin,
+} from './history';
 import { trackRecordOf } from './streaks';
 import { withTarget } from './targets';
 import { aGoal, costs, entries, events, history, outcomes } from './testing';

@@ -3,12 +3,14 @@ import {
   addDays,
   type Day,
   type DayRange,
+  earlierOf,
   isWithin,
+  oneDay,
   overlap,
 } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { groupBy } from '../group';
-import type { Ledger } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { sumTotals, type Total } from '../money/total';
 import { ALL_TIME } from '../reports/period';
@@ -16,10 +18,16 @@ import type { Query } from '../reports/query';
 import { spendingOf } from '../reports/spending';
 import { archivedOn, partsWithin, pausedDays, pausesOf } from './archive';
 import { costFinder, foreignFinder } from './costDays';
-import { amountsByDay, queryOf, tidy, undoneDays } from './counting';
+import {
+  amountsByDay,
+  inCurrency,
+  queryOf,
+  tidy,
+  undoneDays,
+} from './counting';
 import { withDatesOfRecords } from './dates';
 import { type Filter, filterFor } from './filters';
-import { type Outcome, outcomeOfLimit, outcomeOfMinimum } from './outcome';
+import { type GoalOutcome, outcomeOfLimit, outcomeOfMinimum } from './outcome';
 import { lifeOf, NO_END, spanAt, spansOver } from './periods';
 import { targetFor } from './targets';
 
@@ -38,7 +46,7 @@ export type GoalPeriod = Conversion & {
   added: { day: Day; amount: number }[];
   /** For today's period of a limit: what is already logged for its later days, and what repeating costs will add on them. */
   ahead: Total | null;
-  outcome: Outcome;
+  outcome: GoalOutcome;
   /** For a met period: the day that it reached its target, or for a limit its last day. */
   reachedOn: Day | null;
 };
@@ -64,8 +72,7 @@ export const periodQuery = (
 
 const framesOf = (goal: Goal, viewer: Viewer, within: DayRange): Frame[] => {
   const life = lifeOf(goal);
-  const archived = archivedOn(goal) ?? viewer.today;
-  const last = archived < viewer.today ? archived : viewer.today;
+  const last = earlierOf(archivedOn(goal) ?? viewer.today, viewer.today);
   const soFar = overlap(life, { from: life.from, to: last });
   const asked = soFar && overlap(soFar, within);
   return (asked ? spansOver(goal, asked, viewer.weekStart) : []).map(span => {
@@ -142,6 +149,7 @@ const judge = (
     };
     const { approximate, leftOut } =
       limit && limit.hasForeign(counted) ? spentOn(counted) : EXACT;
+    const abandoned = archived !== null && archived <= range.to;
     const facts = {
       target,
       value,
@@ -153,8 +161,8 @@ const judge = (
         pauses.some(
           ({ from, to }) => from <= range.to && range.to < (to ?? NO_END),
         ) ||
-        (archived !== null && archived <= range.to),
-      abandoned: archived !== null && archived <= range.to,
+        abandoned,
+      abandoned,
     };
     const isPaused = paused.some(
       ({ from, to }) => from === counted.from && to === counted.to,
@@ -216,7 +224,7 @@ export const periodOn = (
   viewer: Viewer,
   day: Day,
 ): GoalPeriod | null =>
-  periodsWithin(ledger, goal, viewer, { from: day, to: day })[0] ?? null;
+  periodsWithin(ledger, goal, viewer, oneDay(day))[0] ?? null;
 
 /** Today's period, unless the goal is archived, over, or yet to start. */
 export const currentPeriod = (
@@ -225,3 +233,20 @@ export const currentPeriod = (
   viewer: Viewer,
 ): GoalPeriod | null =>
   goal.archived ? null : periodOn(ledger, goal, viewer, viewer.today);
+
+export type Reached = { goal: Goal; period: GoalPeriod; day: Day };
+
+/** Each time in a range that a goal was reached, archived goals included. */
+export const reachedWithin = (
+  ledger: Ledger,
+  viewer: Viewer,
+  range: DayRange,
+  goals: readonly Goal[] = allRecords(ledger.goals),
+): Reached[] =>
+  goals.flatMap(goal =>
+    periodsWithin(ledger, goal, viewer, range).flatMap(period =>
+      period.reachedOn && isWithin(period.reachedOn, range)
+        ? [{ goal: inCurrency(goal, viewer), period, day: period.reachedOn }]
+        : [],
+    ),
+  );

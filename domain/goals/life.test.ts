@@ -4,13 +4,13 @@ import { addDays } from '../dates/days';
 import { generateLife } from '../demo/generate';
 import { recordsOf } from '../reports/records';
 import { aViewer, ledgerOf, ME, PARTNER } from '../testing';
-import { climbOf } from './climb';
 import { periodsWithin } from './history';
-import { keepingOf } from './keeping';
 import { milestonesOf } from './milestones';
 import { recentReportOf } from './overview';
+import { runningTotalOf } from './runningTotal';
 import { groupPeriods, rangesOf, stepOfBars } from './steps';
 import { bestStreaks, trackRecordOf } from './streaks';
+import { successRateOf } from './successRate';
 import { daysCounted, marginOf, queriesOver, sumOf } from './sum';
 import { aGoal, costs, entries, history } from './testing';
 
@@ -108,7 +108,7 @@ it('ranks streaks, keeping the current one among them', () => {
 describe('how well a goal is kept', () => {
   const of = spelled => {
     const { goal, periods } = daily(spelled);
-    return keepingOf(goal, periods);
+    return successRateOf(goal, periods);
   };
 
   it('is not drawn from two results, nor compared with a short past', () => {
@@ -134,7 +134,7 @@ it.each([
   [3653, 3, 'quarter'],
 ])('draws %i days with %i ranges, and bars by the %s', (days, ranges, step) => {
   const { goal, periods } = daily('x'.repeat(days));
-  const { points } = climbOf(goal, periods, viewer);
+  const { points } = runningTotalOf(goal, periods, viewer);
   expect(rangesOf(goal, periods.length)).toHaveLength(ranges);
   expect(stepOfBars(goal, periods)).toBe(step);
   expect(groupPeriods(periods, step, 1).flat()).toEqual(periods);
@@ -179,7 +179,8 @@ it('gives every point and bar the records that add up to it, across a pause and 
         const periods = periodsWithin(ledger, goal, viewer);
         const queryWithin = queriesOver(ledger, goal, viewer, periods);
         const { from } = daysCounted(periods);
-        for (const { day, total } of climbOf(goal, periods, viewer).points) {
+        for (const { day, total } of runningTotalOf(goal, periods, viewer)
+          .points) {
           if (total !== null) {
             expect(sumBehind(queryWithin({ from, to: day }))).toBe(total);
           }

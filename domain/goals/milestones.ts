@@ -1,5 +1,6 @@
 import type { Day } from '../dates/days';
 import type { Goal } from '../entities/goal';
+import { sumBy } from '../lists';
 import { tidy } from './counting';
 import type { GoalPeriod } from './history';
 
@@ -65,7 +66,7 @@ export const milestonesOf = (
     }
     return reachedOn ? [{ day: reachedOn, amount: 1 }] : [];
   });
-  const now = tidy(gains.reduce((sum, { amount }) => sum + amount, 0));
+  const now = tidy(sumBy(gains, ({ amount }) => amount));
   const spacing = spacingFor(now);
   const values =
     goal.period === 'once'

@@ -5,7 +5,7 @@ import { leastOf, mostOf } from '../reports/grounds';
  * decide it. `partial`: undecided, as the goal covered only part of the period. `skipped`:
  * short only by days on which its routine was skipped. `paused`: in the archive throughout.
  */
-export type Outcome =
+export type GoalOutcome =
   | 'met'
   | 'missed'
   | 'open'
@@ -30,7 +30,10 @@ type Facts = {
 };
 
 /** `skipped` counts a routine's skipped days, where it left no other day of the period undone. */
-export const outcomeOfMinimum = (facts: Facts, skipped: number): Outcome => {
+export const outcomeOfMinimum = (
+  facts: Facts,
+  skipped: number,
+): GoalOutcome => {
   if (facts.value >= facts.target) {
     return 'met';
   }
@@ -57,7 +60,7 @@ export const outcomeOfLimit = (
   facts: Facts,
   hasCosts: boolean,
   leftOut: readonly { amount: number }[],
-): Outcome => {
+): GoalOutcome => {
   const isUnsure = couldOverturn(facts, leftOut);
   if (facts.value > facts.target && !isUnsure) {
     return facts.startedLate ? 'partial' : 'missed';

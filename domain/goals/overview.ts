@@ -1,13 +1,13 @@
 import { alphabetically } from '../alphabet';
 import { addDays, type Day, isWithin } from '../dates/days';
-import type { Goal } from '../entities/goal';
+import { type Goal, GOAL_PERIODS } from '../entities/goal';
 import { allRecords, type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { ALL_TIME } from '../reports/period';
 import { inCurrency } from './counting';
 import { withDatesOfRecords } from './dates';
 import { type GoalPeriod, periodsWithin } from './history';
-import { type Pace, paceOf } from './pace';
+import { type GoalPace, goalPaceOf } from './pace';
 import { lifeOf, startOfPeriodsAgo } from './periods';
 
 type GoalState = 'active' | 'upcoming' | 'ended' | 'archived';
@@ -25,13 +25,11 @@ const stateOf = (ledger: Ledger, stored: Goal, today: Day): GoalState => {
   return today > lifeOf(goal).to ? 'ended' : 'active';
 };
 
-const PERIOD_ORDER = { day: 0, week: 1, month: 2, year: 3, once: 4 };
-
 /** Every goal in a steady order: the most frequent first, then by title. */
 export const goalsOf = remember((goals: Ledger['goals']): readonly Goal[] =>
   [...allRecords(goals)].sort(
     (a, b) =>
-      PERIOD_ORDER[a.period] - PERIOD_ORDER[b.period] ||
+      GOAL_PERIODS.indexOf(a.period) - GOAL_PERIODS.indexOf(b.period) ||
       alphabetically(a.title, b.title),
   ),
 );
@@ -44,7 +42,7 @@ export type GoalReport = {
   /** Today's period, or the last one of a goal that is over. */
   latest: GoalPeriod | undefined;
   /** Only while the goal is active. */
-  pace: Pace | null;
+  pace: GoalPace | null;
 };
 
 const reportOn = (
@@ -54,7 +52,7 @@ const reportOn = (
   viewer: Viewer,
 ): GoalReport => {
   const latest = periods[periods.length - 1];
-  const pace = state === 'active' ? paceOf(goal, latest) : null;
+  const pace = state === 'active' ? goalPaceOf(goal, latest) : null;
   return { goal: inCurrency(goal, viewer), state, periods, latest, pace };
 };
 

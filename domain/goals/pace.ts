@@ -1,5 +1,6 @@
 import { addDays, type Day, daysBetween, lengthOf } from '../dates/days';
 import type { Goal } from '../entities/goal';
+import { sumBy } from '../lists';
 import { tidy } from './counting';
 import { isBudget } from './dates';
 import type { GoalPeriod } from './history';
@@ -19,7 +20,7 @@ type Standing =
   | 'unpaced'
   | 'noRate';
 
-export type Pace = {
+export type GoalPace = {
   standing: Standing;
   /** What is still to do or to spend; negative past the target. */
   left: number;
@@ -49,7 +50,7 @@ const leavesOut = ({ leftOut, ahead }: GoalPeriod): boolean =>
 
 /** The days of a period that count, in all and up to today. */
 const daysOf = ({ range, counted, paused }: GoalPeriod): [number, number] => {
-  const idle = paused.reduce((sum, days) => sum + lengthOf(days), 0);
+  const idle = sumBy(paused, days => lengthOf(days));
   return [lengthOf(range) - idle, lengthOf(counted) - idle];
 };
 
@@ -94,7 +95,7 @@ const standingOfMinimum = (
 };
 
 /** How the current period stands against an even pace through its days. */
-export const paceOf = (goal: Goal, period: GoalPeriod): Pace => {
+export const goalPaceOf = (goal: Goal, period: GoalPeriod): GoalPace => {
   const { range, counted, ahead } = period;
   const left = tidy(period.target - period.value);
   const free = left - (ahead?.amount ?? 0);

@@ -5,10 +5,10 @@ import { archiveGoal, restoreGoal } from './archive';
 import { budgetFor } from './dates';
 import { pastFiltersNamed } from './filters';
 import { currentPeriod, periodQuery } from './history';
-import { paceOf } from './pace';
+import { lostLinkOf } from './lostLink';
+import { goalPaceOf } from './pace';
 import { dateThatCutsThePast, reviseGoal } from './revise';
 import { streakLengths } from './streaks';
-import { lossOf } from './subject';
 import { aGoal, costs, entries, events, history, outcomes } from './testing';
 
 const viewer = aViewer();
@@ -191,7 +191,7 @@ it("a trip's budget counts its flight, and shares the rest among its days", () =
   });
   const period = currentPeriod(ledger, goal, viewer);
   expect(period.value).toBe(30_000);
-  expect(paceOf(goal, period)).toMatchObject({
+  expect(goalPaceOf(goal, period)).toMatchObject({
     standing: 'unpaced',
     daysLeft: 5,
     perDay: 10_000,
@@ -241,7 +241,7 @@ describe('a goal on a routine', () => {
   });
 
   it('tells when that routine is gone', () => {
-    expect(lossOf(ledgerOf({ tasks: [on(14)] }), goal)).toBeNull();
-    expect(lossOf(ledgerOf({}), goal)).toBe('routineGone');
+    expect(lostLinkOf(ledgerOf({ tasks: [on(14)] }), goal)).toBeNull();
+    expect(lostLinkOf(ledgerOf({}), goal)).toBe('routineGone');
   });
 });

@@ -8,17 +8,18 @@ import {
   monthOf,
   monthRange,
   monthsOf,
+  oneDay,
   startOfWeek,
   type Weekday,
   yearRange,
 } from '../dates/days';
 import type { Goal } from '../entities/goal';
-import { LIMITS } from '../limits';
+import { ALL_TIME } from '../reports/period';
 
 export type Schedule = Pick<Goal, 'period' | 'startsOn' | 'endsOn'>;
 
 /** Where a goal with no end date ends. */
-export const NO_END: Day = `${LIMITS.lastYear}-12-31`;
+export const NO_END: Day = ALL_TIME.to;
 
 export const lifeOf = ({ startsOn, endsOn }: Schedule): DayRange => ({
   from: startsOn,
@@ -33,7 +34,7 @@ export const spanAt = (
 ): DayRange => {
   switch (goal.period) {
     case 'day':
-      return { from: day, to: day };
+      return oneDay(day);
     case 'week': {
       const from = startOfWeek(day, weekStart);
       return { from, to: addDays(from, 6) };

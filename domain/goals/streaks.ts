@@ -1,6 +1,6 @@
-import type { Outcome } from './outcome';
+import type { GoalOutcome } from './outcome';
 
-type Judged = { outcome: Outcome };
+type Judged = { outcome: GoalOutcome };
 
 /** `isLeast`: money with no rate could make it longer. */
 export type StreakLength = { count: number; isLeast: boolean };

@@ -18,7 +18,7 @@ const hadRecords = ({ value, outcome }: GoalPeriod, goal: Goal): boolean =>
  * How the recent whole periods would have gone against a target, whenever the goal itself
  * starts. Periods before the first with any record are left out.
  */
-export const previewOf = (
+export const recentPeriodsAgainst = (
   ledger: Ledger,
   goal: Goal,
   viewer: Viewer,
@@ -56,7 +56,7 @@ export const suggestionFor = (
   goal: Goal,
   viewer: Viewer,
 ): Suggestion | null => {
-  const periods = previewOf(ledger, goal, viewer, 1);
+  const periods = recentPeriodsAgainst(ledger, goal, viewer, 1);
   if (periods.some(({ leftOut }) => leftOut.length > 0)) {
     return null;
   }

@@ -4,17 +4,18 @@ import type { Goal } from '../entities/goal';
 import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { sumBy } from '../lists';
 import type { Query } from '../reports/query';
 import { recordsOf } from '../reports/records';
 import { partsWithin } from './archive';
 import { tidy } from './counting';
 import { type GoalPeriod, periodQuery } from './history';
 
-export type Sum = Pick<GoalPeriod, 'value' | 'approximate' | 'leftOut'>;
+export type GoalSum = Pick<GoalPeriod, 'value' | 'approximate' | 'leftOut'>;
 
 /** All that some periods counted. */
-export const sumOf = (periods: readonly Sum[]): Sum => ({
-  value: tidy(periods.reduce((sum, { value }) => sum + value, 0)),
+export const sumOf = (periods: readonly GoalSum[]): GoalSum => ({
+  value: tidy(sumBy(periods, ({ value }) => value)),
   approximate: periods.some(({ approximate }) => approximate),
   leftOut: Array.from(
     groupBy(
@@ -23,7 +24,7 @@ export const sumOf = (periods: readonly Sum[]): Sum => ({
     ),
     ([currency, parts]) => ({
       currency,
-      amount: parts.reduce((sum, { amount }) => sum + amount, 0),
+      amount: sumBy(parts, ({ amount }) => amount),
     }),
   ),
 });
@@ -93,14 +94,14 @@ export const marginOf = (
   goal: Goal,
   periods: readonly GoalPeriod[],
   today: Day,
-): (Sum & { count: number }) | null => {
+): (GoalSum & { count: number }) | null => {
   const finished = periods.filter(
     ({ range, outcome }) =>
       range.to < today &&
       (outcome === 'met' || outcome === 'missed' || outcome === 'noRate'),
   );
   const spent = sumOf(finished);
-  const allowed = finished.reduce((sum, { target }) => sum + target, 0);
+  const allowed = sumBy(finished, ({ target }) => target);
   return goal.kind === 'spend' &&
     finished.length > 1 &&
     spent.leftOut.length === 0

@@ -5,7 +5,7 @@ import { type Ledger, rememberBySources } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 
 /** A goal as it is shown, with today's period. */
-export type Progress = { goal: Goal; period: GoalPeriod };
+export type GoalProgress = { goal: Goal; period: GoalPeriod };
 
 /** The tables that a goal's figures are worked out from. */
 const sourcesOf = (ledger: Ledger, { kind }: Goal): object[] => {
@@ -33,7 +33,7 @@ export const rememberByGoal = <Result>(
 
 /** Null unless the goal is active. */
 export const progressOf = rememberByGoal(
-  (ledger, viewer, goal): Progress | null => {
+  (ledger, viewer, goal): GoalProgress | null => {
     const period = currentPeriod(ledger, goal, viewer);
     return period && { goal: inCurrency(goal, viewer), period };
   },

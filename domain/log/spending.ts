@@ -1,4 +1,10 @@
-import { daysBetween, lengthOf, monthOf, monthRange } from '../dates/days';
+import {
+  daysBetween,
+  lengthOf,
+  monthOf,
+  monthRange,
+  oneDay,
+} from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
 import { daysOfEvent, tripOn } from '../events/list';
@@ -15,7 +21,7 @@ import { standingOf } from '../reports/pace';
 import { rangeOf, upTo } from '../reports/period';
 import type { Query } from '../reports/query';
 import { eventTotal, spendingOf } from '../reports/spending';
-import { type Progress, progressOf } from './progress';
+import { type GoalProgress, progressOf } from './progress';
 
 type Trip = {
   event: LifeEvent;
@@ -31,14 +37,14 @@ export type SpendingNow = {
   today: Total;
   whole: Total;
   /** The monthly limit on all spending, or the trip's budget. */
-  limit: Progress | null;
+  limit: GoalProgress | null;
   trip: Trip | null;
 };
 
 /** As the timeline counts a day: by what was paid on it. */
 export const todaysCosts = ({ today }: Viewer): Query => ({
   of: 'costs',
-  range: { from: today, to: today },
+  range: oneDay(today),
   onDate: true,
 });
 
@@ -54,7 +60,10 @@ const isMonthlyLimit = (goal: Goal, viewer: Viewer): boolean =>
   !Object.values(goal.filter).some(Boolean);
 
 /** The limit that leads Log while no trip does. */
-export const monthlyLimit = (ledger: Ledger, viewer: Viewer): Progress | null =>
+export const monthlyLimit = (
+  ledger: Ledger,
+  viewer: Viewer,
+): GoalProgress | null =>
   goalsOf(ledger.goals)
     .filter(goal => isMonthlyLimit(goal, viewer))
     .flatMap(goal => progressOf(ledger, viewer, goal) ?? [])[0] ?? null;

@@ -1,4 +1,4 @@
-import { addDays, type Day, type DayRange } from '../dates/days';
+import { addDays, type Day, type DayRange, oneDay } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import type { Recurrence, Task } from '../entities/task';
 import { tripOn } from '../events/list';
@@ -13,6 +13,7 @@ import { goalsOf } from '../goals/overview';
 import { targetFor } from '../goals/targets';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { sumBy } from '../lists';
 import { daysOf } from '../reports/period';
 import { agendaOf } from '../tasks/lists';
 import { seriesOf } from '../tasks/occurrence';
@@ -21,27 +22,27 @@ import {
   routineDays,
   runningRoutines,
 } from '../tasks/routines';
-import { type Progress, progressOf } from './progress';
+import { type GoalProgress, progressOf } from './progress';
 import { monthlyLimit } from './spending';
 
 /** `partly`: a check-in short of the day's target. `free`: a day that may take one. `off`: nothing can be ticked. */
-export type CellState =
+export type HabitDayState =
   'done' | 'partly' | 'skipped' | 'missed' | 'due' | 'free' | 'off';
 
-export type Cell = { day: Day; state: CellState };
+export type HabitDay = { day: Day; state: HabitDayState };
 
 /** What the user ticks: a routine with its goal, if it has one, or a goal that takes check-ins. */
 export type Habit = {
   id: string;
   title: string;
-  cells: Cell[];
+  cells: HabitDay[];
   /** What one tap checks in. Without it, the tap asks. */
   offered: number | null;
   /** An earlier day of its routine still waits to be done. */
   isOverdue: boolean;
 } & (
-  | { routine: Task; progress: Progress | null }
-  | { routine: null; progress: Progress }
+  | { routine: Task; progress: GoalProgress | null }
+  | { routine: null; progress: GoalProgress }
 );
 
 /** Each task, routine and goal is in one of these only. */
@@ -49,7 +50,7 @@ export type Week = {
   tasks: Task[];
   habits: Habit[];
   /** The goals that count costs, events or tasks by themselves. */
-  goals: Progress[];
+  goals: GoalProgress[];
 };
 
 /** The seven days that end today, so that yesterday can be ticked on any weekday. */
@@ -72,20 +73,20 @@ export const dueOn = (
 const comesWeekly = ({ type, interval }: Recurrence): boolean =>
   type !== 'monthly' && interval <= (type === 'weekly' ? 1 : 7);
 
-const routineCells = (days: readonly RoutineDay[], week: Day[]): Cell[] =>
+const routineCells = (days: readonly RoutineDay[], week: Day[]): HabitDay[] =>
   week.map(day => {
     const state = dueOn(days, day)?.state ?? 'off';
     return { day, state: state === 'toCome' ? 'due' : state };
   });
 
-const checkInCells = (ledger: Ledger, goal: Goal, today: Day): Cell[] => {
+const checkInCells = (ledger: Ledger, goal: Goal, today: Day): HabitDay[] => {
   const entries = checkInsWithin(ledger, goal, weekTo(today));
   const isDaily = goal.period === 'day';
-  const stateOn = (day: Day): CellState => {
+  const stateOn = (day: Day): HabitDayState => {
     const own = entries.filter(({ date }) => date === day);
-    const sum = tidy(own.reduce((total, { value }) => total + value, 0));
+    const sum = tidy(sumBy(own, ({ value }) => value));
     if (own.length > 0) {
-      const target = targetFor(goal.targets, { from: day, to: day });
+      const target = targetFor(goal.targets, oneDay(day));
       return (isDaily ? sum >= target : sum > 0) ? 'done' : 'partly';
     }
     if (checkInDayProblem(goal, day, today)) {
@@ -100,7 +101,7 @@ const checkInCells = (ledger: Ledger, goal: Goal, today: Day): Cell[] => {
 };
 
 /** Less those that lead Log: a trip's budget, and otherwise the monthly limit. */
-const activeGoals = (ledger: Ledger, viewer: Viewer): Progress[] => {
+const activeGoals = (ledger: Ledger, viewer: Viewer): GoalProgress[] => {
   const leading =
     !tripOn(ledger.events, viewer.today) && monthlyLimit(ledger, viewer);
   return goalsOf(ledger.goals)
@@ -115,32 +116,28 @@ export const weekOf = (ledger: Ledger, viewer: Viewer): Week => {
   const range = weekTo(today);
   const week = daysOf(range);
   const active = activeGoals(ledger, viewer);
-  const seriesIn = ({ goal }: Progress): string | null =>
+  const seriesIn = ({ goal }: GoalProgress): string | null =>
     (goal.kind === 'tasks' && goal.filter.seriesId) || null;
 
   const routines = runningRoutines(ledger.tasks).flatMap(
-    ({ seriesId, latest }): Habit[] => {
+    ({ seriesId, latest }): Habit | [] => {
       const progress = active.find(each => seriesIn(each) === seriesId) ?? null;
       const days =
         progress || (latest.recurrence && comesWeekly(latest.recurrence))
           ? routineDays(ledger.tasks, today, seriesId, range)
           : [];
-      const cells = routineCells(days, week);
-      const { title } = latest;
-      const isOverdue = days.some(({ outcome }) => outcome === 'overdue');
-      return days.length > 0
-        ? [
-            {
-              id: seriesId,
-              title,
-              cells,
-              offered: null,
-              isOverdue,
-              routine: latest,
-              progress,
-            },
-          ]
-        : [];
+      if (days.length === 0) {
+        return [];
+      }
+      return {
+        id: seriesId,
+        title: latest.title,
+        cells: routineCells(days, week),
+        offered: null,
+        isOverdue: days.some(({ outcome }) => outcome === 'overdue'),
+        routine: latest,
+        progress,
+      };
     },
   );
   const checkIns = active

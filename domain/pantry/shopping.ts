@@ -38,3 +38,10 @@ export const archiveBought = (items: readonly ShoppingItem[]): ShoppingItem[] =>
   items
     .filter(item => item.status === 'bought')
     .map(item => ({ ...item, status: 'archived' }));
+
+/** `Milk`, or `Milk × 2`. */
+export const itemLabel = ({
+  name,
+  quantity,
+}: Pick<ShoppingItem, 'name' | 'quantity'>): string =>
+  quantity > 1 ? `${name} × ${quantity}` : name;

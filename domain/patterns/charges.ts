@@ -8,19 +8,20 @@ import {
   type Day,
   type DayRange,
   daysBetween,
-  daysInMonth,
   isWithin,
   monthOf,
 } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
+import { foldLabel } from '../fold';
 import { groupBy } from '../group';
 import { eventOf } from '../ledger/links';
 import { type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { foldLabel } from '../fold';
+import { sumBy } from '../lists';
 import { type Couple, householdIdFor } from '../sharing/household';
 import { peopleAgain } from '../sharing/reach';
+import { clampedDay } from '../tasks/recurrence';
 import type { Charge, Pattern } from './pattern';
 
 /** `slack` is the days that a payment may stray by; `least`, the payments needed. */
@@ -77,9 +78,7 @@ const nextAfter = (costs: readonly Cost[], cadence: Cadence): Day => {
   const usual = usualDayOf(costs);
   const [next] = [0, 1, 2]
     .map(step => addMonths(monthOf(date), step))
-    .map(month =>
-      addDays(`${month}-01`, Math.min(usual, daysInMonth(month)) - 1),
-    )
+    .map(month => clampedDay(month, usual))
     .filter(day => daysBetween(date, day) > 15);
   return next;
 };
@@ -114,9 +113,7 @@ const chargeOf = (key: string, unsorted: readonly Cost[]): Charge | null => {
     return null;
   }
   const amount = varies
-    ? Math.round(
-        costs.reduce((total, cost) => total + cost.amount, 0) / costs.length,
-      )
+    ? Math.round(sumBy(costs, cost => cost.amount) / costs.length)
     : latest.amount;
   const yearly = amount * CADENCES[cadence].perYear;
   return {
@@ -194,20 +191,12 @@ export const chargePatterns = (charge: Charge, today: Day): Pattern[] => {
   // An old price was paid twice running: one odd payment is no change of price.
   const hasChanged =
     !varies && first >= 2 && amounts[first - 1] === amounts[first - 2];
-  return [
-    { kind: 'charge', charge, query },
-    ...(hasChanged
-      ? [
-          {
-            kind: 'price',
-            charge,
-            was: amounts[first - 1],
-            since: costs[first].date,
-            query,
-          } as const,
-        ]
-      : []),
-  ];
+  const running: Pattern = { kind: 'charge', charge, query };
+  if (!hasChanged) {
+    return [running];
+  }
+  const change = { was: amounts[first - 1], since: costs[first].date };
+  return [running, { kind: 'price', charge, query, ...change }];
 };
 
 /** The repeating cost that goes on from a charge's last payment, on its usual day. */

@@ -1,3 +1,4 @@
+import { periodOf } from '../costs/prorate';
 import { addDays, type Day } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import type { Ledger } from '../ledger/table';
@@ -5,14 +6,13 @@ import type { Viewer } from '../ledger/viewer';
 import { doubtAbout } from '../reports/grounds';
 import type { Line } from '../reports/lines';
 import { scanCosts } from '../reports/scan';
-import { periodOf } from '../costs/prorate';
 import type { Evidence } from './pattern';
 
 const WEEKS = 52;
 export const DAYS = WEEKS * 7;
 
 /** One category's costs. The arrays are by age in days: 0 is today. */
-export type Tally = {
+export type CategoryDays = {
   category: string;
   lines: Line[];
   counts: number[];
@@ -26,7 +26,7 @@ export type Everyday = {
   days: Day[];
   ages: Map<Day, number>;
   /** Only the categories whose money all has a rate. */
-  tallies: Tally[];
+  tallies: CategoryDays[];
   /** No category is missing for want of a rate. */
   isWhole: boolean;
 };
@@ -35,7 +35,7 @@ const zeros = (length: number): number[] => new Array(length).fill(0);
 
 /** Counts a cost in, or with a `sign` of -1 takes it out of the figures. */
 export const enter = (
-  tally: Tally,
+  tally: CategoryDays,
   age: number,
   amount: number,
   sign: 1 | -1,
@@ -52,7 +52,7 @@ export const everydayOf = (
 ): Everyday => {
   const days = zeros(DAYS).map((_, age) => addDays(viewer.today, -age));
   const ages = new Map(days.map((day, age) => [day, age]));
-  const tallies = new Map<string, Tally>();
+  const tallies = new Map<string, CategoryDays>();
   const range = { from: days[DAYS - 1], to: viewer.today };
 
   const isLogged = zeros(WEEKS).map(
@@ -105,7 +105,7 @@ export const everydayOf = (
 };
 
 /** By age: how much dearer than usual the day's costs were, as a sum of logarithms. */
-export const dearnessOf = ({ logs, counts, lines }: Tally): number[] => {
+export const dearnessOf = ({ logs, counts, lines }: CategoryDays): number[] => {
   const usual = logs.reduce((total, log) => total + log) / lines.length;
   return logs.map((log, age) => log - usual * counts[age]);
 };

@@ -4,7 +4,7 @@ import type { Viewer } from '../ledger/viewer';
 import { chargePatterns, chargesWithin } from './charges';
 import { DAYS, everydayOf } from './everyday';
 import { searchOutliers, setAside } from './outliers';
-import type { Pattern, Search } from './pattern';
+import type { Pattern, Trials } from './pattern';
 import { searchRatings } from './ratings';
 import { searchRoutines } from './routines';
 import { searchShifts } from './shifts';
@@ -29,7 +29,7 @@ export type Findings = {
 
 /** Bonferroni's rule: a kind's risk is shared among all the comparisons that it tried. */
 const supported = (
-  { trials, tried = trials.length }: Search,
+  { trials, tried = trials.length }: Trials,
   risk: number,
 ): Pattern[] =>
   trials
@@ -55,7 +55,7 @@ export const findPatterns = (ledger: Ledger, viewer: Viewer): Findings => {
     new Set(charges.flatMap(charge => charge.costs)),
   );
   let hasEnoughData = false;
-  const judge = (kind: keyof typeof RISKS, search: Search): Pattern[] => {
+  const judge = (kind: keyof typeof RISKS, search: Trials): Pattern[] => {
     hasEnoughData ||= Boolean(search.tried ?? search.trials.length);
     return supported(search, RISKS[kind]);
   };

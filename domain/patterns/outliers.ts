@@ -2,9 +2,15 @@ import { studentt } from 'jstat';
 import { quantileSorted, sum } from 'simple-statistics';
 
 import { newestFirst } from '../costs/recent';
+import { oneDay } from '../dates/days';
 import type { Line } from '../reports/lines';
-import { enter, type Everyday, evidenceOf, type Tally } from './everyday';
-import type { Sample, Search, Trial } from './pattern';
+import {
+  type CategoryDays,
+  enter,
+  type Everyday,
+  evidenceOf,
+} from './everyday';
+import type { Sample, Trial, Trials } from './pattern';
 
 const LEAST_COSTS = 15;
 const RECENT_DAYS = 31;
@@ -24,7 +30,7 @@ const samplesAround = (
     .slice(0, end)
     .slice(-2 * NEIGHBOURS - 1)
     .map(line => ({
-      days: { from: line.cost.date, to: line.cost.date },
+      days: oneDay(line.cost.date),
       value: line.mine,
       isClaimed: line === outlier,
       ...evidenceOf(everyday, [line]),
@@ -33,7 +39,7 @@ const samplesAround = (
 
 const trialsIn = (
   everyday: Everyday,
-  tally: Tally,
+  tally: CategoryDays,
   weightOf: (line: Line) => number,
 ): Trial[] => {
   const { category, lines } = tally;
@@ -84,7 +90,7 @@ const trialsIn = (
  * Costs far above their category's usual. Every cost counts as a comparison tried, and
  * the last month's share half of the risk, since those are the news.
  */
-export const searchOutliers = (everyday: Everyday): Search => {
+export const searchOutliers = (everyday: Everyday): Trials => {
   const tallies = everyday.tallies.filter(
     ({ lines }) => lines.length >= LEAST_COSTS,
   );
@@ -108,7 +114,9 @@ export const setAside = (
   category: string,
   id?: string,
 ): void => {
-  const tally = tallies.find(each => each.category === category) as Tally;
+  const tally = tallies.find(
+    each => each.category === category,
+  ) as CategoryDays;
   const [line] = tally.lines.splice(
     tally.lines.findIndex(({ cost }) => cost.id === id),
     1,

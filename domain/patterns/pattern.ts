@@ -94,7 +94,7 @@ export type Pattern = Finding & Evidence;
 /** One comparison that was tried. `confirm` answers null when the difference is too small to care about. */
 export type Trial = { p: number; confirm: () => Pattern | null };
 
-export type Search = {
+export type Trials = {
   trials: Trial[];
   /** How many comparisons the trials were chosen from, if more than themselves. */
   tried?: number;

@@ -1,11 +1,11 @@
 import { sum } from 'simple-statistics';
 
 import { addDays } from '../dates/days';
-import type { LifeEvent } from '../entities/event';
+import { isOuting, type LifeEvent } from '../entities/event';
 import { type Ledger, recordsWithin } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { labelsOf } from '../reports/match';
-import type { Label, Search, Trial } from './pattern';
+import type { Label, Trial, Trials } from './pattern';
 import { contrastOf, exactUpperTail, upperTail } from './statistics';
 
 /** Events are few, so they get three years. */
@@ -88,10 +88,10 @@ const echoes = ({ events }: Group, told: Group, total: number): boolean => {
 };
 
 /** Tags, places and dimensions whose events rate above or below the other rated events. */
-export const searchRatings = (ledger: Ledger, { today }: Viewer): Search => {
+export const searchRatings = (ledger: Ledger, { today }: Viewer): Trials => {
   const range = { from: addDays(today, -DAYS), to: today };
   const events = recordsWithin(ledger, 'events', range).filter(
-    event => event.rating !== null && !event.household,
+    event => event.rating !== null && isOuting(event),
   );
   const all = events.map(starsOf);
   const allStars = sum(all);

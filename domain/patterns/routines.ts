@@ -1,14 +1,16 @@
-import { addDays } from '../dates/days';
+import { addDays, type Day } from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { COUNTED_OUTCOMES } from '../reports/tasks';
 import {
+  type Routine,
   type RoutineDay,
   routineDays,
   runningRoutines,
 } from '../tasks/routines';
+import type { Tasks } from '../tasks/stored';
 import { DAYS } from './everyday';
-import type { OnTimeSample, Search, Trial } from './pattern';
+import type { OnTimeSample, Pattern, Trial, Trials } from './pattern';
 import { fewerHits } from './statistics';
 
 const RECENT_DAYS = 13 * 7;
@@ -46,61 +48,56 @@ const samplesOf = (
   });
 };
 
+const trialOf = (
+  tasks: Tasks,
+  today: Day,
+  { seriesId, latest }: Routine,
+): Trial | null => {
+  const range = { from: addDays(today, -DAYS), to: addDays(today, -1) };
+  const recentFrom = addDays(today, -RECENT_DAYS);
+  const past = routineDays(tasks, today, seriesId, range).filter(
+    ({ outcome }) => COUNTED_OUTCOMES.includes(outcome),
+  );
+  const from = past[past.length - MOST_RECENT]?.day ?? recentFrom;
+  const recent = past.filter(({ day }) => day >= from && day >= recentFrom);
+  const [due, dueBefore] = [recent.length, past.length - recent.length];
+  if (Math.min(due, dueBefore) < LEAST_DUE) {
+    return null;
+  }
+  const earlier = past.slice(0, dueBefore);
+  const [kept, keptBefore] = [recent, earlier].map(doneOnTime);
+  const size = Math.max(LEAST_RUN, due / RECENT_RUNS);
+  const describe = (): Pattern => ({
+    kind: 'routine',
+    title: latest.title,
+    kept,
+    due,
+    keptBefore,
+    dueBefore,
+    query: {
+      of: 'tasks',
+      seriesId,
+      outcomes: COUNTED_OUTCOMES,
+      range: { ...range, from: recent[0].day },
+    },
+    samples: [
+      ...samplesOf(seriesId, earlier, size, false),
+      ...samplesOf(seriesId, recent, size, true),
+    ],
+  });
+  return {
+    p: fewerHits(kept, due, keptBefore, dueBefore),
+    confirm: () =>
+      keptBefore / dueBefore - kept / due < LEAST_DROP ? null : describe(),
+  };
+};
+
 /** Running routines that are done on their day less often than they were. Skipped days count neither way. */
 export const searchRoutines = (
   { tasks }: Ledger,
   { today }: Viewer,
-): Search => {
-  const range = { from: addDays(today, -DAYS), to: addDays(today, -1) };
-  const recentFrom = addDays(today, -RECENT_DAYS);
-
-  const trials = runningRoutines(tasks).flatMap(
-    ({ seriesId, latest }): Trial[] => {
-      const past = routineDays(tasks, today, seriesId, range).filter(
-        ({ outcome }) => COUNTED_OUTCOMES.includes(outcome),
-      );
-      const from = past[past.length - MOST_RECENT]?.day ?? recentFrom;
-      const recent = past.filter(({ day }) => day >= from && day >= recentFrom);
-      const [due, dueBefore] = [recent.length, past.length - recent.length];
-      if (Math.min(due, dueBefore) < LEAST_DUE) {
-        return [];
-      }
-      const kept = doneOnTime(recent);
-      const keptBefore = doneOnTime(past) - kept;
-      const size = Math.max(LEAST_RUN, due / RECENT_RUNS);
-      const query = {
-        of: 'tasks' as const,
-        seriesId,
-        outcomes: COUNTED_OUTCOMES,
-        range: { ...range, from: recent[0].day },
-      };
-      return [
-        {
-          p: fewerHits(kept, due, keptBefore, dueBefore),
-          confirm: () =>
-            keptBefore / dueBefore - kept / due < LEAST_DROP
-              ? null
-              : {
-                  kind: 'routine',
-                  title: latest.title,
-                  kept,
-                  due,
-                  keptBefore,
-                  dueBefore,
-                  query,
-                  samples: [
-                    ...samplesOf(
-                      seriesId,
-                      past.slice(0, dueBefore),
-                      size,
-                      false,
-                    ),
-                    ...samplesOf(seriesId, recent, size, true),
-                  ],
-                },
-        },
-      ];
-    },
-  );
-  return { trials };
-};
+): Trials => ({
+  trials: runningRoutines(tasks).flatMap(
+    routine => trialOf(tasks, today, routine) ?? [],
+  ),
+});

@@ -3,14 +3,14 @@ import { sum } from 'simple-statistics';
 import { groupBy } from '../group';
 import {
   across,
+  type CategoryDays,
   dearnessOf,
   type Everyday,
-  loggedWeeks,
   evidenceOf,
-  type Tally,
+  loggedWeeks,
   weekly,
 } from './everyday';
-import type { Sample, Search, Trial } from './pattern';
+import type { Sample, Trial, Trials } from './pattern';
 import { contrastOf, fewerHits, upperTail, winsorised } from './statistics';
 
 /** A shift may have begun this many weeks ago. */
@@ -71,7 +71,7 @@ const sizeTails = (scores: readonly number[], recentDays: number): Tails => {
 
 const samplesOf = (
   everyday: Everyday,
-  { lines, sums }: Tally,
+  { lines, sums }: CategoryDays,
   weeks: readonly number[],
   beginning: number,
 ): Sample[] => {
@@ -93,7 +93,7 @@ const samplesOf = (
 
 const trialsIn = (
   everyday: Everyday,
-  tally: Tally,
+  tally: CategoryDays,
   all: readonly number[],
 ): Trial[] => {
   const { category, counts, lines } = tally;
@@ -147,7 +147,7 @@ const trialsIn = (
  * Categories whose weekly spending has moved, each by its clearest beginning. The risk
  * is shared out by their numbers of costs, since a thin category can show little anyway.
  */
-export const searchShifts = (everyday: Everyday): Search => {
+export const searchShifts = (everyday: Everyday): Trials => {
   const all = weekly(across(everyday.tallies.map(tally => tally.counts)));
   const tallies = everyday.tallies.filter(
     ({ lines }) => lines.length >= LEAST_COSTS,

@@ -6,11 +6,11 @@ import {
   across,
   dearnessOf,
   type Everyday,
-  loggedWeeks,
   evidenceOf,
+  loggedWeeks,
   weekly,
 } from './everyday';
-import type { Pattern, Search } from './pattern';
+import type { Pattern, Trials } from './pattern';
 import { contrastOf, upperTail } from './statistics';
 
 const LEAST_WEEKS = 8;
@@ -30,7 +30,7 @@ const capped = (values: number[]): number[] => {
  * A day can cost more by more costs, by dearer ones for their category, or in all.
  * Each is compared within its own week, so that spells of keen logging cancel out.
  */
-export const searchWeekdays = (everyday: Everyday): Search => {
+export const searchWeekdays = (everyday: Everyday): Trials => {
   const { days, ages, tallies } = everyday;
   const counts = across(tallies.map(tally => tally.counts));
   const weeks = loggedWeeks(weekly(counts));

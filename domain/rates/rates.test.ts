@@ -4,7 +4,7 @@ import { readAmount } from '../money/typed';
 import { costSummary } from '../reports/costs';
 import { totalPerDay } from '../reports/eventCost';
 import { eventTotal, spendingOf } from '../reports/spending';
-import { nettedPayments } from '../sharing/settlement';
+import { nettedTransfers } from '../sharing/settlement';
 import { aRecord, aViewer, ledgerOf, ME, PARTNER } from '../testing';
 import { calendarOf } from '../timeline/calendar';
 import {
@@ -195,14 +195,14 @@ it('nets a settlement in two currencies into one payment, where there are rates'
     aRecord('costs', { amount: 10_000 }),
     tenEuros('2027-03-01', { payerId: PARTNER }),
   ];
-  expect(nettedPayments(trip, costs, 'JPY', [])).toBeNull();
-  expect(nettedPayments(trip, costs.slice(1), 'JPY', rates)).toBeNull();
-  expect(nettedPayments(trip, costs, 'JPY', rates)).toEqual({
+  expect(nettedTransfers(trip, costs, 'JPY', [])).toBeNull();
+  expect(nettedTransfers(trip, costs.slice(1), 'JPY', rates)).toBeNull();
+  expect(nettedTransfers(trip, costs, 'JPY', rates)).toEqual({
     currency: 'JPY',
     transfers: [{ from: userWith(PARTNER), to: userWith(ME), amount: 4200 }],
   });
   expect(
-    nettedPayments({ ...trip, rates: [euro(200)] }, costs, 'GBP', []),
+    nettedTransfers({ ...trip, rates: [euro(200)] }, costs, 'GBP', []),
   ).toEqual({
     currency: 'EUR',
     transfers: [{ from: userWith(PARTNER), to: userWith(ME), amount: 2000 }],

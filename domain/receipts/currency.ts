@@ -41,7 +41,7 @@ const dollarFor = ({ currency, locale }: ReceiptHints): string =>
   DOLLARS.find(code => code.slice(0, 2) === regionOf(locale)) ??
   'USD';
 
-const markOn = (line: string, hints: ReceiptHints): string | undefined => {
+const currencyOn = (line: string, hints: ReceiptHints): string | undefined => {
   const match = CODE.exec(line);
   const code = match?.[1] ?? match?.[2] ?? '';
   if (isCurrency(code) && !WORDS.test(code)) {
@@ -62,7 +62,7 @@ export const printedCurrency = (
     lines.filter(line => /\d\.\d\d(\s|$)/.test(line)).length >
     readings.length * 2;
   for (const line of lines) {
-    const code = markOn(line, hints);
+    const code = currencyOn(line, hints);
     if (code && !(hasCents && digitsOf(code) === 0)) {
       const isTelling =
         code === hints.currency ||

@@ -7,7 +7,7 @@ import {
   type ReceiptHints,
 } from './draft';
 import { linesOf } from './lines';
-import { categoryOf, shopOf } from './shop';
+import { shopOf, tradeCategoryOf } from './shop';
 import { totalOf } from './total';
 
 export type ParsedReceipt = {
@@ -32,7 +32,7 @@ export const parseReceipt = (
       amount: total.total,
       currency: total.total === null ? printed : currency,
       date: date.date,
-      category: categoryOf(lines),
+      category: tradeCategoryOf(lines),
       note: shopOf(readings),
     }),
     isFirm: total.isFirm && date.isFirm,

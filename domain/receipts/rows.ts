@@ -48,7 +48,7 @@ const roleInPlace = (
 };
 
 /** The lines of one reading that hold a figure, each with what that figure is. */
-export const rowsOf = (
+export const labelledFiguresOf = (
   lines: string[],
   digits: number,
   decimals: boolean,

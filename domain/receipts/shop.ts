@@ -30,7 +30,7 @@ const TRADES: [BuiltInCategory, RegExp][] = [
 ];
 
 /** The category that words for a trade point to, when they point to one. */
-export const categoryOf = (lines: string[]): BuiltInCategory | null => {
+export const tradeCategoryOf = (lines: string[]): BuiltInCategory | null => {
   const tally = new Tally<BuiltInCategory>();
   for (const line of lines) {
     TRADES.filter(([, words]) => words.test(line)).forEach(([category]) =>

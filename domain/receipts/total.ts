@@ -1,6 +1,13 @@
+import { sum } from 'simple-statistics';
+
 import { hasDecimals } from './figures';
 import type { Role } from './roles';
-import { isTotal, ROUNDING, type LabelledFigure, rowsOf } from './rows';
+import {
+  isTotal,
+  type LabelledFigure,
+  labelledFiguresOf,
+  ROUNDING,
+} from './rows';
 import { Tally } from './tally';
 
 const WEIGHTS = {
@@ -17,8 +24,6 @@ const WEIGHTS = {
 
 const valuesOf = (rows: LabelledFigure[], role: Role): number[] =>
   rows.filter(row => row.role === role).map(row => row.value);
-
-const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
 
 /** The totals above the payment, and one that follows a tip. */
 const totalsOf = (rows: LabelledFigure[]): LabelledFigure[] => {
@@ -177,7 +182,7 @@ export const totalOf = (
 ): { total: number | null; isFirm: boolean } => {
   const decimals = readings.flat().some(line => hasDecimals(line, digits));
   const tables = readings.map(lines =>
-    withImpliedTotal(rowsOf(lines, digits, decimals)),
+    withImpliedTotal(labelledFiguresOf(lines, digits, decimals)),
   );
   const tally = new Tally<number>();
   for (const rows of tables) {

@@ -27,7 +27,7 @@ export const BASELINES: Record<Period['unit'], readonly Baseline[]> = {
   all: [],
 };
 
-export type Subject = Omit<Conditions, 'range'>;
+export type SpendingFilter = Omit<Conditions, 'range'>;
 
 /** An earlier period, by the days of it that are compared. */
 type Earlier = { period: Period; range: DayRange; spent: Spending };
@@ -55,7 +55,7 @@ export const usualPeriods = (
   ledger: Ledger,
   viewer: Viewer,
   { unit, anchor }: Period,
-  subject: Subject,
+  subject: SpendingFilter,
 ): { periods: Earlier[]; doubt: Doubt | null } => {
   const periods: Earlier[] = [];
   let reached = rangeOf({
@@ -101,7 +101,7 @@ export const comparisonOf = (
   ledger: Ledger,
   viewer: Viewer,
   period: Period,
-  subject: Subject,
+  subject: SpendingFilter,
   baseline: Baseline,
 ): Comparison => {
   const within = (range: DayRange): Spending =>

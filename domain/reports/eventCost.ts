@@ -10,6 +10,7 @@ import { daysOfEvent, hasEnded } from '../events/list';
 import { costsByEvent } from '../ledger/links';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import type { Total } from '../money/total';
 import { columnsOver } from './columns';
 import {
   costedEvents,
@@ -18,9 +19,8 @@ import {
   lengthOfEvent,
 } from './events';
 import { leastOf, mostOf, typicalTotal } from './grounds';
-import { daysOf, ALL_TIME } from './period';
+import { ALL_TIME, daysOf } from './period';
 import type { Conditions, Counting } from './query';
-import { type Total } from '../money/total';
 import { eventTotal, type Spending, spendingOf } from './spending';
 
 const MOST_DAYS = 45;
@@ -30,7 +30,7 @@ export type EventSlice = Spending & { range: DayRange };
 
 export const PHASES = ['before', 'during', 'after'] as const;
 
-type Standing = {
+type CostRank = {
   /** 1 is the dearest. */
   rank: number;
   /** This event and the others of its kind that are over and have costs. */
@@ -97,12 +97,12 @@ export const totalPerDay = (event: LifeEvent, total: Total): Total => ({
 });
 
 /** Null until it is over and there is another to compare it with, or if money with no rate could change the answer. */
-export const standingOf = (
+export const costRankOf = (
   ledger: Ledger,
   viewer: Viewer,
   event: LifeEvent,
   counting: Counting,
-): Standing | null => {
+): CostRank | null => {
   const own = eventTotal(ledger, viewer, event, counting);
   const others = costedEvents(ledger, viewer, {
     ...counting,

@@ -1,11 +1,11 @@
+import { monthRange, yearRange } from '../dates/days';
 import { budgetOf } from '../goals/budget';
 import { budgetFor } from '../goals/dates';
-import { monthRange, yearRange } from '../dates/days';
-import { eventRecordOf, groupsOf } from '../subjects/events';
+import { eventHistoryOf, groupsOf } from '../subjects/events';
 import { aRecord, aViewer, ledgerOf } from '../testing';
 import { dimensionsOf, measureOf, measureSums, sumWithin } from './dimensions';
-import { costPerDay, phasesOf, slicesOf, standingOf } from './eventCost';
-import { placeOf } from './eventPlace';
+import { costPerDay, costRankOf, phasesOf, slicesOf } from './eventCost';
+import { peerComparisonOf } from './eventPeers';
 import { costedEvents, eventsByMonth, figuresOf } from './events';
 import { ALL_TIME } from './period';
 import { eventsOf, pastEvents } from './records';
@@ -14,7 +14,7 @@ import { bestValue, ratedEvents } from './value';
 const viewer = aViewer();
 const groupsBy = (ledger, facet, range = ALL_TIME) =>
   groupsOf(
-    eventRecordOf(ledger, viewer, {}, { unit: 'days', range }),
+    eventHistoryOf(ledger, viewer, {}, { unit: 'days', range }),
     viewer,
     facet,
   );
@@ -238,7 +238,7 @@ describe("an event's cost", () => {
     const rated = { ...others[0], rating: 4 };
     const events = [trip, rated, ...others.slice(1)];
     const place = more =>
-      placeOf(
+      peerComparisonOf(
         ledgerOf({ events, costs: [...costs, ...more] }),
         viewer,
         trip,
@@ -255,7 +255,7 @@ describe("an event's cost", () => {
       typical: { perDay: null },
     });
     expect(place([costOf(trip, 100, { currency: 'EUR' })])).toBeNull();
-    expect(placeOf(ledger, viewer, others[3], {})).toBeNull();
+    expect(peerComparisonOf(ledger, viewer, others[3], {})).toBeNull();
   });
 
   it.each([
@@ -285,11 +285,11 @@ describe("an event's cost", () => {
   );
 
   it('stands among the past events of its kind, once there are any', () => {
-    expect(standingOf(ledger, viewer, trip, {})).toEqual({
+    expect(costRankOf(ledger, viewer, trip, {})).toEqual({
       rank: 2,
       count: 3,
       typical: 8000,
     });
-    expect(standingOf(ledger, viewer, others[2], {})).toBeNull();
+    expect(costRankOf(ledger, viewer, others[2], {})).toBeNull();
   });
 });

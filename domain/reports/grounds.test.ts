@@ -6,7 +6,7 @@ import { aRecord, aViewer, ledgerOf, periodRow } from '../testing';
 import { calendarOf, shadesFor } from '../timeline/calendar';
 import { timelineOf } from '../timeline/timeline';
 import { costSummary } from './costs';
-import { standingOf } from './eventCost';
+import { costRankOf } from './eventCost';
 import { costedEvents, figuresOf } from './events';
 import { doubtAbout } from './grounds';
 import { paceOf } from './pace';
@@ -157,7 +157,7 @@ describe('money with no rate', () => {
       figuresOf(costedEvents(ledger, viewer, {}), viewer).typical,
     ];
     expect(claims(ledgerWith(30))).toEqual([undefined, null]);
-    expect(standingOf(ledgerWith(30), viewer, events[1], {})).toBeNull();
+    expect(costRankOf(ledgerWith(30), viewer, events[1], {})).toBeNull();
     expect(claims(ledgerWith(500))).toEqual(['Paris', 420]);
   });
 });
@@ -250,7 +250,7 @@ describe('only what has happened', () => {
       events,
       costs: events.map(each => paid(each, 500)),
     });
-    expect(events.map(each => standingOf(trips, viewer, each, {}))).toEqual([
+    expect(events.map(each => costRankOf(trips, viewer, each, {}))).toEqual([
       null,
       null,
     ]);

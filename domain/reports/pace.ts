@@ -12,7 +12,7 @@ import type { Total } from '../money/total';
 import {
   type Compared,
   comparisonOf,
-  type Subject,
+  type SpendingFilter,
   usualPeriods,
 } from './comparison';
 import { type Doubt, isWhole, typicalOf } from './grounds';
@@ -47,7 +47,7 @@ export const usualMonth = (
   ledger: Ledger,
   viewer: Viewer,
   month: Month,
-  subject: Subject,
+  subject: SpendingFilter,
 ): number | null =>
   typicalOf(
     usualPeriods(
@@ -74,7 +74,7 @@ export const standingOf = (
 export const runningMonth = (
   ledger: Ledger,
   viewer: Viewer,
-  query: Subject & { range: DayRange },
+  query: SpendingFilter & { range: DayRange },
   length: number,
 ): number[] => {
   const byDay = spendingByDay(ledger, viewer, query);
@@ -89,12 +89,12 @@ export const paceOf = (
   ledger: Ledger,
   viewer: Viewer,
   month: Month,
-  subject: Subject,
+  subject: SpendingFilter,
 ): Pace => {
   const length = daysInMonth(month);
   const runningOf = (
     of: Month,
-    query: Subject = subject,
+    query: SpendingFilter = subject,
     from: Ledger = ledger,
   ): number[] =>
     runningMonth(from, viewer, { ...query, range: monthRange(of) }, length);

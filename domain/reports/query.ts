@@ -1,6 +1,6 @@
 import type { DayRange, Weekday } from '../dates/days';
 import type { EventKind } from '../entities/event';
-import type { Outcome } from '../tasks/outcome';
+import type { TaskOutcome } from '../tasks/outcome';
 
 /** Whether a cost counts by what the viewer owes of it, or whole. */
 export type Basis = 'mine' | 'total';
@@ -53,7 +53,7 @@ export type Query = {
    * Events: only those that have begun.
    */
   done?: true;
-  outcomes?: Outcome[];
+  outcomes?: TaskOutcome[];
   goalId?: string;
 };
 

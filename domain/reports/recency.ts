@@ -7,7 +7,7 @@ import { typicalOf } from './grounds';
 /** Fewer gaps than this show no habit. */
 const LEAST_GAPS = 2;
 
-export type Rhythm = {
+export type Gaps = {
   /** Since the last one ended: 0 while it lasts. */
   daysSince: number;
   /** The median of the days from one's end to the next one's start. */
@@ -15,13 +15,13 @@ export type Rhythm = {
   longestGap: number | null;
 };
 
-export type Recency = Rhythm & { last: LifeEvent };
+export type Recency = Gaps & { last: LifeEvent };
 
 /** The gaps between stretches of days, each given as its first and last day's number. */
-export const rhythmOf = (
+export const gapsOf = (
   oldestFirst: readonly (readonly number[])[],
   { today }: Pick<Viewer, 'today'>,
-): Rhythm => {
+): Gaps => {
   const gaps: number[] = [];
   let reached = oldestFirst[0]?.[1];
   for (const [start, end] of oldestFirst) {
@@ -45,7 +45,7 @@ export const recencyOf = (
   newestFirst.length === 0
     ? null
     : {
-        ...rhythmOf(newestFirst.map(spanOf).reverse(), viewer),
+        ...gapsOf(newestFirst.map(spanOf).reverse(), viewer),
         last: newestFirst.reduce((last, event) =>
           spanOf(event)[1] > spanOf(last)[1] ? event : last,
         ),

@@ -8,17 +8,22 @@ import {
 import type { Task } from '../entities/task';
 import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { type Outcome, outcomeOf } from '../tasks/outcome';
+import { outcomeOf, type TaskOutcome } from '../tasks/outcome';
 import {
+  pendingByRoutine,
   type Routine,
   type RoutineDay,
   routineDays,
   routinesOf,
-  unsettledOf,
 } from '../tasks/routines';
-import { type Closed, closedIn, doneWithin, openOf } from '../tasks/stored';
+import {
+  closedIn,
+  type ClosedTasks,
+  doneWithin,
+  openOf,
+} from '../tasks/stored';
 
-type Tally = Record<Outcome, number>;
+type Tally = Record<TaskOutcome, number>;
 
 export type TaskRates = {
   done: number;
@@ -36,14 +41,14 @@ export type RoutineHistory = Routine & {
 };
 
 /** The outcomes that the completion rate is made of. */
-export const COUNTED_OUTCOMES: Outcome[] = [
+export const COUNTED_OUTCOMES: TaskOutcome[] = [
   'onTime',
   'late',
   'overdue',
   'missed',
 ];
 
-const countOutcomes = (outcomes: readonly Outcome[]): Tally => {
+const countOutcomes = (outcomes: readonly TaskOutcome[]): Tally => {
   const tally: Tally = {
     onTime: 0,
     late: 0,
@@ -62,7 +67,7 @@ const countOutcomes = (outcomes: readonly Outcome[]): Tally => {
 export const sumTallies = (tallies: Iterable<Tally | undefined>): Tally => {
   const sum = countOutcomes([]);
   for (const tally of tallies) {
-    for (const outcome of Object.keys(sum) as Outcome[]) {
+    for (const outcome of Object.keys(sum) as TaskOutcome[]) {
       sum[outcome] += tally?.[outcome] ?? 0;
     }
   }
@@ -73,7 +78,7 @@ export const tallyOf = (tasks: readonly Task[], today: Day): Tally =>
   countOutcomes(tasks.map(task => outcomeOf(task, today)));
 
 // A closed task's outcome does not depend on the day.
-const closedTally = remember(({ tasks }: Closed) => tallyOf(tasks, ''));
+const closedTally = remember(({ tasks }: ClosedTasks) => tallyOf(tasks, ''));
 
 /** Outcomes by the month in which the tasks were due, for the months of a range. */
 export const talliesByMonth = (
@@ -87,7 +92,7 @@ export const talliesByMonth = (
       { ...closedTally(closedIn(tasks, month)) },
     ]),
   );
-  const add = (day: Day, outcome: Outcome): void => {
+  const add = (day: Day, outcome: TaskOutcome): void => {
     const month = monthOf(day);
     if (
       COUNTED_OUTCOMES.includes(outcome) &&
@@ -102,7 +107,7 @@ export const talliesByMonth = (
   for (const task of openOf(tasks).single) {
     add(dayOf(task.dueAt), outcomeOf(task, today));
   }
-  for (const days of unsettledOf(tasks, today).values()) {
+  for (const days of pendingByRoutine(tasks, today).values()) {
     days.forEach(({ day, outcome }) => add(day, outcome));
   }
   return months;

@@ -9,7 +9,7 @@ import {
 import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { hasMoney, type Total } from '../money/total';
-import type { Subject } from './comparison';
+import type { SpendingFilter } from './comparison';
 import { doubtAbout, typicalOf } from './grounds';
 import { upTo } from './period';
 import { spendingByDay, spendingOf } from './spending';
@@ -42,7 +42,7 @@ export const runningYear = (
   ledger: Ledger,
   viewer: Viewer,
   year: string,
-  subject: Subject,
+  subject: SpendingFilter,
 ): RunningYear => {
   const range = upTo(yearRange(year), viewer.today);
   const byDay = spendingByDay(ledger, viewer, { ...subject, range });
@@ -65,7 +65,7 @@ export const runningYears = (
   ledger: Ledger,
   viewer: Viewer,
   year: string,
-  subject: Subject,
+  subject: SpendingFilter,
   most: number,
 ): RunningYear[] => {
   const distance = (other: string): number =>

@@ -7,9 +7,9 @@ import type { Couple } from '../sharing/household';
 import {
   copyIdOf,
   DELETED_PARTNER,
-  keptBy,
+  recordsAfterUnlinking,
   withEventLinks,
-} from '../sharing/kept';
+} from '../sharing/unlinking';
 import { masking, type Move } from './ids';
 import { type Lists, listsOf } from './read';
 
@@ -37,7 +37,7 @@ export const exporterOf = (records: Lists, userId: string): string => {
   );
 };
 
-/** All that `keptBy` needs of a shared event that is in none of the files. */
+/** All that `recordsAfterUnlinking` needs of a shared event that is in none of the files. */
 const standIn = (id: string, ownerId: string, other: string): LifeEvent =>
   eventSchema.parse({
     id,
@@ -64,11 +64,11 @@ export const madePrivate = (
   const held = recordsById(ledger.events);
   const heldCopy = (id: string): LifeEvent | undefined =>
     held.get(mask(copyIdOf(from, id)));
-  const heldKept = (id: string): LifeEvent | undefined =>
+  const heldUnlinked = (id: string): LifeEvent | undefined =>
     [heldCopy(id), held.get(mask(id))].find(event => event?.formerPartnerId);
 
   const isStillShared = ({ id, ownerId, sharedWith }: LifeEvent): boolean =>
-    !heldKept(id) &&
+    !heldUnlinked(id) &&
     (held.has(id) ||
       (from === to && [ownerId, ...sharedWith].includes(partnerId ?? '')));
 
@@ -76,10 +76,11 @@ export const madePrivate = (
   const costsOn = groupBy(records.costs, cost => cost.eventId);
   const standIns = [...costsOn].flatMap(([id, costs]) => {
     const other = costs.find(({ ownerId }) => ownerId !== from)?.ownerId;
-    if (listed.has(id) || !(other || heldKept(id))) {
+    if (listed.has(id) || !(other || heldUnlinked(id))) {
       return [];
     }
-    const partner = other ?? heldKept(id)?.formerPartnerId ?? DELETED_PARTNER;
+    const partner =
+      other ?? heldUnlinked(id)?.formerPartnerId ?? DELETED_PARTNER;
     return heldCopy(id)
       ? standIn(id, partner, from)
       : standIn(id, from, partner);
@@ -92,8 +93,10 @@ export const madePrivate = (
   const linked = new Set(
     from === to ? [] : allRecords(ledger.costs).map(cost => cost.eventId),
   );
-  const kept = keptBy(from, { events, costs: records.costs }, id =>
-    linked.has(mask(id)) ? id : copyIdOf(from, id),
+  const kept = recordsAfterUnlinking(
+    from,
+    { events, costs: records.costs },
+    id => (linked.has(mask(id)) ? id : copyIdOf(from, id)),
   );
   const keptIds = new Map(events.map(({ id }, at) => [id, kept.events[at].id]));
   const eventIdOf = (id: string): string =>

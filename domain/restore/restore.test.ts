@@ -1,7 +1,7 @@
+import { owedBy } from '../costs/shares';
 import { toCsv } from '../export/csv';
 import { everythingFile } from '../export/everything';
-import { owedBy } from '../costs/shares';
-import { DELETED_PARTNER } from '../sharing/kept';
+import { DELETED_PARTNER } from '../sharing/unlinking';
 import { anId, aRecord, ledgerOf, ME, PARTNER } from '../testing';
 import { finish } from '../work';
 import { isOwnExport } from './read';

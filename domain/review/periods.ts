@@ -16,7 +16,7 @@ const loggedMonths = (ledger: Ledger): Month[] =>
   );
 
 /** `2026` or `2026-12`. */
-export const keyOf = ({ unit, anchor }: ReviewPeriod): string =>
+export const reviewKey = ({ unit, anchor }: ReviewPeriod): string =>
   unit === 'year' ? anchor.slice(0, 4) : anchor;
 
 /** Last month's review in a month's first week, and last year's in January. */
@@ -31,7 +31,7 @@ export const offeredReviews = (ledger: Ledger, today: Day): ReviewPeriod[] => {
     offers.push({ unit: 'year', anchor });
   }
   return offers.filter(period =>
-    months.some(month => month.startsWith(keyOf(period))),
+    months.some(month => month.startsWith(reviewKey(period))),
   );
 };
 

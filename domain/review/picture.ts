@@ -1,14 +1,9 @@
-import {
-  addDays,
-  type Day,
-  type DayRange,
-  lengthOf,
-  overlap,
-  startOfWeek,
-} from '../dates/days';
+import { type Day, type DayRange, lengthOf, overlap } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Goal } from '../entities/goal';
 import { daysOfEvent, hasBegun, latestEvents } from '../events/list';
+import { partsWithin } from '../goals/archive';
+import { spansOver } from '../goals/periods';
 import { bestStreaks } from '../goals/streaks';
 import { daysCounted, queriesOver, sumOf } from '../goals/sum';
 import type { Ledger } from '../ledger/table';
@@ -54,7 +49,7 @@ type Streak = {
 };
 
 /** What the picture of a month or a year shows. */
-export type Picture = {
+export type ReviewPicture = {
   /** Every week or day of the period, also those to come. */
   slots: DayRange[];
   /** One for each slot that has begun. They add up to the review's spending. */
@@ -66,15 +61,12 @@ export type Picture = {
 
 const slotsOf = ({ period }: Review, { weekStart }: Viewer): DayRange[] => {
   const whole = rangeOf(period);
-  if (period.unit === 'month') {
-    return daysOf(whole).map(day => ({ from: day, to: day }));
-  }
-  const weeks: DayRange[] = [];
-  let from = startOfWeek(whole.from, weekStart);
-  for (; from <= whole.to; from = addDays(from, 7)) {
-    weeks.push(overlap({ from, to: addDays(from, 6) }, whole) as DayRange);
-  }
-  return weeks;
+  const schedule = {
+    period: period.unit === 'month' ? 'day' : 'week',
+    startsOn: whole.from,
+    endsOn: whole.to,
+  } as const;
+  return partsWithin(spansOver(schedule, whole, weekStart), whole);
 };
 
 const naming = (events: readonly LifeEvent[]): Query => ({
@@ -128,7 +120,7 @@ export const pictureOf = (
   ledger: Ledger,
   viewer: Viewer,
   review: Review,
-): Picture => {
+): ReviewPicture => {
   const slots = slotsOf(review, viewer);
   const currency = review.spending?.spent.currency ?? viewer.currency;
   const held = latestEvents(ledger.events)

@@ -1,6 +1,7 @@
 import type { LifeEvent } from '../entities/event';
 
-type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
+/** Who an event belongs to. */
+export type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
 
 /** All that a partner may change of an event shared with them. */
 export const PARTNER_EVENT_FIELDS = ['settled'] as const;

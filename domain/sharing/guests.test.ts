@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { sharesOf } from '../costs/shares';
 import { checkRecord } from '../entities';
 import { aRecord, ME, PARTNER, percentRow } from '../testing';
-import { fewestPayments } from './payments';
 import { guestsOf, settlementsOf } from './settlement';
+import { fewestTransfers } from './transfers';
 
 const trip = aRecord('events');
 const who = person => (person === ME ? { userId: ME } : { name: person });
@@ -90,7 +90,7 @@ it('evens everyone out in the fewest payments', () => {
   fc.assert(
     fc.property(nets, given => {
       const left = [...given];
-      const payments = fewestPayments(
+      const payments = fewestTransfers(
         given.map((net, at) => ({ userId: null, name: String(at), net })),
       );
       for (const { from, to, amount } of payments) {

@@ -10,10 +10,14 @@ import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Rate } from '../entities/rate';
 import { peopleRows } from '../entities/split';
+import { costsByEvent } from '../ledger/links';
+import { allRecords, type Ledger } from '../ledger/table';
+import { sumBy } from '../lists';
 import { convert } from '../money/rates';
 import { rateFor } from '../rates/conversion';
 import type { Balance } from '../sync/wire';
-import { fewestPayments, type Transfer } from './payments';
+import { isShared, type Party } from './events';
+import { fewestTransfers, type Transfer } from './transfers';
 
 type Standing = Person & { paid: number; owed: number; net: number };
 
@@ -25,8 +29,6 @@ export type Settlement = {
   /** Who pays whom. Empty when all are even. */
   transfers: Transfer[];
 };
-
-type Party = Pick<LifeEvent, 'ownerId' | 'sharedWith'>;
 
 /** Everyone whom costs name, in an order and a spelling that are the same on every device. */
 const namedBy = (costs: readonly Cost[]): Person[] => {
@@ -84,15 +86,15 @@ export const settlementsOf = (
       event,
       costs.filter(cost => cost.currency === currency),
     );
-    const total = people.reduce((sum, { paid }) => sum + paid, 0);
-    return { currency, total, people, transfers: fewestPayments(people) };
+    const total = sumBy(people, ({ paid }) => paid);
+    return { currency, total, people, transfers: fewestTransfers(people) };
   });
 
 /**
  * The payments that even out all of an event's currencies at once: in `home`, or else in one
  * that it was paid in. Null if only one currency is owed, or a cost has no rate.
  */
-export const nettedPayments = (
+export const nettedTransfers = (
   event: Party & Pick<LifeEvent, 'rates'>,
   costs: readonly Cost[],
   home: string,
@@ -114,7 +116,7 @@ export const nettedPayments = (
     const rate = rateFor(cost, currency, event.rates, own);
     return rate ? convert({ amount, currency: cost.currency }, rate) : amount;
   });
-  return { currency, transfers: fewestPayments(people) };
+  return { currency, transfers: fewestTransfers(people) };
 };
 
 /** What the app sends along with settling. */
@@ -141,3 +143,28 @@ const fingerprintOf = (balances: Balance[]): string =>
 /** Order does not matter, nor do people who are even. */
 export const sameBalances = (a: Balance[], b: Balance[]): boolean =>
   fingerprintOf(a) === fingerprintOf(b);
+
+type Debt = Transfer & { currency: string };
+
+/** Who still has to pay whom for an event. */
+export const debtsOf = (
+  { costs }: Pick<Ledger, 'costs'>,
+  event: LifeEvent,
+): Debt[] =>
+  event.settled
+    ? []
+    : settlementsOf(event, costsByEvent(costs).get(event.id) ?? []).flatMap(
+        ({ currency, transfers }) =>
+          transfers.map(transfer => ({ ...transfer, currency })),
+      );
+
+/** The shared events that have costs and are not settled. */
+export const unsettledEvents = (
+  ledger: Pick<Ledger, 'events' | 'costs'>,
+): LifeEvent[] =>
+  allRecords(ledger.events).filter(
+    event =>
+      isShared(event) &&
+      !event.settled &&
+      costsByEvent(ledger.costs).has(event.id),
+  );

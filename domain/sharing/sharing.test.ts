@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 
 import { aRecord, ledgerOf, ME, PARTNER, percentRow } from '../testing';
-import { unsettledEvents } from './debts';
-import { balancesOf, sameBalances, settlementsOf } from './settlement';
+import {
+  balancesOf,
+  sameBalances,
+  settlementsOf,
+  unsettledEvents,
+} from './settlement';
 import { mayMoveWish, moveWish, ownerPhases } from './wishes';
 
 const event = aRecord('events', { sharedWith: [PARTNER] });

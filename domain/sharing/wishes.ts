@@ -1,5 +1,5 @@
 import { type Wish, WISH_PHASES } from '../entities/wish';
-import { DELETED_PARTNER } from './kept';
+import { DELETED_PARTNER } from './unlinking';
 
 type Phase = Wish['phase'];
 type Progress = Pick<Wish, 'phase' | 'approvedBy'>;

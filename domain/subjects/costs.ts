@@ -7,6 +7,7 @@ import {
   type Month,
   monthOf,
   monthRange,
+  oneDay,
   overlap,
 } from '../dates/days';
 import { isOuting } from '../entities/event';
@@ -24,7 +25,7 @@ import {
   upTo,
 } from '../reports/period';
 import type { Basis, Conditions } from '../reports/query';
-import { type Rhythm, rhythmOf } from '../reports/recency';
+import { type Gaps, gapsOf } from '../reports/recency';
 import { countedMonths } from '../reports/scan';
 import { spendingByDay, spendingOf, totalsByMonth } from '../reports/spending';
 import { columnsOfSpan, daysBefore, daysOfSpan, type Span } from './span';
@@ -41,9 +42,9 @@ export type CostColumn = Column & {
 };
 
 /** How often something was paid for. The costs of one event are one time, and a refund is none. */
-type Times = { count: number; rhythm: (Rhythm & { last: Day }) | null };
+type Times = { count: number; rhythm: (Gaps & { last: Day }) | null };
 
-export type CostRecord = Times & {
+export type CostHistory = Times & {
   range: DayRange;
   spent: Total;
   columns: CostColumn[];
@@ -79,7 +80,7 @@ const firstDaysOf = (
     : daysOf({ from, to: today }).map(day => ({
         key: day,
         months: [],
-        range: { from: day, to: day },
+        range: oneDay(day),
       }));
 };
 
@@ -151,7 +152,7 @@ const timesOf = (
     count: within.reduce((sum, { count }) => sum + count, outings.size),
     rhythm: last
       ? {
-          ...rhythmOf(
+          ...gapsOf(
             days.map(day => [day, day]),
             viewer,
           ),
@@ -163,12 +164,12 @@ const timesOf = (
 };
 
 /** A subject's costs in a span: how much, how often, and where they are heading. */
-export const costRecordOf = (
+export const costHistoryOf = (
   ledger: Ledger,
   viewer: Viewer,
   conditions: Conditions,
   span: Span,
-): CostRecord => {
+): CostHistory => {
   const { today } = viewer;
   const currency = conditions.currency ?? viewer.currency;
   const within = (range: DayRange): Total =>

@@ -1,9 +1,18 @@
 import { mean } from 'simple-statistics';
 
-import { dayOf, type DayRange, monthOf, monthRange } from '../dates/days';
+import {
+  addMonths,
+  dayOf,
+  type DayRange,
+  monthNumber,
+  monthOf,
+  monthRange,
+} from '../dates/days';
+import { GOOD_RATING } from '../events/sections';
 import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { compare } from '../lists';
 import type { Column } from '../reports/columns';
 import { costPerDay } from '../reports/eventCost';
 import {
@@ -30,7 +39,7 @@ import {
   monthlyOf,
 } from './trend';
 
-export type EventRecord = EventFigures & {
+export type EventHistory = EventFigures & {
   range: DayRange;
   /** Newest first. */
   events: CostedEvent[];
@@ -49,12 +58,12 @@ const ratingsOf = (events: readonly CostedEvent[]): number[] =>
   events.flatMap(({ event }) => event.rating ?? []);
 
 /** A subject's events in a span: how many, how often, and how well they were liked. */
-export const eventRecordOf = (
+export const eventHistoryOf = (
   ledger: Ledger,
   viewer: Viewer,
   conditions: Conditions,
   span: Span,
-): EventRecord => {
+): EventHistory => {
   const range = daysOfSpan(span, viewer.today);
   const events = costedEvents(ledger, viewer, { ...conditions, range });
   const ever = pastEvents(ledger, viewer, conditions);
@@ -62,12 +71,9 @@ export const eventRecordOf = (
   // Events of one moment go by their ratings, so that every device halves them alike.
   const halves = halvesOf(
     ratingsOf(
-      [...events].sort(({ event: a }, { event: b }) =>
-        a.startAt === b.startAt
-          ? (a.rating ?? 0) - (b.rating ?? 0)
-          : a.startAt < b.startAt
-            ? -1
-            : 1,
+      [...events].sort(
+        ({ event: a }, { event: b }) =>
+          compare(a.startAt, b.startAt) || (a.rating ?? 0) - (b.rating ?? 0),
       ),
     ),
   );
@@ -107,7 +113,7 @@ export const eventRecordOf = (
 };
 
 /** The days over which the events are drawn: for an open range, from the first of them. */
-export const drawnDays = ({ range, events }: EventRecord): DayRange =>
+export const drawnDays = ({ range, events }: EventHistory): DayRange =>
   range.from > ALL_TIME.from || events.length === 0
     ? range
     : { ...range, from: dayOf(events[events.length - 1].event.startAt) };
@@ -120,14 +126,12 @@ export type RatedColumn = Pick<Column, 'key' | 'range'> & {
 
 /** The average rating by month, quarter or year, whichever is the first to make few enough points. */
 export const ratingsOverTime = (
-  { events }: EventRecord,
+  { events }: EventHistory,
   most: number,
 ): { months: number; columns: RatedColumn[] } => {
   const rated = events.filter(({ event }) => event.rating !== null);
   const numberOf = ({ event }: CostedEvent): number =>
-    Number(event.startAt.slice(0, 4)) * 12 +
-    Number(event.startAt.slice(5, 7)) -
-    1;
+    monthNumber(event.startAt);
   if (rated.length === 0) {
     return { months: 1, columns: [] };
   }
@@ -135,9 +139,7 @@ export const ratingsOverTime = (
   const months = [1, 3, 6].find(each => (last - first) / each < most) ?? 12;
   const groups = groupBy(rated, each => Math.floor(numberOf(each) / months));
   const monthAt = (number: number): DayRange =>
-    monthRange(
-      `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}`,
-    );
+    monthRange(addMonths('0000-01', number));
   const start = Math.floor(first / months);
   return {
     months,
@@ -200,9 +202,9 @@ export const rankedBy = <Item>(
     .sort((a, b) => b.size - a.size)
     .map(({ item }) => item);
 
-/** A record's events by kind, tag, place or detail, largest group first. */
+/** A history's events by kind, tag, place or detail, largest group first. */
 export const groupsOf = (
-  { events, range, total }: EventRecord,
+  { events, range, total }: EventHistory,
   viewer: Viewer,
   facet: Facet,
 ): EventGroup[] =>
@@ -215,14 +217,16 @@ export const groupsOf = (
     ) as Recency,
   }));
 
-const LIKED = 4;
 const MOST_FAVOURITES = 3;
 
 /** The first places by rating, of those rated four stars or more. With one place there is no choice. */
-export const favouritesOf = (record: EventRecord, viewer: Viewer): string[] => {
-  const places = groupsOf(record, viewer, { by: 'place' });
+export const favouritesOf = (
+  history: EventHistory,
+  viewer: Viewer,
+): string[] => {
+  const places = groupsOf(history, viewer, { by: 'place' });
   return rankedBy(places.length > 1 ? places : [], likingOf)
-    .filter(({ rating }) => (rating ?? 0) >= LIKED)
+    .filter(({ rating }) => (rating ?? 0) >= GOOD_RATING)
     .slice(0, MOST_FAVOURITES)
     .map(({ label }) => label);
 };

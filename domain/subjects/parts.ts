@@ -2,6 +2,7 @@ import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { compare } from '../lists';
 import { hasMoney, type Total } from '../money/total';
 import { byAmount, totalsByEvent, totalsByProject } from '../reports/costs';
 import { isWhole } from '../reports/grounds';
@@ -79,9 +80,7 @@ const partsBy = (
     case 'cost':
       return [...totalsBy(ledger, viewer, query, line => line.cost)]
         .sort(
-          ([a, x], [b, y]) =>
-            y.amount - x.amount ||
-            Number(a.date < b.date) - Number(a.date > b.date),
+          ([a, x], [b, y]) => y.amount - x.amount || compare(b.date, a.date),
         )
         .map(([cost, total]) => ({
           key: cost.id,

@@ -3,9 +3,10 @@ import {
   addMonths,
   type Day,
   type DayRange,
+  earlierOf,
+  laterOf,
   type Month,
   monthOf,
-  monthRange,
   monthsOf,
 } from '../dates/days';
 import type { Ledger } from '../ledger/table';
@@ -17,20 +18,18 @@ import {
   countedRange,
   type Period,
   previousRange,
-  upTo,
 } from '../reports/period';
 import type { Conditions } from '../reports/query';
 import { spendingOf } from '../reports/spending';
+import { clampedDay } from '../tasks/recurrence';
 import type { Side } from './subject';
 
 /** The time that a subject's page looks at: a period, the year that ends today, or chosen days. */
 export type Span =
   Period | { unit: 'pastYear' } | { unit: 'days'; range: DayRange };
 
-const yearBefore = (day: Day): Day => {
-  const month = addMonths(monthOf(day), -12);
-  return upTo(monthRange(month), `${month}${day.slice(7)}`).to;
-};
+const yearBefore = (day: Day): Day =>
+  clampedDay(addMonths(monthOf(day), -12), Number(day.slice(8)));
 
 const yearTo = (day: Day): DayRange => ({
   from: addDays(yearBefore(day), 1),
@@ -88,8 +87,8 @@ export const columnsOfSpan = (
   return columnsOver(monthsOf({ from: first, to })).map(column => ({
     ...column,
     range: {
-      from: column.range.from < from ? from : column.range.from,
-      to: upTo(column.range, to).to,
+      from: laterOf(column.range.from, from),
+      to: earlierOf(column.range.to, to),
     },
   }));
 };

@@ -4,9 +4,9 @@ import { recordsOf } from '../reports/records';
 import { aRecord, aViewer, ledgerOf } from '../testing';
 import { rangeBetween } from '../timeline/filter';
 import { timelineOf } from '../timeline/timeline';
-import { costRecordOf } from './costs';
+import { costHistoryOf } from './costs';
 import {
-  eventRecordOf,
+  eventHistoryOf,
   favouritesOf,
   GROUP_ORDERS,
   groupsOf,
@@ -43,7 +43,7 @@ const coffees = amounts =>
       : [],
   );
 const coffeeOf = (costs, from = '2026-03-01') =>
-  costRecordOf(
+  costHistoryOf(
     ledgerOf({ costs: [...logging(from), ...costs] }),
     viewer,
     { note: 'COFFEE ' },
@@ -155,7 +155,7 @@ describe('a subject with events', () => {
     events: [...visits, event('2027-01-01', { tags: ['late'] })],
     costs,
   });
-  const record = eventRecordOf(ledger, viewer, { tag: 'cinema' }, all);
+  const record = eventHistoryOf(ledger, viewer, { tag: 'cinema' }, all);
 
   it('names the places worth going back to', () => {
     expect(favouritesOf(record, viewer)).toEqual(['Odeon', 'Rex']);
@@ -164,7 +164,9 @@ describe('a subject with events', () => {
   it('counts an event and its costs once', () => {
     expect(sidesOf(ledger, viewer, { text: 'cinema' })).toEqual(['events']);
     expect(record).toMatchObject({ count: 7, total: { amount: 14_000 } });
-    expect(costRecordOf(ledger, viewer, { text: 'cinema' }, all).count).toBe(7);
+    expect(costHistoryOf(ledger, viewer, { text: 'cinema' }, all).count).toBe(
+      7,
+    );
     expect(
       timelineOf(ledger, viewer, { text: 'cinema' }).summary,
     ).toMatchObject({ events: 7, others: 0 });
@@ -199,7 +201,7 @@ describe('a subject with events', () => {
       { tag: 'late' },
       visits.slice(0, 2),
     );
-    expect(eventRecordOf(ledger, viewer, part, all).count).toBe(2);
+    expect(eventHistoryOf(ledger, viewer, part, all).count).toBe(2);
   });
 });
 

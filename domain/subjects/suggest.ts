@@ -1,11 +1,12 @@
-import { type Day, dayOf } from '../dates/days';
 import { noteKey } from '../costs/notes';
+import { type Day, dayOf } from '../dates/days';
 import type { Cost } from '../entities/cost';
 import { foldSearch } from '../fold';
 import { isBudget } from '../goals/dates';
 import { groupBy } from '../group';
 import { allRecords, type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { sumBy } from '../lists';
 import { dimensionsOf } from '../reports/dimensions';
 import { type Facet, groupByFacet } from '../reports/events';
 import { pastEvents } from '../reports/records';
@@ -109,7 +110,7 @@ export const subjectsOf = (
       groupBy(shopsIn(ledger.costs, {}).flat(), shop => shop.key).values(),
       all => ({
         ...all[all.length - 1],
-        count: all.reduce((sum, { count }) => sum + count, 0),
+        count: sumBy(all, ({ count }) => count),
       }),
     )
       .sort((a, b) => b.count - a.count)

@@ -1,6 +1,12 @@
 import { linearRegression, mean, sampleCorrelation } from 'simple-statistics';
 
-import { type DayRange, isWithin, type Month, monthRange } from '../dates/days';
+import {
+  type DayRange,
+  isWithin,
+  type Month,
+  monthNumber,
+  monthRange,
+} from '../dates/days';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import type { Column } from '../reports/columns';
@@ -59,16 +65,13 @@ export const halvesOf = (oldestFirst: number[]): Halves | null => {
       };
 };
 
-const numberOf = (month: Month): number =>
-  Number(month.slice(0, 4)) * 12 + Number(month.slice(5));
-
 /** It rises or falls only if the halves differ and the months between agree, so one dear month is no trend. */
 const trendOf = (months: Month[], values: number[]): Trend | null => {
   const halves = halvesOf(values);
   if (!halves || values.filter(Boolean).length < LEAST_FOR_TREND / 2) {
     return null;
   }
-  const times = months.map(numberOf);
+  const times = months.map(monthNumber);
   const { m, b } = linearRegression(
     times.map((time, index) => [time, values[index]]),
   );
@@ -82,7 +85,7 @@ const trendOf = (months: Month[], values: number[]): Trend | null => {
   return {
     ...halves,
     direction: isSteady ? 'steady' : isSure ? way : 'unclear',
-    valueAt: month => m * numberOf(month) + b,
+    valueAt: month => m * monthNumber(month) + b,
   };
 };
 

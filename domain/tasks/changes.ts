@@ -1,4 +1,11 @@
-import { addDays, type DateTime, type Day, dayOf, timeOf } from '../dates/days';
+import {
+  addDays,
+  type DateTime,
+  type Day,
+  dayOf,
+  laterOf,
+  timeOf,
+} from '../dates/days';
 import { isOpen, type Task } from '../entities/task';
 import {
   bySchedule,
@@ -8,7 +15,7 @@ import {
   seriesOf,
 } from './occurrence';
 import { dueAtOn } from './recurrence';
-import { occurrenceAfter, routineDays, unsettledDays } from './routines';
+import { occurrenceAfter, pendingDays, routineDays } from './routines';
 import { closedAround, openOf, since, type Tasks } from './stored';
 
 /** With `before`, the user's edit of a task. Without, a record that the app derives, stamped in 1970. */
@@ -22,19 +29,19 @@ export type TaskChange = {
 };
 
 /** Which task is changed, and when. */
-export type Subject = { tasks: Tasks; today: Day; task: Task };
+export type ChangeTarget = { tasks: Tasks; today: Day; task: Task };
 
 type Patch = Partial<Task>;
 
 type Occurrence = { task: Task; stored: Task | undefined };
 
-/** The subject, and its routine's unsettled days through `until`. */
+/** The target, and its routine's pending days through `until`. */
 const occurrencesOf = (
-  { tasks, today, task }: Subject,
+  { tasks, today, task }: ChangeTarget,
   until: Day,
 ): Occurrence[] => {
   const latest = openOf(tasks).routines.get(seriesOf(task) ?? '');
-  const all = (latest ? unsettledDays(latest, today, until) : [])
+  const all = (latest ? pendingDays(latest, today, until) : [])
     .filter(({ day, stored }) => stored || day <= until)
     .map(({ task: taskOf, stored }) => ({ task: taskOf(), stored }));
   return all.some(other => other.task.id === task.id)
@@ -61,15 +68,15 @@ const writesOf = ({ task, stored }: Occurrence, patch?: Patch): TaskWrite[] => {
  * along with it, and so is the next occurrence once no later one is open.
  */
 const change = (
-  subject: Subject,
+  target: ChangeTarget,
   patchOf: (task: Task) => Patch | undefined,
 ): TaskChange => {
-  const { tasks, today, task } = subject;
+  const { tasks, today, task } = target;
   const seriesId = seriesOf(task);
   const latest = openOf(tasks).routines.get(seriesId ?? '');
   const { last, hidden = [] } = latest ?? {};
-  const [, until] = [today, scheduledDay(task)].sort();
-  const occurrences = occurrencesOf(subject, until)
+  const until = laterOf(today, scheduledDay(task));
+  const occurrences = occurrencesOf(target, until)
     .sort((a, b) => bySchedule(a.task, b.task))
     .map(each => ({ ...each, patch: patchOf(each.task) }));
   const writes = occurrences.flatMap(each => writesOf(each, each.patch));
@@ -97,26 +104,26 @@ const change = (
   return { writes, next };
 };
 
-const changeOne = (subject: Subject, patch: Patch): TaskChange =>
-  change(subject, ({ id }) => (id === subject.task.id ? patch : undefined));
+const changeOne = (target: ChangeTarget, patch: Patch): TaskChange =>
+  change(target, ({ id }) => (id === target.task.id ? patch : undefined));
 
 /** `doneAt` says when. A missed day that is ticked afterwards was done on that day. */
-export const check = (subject: Subject, doneAt: DateTime): TaskChange =>
-  changeOne(subject, { doneAt, skipped: false, missed: false });
+export const check = (target: ChangeTarget, doneAt: DateTime): TaskChange =>
+  changeOne(target, { doneAt, skipped: false, missed: false });
 
 const SKIPPED: Patch = { doneAt: null, skipped: true, missed: false };
 
-export const skip = (subject: Subject): TaskChange =>
-  changeOne(subject, SKIPPED);
+export const skip = (target: ChangeTarget): TaskChange =>
+  changeOne(target, SKIPPED);
 
 /** Skips every day that a routine has fallen behind by. */
-export const skipToToday = (subject: Subject): TaskChange =>
-  change(subject, task =>
-    dayOf(task.dueAt) < subject.today ? SKIPPED : undefined,
+export const skipToToday = (target: ChangeTarget): TaskChange =>
+  change(target, task =>
+    dayOf(task.dueAt) < target.today ? SKIPPED : undefined,
   );
 
 /** A past day is missed if a later one has come, or if its routine has ended. */
-const reopened = ({ tasks, today, task }: Subject): Patch => {
+const reopened = ({ tasks, today, task }: ChangeTarget): Patch => {
   const seriesId = seriesOf(task);
   const range = { from: addDays(dayOf(task.dueAt), 1), to: today };
   const missed =
@@ -129,18 +136,18 @@ const reopened = ({ tasks, today, task }: Subject): Patch => {
 };
 
 /** Deletes nothing: an untouched successor is hidden for as long as the task is open. */
-export const uncheck = (subject: Subject): TaskChange =>
-  changeOne(subject, reopened(subject));
+export const uncheck = (target: ChangeTarget): TaskChange =>
+  changeOne(target, reopened(target));
 
 const ENDED: Patch = { skipped: true, ended: true };
 
 /** Ends the routine of any of its tasks. Its history stays, and so do the days that it missed. */
-export const endRoutine = (subject: Subject): TaskChange => {
-  const { tasks, today, task } = subject;
+export const endRoutine = (target: ChangeTarget): TaskChange => {
+  const { tasks, today, task } = target;
   const latest = openOf(tasks).routines.get(seriesOf(task) ?? '');
-  const days = latest ? unsettledDays(latest, today, today) : [];
+  const days = latest ? pendingDays(latest, today, today) : [];
   const coming = days.find(({ day }) => day >= today)?.task() ?? task;
-  return change({ ...subject, task: coming }, other => {
+  return change({ ...target, task: coming }, other => {
     if (!isOpen(other)) {
       return undefined;
     }
@@ -149,15 +156,15 @@ export const endRoutine = (subject: Subject): TaskChange => {
 };
 
 /** The schedule restarts from a day, though never before an earlier occurrence. */
-const rescheduled = (subject: Subject, day: Day): Patch => {
-  const { tasks, today, task } = subject;
+const rescheduled = (target: ChangeTarget, day: Day): Patch => {
+  const { tasks, today, task } = target;
   const was = scheduledDay(task);
   if (day >= was) {
     return { scheduledOn: day };
   }
   const taken = closedAround(tasks, since(day))
     .flatMap(({ bySeries }) => bySeries.get(seriesOf(task) ?? '') ?? [])
-    .concat(occurrencesOf(subject, today).map(other => other.task))
+    .concat(occurrencesOf(target, today).map(other => other.task))
     .map(scheduledDay)
     .filter(other => other < was)
     .map(other => addDays(other, 1));
@@ -178,26 +185,26 @@ const INHERITED = [
  * their days unless `movesLater` says that the schedule restarts from its due day.
  */
 export const edit = (
-  subject: Subject,
+  target: ChangeTarget,
   edited: Patch,
   movesLater: boolean = false,
 ): TaskChange => {
-  const { task } = subject;
+  const { task } = target;
   const { dueAt, doneAt, recurrence } = { ...task, ...edited };
   const patch: Patch = {
     ...edited,
     ...(doneAt && { skipped: false, missed: false }),
-    ...(task.doneAt && !doneAt && reopened(subject)),
+    ...(task.doneAt && !doneAt && reopened(target)),
     ...(edited.skipped && SKIPPED),
   };
   if (seriesOf(task) && dayOf(dueAt) !== dayOf(task.dueAt)) {
     patch.scheduledOn = scheduledDay(task);
-    if (dayOf(dueAt) >= subject.today) {
+    if (dayOf(dueAt) >= target.today) {
       patch.missed = false;
     }
   }
   if (seriesOf(task) && movesLater) {
-    Object.assign(patch, rescheduled(subject, dayOf(dueAt)));
+    Object.assign(patch, rescheduled(target, dayOf(dueAt)));
   }
   const inherited = Object.fromEntries(
     INHERITED.filter(field => field in edited).map(field => [
@@ -210,7 +217,7 @@ export const edit = (
     isOpen(other) &&
     bySchedule(task, other) < 0 &&
     Object.keys(inherited).length > 0;
-  return change(subject, other => {
+  return change(target, other => {
     if (other.id === task.id) {
       return patch;
     }
@@ -224,8 +231,8 @@ export const canPostpone = (task: Task, today: Day): boolean => {
   return !next || next > addDays(today, 1);
 };
 
-export const moveTo = (subject: Subject, day: Day): TaskChange =>
-  edit(subject, { dueAt: dueAtOn(day, timeOf(subject.task.dueAt)) });
+export const moveTo = (target: ChangeTarget, day: Day): TaskChange =>
+  edit(target, { dueAt: dueAtOn(day, timeOf(target.task.dueAt)) });
 
 /** Takes back the user's part of a change. What the app derived stays, unseen where it no longer holds. */
 export const undo = ({ writes }: TaskChange): TaskChange => ({

@@ -8,10 +8,17 @@ import {
 } from '../dates/days';
 import { isFinished, type Task } from '../entities/task';
 import { findRecord, remember } from '../ledger/table';
+import { compare } from '../lists';
 import { scheduledDay, seriesOf } from './occurrence';
-import { byDue, compare } from './outcome';
-import { type RoutineDay, unsettledOf } from './routines';
-import { type Closed, closedAround, openOf, since, type Tasks } from './stored';
+import { byDue } from './outcome';
+import { pendingByRoutine, type RoutineDay } from './routines';
+import {
+  closedAround,
+  type ClosedTasks,
+  openOf,
+  since,
+  type Tasks,
+} from './stored';
 
 /** A routine lists its first day that is still to do. A second shows only if it has come, or was moved. */
 const listedOf = (days: readonly RoutineDay[], today: Day): Task[] =>
@@ -25,7 +32,7 @@ const listedOf = (days: readonly RoutineDay[], today: Day): Task[] =>
 
 /** What is still to do, soonest first. */
 export const openTasks = (tasks: Tasks, today: Day): Task[] =>
-  [...unsettledOf(tasks, today).values()]
+  [...pendingByRoutine(tasks, today).values()]
     .flatMap(days => listedOf(days, today))
     .concat(openOf(tasks).single)
     .sort(byDue);
@@ -53,7 +60,7 @@ export const agendaOf = (tasks: Tasks, today: Day): Task[] => {
 
 /** How many days a task's routine has missed since the user last attended to it. */
 export const daysBehind = (tasks: Tasks, today: Day, task: Task): number =>
-  (unsettledOf(tasks, today).get(seriesOf(task) ?? '') ?? []).filter(
+  (pendingByRoutine(tasks, today).get(seriesOf(task) ?? '') ?? []).filter(
     ({ outcome }) => outcome === 'missed',
   ).length;
 
@@ -64,7 +71,7 @@ export const tasksDueWithin = (
   range: DayRange,
   seriesId?: string,
 ): Task[] => {
-  const missed = Array.from(unsettledOf(tasks, today))
+  const missed = Array.from(pendingByRoutine(tasks, today))
     .flatMap(([id, days]) => (!seriesId || id === seriesId ? days : []))
     .filter(({ outcome, day }) => outcome === 'missed' && isWithin(day, range))
     .map(({ task }) => task());
@@ -90,7 +97,7 @@ export const findTask = (
     return listed;
   }
   const stored = findRecord(tasks, id);
-  const day = [...unsettledOf(tasks, today).values()]
+  const day = [...pendingByRoutine(tasks, today).values()]
     .flat()
     .find(other => (stored ? other.stored === stored : hasId(other.task())));
   return day ? day.task() : stored;
@@ -101,7 +108,7 @@ const closedAt = (task: Task): string => task.doneAt ?? task.dueAt;
 const latestFirst = (a: Task, b: Task): number =>
   compare(closedAt(b), closedAt(a)) || byDue(b, a);
 
-const finishedIn = remember(({ tasks }: Closed) =>
+const finishedIn = remember(({ tasks }: ClosedTasks) =>
   tasks.filter(isFinished).sort(latestFirst),
 );
 

@@ -3,8 +3,8 @@ import { v5 as uuidFrom } from 'uuid';
 import { type Day, dayOf, timeOf } from '../dates/days';
 import { isOpen, type Task } from '../entities/task';
 import { LIMITS } from '../limits';
+import { compare } from '../lists';
 import { isDerivedStamp } from '../sync/stamps';
-import { compare } from './outcome';
 import { dueAtOn, nextDay } from './recurrence';
 
 const NAMESPACE = '6f1d0c52-8a47-4b3e-9c15-2e7a90d4b8f3';

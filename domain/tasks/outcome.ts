@@ -1,14 +1,15 @@
 import { type Day, dayOf } from '../dates/days';
 import type { Task } from '../entities/task';
+import { compare } from '../lists';
 
 /**
  * `onTime` and `late` count for the completion rate, `overdue` and `missed` against it, the rest
  * not at all. An overdue task is still on the list; a missed one has given way to a later day.
  */
-export type Outcome =
+export type TaskOutcome =
   'onTime' | 'late' | 'skipped' | 'overdue' | 'missed' | 'open' | 'undated';
 
-export const outcomeOf = (task: Task, today: Day): Outcome => {
+export const outcomeOf = (task: Task, today: Day): TaskOutcome => {
   if (task.undated) {
     return 'undated';
   }
@@ -23,9 +24,6 @@ export const outcomeOf = (task: Task, today: Day): Outcome => {
   }
   return dayOf(task.dueAt) < today ? 'overdue' : 'open';
 };
-
-export const compare = (a: string, b: string): number =>
-  Number(a > b) - Number(a < b);
 
 export const byDue = (a: Task, b: Task): number =>
   compare(dayOf(a.dueAt), dayOf(b.dueAt)) ||

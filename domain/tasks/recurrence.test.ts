@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
+import { ruleOn } from '../costs/rhythms';
 import { aRecord } from '../testing';
 import { successorOf } from './occurrence';
-import { firstDay, nextDays, ruleMovedTo, yearlyOn } from './recurrence';
+import { firstDay, nextDays, ruleMovedTo } from './recurrence';
 import { aTask, DAILY, MONDAYS, rule } from './testing';
 
 describe('recurrence', () => {
@@ -49,10 +50,9 @@ describe('recurrence', () => {
   });
 
   it('returns to 29 February in a leap year', () => {
-    expect(nextDays('2028-02-29', yearlyOn('2028-02-29'), 4).slice(2)).toEqual([
-      '2031-02-28',
-      '2032-02-29',
-    ]);
+    expect(
+      nextDays('2028-02-29', ruleOn('2028-02-29', 'year'), 4).slice(2),
+    ).toEqual(['2031-02-28', '2032-02-29']);
   });
 
   it.each([

@@ -8,17 +8,17 @@ import {
   type Month,
   monthOf,
   startOfWeek,
+  twoDigits,
   weekdayOf,
 } from '../dates/days';
 import type { Recurrence } from '../entities/task';
 
 /** "Every two weeks" counts weeks from Monday on every device, as iCalendar does. */
-const MONDAY = 1;
+export const MONDAY = 1;
 
-const pad = (number: number): string => String(number).padStart(2, '0');
-
-const clampedDay = (month: Month, monthDay: number): Day =>
-  `${month}-${pad(Math.min(monthDay, daysInMonth(month)))}`;
+/** A day of a month, or its last if it is too short. */
+export const clampedDay = (month: Month, monthDay: number): Day =>
+  `${month}-${twoDigits(Math.min(monthDay, daysInMonth(month)))}`;
 
 const nextWeekly = (after: Day, { weekdays, interval }: Recurrence): Day => {
   const monday = startOfWeek(after, MONDAY);
@@ -57,14 +57,6 @@ export const daysThrough = (after: Day, rule: Recurrence, last: Day): Day[] => {
   return days;
 };
 
-/** Once a year on a day's date. The month is that of the day from which the rule counts. */
-export const yearlyOn = (day: Day): Recurrence => ({
-  type: 'monthly',
-  interval: 12,
-  weekdays: [],
-  monthDay: Number(day.slice(8)),
-});
-
 export const isYearly = ({ type, interval }: Recurrence): boolean =>
   type === 'monthly' && interval === 12;
 
@@ -102,7 +94,7 @@ export const dueAtOn = (day: Day, time: string): DateTime => {
   );
   const size = Math.abs(minutes);
   const sign = minutes < 0 ? '-' : '+';
-  return `${day}T${time}:00${sign}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
+  return `${day}T${time}:00${sign}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
 };
 
 /** The `count` due days that follow another. */

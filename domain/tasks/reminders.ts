@@ -1,6 +1,6 @@
 import { addDays, dayOf, localDay, localInstant } from '../dates/days';
 import type { Task } from '../entities/task';
-import { unsettledDays } from './routines';
+import { pendingDays } from './routines';
 import { openOf, type Tasks } from './stored';
 
 export type PlannedReminder = { task: Task; at: number };
@@ -23,7 +23,7 @@ export const planReminders = (
   const all = [...routines.values()]
     .filter(({ records }) => records.some(task => task.reminderTime))
     .flatMap(latest =>
-      unsettledDays(latest, today, addDays(today, DAYS_AHEAD))
+      pendingDays(latest, today, addDays(today, DAYS_AHEAD))
         .filter(({ outcome }) => outcome !== 'missed')
         .slice(0, 1 + REPEATS_AHEAD)
         .map(({ task }) => task()),

@@ -3,20 +3,18 @@ import {
   type Day,
   dayOf,
   type DayRange,
+  earlierOf,
   isWithin,
+  laterOf,
 } from '../dates/days';
 import { isOpen, type Task } from '../entities/task';
 import { remember } from '../ledger/table';
+import { compare } from '../lists';
+import { rememberEach } from '../rememberEach';
 import { dayAfter, occurrenceOn, scheduledDay } from './occurrence';
-import { compare, type Outcome, outcomeOf } from './outcome';
+import { outcomeOf, type TaskOutcome } from './outcome';
 import { daysThrough } from './recurrence';
-import {
-  closedAround,
-  type Latest,
-  openOf,
-  rememberEach,
-  type Tasks,
-} from './stored';
+import { closedAround, openOf, type OpenRoutine, type Tasks } from './stored';
 
 export type DayState = 'done' | 'skipped' | 'missed' | 'toCome';
 
@@ -26,13 +24,13 @@ export type RoutineDay = {
   day: Day;
   state: DayState;
   /** The state in more detail. */
-  outcome: Outcome;
+  outcome: TaskOutcome;
   stored: Task | undefined;
   /** The occurrence as it stands, to show or to change. Making one takes time, so it waits to be asked. */
   task: () => Task;
 };
 
-const STATES: Record<Outcome, DayState> = {
+const STATES: Record<TaskOutcome, DayState> = {
   onTime: 'done',
   late: 'done',
   skipped: 'skipped',
@@ -67,7 +65,7 @@ const closedDay = remember((task: Task): RoutineDay => {
  * avoids the id of one that a program has rescheduled.
  */
 export const occurrenceAfter = (
-  latest: Latest | undefined,
+  latest: OpenRoutine | undefined,
   previous: Task,
   day: Day,
 ): Task => {
@@ -95,8 +93,8 @@ const unstoredDays = (last: Task | undefined, until: Day): Day[] => {
  * A routine's days that are not closed in storage, by due day: its open records, the days that
  * follow them through `until`, and one more. Of those that have come, only the latest is not missed.
  */
-export const unsettledDays = rememberEach(
-  (latest: Latest, today: Day, until: Day): readonly RoutineDay[] => {
+export const pendingDays = rememberEach(
+  (latest: OpenRoutine, today: Day, until: Day): readonly RoutineDay[] => {
     const { records, last } = latest;
     const unstored = unstoredDays(last, until);
     const past = unstored.filter(day => day < today).length;
@@ -131,13 +129,13 @@ export const unsettledDays = rememberEach(
   },
 );
 
-/** `unsettledDays` through today, of every routine that has something open. */
-export const unsettledOf = rememberEach(
+/** `pendingDays` through today, of every routine that has something open. */
+export const pendingByRoutine = rememberEach(
   (tasks: Tasks, today: Day): ReadonlyMap<string, readonly RoutineDay[]> =>
     new Map(
       Array.from(openOf(tasks).routines, ([seriesId, latest]) => [
         seriesId,
-        unsettledDays(latest, today, today),
+        pendingDays(latest, today, today),
       ]),
     ),
 );
@@ -153,13 +151,11 @@ export const routineDays = (
   range: DayRange,
 ): RoutineDay[] => {
   const latest = openOf(tasks).routines.get(seriesId);
-  const [until] = [range.to, addDays(today, DAYS_AHEAD)].sort();
+  const until = laterOf(today, earlierOf(range.to, addDays(today, DAYS_AHEAD)));
   return closedAround(tasks, range)
     .flatMap(({ bySeries }) => bySeries.get(seriesId) ?? [])
     .map(closedDay)
-    .concat(
-      latest ? unsettledDays(latest, today, until > today ? until : today) : [],
-    )
+    .concat(latest ? pendingDays(latest, today, until) : [])
     .filter(({ day }) => isWithin(day, range))
     .sort(byDay);
 };

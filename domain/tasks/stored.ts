@@ -1,7 +1,7 @@
 import {
   type Day,
-  type DayRange,
   dayOf,
+  type DayRange,
   isWithin,
   type Month,
   monthOf,
@@ -15,30 +15,12 @@ import {
   remember,
   summarize,
 } from '../ledger/table';
-import { LIMITS } from '../limits';
+import { compare } from '../lists';
+import { rememberEach } from '../rememberEach';
+import { ALL_TIME } from '../reports/period';
 import { bySchedule, isUntouched, scheduledDay, seriesOf } from './occurrence';
-import { compare } from './outcome';
 
 export type Tasks = Ledger['tasks'];
-
-/** Like `remember`, for each set of further arguments. */
-export const rememberEach = <
-  Source extends object,
-  Keys extends string[],
-  Result,
->(
-  compute: (source: Source, ...keys: Keys) => Result,
-): ((source: Source, ...keys: Keys) => Result) => {
-  const resultsOf = remember(() => new Map<string, Result>());
-  return (source, ...keys) => {
-    const results = resultsOf(source);
-    const key = keys.join();
-    if (!results.has(key)) {
-      results.set(key, compute(source, ...keys));
-    }
-    return results.get(key) as Result;
-  };
-};
 
 /** Made by the app, and taken back before its turn came. */
 const isWithdrawn = (task: Task): boolean =>
@@ -69,7 +51,7 @@ const oneForEachDay = (records: readonly Task[]): Task[] =>
     .sort(bySchedule);
 
 /** What is done, skipped or missed of the tasks that were due in one month. */
-export type Closed = {
+export type ClosedTasks = {
   tasks: readonly Task[];
   /** Each routine's, in order. */
   bySeries: ReadonlyMap<string, readonly Task[]>;
@@ -84,7 +66,7 @@ const unwithdrawnIn = summarize((records: readonly Task[]): readonly Task[] =>
 );
 
 const closedOf = remember((plain: readonly Task[]) =>
-  remember((spread: readonly Task[]): Closed => {
+  remember((spread: readonly Task[]): ClosedTasks => {
     const records = [...plain, ...spread];
     const shown = records.filter(task => !isEnd(task));
     const bySeries = new Map(
@@ -102,19 +84,21 @@ const closedOf = remember((plain: readonly Task[]) =>
 );
 
 /** It keeps its identity until one of the month's closed tasks changes. */
-export const closedIn = rememberEach((tasks: Tasks, month: Month): Closed => {
-  const [plain = NONE] = unwithdrawnIn(tasks, { month, kinds: [''] });
-  const [spread = NONE] = unwithdrawnIn(tasks, { month, kinds: ['spread'] });
-  return closedOf(plain)(spread);
-});
+export const closedIn = rememberEach(
+  (tasks: Tasks, month: Month): ClosedTasks => {
+    const [plain = NONE] = unwithdrawnIn(tasks, { month, kinds: [''] });
+    const [spread = NONE] = unwithdrawnIn(tasks, { month, kinds: ['spread'] });
+    return closedOf(plain)(spread);
+  },
+);
 
 /** For the whole of each month that a range touches, oldest first. */
-export const closedAround = (tasks: Tasks, range?: DayRange): Closed[] =>
+export const closedAround = (tasks: Tasks, range?: DayRange): ClosedTasks[] =>
   monthsWithRecords(tasks, { range, kinds: ['', 'spread'] }).map(month =>
     closedIn(tasks, month),
   );
 
-const shownIn = remember(({ tasks }: Closed) => new Set(tasks));
+const shownIn = remember(({ tasks }: ClosedTasks) => new Set(tasks));
 
 /** The tasks that were done in a range, whenever they were due. */
 export const doneWithin = (tasks: Tasks, range: DayRange): Task[] => {
@@ -128,13 +112,10 @@ export const doneWithin = (tasks: Tasks, range: DayRange): Task[] => {
     .filter(({ doneAt }) => doneAt && isWithin(dayOf(doneAt), range));
 };
 
-export const since = (from: Day): DayRange => ({
-  from,
-  to: `${LIMITS.lastYear}-12-31`,
-});
+export const since = (from: Day): DayRange => ({ ...ALL_TIME, from });
 
 /** The stored end of a routine that has something open. */
-export type Latest = {
+export type OpenRoutine = {
   /** Its records from the month of the oldest open one, in order, with the mark of its end. */
   records: readonly Task[];
   /** The last of them, from which the routine goes on. None once it has ended. */
@@ -147,9 +128,13 @@ const isSame = (a: readonly Task[], b: readonly Task[]): boolean =>
   a.length === b.length && a.every((task, index) => task === b[index]);
 
 /** By a routine's last record, so that what is remembered of it outlives edits of the others. */
-const knownLatest = new WeakMap<Task, Latest>();
+const knownLatest = new WeakMap<Task, OpenRoutine>();
 
-const latestOf = (tasks: Tasks, seriesId: string, open: Task[]): Latest => {
+const latestOf = (
+  tasks: Tasks,
+  seriesId: string,
+  open: Task[],
+): OpenRoutine => {
   const [from] = open
     .flatMap(task => [dayOf(task.dueAt), scheduledDay(task)])
     .sort();
@@ -185,7 +170,7 @@ const latestOf = (tasks: Tasks, seriesId: string, open: Task[]): Latest => {
 type Open = {
   /** Tasks that belong to no routine. */
   single: readonly Task[];
-  routines: ReadonlyMap<string, Latest>;
+  routines: ReadonlyMap<string, OpenRoutine>;
 };
 
 /** Reads nothing from before the oldest open task of a routine. */

@@ -11,7 +11,7 @@ import {
 import { isOuting, type LifeEvent } from '../entities/event';
 import type { Goal, GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
-import { type Reached, reachedWithin } from '../goals/reached';
+import { type Reached, reachedWithin } from '../goals/history';
 import { groupBy } from '../group';
 import {
   allRecords,

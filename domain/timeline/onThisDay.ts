@@ -1,16 +1,16 @@
-import { type Day, dayOf, daysInMonth } from '../dates/days';
-import { isOuting, type LifeEvent } from '../entities/event';
+import { type Day, daysInMonth, oneDay } from '../dates/days';
+import type { LifeEvent } from '../entities/event';
+import { eventsOn } from '../events/list';
 import {
-  allRecords,
   findRecord,
   type Ledger,
-  remember,
   monthsWithRecords,
   type Table,
 } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { entriesOf, tasksOf } from '../reports/records';
 import { inPaidCurrency, type Total } from '../money/total';
+import { rememberEach } from '../rememberEach';
+import { entriesOf, tasksOf } from '../reports/records';
 import { spendingOf } from '../reports/spending';
 import { type TimelineDay, timelineOf } from './timeline';
 
@@ -41,26 +41,13 @@ const anniversaries = (ledger: Ledger, today: Day): Day[] => {
   );
 };
 
-const eventsByDay = remember(
-  (_: Ledger['events']) => new Map<Day, LifeEvent[]>(),
-);
-
 /** Remembered, since Log asks again after every save. */
-const eventsOn = (events: Ledger['events'], day: Day): LifeEvent[] => {
-  const found =
-    eventsByDay(events).get(day) ??
-    allRecords(events).filter(
-      record =>
-        isOuting(record) && record.endAt >= day && dayOf(record.startAt) <= day,
-    );
-  eventsByDay(events).set(day, found);
-  return found;
-};
+const rememberedEventsOn = rememberEach(eventsOn);
 
 /** Everything done on today's date in earlier years. */
 export const onThisDay = (ledger: Ledger, viewer: Viewer): TimelineDay[] =>
   anniversaries(ledger, viewer.today).flatMap(
-    day => timelineOf(ledger, viewer, { range: { from: day, to: day } }).days,
+    day => timelineOf(ledger, viewer, { range: oneDay(day) }).days,
   );
 
 /**
@@ -77,14 +64,17 @@ export const leadingMemory = (
   }));
   const [best] = days
     .flatMap(when =>
-      eventsOn(ledger.events, when.day).map(event => ({ ...when, event })),
+      rememberedEventsOn(ledger.events, when.day).map(event => ({
+        ...when,
+        event,
+      })),
     )
     .sort((a, b) => (b.event.rating ?? 3) - (a.event.rating ?? 3));
   if (best) {
     return best;
   }
   for (const when of days) {
-    const range = { from: when.day, to: when.day };
+    const range = oneDay(when.day);
     const spent = inPaidCurrency(
       spendingOf(ledger, viewer, { range, onDate: true }),
     );

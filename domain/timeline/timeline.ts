@@ -2,12 +2,13 @@ import { type Day, dayOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
-import type { Reached } from '../goals/reached';
+import type { Reached } from '../goals/history';
 import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { addLines, type Line } from '../reports/lines';
+import { compare } from '../lists';
 import { emptyTotal, type Total } from '../money/total';
+import { addLines, type Line } from '../reports/lines';
 import { isNarrowed, type TimelineFilter } from './filter';
 import { daysCovered, type Matches, scanTimeline } from './matches';
 
@@ -49,10 +50,7 @@ const countOf = ({
   reached.length;
 
 const latestFirst = <T>(items: T[], momentOf: (item: T) => string): T[] =>
-  [...items].sort(
-    (a, b) =>
-      Number(momentOf(a) < momentOf(b)) - Number(momentOf(a) > momentOf(b)),
-  );
+  [...items].sort((a, b) => compare(momentOf(b), momentOf(a)));
 
 /** Within a day: events, goals reached, costs, check-ins, tasks. */
 const itemsOf = (matches: Matches, firstDay: Day): TimelineItem[] => [

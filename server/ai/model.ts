@@ -3,6 +3,7 @@ import type {
   ChatCompletionMessageParam,
 } from 'openai/resources/chat/completions';
 
+import { DAY_MS } from '@domain/dates/days';
 import { LIMITS } from '@domain/limits';
 
 import type { Context } from '../context';
@@ -12,8 +13,6 @@ import { type Limit, refund, spend } from '../limits';
 /** The server gives up this long before the app does, so that the app hears why. */
 export const HEAD_START_MS = 3_000;
 export const ANSWER_MS = LIMITS.requestMs - HEAD_START_MS;
-
-const DAY_MS = 86_400_000;
 
 type Question = {
   system: string;

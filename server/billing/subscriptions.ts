@@ -1,8 +1,8 @@
+import { DAY_MS } from '@domain/dates/days';
+
 import { readUser } from '../accounts/users';
 import type { Context } from '../context';
 import { Refusal } from '../http/errors';
-
-const DAY_MS = 86_400_000;
 
 /** Subscribes an account for so many days from now. It never shortens a subscription. */
 export const subscribe = async (

@@ -1,9 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 
+import { DAY_MS } from '@domain/dates/days';
+
 import type { Context } from '../context';
 import { looseImages } from './stored';
-
-const DAY_MS = 86_400_000;
 
 /** Long enough for Undo, and for a record that waits on a phone that is offline. */
 const GRACE_MS = 30 * DAY_MS;

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import type { Db, Tables } from '../database/tables';
 import { Refusal } from '../http/errors';
 import { lockUsers, withPair } from '../records/pair';
-import { link } from './links';
+import { linkPartners } from './links';
 
 /** No 0, 1, I or O, which are read as each other. */
 const ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -128,5 +128,5 @@ export const acceptInvite = (
       .where('code', '=', code)
       .execute();
     await expireInvitesOf(db, [userId, inviterId], now);
-    await link({ db, user, partner }, inviterId, now);
+    await linkPartners({ db, user, partner }, inviterId, now);
   });

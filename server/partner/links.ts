@@ -1,5 +1,5 @@
-import { PendingWrites } from '../records/pendingWrites';
 import type { Pair } from '../records/pair';
+import { PendingWrites } from '../records/pendingWrites';
 
 export const setPartner = async (
   { db }: Pair,
@@ -15,7 +15,7 @@ export const setPartner = async (
 };
 
 /** Makes partners of two locked accounts, and gives each the other's wishes. */
-export const link = async (
+export const linkPartners = async (
   pair: Pair,
   partnerId: string,
   now: number,

@@ -4,9 +4,9 @@ import { newId } from '@domain/ids';
 import {
   copyIdOf,
   DELETED_PARTNER,
-  keptBy,
+  recordsAfterUnlinking,
   withEventLinks,
-} from '@domain/sharing/kept';
+} from '@domain/sharing/unlinking';
 
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
@@ -46,7 +46,7 @@ const copyIdsOf = async (
 };
 
 /** Gives one person their own past, and points their tasks, goals and other records at it. */
-const keepPast = async (
+const giveOwnPast = async (
   db: Db,
   pending: PendingWrites,
   userId: string,
@@ -58,7 +58,7 @@ const keepPast = async (
     shared.filter(({ ownerId }) => ownerId !== userId),
   );
   const idOf = (id: string): string => copyIds.get(id) ?? id;
-  const { events, costs } = keptBy(
+  const { events, costs } = recordsAfterUnlinking(
     userId,
     { events: recordsOf(shared, 'events'), costs: recordsOf(shared, 'costs') },
     idOf,
@@ -110,8 +110,8 @@ export const unlink = async (pair: Pair): Promise<void> => {
       .execute(),
   );
   shared.forEach(stored => pending.put(stored));
-  await keepPast(db, pending, user.id, shared);
-  await keepPast(db, pending, partner.id, shared);
+  await giveOwnPast(db, pending, user.id, shared);
+  await giveOwnPast(db, pending, partner.id, shared);
   await pending.save();
 };
 

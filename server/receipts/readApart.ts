@@ -4,8 +4,8 @@ import type { ReceiptDraft, ReceiptHints } from '@domain/receipts/draft';
 
 import { Refusal } from '../http/errors';
 
-export type Order = { bytes: Buffer; hints: ReceiptHints } | 'stop';
-export type Outcome = { draft: ReceiptDraft } | { failure: string };
+export type ReaderRequest = { bytes: Buffer; hints: ReceiptHints } | 'stop';
+export type ReaderAnswer = { draft: ReceiptDraft } | { failure: string };
 
 export type ReadPhoto = (
   bytes: Buffer,
@@ -24,7 +24,7 @@ export const readApart: ReadPhoto = (bytes, hints, signal) =>
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
     const stop = (): void => {
-      reader.send('stop' satisfies Order);
+      reader.send('stop' satisfies ReaderRequest);
       setTimeout(() => reader.kill('SIGKILL'), LAST_WORD_MS).unref();
     };
     const fail = (cause: string): void =>
@@ -32,12 +32,12 @@ export const readApart: ReadPhoto = (bytes, hints, signal) =>
 
     signal.addEventListener('abort', stop);
     reader.on('error', error => fail(error.message));
-    reader.on('message', (outcome: Outcome) =>
+    reader.on('message', (outcome: ReaderAnswer) =>
       'draft' in outcome ? resolve(outcome.draft) : fail(outcome.failure),
     );
     reader.on('close', () => {
       signal.removeEventListener('abort', stop);
       fail('the reader stopped');
     });
-    reader.send({ bytes, hints } satisfies Order);
+    reader.send({ bytes, hints } satisfies ReaderRequest);
   });

@@ -1,15 +1,15 @@
 import { readWithOcr } from './ocr';
-import type { Order, Outcome } from './readApart';
+import type { ReaderAnswer, ReaderRequest } from './readApart';
 
 // The process that `readApart` starts: it reads one photo, answers and ends.
 const stop = new AbortController();
 
-const answer = (outcome: Outcome): void => {
+const answer = (outcome: ReaderAnswer): void => {
   process.send?.(outcome, () => process.exit());
 };
 
 process.on('disconnect', () => process.exit());
-process.on('message', (order: Order) => {
+process.on('message', (order: ReaderRequest) => {
   if (order === 'stop') {
     stop.abort();
     return;

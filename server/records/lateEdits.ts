@@ -1,4 +1,4 @@
-import { copyIdOf, withEventLinks } from '@domain/sharing/kept';
+import { copyIdOf, withEventLinks } from '@domain/sharing/unlinking';
 import { isDerivedStamp } from '@domain/sync/stamps';
 
 import type { Edit } from './edit';

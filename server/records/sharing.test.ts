@@ -1,4 +1,4 @@
-import { copyIdOf, DELETED_PARTNER } from '@domain/sharing/kept';
+import { copyIdOf, DELETED_PARTNER } from '@domain/sharing/unlinking';
 
 import { changeOf, deletionOf, startServer } from '../testing';
 import { maySeeImage } from './images';

@@ -4,7 +4,7 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import { Camera, useCameraPermission } from 'react-native-vision-camera';
 
 import { CameraView } from '.';
-import { useCodeOutput as androidOutput } from './useCodeOutput.ts';
+import { useCodeOutput as androidOutput } from './useCodeOutput';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@components';
-import { refundOf } from '@domain/costs/refund';
+import { refundOf } from '@domain/costs/suggest';
 import type { Cost } from '@domain/entities/cost';
 import { eventOf } from '@domain/ledger/links';
 import { useLedgerReader } from '@hooks/useLedgerReader';

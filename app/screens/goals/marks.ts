@@ -6,7 +6,7 @@ import { format } from '@config/format';
 import type { Day } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import { type GoalPeriod, periodQuery } from '@domain/goals/history';
-import type { Outcome } from '@domain/goals/outcome';
+import type { GoalOutcome } from '@domain/goals/outcome';
 import type { Step } from '@domain/goals/steps';
 import type { Viewer } from '@domain/ledger/viewer';
 import type { StackParams } from '@routes/types';
@@ -22,7 +22,7 @@ const UNDECIDED: Look = {
 };
 
 /** How an outcome is drawn, the same everywhere. */
-export const LOOKS: Record<Outcome, Look> = {
+export const LOOKS: Record<GoalOutcome, Look> = {
   met: { sign: 'good', icon: 'checkmark-circle', tone: 'goodFill' },
   missed: { sign: 'bad', icon: 'close-circle-outline', tone: 'danger' },
   open: { sign: 'open', icon: 'ellipse-outline', tone: 'accent' },

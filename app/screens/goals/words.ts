@@ -2,12 +2,12 @@ import { t } from 'i18next';
 
 import type { IconName } from '@components';
 import { format } from '@config/format';
-import { type DayRange, monthRange, monthOf } from '@domain/dates/days';
+import { type DayRange, monthOf, monthRange } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
 import { NO_END } from '@domain/goals/periods';
 import type { StreakLength } from '@domain/goals/streaks';
-import type { Sum } from '@domain/goals/sum';
+import type { GoalSum } from '@domain/goals/sum';
 
 export const KIND_ICONS: Record<Goal['kind'], IconName> = {
   spend: 'wallet-outline',
@@ -43,11 +43,11 @@ export const goalAmount = (goal: Goal, count: number): string => {
 
 const marked = (
   text: string,
-  { approximate }: Pick<Sum, 'approximate'>,
+  { approximate }: Pick<GoalSum, 'approximate'>,
 ): string => (approximate ? `≈\u00a0${text}` : text);
 
 /** `12 km` or `≈ ¥4,200 and $20.00`: all that was counted, and what has no rate. */
-export const countedText = (goal: Goal, counted: Sum): string =>
+export const countedText = (goal: Goal, counted: GoalSum): string =>
   goal.kind === 'spend' && goal.currency
     ? format.total({
         ...counted,

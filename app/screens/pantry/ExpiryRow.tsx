@@ -7,7 +7,7 @@ import { IconButton, Row, useFeedback } from '@components';
 import { daysBetween } from '@domain/dates/days';
 import type { ExpiryItem } from '@domain/entities/pantry';
 import { urgencyOf } from '@domain/pantry/expiry';
-import { labelOf } from '@domain/pantry/label';
+import { itemLabel } from '@domain/pantry/shopping';
 import { useFormat } from '@hooks/useFormat';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';
@@ -42,7 +42,7 @@ export const ExpiryRow = ({ item }: ExpiryRowProps): ReactNode => {
   if (status !== 'active') {
     return (
       <Row
-        title={labelOf(item)}
+        title={itemLabel(item)}
         subtitle={`${t(`pantry.expiry.statuses.${status}`)} · ${format.date(expiresOn)}`}
         onPress={handleOpen}
       />
@@ -58,7 +58,7 @@ export const ExpiryRow = ({ item }: ExpiryRowProps): ReactNode => {
 
   return (
     <Row
-      title={labelOf(item)}
+      title={itemLabel(item)}
       subtitle={
         near
           ? t(`pantry.expiry.near.${near}`)

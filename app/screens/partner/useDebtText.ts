@@ -4,7 +4,7 @@ import { eventTitle } from '@components/eventKinds';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import type { Ledger } from '@domain/ledger/table';
-import { debtsOf, unsettledEvents } from '@domain/sharing/debts';
+import { debtsOf, unsettledEvents } from '@domain/sharing/settlement';
 import { useLedger } from '@hooks/useLedger';
 
 import { useTransferText } from './useTransferText';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Transfer } from '@domain/sharing/payments';
+import type { Transfer } from '@domain/sharing/transfers';
 import { usePeople } from '@hooks/usePeople';
 
 /** Says who pays, or has paid, whom an amount that is already written out. */

@@ -4,9 +4,9 @@ import type { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, SwitchField, useFeedback } from '@components';
-import { keyOf } from '@domain/review/periods';
-import { shareCard } from '@libs/shareCard';
+import { reviewKey } from '@domain/review/periods';
 import { logError } from '@libs/log';
+import { shareCard } from '@libs/shareCard';
 import type { ScreenProps } from '@routes/types';
 
 import { ShareCard } from './ShareCard/ShareCard';
@@ -26,7 +26,7 @@ export const ShareScreen = ({
     setIsBusy(true);
     await shareCard(
       card.current as View,
-      `review-${keyOf(review.period)}`,
+      `review-${reviewKey(review.period)}`,
     ).catch(error => {
       logError('Sharing failed', error);
       notify(t('review.share.failed'));

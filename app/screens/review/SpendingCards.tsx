@@ -11,7 +11,7 @@ import type { SpendingStory } from '@domain/review/spending';
 import { useCategories } from '@hooks/useCategories';
 
 import { StoryCard } from './StoryCard';
-import { causeText, comparisonText, totalText } from './storyWords';
+import { causeText, comparisonText, countedTotalText } from './storyWords';
 
 type SpendingCardsProps = { review: Review; spending: SpendingStory };
 
@@ -58,7 +58,7 @@ export const SpendingCards = ({
         tone="feature"
         icon="wallet-outline"
         title={t(`review.spending.${review.isUnfinished ? 'soFar' : 'title'}`)}
-        figure={totalText(spent)}
+        figure={countedTotalText(spent)}
         sentence={comparisonText(review, spending)}
         onPress={() => handleOpen()}>
         {leftOut.length > 0 && (

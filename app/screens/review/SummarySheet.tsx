@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet, Stack, Text } from '@components';
-import type { Summary } from '@domain/analysis';
+import type { AnalysisSummary } from '@domain/analysis';
 
-type SummarySheetProps = { summary: Summary; onClose: () => void };
+type SummarySheetProps = { summary: AnalysisSummary; onClose: () => void };
 
 export const SummarySheet = ({
   summary,

@@ -4,8 +4,8 @@ import { periodName } from '@components/charts';
 import { amountText, changeSize, doubtText } from '@components/reportWords';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
-import { shiftPeriod } from '@domain/reports/period';
 import { inPaidCurrency, type Total } from '@domain/money/total';
+import { shiftPeriod } from '@domain/reports/period';
 import type { Best } from '@domain/review/bests';
 import type { EventStory } from '@domain/review/events';
 import type { GoalTally } from '@domain/review/goals';
@@ -22,7 +22,7 @@ type Highlight = {
 };
 
 /** Without what it leaves out, which is said apart. */
-export const totalText = (total: Total): string =>
+export const countedTotalText = (total: Total): string =>
   format.total({ ...inPaidCurrency(total), leftOut: [] });
 
 /** `November`, `2025`, or `the same days of November`. */

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { format } from '@config/format';
 import { language } from '@config/i18n';
-import type { Summary } from '@domain/analysis';
+import type { AnalysisSummary } from '@domain/analysis';
 import type { Viewer } from '@domain/ledger/viewer';
 import { hasMoney, inPaidCurrency } from '@domain/money/total';
 import type { Pattern } from '@domain/patterns/pattern';
@@ -14,17 +14,17 @@ import {
   bestText,
   causeText,
   comparisonText,
+  countedTotalText,
   goalsText,
   highlightsOf,
   ratingText,
-  totalText,
 } from './storyWords';
 
 /** Keeps a summary well within what the server takes. */
 const MOST_LINES = 25;
 const MOST_PLACES = 8;
 
-type Section = Summary['sections'][number];
+type Section = AnalysisSummary['sections'][number];
 
 const section = (
   title: string,
@@ -50,7 +50,7 @@ const spendingSections = (
   });
   return [
     section(t('review.spending.title'), [
-      t('review.spending.spent', { amount: totalText(spent) }),
+      t('review.spending.spent', { amount: countedTotalText(spent) }),
       comparisonText(review, spending),
       causeText(spending, categories),
       spent.isShared && t('review.spending.myShare'),
@@ -121,7 +121,7 @@ export const summaryOf = (
   patterns: readonly Pattern[],
   viewer: Viewer,
   categories: Categories,
-): Summary => {
+): AnalysisSummary => {
   const { range, goals, routines, tasksDone, bests } = review;
   const sections = [
     ...spendingSections(review, categories),

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { ReviewPeriod } from '@domain/review/periods';
-import { type Picture, pictureOf } from '@domain/review/picture';
+import { pictureOf, type ReviewPicture } from '@domain/review/picture';
 import { type Review, reviewOf } from '@domain/review/review';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -15,7 +15,7 @@ export const useReview = ({ unit, anchor }: ReviewPeriod): Review => {
   );
 };
 
-export const usePicture = (review: Review): Picture => {
+export const usePicture = (review: Review): ReviewPicture => {
   const ledger = useLedger();
   const viewer = useViewer();
   return useMemo(

@@ -40,7 +40,7 @@ export const ruleText = (
 };
 
 /** Where a task stands: `Overdue`, `Yesterday`. */
-export const standingOf = (
+export const statusWords = (
   task: Task,
   today: Day,
   dayText: (day: Day) => string,

@@ -4,13 +4,13 @@ import { useFeedback } from '@components';
 import { addDays, dayOf, localDateTime } from '@domain/dates/days';
 import { isFinished, isOpen, type Task } from '@domain/entities/task';
 import {
+  type ChangeTarget,
   check,
   endRoutine,
   moveTo,
   savingsOf,
   skip,
   skipToToday,
-  type Subject,
   type TaskChange,
   uncheck,
   undo,
@@ -46,7 +46,7 @@ export const useTaskActions = (): TaskActions => {
   const { notify } = useFeedback();
   const format = useFormat();
 
-  const subject = (task: Task): Subject => ({ tasks, today, task });
+  const target = (task: Task): ChangeTarget => ({ tasks, today, task });
 
   const save = async (change: TaskChange): Promise<boolean> =>
     report(await saveAll(savingsOf(change)));
@@ -76,7 +76,7 @@ export const useTaskActions = (): TaskActions => {
     );
 
   const checkAt = (task: Task, doneAt: string): Promise<boolean> =>
-    close(task, check(subject(task), doneAt), 'done');
+    close(task, check(target(task), doneAt), 'done');
 
   const tick: Action = task =>
     checkAt(
@@ -88,14 +88,14 @@ export const useTaskActions = (): TaskActions => {
     tick,
     toggle: task => {
       if (isFinished(task)) {
-        return save(uncheck(subject(task)));
+        return save(uncheck(target(task)));
       }
       return task.missed ? tick(task) : checkAt(task, localDateTime(now()));
     },
-    skip: task => close(task, skip(subject(task)), 'skipped'),
-    skipToToday: task => close(task, skipToToday(subject(task)), 'skipped'),
+    skip: task => close(task, skip(target(task)), 'skipped'),
+    skipToToday: task => close(task, skipToToday(target(task)), 'skipped'),
     postpone: task =>
-      act(moveTo(subject(task), addDays(today, 1)), t('tasks.postponed')),
-    end: task => act(endRoutine(subject(task)), t('tasks.ended')),
+      act(moveTo(target(task), addDays(today, 1)), t('tasks.postponed')),
+    end: task => act(endRoutine(target(task)), t('tasks.ended')),
   };
 };

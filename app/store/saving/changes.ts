@@ -15,7 +15,7 @@ import { newId } from '@domain/ids';
 import { eventOf } from '@domain/ledger/links';
 import type { Ledger } from '@domain/ledger/table';
 import { type Couple, missingHousehold } from '@domain/sharing/household';
-import { withOwnShare } from '@domain/sharing/kept';
+import { withOwnShare } from '@domain/sharing/unlinking';
 import type { Change } from '@domain/sync/wire';
 
 import type { Saving } from './types';

@@ -3,8 +3,8 @@ import { reportOf } from '@domain/goals/overview';
 import { chargesWithin, repeatingFromCharge } from '@domain/patterns/charges';
 import { recordsOf } from '@domain/reports/records';
 import { spendingOf } from '@domain/reports/spending';
-import { debtsOf } from '@domain/sharing/debts';
 import { householdOn, householdsOf } from '@domain/sharing/household';
+import { debtsOf } from '@domain/sharing/settlement';
 import { aViewer } from '@domain/testing';
 
 import { startServer } from '../../../server/testing';

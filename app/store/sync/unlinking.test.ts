@@ -1,8 +1,8 @@
-import { costsByEvent } from '@domain/ledger/links';
 import { reportOf } from '@domain/goals/overview';
+import { costsByEvent } from '@domain/ledger/links';
 import { eventTotal, spendingOf } from '@domain/reports/spending';
-import { DELETED_PARTNER } from '@domain/sharing/kept';
 import { balancesOf, settlementsOf } from '@domain/sharing/settlement';
+import { DELETED_PARTNER } from '@domain/sharing/unlinking';
 import { aViewer, percentRow, periodRow } from '@domain/testing';
 
 import { startServer } from '../../../server/testing';

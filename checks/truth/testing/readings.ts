@@ -1,7 +1,7 @@
 import { hasMoney } from '@domain/money/total';
 import { changesOf, comparisonOf } from '@domain/reports/comparison';
 import { costSummary } from '@domain/reports/costs';
-import { standingOf } from '@domain/reports/eventCost';
+import { costRankOf } from '@domain/reports/eventCost';
 import { costedEvents, figuresOf } from '@domain/reports/events';
 import { paceOf } from '@domain/reports/pace';
 import { rangeOf } from '@domain/reports/period';
@@ -10,8 +10,8 @@ import { ratesOf, sumTallies, talliesByMonth } from '@domain/reports/tasks';
 import { bestValue } from '@domain/reports/value';
 import { pictureOf } from '@domain/review/picture';
 import { reviewOf } from '@domain/review/review';
-import { costRecordOf } from '@domain/subjects/costs';
-import { eventRecordOf, groupsOf } from '@domain/subjects/events';
+import { costHistoryOf } from '@domain/subjects/costs';
+import { eventHistoryOf, groupsOf } from '@domain/subjects/events';
 
 const plain = ({ amount, approximate, leftOut }) => ({
   amount,
@@ -137,18 +137,18 @@ export const READINGS = {
   standings: ({ ledger, viewer, range }) =>
     keyed(eventsOf(ledger, { range }), event => [
       event.id,
-      standingOf(ledger, viewer, event, {}),
+      costRankOf(ledger, viewer, event, {}),
     ]),
   daysSince: ({ ledger, viewer }) =>
     keyed(
-      groupsOf(eventRecordOf(ledger, viewer, {}, { unit: 'all' }), viewer, {
+      groupsOf(eventHistoryOf(ledger, viewer, {}, { unit: 'all' }), viewer, {
         by: 'kind',
       }),
       row => [row.key, row.recency.daysSince],
     ),
   subjectCosts: ({ ledger, viewer, period }) => {
     const year = { ...period, unit: 'year' };
-    const { spent, monthly, columns } = costRecordOf(
+    const { spent, monthly, columns } = costHistoryOf(
       ledger,
       viewer,
       { category: 'home' },
@@ -165,7 +165,7 @@ export const READINGS = {
   },
   subjectEvents: ({ ledger, viewer, period }) => {
     const year = { ...period, unit: 'year' };
-    const { monthly, liking } = eventRecordOf(ledger, viewer, {}, year);
+    const { monthly, liking } = eventHistoryOf(ledger, viewer, {}, year);
     return {
       aMonth: monthly?.average.toFixed(6) ?? null,
       ratings:

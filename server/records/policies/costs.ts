@@ -2,7 +2,7 @@ import { yields } from '@domain/costs/repeating';
 import type { Cost } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
 import { isShared, seesEvent } from '@domain/sharing/events';
-import { DELETED_PARTNER, withHalves } from '@domain/sharing/kept';
+import { DELETED_PARTNER, withHalves } from '@domain/sharing/unlinking';
 import { isDerivedStamp } from '@domain/sync/stamps';
 
 import { fieldStampOf } from '../stamps';

@@ -7,12 +7,12 @@ import {
   sharingLockOf,
 } from '@domain/sharing/events';
 import { newHousehold } from '@domain/sharing/household';
-import { DELETED_PARTNER } from '@domain/sharing/kept';
 import {
   balancesOf,
   sameBalances,
   settlementsOf,
 } from '@domain/sharing/settlement';
+import { DELETED_PARTNER } from '@domain/sharing/unlinking';
 import type { Balance } from '@domain/sync/wire';
 
 import type { Policy, PolicyContext, Write } from './policy';

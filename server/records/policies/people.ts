@@ -1,6 +1,6 @@
 import type { Cost } from '@domain/entities/cost';
 import type { Split } from '@domain/entities/split';
-import { DELETED_PARTNER } from '@domain/sharing/kept';
+import { DELETED_PARTNER } from '@domain/sharing/unlinking';
 
 import type { PolicyContext } from './policy';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, OptionSheet, Stack, Text, useFeedback } from '@components';
 import {
+  type BulkChange,
   linkChange,
-  type SharedChange,
-  sortByLock,
-} from '@domain/costs/selection';
+  splitByLock,
+} from '@domain/costs/bulkEdit';
 import type { Cost } from '@domain/entities/cost';
 import { householdOn } from '@domain/sharing/household';
 import { useAccount } from '@hooks/useAccount';
@@ -40,7 +40,7 @@ export const SelectionBar = ({
   const { saveAll, removeAll } = useRecordWriter();
   const { report } = useRecordActions();
   const [choosing, setChoosing] = useState<'category' | 'link'>();
-  const { free, settled, partners } = sortByLock(ledger, account.id, costs);
+  const { free, settled, partners } = splitByLock(ledger, account.id, costs);
   const leftOut = [
     settled > 0 && t('categories.selection.settled', { count: settled }),
     partners > 0 && t('categories.selection.partners', { count: partners }),
@@ -56,7 +56,7 @@ export const SelectionBar = ({
   };
 
   const handleChange = async (
-    changeOf: (cost: Cost) => SharedChange,
+    changeOf: (cost: Cost) => BulkChange,
   ): Promise<void> => {
     const changed = (cost: Cost): Cost => ({ ...cost, ...changeOf(cost) });
     if (report(await saveAll(free.map(cost => saving(changed(cost), cost))))) {

@@ -7,7 +7,7 @@ import { eventTitle } from '@components/eventKinds';
 import { closestDayOf } from '@domain/events/list';
 import { findRecord } from '@domain/ledger/table';
 import { eventTotal } from '@domain/reports/spending';
-import { copyIdOf } from '@domain/sharing/kept';
+import { copyIdOf } from '@domain/sharing/unlinking';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';

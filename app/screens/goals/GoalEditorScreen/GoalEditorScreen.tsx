@@ -18,7 +18,7 @@ import type { Draft } from '@domain/entities';
 import { type Goal, GOAL_KINDS, GOAL_PERIODS } from '@domain/entities/goal';
 import { dateThatCutsThePast, reviseGoal } from '@domain/goals/revise';
 import { trackRecordOf } from '@domain/goals/streaks';
-import { previewOf, suggestionFor } from '@domain/goals/suggest';
+import { recentPeriodsAgainst, suggestionFor } from '@domain/goals/suggest';
 import { queriesOver } from '@domain/goals/sum';
 import { targetNow } from '@domain/goals/targets';
 import { findRecord } from '@domain/ledger/table';
@@ -119,7 +119,7 @@ export const GoalEditorScreen = ({
   const preview =
     target.value === undefined
       ? []
-      : previewOf(ledger, goal, viewer, target.value);
+      : recentPeriodsAgainst(ledger, goal, viewer, target.value);
   const { met, missed } = trackRecordOf(preview);
   const offersHistory = values.startsOn === null && met + missed > 0;
   const startsOn =

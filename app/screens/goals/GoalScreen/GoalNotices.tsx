@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components';
+import { lostLinkOf } from '@domain/goals/lostLink';
 import type { GoalReport } from '@domain/goals/overview';
-import { lossOf } from '@domain/goals/subject';
 import { sumOf } from '@domain/goals/sum';
 import { useLedger } from '@hooks/useLedger';
 
@@ -20,7 +20,7 @@ export const GoalNotices = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ledger = useLedger();
-  const loss = state === 'active' && lossOf(ledger, goal);
+  const loss = state === 'active' && lostLinkOf(ledger, goal);
   const { leftOut } = sumOf(
     latest?.ahead ? [...periods, { ...latest.ahead, value: 0 }] : periods,
   );

@@ -6,7 +6,11 @@ import { useUnistyles } from 'react-native-unistyles';
 import { ChartCard, LineChart } from '@components/charts';
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
-import { keepingOf, LEAST_RESULTS, type Stretch } from '@domain/goals/keeping';
+import {
+  LEAST_RESULTS,
+  type ResultRun,
+  successRateOf,
+} from '@domain/goals/successRate';
 
 import { ticksOf } from '../marks';
 import { spanText } from '../words';
@@ -14,14 +18,14 @@ import type { HistoryProps } from './history';
 
 const MOST_DATED_DAYS = 270;
 
-const shareOf = ({ met, of }: Stretch): number => met / of;
+const shareOf = ({ met, of }: ResultRun): number => met / of;
 
 /** How well a goal is being kept, smoothed so that one bad week does not hide the drift. */
 export const KeepingCard = memo(
   ({ report: { goal, periods }, queryWithin }: HistoryProps): ReactNode => {
     const { t } = useTranslation();
     const { colors } = useUnistyles().theme;
-    const { line, before } = keepingOf(goal, periods);
+    const { line, before } = successRateOf(goal, periods);
     const now = line[line.length - 1];
     const title = t('goals.keeping.title');
     if (!now) {
@@ -33,7 +37,7 @@ export const KeepingCard = memo(
     const drawn = lengthOf({ from: line[0].days.to, to: now.days.to });
     const isDated = goal.period !== 'month' && drawn <= MOST_DATED_DAYS;
     const step = goal.period === 'year' ? 'year' : isDated ? 'day' : 'month';
-    const trendOf = ({ met }: Stretch) => {
+    const trendOf = ({ met }: ResultRun) => {
       if (met === now.met) {
         return 'level';
       }

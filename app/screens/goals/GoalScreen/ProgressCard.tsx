@@ -7,7 +7,7 @@ import { Card, Icon, Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
-import type { Pace } from '@domain/goals/pace';
+import type { GoalPace } from '@domain/goals/pace';
 import { hasMoney } from '@domain/money/total';
 import { useViewer } from '@hooks/useViewer';
 
@@ -21,9 +21,13 @@ import {
   standingText,
 } from '../words';
 
-type ProgressCardProps = { goal: Goal; period: GoalPeriod; pace: Pace | null };
+type ProgressCardProps = {
+  goal: Goal;
+  period: GoalPeriod;
+  pace: GoalPace | null;
+};
 
-const standingOf = (goal: Goal, { standing }: Pace): string | null => {
+const standingOf = (goal: Goal, { standing }: GoalPace): string | null => {
   if (standing === 'offPace') {
     return t(
       goal.kind === 'spend' ? 'goals.pace.tooFast' : 'goals.pace.behind',
@@ -35,7 +39,7 @@ const standingOf = (goal: Goal, { standing }: Pace): string | null => {
 };
 
 /** What is left per day; a count that comes to under one a day is told by its days alone. */
-const remainderOf = (goal: Goal, pace: Pace): string | null => {
+const remainderOf = (goal: Goal, pace: GoalPace): string | null => {
   const { perDay, daysLeft: count, standing } = pace;
   if (count === null || goal.period === 'day' || standing === 'reached') {
     return null;

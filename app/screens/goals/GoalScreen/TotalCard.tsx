@@ -7,8 +7,8 @@ import { Card, Icon, Stack, Text } from '@components';
 import { type Line, LineChart } from '@components/charts';
 import { joined } from '@components/reportWords';
 import { format } from '@config/format';
-import { climbOf, hasEvenPace } from '@domain/goals/climb';
 import { milestonesOf } from '@domain/goals/milestones';
+import { hasEvenPace, runningTotalOf } from '@domain/goals/runningTotal';
 import { daysCounted, marginOf, sumOf } from '@domain/goals/sum';
 import { spendingOf } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
@@ -32,7 +32,7 @@ export const TotalCard = memo(
     const sum = sumOf(periods);
     const margin = marginOf(goal, periods, viewer.today);
     const milestones = milestonesOf(goal, periods);
-    const { step, points } = climbOf(goal, periods, viewer);
+    const { step, points } = runningTotalOf(goal, periods, viewer);
     const isOnce = goal.period === 'once';
     const isLimit = goal.kind === 'spend';
 

@@ -18,7 +18,7 @@ import {
   monthRange,
   overlap,
 } from '@domain/dates/days';
-import type { Outcome } from '@domain/goals/outcome';
+import type { GoalOutcome } from '@domain/goals/outcome';
 import { daysCounted } from '@domain/goals/sum';
 import { useViewer } from '@hooks/useViewer';
 
@@ -31,7 +31,7 @@ type YearCardProps = HistoryProps & {
   onYearsBack: (years: number) => void;
 };
 
-const CELL_LOOKS: Partial<Record<Outcome, YearCell['look']>> = {
+const CELL_LOOKS: Partial<Record<GoalOutcome, YearCell['look']>> = {
   met: 'filled',
   missed: 'outlined',
 };

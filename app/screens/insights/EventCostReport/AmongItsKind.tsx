@@ -12,8 +12,11 @@ import {
   starsText,
 } from '@components/reportWords';
 import { format } from '@config/format';
-import { standingOf, totalPerDay } from '@domain/reports/eventCost';
-import { type Place, placeOf } from '@domain/reports/eventPlace';
+import { costRankOf, totalPerDay } from '@domain/reports/eventCost';
+import {
+  type PeerComparison,
+  peerComparisonOf,
+} from '@domain/reports/eventPeers';
 import { lengthOfEvent } from '@domain/reports/events';
 import { changeOf } from '@domain/reports/period';
 
@@ -22,7 +25,10 @@ import type { EventMoney } from './useEventMoney';
 
 type Figure = { name: string; own: string; others: string | false };
 
-const figuresOf = ({ own: { event, cost }, typical }: Place): Figure[] => [
+const figuresOf = ({
+  own: { event, cost },
+  typical,
+}: PeerComparison): Figure[] => [
   {
     name: t('insights.event.place.perDay'),
     own: format.total(totalPerDay(event, cost)),
@@ -51,11 +57,11 @@ export const AmongItsKind = ({
   counting,
 }: EventMoney): ReactNode => {
   const navigation = useNavigation();
-  const place = placeOf(ledger, viewer, event, counting);
+  const place = peerComparisonOf(ledger, viewer, event, counting);
   if (!place) {
     return null;
   }
-  const standing = standingOf(ledger, viewer, event, counting);
+  const standing = costRankOf(ledger, viewer, event, counting);
   const perDay = event.kind === 'trip' || lengthOfEvent(event) > 1;
 
   return (

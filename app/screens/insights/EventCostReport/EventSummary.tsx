@@ -8,7 +8,7 @@ import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
 import { daysOfEvent } from '@domain/events/list';
-import { standingOf } from '@domain/reports/eventCost';
+import { costRankOf } from '@domain/reports/eventCost';
 
 import { useEventMoney } from './useEventMoney';
 
@@ -19,7 +19,7 @@ export const EventSummary = ({ event }: EventSummaryProps): ReactNode => {
   const days = daysOfEvent(event);
   const { ledger, viewer, counting } = useEventMoney(event);
   const standing =
-    event.kind === 'trip' && standingOf(ledger, viewer, event, counting);
+    event.kind === 'trip' && costRankOf(ledger, viewer, event, counting);
   return (
     <Stack gap={2}>
       <Text variant="label">

@@ -8,14 +8,14 @@ import { amountText } from '@components/reportWords';
 import { format } from '@config/format';
 import { addMonths } from '@domain/dates/days';
 import { hasMoney } from '@domain/money/total';
-import type { CostRecord } from '@domain/subjects/costs';
+import type { CostHistory } from '@domain/subjects/costs';
 import { useCategories } from '@hooks/useCategories';
 
 import { moneyAxis, namesOf } from '../columnMarks';
 import type { View } from './view';
 import { halvesText } from './words';
 
-type CostBarsProps = { view: View; record: CostRecord };
+type CostBarsProps = { view: View; record: CostHistory };
 
 /** Bars over time with their trend, and last year behind them. */
 export const CostBars = ({

@@ -13,7 +13,7 @@ import {
 import { format } from '@config/format';
 import { inPaidCurrency } from '@domain/money/total';
 import { usualMonth } from '@domain/reports/pace';
-import type { CostRecord } from '@domain/subjects/costs';
+import type { CostHistory } from '@domain/subjects/costs';
 import { useCategories } from '@hooks/useCategories';
 
 import { Headline } from '../Headline';
@@ -21,7 +21,7 @@ import { Facts } from './Facts';
 import type { View } from './view';
 import { rhythmFacts, spanName } from './words';
 
-type CostLeadProps = { view: View; record: CostRecord };
+type CostLeadProps = { view: View; record: CostHistory };
 
 /** How much a month, rising or falling, how often, and when last. What is seldom paid for leads with its total. */
 export const CostLead = ({

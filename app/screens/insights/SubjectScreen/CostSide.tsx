@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Below, Group, Row } from '@components';
 import { hasMoney } from '@domain/money/total';
 import { isWhole } from '@domain/reports/grounds';
-import { costRecordOf } from '@domain/subjects/costs';
+import { costHistoryOf } from '@domain/subjects/costs';
 
 import { RangeRateOffer, RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
@@ -23,7 +23,7 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
   const { report, conditions, span, title, costsBy } = view;
   const { ledger, viewer } = report;
   const record = useMemo(
-    () => costRecordOf(ledger, viewer, conditions, span),
+    () => costHistoryOf(ledger, viewer, conditions, span),
     [ledger, viewer, conditions, span],
   );
   const { spent, range, columns, rhythm, doubt } = record;

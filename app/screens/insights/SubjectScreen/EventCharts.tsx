@@ -19,13 +19,13 @@ import { dayOf } from '@domain/dates/days';
 import { hasMoney } from '@domain/money/total';
 import {
   drawnDays,
-  type EventRecord,
+  type EventHistory,
   ratingsOverTime,
 } from '@domain/subjects/events';
 
 import type { View } from './view';
 
-type EventChartProps = { view: View; record: EventRecord };
+type EventChartProps = { view: View; record: EventHistory };
 
 const MOST_POINTS = 13;
 const STARS_AXIS = {

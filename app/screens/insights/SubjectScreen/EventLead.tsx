@@ -9,14 +9,14 @@ import {
   starsText,
 } from '@components/reportWords';
 import { type MeasureSum, sumWithin } from '@domain/reports/dimensions';
-import { type EventRecord, favouritesOf } from '@domain/subjects/events';
+import { type EventHistory, favouritesOf } from '@domain/subjects/events';
 
 import { Headline } from '../Headline';
 import { Facts } from './Facts';
 import type { View } from './view';
 import { oftenText, rhythmFacts, spanName } from './words';
 
-type EventLeadProps = { view: View; record: EventRecord; sums: MeasureSum[] };
+type EventLeadProps = { view: View; record: EventHistory; sums: MeasureSum[] };
 
 /** How many, how often, how well liked and when last. A numeric detail leads with its sum. */
 export const EventLead = ({

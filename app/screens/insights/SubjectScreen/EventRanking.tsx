@@ -20,8 +20,8 @@ import { type CostedEvent, isCostKnown } from '@domain/reports/events';
 import { isWhole } from '@domain/reports/grounds';
 import {
   EVENT_ORDERS,
+  type EventHistory,
   type EventOrder,
-  type EventRecord,
   rankedBy,
 } from '@domain/subjects/events';
 
@@ -31,7 +31,7 @@ import { Ranking } from '../Ranking';
 export const EventRanking = ({
   record: { events, total },
 }: {
-  record: EventRecord;
+  record: EventHistory;
 }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();

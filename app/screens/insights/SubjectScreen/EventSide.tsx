@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Below, Group, Row } from '@components';
 import { hasMoney } from '@domain/money/total';
 import { measureSums } from '@domain/reports/dimensions';
-import { eventRecordOf } from '@domain/subjects/events';
+import { eventHistoryOf } from '@domain/subjects/events';
 import type { StackParams } from '@routes/types';
 
 import { RateOffer } from '../../rates/RateOffer';
@@ -26,7 +26,7 @@ export const EventSide = ({ view }: { view: View }): ReactNode => {
   const { report, conditions, span, title, subject, eventsBy } = view;
   const { ledger, viewer } = report;
   const record = useMemo(
-    () => eventRecordOf(ledger, viewer, conditions, span),
+    () => eventHistoryOf(ledger, viewer, conditions, span),
     [ledger, viewer, conditions, span],
   );
   const { count, range, total, recency } = record;

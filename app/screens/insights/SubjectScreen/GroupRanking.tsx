@@ -18,7 +18,7 @@ import { dimensionsOf } from '@domain/reports/dimensions';
 import type { Facet } from '@domain/reports/events';
 import {
   type EventGroup,
-  type EventRecord,
+  type EventHistory,
   GROUP_ORDERS,
   type GroupOrder,
   groupsOf,
@@ -27,12 +27,12 @@ import {
 import { narrowed } from '@domain/subjects/subject';
 import type { StackParams } from '@routes/types';
 
-import { useKindColors } from '../useKindColors';
 import { Ranking } from '../Ranking';
+import { useKindColors } from '../useKindColors';
 import type { View } from './view';
 import { gapText, partTitle, sinceText } from './words';
 
-type GroupRankingProps = { view: View; record: EventRecord };
+type GroupRankingProps = { view: View; record: EventHistory };
 
 const keyOf = (facet: Facet): string =>
   facet.by === 'dimension' ? `:${facet.key}` : facet.by;

@@ -8,7 +8,7 @@ import {
 } from '@components/reportWords';
 import { format } from '@config/format';
 import type { Day } from '@domain/dates/days';
-import type { Rhythm } from '@domain/reports/recency';
+import type { Gaps } from '@domain/reports/recency';
 import type { Span } from '@domain/subjects/span';
 import type { Monthly } from '@domain/subjects/trend';
 
@@ -24,12 +24,12 @@ export const spanName = (span: Span, today: Day): string => {
     : countedName(span, today);
 };
 
-export const sinceText = ({ daysSince }: Rhythm): string =>
+export const sinceText = ({ daysSince }: Gaps): string =>
   daysSince < 2
     ? t(daysSince === 0 ? 'common.today' : 'common.yesterday')
     : t('subject.ago', { days: countText('days', daysSince) });
 
-export const gapText = ({ daysSince, usualGap }: Rhythm): string =>
+export const gapText = ({ daysSince, usualGap }: Gaps): string =>
   usualGap === null
     ? t('subject.gap.none')
     : t(daysSince > usualGap ? 'subject.gap.overdue' : 'subject.gap.usual', {
@@ -45,7 +45,7 @@ export const oftenText = (aMonth: number): string =>
       });
 
 /** When last, and the usual gap. */
-export const rhythmFacts = (rhythm: Rhythm | null): Fact[] => [
+export const rhythmFacts = (rhythm: Gaps | null): Fact[] => [
   { label: t('subject.facts.last'), value: rhythm && sinceText(rhythm) },
   {
     label: t('subject.facts.gap'),

@@ -8,14 +8,14 @@ import { doneText, joined } from '@components/reportWords';
 import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
 import { COUNTED_OUTCOMES, type RoutineHistory } from '@domain/reports/tasks';
-import type { Outcome } from '@domain/tasks/outcome';
+import type { TaskOutcome } from '@domain/tasks/outcome';
 
 type RoutineCardProps = {
   routine: RoutineHistory;
   range: DayRange;
 };
 
-export const SIGNS: Record<Outcome, Sign> = {
+export const SIGNS: Record<TaskOutcome, Sign> = {
   onTime: 'good',
   late: 'late',
   skipped: 'none',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Stack, Text, Touch } from '@components';
 import { format } from '@config/format';
 import { budgetFor } from '@domain/goals/dates';
-import { paceOf } from '@domain/goals/pace';
+import { goalPaceOf } from '@domain/goals/pace';
 import {
   costsThisMonth,
   spendingNow,
@@ -78,7 +78,7 @@ export const SpendingCard = (): ReactNode => {
       );
     }
     const { value, target, added } = limit.period;
-    const { evenShare } = paceOf(limit.goal, limit.period);
+    const { evenShare } = goalPaceOf(limit.goal, limit.period);
     return (
       <Gauge
         spent={value}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text } from '@components';
-import type { CellState } from '@domain/log/week';
+import type { HabitDayState } from '@domain/log/week';
 
 import { styles } from './styles';
 
 type DayDotProps = {
-  state: CellState;
+  state: HabitDayState;
   isToday: boolean;
   /** What a tap would check in, such as `+5`. */
   offer?: string;

@@ -4,16 +4,19 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 
 import { Text, Touch } from '@components';
-import { paceOf } from '@domain/goals/pace';
+import { goalPaceOf } from '@domain/goals/pace';
 import type { StreakLength } from '@domain/goals/streaks';
-import type { Progress } from '@domain/log/progress';
+import type { GoalProgress } from '@domain/log/progress';
 
 import { Meter } from '../../goals/Meter/Meter';
 import { Standing } from './Standing';
 import { styles } from './styles';
 import { summaryOf } from './words';
 
-type GoalTileProps = { progress: Progress; streak: StreakLength | undefined };
+type GoalTileProps = {
+  progress: GoalProgress;
+  streak: StreakLength | undefined;
+};
 
 const Tile = ({ progress, streak }: GoalTileProps): ReactNode => {
   const navigation = useNavigation();
@@ -27,7 +30,7 @@ const Tile = ({ progress, streak }: GoalTileProps): ReactNode => {
         {goal.title}
       </Text>
       <Standing progress={progress} streak={streak} />
-      <Meter period={period} pace={paceOf(goal, period).evenShare} />
+      <Meter period={period} pace={goalPaceOf(goal, period).evenShare} />
     </Touch>
   );
 };

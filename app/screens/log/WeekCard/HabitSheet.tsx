@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row, Sheet, Stack, Text, Touch } from '@components';
 import type { StreakLength } from '@domain/goals/streaks';
-import type { Cell, Habit } from '@domain/log/week';
+import type { Habit, HabitDay } from '@domain/log/week';
 import { openTasks } from '@domain/tasks/lists';
 import { seriesOf } from '@domain/tasks/occurrence';
 import { useFormat } from '@hooks/useFormat';
@@ -53,7 +53,7 @@ export const HabitSheet = ({
     navigation.navigate('Goal', { id: goalId });
   };
 
-  const renderDay = (cell: Cell): ReactNode => {
+  const renderDay = (cell: HabitDay): ReactNode => {
     const { day, state } = cell;
     return (
       <Row

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, Stack, Text } from '@components';
 import type { StreakLength } from '@domain/goals/streaks';
-import type { Progress } from '@domain/log/progress';
+import type { GoalProgress } from '@domain/log/progress';
 
 import { standingText } from '../../goals/words';
 import { styles } from './styles';
 
 type StandingProps = {
-  progress: Progress | null;
+  progress: GoalProgress | null;
   streak: StreakLength | undefined;
   /** For a routine with no goal and no streak. */
   otherwise?: string;

@@ -13,7 +13,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
 import { linkName } from '../../links/links';
-import { standingOf } from '../../tasks/describe';
+import { statusWords } from '../../tasks/describe';
 import { useTaskActions } from '../../tasks/useTaskActions';
 import { DayDot } from './DayDot';
 import { styles } from './styles';
@@ -31,7 +31,7 @@ export const TaskLine = ({ task }: TaskLineProps): ReactNode => {
   const { id, title } = task;
   const isDone = !isOpen(task);
   const details = [
-    ...standingOf(task, today, format.day),
+    ...statusWords(task, today, format.day),
     linkName(ledger, task),
     task.note.trim().split('\n')[0],
   ];

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { CellState } from '@domain/log/week';
+import type { HabitDayState } from '@domain/log/week';
 
 export const styles = StyleSheet.create(theme => ({
   card: { gap: 0, paddingVertical: 4, paddingLeft: 16, paddingRight: 6 },
@@ -25,10 +25,10 @@ export const styles = StyleSheet.create(theme => ({
     alignItems: 'center',
     justifyContent: 'center',
   }),
-  mark: (state: CellState, isToday: boolean) => {
+  mark: (state: HabitDayState, isToday: boolean) => {
     const size = isToday ? 30 : 18;
     const { accent, gold, line, placeholder, well } = theme.colors;
-    const fills: Partial<Record<CellState, string>> = {
+    const fills: Partial<Record<HabitDayState, string>> = {
       done: accent,
       partly: gold,
       skipped: line,

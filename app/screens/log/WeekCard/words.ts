@@ -3,15 +3,15 @@ import { t } from 'i18next';
 import { format } from '@config/format';
 import type { Day } from '@domain/dates/days';
 import type { StreakLength } from '@domain/goals/streaks';
-import type { Progress } from '@domain/log/progress';
-import type { Cell, Habit } from '@domain/log/week';
+import type { GoalProgress } from '@domain/log/progress';
+import type { Habit, HabitDay } from '@domain/log/week';
 import { digitsOf } from '@domain/money/currency';
 
 import { goalAmount, standingNowText, streakText } from '../../goals/words';
 
 /** `7 km to go this week · Streak: 3 weeks` */
 export const summaryOf = (
-  progress: Progress | null,
+  progress: GoalProgress | null,
   streak: StreakLength | undefined,
 ): string =>
   [
@@ -37,7 +37,7 @@ export const offerText = ({ routine, progress, offered }: Habit): string => {
 /** What a screen reader calls a cell. */
 export const cellName = (
   { title, routine, progress, offered }: Habit,
-  { day, state }: Cell,
+  { day, state }: HabitDay,
   today: Day,
 ): string => {
   let name = title;
@@ -53,5 +53,7 @@ export const cellName = (
   return day === today ? name : `${format.weekdayDate(day)}: ${name}`;
 };
 
-export const checkedOf = ({ state }: Pick<Cell, 'state'>): boolean | 'mixed' =>
+export const checkedOf = ({
+  state,
+}: Pick<HabitDay, 'state'>): boolean | 'mixed' =>
   state === 'skipped' || state === 'partly' ? 'mixed' : state === 'done';

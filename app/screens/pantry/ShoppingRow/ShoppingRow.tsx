@@ -14,8 +14,7 @@ import {
 } from '@components';
 import { localDateTime } from '@domain/dates/days';
 import type { ShoppingItem } from '@domain/entities/pantry';
-import { labelOf } from '@domain/pantry/label';
-import { toggleBought } from '@domain/pantry/shopping';
+import { itemLabel, toggleBought } from '@domain/pantry/shopping';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { useRecordWriter } from '@hooks/useRecordWriter';
 import { tap } from '@libs/haptics';
@@ -33,7 +32,7 @@ export const ShoppingRow = ({ item }: ShoppingRowProps): ReactNode => {
   const { save } = useRecordActions();
   const { id, name } = item;
   const isBought = item.status === 'bought';
-  const label = labelOf(item);
+  const label = itemLabel(item);
 
   const handleToggle = async (): Promise<void> => {
     const toggled = toggleBought(item, localDateTime(now()));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@components';
 import { useAccount } from '@hooks/useAccount';
 
-import { Linked } from './Linked';
+import { LinkedPartner } from './LinkedPartner';
 import { Linking } from './Linking';
 
 export const PartnerScreen = (): ReactNode => {
@@ -13,7 +13,7 @@ export const PartnerScreen = (): ReactNode => {
   const { partnerId } = useAccount();
   return (
     <Screen title={t('common.partner')}>
-      {partnerId ? <Linked /> : <Linking />}
+      {partnerId ? <LinkedPartner /> : <Linking />}
     </Screen>
   );
 };

@@ -9,7 +9,7 @@ import { costsByEvent } from '@domain/ledger/links';
 import { ownRates } from '@domain/rates/conversion';
 import {
   balancesOf,
-  nettedPayments,
+  nettedTransfers,
   settlementsOf,
 } from '@domain/sharing/settlement';
 import { useLedger } from '@hooks/useLedger';
@@ -17,9 +17,9 @@ import { useRecordActions } from '@hooks/useRecordActions';
 import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 
+import { useTransferText } from '../useTransferText';
 import { ShareButton } from './ShareButton';
 import { Standings } from './Standings';
-import { useTransferText } from '../useTransferText';
 
 type SettlementPanelProps = { event: LifeEvent };
 
@@ -34,7 +34,7 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
   const settlements = settlementsOf(event, costs);
   const netted =
     !event.settled &&
-    nettedPayments(event, costs, viewer.currency, ownRates(ledger.rates));
+    nettedTransfers(event, costs, viewer.currency, ownRates(ledger.rates));
   if (settlements.length === 0 && !event.settled) {
     return null;
   }

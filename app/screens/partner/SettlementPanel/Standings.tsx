@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Stack, Text } from '@components';
 import { format } from '@config/format';
 import { personKey } from '@domain/costs/people';
-import type { Transfer } from '@domain/sharing/payments';
 import type { Settlement } from '@domain/sharing/settlement';
+import type { Transfer } from '@domain/sharing/transfers';
 import { usePeople } from '@hooks/usePeople';
 
 import { useTransferText } from '../useTransferText';

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useSelector } from 'react-redux';
 
 import { useFeedback } from '@components';
-import { ANALYSIS_MS, type Summary } from '@domain/analysis';
+import { ANALYSIS_MS, type AnalysisSummary } from '@domain/analysis';
 import { localDateTime } from '@domain/dates/days';
 import { usePhone } from '@hooks/usePhone';
 import { refusalText } from '@hooks/useRecordActions';
@@ -32,7 +32,7 @@ const failureText = (error: unknown): string => {
 type Analyser = {
   /** The latest one since the app opened. It goes on when its screen is left. */
   analysis: Analysis | null;
-  analyse: (summary: Summary) => Promise<void>;
+  analyse: (summary: AnalysisSummary) => Promise<void>;
 };
 
 /** Sends a summary, and keeps the answer as an Insight. A failure saves nothing. */
@@ -41,7 +41,10 @@ export const useAnalysis = (isOnScreen: () => boolean): Analyser => {
   const { notify } = useFeedback();
   const analysis = useSelector((state: State) => state.activity.analysis);
 
-  const keep = async (text: string, { range }: Summary): Promise<Outcome> => {
+  const keep = async (
+    text: string,
+    { range }: AnalysisSummary,
+  ): Promise<Outcome> => {
     const result = await save('insights', {
       text,
       createdAt: localDateTime(now()),
@@ -51,7 +54,7 @@ export const useAnalysis = (isOnScreen: () => boolean): Analyser => {
     return result.ok ? {} : { failure: refusalText(result), unsaved: text };
   };
 
-  const analyse = async (summary: Summary): Promise<void> => {
+  const analyse = async (summary: AnalysisSummary): Promise<void> => {
     const { activity, session } = store.getState();
     if (activity.analysis?.isUnderWay) {
       return;

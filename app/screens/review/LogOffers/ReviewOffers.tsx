@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Section } from '@components';
 import { periodName } from '@components/charts';
 import {
-  keyOf,
   offeredReviews,
+  reviewKey,
   type ReviewPeriod,
 } from '@domain/review/periods';
 import { useLedger } from '@hooks/useLedger';
@@ -21,12 +21,12 @@ export const ReviewOffers = (): ReactNode => {
   const navigation = useNavigation();
   const [dismissed, dismiss] = useDismissed();
   const reviews = offeredReviews(useLedger(), useViewer().today).filter(
-    period => !dismissed.includes(keyOf(period)),
+    period => !dismissed.includes(reviewKey(period)),
   );
 
   const handleOpen = (period: ReviewPeriod): void => {
     navigation.navigate('Review', { period });
-    dismiss(keyOf(period));
+    dismiss(reviewKey(period));
   };
 
   if (reviews.length === 0) {
@@ -47,7 +47,7 @@ export const ReviewOffers = (): ReactNode => {
                 icon="close"
                 tone="muted"
                 label={t('review.offers.dismiss', { name })}
-                onPress={() => dismiss(keyOf(period))}
+                onPress={() => dismiss(reviewKey(period))}
               />
             }
             onPress={() => handleOpen(period)}

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { isPercent } from '@components/reportWords';
 import { format } from '@config/format';
-import type { Picture } from '@domain/review/picture';
+import type { ReviewPicture } from '@domain/review/picture';
 import type { Review } from '@domain/review/review';
 import type { Categories } from '@hooks/useCategories';
 
@@ -19,7 +19,7 @@ const given = (facts: (Fact | false | null | undefined)[]): Fact[] =>
 /** What the shared image says. Without `withAmounts` it holds no money, nor a goal's name. */
 export const factsOf = (
   review: Review,
-  { trips }: Picture,
+  { trips }: ReviewPicture,
   withAmounts: boolean,
   categories: Categories,
 ): { figures: Fact[]; lines: Fact[] } => {

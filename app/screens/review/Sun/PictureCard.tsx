@@ -11,7 +11,7 @@ import {
   Readout,
   usePicked,
 } from '@components/charts';
-import type { Picture } from '@domain/review/picture';
+import type { ReviewPicture } from '@domain/review/picture';
 import type { Review } from '@domain/review/review';
 
 import { usePicture } from '../useReview';
@@ -39,7 +39,7 @@ export const PictureCard = ({ review }: PictureCardProps): ReactNode => {
   const navigation = useNavigation();
   const picture = usePicture(review);
   // Hundreds of labelled targets follow the drawing.
-  const drawn = useDeferredValue<Picture | null>(picture, null);
+  const drawn = useDeferredValue<ReviewPicture | null>(picture, null);
   const marks = useMemo(() => (drawn ? marksOf(drawn) : []), [drawn]);
   const [picked, pick] = usePicked(marks, undefined);
 

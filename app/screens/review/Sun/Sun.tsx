@@ -9,7 +9,7 @@ import { AxisLabel, type Drawing, Surface } from '@components/charts';
 import { format } from '@config/format';
 import { monthRange, monthsOf } from '@domain/dates/days';
 import { rangeOf } from '@domain/reports/period';
-import type { Picture } from '@domain/review/picture';
+import type { ReviewPicture } from '@domain/review/picture';
 import type { Review } from '@domain/review/review';
 
 import { type Dial, dialOf } from './dial';
@@ -18,7 +18,7 @@ import { styles } from './styles';
 
 type SunProps = {
   review: Review;
-  picture: Picture;
+  picture: ReviewPicture;
   /** Targets that lie over the drawing. */
   overlay?: (dial: Dial) => ReactNode;
 };
@@ -33,7 +33,7 @@ const initialOf = (month: string): string => {
 
 const labelsOf = (
   { period }: Review,
-  { slots }: Picture,
+  { slots }: ReviewPicture,
   dial: Dial,
 ): ReactNode =>
   (dial.isYear ? monthsOf(rangeOf(period)).map(monthRange) : slots).map(
@@ -66,7 +66,7 @@ export const Sun = ({ review, picture, overlay }: SunProps): ReactNode => {
     : unit === 'month' && year;
 
   // Picking a mark draws nothing anew.
-  const sceneAt = useMemo(() => {
+  const drawingAt = useMemo(() => {
     let last: (Drawing & { dial: Dial }) | undefined;
     return (size: number) => {
       if (last?.height !== size) {
@@ -83,12 +83,12 @@ export const Sun = ({ review, picture, overlay }: SunProps): ReactNode => {
   }, [review, picture, theme]);
 
   const drawAt = (size: number): Drawing => {
-    const scene = sceneAt(size);
+    const drawing = drawingAt(size);
     return {
-      ...scene,
+      ...drawing,
       overlay: (
         <>
-          {scene.overlay}
+          {drawing.overlay}
           <View style={styles.heart}>
             <Text
               allowFontScaling={false}
@@ -101,7 +101,7 @@ export const Sun = ({ review, picture, overlay }: SunProps): ReactNode => {
               </Text>
             )}
           </View>
-          {overlay?.(scene.dial)}
+          {overlay?.(drawing.dial)}
         </>
       ),
     };

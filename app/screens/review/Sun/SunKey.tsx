@@ -6,12 +6,12 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { Stack, Text } from '@components';
 import { ratingColor } from '@components/charts';
-import type { Picture } from '@domain/review/picture';
+import type { ReviewPicture } from '@domain/review/picture';
 
 import { dotRadius } from './shapes';
 import { styles } from './styles';
 
-type SunKeyProps = { picture: Picture };
+type SunKeyProps = { picture: ReviewPicture };
 
 const DOT = 6;
 

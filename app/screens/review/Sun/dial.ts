@@ -1,12 +1,12 @@
 import type { Point } from '@components/charts';
 import {
   type Day,
-  type DayRange,
   dayNumber,
+  type DayRange,
   lengthOf,
 } from '@domain/dates/days';
 import { typicalOf } from '@domain/reports/grounds';
-import type { Picture } from '@domain/review/picture';
+import type { ReviewPicture } from '@domain/review/picture';
 
 /** Where things lie on the sun. Radii are in points, and a turn runs clockwise from the top, 0 to 1. */
 export type Dial = {
@@ -38,7 +38,7 @@ const LABELS = 0.722;
 const STREAK_PITCH = 0.034;
 
 /** The typical slot reaches about half way, so that one large payment does not flatten the rest. */
-const heightsOf = ({ slots, stretches }: Picture): number[] => {
+const heightsOf = ({ slots, stretches }: ReviewPicture): number[] => {
   const amounts = slots.map((_, index) =>
     Math.max(0, stretches[index]?.spent.amount ?? 0),
   );
@@ -48,7 +48,7 @@ const heightsOf = ({ slots, stretches }: Picture): number[] => {
   return amounts.map(amount => eased(amount) / most);
 };
 
-export const dialOf = (picture: Picture, size: number): Dial => {
+export const dialOf = (picture: ReviewPicture, size: number): Dial => {
   const { slots } = picture;
   const count = slots.length;
   const perSlot = lengthOf(slots[1]);

@@ -10,7 +10,7 @@ import {
 import { format } from '@config/format';
 import { lengthOf } from '@domain/dates/days';
 import { hasMoney } from '@domain/money/total';
-import type { Picture } from '@domain/review/picture';
+import type { ReviewPicture } from '@domain/review/picture';
 
 import { countedText, spanText } from '../../goals/words';
 import { type Dial, pointsAlong } from './dial';
@@ -22,7 +22,7 @@ const MOST_TITLES = 2;
 export type SunMark = Mark & { from: string; points: (dial: Dial) => Point[] };
 
 /** In the order of their first days. */
-export const marksOf = (picture: Picture): SunMark[] => {
+export const marksOf = (picture: ReviewPicture): SunMark[] => {
   const { slots, eventDays, trips, streaks, stretches } = picture;
   return [
     ...trips.map((trip): SunMark => ({

@@ -6,7 +6,7 @@ import {
 } from '@components/charts';
 import type { Theme } from '@config/theme';
 import { daysOf } from '@domain/reports/period';
-import type { Picture, Trip } from '@domain/review/picture';
+import type { ReviewPicture, Trip } from '@domain/review/picture';
 import type { Shape } from '@libs/skia';
 
 import { type Dial, pointsAlong } from './dial';
@@ -30,7 +30,7 @@ const band = (dial: Dial, { sun }: Theme, slots: number): Shape[] =>
 
 /** What the band cannot show: a dotted ray for money with no rate, a dash where refunds outweigh costs. */
 const exceptions = (
-  { stretches }: Picture,
+  { stretches }: ReviewPicture,
   { at, rim, radius, turnOf, bandAt }: Dial,
   { colors }: Theme,
 ): Shape[] =>
@@ -80,7 +80,7 @@ const thread = ({ pointOf, dot }: Dial, { days }: Trip): string =>
     })
     .join('');
 
-const days = (picture: Picture, dial: Dial, theme: Theme): Shape[] => {
+const days = (picture: ReviewPicture, dial: Dial, theme: Theme): Shape[] => {
   const { slots, stretches, eventDays } = picture;
   const lastDay = stretches[stretches.length - 1]?.range.to ?? '';
   const taken = new Set(eventDays.map(({ day }) => day));
@@ -121,7 +121,7 @@ const days = (picture: Picture, dial: Dial, theme: Theme): Shape[] => {
 };
 
 const streaks = (
-  { streaks: all }: Picture,
+  { streaks: all }: ReviewPicture,
   dial: Dial,
   theme: Theme,
 ): Shape[] =>
@@ -145,7 +145,7 @@ const streaks = (
   });
 
 export const shapesOf = (
-  picture: Picture,
+  picture: ReviewPicture,
   dial: Dial,
   theme: Theme,
 ): Shape[] => {

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { numberFrom } from '@components';
+import { ruleOn } from '@domain/costs/rhythms';
 import {
   type Day,
   dayOf,
@@ -20,7 +21,6 @@ import {
   firstDay,
   isYearly,
   ruleMovedTo,
-  yearlyOn,
 } from '@domain/tasks/recurrence';
 import type { Editor, EditorValues } from '@hooks/useEditor';
 
@@ -96,7 +96,7 @@ export const valuesOf = (
 /** A newly chosen kind of repeat starts out fitting the due day. */
 export const repeatValues = (repeat: Repeat, start: Day): RuleValues =>
   repeat === 'yearly'
-    ? ruleValues(yearlyOn(start))
+    ? ruleValues(ruleOn(start, 'year'))
     : {
         repeat,
         interval: repeat === 'everyNDays' ? '2' : '1',

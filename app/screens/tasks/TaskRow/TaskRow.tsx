@@ -15,7 +15,7 @@ import { useViewer } from '@hooks/useViewer';
 
 import { linkName } from '../../links/links';
 import { CheckCircle } from '../CheckCircle/CheckCircle';
-import { ruleText, standingOf } from '../describe';
+import { ruleText, statusWords } from '../describe';
 import { useTaskActions } from '../useTaskActions';
 import { styles } from './styles';
 
@@ -36,7 +36,7 @@ export const TaskRow = ({ task, showLink = true }: TaskRowProps): ReactNode => {
   const isBehind = behind > 0 || (outcome === 'overdue' && recurrence !== null);
   const finishedAs = task.doneAt ? 'done' : 'skipped';
   const details = [
-    ...standingOf(task, today, format.day),
+    ...statusWords(task, today, format.day),
     behind > 0 && t('tasks.behind', { count: behind }),
     recurrence && ruleText(recurrence, scheduledDay(task), weekStart),
     showLink && linkName(ledger, task),

@@ -1,5 +1,5 @@
 import { aRecord, ME, PARTNER } from '../testing';
-import { noticeOf } from './notices';
+import { noticeOf } from './wishNotices';
 
 const user = { id: ME, linkedAt: '2027-01-01T00:00:00.000Z' };
 const wish = (ownerId, phase, fields = {}) =>

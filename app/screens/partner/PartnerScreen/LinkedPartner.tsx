@@ -12,7 +12,7 @@ import { NotificationBanner } from '../../tasks/NotificationBanner';
 import { useDebtText } from '../useDebtText';
 import { linkFailureText } from './linkFailureText';
 
-export const Linked = (): ReactNode => {
+export const LinkedPartner = (): ReactNode => {
   const { t } = useTranslation();
   const api = useApi();
   const { unsettledText } = useDebtText();

@@ -1,6 +1,6 @@
 import type { Wish } from '../entities/wish';
-import { isRejected } from '../sharing/wishes';
 import type { User } from '../sync/wire';
+import { isRejected } from './wishes';
 
 export type NoticeKind = 'added' | 'proposed' | 'approved' | 'rejected';
 

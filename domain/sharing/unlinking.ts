@@ -103,7 +103,7 @@ type Shared = { events: readonly LifeEvent[]; costs: readonly Cost[] };
  * What a user holds of the shared events and their costs after unlinking: their own under the same
  * ids, and copies of the other's without notes or photos. Every share stays what it was.
  */
-export const keptBy = (
+export const recordsAfterUnlinking = (
   userId: string,
   shared: Shared,
   idOfCopy = (id: string): string => copyIdOf(userId, id),

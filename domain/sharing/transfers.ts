@@ -39,7 +39,7 @@ const evenGroups = (open: Open[]): Open[][] => {
 };
 
 /** Evens out a group in fewer payments than it has people. */
-const paymentsWithin = (group: Open[]): Transfer[] => {
+const transfersWithin = (group: Open[]): Transfer[] => {
   const transfers: Transfer[] = [];
   for (const debtor of group) {
     for (const creditor of group) {
@@ -55,12 +55,12 @@ const paymentsWithin = (group: Open[]): Transfer[] => {
 };
 
 /** The fewest payments that even out balances which add up to nothing. */
-export const fewestPayments = (
+export const fewestTransfers = (
   balances: readonly (Person & { net: number })[],
 ): Transfer[] => {
   const open = balances
     .filter(({ net }) => net !== 0)
     .map(({ userId, name, net }) => ({ person: { userId, name }, net }));
   const groups = open.length > MOST_SEARCHED ? [open] : evenGroups(open);
-  return groups.flatMap(paymentsWithin);
+  return groups.flatMap(transfersWithin);
 };

@@ -15,7 +15,7 @@ import { typicalTotal } from './grounds';
 import type { Counting } from './query';
 
 /** An event among the others of its kind that are over and have costs. */
-export type Place = {
+export type PeerComparison = {
   own: CostedEvent;
   /** Those whose whole cost is known, newest first. */
   others: CostedEvent[];
@@ -31,12 +31,12 @@ export type Place = {
 };
 
 /** Null until it is over, its whole cost is known, and there is another like it. */
-export const placeOf = (
+export const peerComparisonOf = (
   ledger: Ledger,
   viewer: Viewer,
   event: LifeEvent,
   counting: Counting,
-): Place | null => {
+): PeerComparison | null => {
   const peers = costedEvents(ledger, viewer, {
     ...counting,
     eventKind: event.kind,

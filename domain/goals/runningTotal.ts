@@ -2,6 +2,7 @@ import {
   addDays,
   type Day,
   type DayRange,
+  laterOf,
   lengthOf,
   overlap,
 } from '../dates/days';
@@ -11,7 +12,7 @@ import { tidy } from './counting';
 import { isBudget } from './dates';
 import type { GoalPeriod } from './history';
 import { NO_END, spansOver } from './periods';
-import { type Step, startOfStep, stepFor } from './steps';
+import { startOfStep, type Step, stepFor } from './steps';
 import { daysCounted } from './sum';
 
 type Point = {
@@ -35,12 +36,11 @@ const daysShown = (goal: Goal, periods: readonly GoalPeriod[]): DayRange => {
   if (goal.period === 'once' && range.to !== NO_END) {
     return range;
   }
-  const least = addDays(from, LEAST_DAYS - 1);
-  return { from, to: to > least ? to : least };
+  return { from, to: laterOf(to, addDays(from, LEAST_DAYS - 1)) };
 };
 
 /** A goal's running total over its whole life, in steps that suit its length. */
-export const climbOf = (
+export const runningTotalOf = (
   goal: Goal,
   periods: readonly GoalPeriod[],
   { weekStart }: Viewer,

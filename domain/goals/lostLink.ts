@@ -2,10 +2,13 @@ import type { Goal } from '../entities/goal';
 import { findRecord, type Ledger } from '../ledger/table';
 import { routinesOf } from '../tasks/routines';
 
-type Loss = 'routineGone' | 'routineEnded' | 'eventGone' | 'projectGone';
+type LostLink = 'routineGone' | 'routineEnded' | 'eventGone' | 'projectGone';
 
 /** Why nothing new can count toward a goal, if that is so. */
-export const lossOf = (ledger: Ledger, { filter }: Goal): Loss | null => {
+export const lostLinkOf = (
+  ledger: Ledger,
+  { filter }: Goal,
+): LostLink | null => {
   const { seriesId, eventId, projectId } = filter;
   if (seriesId) {
     const routine = routinesOf(ledger.tasks).find(

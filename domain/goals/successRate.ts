@@ -4,13 +4,13 @@ import type { GoalPeriod } from './history';
 import { daysCounted } from './sum';
 
 /** How a run of consecutive results went. */
-export type Stretch = { days: DayRange; met: number; of: number };
+export type ResultRun = { days: DayRange; met: number; of: number };
 
-export type Keeping = {
+export type SuccessRate = {
   /** Oldest first. Each looks back from a later day, and the last from the latest result. */
-  line: Stretch[];
+  line: ResultRun[];
   /** The stretch before the last, where both are whole and no rate is missing from either. */
-  before: Stretch | null;
+  before: ResultRun | null;
 };
 
 /** How many results a point looks back on: more in a long life, so that none falls between two points. */
@@ -27,22 +27,22 @@ const MOST_POINTS = 18;
 export const LEAST_RESULTS = 3;
 
 /** How well a goal is being kept: the share met of the latest results, as it has moved. */
-export const keepingOf = (
+export const successRateOf = (
   goal: Goal,
   periods: readonly GoalPeriod[],
-): Keeping => {
+): SuccessRate => {
   const results = periods.filter(
     ({ outcome }) => outcome === 'met' || outcome === 'missed',
   );
   const stride = Math.ceil(results.length / MOST_POINTS);
   const length =
     LOOK_BACKS[goal.period].find(each => each >= 1.5 * stride) ?? 2 * stride;
-  const upTo = (count: number): Stretch => {
+  const upTo = (count: number): ResultRun => {
     const some = results.slice(Math.max(0, count - length), count);
     const met = some.filter(({ outcome }) => outcome === 'met').length;
     return { days: daysCounted(some), met, of: some.length };
   };
-  const line: Stretch[] = [];
+  const line: ResultRun[] = [];
   for (let count = results.length; count >= LEAST_RESULTS; count -= stride) {
     line.unshift(upTo(count));
   }

@@ -3,18 +3,18 @@ import { lockOf } from '../ledger/links';
 import type { Ledger } from '../ledger/table';
 
 /** What can be set on several costs at once. */
-export type SharedChange = Partial<
+export type BulkChange = Partial<
   Pick<Cost, 'category' | 'eventId' | 'projectId'>
 >;
 
-type Sorted = { free: Cost[]; settled: number; partners: number };
+type ByLock = { free: Cost[]; settled: number; partners: number };
 
 /** The costs that the user may change, and how many of the others are locked or a partner's. */
-export const sortByLock = (
+export const splitByLock = (
   ledger: Pick<Ledger, 'events'>,
   userId: string,
   costs: readonly Cost[],
-): Sorted => {
+): ByLock => {
   const locks = costs.map(cost => lockOf(ledger, userId, cost));
   return {
     free: costs.filter((_, index) => locks[index] === null),
@@ -27,7 +27,7 @@ export const sortByLock = (
 export const linkChange = ({
   eventId,
   projectId,
-}: Pick<Cost, 'eventId' | 'projectId'>): SharedChange => {
+}: Pick<Cost, 'eventId' | 'projectId'>): BulkChange => {
   if (eventId) {
     return { eventId };
   }

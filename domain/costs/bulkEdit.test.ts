@@ -1,12 +1,12 @@
 import { aRecord, ledgerOf, ME, PARTNER } from '../testing';
-import { linkChange, sortByLock } from './selection';
+import { linkChange, splitByLock } from './bulkEdit';
 
 it('leaves out settled costs and a partner’s, and counts each once', () => {
   const event = aRecord('events', { settled: true });
   const costs = [{}, { eventId: event.id }, { ownerId: PARTNER }].map(fields =>
     aRecord('costs', fields),
   );
-  expect(sortByLock(ledgerOf({ events: [event] }), ME, costs)).toEqual({
+  expect(splitByLock(ledgerOf({ events: [event] }), ME, costs)).toEqual({
     free: [costs[0]],
     settled: 1,
     partners: 1,
