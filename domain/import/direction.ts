@@ -29,6 +29,29 @@ export const hasSigns = (layout: Layout): boolean => {
   });
 };
 
+/** How many of the rows with a marker are asked for their sign. */
+const VOTERS = 200;
+
+/** -1 if most of these rows are negative, 0 if there are none, and else 1. */
+const usualSign = (layout: Layout, rows: readonly string[][]): number => {
+  const figures = figuresAt(rows, moneyColumnOf(layout));
+  const negative = figures.filter(figure => figure.isNegative).length;
+  return negative > figures.length / 2 ? -1 : Math.sign(figures.length);
+};
+
+const signOfMarked = (layout: Layout, marker: Marker): number => {
+  const marked = markersOf(layout);
+  const rows = layout.rows
+    .filter(({ cells }) => marked(cells).includes(marker))
+    .slice(0, VOTERS)
+    .map(({ cells }) => cells);
+  return usualSign(layout, rows);
+};
+
+/** Whether money in has the sign of money out, so that only its marker tells it. */
+export const isToldByMarkers = (layout: Layout): boolean =>
+  signOfMarked(layout, 'in') === signOfMarked(layout, 'out');
+
 export type Direction = {
   costsArePositive: boolean;
   /** Only their number speaks for the positive amounts, which may as well be income. */
@@ -56,13 +79,6 @@ export const directionOf = (layout: Layout): Direction => {
       isDirectionGuessed: false,
     };
   }
-  const votes = (isCost: (cells: string[]) => number): number =>
-    sample.reduce(
-      (sum, cells) =>
-        sum + isCost(cells) * (figureIn(cells[at] ?? '')?.isNegative ? -1 : 1),
-      0,
-    );
-  const marked = markersOf(layout);
   const isAccount = [
     columns.balance,
     columns.account,
@@ -70,13 +86,15 @@ export const directionOf = (layout: Layout): Direction => {
     columns.id,
   ].some(column => column !== undefined);
   const lead =
-    votes(
-      cells =>
-        Number(marked(cells).includes('out')) -
-        Number(marked(cells).includes('in')),
-    ) ||
+    signOfMarked(layout, 'out') ||
+    -signOfMarked(layout, 'in') ||
     Number(layout.isCard) ||
-    votes(cells => -Number(INCOME_TEXT.test(cells[columns.payee ?? -1] ?? '')));
+    -usualSign(
+      layout,
+      sample.filter(cells =>
+        INCOME_TEXT.test(cells[columns.payee ?? -1] ?? ''),
+      ),
+    );
   const isDirectionGuessed =
     lead === 0 && !isAccount && positive >= 2 * negative;
   return {

@@ -8,7 +8,12 @@ import {
   figureIn,
   minorUnitsOf,
 } from './amounts';
-import { hasSigns, markersOf, moneyColumnOf } from './direction';
+import {
+  hasSigns,
+  isToldByMarkers,
+  markersOf,
+  moneyColumnOf,
+} from './direction';
 import { figuresAt, type Layout } from './layout';
 import {
   addsUpToNothing,
@@ -17,6 +22,7 @@ import {
   sharingOf,
 } from './shares';
 import {
+  APP_WORD,
   BALANCE_TEXT,
   IS_NO,
   type Role,
@@ -92,8 +98,14 @@ export function* entriesOf(
   const marked = markersOf(layout);
   const isSigned = hasSigns(layout);
   const isApp =
-    !isSigned ||
-    sample.some(cells => cells.some(cell => /^expense/i.test(cell)));
+    // Japanese banks write no signs either.
+    (!isSigned && !layout.isJapanese) ||
+    sample
+      .flatMap(cells => layout.markers.map(place => cellAt(cells, place)))
+      .concat(header)
+      .some(cell => APP_WORD.test(cell));
+  const goesByMarkers =
+    columns.amount !== undefined && (!isSigned || isToldByMarkers(layout));
   const names = peopleNamed(layout.people.map(place => header[place]));
   const entries: Entry[] = [];
 
@@ -111,8 +123,7 @@ export function* entriesOf(
       return minorUnitsOf(found, currency, decimalMark) ?? NaN;
     };
     const markers = marked(cells);
-    const isMarkedIn =
-      !isSigned && columns.amount !== undefined && markers.includes('in');
+    const isMarkedIn = goesByMarkers && markers.includes('in');
     const paid =
       units(at) * (costsArePositive === isMarkedIn ? -1 : 1) -
       Math.abs(units(columns.in));

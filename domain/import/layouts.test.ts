@@ -364,6 +364,96 @@ Checking,2026-03-10,Garage,,,-200,0,Not cleared`,
     { currency: 'USD' },
     ['transfer', 'transfer', '2026-03-10 20000 USD Garage'],
   ],
+  'Firefly III': [
+    `journal_id,created_at,type,currency_code,amount,description,date,source_type,destination_type
+1,2026-04-01T09:00:00+02:00,Withdrawal,EUR,-4.20,Bread,2026-03-02T00:00:00+01:00,Asset account,Cash account
+2,2026-04-01T09:00:00+02:00,Deposit,EUR,900.00,Work,2026-03-03T00:00:00+01:00,Revenue account,Asset account
+3,2026-04-01T09:00:00+02:00,Transfer,EUR,50.00,Put by,2026-03-04T00:00:00+01:00,Asset account,Asset account
+4,2026-04-01T09:00:00+02:00,Opening balance,EUR,-70.00,Visa,2026-03-01T00:00:00+01:00,Asset account,Initial balance account`,
+    {},
+    ['2026-03-02 420 EUR Bread', 'moneyIn', 'transfer', 'excluded'],
+  ],
+  'an older Firefly III, where every amount is negative': [
+    `type,amount,currency_code,description,date,source_type,destination_type
+Withdrawal,-4.200000000000,EUR,Bread,2026-03-02T00:00:00+01:00,Asset account,Cash account
+Deposit,-900.000000000000,EUR,Work,2026-03-03T00:00:00+01:00,Revenue account,Asset account
+Deposit,-30.000000000000,EUR,Gift,2026-03-03T00:00:00+01:00,Revenue account,Asset account
+Transfer,-50.000000000000,EUR,Put by,2026-03-04T00:00:00+01:00,Asset account,Asset account
+Reconciliation,-1.000000000000,EUR,March,2026-03-31T00:00:00+02:00,Asset account,Reconciliation account
+Liability credit,-800.000000000000,EUR,Loan,2026-03-31T00:00:00+02:00,Liability credit account,Loan`,
+    {},
+    [
+      '2026-03-02 420 EUR Bread',
+      'moneyIn',
+      'moneyIn',
+      'transfer',
+      'excluded',
+      'excluded',
+    ],
+  ],
+  'Money Manager in Japanese': [
+    `日付,資産,分類,小分類,内容,JPY,収入/支出,メモ,金額,通貨,資産
+2026/03/02 12:00:00,現金,食費,,食堂,800,支出,,800,JPY,800
+2026/03/03 12:00:00,銀行,現金,,,5000,引き出し,,5000,JPY,5000
+2026/03/04 12:00:00,銀行,カード,,,7000,振替,,7000,JPY,7000
+2026/03/25 12:00:00,銀行,給料,,会社,9000,収入,,9000,JPY,9000`,
+    {},
+    ['2026-03-02 800 JPY 食堂', 'transfer', 'transfer', 'moneyIn'],
+  ],
+  'Money Manager, where only a refund has a minus': [
+    `Period,Accounts,Category,Note,EUR,Income/Expense,Amount,Currency
+2026-03-02,Cash,Apparel,Shoes,60,Exp.,60,EUR
+2026-03-03,Cash,Apparel,Shoes,-20,Exp.,-20,EUR
+2026-03-04,Bank,Cash,,50,Transfer-Out,50,EUR
+2026-03-05,Cash,Modified Bal.,,3,Expense Balance,3,EUR
+2026-03-25,Bank,Bonus,Work,900,Income,900,EUR`,
+    {},
+    ['2026-03-02 6000 EUR Shoes', 'moneyIn', 'transfer', 'excluded', 'moneyIn'],
+  ],
+  'a sheet that dates only the first row of each day': [
+    `Date,Shop,Category,Amount
+2026-03-02,"Baker
+and son",Food,4.20
+,Bus,Travel,2.00
+,,Food,1.00
+,Day total,,7.20
+2026-03-03,Total,Car,50.00
+"""",Kiosk,Food,3.00
+
+,,Food,8.20
+,,Travel,2.00`,
+    { currency: 'EUR' },
+    [
+      '2026-03-02 420 EUR Baker and son',
+      '2026-03-02 200 EUR Bus',
+      '2026-03-02 100 EUR',
+      'notACost',
+      '2026-03-03 5000 EUR Total',
+      '2026-03-03 300 EUR Kiosk',
+      'notACost',
+      'notACost',
+    ],
+  ],
+  'such a sheet in Japanese, with no years': [
+    `日付,区分,内容,金額
+12月31日,支出,そば,900
+,支出,時計,3000
+〃,振替,貯金,5000
+1月2日,収入,お年玉,1000
+,支出,本屋,700
+,,1月合計,700
+,,予算,30000`,
+    { currency: 'JPY', year: 2026 },
+    [
+      '2025-12-31 900 JPY そば',
+      '2025-12-31 3000 JPY 時計',
+      'transfer',
+      'moneyIn',
+      '2026-01-02 700 JPY 本屋',
+      'notACost',
+      'notACost',
+    ],
+  ],
   'a header in another language': [
     `Fecha;Concepto;Importe;Disponible
 14/03/2026;Panadería;-4,20 €;95,80 €

@@ -1,5 +1,5 @@
 import { between, forEachOf, type Work } from '../work';
-import { currencyNamed } from './amounts';
+import { currencyNamed, figureIn } from './amounts';
 import {
   dateIn,
   type DateOrder,
@@ -12,7 +12,7 @@ import { type Direction, directionOf, moneyColumnOf } from './direction';
 import { cellAt, entriesOf, type Entry } from './entries';
 import { type Columns, figuresAt, type Layout } from './layout';
 import { peopleNamed } from './shares';
-import type { Role } from './words';
+import { DITTO, type Role, TOTAL_TEXT } from './words';
 
 /** What the user has said about a file. */
 export type Answers = {
@@ -64,15 +64,40 @@ export const withColumn = (
   return { ...Object.fromEntries(kept), [role]: at };
 };
 
+const fullDateIn = (cell: string): WrittenDate | null =>
+  /\d\D\d+\D\d/.test(cell) ? dateIn(cell) : null;
+
+/**
+ * Whether a row with no date is one more purchase of the day above. A sum is not, nor what follows
+ * a blank line, nor a planned payment, which has its date in another column.
+ */
+const continuesDay = ({ rows, columns }: Layout, index: number): boolean => {
+  const { line, cells } = rows[index];
+  const above = rows[index - 1];
+  return (
+    line === above.line + above.cells.join().split('\n').length &&
+    cells.some(
+      cell => /[^\d\s-]/.test(cell) && !figureIn(cell) && !currencyNamed(cell),
+    ) &&
+    !cells.some(
+      (cell, at) =>
+        (at !== columns.memo || !cellAt(cells, columns.payee)) &&
+        (TOTAL_TEXT.test(cell) || fullDateIn(cell)),
+    )
+  );
+};
+
 function* datesOf(layout: Layout): Work<(WrittenDate | null)[]> {
   const known = new Map<string, WrittenDate | null>();
   const dates: (WrittenDate | null)[] = [];
-  yield* forEachOf(layout.rows, ({ cells }) => {
+  yield* forEachOf(layout.rows, ({ cells }, index) => {
     const cell = cellAt(cells, layout.columns.date).replace(/ \d\d:.*/, '');
     if (!known.has(cell)) {
       known.set(cell, dateIn(serialAsDay(cell), layout.isJapanese));
     }
-    dates.push(known.get(cell) ?? null);
+    const above = dates[index - 1];
+    const isSameDay = above && DITTO.test(cell) && continuesDay(layout, index);
+    dates.push(isSameDay ? above : (known.get(cell) ?? null));
   });
   return dates;
 }
@@ -111,9 +136,7 @@ export function* read(found: Layout, answers: Answers): Work<Reading> {
   const dates = yield* between(0, 0.2, datesOf(layout));
   const written = [...new Set(dates)].filter(date => date !== null);
   // A posting date can show the order where the purchase's does not.
-  const others = sample
-    .flat()
-    .flatMap(cell => (/\d\D\d+\D\d/.test(cell) && dateIn(cell)) || []);
+  const others = sample.flat().flatMap(cell => fullDateIn(cell) ?? []);
   const told = {
     order: orderOf(written) ?? orderOf([...written, ...others]),
     year: written.some(date => (date.dmy ?? date.mdy)?.year === null)

@@ -88,17 +88,21 @@ export const CARD_HEADERS = wordsIn(
   'card member|cardmember|extended details|appears on your statement as|ご利用日|ご利用内容|karteninhaber|titulaire de la carte',
 );
 
+/** A header or marker that an app's export has, and a bank's has not. */
+export const APP_WORD = /^(?:exp(?:ense|\.|$)|支出|destination.type)/i;
+
 const MARKERS = {
   out: 'debit|dr|d|dbit|out|expense|expenses|exp|sale|purchase|withdrawal|支出|出金|ausgang|ausgabe|soll|s|dépense|af',
-  in: 'credit|cr|c|crdt|in|income|deposit|refund|return|収入|入金|eingang|einnahme|haben|h|revenu|recette|bij',
-  /** Between one's own accounts in an app, but any payment by wire at a bank. */
-  wire: 'transfer|transfer out|transfer in|outgoing transfer|incoming transfer',
+  in: 'credit|cr|c|crdt|in|income|deposit|refund|return|収入|入金|預け入れ|eingang|einnahme|haben|h|revenu|recette|bij',
+  /** Between one's own accounts in an app, but any payment by wire or direct debit at a bank. */
+  wire: 'transfer|transfer out|transfer in|outgoing transfer|incoming transfer|振替|引き出し',
   transfer:
     'pot transfer|internal transfer|acct xfer|standard transfer|exchange|general currency conversion|' +
     'general withdrawal|user initiated withdrawal|umbuchung|virement interne',
   pending:
     'pending|general authorization|account hold for open authorization|declined|denied|reverted|reversed|failed|cancelled|canceled|未確定|vorgemerkt|umsatz vorgemerkt|ausstehend|en attente',
-  excluded: '集計に含めない|balance|memo',
+  excluded:
+    '集計に含めない|balance|memo|opening balance|reconciliation|liability credit|expense balance|income balance|差額支出|差額収入',
 };
 
 export type Marker = keyof typeof MARKERS;
@@ -124,6 +128,13 @@ export const SETTLING_CATEGORY =
 
 export const BALANCE_TEXT =
   /^(?:(?:total|opening|closing|starting|beginning|ending|initial) balance|reconciliation balance|balance (?:brought|carried) forward|grand total|(?:ご請求|ご利用|お支払)?(?:合計|小計)|繰越|(?:anfangs|end|gesamt)(?:saldo|bilanz)|(?:ancien|nouveau) solde|solde total)/i;
+
+/** What names a sum in a row with no date. With a date, Total is a petrol station. */
+export const TOTAL_TEXT =
+  /\b(?:(?:sub)?tota(?:ls?|ux|al|le)|sum|average|balance|saldo|solde)\b|summe\b|gesamt|[合小総累日週月年]計|^計$|総額|金額|請求額|残高|繰越/i;
+
+/** A date cell that leaves the date to the row above. */
+export const DITTO = /^(?:["”〃]|同上|同日)?$/;
 
 /** Text that only money coming in has, which shows a file's sign for it. */
 export const INCOME_TEXT =
