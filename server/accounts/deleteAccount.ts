@@ -9,7 +9,7 @@ export const deleteAccount = async (
   userId: string,
 ): Promise<void> => {
   await withPair(context, userId, async pair => {
-    await unlink(pair);
+    await unlink(pair, context.now());
     await orphanSessions({ ...context, db: pair.db }, userId);
     await pair.db.deleteFrom('users').where('id', '=', userId).execute();
   });

@@ -137,7 +137,11 @@ export const revokeSessions = async (
     .execute();
 };
 
-/** Remembers an account's refresh tokens past its deletion, so that its devices can be told. */
+/** No token has this hash. */
+export const deletionMarkOf = (userId: string): string =>
+  `account:${hashOf(userId)}`;
+
+/** Remembers an account's deletion, so that its devices can be told and no restore undoes it. */
 export const orphanSessions = async (
   { db, now }: Pick<Context, 'db' | 'now'>,
   userId: string,
@@ -145,6 +149,11 @@ export const orphanSessions = async (
   await db
     .deleteFrom('orphan_tokens')
     .where('expires_at', '<=', now())
+    .execute();
+  await db
+    .insertInto('orphan_tokens')
+    .values({ token_hash: deletionMarkOf(userId), expires_at: now() + IDLE_MS })
+    .onConflict(conflict => conflict.doNothing())
     .execute();
   for (const column of ['token_hash', 'previous_hash'] as const) {
     await db

@@ -42,7 +42,7 @@ export const toUser = (row: UserWithPartner, now: number): User => ({
   displayName: row.display_name,
   partnerId: row.partner_id,
   partnerName: row.partner_name,
-  linkedAt: toDateTime(row.linked_at),
+  linkedAt: row.partner_id && toDateTime(row.linked_at),
   // Notices travel by sync, so no device registers a token.
   pushToken: null,
   subscriptionActive: (row.subscription_expires_at ?? 0) > now,

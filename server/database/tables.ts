@@ -12,6 +12,7 @@ export type UserRow = {
   /** Null for an account made by platform sign-in. */
   password_hash: string | null;
   partner_id: string | null;
+  /** When a link with a partner was last made or ended. */
   linked_at: Instant | null;
   /** The account subscribes until then. */
   subscription_expires_at: Instant | null;
@@ -77,7 +78,7 @@ export type Tables = {
   };
   /** Images that no record holds, and when that was first seen. */
   loose_media: { path: string; since: Instant };
-  /** Refresh tokens whose account was deleted. They name no one. */
+  /** Hashes of deleted accounts' ids and refresh tokens. They name no one. */
   orphan_tokens: { token_hash: string; expires_at: Instant };
   catalogue: { code: string; name: string; brand: string; category: string };
   counters: { key: string; uses: number; expires_at: Instant };

@@ -5,10 +5,11 @@ import path from 'node:path';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
+import type { Database } from '../database/database';
 import { migrate } from '../database/migrate';
 import { startEpoch } from '../database/settings';
 import { openSqlite } from '../database/sqlite';
-import type { Db } from '../database/tables';
+import { carryOver } from './carryOver';
 import { copyTables } from './copyTables';
 
 /** Lends the name of a file in a new folder inside `parent`, and removes the folder after. */
@@ -50,40 +51,22 @@ export const backUp = async ({ db }: Context, file: string): Promise<void> => {
   });
 };
 
-const openBackup = async (scratch: string, file: string): Promise<Db> => {
+const openBackup = async (scratch: string, file: string): Promise<Database> => {
   if (!existsSync(file)) {
     throw new Error(`${file} does not exist.`);
   }
   await copyFile(file, scratch);
-  let copy: Db | undefined;
+  let copy: Database | undefined;
   try {
-    copy = openSqlite(scratch).db;
-    await copy.selectFrom('records').select('seq').limit(1).execute();
-    await migrate(copy);
+    copy = openSqlite(scratch);
+    await copy.db.selectFrom('records').select('seq').limit(1).execute();
+    await migrate(copy.db);
     return copy;
   } catch (error) {
-    await copy?.destroy();
+    await copy?.db.destroy();
     throw new Error(
       `${file} is not a backup that this version can read: ${(error as Error).message}`,
     );
-  }
-};
-
-/** Adds to a backup's copy the photos that its accounts have taken since, as phones keep only their latest. */
-const addLaterPhotos = async (current: Db, copy: Db): Promise<void> => {
-  const owners = await copy.selectFrom('users').select('id').execute();
-  const held = await copy.selectFrom('media').select('path').execute();
-  const ownerIds = new Set(owners.map(({ id }) => id));
-  const paths = new Set(held.map(photo => photo.path));
-  const photos = current.selectFrom('media');
-  for (const photo of await photos.select(['path', 'owner_id']).execute()) {
-    if (ownerIds.has(photo.owner_id) && !paths.has(photo.path)) {
-      const row = await photos
-        .selectAll()
-        .where('path', '=', photo.path)
-        .executeTakeFirstOrThrow();
-      await copy.insertInto('media').values(row).execute();
-    }
   }
 };
 
@@ -93,11 +76,11 @@ export const restore = (context: Context, file: string): Promise<void> =>
     const source = await openBackup(scratch, file);
     try {
       await context.db.transaction().execute(async target => {
-        await addLaterPhotos(target, source);
-        await copyTables(source, target);
+        await carryOver(target, { ...context, ...source });
+        await copyTables(source.db, target);
         await startEpoch(target, context.now());
       });
     } finally {
-      await source.destroy();
+      await source.db.destroy();
     }
   });

@@ -5,11 +5,11 @@ export const setPartner = async (
   { db }: Pair,
   userId: string,
   partnerId: string | null,
-  linkedAt: number | null = null,
+  now: number,
 ): Promise<void> => {
   await db
     .updateTable('users')
-    .set({ partner_id: partnerId, linked_at: linkedAt })
+    .set({ partner_id: partnerId, linked_at: now })
     .where('id', '=', userId)
     .execute();
 };

@@ -44,6 +44,7 @@ export const partnerRoutes = (app: FastifyInstance, context: Context): void => {
     method: 'DELETE',
     url: '/partner',
     summary: 'Unlink: each person keeps their own records and their own past',
-    handler: ({ userId }) => withPair(context, userId, unlink),
+    handler: ({ userId }) =>
+      withPair(context, userId, pair => unlink(pair, context.now())),
   });
 };

@@ -1,5 +1,4 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
-import { link } from '@domain/entities/fields';
 import { newId } from '@domain/ids';
 import {
   copyIdOf,
@@ -10,10 +9,9 @@ import {
 
 import type { Context } from '../context';
 import type { Db } from '../database/tables';
-import type { Edit } from '../records/edit';
 import { type Pair, withPair } from '../records/pair';
 import { PendingWrites } from '../records/pendingWrites';
-import { isSeenBy, type Stored } from '../records/stored';
+import type { Stored } from '../records/stored';
 import { setPartner } from './links';
 
 const IDS_PER_STATEMENT = 1_000;
@@ -94,13 +92,13 @@ const giveOwnPast = async (
 };
 
 /** Takes each person's records away from the other, and leaves each their own past. */
-export const unlink = async (pair: Pair): Promise<void> => {
+export const unlink = async (pair: Pair, now: number): Promise<void> => {
   const { db, user, partner } = pair;
   if (!partner) {
     return;
   }
-  await setPartner(pair, user.id, null);
-  await setPartner(pair, partner.id, null);
+  await setPartner(pair, user.id, null, now);
+  await setPartner(pair, partner.id, null, now);
   const pending = new PendingWrites(pair, { isUnlinking: true });
   const shared = pending.add(
     await db
@@ -115,30 +113,17 @@ export const unlink = async (pair: Pair): Promise<void> => {
   await pending.save();
 };
 
-/**
- * A restore can bring back a link that ended after the backup. It ends again when a device resends
- * what it kept of an event that is shared once more, whose costs would otherwise count twice.
- */
-export const unlinkAgain = async (
+/** A restore can bring back a link that has ended: one that began before the user's link last changed. */
+export const unlinkAgain = (
   context: Context,
   userId: string,
-  edits: Edit[],
-): Promise<void> => {
-  const originalIds = edits.flatMap(({ entity, id, resent, record }) =>
-    entity === 'events' && resent && record?.formerPartnerId
-      ? [link.safeParse(record.copyOf).data ?? id]
-      : [],
-  );
-  if (originalIds.length === 0) {
-    return;
-  }
-  await withPair(context, userId, async pair => {
-    const originals = await new PendingWrites(pair).load('id', originalIds);
-    if (originals.some(event => event.guestId && isSeenBy(userId, event))) {
-      await unlink(pair);
+  changedAt: number,
+): Promise<void> =>
+  withPair(context, userId, async pair => {
+    if ((pair.user.linked_at ?? 0) < changedAt) {
+      await unlink(pair, context.now());
     }
   });
-};
 
 /** Takes a deleted account's id out of what its former partners keep. */
 export const forgetPartner = async (

@@ -14,7 +14,8 @@ import { readPage } from './feed';
 import type { Layout } from './layouts';
 import { refuseOldApp } from './oldApps';
 
-type Cursor = { epoch: string; seq: number };
+/** It says when the user's link last changed, which a restored server may not know. */
+type Cursor = { epoch: string; linkChangedAt: number; seq: number };
 
 /** A change that names what it is about. The rest of it may be wrong. */
 type Named = { entity: string; id: string };
@@ -62,7 +63,9 @@ export const exchange = async (
   const epoch = await readEpoch(context.db);
   const parsed = changes.map(parseChange);
   const edits = parsed.filter(edit => 'entity' in edit);
-  await unlinkAgain(context, userId, edits);
+  if (cursor && cursor.epoch !== epoch.id) {
+    await unlinkAgain(context, userId, cursor.linkChangedAt);
+  }
   const written =
     edits.length > 0
       ? await writeEdits(context, userId, edits, epoch.restoredAt)
@@ -91,7 +94,7 @@ export const exchange = async (
   const serverTime = new Date(context.now()).toISOString();
   const answer: SyncAnswer = {
     results: results as ChangeResult[],
-    cursor: `${epoch.id}.${page.upTo}`,
+    cursor: `${epoch.id}_${user.linked_at ?? 0}.${page.upTo}`,
     more: page.upTo < user.seq,
     ...(isRestored && { restored: true }),
     user: toUser(user, context.now()),

@@ -16,10 +16,11 @@ import { layoutFor } from './layouts';
 
 const cursorSchema = z
   .string()
-  .regex(/^\w+\.\d{1,15}$/)
+  .regex(/^[a-z\d]+(_\d{1,15})?\.\d{1,15}$/)
   .transform(text => {
-    const [epoch, seq] = text.split('.');
-    return { epoch, seq: Number(seq) };
+    const [head, seq] = text.split('.');
+    const [epoch, linkChangedAt = 0] = head.split('_');
+    return { epoch, linkChangedAt: Number(linkChangedAt), seq: Number(seq) };
   });
 
 const isNamed = (change: unknown): boolean => {

@@ -89,6 +89,12 @@ export const startServer = async (options = {}) => {
       return file;
     },
     restore: file => restore(context, file),
+    /** Restores as onto a new machine, which knows nothing of the time since the backup. */
+    restoreAfterLoss: async file => {
+      await context.db.deleteFrom('users').execute();
+      await context.db.deleteFrom('orphan_tokens').execute();
+      await restore(context, file);
+    },
     /** Two new accounts, linked. */
     partners: async () => {
       const pair = [await register(), await register()];
