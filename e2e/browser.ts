@@ -10,7 +10,7 @@ const onPath = name =>
 /** `CHROMIUM`, else the one on the PATH, else Playwright's own. */
 export const LAUNCH = {
   executablePath: process.env.CHROMIUM ?? onPath('chromium'),
-  args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+  args: ['--disable-quic'],
 };
 
 export const PHONE = {

@@ -71,17 +71,11 @@ export const pickDay = async (page, control, day) => {
 
 /** Waits until the first chart holds the accent colour. */
 export const expectPainted = page =>
-  expect
-    .poll(() =>
-      page
-        .locator('canvas')
-        .first()
-        .evaluate(canvas =>
-          canvas
-            .getContext('2d')
-            .getImageData(0, 0, canvas.width, canvas.height)
-            .data.join()
-            .includes(',239,126,6,255,'),
-        ),
-    )
-    .toBe(true);
+  expect(
+    page
+      .getByTestId('chart')
+      .first()
+      .locator('path[fill="#EF7E06"], path[stroke="#EF7E06"]')
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();

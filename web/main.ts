@@ -1,5 +1,6 @@
 import './orientation';
 import '@config/theme';
+import './styles/sheet';
 
 import { AppRegistry, type RootTag } from 'react-native';
 
@@ -13,7 +14,6 @@ import { App } from '../App';
 import { keepFocus } from './keyboard/keepFocus';
 import { offerUndo } from './keyboard/offerUndo';
 import { orderRows } from './keyboard/orderRows';
-import { splitStyleSheet } from './styleTags';
 import { fitViewport } from './viewport';
 
 // Takes the tabs that are not in view out of the keyboard's reach, as on a phone.
@@ -21,7 +21,6 @@ enableScreens();
 keepFocus();
 offerUndo();
 orderRows();
-splitStyleSheet();
 fitViewport();
 startWorker();
 document.documentElement.lang = language();

@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { constants } from 'node:zlib';
 
 import { defineConfig } from 'vite';
@@ -20,31 +19,22 @@ const BABEL_PLUGINS = [
   'react-native-worklets/plugin',
 ];
 
-/** Skia imports a part of React Native that react-native-web keeps elsewhere. */
-const skiaAssets = {
-  name: 'skia-assets',
-  config: () => ({
-    resolve: {
-      // As a list, so that it goes before the alias of all of React Native.
-      alias: [
-        {
-          find: 'react-native/Libraries/Image/AssetRegistry',
-          replacement: fileURLToPath(
-            import.meta
-              .resolve('react-native-web/dist/modules/AssetRegistry/index.js'),
-          ),
-        },
-      ],
-    },
-  }),
-};
-
 /** Importing one component must not bring all of them to the sign-in screen. */
 const looseComponents = {
   name: 'loose-components',
   transform: {
     filter: { id: /\/app\/components\// },
     handler: () => ({ moduleSideEffects: false }),
+  },
+};
+
+/** See styles/unistyles.ts. */
+const ownClassNames = {
+  name: 'own-class-names',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^\.\.?\/getClassname$/ },
+    handler: () => `${import.meta.dirname}/styles/getClassName.ts`,
   },
 };
 
@@ -56,8 +46,8 @@ export default defineConfig({
     rnw({
       babel: id => ({ plugins: NEEDS_BABEL.test(id) ? BABEL_PLUGINS : [] }),
     }),
-    skiaAssets,
     looseComponents,
+    ownClassNames,
     iconFont,
     VitePWA({
       manifest,
@@ -66,7 +56,7 @@ export default defineConfig({
       workbox: {
         // The build's files and nothing else, so no API call is ever answered from a cache.
         globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,wasm,ttf}'],
-        maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+        maximumFileSizeToCacheInBytes: 4 * 2 ** 20,
         clientsClaim: true,
         importScripts: ['presses.js'],
         inlineWorkboxRuntime: true,
@@ -93,9 +83,6 @@ export default defineConfig({
             : '',
       },
       checks: { pluginTimings: false },
-      // CanvasKit names Node's `fs` and `path` in a branch that no browser takes.
-      onLog: (level, log, print) =>
-        log.message.includes('canvaskit.js') || print(level, log),
     },
     modulePreload: {
       polyfill: false,

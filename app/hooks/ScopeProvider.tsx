@@ -1,14 +1,7 @@
-import {
-  createContext,
-  type ReactNode,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { createContext, type ReactNode, useMemo, useState } from 'react';
 
 import type { Period } from '@domain/reports/period';
 import type { Counting } from '@domain/reports/query';
-import { prepareDrawing } from '@libs/skia';
 
 /** What the user has chosen for the reports. Whatever is missing has its default. */
 export type Choices = Counting & { period?: Period };
@@ -23,10 +16,9 @@ export const ScopeContext = createContext<{
   choose: () => {},
 });
 
-/** Keeps one range, basis and currency for every report, and gets their charts ready. */
+/** Keeps one range, basis and currency for every report. */
 export const ScopeProvider = ({ children }: ScopeProviderProps): ReactNode => {
   const [choices, setChoices] = useState<Choices>({});
-  useEffect(prepareDrawing, []);
   const value = useMemo(
     () => ({
       choices,

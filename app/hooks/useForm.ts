@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 import {
+  createFormControl,
+  type FieldErrors,
   type FieldValues,
-  useForm as useHookForm,
-  useWatch,
 } from 'react-hook-form';
 
 import type { Problem } from '@domain/entities/problems';
@@ -55,9 +55,24 @@ export const errorsOf = (
 export const useForm = <Values extends object>(
   initial: Values,
 ): Form<Values> => {
-  const form = useHookForm<FieldValues>({ defaultValues: initial });
-  const { errors, isSubmitting, submitCount } = form.formState;
-  const values = useWatch({ control: form.control }) as Values;
+  // The library's own hook draws a form twice when it opens.
+  const [form] = useState(() =>
+    createFormControl<FieldValues>({ defaultValues: initial }),
+  );
+  const [{ values, errors = {}, submitCount = 0 }, setState] = useState<{
+    values: FieldValues;
+    errors?: FieldErrors;
+    submitCount?: number;
+  }>({ values: initial });
+  useLayoutEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true, errors: true },
+        callback: setState,
+      }),
+    [form],
+  );
+  const [isBusy, setIsBusy] = useState(false);
   const [shown] = useState(() => new Set<PropertyKey>());
   const isRunning = useRef(false);
 
@@ -67,12 +82,12 @@ export const useForm = <Values extends object>(
   };
 
   return {
-    values,
+    values: values as Values,
     set,
     field: name => {
       shown.add(name);
       return {
-        value: values[name],
+        value: values[name as string],
         onChange: value => set({ [name]: value } as object),
         error: errors[name as string]?.message as string | undefined,
       };
@@ -82,6 +97,7 @@ export const useForm = <Values extends object>(
         return;
       }
       isRunning.current = true;
+      setIsBusy(true);
       form.clearErrors();
       await form.handleSubmit(async typed => {
         const found = await action(typed as Values).catch(failure => ({
@@ -94,9 +110,10 @@ export const useForm = <Values extends object>(
         }
       })();
       isRunning.current = false;
+      setIsBusy(false);
     },
     attempts: submitCount,
-    isBusy: isSubmitting,
+    isBusy,
     error: errors.root?.message,
     clearErrors: () => form.clearErrors(),
   };

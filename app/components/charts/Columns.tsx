@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { Shape } from '@libs/skia';
+import type { Shape } from '@libs/drawing';
 
 import { Stack } from '../Stack/Stack';
-import { AxisLabel, widthOfLabels } from './AxisLabel';
+import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
 import { Legend, type LegendItem } from './Legend/Legend';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';
@@ -67,7 +67,7 @@ export const Columns = <M extends ColumnMark>({
   const [picked, pick] = usePicked(marks, initialKey);
   const pickedIndex = picked ? marks.indexOf(picked) : -1;
 
-  const sceneAt = (width: number): Drawing => {
+  const drawAt = (width: number): Drawing => {
     const ticks = linearTicks(
       [...values, axis.reach ?? 0],
       axis.leastStep ?? 1,
@@ -161,7 +161,7 @@ export const Columns = <M extends ColumnMark>({
 
   return (
     <Stack gap={10}>
-      <Surface height={height} drawAt={sceneAt} />
+      <Surface height={height} drawAt={drawAt} />
       <Legend items={legend} />
       <Readout mark={picked} open={open} steps={{ marks, pick }} />
     </Stack>

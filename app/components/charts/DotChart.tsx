@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { groupBy } from '@domain/group';
-import type { Shape } from '@libs/skia';
+import type { Shape } from '@libs/drawing';
 
 import { Stack } from '../Stack/Stack';
-import { AxisLabel, widthOfLabels } from './AxisLabel';
+import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
 import { dotRows } from './dotRows';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';
@@ -65,7 +65,7 @@ export const DotChart = ({
   );
   const foot = edges[rows.length];
 
-  const sceneAt = (width: number): Drawing => {
+  const drawAt = (width: number): Drawing => {
     const left = widthOfLabels(rows);
     const { x, ticks } = logScale(
       dots.map(dot => dot.value),
@@ -220,7 +220,7 @@ export const DotChart = ({
 
   return (
     <Stack gap={10}>
-      <Surface height={foot + FOOT} drawAt={sceneAt} />
+      <Surface height={foot + FOOT} drawAt={drawAt} />
       <Readout mark={picked} open={open} steps={{ marks, pick }} />
     </Stack>
   );

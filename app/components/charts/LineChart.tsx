@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { Shape } from '@libs/skia';
+import type { Shape } from '@libs/drawing';
 
-import { AxisLabel, widthOfLabels } from './AxisLabel';
+import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
 import { type Axis, type ColumnMark, Columns, type Grid } from './Columns';
 import type { Picking } from './mark';
 import { spreadApart } from './names';

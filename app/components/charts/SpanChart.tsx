@@ -10,7 +10,7 @@ import {
 } from '@domain/dates/days';
 
 import { Stack } from '../Stack/Stack';
-import { AxisLabel, widthOfLabels } from './AxisLabel';
+import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';
 import { boxPath, linePath } from './paths';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { Shape } from '@libs/skia';
+import type { Shape } from '@libs/drawing';
 
 import { type Axis, type ColumnMark, Columns, type Grid } from './Columns';
 import type { LegendItem } from './Legend/Legend';

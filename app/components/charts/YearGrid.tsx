@@ -13,7 +13,7 @@ import {
 } from '@domain/dates/days';
 
 import { Stack } from '../Stack/Stack';
-import { AxisLabel, widthOfLabels } from './AxisLabel';
+import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
 import { Legend, type LegendItem } from './Legend/Legend';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';

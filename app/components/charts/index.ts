@@ -1,4 +1,4 @@
-export { AxisLabel } from './AxisLabel';
+export { AxisLabel } from './AxisLabel/AxisLabel';
 export { type Bar, BarChart, type BarPart } from './BarChart';
 export { ChartCard } from './ChartCard/ChartCard';
 export type { Axis, ColumnMark } from './Columns';

@@ -12,7 +12,7 @@ import {
 import { daysOf } from '@domain/reports/period';
 
 import { Stack } from '../../Stack/Stack';
-import { AxisLabel } from '../AxisLabel';
+import { AxisLabel } from '../AxisLabel/AxisLabel';
 import { type Mark, type Picking, usePicked } from '../mark';
 import { markTargets } from '../MarkTarget/MarkTarget';
 import { type Box, boxPath } from '../paths';
@@ -71,7 +71,7 @@ export const DayCalendar = ({
   );
   const isMonth = monthOf(from) === monthOf(to);
 
-  const sceneAt = (width: number): Drawing => {
+  const drawAt = (width: number): Drawing => {
     const { height, size, months, days } = calendarLayout(
       { from, to },
       weekStart,
@@ -150,7 +150,7 @@ export const DayCalendar = ({
   return (
     <Stack gap={10}>
       {!isMonth && readout}
-      <Surface height={isMonth ? 240 : 400} drawAt={sceneAt} />
+      <Surface height={isMonth ? 240 : 400} drawAt={drawAt} />
       {isMonth && readout}
     </Stack>
   );

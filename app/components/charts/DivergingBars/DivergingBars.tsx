@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Stack } from '../../Stack/Stack';
 import { Text } from '../../Text/Text';
 import { Touch } from '../../Touch/Touch';
-import { widthOfLabels } from '../AxisLabel';
+import { widthOfLabels } from '../AxisLabel/AxisLabel';
 import { labelOf, type Mark } from '../mark';
 import { Readout } from '../Readout/Readout';
 import { styles } from './styles';

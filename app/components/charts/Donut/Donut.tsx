@@ -42,7 +42,7 @@ export const Donut = ({
   let reached = 0;
   const ends = slices.map(({ value }) => (reached += value) / total);
 
-  const sceneAt = (width: number): Drawing => {
+  const drawAt = (width: number): Drawing => {
     const centre = { x: width / 2, y: SIZE / 2 };
     const pickAt = ({ x, y }: Point): void => {
       const turn =
@@ -85,7 +85,7 @@ export const Donut = ({
 
   return (
     <Stack gap={10}>
-      <Surface height={SIZE} drawAt={sceneAt} />
+      <Surface height={SIZE} drawAt={drawAt} />
       <View style={styles.keys}>
         {slices.map(slice => (
           <Touch

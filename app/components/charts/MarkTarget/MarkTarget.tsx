@@ -4,6 +4,7 @@ import { Platform, Text } from 'react-native';
 import { Below } from '../../Below';
 import { labelOf, type Mark } from '../mark';
 import type { Box } from '../paths';
+import { styles } from './styles';
 
 type MarkTargetProps = {
   mark: Mark;
@@ -11,8 +12,6 @@ type MarkTargetProps = {
   isTabStop: boolean;
   onPress: () => void;
 };
-
-const TARGET = { position: 'absolute', borderRadius: 6 } as const;
 
 /**
  * The labelled button that lies over a drawn mark. A year has 365, so it is a text, the lightest
@@ -31,7 +30,7 @@ const MarkTarget = ({
     role="button"
     aria-label={labelOf(mark)}
     onPress={onPress}
-    style={[TARGET, box]}>
+    style={[styles.target, box]}>
     {''}
   </Text>
 );

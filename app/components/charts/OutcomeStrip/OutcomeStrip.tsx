@@ -27,7 +27,7 @@ export const OutcomeStrip = <M extends OutcomeMark>({
   const { theme } = useUnistyles();
   const [picked, pick] = usePicked(marks, initialKey);
 
-  const sceneAt = (width: number): Drawing => {
+  const drawAt = (width: number): Drawing => {
     const across = Math.max(1, Math.floor(width / CELL));
     const size = width / across;
     const rows = Math.ceil(marks.length / across);
@@ -61,7 +61,7 @@ export const OutcomeStrip = <M extends OutcomeMark>({
 
   return (
     <Stack gap={10}>
-      <Surface height={theme.touch} drawAt={sceneAt} />
+      <Surface height={theme.touch} drawAt={drawAt} />
       <Readout mark={picked} open={open} steps={{ marks, pick }} />
     </Stack>
   );

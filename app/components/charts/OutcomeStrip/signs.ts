@@ -1,5 +1,5 @@
 import type { Theme } from '@config/theme';
-import type { Shape } from '@libs/skia';
+import type { Shape } from '@libs/drawing';
 
 import { circlePath, type Point } from '../paths';
 

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { Shape } from '@libs/skia';
+import type { Shape } from '@libs/drawing';
 
 import { Icon } from '../../Icon';
 import { Stack } from '../../Stack/Stack';
 import { Text } from '../../Text/Text';
 import { Touch } from '../../Touch/Touch';
-import { AxisLabel, widthOfLabels } from '../AxisLabel';
+import { AxisLabel, widthOfLabels } from '../AxisLabel/AxisLabel';
 import { labelOf, type Mark } from '../mark';
 import { boxPath, linePath } from '../paths';
 import { type Drawing, Surface } from '../Surface/Surface';
@@ -41,7 +41,7 @@ export const SplitBar = ({ parts, limit }: SplitBarProps): ReactNode => {
   const top = limit ? LIMIT_ROOM : 0;
   const height = top + THICKNESS + OVERHANG;
 
-  const sceneAt = (width: number): Drawing => {
+  const drawAt = (width: number): Drawing => {
     const drawn = parts.filter(({ value }) => value > 0);
     const whole = Math.max(0, sumOf(parts));
     const scale = (width - 1) / Math.max(whole, limit?.value ?? 0, 1);
@@ -85,7 +85,7 @@ export const SplitBar = ({ parts, limit }: SplitBarProps): ReactNode => {
 
   return (
     <Stack gap={2}>
-      <Surface height={height} drawAt={sceneAt} />
+      <Surface height={height} drawAt={drawAt} />
       {parts.map(part => {
         const { key, title, text, detail, color, query } = part;
         return (

@@ -1,11 +1,8 @@
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { Dimensions, Platform, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { Drawing, type Shape } from '@libs/drawing';
 
-import { Drawing, type Shape } from '@libs/skia';
-
-import { Text } from '../../Text/Text';
 import { styles } from './styles';
 
 /** What a chart draws at a width, and the labels and targets that lie over it. */
@@ -18,7 +15,6 @@ type SurfaceProps = {
 };
 
 export const Surface = ({ height, drawAt }: SurfaceProps): ReactNode => {
-  const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const drawing = width > 0 ? drawAt(width) : null;
 
@@ -47,15 +43,6 @@ export const Surface = ({ height, drawAt }: SurfaceProps): ReactNode => {
               width={width}
               height={drawing.height}
               shapes={drawing.shapes}
-              fallback={
-                <Text
-                  variant="caption"
-                  tone="muted"
-                  align="center"
-                  style={styles.fallback}>
-                  {t('insights.chart.unavailable')}
-                </Text>
-              }
             />
           </View>
           {drawing.overlay}

@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create({
-  fallback: { paddingHorizontal: 44 },
   drawing: {
     position: 'absolute',
     top: 0,
     right: 0,
     bottom: 0,
     left: 0,
-
     pointerEvents: 'none',
   },
 });

@@ -7,10 +7,10 @@ import { useUnistyles } from 'react-native-unistyles';
 import { format } from '@config/format';
 import type { Theme } from '@config/theme';
 import { type DayRange, overlap } from '@domain/dates/days';
-import type { Shape } from '@libs/skia';
+import type { Shape } from '@libs/drawing';
 
 import { Stack } from '../../Stack/Stack';
-import { AxisLabel } from '../AxisLabel';
+import { AxisLabel } from '../AxisLabel/AxisLabel';
 import { Legend, type LegendItem } from '../Legend/Legend';
 import { type Picking, usePicked } from '../mark';
 import { markTargets } from '../MarkTarget/MarkTarget';
@@ -46,7 +46,6 @@ const FOOT = 20;
 const TICK_ROOM = 46;
 /** Earlier dots than these are reached by a tap nearby or by stepping. */
 const MOST_TARGETS = 60;
-const OVER = { position: 'absolute', pointerEvents: 'none' } as const;
 
 const looksOf = (theme: Theme): Look[] => [
   ...[5, 4, 3].map(stars => ({
@@ -182,11 +181,7 @@ export const TimeDots = ({
         <>
           {labels}
           {/* A view, so that picking a dot does not draw all the others again. */}
-          {ring && (
-            <View style={[OVER, boxOf(ring, 4)]}>
-              <View style={styles.ring} />
-            </View>
-          )}
+          {ring && <View style={[styles.ring, boxOf(ring, 4)]} />}
           <NearestTarget onPress={pickNear} />
           {markTargets(
             placed

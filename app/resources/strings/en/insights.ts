@@ -13,7 +13,6 @@ export const insights = {
     records: 'Records',
     previous: 'Previous mark',
     next: 'Next mark',
-    unavailable: 'This chart is drawn once you are back online.',
   },
   range: {
     label: 'Range',

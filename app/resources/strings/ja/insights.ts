@@ -15,7 +15,6 @@ export const insights: typeof english = {
     records: '記録',
     previous: '前の項目',
     next: '次の項目',
-    unavailable: '接続が戻るとグラフが表示されます。',
   },
   range: {
     label: '期間',

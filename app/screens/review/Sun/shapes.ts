@@ -7,7 +7,7 @@ import {
 import type { Theme } from '@config/theme';
 import { daysOf } from '@domain/reports/period';
 import type { ReviewPicture, Trip } from '@domain/review/picture';
-import type { Shape } from '@libs/skia';
+import type { Shape } from '@libs/drawing';
 
 import { type Dial, pointsAlong } from './dial';
 

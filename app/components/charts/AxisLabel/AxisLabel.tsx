@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { useUnistyles } from 'react-native-unistyles';
-
-import type { Tone } from '../Text/Text';
-import type { Box } from './paths';
+import type { Tone } from '../../Text/Text';
+import type { Box } from '../paths';
+import { styles } from './styles';
 
 type AxisLabelProps = {
   text: string;
@@ -13,13 +12,6 @@ type AxisLabelProps = {
   tone?: Tone;
   isBold?: boolean;
 };
-
-const LABEL = {
-  position: 'absolute',
-  fontSize: 11,
-  lineHeight: 14,
-  pointerEvents: 'none',
-} as const;
 
 /** Room enough for the longest of some labels. */
 export const widthOfLabels = (labels: readonly string[]): number =>
@@ -38,16 +30,12 @@ export const AxisLabel = ({
   align = 'center',
   tone = 'muted',
   isBold = false,
-}: AxisLabelProps): ReactNode => {
-  const color = useUnistyles().theme.colors[tone];
-  const fontWeight = isBold ? 'bold' : 'normal';
-  return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      numberOfLines={1}
-      style={[LABEL, box, { color, textAlign: align, fontWeight }]}>
-      {text}
-    </Text>
-  );
-};
+}: AxisLabelProps): ReactNode => (
+  <Text
+    aria-hidden
+    allowFontScaling={false}
+    numberOfLines={1}
+    style={[styles.label(tone, align), isBold && styles.bold, box]}>
+    {text}
+  </Text>
+);
