@@ -25,7 +25,7 @@ export { Group } from './Group/Group';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton/IconButton';
 export { ListHeading } from './ListHeading/ListHeading';
-export type { Option } from './option';
+export { type Option, optionsOf } from './option';
 export { OptionSheet } from './OptionSheet/OptionSheet';
 export { Picture } from './Picture/Picture';
 export { Row } from './Row/Row';

@@ -1,3 +1,5 @@
+import { type ParseKeys, t } from 'i18next';
+
 import type { IconName } from './Icon';
 
 /** One choice of a Segmented, ChipsField or SelectField. */
@@ -9,3 +11,10 @@ export type Option<Value> = {
   color?: string;
   hint?: string;
 };
+
+/** Choices named by a group of strings. The compiler asks for a string for each. */
+export const optionsOf = <Value extends string, Group extends string>(
+  values: readonly Value[],
+  group: Group & (`${Group}.${Value}` extends ParseKeys ? unknown : never),
+): Option<Value>[] =>
+  values.map(value => ({ value, label: t(`${group}.${value}` as ParseKeys) }));

@@ -2,8 +2,8 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { chosenLanguage } from '@libs/chosenLanguage';
-import { en } from '@resources/strings/en';
-import { ja } from '@resources/strings/ja';
+import * as en from '@resources/strings/en';
+import * as ja from '@resources/strings/ja';
 
 import { deviceLanguage, type Language, languageChoice } from './locale';
 

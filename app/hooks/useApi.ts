@@ -6,7 +6,6 @@ import { usePhone } from './usePhone';
 
 export type AccountApi = {
   call<T>(method: Method, path: string, body?: unknown): Promise<T>;
-  blob(path: string): Promise<Blob>;
   /** Sends the queue, pulls the news and refreshes the account. */
   syncNow(): Promise<void>;
 };
@@ -18,7 +17,6 @@ export const useApi = (): AccountApi => {
   return useMemo(
     () => ({
       call: (method, path, body) => phone.call({ method, path, body }),
-      blob: path => phone.call({ method: 'GET', path, asBlob: true }),
       syncNow: phone.sync,
     }),
     [phone],

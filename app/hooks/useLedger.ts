@@ -29,3 +29,9 @@ export const useLedger = (): Ledger => {
 
   return useSyncExternalStore(subscribe, () => store.getState().records.ledger);
 };
+
+/** Reads the ledger as it is when called, such as right after a save. It causes no render. */
+export const useLedgerReader = (): (() => Ledger) => {
+  const { store } = usePhone();
+  return useCallback(() => store.getState().records.ledger, [store]);
+};

@@ -1,16 +1,41 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
+import i18next from 'i18next';
+
+import type { Entity, RecordOf } from '@domain/entities';
 import type { LifeEvent } from '@domain/entities/event';
 import { findRecord, type Ledger } from '@domain/ledger/table';
 import { copyIdOf } from '@domain/sharing/unlinking';
+import { type NoticeKind, noticeOf } from '@domain/sharing/wishNotices';
 import { notifications } from '@libs/notifications';
-import type { Words } from '@services/push';
+import { createLocalPush, type Words } from '@services/push';
+import type { State } from '@store/core';
 
 import { useAccount } from './useAccount';
 import { useDeviceStorage } from './useDeviceStorage';
 import { type PartnerNotice, usePartnerNotices } from './usePartnerNotices';
 import { usePhone } from './usePhone';
-import { usePulled } from './usePulled';
+
+type Copy<E extends Entity> = RecordOf<E> | null;
+
+/** Hears of each record that sync changes after the first download. Null stands for absent. */
+const usePulled = <E extends Entity>(
+  entity: E,
+  listener: (before: Copy<E>, after: Copy<E>, earlier: Ledger) => void,
+): void => {
+  const { onPulled } = usePhone();
+  const hear = useEffectEvent(listener);
+
+  useEffect(
+    () =>
+      onPulled(({ entity: changed, before, after, earlier }) => {
+        if (changed === entity) {
+          hear(before as Copy<E>, after as Copy<E>, earlier);
+        }
+      }),
+    [entity, onPulled],
+  );
+};
 
 /** The partner whom this device last knew of. */
 const LAST_PARTNER = 'partner.last';
@@ -68,4 +93,49 @@ export const usePartnerNews = (wording: Wording): void => {
 export const useExpectUnlink = (): (() => void) => {
   const device = useDeviceStorage();
   return () => device.remove(LAST_PARTNER);
+};
+
+const wordsOf = (
+  { account, records }: State,
+  kind: NoticeKind,
+  wishId: string,
+): Words => ({
+  title: i18next.t(`wishes.notices.${kind}`, {
+    name: account.user?.partnerName || i18next.t('common.partner'),
+  }),
+  body: findRecord(records.ledger.wishes, wishId)?.title ?? '',
+});
+
+/** Raises a notice for each wish or decision that sync brings, and drops one that is overtaken. */
+export const useWishNews = (): void => {
+  const { store } = usePhone();
+  const { partnerId } = useAccount();
+  const { keep, dismiss } = usePartnerNotices();
+  const push = useMemo(
+    () =>
+      createLocalPush((kind, wishId) =>
+        wordsOf(store.getState(), kind, wishId),
+      ),
+    [store],
+  );
+
+  useEffect(() => {
+    if (partnerId) {
+      push.registerToken();
+    }
+  }, [partnerId, push]);
+
+  usePulled('wishes', (before, after) => {
+    // The answer that brought the wish may have brought the link too, and nothing has rendered since.
+    const state = store.getState();
+    const { user } = state.account;
+    const kind = user && noticeOf(user, before, after);
+    if (kind && after) {
+      const { id } = after;
+      keep({ id, isWish: true, ...wordsOf(state, kind, id) });
+      push.notifyPartner(user.id, kind, id);
+    } else if (before && before.phase !== after?.phase) {
+      dismiss(notice => notice.id === before.id);
+    }
+  });
 };

@@ -5,7 +5,7 @@ import i18next from 'i18next';
 import { useFeedback } from '@components';
 import type { Draft, Entity, RecordOf } from '@domain/entities';
 
-import { type Unsaved, useRecordWriter } from './useRecordWriter';
+import { type Saving, type Unsaved, useRecordWriter } from './useRecordWriter';
 
 /** The sentence that says why a save was refused. */
 export const refusalText = ({
@@ -25,6 +25,9 @@ type RecordActions = {
   /** Whether a write went through; if not, a snackbar says why. */
   report: (result: { ok: true } | Unsaved) => boolean;
   save: <E extends Entity>(entity: E, draft: Draft<E>) => Promise<boolean>;
+  saveAll: (savings: Saving[]) => Promise<boolean>;
+  /** Says what was done, in a snackbar with Undo. */
+  offerUndo: (text: string, undo: () => void) => void;
   /** Deletes at once, and offers Undo. */
   remove: <E extends Entity>(
     entity: E,
@@ -49,6 +52,9 @@ export const useRecordActions = (): RecordActions => {
     return {
       report,
       save,
+      saveAll: async savings => report(await records.saveAll(savings)),
+      offerUndo: (text, onPress) =>
+        notify(text, { label: i18next.t('common.undo'), onPress }),
       remove: async (entity, record) => {
         const isRemoved = report(await records.remove(entity, record));
         if (isRemoved) {

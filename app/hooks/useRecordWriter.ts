@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 
 import { shieldLastTap } from '@components';
-import type { RecordWriter } from '@store/saving/types';
+import type {
+  RecordWriter,
+  SaveAllResult,
+  SaveResult,
+} from '@store/saving/types';
 
 import { usePhone } from './usePhone';
 
@@ -29,3 +33,7 @@ export const useRecordWriter = (): RecordWriter => {
     [phone],
   );
 };
+
+/** The result of `saveAll` as that of saving one of its records, by default the first. */
+export const resultOf = <T>(all: SaveAllResult, index = 0): SaveResult<T> =>
+  all.ok ? { ok: true, record: all.records[index] as T } : all;

@@ -1,6 +1,6 @@
 import { localDay } from '@domain/dates/days';
 import { allRecords } from '@domain/ledger/table';
-import { en } from '@resources/strings/en';
+import * as en from '@resources/strings/en';
 
 export const TABS = ['Log', 'Events', 'Lists', 'Insights', 'Settings'];
 

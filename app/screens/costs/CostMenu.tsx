@@ -3,17 +3,21 @@ import { type ReactNode, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, OptionSheet } from '@components';
-import { repeatOf } from '@domain/costs/suggest';
+import { IconButton, OptionSheet, useFeedback } from '@components';
+import { refundOf, repeatOf } from '@domain/costs/suggest';
 import type { Cost } from '@domain/entities/cost';
-import { lockOf } from '@domain/ledger/links';
+import { eventOf, lockOf } from '@domain/ledger/links';
 import { useAccount } from '@hooks/useAccount';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';
 
-import { useRefund } from './useRefund';
+const ACTIONS = {
+  again: { label: 'costs.logAgain', icon: 'copy-outline' },
+  refund: { label: 'costs.logRefund', icon: 'arrow-undo-outline' },
+  delete: { label: 'common.delete', icon: 'trash-outline' },
+} as const;
 
 type CostMenuProps = { cost: Cost };
 
@@ -25,10 +29,32 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
   const viewer = useViewer();
   const account = useAccount();
   const categories = useCategories();
-  const { remove } = useRecordActions();
-  const refund = useRefund();
+  const { save, remove } = useRecordActions();
+  const { confirm } = useFeedback();
   const [openFor, setOpenFor] = useState<string | null>(null);
   const name = cost.note.trim() || categories.label(cost.category);
+
+  const offered = [
+    'again',
+    !cost.refund && 'refund',
+    !lockOf(ledger, viewer.userId, cost) && 'delete',
+  ] as const;
+
+  // A settled event is unsettled first, if the user agrees.
+  const refund = async (): Promise<void> => {
+    const event = eventOf(ledger, cost);
+    const isOpen =
+      !event?.settled ||
+      ((await confirm({
+        title: t('costs.unsettle.title', { title: event.title }),
+        message: t('costs.unsettle.message'),
+        confirmLabel: t('partner.unsettle'),
+      })) &&
+        (await save('events', { ...event, settled: false })));
+    if (isOpen) {
+      navigation.navigate('CostEditor', { draft: refundOf(cost) });
+    }
+  };
 
   const handleChoice = (choice: string): void => {
     if (choice === 'again') {
@@ -36,7 +62,7 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
         draft: repeatOf(ledger, viewer, account, cost),
       });
     } else if (choice === 'refund') {
-      refund(cost);
+      refund();
     } else {
       remove('costs', cost);
     }
@@ -53,31 +79,13 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
       {openFor === cost.id && (
         <OptionSheet
           title={name}
-          options={[
-            {
-              value: 'again',
-              label: t('costs.logAgain'),
-              icon: 'copy-outline',
-            },
-            ...(cost.refund
-              ? []
-              : [
-                  {
-                    value: 'refund',
-                    label: t('costs.logRefund'),
-                    icon: 'arrow-undo-outline' as const,
-                  },
-                ]),
-            ...(lockOf(ledger, viewer.userId, cost)
-              ? []
-              : [
-                  {
-                    value: 'delete',
-                    label: t('common.delete'),
-                    icon: 'trash-outline' as const,
-                  },
-                ]),
-          ]}
+          options={offered
+            .filter(value => value !== false)
+            .map(value => ({
+              value,
+              label: t(ACTIONS[value].label),
+              icon: ACTIONS[value].icon,
+            }))}
           onChange={handleChoice}
           onClose={() => setOpenFor(null)}
         />

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@components';
+import { joined } from '@components/reportWords';
 import { payerOf } from '@domain/costs/people';
 import { periodOf } from '@domain/costs/prorate';
 import { countedAmount } from '@domain/costs/shares';
@@ -71,7 +72,7 @@ export const CostRow = ({
       icon={categories.icon(cost.category)}
       iconColor={categories.color(cost.category)}
       title={note || category}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joined(...details)}
       value={isWhole ? whole : shown}
       valueNote={isWhole ? converted : t('costs.partOf', { whole })}
       trailing={trailing}

@@ -113,7 +113,7 @@ const CheckInForm = ({
             : undefined
         }
       />
-      <TextField {...field('note')} label={t('goals.checkIn.note')} />
+      <TextField {...field('note')} label={t('common.note')} />
     </FormScreen>
   );
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Cost } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
 import { effectOf } from '@domain/goals/effect';
-import { useLedgerReader } from '@hooks/useLedgerReader';
+import { useLedgerReader } from '@hooks/useLedger';
 import { usePhone } from '@hooks/usePhone';
 import { useViewer } from '@hooks/useViewer';
 

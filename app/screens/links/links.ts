@@ -8,7 +8,7 @@ import { dayOf } from '@domain/dates/days';
 import type { Ref } from '@domain/entities/wish';
 import { latestEvents } from '@domain/events/list';
 import { eventOf } from '@domain/ledger/links';
-import { allRecords, type Ledger, findRecord } from '@domain/ledger/table';
+import { allRecords, findRecord, type Ledger } from '@domain/ledger/table';
 
 export type Link = { eventId: string | null; projectId: string | null };
 
@@ -90,3 +90,9 @@ export const refOfLink = ({ eventId, projectId }: Link): Ref | null => {
   }
   return projectId ? { type: 'project', id: projectId } : null;
 };
+
+/** A record's link, as a form holds it. */
+export const linkOf = (record: Partial<Link>): Link => ({
+  eventId: record.eventId ?? null,
+  projectId: record.projectId ?? null,
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, Fade, IconButton, Stack, Text, useFeedback } from '@components';
+import { Card, Fade, IconButton, Stack, Text } from '@components';
 import { eventsToRate } from '@domain/log/ratings';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
@@ -15,8 +15,7 @@ import { useDismissed } from '../review/LogOffers/useDismissed';
 /** Asks how an event was, once: an answer or a dismissal ends the question. */
 export const RatingQuestion = (): ReactNode => {
   const { t } = useTranslation();
-  const { save } = useRecordActions();
-  const { notify } = useFeedback();
+  const { save, offerUndo } = useRecordActions();
   const [dismissed, dismiss] = useDismissed();
   const event = eventsToRate(useLedger(), useViewer()).find(
     ({ id }) => !dismissed.includes(id),
@@ -30,10 +29,9 @@ export const RatingQuestion = (): ReactNode => {
     if (await save('events', { ...event, rating })) {
       tap();
       dismiss(event.id);
-      notify(t('log.rating.saved', { title, count: rating ?? 0 }), {
-        label: t('common.undo'),
-        onPress: () => save('events', event),
-      });
+      offerUndo(t('log.rating.saved', { title, count: rating ?? 0 }), () =>
+        save('events', event),
+      );
     }
   };
 

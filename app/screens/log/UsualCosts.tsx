@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Strip, useFeedback } from '@components';
+import { Chip, Strip } from '@components';
 import { format } from '@config/format';
 import type { Cost } from '@domain/entities/cost';
 import { usualCosts, usualCostToday } from '@domain/log/usualCosts';
@@ -32,8 +32,7 @@ export const UsualCosts = (): ReactNode => {
   const account = useAccount();
   const categories = useCategories();
   const records = useRecordWriter();
-  const { report } = useRecordActions();
-  const { notify } = useFeedback();
+  const { report, offerUndo } = useRecordActions();
   const costs = useMemo(() => usualCosts(ledger, viewer), [ledger, viewer]);
 
   const handleLog = async (cost: Cost, name: string): Promise<void> => {
@@ -41,11 +40,9 @@ export const UsualCosts = (): ReactNode => {
     const result = await records.save('costs', draft);
     if (report(result) && result.ok) {
       tap();
-      notify(t('log.usual.logged', { name }), {
-        label: t('common.undo'),
-        onPress: async () =>
-          report(await records.remove('costs', result.record)),
-      });
+      offerUndo(t('log.usual.logged', { name }), async () =>
+        report(await records.remove('costs', result.record)),
+      );
     }
   };
 

@@ -10,6 +10,7 @@ import {
   FormScreen,
   numberFrom,
   numberText,
+  optionsOf,
   Text,
   TextField,
 } from '@components';
@@ -21,6 +22,7 @@ import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
 
 import { LinkField } from '../links/LinkField';
+import { linkOf } from '../links/links';
 import { useItemSave } from './useItemSave';
 
 const STATUSES = expiryItemSchema.shape.status.unwrap().options;
@@ -38,10 +40,7 @@ export const ExpiryEditorScreen = ({
     initial: {
       expiresOn: start.expiresOn ?? null,
       quantity: numberText(start.quantity ?? 1),
-      link: {
-        eventId: start.eventId ?? null,
-        projectId: start.projectId ?? null,
-      },
+      link: linkOf(start),
     },
     toDraft: ({ expiresOn, quantity, link }) => {
       const { value, error } = numberFrom(quantity);
@@ -59,7 +58,7 @@ export const ExpiryEditorScreen = ({
       title={t(id ? 'pantry.editItem' : 'pantry.newItem')}
       editor={editor}>
       <TextField
-        label={t('pantry.name')}
+        label={t('common.name')}
         hint={found && t('pantry.foundHint')}
         autoFocus={!start.name}
         {...editor.field('name')}
@@ -80,10 +79,7 @@ export const ExpiryEditorScreen = ({
         <>
           <ChipsField
             label={t('pantry.expiry.status')}
-            options={STATUSES.map(value => ({
-              value,
-              label: t(`pantry.expiry.statuses.${value}`),
-            }))}
+            options={optionsOf(STATUSES, 'pantry.expiry.statuses')}
             {...editor.field('status')}
           />
           <Field

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Row, useFeedback } from '@components';
+import { IconButton, Row } from '@components';
 import { daysBetween } from '@domain/dates/days';
 import type { ExpiryItem } from '@domain/entities/pantry';
 import { urgencyOf } from '@domain/pantry/expiry';
@@ -23,8 +23,7 @@ export const ExpiryRow = ({ item }: ExpiryRowProps): ReactNode => {
   const navigation = useNavigation();
   const format = useFormat();
   const { today } = useViewer();
-  const { notify } = useFeedback();
-  const { save } = useRecordActions();
+  const { save, offerUndo } = useRecordActions();
   const { id, name, expiresOn, status } = item;
 
   const handleOpen = (): void => navigation.navigate('ExpiryEditor', { id });
@@ -32,10 +31,9 @@ export const ExpiryRow = ({ item }: ExpiryRowProps): ReactNode => {
   const finish = async (as: 'used' | 'discarded'): Promise<void> => {
     if (await save('expiry-items', { ...item, status: as })) {
       tap();
-      notify(t(`pantry.expiry.marked.${as}`, { name }), {
-        label: t('common.undo'),
-        onPress: () => save('expiry-items', item),
-      });
+      offerUndo(t(`pantry.expiry.marked.${as}`, { name }), () =>
+        save('expiry-items', item),
+      );
     }
   };
 

@@ -8,6 +8,7 @@ import {
   FormScreen,
   numberFrom,
   numberText,
+  optionsOf,
   TextField,
 } from '@components';
 import { findRecord } from '@domain/ledger/table';
@@ -64,7 +65,7 @@ export const ProductEditorScreen = ({
       editor={editor}>
       {continueTo && <Banner text={t('pantry.products.unknown')} />}
       <TextField
-        label={t('pantry.name')}
+        label={t('common.name')}
         autoFocus={!start.name}
         {...editor.field('name')}
       />
@@ -77,10 +78,7 @@ export const ProductEditorScreen = ({
       />
       <ChipsField
         label={t('pantry.products.codeType')}
-        options={CODE_TYPES.map(value => ({
-          value,
-          label: t(`pantry.products.codeTypes.${value}`),
-        }))}
+        options={optionsOf(CODE_TYPES, 'pantry.products.codeTypes')}
         value={codeType ?? (code ? likelyTypeOf(code) : null)}
         // The code is set again, to clear what it was told under the old type.
         onChange={chosen => editor.set({ codeType: chosen, code })}

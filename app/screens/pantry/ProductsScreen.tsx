@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen, Row } from '@components';
+import { joined } from '@components/reportWords';
 import { productsByName } from '@domain/pantry/products';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
@@ -27,7 +28,7 @@ export const ProductsScreen = ({
       renderItem={({ id, name, brand, category, code, shelfLifeDays }) => (
         <Row
           title={name}
-          subtitle={[code, brand, category].filter(Boolean).join(' · ')}
+          subtitle={joined(code, brand, category)}
           value={
             shelfLifeDays === null
               ? undefined

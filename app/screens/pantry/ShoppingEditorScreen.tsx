@@ -40,7 +40,7 @@ export const ShoppingEditorScreen = ({
       editor={editor}>
       {isListed && <Banner text={t('pantry.shopping.listed')} />}
       <TextField
-        label={t('pantry.name')}
+        label={t('common.name')}
         hint={found && t('pantry.foundHint')}
         autoFocus={!start.name}
         onSubmitEditing={editor.submit}

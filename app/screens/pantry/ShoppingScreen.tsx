@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListScreen, Stack, Text, useFeedback } from '@components';
+import { Button, ListScreen, Stack, Text } from '@components';
 import type { ShoppingItem } from '@domain/entities/pantry';
 import { archiveBought, shoppingList } from '@domain/pantry/shopping';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecordWriter } from '@hooks/useRecordWriter';
 import type { ScreenProps } from '@routes/types';
 
 import { NothingYet } from '../NothingYet';
@@ -18,23 +17,18 @@ export const ShoppingScreen = ({
   navigation,
 }: ScreenProps<'Shopping'>): ReactNode => {
   const { t } = useTranslation();
-  const { notify } = useFeedback();
-  const { saveAll } = useRecordWriter();
-  const { report } = useRecordActions();
+  const { saveAll, offerUndo } = useRecordActions();
   const items = shoppingList(useLedger()['shopping-items']);
   const bought = items.filter(item => item.status === 'bought');
 
-  const store = async (drafts: ShoppingItem[]): Promise<boolean> =>
-    report(
-      await saveAll(drafts.map(draft => ({ entity: 'shopping-items', draft }))),
-    );
+  const store = (drafts: ShoppingItem[]): Promise<boolean> =>
+    saveAll(drafts.map(draft => ({ entity: 'shopping-items', draft })));
 
   const handleClear = async (): Promise<void> => {
     if (await store(archiveBought(items))) {
-      notify(t('pantry.shopping.cleared', { count: bought.length }), {
-        label: t('common.undo'),
-        onPress: () => store(bought),
-      });
+      offerUndo(t('pantry.shopping.cleared', { count: bought.length }), () =>
+        store(bought),
+      );
     }
   };
 

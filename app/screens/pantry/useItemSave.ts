@@ -2,6 +2,7 @@ import type { Draft, RecordOf } from '@domain/entities';
 import { newId } from '@domain/ids';
 import type { CatalogueProduct } from '@domain/pantry/products';
 import {
+  resultOf,
   type SaveResult,
   type Saving,
   useRecordWriter,
@@ -27,9 +28,7 @@ export const useItemSave = <E extends ScanTarget>(
         { entity: 'products', draft: { ...found, id: productId } },
         { entity, draft: { ...draft, productId } } as Saving,
       ]);
-      return result.ok
-        ? { ok: true, record: result.records[1] as RecordOf<E> }
-        : result;
+      return resultOf(result, 1);
     })
   );
 };

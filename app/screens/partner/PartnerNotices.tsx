@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Group, IconButton, Row } from '@components';
 import { useOpenOnPress } from '@hooks/useOpenOnPress';
-import { usePartnerNews } from '@hooks/usePartnerNews';
+import { usePartnerNews, useWishNews } from '@hooks/usePartnerNews';
 import { usePartnerNotices } from '@hooks/usePartnerNotices';
 import { usePeople } from '@hooks/usePeople';
-import { useWishNews } from '@hooks/useWishNews';
 
 import { useDebtText } from './useDebtText';
 

@@ -5,9 +5,26 @@ import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import type { Ledger } from '@domain/ledger/table';
 import { debtsOf, unsettledEvents } from '@domain/sharing/settlement';
+import type { Transfer } from '@domain/sharing/transfers';
 import { useLedger } from '@hooks/useLedger';
+import { usePeople } from '@hooks/usePeople';
 
-import { useTransferText } from './useTransferText';
+/** Says who pays, or has paid, whom an amount that is already written out. */
+export const useTransferText = (
+  isSettled: boolean,
+): ((transfer: Transfer, amount: string) => string) => {
+  const { t } = useTranslation();
+  const { me, nameOfPerson } = usePeople();
+  return ({ from, to }, amount) => {
+    const way =
+      from.userId === me ? 'youPay' : to.userId === me ? 'paysYou' : 'pays';
+    return t(`partner.${isSettled ? 'paid' : 'toPay'}.${way}`, {
+      from: nameOfPerson(from),
+      to: nameOfPerson(to),
+      amount,
+    });
+  };
+};
 
 type DebtText = {
   /** Who still pays whom for an event. Empty if nobody does. */

@@ -94,7 +94,7 @@ export const PhotoField = ({
   };
 
   const openSettings = {
-    label: t('photos.openSettings'),
+    label: t('common.openSettings'),
     onPress: () => Linking.openSettings(),
   };
 

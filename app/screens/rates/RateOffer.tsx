@@ -13,7 +13,6 @@ import { proposedRate } from '@domain/rates/reference';
 import { spendingOf } from '@domain/reports/spending';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 
 import { equationText } from './words';
@@ -31,8 +30,7 @@ export const RateOffer = ({
 }: RateOfferProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const records = useRecordWriter();
-  const { report } = useRecordActions();
+  const { saveAll } = useRecordActions();
   const { notify } = useFeedback();
   if (leftOut.length === 0) {
     return null;
@@ -47,7 +45,7 @@ export const RateOffer = ({
       entity: 'rates' as const,
       draft: { from, to, rate, date },
     }));
-    if (report(await records.saveAll(savings))) {
+    if (await saveAll(savings)) {
       notify(t('rates.offer.saved'));
     }
   };

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '@components';
 import { addDays, dayOf, localDateTime } from '@domain/dates/days';
 import { isFinished, isOpen, type Task } from '@domain/entities/task';
 import {
@@ -41,24 +40,20 @@ export const useTaskActions = (): TaskActions => {
   const { t } = useTranslation();
   const { tasks } = useLedger();
   const { today } = useViewer();
-  const { saveAll, now } = useRecordWriter();
-  const { report } = useRecordActions();
-  const { notify } = useFeedback();
+  const { now } = useRecordWriter();
+  const { saveAll, offerUndo } = useRecordActions();
   const format = useFormat();
 
   const target = (task: Task): ChangeTarget => ({ tasks, today, task });
 
-  const save = async (change: TaskChange): Promise<boolean> =>
-    report(await saveAll(savingsOf(change)));
+  const save = (change: TaskChange): Promise<boolean> =>
+    saveAll(savingsOf(change));
 
   const act = async (change: TaskChange, message: string): Promise<boolean> => {
     tap();
     const isSaved = await save(change);
     if (isSaved) {
-      notify(message, {
-        label: t('common.undo'),
-        onPress: () => save(undo(change)),
-      });
+      offerUndo(message, () => save(undo(change)));
     }
     return isSaved;
   };

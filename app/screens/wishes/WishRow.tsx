@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@components';
+import { joined } from '@components/reportWords';
 import { format } from '@config/format';
 import type { Wish } from '@domain/entities/wish';
 import { isRejected } from '@domain/sharing/wishes';
@@ -34,7 +35,7 @@ export const WishRow = ({
       flat={flat}
       icon={flat ? undefined : 'star-outline'}
       title={wish.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joined(...details)}
       onPress={() => navigation.navigate('WishEditor', { id: wish.id })}
     />
   );

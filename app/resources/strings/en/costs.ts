@@ -10,7 +10,6 @@ export const costs = {
   month: 'Month',
   category: 'Category',
   link: 'Link',
-  clearFilters: 'Clear filters',
   matches_one: '{{count}} cost',
   matches_other: '{{count}} costs',
   actionsFor: 'Actions for {{name}}',
@@ -21,7 +20,6 @@ export const costs = {
   plus: 'Plus',
   minus: 'Minus',
   times: 'Times',
-  note: 'Note',
   notePlaceholder: 'What was it?',
   date: 'Date',
   otherDay: 'Other day',
@@ -30,7 +28,6 @@ export const costs = {
   newCategory: 'New category',
   categoryRenamed: '“{{old}}” now counts as “{{name}}”.',
   useCategory: 'Use “{{name}}”',
-  categoryName: 'Name',
   partOfEvent: 'Part of {{title}}',
   details: 'Payer, link and splits',
   payer: 'Paid by',
@@ -79,7 +76,6 @@ export const costs = {
     title: 'Unsettle “{{title}}”?',
     message:
       'A refund changes who owes what. You can settle again once it is logged.',
-    confirm: 'Unsettle',
   },
   farOff: {
     title: 'Save this cost in {{year}}?',

@@ -1,5 +1,4 @@
 export const goals = {
-  title: 'Goals',
   add: 'New goal',
   edit: 'Edit goal',
   emptyTitle: 'No goals yet',
@@ -198,7 +197,6 @@ export const goals = {
     putIn: 'Put aside',
     takeOut: 'Take out',
     date: 'Date',
-    note: 'Note',
     zero: 'Enter a number other than 0',
     future: 'Choose today or an earlier day',
     afterEnd: 'This goal ended on {{date}}. Choose that day or an earlier one',
@@ -208,7 +206,6 @@ export const goals = {
   editor: {
     starters: 'Start from an idea',
     kind: 'What do you want to do?',
-    name: 'Name',
     nameExample: 'Running, Reading, Travel fund…',
     atMost: 'At most',
     atLeast: 'At least',

@@ -79,7 +79,6 @@ export const insights = {
   empty: {
     title: 'Your track record starts here',
     hint: 'Log a cost, an event or a task, and the charts draw themselves.',
-    range: 'Nothing in this range',
     costs: 'No costs in these months. Log what you spend to see where it goes.',
     categories: 'Nothing spent in this range yet. Costs show here by category.',
     events:

@@ -1,7 +1,6 @@
 import { problems } from './problems';
 
 export const pantry = {
-  name: 'Name',
   quantity: 'Quantity',
   code: 'Code',
   addItem: 'Add item',
@@ -95,14 +94,12 @@ export const pantry = {
     lookUp: 'Look up',
     looking: 'Looking up {{code}}…',
     failed: 'The server could not look this code up',
-    retry: 'Try again',
     enterProduct: 'Enter the product yourself',
     denied: 'The camera is not allowed',
     deniedHint: 'Allow it in settings to scan, or type the code below.',
     unavailable: 'The camera is not available',
     unavailableHint:
       'There is none, or it could not be started. Type the code below instead.',
-    openSettings: 'Open settings',
     siteSettings:
       'In a browser, open the site settings from the icon beside the address, allow the camera, and try again.',
     refusals: {

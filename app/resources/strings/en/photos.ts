@@ -1,6 +1,4 @@
 export const photos = {
-  tryAgain: 'Try again',
-  openSettings: 'Open settings',
   sources: { camera: 'Take a photo', library: 'Choose a photo' },
   add: 'Add a photo',
   numbered: 'Photo {{number}}',

@@ -6,7 +6,6 @@ export const projects = {
   empty: 'No projects yet',
   emptyHint:
     'A project gathers events, costs and tasks, such as a move or a wedding.',
-  name: 'Name',
   taken: 'You already have a project named “{{name}}”',
   takenArchived: 'You already have an archived project named “{{name}}”',
   color: 'Colour',

@@ -6,8 +6,6 @@ export const wishes = {
   edit: 'Edit wish',
   empty: 'No wishes yet',
   emptyHint: 'Tap + to note something you want to do one day.',
-  name: 'Title',
-  note: 'Note',
   phase: 'Phase',
   estimate: 'Estimated cost',
   source: 'Came from',

@@ -1,6 +1,6 @@
-import type { categories as en } from '../en/categories';
+import type { categories as english } from '../en/categories';
 
-export const categories: typeof en = {
+export const categories: typeof english = {
   title: 'カテゴリ',
   nameNeeded: 'カテゴリの名前を入力してください。',
   taken: 'この名前はすでに「{{name}}」として使われています。',

@@ -12,7 +12,6 @@ export const costs: typeof english = {
   month: '月',
   category: 'カテゴリ',
   link: 'リンク',
-  clearFilters: '絞り込みを解除',
   matches_one: '{{count}}件の支出',
   matches_other: '{{count}}件の支出',
   actionsFor: '{{name}}の操作',
@@ -23,7 +22,6 @@ export const costs: typeof english = {
   plus: '足す',
   minus: '引く',
   times: '掛ける',
-  note: 'メモ',
   notePlaceholder: '何に使いましたか？',
   date: '日付',
   otherDay: '別の日',
@@ -32,7 +30,6 @@ export const costs: typeof english = {
   newCategory: '新しいカテゴリ',
   categoryRenamed: '「{{old}}」は現在「{{name}}」として集計されます。',
   useCategory: '「{{name}}」を使う',
-  categoryName: '名前',
   partOfEvent: '{{title}}の支出',
   details: '支払った人・リンク・按分',
   payer: '支払った人',
@@ -75,7 +72,6 @@ export const costs: typeof english = {
   unsettle: {
     title: '「{{title}}」の精算を取り消しますか？',
     message: '返金で貸し借りが変わります。記録したあと、もう一度精算できます。',
-    confirm: '精算を取り消す',
   },
   farOff: {
     title: '{{year}}年の支出として保存しますか？',

@@ -1,7 +1,6 @@
 import type { goals as english } from '../en/goals';
 
 export const goals: typeof english = {
-  title: '目標',
   add: '新しい目標',
   edit: '目標を編集',
   emptyTitle: '目標はまだありません',
@@ -199,7 +198,6 @@ export const goals: typeof english = {
     putIn: '貯める',
     takeOut: '引き出す',
     date: '日付',
-    note: 'メモ',
     zero: '0以外の数を入力してください',
     future: '今日以前の日付を選んでください',
     afterEnd:
@@ -210,7 +208,6 @@ export const goals: typeof english = {
   editor: {
     starters: '例から始める',
     kind: '何をしたいですか？',
-    name: '名前',
     nameExample: 'ランニング、読書、旅行資金など',
     atMost: '上限',
     atLeast: '目標値',

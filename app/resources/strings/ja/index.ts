@@ -1,51 +1,24 @@
-import { account } from './account';
-import { categories } from './categories';
-import { common } from './common';
-import { costs } from './costs';
-import { dataExport } from './dataExport';
-import { dataImport } from './dataImport';
-import { events } from './events';
-import { goals } from './goals';
-import { insights } from './insights';
-import { install } from './install';
-import { log } from './log';
-import { pantry } from './pantry';
-import { partner } from './partner';
-import { photos } from './photos';
-import { problems } from './problems';
-import { projects } from './projects';
-import { rates } from './rates';
-import { receipts } from './receipts';
-import { repeating } from './repeating';
-import { review } from './review';
-import { subject } from './subject';
-import { tasks } from './tasks';
-import { timeline } from './timeline';
-import { wishes } from './wishes';
-
-export const ja = {
-  account,
-  categories,
-  common,
-  costs,
-  dataExport,
-  dataImport,
-  events,
-  goals,
-  insights,
-  install,
-  log,
-  pantry,
-  partner,
-  photos,
-  problems,
-  projects,
-  rates,
-  repeating,
-  receipts,
-  review,
-  subject,
-  tasks,
-  timeline,
-  wishes,
-};
+export { account } from './account';
+export { categories } from './categories';
+export { common } from './common';
+export { costs } from './costs';
+export { dataExport } from './dataExport';
+export { dataImport } from './dataImport';
+export { events } from './events';
+export { goals } from './goals';
+export { insights } from './insights';
+export { install } from './install';
+export { log } from './log';
+export { pantry } from './pantry';
+export { partner } from './partner';
+export { photos } from './photos';
+export { problems } from './problems';
+export { projects } from './projects';
+export { rates } from './rates';
+export { receipts } from './receipts';
+export { repeating } from './repeating';
+export { review } from './review';
+export { subject } from './subject';
+export { tasks } from './tasks';
+export { timeline } from './timeline';
+export { wishes } from './wishes';

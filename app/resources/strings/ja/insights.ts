@@ -81,7 +81,6 @@ export const insights: typeof english = {
   empty: {
     title: '記録はここから始まります',
     hint: '支出、イベント、タスクを記録すると、グラフが自動で描かれます。',
-    range: 'この期間の記録はありません',
     costs:
       'この期間の支出はありません。支出を記録すると、お金の行き先が見えてきます。',
     categories:

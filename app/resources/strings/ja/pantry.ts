@@ -2,7 +2,6 @@ import type { pantry as english } from '../en/pantry';
 import { problems } from './problems';
 
 export const pantry: typeof english = {
-  name: '名前',
   quantity: '数量',
   code: 'コード',
   addItem: '品物を追加',
@@ -98,14 +97,12 @@ export const pantry: typeof english = {
     lookUp: '検索',
     looking: '{{code}} を検索しています…',
     failed: 'サーバーでこのコードを検索できませんでした',
-    retry: '再試行',
     enterProduct: '商品を自分で入力',
     denied: 'カメラの許可が必要です',
     deniedHint: '設定でカメラを許可するか、下にコードを入力してください。',
     unavailable: 'カメラを使えません',
     unavailableHint:
       'カメラがないか、起動できませんでした。下にコードを入力してください。',
-    openSettings: '設定を開く',
     siteSettings:
       'ブラウザでは、アドレスの横のアイコンからサイトの設定を開き、カメラを許可して再試行してください。',
     refusals: {

@@ -1,8 +1,6 @@
 import type { photos as english } from '../en/photos';
 
 export const photos: typeof english = {
-  tryAgain: '再試行',
-  openSettings: '設定を開く',
   sources: { camera: '写真を撮る', library: '写真を選ぶ' },
   add: '写真を追加',
   numbered: '写真{{number}}',

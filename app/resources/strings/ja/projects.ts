@@ -8,7 +8,6 @@ export const projects: typeof english = {
   empty: 'プロジェクトはまだありません',
   emptyHint:
     '引っ越しや結婚式など、イベント・支出・タスクをひとつにまとめられます。',
-  name: '名前',
   taken: '「{{name}}」というプロジェクトはすでにあります',
   takenArchived: '「{{name}}」というプロジェクトがアーカイブにあります',
   color: '色',

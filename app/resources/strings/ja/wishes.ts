@@ -8,8 +8,6 @@ export const wishes: typeof english = {
   edit: 'やりたいことを編集',
   empty: 'まだありません',
   emptyHint: '＋をタップして、いつかやりたいことを書き留めましょう。',
-  name: 'タイトル',
-  note: 'メモ',
   phase: '段階',
   estimate: '見積もり',
   source: 'きっかけ',

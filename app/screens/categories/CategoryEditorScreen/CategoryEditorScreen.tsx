@@ -1,41 +1,107 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
+import { useUnistyles } from 'react-native-unistyles';
 
 import {
   Banner,
   Button,
+  Field,
   FormScreen,
+  Icon,
+  Stack,
   SwitchField,
   TextField,
-  useFeedback,
+  Touch,
 } from '@components';
-import { categoryNamed, resolveCategory } from '@domain/costs/categories';
+import { CATEGORY_ICONS, type CategoryIcon } from '@components/categoryIcons';
+import {
+  categoryNamed,
+  isBuiltIn,
+  resolveCategory,
+} from '@domain/costs/categories';
 import { editCategory, unmerged } from '@domain/costs/categoryChanges';
 import { rankCategories } from '@domain/costs/suggest';
 import { localDateTime } from '@domain/dates/days';
-import type { CategoryRecord } from '@domain/entities/category';
 import { useCategories } from '@hooks/useCategories';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecordWriter } from '@hooks/useRecordWriter';
+import { resultOf, useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
 import { CategorySheet } from '../CategorySheet';
-import { LookFields } from './LookFields';
+import { styles } from './styles';
+
+type Look = { icon: string; color: number };
+
+type LookFieldsProps = { value: Look; onChange: (look: Partial<Look>) => void };
+
+const LookFields = ({ value, onChange }: LookFieldsProps): ReactNode => {
+  const { t } = useTranslation();
+  const { series, colors } = useUnistyles().theme;
+  const colorNames = t('categories.colors', { returnObjects: true });
+  const place = value.color % series.length;
+
+  return (
+    <>
+      <Field label={t('categories.icon')}>
+        <Stack row wrap role="radiogroup" aria-label={t('categories.icon')}>
+          {(Object.keys(CATEGORY_ICONS) as CategoryIcon[]).map(icon => {
+            const isChosen = icon === value.icon;
+            return (
+              <Touch
+                key={icon}
+                role="radio"
+                aria-checked={isChosen}
+                aria-label={
+                  isBuiltIn(icon)
+                    ? t(`common.categories.${icon}`)
+                    : t(`categories.icons.${icon}`)
+                }
+                onPress={() => onChange({ icon })}
+                style={styles.choice(
+                  isChosen ? series[place] : colors.surface,
+                  isChosen,
+                )}>
+                <Icon
+                  name={CATEGORY_ICONS[icon]}
+                  tone={isChosen ? 'onAccent' : 'text'}
+                />
+              </Touch>
+            );
+          })}
+        </Stack>
+      </Field>
+      <Field label={t('projects.color')}>
+        <Stack row wrap role="radiogroup" aria-label={t('projects.color')}>
+          {series.map((fill, color) => (
+            <Touch
+              key={fill}
+              role="radio"
+              aria-checked={color === place}
+              aria-label={colorNames[color]}
+              onPress={() => onChange({ color })}
+              style={styles.choice(fill, color === place)}>
+              {color === place && <Icon name="checkmark" tone="onAccent" />}
+            </Touch>
+          ))}
+        </Stack>
+      </Field>
+    </>
+  );
+};
 
 /** Giving a category the name of another merges it into that one. */
 export const CategoryEditorScreen = ({
   route,
 }: ScreenProps<'CategoryEditor'>): ReactNode => {
   const { t } = useTranslation();
-  const { notify } = useFeedback();
   const ledger = useLedger();
   const viewer = useViewer();
   const records = useRecordWriter();
-  const actions = useRecordActions();
+  const { save, offerUndo } = useRecordActions();
   const { label, meant } = useCategories();
   const [isChoosing, setIsChoosing] = useState(false);
   const from = route.params?.name;
@@ -82,15 +148,12 @@ export const CategoryEditorScreen = ({
         ),
       );
       if (result.ok && own && into) {
-        notify(t('categories.merged', { from: own.label, to: label(into) }), {
-          label: t('common.undo'),
-          onPress: () =>
-            actions.save('categories', unmerged(ledger, viewer, own.name)),
-        });
+        offerUndo(
+          t('categories.merged', { from: own.label, to: label(into) }),
+          () => save('categories', unmerged(ledger, viewer, own.name)),
+        );
       }
-      return result.ok
-        ? { ok: true, record: result.records[0] as CategoryRecord }
-        : result;
+      return resultOf(result);
     },
   });
   const into = own && otherNamed(editor.values.name);
@@ -102,7 +165,7 @@ export const CategoryEditorScreen = ({
       saveLabel={into ? t('categories.merge') : undefined}>
       <TextField
         {...editor.field('name')}
-        label={t('costs.categoryName')}
+        label={t('common.name')}
         autoFocus={!own}
         onSubmitEditing={editor.submit}
       />

@@ -34,7 +34,7 @@ import { CategoryField } from './CategoryField';
 import { CostDetails } from './CostDetails';
 import { DayChips } from './DayChips';
 import { EventChips } from './EventChips';
-import { LockBanner } from './LockBanner';
+import { LockBanner } from './LockedCost';
 import { RepeatOrRefund } from './RepeatOrRefund';
 import { rescaledSplit } from './shareRows';
 import { useReceiptFill } from './useReceiptFill';
@@ -262,7 +262,7 @@ export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
       />
       <TextField
         {...editor.field('note')}
-        label={t('costs.note')}
+        label={t('common.note')}
         placeholder={t('costs.notePlaceholder')}
         multiline={firstNote.includes('\n') || firstNote.length > 60}
         suggestions={

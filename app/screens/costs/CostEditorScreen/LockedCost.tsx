@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Group, Row, Screen, Text } from '@components';
+import { Banner, Card, Group, Row, Screen, Text } from '@components';
+import { eventTitle } from '@components/eventKinds';
 import { payerOf } from '@domain/costs/people';
 import { periodOf } from '@domain/costs/prorate';
 import { countedAmount, sharesOf } from '@domain/costs/shares';
 import type { Cost } from '@domain/entities/cost';
+import type { LifeEvent } from '@domain/entities/event';
 import { eventOf } from '@domain/ledger/links';
 import { useCategories } from '@hooks/useCategories';
 import { useFormat } from '@hooks/useFormat';
@@ -16,7 +19,37 @@ import { usePeople } from '@hooks/usePeople';
 import { Photo } from '../../photos/Photo/Photo';
 import { useConvertedText } from '../../rates/useConvertedText';
 import { CostMenu } from '../CostMenu';
-import { LockBanner } from './LockBanner';
+
+type LockBannerProps = {
+  lock: 'settled' | 'forbidden';
+  event: LifeEvent | undefined;
+  ownerName?: string;
+};
+
+/** Why a cost cannot be changed, with the way to its event. */
+export const LockBanner = ({
+  lock,
+  event,
+  ownerName,
+}: LockBannerProps): ReactNode => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Banner
+      icon="lock-closed-outline"
+      text={t(`costs.locked.${lock}`, {
+        title: event && eventTitle(event),
+        name: ownerName,
+      })}
+      action={
+        event && {
+          label: t('costs.openEvent'),
+          onPress: () => navigation.navigate('EventDetail', { id: event.id }),
+        }
+      }
+    />
+  );
+};
 
 type LockedCostProps = { cost: Cost; lock: 'settled' | 'forbidden' };
 

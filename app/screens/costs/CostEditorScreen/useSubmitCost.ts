@@ -27,7 +27,7 @@ export const useSubmitCost = (firstDate: Day): CostSubmit => {
   const { today } = useViewer();
   const categories = useCategories();
   const { notify, confirm } = useFeedback();
-  const { remove } = useRecordActions();
+  const { remove, offerUndo } = useRecordActions();
   const goalEffectOf = useGoalEffect();
   const addsAnother = useRef(false);
 
@@ -53,10 +53,7 @@ export const useSubmitCost = (firstDate: Day): CostSubmit => {
         return notify(text);
       }
       // A snackbar with an action stays on over the next form.
-      notify(text, {
-        label: t('common.undo'),
-        onPress: () => remove('costs', saved),
-      });
+      offerUndo(text, () => remove('costs', saved));
       const { date, currency, eventId, projectId } = saved;
       navigation.dispatch(
         StackActions.replace('CostEditor', {

@@ -22,7 +22,7 @@ import type { Viewer } from '@domain/ledger/viewer';
 import { type Couple, missingHousehold } from '@domain/sharing/household';
 import type { EditorValues } from '@hooks/useEditor';
 
-import type { Link } from '../../links/links';
+import { type Link, linkOf } from '../../links/links';
 import {
   type CostRate,
   costRateOf,
@@ -66,7 +66,7 @@ export const valuesOf = (
     payer: cost.payerName
       ? { userId: null, name: cost.payerName }
       : userWith(cost.payerId ?? viewer.userId),
-    link: { eventId: cost.eventId ?? null, projectId: cost.projectId ?? null },
+    link: linkOf(cost),
     split: typedSplitOf(splits, currency),
     period: periodOf({ splits }),
     typedRate: null,

@@ -12,6 +12,8 @@ import { useLedger } from '@hooks/useLedger';
 
 import { linkFromKey, linkKey, linkOptions } from '../../links/links';
 
+const monthOption = (value: string) => ({ value, label: format.month(value) });
+
 type CostFiltersProps = {
   value: CostFilter;
   onChange: (filter: CostFilter) => void;
@@ -27,20 +29,11 @@ export const CostFilters = ({
 
   const options = useMemo(() => {
     const all = { value: null, label: t('common.all') };
+    // The chosen month stays, though its last cost is deleted.
+    const months = monthsWithRecords(ledger.costs).concat(value.month ?? []);
+    const newestFirst = [...new Set(months)].sort().reverse();
     return {
-      months: [
-        all,
-        // The chosen month stays, though its last cost is deleted.
-        ...[
-          ...new Set(monthsWithRecords(ledger.costs).concat(value.month ?? [])),
-        ]
-          .sort()
-          .reverse()
-          .map(month => ({
-            value: month,
-            label: format.month(month),
-          })),
-      ],
+      months: [all, ...newestFirst.map(monthOption)],
       categories: [all, ...rankCategories(ledger).map(categories.option)],
       links: [all, ...linkOptions(ledger, { archivedToo: true })],
     };

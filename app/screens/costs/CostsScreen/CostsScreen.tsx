@@ -108,8 +108,8 @@ export const CostsScreen = ({
         />
       );
     }
+    const { cost } = item;
     if (ids) {
-      const { cost } = item;
       return (
         <CostRow
           cost={cost}
@@ -126,13 +126,11 @@ export const CostsScreen = ({
         />
       );
     }
-    const row = (
-      <CostRow cost={item.cost} trailing={<CostMenu cost={item.cost} />} />
-    );
-    return lockOf(ledger, viewer.userId, item.cost) ? (
+    const row = <CostRow cost={cost} trailing={<CostMenu cost={cost} />} />;
+    return lockOf(ledger, viewer.userId, cost) ? (
       row
     ) : (
-      <SwipeToDelete onDelete={() => remove('costs', item.cost)}>
+      <SwipeToDelete onDelete={() => remove('costs', cost)}>
         {row}
       </SwipeToDelete>
     );
@@ -191,7 +189,7 @@ export const CostsScreen = ({
         isFiltered ? (
           <EmptyState icon="search-outline" title={t('common.noMatches')}>
             <Button
-              label={t('costs.clearFilters')}
+              label={t('timeline.clear')}
               onPress={() => setFilter(NO_FILTER)}
             />
           </EmptyState>

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Button, OptionSheet, Stack, Text, useFeedback } from '@components';
+import { Button, OptionSheet, Stack, Text } from '@components';
 import {
   type BulkChange,
   linkChange,
@@ -34,11 +34,10 @@ export const SelectionBar = ({
   onDone,
 }: SelectionBarProps): ReactNode => {
   const { t } = useTranslation();
-  const { notify } = useFeedback();
   const ledger = useLedger();
   const account = useAccount();
-  const { saveAll, removeAll } = useRecordWriter();
-  const { report } = useRecordActions();
+  const { removeAll } = useRecordWriter();
+  const { report, saveAll, offerUndo } = useRecordActions();
   const [choosing, setChoosing] = useState<'category' | 'link'>();
   const { free, settled, partners } = splitByLock(ledger, account.id, costs);
   const leftOut = [
@@ -48,10 +47,9 @@ export const SelectionBar = ({
 
   const finish = (what: 'changed' | 'deleted', undo: Saving[]): void => {
     const done = t(`categories.selection.${what}`, { count: free.length });
-    notify([done, ...leftOut].join(t('review.between')), {
-      label: t('common.undo'),
-      onPress: () => saveAll(undo).then(report),
-    });
+    offerUndo([done, ...leftOut].join(t('review.between')), () =>
+      saveAll(undo),
+    );
     onDone();
   };
 
@@ -59,7 +57,7 @@ export const SelectionBar = ({
     changeOf: (cost: Cost) => BulkChange,
   ): Promise<void> => {
     const changed = (cost: Cost): Cost => ({ ...cost, ...changeOf(cost) });
-    if (report(await saveAll(free.map(cost => saving(changed(cost), cost))))) {
+    if (await saveAll(free.map(cost => saving(changed(cost), cost)))) {
       finish(
         'changed',
         free.map(cost => saving(cost, changed(cost))),

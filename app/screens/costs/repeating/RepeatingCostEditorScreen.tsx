@@ -128,7 +128,7 @@ const RepeatingCostForm = ({
         label={t('costs.category')}
         ranked={ranked}
       />
-      <TextField {...field('note')} label={t('costs.note')} />
+      <TextField {...field('note')} label={t('common.note')} />
       {projects.length > 0 && (
         <SelectField
           {...field('projectId')}

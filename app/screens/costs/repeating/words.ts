@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import type { Option } from '@components';
+import { type Option, optionsOf } from '@components';
 import { type Rhythm, rhythmOf, RHYTHMS } from '@domain/costs/rhythms';
 import type { Recurrence } from '@domain/entities/task';
 
@@ -8,4 +8,4 @@ export const rhythmText = (rule: Recurrence): string =>
   t(`repeating.rhythms.${rhythmOf(rule) ?? 'other'}`);
 
 export const rhythmOptions = (): Option<Rhythm | null>[] =>
-  RHYTHMS.map(value => ({ value, label: t(`repeating.rhythms.${value}`) }));
+  optionsOf(RHYTHMS, 'repeating.rhythms');

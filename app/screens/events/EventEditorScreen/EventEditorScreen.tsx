@@ -70,7 +70,7 @@ export const EventEditorScreen = ({
       editor={guarded}>
       <TextField
         {...field('title')}
-        label={t('events.title')}
+        label={t('common.title')}
         placeholder={t('events.titlePlaceholder')}
         autoFocus={!event}
       />
@@ -104,7 +104,7 @@ export const EventEditorScreen = ({
       <Field label={t('events.rating')}>
         <Stars {...field('rating')} />
       </Field>
-      <TextField {...field('note')} multiline label={t('events.note')} />
+      <TextField {...field('note')} multiline label={t('common.note')} />
       {isDrawn && (
         <>
           <AlbumField {...field('imagePaths')} label={t('events.photos')} />

@@ -137,7 +137,7 @@ export const GoalEditorScreen = ({
   const nameField = (
     <TextField
       {...field('title')}
-      label={t('goals.editor.name')}
+      label={t('common.name')}
       placeholder={defaultTitle(goal) || t('goals.editor.nameExample')}
     />
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '@components';
 import type { Day } from '@domain/dates/days';
 import type { Goal } from '@domain/entities/goal';
 import { isFinished, type Task } from '@domain/entities/task';
@@ -33,8 +32,7 @@ export const useHabitActions = (onLeave: () => void): HabitActions => {
   const { today } = useViewer();
   const tasks = useTaskActions();
   const records = useRecordWriter();
-  const { report } = useRecordActions();
-  const { notify } = useFeedback();
+  const { report, offerUndo } = useRecordActions();
 
   const taskOn = ({ id }: Habit, day: Day): Task | undefined =>
     dueOn(
@@ -52,11 +50,10 @@ export const useHabitActions = (onLeave: () => void): HabitActions => {
     if (report(result) && result.ok) {
       tap();
       const amount = goalAmount(goal, value);
-      notify(t('goals.checkIn.done', { amount, title: goal.title }), {
-        label: t('common.undo'),
-        onPress: async () =>
-          report(await records.remove('goal-entries', result.record)),
-      });
+      offerUndo(
+        t('goals.checkIn.done', { amount, title: goal.title }),
+        async () => report(await records.remove('goal-entries', result.record)),
+      );
     }
   };
 

@@ -3,12 +3,63 @@ import { Keyboard, Platform } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, TextField } from '@components';
+import { Banner, Button, Screen, Stack, TextField } from '@components';
 import type { ScreenProps } from '@routes/types';
 
 import { Viewfinder } from '../Viewfinder/Viewfinder';
-import { ScanStatus } from './ScanStatus';
-import { useScan } from './useScan';
+import { type Scanning, useScan } from './useScan';
+
+type ScanStatusProps = { scanning: Scanning };
+
+/** What became of the last code. A typed code's refusal shows at its field instead. */
+const ScanStatus = ({
+  scanning: { state, lookUp, enterProduct },
+}: ScanStatusProps): ReactNode => {
+  const { t } = useTranslation();
+
+  if (state.step === 'ready') {
+    return null;
+  }
+  if (state.step === 'refused') {
+    return (
+      !state.isTyped && (
+        <Banner isError text={t(`pantry.scan.refusals.${state.reason}`)} />
+      )
+    );
+  }
+
+  const { step, code } = state;
+  const isLooking = step === 'looking';
+
+  return (
+    <Stack>
+      {isLooking ? (
+        <Banner
+          icon="search-outline"
+          text={t('pantry.scan.looking', { code })}
+        />
+      ) : (
+        <Banner
+          isError
+          text={t(
+            step === 'offline'
+              ? 'common.needsConnection'
+              : 'pantry.scan.failed',
+          )}
+          action={{
+            label: t('common.tryAgain'),
+            onPress: () => lookUp(code),
+          }}
+        />
+      )}
+      <Button
+        icon="add"
+        label={t('pantry.scan.enterProduct')}
+        onPress={() => enterProduct(code)}
+      />
+    </Stack>
+  );
+};
 
 /** Codes are mostly digits. Android's keyboard with a row of them is the one for passwords. */
 const KEYPAD =

@@ -34,13 +34,13 @@ export const Viewfinder = ({ onScan }: ViewfinderProps): ReactNode => {
           {failure === 'denied' && (
             <Button
               icon="settings-outline"
-              label={t('pantry.scan.openSettings')}
+              label={t('common.openSettings')}
               onPress={handleSettings}
             />
           )}
           <Button
             kind="plain"
-            label={t('pantry.scan.retry')}
+            label={t('common.tryAgain')}
             onPress={() => setFailure(null)}
           />
         </Stack>

@@ -4,22 +4,72 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Stack, Text } from '@components';
 import { format } from '@config/format';
+import { personKey } from '@domain/costs/people';
 import type { LifeEvent } from '@domain/entities/event';
 import { costsByEvent } from '@domain/ledger/links';
 import { ownRates } from '@domain/rates/conversion';
 import {
   balancesOf,
   nettedTransfers,
+  type Settlement,
   settlementsOf,
 } from '@domain/sharing/settlement';
+import type { Transfer } from '@domain/sharing/transfers';
 import { useLedger } from '@hooks/useLedger';
+import { usePeople } from '@hooks/usePeople';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 
-import { useTransferText } from '../useTransferText';
+import { useTransferText } from '../useDebtText';
 import { ShareButton } from './ShareButton';
-import { Standings } from './Standings';
+
+const toneOf = (net: number): 'muted' | 'danger' | 'good' => {
+  if (net === 0) {
+    return 'muted';
+  }
+  return net < 0 ? 'danger' : 'good';
+};
+
+type StandingsProps = { settlement: Settlement; isSettled: boolean };
+
+/** One currency's settlement: who pays whom, then what each paid and owes. */
+const Standings = ({
+  settlement: { currency, people, transfers },
+  isSettled,
+}: StandingsProps): ReactNode => {
+  const { t } = useTranslation();
+  const { nameOfPerson } = usePeople();
+  const transferText = useTransferText(isSettled);
+
+  const sentenceOf = (transfer: Transfer): string =>
+    transferText(transfer, format.money(transfer.amount, currency));
+
+  return (
+    <Stack>
+      <Text variant="strong">
+        {transfers.map(sentenceOf).join('\n') ||
+          t('partner.even', { currency })}
+      </Text>
+      {people.length > 1 &&
+        people.map(({ paid, owed, net, ...person }) => (
+          <Stack key={personKey(person)} row>
+            <Stack grow gap={0}>
+              <Text>{nameOfPerson(person)}</Text>
+              <Text variant="caption" tone="muted">
+                {t('partner.paidAndOwed', {
+                  paid: format.money(paid, currency),
+                  owed: format.money(owed, currency),
+                })}
+              </Text>
+            </Stack>
+            <Text variant="strong" align="right" tone={toneOf(net)}>
+              {format.signedMoney(net, currency)}
+            </Text>
+          </Stack>
+        ))}
+    </Stack>
+  );
+};
 
 type SettlementPanelProps = { event: LifeEvent };
 
@@ -28,8 +78,7 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
   const ledger = useLedger();
   const viewer = useViewer();
   const transferText = useTransferText(false);
-  const { save } = useRecordWriter();
-  const { report } = useRecordActions();
+  const { saveAll } = useRecordActions();
   const costs = costsByEvent(ledger.costs).get(event.id) ?? [];
   const settlements = settlementsOf(event, costs);
   const netted =
@@ -39,11 +88,10 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
     return null;
   }
 
-  const handleToggle = async (): Promise<void> => {
+  const handleToggle = (): void => {
     const options = event.settled ? {} : { balances: balancesOf(settlements) };
-    report(
-      await save('events', { ...event, settled: !event.settled }, options),
-    );
+    const draft = { ...event, settled: !event.settled };
+    saveAll([{ entity: 'events', draft, options }]);
   };
 
   return (

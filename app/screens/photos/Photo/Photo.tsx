@@ -64,7 +64,7 @@ export const Photo = ({ path, name, isLarge }: PhotoProps): ReactNode => {
         icon="image-outline"
         text={t(`photos.${loaded.problem}`)}
         action={{
-          label: t('photos.tryAgain'),
+          label: t('common.tryAgain'),
           onPress: () => setAttempt(attempt + 1),
         }}
       />

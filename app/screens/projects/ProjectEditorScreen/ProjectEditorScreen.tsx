@@ -57,7 +57,7 @@ export const ProjectEditorScreen = ({
       editor={editor}>
       <TextField
         {...editor.field('name')}
-        label={t('projects.name')}
+        label={t('common.name')}
         autoFocus={!project}
         onSubmitEditing={editor.submit}
       />

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ChipsField,
+  type ControlProps,
   Field,
+  IconButton,
+  Input,
+  numberFrom,
+  optionsOf,
   Stack,
   SwitchField,
   Text,
@@ -19,7 +24,6 @@ import { useFormat } from '@hooks/useFormat';
 import { useViewer } from '@hooks/useViewer';
 
 import { weekFrom } from '../describe';
-import { CountField } from './CountField';
 import {
   repeatValues,
   ruleOf,
@@ -28,6 +32,56 @@ import {
   withRule,
 } from './form';
 import { styles } from './styles';
+
+type CountFieldProps = ControlProps<string> & { max?: number };
+
+/** A small whole number on one line, typed or stepped. */
+const CountField = ({
+  label,
+  value,
+  onChange,
+  max = Infinity,
+  ...field
+}: CountFieldProps): ReactNode => {
+  const { t } = useTranslation();
+  const count = numberFrom(value).value ?? 0;
+
+  const step = (by: number): void =>
+    onChange(String(Math.min(max, Math.max(1, count + by))));
+
+  return (
+    <Field {...field}>
+      <Stack row gap={6}>
+        <Stack grow>
+          <Text variant="label">{label}</Text>
+        </Stack>
+        <IconButton
+          icon="remove"
+          fill="group"
+          label={t('tasks.editor.less', { label })}
+          disabled={count <= 1}
+          onPress={() => step(-1)}
+        />
+        <Input
+          aria-label={label}
+          inputMode="numeric"
+          selectTextOnFocus
+          invalid={Boolean(field.error)}
+          value={value}
+          onChangeText={onChange}
+          style={styles.count}
+        />
+        <IconButton
+          icon="add"
+          fill="group"
+          label={t('tasks.editor.more', { label })}
+          disabled={count >= max}
+          onPress={() => step(1)}
+        />
+      </Stack>
+    </Field>
+  );
+};
 
 type RepeatFieldsProps = { editor: TaskEditor; existing: Task | undefined };
 
@@ -70,10 +124,7 @@ export const RepeatFields = ({
     <Stack gap={12}>
       <ChipsField
         label={t('tasks.editor.repeat')}
-        options={REPEATS.map(value => ({
-          value,
-          label: t(`tasks.repeat.${value}`),
-        }))}
+        options={optionsOf(REPEATS, 'tasks.repeat')}
         value={repeat}
         onChange={chosen =>
           chosen !== repeat && change(repeatValues(chosen, values.start))

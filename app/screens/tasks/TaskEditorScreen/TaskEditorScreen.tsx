@@ -5,27 +5,84 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  Chip,
   DateField,
   FormScreen,
   Gone,
   IconButton,
   Stack,
+  SwitchField,
   Text,
   TextField,
   TimeField,
 } from '@components';
-import { dayOf, localInstant } from '@domain/dates/days';
-import { isFinished, isOpen } from '@domain/entities/task';
+import { addDays, type Day, dayOf, localInstant } from '@domain/dates/days';
+import { isFinished, isOpen, type Task } from '@domain/entities/task';
 import { findTask } from '@domain/tasks/lists';
+import { seriesOf } from '@domain/tasks/occurrence';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
 import { LinkField } from '../../links/LinkField';
 import { askPermission, usePermission } from '../usePermission';
-import { DueFields } from './DueFields';
+import { type TaskEditor, withDue, withLater } from './form';
 import { RepeatFields } from './RepeatFields';
 import { useTaskEditor } from './useTaskEditor';
+
+type DueFieldsProps = { editor: TaskEditor; existing: Task | undefined };
+
+/** The due day, and for a routine's task whether later ones move with it. */
+const DueFields = ({ editor, existing }: DueFieldsProps): ReactNode => {
+  const { t } = useTranslation();
+  const { today } = useViewer();
+  const { values, field } = editor;
+
+  const isPending = !existing || isOpen(existing);
+  const choices = [
+    { label: t('common.today'), day: today },
+    { label: t('common.tomorrow'), day: addDays(today, 1) },
+    ...(existing && seriesOf(existing)
+      ? []
+      : [{ label: t('tasks.noDay'), day: null }]),
+  ];
+
+  const setDue = (day: Day | null): void => editor.set(withDue(values, day));
+
+  return (
+    <Stack>
+      <DateField
+        {...field('due')}
+        onChange={setDue}
+        label={t('tasks.editor.due')}
+        placeholder={t('tasks.noDay')}
+      />
+      {isPending && (
+        <Stack row wrap role="radiogroup" aria-label={t('tasks.editor.due')}>
+          {choices.map(({ label, day }) => (
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              selected={values.due === day}
+              onPress={() => setDue(day)}
+            />
+          ))}
+        </Stack>
+      )}
+      {isPending &&
+        existing?.recurrence &&
+        values.repeat !== 'none' &&
+        values.due !== dayOf(existing.dueAt) && (
+          <SwitchField
+            {...field('movesLater')}
+            onChange={isOn => editor.set(withLater(values, isOn, existing))}
+            label={t('tasks.editor.movesLater')}
+          />
+        )}
+    </Stack>
+  );
+};
 
 export const TaskEditorScreen = ({
   route,
@@ -87,7 +144,7 @@ export const TaskEditorScreen = ({
       }>
       <TextField
         {...field('title')}
-        label={t('tasks.editor.title')}
+        label={t('common.title')}
         placeholder={t('tasks.editor.titleExample')}
         autoFocus={!id}
         returnKeyType="done"
@@ -117,7 +174,7 @@ export const TaskEditorScreen = ({
         </>
       )}
       <LinkField {...field('link')} />
-      <TextField {...field('note')} label={t('tasks.editor.note')} multiline />
+      <TextField {...field('note')} label={t('common.note')} multiline />
       {existing && (
         <DateField
           {...field('doneOn')}

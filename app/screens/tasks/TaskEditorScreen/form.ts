@@ -24,7 +24,7 @@ import {
 } from '@domain/tasks/recurrence';
 import type { Editor, EditorValues } from '@hooks/useEditor';
 
-import type { Link } from '../../links/links';
+import { type Link, linkOf } from '../../links/links';
 
 export type Repeat = Recurrence['type'] | 'yearly' | 'none';
 
@@ -88,7 +88,7 @@ export const valuesOf = (
     start,
     movesLater: !(task.id && task.recurrence),
     hasGoal: false,
-    link: { eventId: task.eventId ?? null, projectId: task.projectId ?? null },
+    link: linkOf(task),
     doneOn: task.doneAt ? dayOf(task.doneAt) : null,
   };
 };
@@ -177,7 +177,7 @@ export const draftOf = (
   const { due, doneOn } = values;
   const doneAt = doneOn && movedTo(doneOn, existing?.doneAt ?? moment);
   if (doneOn && doneAt !== existing?.doneAt && doneOn > dayOf(moment)) {
-    errors.doneOn = t('tasks.editor.doneInFuture');
+    errors.doneOn = t('goals.checkIn.future');
   }
   const filedAt = existing?.dueAt ?? dueAtOn(dayOf(moment), DUE_TIME);
   return Object.values(errors).some(Boolean)

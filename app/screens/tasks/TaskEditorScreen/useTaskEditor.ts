@@ -14,7 +14,11 @@ import { runningRoutines } from '@domain/tasks/routines';
 import { useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
-import { type SaveResult, useRecordWriter } from '@hooks/useRecordWriter';
+import {
+  resultOf,
+  type SaveResult,
+  useRecordWriter,
+} from '@hooks/useRecordWriter';
 import { useSavedFor } from '@hooks/useSavedFor';
 import { useViewer } from '@hooks/useViewer';
 
@@ -51,7 +55,7 @@ export const useTaskEditor = (
       { entity: 'tasks', draft: task },
       ...(goal ? [{ entity: 'goals' as const, draft: goal }] : []),
     ]);
-    return result.ok ? { ok: true, record: result.records[0] as Task } : result;
+    return resultOf(result);
   };
 
   const save = async (given: Draft<'tasks'>): Promise<SaveResult<Task>> => {

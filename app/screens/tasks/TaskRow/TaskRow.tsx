@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, Stack, Text, Touch } from '@components';
+import { joined } from '@components/reportWords';
 import { isFinished, isOpen, type Task } from '@domain/entities/task';
 import { canPostpone } from '@domain/tasks/changes';
 import { daysBehind, groupOf } from '@domain/tasks/lists';
@@ -46,7 +47,7 @@ export const TaskRow = ({ task, showLink = true }: TaskRowProps): ReactNode => {
   return (
     <Row
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joined(...details)}
       subtitleTone={
         outcome === 'overdue' || outcome === 'missed' ? 'danger' : 'muted'
       }

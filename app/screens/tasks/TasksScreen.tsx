@@ -1,7 +1,15 @@
-import { useEffect, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 
 import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
+import { Card, Icon, ListHeading, ListScreen, Stack, Text } from '@components';
 import type { Task } from '@domain/entities/task';
 import { groupBy } from '@domain/group';
 import { findRecord } from '@domain/ledger/table';
@@ -13,10 +21,15 @@ import {
 } from '@domain/tasks/lists';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
+import type { ScreenProps } from '@routes/types';
+
+import { NothingYet } from '../NothingYet';
+import { NotificationBanner } from './NotificationBanner';
+import { TaskRow } from './TaskRow/TaskRow';
 
 type Group = OpenGroup | 'done';
 
-export type TaskItem =
+type TaskItem =
   | { type: 'heading'; key: Group; count: number }
   | { type: 'nothingDue'; key: string }
   | { type: 'task'; key: string; task: Task };
@@ -27,7 +40,7 @@ const PAGE = 50;
 const REGROUP_MS = 500;
 
 /** The rows of Today, Upcoming, Anytime and Done. Done grows a page at a time. */
-export const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
+const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
   const { tasks } = useLedger();
   const { today } = useViewer();
   const delay = useIsFocused() ? REGROUP_MS : 0;
@@ -73,4 +86,63 @@ export const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
     items,
     showMore: () => setDoneCount((groups.get('done')?.length ?? 0) + PAGE),
   };
+};
+
+export const TasksScreen = ({
+  navigation,
+}: ScreenProps<'Tasks'>): ReactNode => {
+  const { t } = useTranslation();
+  const { items, showMore } = useTaskItems();
+
+  const add = {
+    label: t('tasks.add'),
+    onPress: () => navigation.navigate('TaskEditor'),
+  };
+
+  const renderItem = (item: TaskItem): ReactElement => {
+    switch (item.type) {
+      case 'task':
+        return <TaskRow task={item.task} />;
+      case 'heading':
+        return (
+          <ListHeading
+            title={t(`tasks.groups.${item.key}`)}
+            value={
+              item.key !== 'done' && item.count > 0
+                ? t('tasks.left', { count: item.count })
+                : undefined
+            }
+          />
+        );
+      case 'nothingDue':
+        return (
+          <Card tone="feature">
+            <Stack row gap={12}>
+              <Icon name="sunny-outline" size={28} />
+              <Text variant="strong">{t('tasks.nothingDue')}</Text>
+            </Stack>
+          </Card>
+        );
+    }
+  };
+
+  return (
+    <ListScreen
+      title={t('tasks.title')}
+      add={add}
+      header={<NotificationBanner />}
+      items={items}
+      keyOf={item => item.key}
+      typeOf={item => item.type}
+      renderItem={renderItem}
+      onEndReached={showMore}
+      empty={
+        <NothingYet
+          icon="checkmark-done-outline"
+          title={t('tasks.empty')}
+          hint={t('tasks.emptyHint')}
+        />
+      }
+    />
+  );
 };

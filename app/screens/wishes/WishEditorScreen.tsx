@@ -8,28 +8,81 @@ import {
   amountFrom,
   amountText,
   Banner,
+  Card,
   ChipsField,
   FormScreen,
+  Gone,
+  Group,
+  optionsOf,
+  Row,
+  Screen,
+  Text,
   TextField,
   useFeedback,
 } from '@components';
+import { format } from '@config/format';
 import type { Draft } from '@domain/entities';
 import type { Wish } from '@domain/entities/wish';
+import { findRecord } from '@domain/ledger/table';
 import {
   moveWish,
   needsNewApproval,
   ownerPhases,
 } from '@domain/sharing/wishes';
 import { useEditor } from '@hooks/useEditor';
+import { useLedger } from '@hooks/useLedger';
+import { useWishSeen } from '@hooks/usePartnerNotices';
 import { usePeople } from '@hooks/usePeople';
 import { useViewer } from '@hooks/useViewer';
+import type { ScreenProps } from '@routes/types';
 
-import { LinkField } from '../../links/LinkField';
-import { linkOfRef, refOfLink } from '../../links/links';
+import { LinkField } from '../links/LinkField';
+import { linkName, linkOfRef, refOfLink } from '../links/links';
+import { Decision } from './Decision';
+
+type PartnersWishProps = { wish: Wish };
+
+/** The partner's wish can be read and decided on, but not edited. */
+const PartnersWish = ({ wish }: PartnersWishProps): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const { currency } = useViewer();
+  const { nameOf } = usePeople();
+  const facts = [
+    [t('wishes.phase'), t(`wishes.phases.${wish.phase}`)],
+    [
+      t('wishes.estimate'),
+      wish.estCost === null
+        ? ''
+        : format.money(wish.estCost, wish.currency ?? currency),
+    ],
+    [t('wishes.source'), linkName(ledger, linkOfRef(wish.sourceRef))],
+    [t('wishes.destination'), linkName(ledger, linkOfRef(wish.destRef))],
+  ];
+
+  return (
+    <Screen title={t('wishes.one')}>
+      <Card tone="feature">
+        <Text variant="label">
+          {t('wishes.by', { name: nameOf(wish.ownerId) })}
+        </Text>
+        <Text variant="heading">{wish.title}</Text>
+        {!!wish.note && <Text selectable>{wish.note}</Text>}
+      </Card>
+      <Decision wish={wish} />
+      <Group>
+        {facts.map(
+          ([title = '', value]) =>
+            !!value && <Row key={title} flat title={title} value={value} />,
+        )}
+      </Group>
+    </Screen>
+  );
+};
 
 type WishFormProps = { wish?: Wish; draft?: Partial<Draft<'wishes'>> };
 
-export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
+const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useViewer();
@@ -100,7 +153,7 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
     <FormScreen title={t(wish ? 'wishes.edit' : 'wishes.new')} editor={editor}>
       <TextField
         {...field('title')}
-        label={t('wishes.name')}
+        label={t('common.title')}
         autoFocus={!wish}
       />
       <ChipsField
@@ -112,10 +165,7 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
             : undefined
         }
         value={phase}
-        options={[...phases].map(value => ({
-          value,
-          label: t(`wishes.phases.${value}`),
-        }))}
+        options={optionsOf([...phases], 'wishes.phases')}
       />
       <AmountField
         {...field('estCost')}
@@ -130,9 +180,25 @@ export const WishForm = ({ wish, draft }: WishFormProps): ReactNode => {
           text={t('wishes.needsNewApproval', { name: nameOf(partnerId) })}
         />
       )}
-      <TextField {...field('note')} label={t('wishes.note')} multiline />
+      <TextField {...field('note')} label={t('common.note')} multiline />
       <LinkField {...field('sourceRef')} label={t('wishes.source')} />
       <LinkField {...field('destRef')} label={t('wishes.destination')} />
     </FormScreen>
   );
+};
+
+export const WishEditorScreen = ({
+  route: { params },
+}: ScreenProps<'WishEditor'>): ReactNode => {
+  const { userId } = useViewer();
+  const wish = findRecord(useLedger().wishes, params?.id);
+  const [isForm] = useState(
+    wish ? wish.ownerId === userId : !params?.id || params.draft !== undefined,
+  );
+  useWishSeen(params?.id);
+
+  if (isForm) {
+    return <WishForm wish={wish} draft={params?.draft} />;
+  }
+  return wish ? <PartnersWish wish={wish} /> : <Gone />;
 };
