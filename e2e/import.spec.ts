@@ -84,3 +84,27 @@ test('an empty Log offers it, and a file that is no CSV is refused', async ({
   await choose(page, '%PDF-1.7');
   await expect(page.getByRole('alert')).toContainText('is not a CSV file');
 });
+
+test('a file of mostly income says that its signs were guessed, and one tap turns them', async ({
+  page,
+  owner,
+  open,
+}) => {
+  await open(owner);
+  await openTab(page, 'Settings');
+  await button(page, 'Import').click();
+  await choose(
+    page,
+    `Date,Description,Amount,Currency
+2026-03-02,Acme,3000,JPY
+2026-03-09,Globex,4000,JPY
+2026-03-20,Paper,-230,JPY`,
+  );
+  await expect(button(page, 'Import 2 costs')).toBeVisible();
+  await button(page, 'Costs are the negative ones').click();
+  await expect(radio(page, 'Money in 2')).toBeVisible();
+  await button(page, 'Import 1 cost').click();
+  await expect
+    .poll(() => stored(owner, 'costs'))
+    .toMatchObject([{ amount: 230 }]);
+});

@@ -23,7 +23,7 @@ export const ExportEverythingScreen = (): ReactNode => {
   const { partnerId } = useAccount();
   const count = useMemo(
     () =>
-      ENTITY_PATHS.reduce(
+      ENTITY_PATHS.filter(entity => entity !== 'preferences').reduce(
         (sum, entity) => sum + everythingOf(ledger, entity).length,
         0,
       ),

@@ -19,7 +19,7 @@ export const dataExport = {
     title: 'Export everything',
     records_one: '{{number}} record',
     records_other: '{{number}} records',
-    what: 'One file with all that you have logged. Import it into another account or on another server, and your totals, goals and routines are the same.',
+    what: 'One file with all that you have logged, and your preferences. Import it into another account or on another server, and your totals, goals and routines are the same.',
     shared:
       'What you share with your partner arrives there as your own past, without their notes or wishes.',
     photos: 'Photos are not in the file. They stay with this account.',
