@@ -1,4 +1,5 @@
 import {
+  type Day,
   type DayRange,
   daysBetween,
   lengthOf,
@@ -8,6 +9,7 @@ import {
   overlap,
 } from '../dates/days';
 import type { Cost } from '../entities/cost';
+import { NO_SPLIT, type Split } from '../entities/split';
 import { roundHalfUp, shareOut } from '../money/shareOut';
 
 /** What falls on one month's days of a period. */
@@ -49,3 +51,10 @@ export const partWithin = (
     after(daysBetween(part.days.from, days.from))
   );
 };
+
+export const periodRow = (periodStart: Day, periodEnd: Day): Split => ({
+  ...NO_SPLIT,
+  mode: 'period',
+  periodStart,
+  periodEnd,
+});

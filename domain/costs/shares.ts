@@ -1,5 +1,5 @@
 import type { Cost } from '../entities/cost';
-import { peopleRows, type Split } from '../entities/split';
+import { NO_SPLIT, peopleRows, type Split } from '../entities/split';
 import { basisPoints, shareOut } from '../money/shareOut';
 import type { Party } from '../sharing/events';
 import { type Person, userWith } from './people';
@@ -50,3 +50,10 @@ export const owedBy = (
     0,
   );
 };
+
+export const percentRow = (percent: number, userId: string | null): Split => ({
+  ...NO_SPLIT,
+  mode: 'percent',
+  userId,
+  percent,
+});

@@ -1,8 +1,9 @@
 import { v5 as uuidFrom } from 'uuid';
 
+import { percentRow } from '../costs/shares';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
-import { NO_SPLIT, peopleRows, type Split } from '../entities/split';
+import { peopleRows } from '../entities/split';
 import { currentRecord } from '../entities/stored';
 import { groupBy } from '../group';
 
@@ -21,12 +22,7 @@ const hasPeople = ({ splits }: Pick<Cost, 'splits'>): boolean =>
 const withRowsFor = (people: string[], cost: Cost): Cost => ({
   ...cost,
   splits: people
-    .map((userId): Split => ({
-      ...NO_SPLIT,
-      mode: 'percent',
-      userId,
-      percent: 100 / people.length,
-    }))
+    .map(userId => percentRow(100 / people.length, userId))
     .concat(cost.splits),
 });
 

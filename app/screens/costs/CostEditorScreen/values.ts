@@ -2,7 +2,7 @@ import i18next from 'i18next';
 
 import { amountFrom, amountText } from '@components';
 import { type Person, userWith } from '@domain/costs/people';
-import { periodOf } from '@domain/costs/prorate';
+import { periodOf, periodRow } from '@domain/costs/prorate';
 import type { Repeated } from '@domain/costs/repeating';
 import type { Rhythm } from '@domain/costs/rhythms';
 import { lastCurrencyOf } from '@domain/costs/suggest';
@@ -15,7 +15,7 @@ import {
 import type { Draft } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
-import { NO_SPLIT, type Split } from '@domain/entities/split';
+import type { Split } from '@domain/entities/split';
 import { eventOf } from '@domain/ledger/links';
 import type { Ledger } from '@domain/ledger/table';
 import type { Viewer } from '@domain/ledger/viewer';
@@ -88,18 +88,6 @@ export const linkedEventOf = (
 ): LifeEvent | undefined =>
   eventOf(ledger, link) ?? missingHousehold(ledger, couple, { ...link, date });
 
-const periodRows = (period: DayRange | null): Split[] =>
-  period
-    ? [
-        {
-          ...NO_SPLIT,
-          mode: 'period',
-          periodStart: period.from,
-          periodEnd: period.to,
-        },
-      ]
-    : [];
-
 /** Null for a cost in the viewer's own currency. */
 export const rateOf = (
   ledger: Ledger,
@@ -147,7 +135,10 @@ export const paidFrom = ({
         note: note.trim(),
         payerId: payer.userId,
         payerName: payer.name,
-        splits: [...splitsFrom(split, currency), ...periodRows(period)],
+        splits: [
+          ...splitsFrom(split, currency),
+          ...(period ? [periodRow(period.from, period.to)] : []),
+        ],
       };
 };
 
