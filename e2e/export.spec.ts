@@ -104,7 +104,7 @@ test('brings everything into another account, once', async ({
   await open(owner);
   await openTab(page, 'Settings');
   await button(page, 'Export everything').click();
-  await expect(text(page, '3 records')).toBeVisible();
+  await expect(text(page, '4 records')).toBeVisible();
   const [file] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Export').click(),
