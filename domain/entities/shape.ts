@@ -17,6 +17,10 @@ export type Field = {
   inner: readonly Field[];
 };
 
+/** A field's value as a list: its rows, or itself alone. */
+export const itemsOf = (value: unknown): unknown[] =>
+  Array.isArray(value) ? value : [value];
+
 /** A schema, then each one inside its defaults, nulls and lists. */
 const layersOf = (schema: z.ZodType): z.ZodType[] =>
   'unwrap' in schema

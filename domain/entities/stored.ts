@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { ENTITIES, type Entity, type RecordOf } from '.';
-import { type Field, shapeOf, type Values } from './shape';
+import { type Field, itemsOf, shapeOf, type Values } from './shape';
 
 type Fill = (values: Values) => void;
 
@@ -75,7 +75,7 @@ const keepInner = (
   written: unknown,
   stored: unknown,
 ): unknown => {
-  const unmatched = [stored].flat().filter(isObject);
+  const unmatched = itemsOf(stored).filter(isObject);
   const keep = (row: unknown): unknown => {
     const at = isObject(row)
       ? unmatched.findIndex(old => isEqual(keepFields(fields, row, old), old))
@@ -91,3 +91,14 @@ export const keepOmitted = (
   written: Values,
   stored: Values,
 ): Values => keepFields(shapeOf(ENTITIES[entity].schema), written, stored);
+
+/** The same within one field's object or rows. */
+export const keepOmittedIn = (
+  entity: Entity,
+  name: string,
+  written: unknown,
+  stored: unknown,
+): unknown =>
+  itemsOf(stored).some(isObject)
+    ? keepOmitted(entity, { [name]: written }, { [name]: stored })[name]
+    : written;

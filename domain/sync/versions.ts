@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { ENTITIES, ENTITY_PATHS } from '../entities';
-import { type Field, shapeOf, type Values } from '../entities/shape';
+import { type Field, itemsOf, shapeOf, type Values } from '../entities/shape';
 import type { Change } from './wire';
 
 /** What a release can store, by entity: paths such as `note`, `splits.percent` and `splits.mode=period`. */
@@ -39,21 +39,14 @@ const lossTestsOf = (
             name in values && !isEqual(values[name] ?? null, defaultValue),
         ];
       }
-      const itemsOf = (values: Values): unknown[] => [values[name]].flat();
-      return [
-        ...options
-          .filter(option => !known.has(`${path}=${option}`))
-          .map(
-            (option): LossTest =>
-              values =>
-                itemsOf(values).includes(option),
-          ),
-        ...lossTestsOf(inner, `${path}.`, known).map(
-          (isLost): LossTest =>
-            values =>
-              itemsOf(values).some(item => item && isLost(item as Values)),
-        ),
-      ];
+      const lacking = options.filter(option => !known.has(`${path}=${option}`));
+      const innerTests = lossTestsOf(inner, `${path}.`, known);
+      const isLost = (item: unknown): boolean =>
+        lacking.includes(item) ||
+        innerTests.some(test => item && test(item as Values));
+      return lacking.length + innerTests.length > 0
+        ? [values => itemsOf(values[name]).some(isLost)]
+        : [];
     },
   );
 

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { Problem } from '@domain/entities/problems';
 import type { Values } from '@domain/entities/shape';
-import { keepOmitted } from '@domain/entities/stored';
+import { keepOmittedIn } from '@domain/entities/stored';
 import { isDerivedStamp } from '@domain/sync/stamps';
 import type { ChangeResult, RejectionReason } from '@domain/sync/wire';
 
@@ -12,7 +12,6 @@ import { checkSent, policyOf } from './policies';
 import type { Room } from './quota';
 import {
   fieldStampOf,
-  latestOf,
   MAX_AHEAD_MS,
   namedFields,
   type Stamp,
@@ -37,12 +36,6 @@ export const malformed = (problem: Problem): Verdict => ({
   ...rejected('invalid'),
   problem,
 });
-
-const pick = (values: Values, fields: readonly string[]): Values => {
-  const picked: Values = {};
-  fields.forEach(field => (picked[field] = values[field]));
-  return picked;
-};
 
 const differ = (a: Values, b: Values, fields: string[]): boolean =>
   fields.some(field => !isEqual(a[field], b[field]));
@@ -80,23 +73,26 @@ const valuesOf = (
   fields: string[] | null,
 ): Values => {
   if (!before || !fields) {
-    return sent;
+    return { ...sent };
   }
-  const written = pick(sent, fields);
-  const kept = replaces
-    ? written
-    : keepOmitted(entity, written, pick(before, fields));
-  return { ...before, ...kept };
+  const values = { ...before };
+  for (const field of fields) {
+    values[field] = replaces
+      ? sent[field]
+      : keepOmittedIn(entity, field, sent[field], before[field]);
+  }
+  return values;
 };
 
 const historyAfter = (
   edit: Edit,
   stored: Stored | undefined,
-  { stamp: { ahead, time }, fields }: Claim,
+  { stamp, fields }: Claim,
 ): Stored['history'] => {
+  const { ahead } = stamp;
   if (edit.record) {
-    const written = { fields: fields ?? namedFields(edit), time };
-    return { ahead, stamps: stampsAfter(edit, stored, written) };
+    const written = fields ?? namedFields(edit);
+    return { ahead, stamps: stampsAfter(edit, stored, stamp, written) };
   }
   const remains = stored?.record
     ? policyOf(edit.entity).remains?.(stored.record)
@@ -126,7 +122,7 @@ const claimOf = (
   if (!stamp) {
     return null;
   }
-  const isLatest = stamp.time > latestOf(stored);
+  const isLatest = stamp.time > (stamp.previous ?? -Infinity);
   if (!isLatest && (edit.replaces || isDerivedStamp(stamp.time))) {
     return null;
   }
@@ -139,7 +135,7 @@ const claimOf = (
   const isWritable = (field: string): boolean =>
     stored.ownerId === userId || allowed.includes(field);
   const newer = namedFields(edit).filter(
-    field => stamp.time > fieldStampOf(stored, field),
+    field => stamp.time > fieldStampOf(stored, field, stamp.previous),
   );
   const fields = newer.filter(isWritable);
   const foreign = newer.filter(field => !isWritable(field));
@@ -175,12 +171,12 @@ export const judge = (
     policy.ownerOf?.({ ...edit.record, id }, pending) ??
     pending.userId;
   const before = stored?.record ?? null;
-  const values: Values | null = edit.record && {
-    ...valuesOf(edit, edit.record, before, fields && fields.concat(foreign)),
-    id,
-    ownerId,
-    updatedAt,
-  };
+  const values =
+    edit.record &&
+    Object.assign(
+      valuesOf(edit, edit.record, before, fields && fields.concat(foreign)),
+      { id, ownerId, updatedAt },
+    );
   const checked = values && checkSent(entity, values);
   if (checked && !checked.ok) {
     return malformed(checked.problems[0]);
@@ -209,15 +205,12 @@ export const judge = (
     return rejected(reason);
   }
   const record = after && (policy.adjust?.(after, write, pending) ?? after);
-  if (
-    ownerId === pending.userId &&
-    !moment.room.take(pending.growthOf(entity, id, record))
-  ) {
-    // The deletion of what was never stored has nothing to do.
-    return record ? rejected('recordsFull') : APPLIED;
-  }
   const guestId = stored?.guestId ?? null;
   const history = historyAfter(edit, stored, claim);
-  pending.put({ entity, id, ownerId, guestId, updatedAt, record, history });
-  return APPLIED;
+  const fits = pending.put(
+    { entity, id, ownerId, guestId, updatedAt, record, history },
+    ownerId === pending.userId ? moment.room : undefined,
+  );
+  // The deletion of what was never stored has nothing to do.
+  return fits || !record ? APPLIED : rejected('recordsFull');
 };

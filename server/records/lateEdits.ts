@@ -6,19 +6,23 @@ import type { PendingWrites } from './pendingWrites';
 import { householdSent } from './policies/events';
 import { isSeenBy } from './stored';
 
-/** The events that an edit is of or links to. */
-export const eventIdsOf = ({
-  entity,
-  id,
-  record,
-}: Pick<Edit, 'entity' | 'id'> & { record: object | null }): string[] => {
-  const ids = entity === 'events' ? [id] : [];
-  withEventLinks(record, eventId => {
+/** The events that these edits or records are of or link to. */
+export const eventIdsIn = (
+  items: (Pick<Edit, 'entity' | 'id'> & { record: object | null })[],
+): Set<string> => {
+  const ids = new Set<string>();
+  const note = (eventId: string): string => {
     if (/^[\w-]{36}$/.test(eventId)) {
-      ids.push(eventId.toLowerCase());
+      ids.add(eventId.toLowerCase());
     }
     return eventId;
-  });
+  };
+  for (const { entity, id, record } of items) {
+    if (entity === 'events') {
+      ids.add(id);
+    }
+    withEventLinks(record, note);
+  }
   return ids;
 };
 
@@ -38,10 +42,11 @@ const isLateHousehold = (edit: Edit, pending: PendingWrites): boolean =>
 export const movedToCopies = async (
   pending: PendingWrites,
   edits: Edit[],
+  eventIds: ReadonlySet<string>,
 ): Promise<Edit[]> => {
   const { userId } = pending;
   const copyIds = new Map<string, string>();
-  for (const id of new Set(edits.flatMap(eventIdsOf))) {
+  for (const id of eventIds) {
     const event = pending.event(id);
     if (!event || !isSeenBy(userId, event)) {
       copyIds.set(id, copyIdOf(userId, id));

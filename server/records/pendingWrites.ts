@@ -1,23 +1,40 @@
-import type { AnyRecord, Entity } from '@domain/entities';
+import type { Entity } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
 import type { RepeatingCost } from '@domain/entities/repeatingCost';
 import type { Couple } from '@domain/sharing/household';
 
 import { toDateTime } from '../accounts/users';
 import { prepared } from '../database/prepared';
-import type { RecordRow } from '../database/tables';
+import type { Edit } from './edit';
 import type { Pair } from './pair';
 import { policyOf } from './policies';
 import type { PolicyContext } from './policies/policy';
-import { sizeOf } from './quota';
+import { type Room, sizeOf } from './quota';
 import { type Delivery, saveRows } from './saveRows';
-import { bodyOf, fromRow, type Stored, toRow } from './stored';
+import {
+  fromRow,
+  READ_COLUMNS,
+  type ReadRow,
+  type Stored,
+  toRow,
+} from './stored';
 
-export const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;
+/** One record during the transaction. */
+type Entry = {
+  /** Undefined for a new record. */
+  row: ReadRow | undefined;
+  stored: Stored;
+  /** The JSON of `stored.record`. */
+  body: string | null;
+  /** How much more of its owner's quota it takes than `row`. */
+  growth: number;
+  /** The record as the user's device last sent it. */
+  sent: object | null | undefined;
+};
 
 const selectBy = (column: 'id' | 'event_id') =>
   prepared((db, ids: string[]) =>
-    db.selectFrom('records').selectAll().where(column, 'in', ids),
+    db.selectFrom('records').select(READ_COLUMNS).where(column, 'in', ids),
   );
 
 const SELECT_BY = { id: selectBy('id'), event_id: selectBy('event_id') };
@@ -29,9 +46,8 @@ export class PendingWrites implements PolicyContext {
   readonly couple: Couple;
   readonly accountIds = new Set<string>();
 
-  private readonly rows = new Map<string, RecordRow>();
-  private readonly current = new Map<string, Stored>();
-  private readonly touched = new Map<string, Stored>();
+  private readonly entries: { [E in Entity]?: Map<string, Entry> } = {};
+  private readonly touched = new Set<Entry>();
 
   constructor(
     private readonly pair: Pair,
@@ -47,15 +63,11 @@ export class PendingWrites implements PolicyContext {
   }
 
   /** Takes in rows that were read, and returns those that it did not hold yet. */
-  add(rows: RecordRow[]): Stored[] {
+  add(rows: ReadRow[]): Stored[] {
     const added: Stored[] = [];
     for (const row of rows) {
-      const key = keyOf(row.entity, row.id);
-      if (!this.rows.has(key)) {
-        const stored = fromRow(row);
-        this.rows.set(key, row);
-        this.current.set(key, stored);
-        added.push(stored);
+      if (!this.entryOf(row.entity, row.id)) {
+        added.push(this.enter(fromRow(row), row).stored);
       }
     }
     return added;
@@ -69,25 +81,23 @@ export class PendingWrites implements PolicyContext {
   }
 
   find<E extends Entity>(entity: E, id: string): Stored<E> | undefined {
-    return this.current.get(keyOf(entity, id)) as Stored<E> | undefined;
+    return this.entryOf(entity, id)?.stored as Stored<E> | undefined;
   }
 
-  put(stored: Stored): void {
-    this.current.set(keyOf(stored.entity, stored.id), stored);
-    this.touched.set(keyOf(stored.entity, stored.id), stored);
-  }
-
-  /** How much more of the quota a record would take than it does now. */
-  growthOf(entity: Entity, id: string, record: AnyRecord | null): number {
-    const key = keyOf(entity, id);
-    const touched = this.touched.get(key);
-    const before = touched
-      ? touched.record && bodyOf(touched.record)
-      : this.rows.get(key)?.body;
-    return (
-      sizeOf(record && bodyOf(record)) -
-      (before === undefined ? 0 : sizeOf(before))
-    );
+  /** False, and nothing is changed, when the record does not fit in `room`. */
+  put(stored: Stored, room?: Room): boolean {
+    const known = this.entryOf(stored.entity, stored.id);
+    const body = stored.record && JSON.stringify(stored.record);
+    const growth = sizeOf(body) - (known ? sizeOf(known.body) : 0);
+    if (room && !room.take(growth)) {
+      return false;
+    }
+    const entry = known ?? this.enter(stored);
+    entry.stored = stored;
+    entry.body = body;
+    entry.growth += growth;
+    this.touched.add(entry);
+    return true;
   }
 
   event = (id: string | null): Stored<'events'> | undefined =>
@@ -107,56 +117,73 @@ export class PendingWrites implements PolicyContext {
 
   /**
    * Writes what changed, with what follows from it: who sees each record, and each cost's lock.
-   * `sent` holds, by key, the JSON that the user's device already has.
+   * The user's device already has the records of `sent`.
    */
-  save(sent: ReadonlyMap<string, string> = new Map()): Promise<number> {
+  save(sent: readonly Edit[] = []): Promise<number> {
+    for (const { entity, id, record } of sent) {
+      const entry = this.entryOf(entity, id);
+      if (entry) {
+        entry.sent = record;
+      }
+    }
     for (const cost of this.costs()) {
-      const eventId = cost.record?.eventId;
-      if (eventId && this.touched.has(keyOf('events', eventId))) {
+      const event = this.entryOf('events', cost.record?.eventId ?? '');
+      if (event && this.touched.has(event)) {
         this.put(cost);
       }
     }
     const deliveries: Delivery[] = [];
-    for (const [key, stored] of this.touched) {
-      const followed = this.followed(stored);
-      this.current.set(key, followed);
-      const row = toRow(followed);
-      const before = this.rows.get(key);
+    for (const entry of this.touched) {
+      this.follow(entry.stored);
+      const { row: before, stored, body, growth } = entry;
+      const row = toRow(stored, body);
       if (
-        row.body !== before?.body ||
+        row.updated_at !== before?.updated_at ||
+        row.body !== before.body ||
         row.guest_id !== before.guest_id ||
-        row.history !== before.history ||
-        row.updated_at !== before.updated_at
+        row.history !== before.history
       ) {
-        const isKnown = sent.get(key) === row.body;
         deliveries.push({
           row,
           formerGuestId: before?.guest_id ?? null,
-          isKnown,
-          growth: sizeOf(row.body) - (before ? sizeOf(before.body) : 0),
+          isKnown: JSON.stringify(entry.sent) === body,
+          growth,
         });
       }
     }
     return saveRows(this.pair, deliveries);
   }
 
-  private costs(): Stored<'costs'>[] {
-    return [...this.current.values()].filter(
-      ({ entity, ownerId }) =>
-        entity === 'costs' &&
-        (ownerId === this.userId || ownerId === this.pair.partner?.id),
-    ) as Stored<'costs'>[];
+  private entryOf(entity: Entity, id: string): Entry | undefined {
+    return this.entries[entity]?.get(id);
   }
 
-  private followed(stored: Stored): Stored {
+  private enter(stored: Stored, row?: ReadRow): Entry {
+    const body = row?.body ?? null;
+    const entry: Entry = { row, stored, body, growth: 0, sent: undefined };
+    (this.entries[stored.entity] ??= new Map()).set(stored.id, entry);
+    return entry;
+  }
+
+  private costs(): Stored<'costs'>[] {
+    return Array.from(
+      this.entries.costs?.values() ?? [],
+      ({ stored }) => stored as Stored<'costs'>,
+    ).filter(
+      ({ ownerId }) =>
+        ownerId === this.userId || ownerId === this.pair.partner?.id,
+    );
+  }
+
+  private follow(stored: Stored): void {
     const { isShared, follow } = policyOf(stored.entity);
     const { record, ownerId } = stored;
     const other = ownerId === this.userId ? this.partnerId : this.userId;
-    return {
-      ...stored,
-      record: record && (follow?.(record, this) ?? record),
-      guestId:
-        this.partnerId && record && isShared?.(record, this) ? other : null,
-    };
+    const followed = record && (follow?.(record, this) ?? record);
+    const guestId =
+      this.partnerId && record && isShared?.(record, this) ? other : null;
+    if (followed !== record || guestId !== stored.guestId) {
+      this.put({ ...stored, record: followed, guestId });
+    }
   }
 }

@@ -13,14 +13,11 @@ export const MAX_AHEAD_MS = 5 * 60_000;
 export type Stamp = {
   time: number;
   text: string;
+  /** The stamp of the stored record or tombstone, if there is one. */
+  previous: number | undefined;
   /** The stamps to remember as replaced. */
   ahead: number[] | undefined;
 };
-
-const timeOf = remember(({ updatedAt }: Stored) => Date.parse(updatedAt));
-
-export const latestOf = (stored: Stored | undefined): number =>
-  stored ? timeOf(stored) : -Infinity;
 
 /** The stamp that an edit is judged by, or null for the repeat of one whose stamp was replaced. */
 export const stampOf = (
@@ -33,21 +30,26 @@ export const stampOf = (
   if (ahead?.includes(given)) {
     return null;
   }
+  const previous = stored && Date.parse(stored.updatedAt);
   if (updatedAt && given <= now + MAX_AHEAD_MS) {
-    return { time: given, text: updatedAt, ahead };
+    return { time: given, text: updatedAt, previous, ahead };
   }
-  const time = Math.max(now, latestOf(stored) + 1);
+  const time = Math.max(now, (previous ?? 0) + 1);
   return {
     time,
     text: new Date(time).toISOString(),
+    previous,
     ahead: updatedAt
       ? [...(ahead ?? []), given].slice(-LIMITS.syncChanges)
       : ahead,
   };
 };
 
-export const fieldStampOf = (stored: Stored, field: string): number =>
-  stored.history.stamps?.[field] ?? latestOf(stored);
+export const fieldStampOf = (
+  { history, updatedAt }: Stored,
+  field: string,
+  ofRecord: number = Date.parse(updatedAt),
+): number => history.stamps?.[field] ?? ofRecord;
 
 const writableFields = remember((schema: z.ZodObject) =>
   Object.keys(schema.shape).filter(field => !(field in recordFields)),
@@ -63,28 +65,28 @@ export const namedFields = ({
   writableFields(ENTITIES[entity].schema).filter(
     field =>
       replaces ||
-      (record?.[field] !== undefined && (!fields || fields.includes(field))),
+      ((!fields || fields.includes(field)) && record?.[field] !== undefined),
   );
 
 /** A field that came along unnamed is as old as the tombstone that it replaces, or older than any edit. */
 export const stampsAfter = (
   edit: Edit,
   stored: Stored | undefined,
-  written: { fields: string[]; time: number },
+  { time, previous }: Stamp,
+  written: string[],
 ): Record<string, number> | undefined => {
   const all = writableFields(ENTITIES[edit.entity].schema);
-  const before = stored ? latestOf(stored) : 0;
-  const latest = Math.max(latestOf(stored), written.time);
-  if (written.fields.length === all.length && written.time === latest) {
+  const latest = Math.max(previous ?? time, time);
+  if (written.length === all.length && time === latest) {
     return undefined;
   }
   const older: Record<string, number> = {};
   for (const field of all) {
-    const time = written.fields.includes(field)
-      ? written.time
-      : (stored?.history.stamps?.[field] ?? before);
-    if (time !== latest) {
-      older[field] = time;
+    const stamp = written.includes(field)
+      ? time
+      : (stored?.history.stamps?.[field] ?? previous ?? 0);
+    if (stamp !== latest) {
+      older[field] = stamp;
     }
   }
   return older;

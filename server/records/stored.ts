@@ -1,6 +1,6 @@
 import type { AnyRecord, Entity, RecordOf } from '@domain/entities';
 import { currentRecord } from '@domain/entities/stored';
-import { remember, shelfKeyOf } from '@domain/ledger/table';
+import { shelfKeyOf } from '@domain/ledger/table';
 import { photosOf } from '@domain/photos';
 
 import type { RecordRow } from '../database/tables';
@@ -26,7 +26,20 @@ export type Stored<E extends Entity = Entity> = {
   history: History<E>;
 };
 
-export const fromRow = (row: RecordRow): Stored => {
+/** The other columns follow from these, or serve the feed. */
+export const READ_COLUMNS = [
+  'entity',
+  'id',
+  'owner_id',
+  'guest_id',
+  'updated_at',
+  'history',
+  'body',
+] as const;
+
+export type ReadRow = Pick<RecordRow, (typeof READ_COLUMNS)[number]>;
+
+export const fromRow = (row: ReadRow): Stored => {
   const body = row.body ? JSON.parse(row.body) : null;
   const storedCount = body ? Object.keys(body).length : 0;
   const record = body && currentRecord(row.entity, body);
@@ -46,10 +59,8 @@ export const fromRow = (row: RecordRow): Stored => {
   };
 };
 
-/** A record's JSON, written once for the quota and the row. */
-export const bodyOf = remember((record: AnyRecord) => JSON.stringify(record));
-
-export const toRow = (stored: Stored): RecordRow => {
+/** `body` is the JSON of the record. */
+export const toRow = (stored: Stored, body: string | null): RecordRow => {
   const cost = (
     stored.entity === 'costs' ? stored.record : null
   ) as RecordOf<'costs'> | null;
@@ -65,7 +76,7 @@ export const toRow = (stored: Stored): RecordRow => {
     image_key: imageKeyOf(photosOf(stored.entity, stored.record)),
     shelf: stored.record && shelfKeyOf(stored.entity, stored.record),
     history: history === '{}' ? null : history,
-    body: stored.record && bodyOf(stored.record),
+    body,
   };
 };
 

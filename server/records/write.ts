@@ -1,10 +1,10 @@
 import { link } from '@domain/entities/fields';
 
 import type { Context } from '../context';
-import { PendingWrites, keyOf } from './pendingWrites';
+import { PendingWrites } from './pendingWrites';
 import type { Edit } from './edit';
 import { judge, type Verdict } from './judge';
-import { eventIdsOf, movedToCopies } from './lateEdits';
+import { eventIdsIn, movedToCopies } from './lateEdits';
 import { type Pair, withPair } from './pair';
 import { roomOf } from './quota';
 
@@ -32,12 +32,13 @@ const loadPendingWrites = async (
     'id',
     sent.map(edit => edit.id),
   );
-  const eventIds = new Set([...stored, ...sent].flatMap(eventIdsOf));
+  const sentEventIds = eventIdsIn(sent);
+  const eventIds = new Set([...eventIdsIn(stored), ...sentEventIds]);
   await pending.load(
     'id',
     [...eventIds].filter(id => !pending.event(id)),
   );
-  const edits = await movedToCopies(pending, sent);
+  const edits = await movedToCopies(pending, sent, sentEventIds);
   await pending.load('event_id', idsOf(edits, 'events'));
   const repeatingIds = new Set(edits.map(edit => edit.record?.repeatingId));
   await pending.load(
@@ -69,12 +70,6 @@ export const writeEdits = (
     const room = roomOf(pair.user, context.config);
     const moment = { now: context.now(), restoredAt, room };
     const verdicts = judged.map(edit => judge(pending, edit, moment));
-    const sent = new Map(
-      edits.map(({ entity, id, record }) => [
-        keyOf(entity, id),
-        JSON.stringify(record),
-      ]),
-    );
-    const upTo = await pending.save(sent);
+    const upTo = await pending.save(edits);
     return { verdicts, pending, echo: { after: pair.user.seq, upTo } };
   });

@@ -34,6 +34,16 @@ const changeSchema = editSchema.extend({
 
 const knows = z.array(z.string()).max(100).optional();
 
+const requestSchema = z.compile(
+  z.object({
+    cursor: cursorSchema.nullable().default(null),
+    changes: z
+      .array(z.custom<{ entity: string; id: string }>(isNamed))
+      .default([]),
+    knows,
+  }),
+);
+
 const answerSchema = z.object({
   results: z.array(
     z.object({
@@ -75,13 +85,7 @@ export const syncRoutes = (app: FastifyInstance, context: Context): void => {
     url: '/sync',
     summary: 'Send queued edits, and get what changed since the cursor',
     bodyLimit: LIMITS.syncBytes,
-    body: z.object({
-      cursor: cursorSchema.nullable().default(null),
-      changes: z
-        .array(z.custom<{ entity: string; id: string }>(isNamed))
-        .default([]),
-      knows,
-    }),
+    body: requestSchema,
     describedBody: z.object({
       cursor: z.string().nullable(),
       changes: z.array(changeSchema).max(LIMITS.syncChanges),

@@ -19,11 +19,12 @@ const rejectionsOf = (
   sent: readonly Edit[],
   { results }: Answer,
 ): Rejection[] =>
-  sent.flatMap(({ bundle: _, ...edit }, index) => {
-    const { status, reason = 'invalid', problem } = results[index];
-    return status === 'rejected'
-      ? [{ ...withCurrentRecords(edit), reason, ...(problem && { problem }) }]
-      : [];
+  results.flatMap(({ status, reason = 'invalid', problem }, index) => {
+    if (status !== 'rejected') {
+      return [];
+    }
+    const edit = withCurrentRecords({ ...sent[index], bundle: undefined });
+    return { ...edit, reason, ...(problem && { problem }) };
   });
 
 /** The state after the server's answer to `sent`. An answer with no news returns the same state. */
