@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 
 import i18next from 'i18next';
-import { useSelector } from 'react-redux';
 import { useUnistyles } from 'react-native-unistyles';
+import { useSelector } from 'react-redux';
 
 import type { IconName, Option } from '@components';
 import { CATEGORY_ICONS } from '@components/categoryIcons';
 import {
   BUILT_IN_CATEGORIES,
+  type BuiltInCategory,
   categoriesOf,
   categoryKey,
   categoryNamed,
@@ -16,6 +17,9 @@ import {
 import type { State } from '@store/core';
 
 const ICONS = new Map<string, IconName>(Object.entries(CATEGORY_ICONS));
+
+const nameOf = (key: BuiltInCategory): string =>
+  i18next.t(`common.categories.${key}`);
 
 /** Each function takes a category in any spelling, by its key, or by a name that it had. */
 export type Categories = {
@@ -52,15 +56,12 @@ export const useCategories = (): Categories => {
       },
       get shownAs() {
         return Object.fromEntries(
-          BUILT_IN_CATEGORIES.map(key => [
-            key,
-            i18next.t(`common.categories.${key}`),
-          ]),
+          BUILT_IN_CATEGORIES.map(key => [key, nameOf(key)]),
         );
       },
       label: category => {
         const { key, name } = categoryNamed(tables, category);
-        return isBuiltIn(key) ? i18next.t(`common.categories.${key}`) : name;
+        return isBuiltIn(key) ? nameOf(key) : name;
       },
       color: category =>
         series[categoryNamed(tables, category).color % series.length],
@@ -75,9 +76,7 @@ export const useCategories = (): Categories => {
       }),
       meant: typed =>
         BUILT_IN_CATEGORIES.find(
-          key =>
-            categoryKey(i18next.t(`common.categories.${key}`)) ===
-            categoryKey(typed),
+          key => categoryKey(nameOf(key)) === categoryKey(typed),
         ) ?? typed.trim(),
     };
     return looks;

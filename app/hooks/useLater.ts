@@ -8,15 +8,12 @@ const DELAY_MS = 50;
 const SLICE_MS = 8;
 
 /** Computes after the screen has been drawn. Until then it gives the last result, at first none. */
-export const useLater = <T>(
-  compute: () => T,
-  delayMs: number = DELAY_MS,
-): T | undefined => {
+export const useLater = <T>(compute: () => T): T | undefined => {
   const [result, setResult] = useState<T>();
   useEffect(() => {
-    const timer = setTimeout(() => setResult(compute()), delayMs);
+    const timer = setTimeout(() => setResult(compute()), DELAY_MS);
     return () => clearTimeout(timer);
-  }, [compute, delayMs]);
+  }, [compute]);
   return result;
 };
 

@@ -6,9 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { WeekStartContext } from '@components';
-import { ScopeProvider } from '@hooks/ScopeProvider';
 import { usePayments } from '@hooks/usePayments';
 import { usePreferences } from '@hooks/usePreferences';
+import { ScopeProvider } from '@hooks/useReport';
 import { useWarmUp } from '@hooks/useWarmUp';
 import { RefusalSnackbar } from '@screens/account/RefusalNotices';
 import { PartnerNews } from '@screens/partner/PartnerNotices';

@@ -1,6 +1,6 @@
 import type { DateTime } from '../dates/days';
 import type { Draft } from '../entities';
-import { pastFiltersNamed } from '../goals/filters';
+import { pastFiltersNamed } from '../goals/terms';
 import { allRecords, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import {

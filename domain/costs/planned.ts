@@ -64,12 +64,7 @@ export const plannedLedger = (ledger: Ledger, range: DayRange): Ledger => {
   return { ...ledger, costs: ledgerOf({ costs }).costs };
 };
 
-export type Running = {
-  record: RepeatingCost;
-  nextOn: Day;
-  /** The viewer's share of a year's payments. */
-  aYear: Total;
-};
+type Running = { record: RepeatingCost; nextOn: Day };
 
 export type RepeatingOverview = {
   /** The viewer's share of those that are running, at today's prices and rates. */
@@ -113,16 +108,14 @@ export const repeatingOverview = (
       date: viewer.today,
     });
     const line = lineOf(ledger, cost, undefined, viewer);
-    const aYear = emptyTotal(viewer.currency);
     for (const [total, times] of [
-      [aYear, timesAYear(recurrence)],
       [overview.aYear, timesAYear(recurrence)],
       [overview.aMonth, timesAYear(recurrence) / 12],
     ] as const) {
       total.isShared ||= line.mine !== line.total;
       addToTotal(total, Math.round(line.mine * times), line);
     }
-    overview.running.push({ record, nextOn, aYear });
+    overview.running.push({ record, nextOn });
   }
   overview.running.sort((a, b) =>
     a.nextOn + a.record.id < b.nextOn + b.record.id ? -1 : 1,

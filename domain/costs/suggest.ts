@@ -8,7 +8,12 @@ import { findRecord, type Ledger, recordsIn, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { type Couple, householdIdFor } from '../sharing/household';
 import { peopleAgain } from '../sharing/reach';
-import { categoriesOf, nameToday, resolveCategory } from './categories';
+import {
+  categoriesOf,
+  categoryNamed,
+  nameToday,
+  resolveCategory,
+} from './categories';
 import { newestFirst, recentMonths } from './recent';
 import { repeatedOf } from './repeating';
 
@@ -38,6 +43,10 @@ export const rankCategories = (ledger: Ledger): string[] => {
     .sort((a, b) => b.count - a.count)
     .map(use => use.name);
 };
+
+/** Those of them that are not hidden. */
+export const offeredCategories = (ledger: Ledger): string[] =>
+  rankCategories(ledger).filter(name => !categoryNamed(ledger, name).hidden);
 
 const byNote = summarize((costs: readonly Cost[]) => {
   const latest = new Map<string, Cost>();

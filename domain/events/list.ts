@@ -1,4 +1,5 @@
 import {
+  addDays,
   type DateTime,
   type Day,
   dayOf,
@@ -94,3 +95,21 @@ export const tripOn = (
   eventsUnderWay(events, day)
     .filter(event => event.kind === 'trip')
     .sort((a, b) => (a.startAt < b.startAt ? 1 : -1))[0];
+
+/** After this many days the question is dropped. */
+const DAYS_TO_ASK = 7;
+
+/** The user's own events that have just ended and have no rating, latest first. */
+export const eventsToRate = (
+  { events }: Ledger,
+  viewer: Viewer,
+): LifeEvent[] => {
+  const since = addDays(viewer.today, -DAYS_TO_ASK);
+  return latestEvents(events).filter(
+    event =>
+      event.rating === null &&
+      event.ownerId === viewer.userId &&
+      daysOfEvent(event).to >= since &&
+      hasEnded(event, viewer),
+  );
+};

@@ -10,7 +10,7 @@ import { phasesOf } from '../reports/eventCost';
 import { isWhole } from '../reports/grounds';
 import { eventTotal } from '../reports/spending';
 import { budgetGoalOf } from './dates';
-import { targetNow } from './targets';
+import { targetNow } from './terms';
 
 export type Budget = {
   goal: Goal;

@@ -21,7 +21,7 @@ import {
   reachedWithin,
 } from './history';
 import { trackRecordOf } from './streaks';
-import { withTarget } from './targets';
+import { withTarget } from './terms';
 import { aGoal, costs, entries, events, history, outcomes } from './testing';
 
 describe('streaks', () => {

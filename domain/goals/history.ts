@@ -17,19 +17,19 @@ import { ALL_TIME } from '../reports/period';
 import type { Query } from '../reports/query';
 import { spendingOf } from '../reports/spending';
 import { archivedOn, partsWithin, pausedDays, pausesOf } from './archive';
-import { costFinder, foreignFinder } from './costDays';
 import {
   amountsByDay,
+  costFinder,
+  foreignFinder,
   inCurrency,
   queryOf,
   tidy,
   undoneDays,
 } from './counting';
 import { withDatesOfRecords } from './dates';
-import { type Filter, filterFor } from './filters';
 import { type GoalOutcome, outcomeOfLimit, outcomeOfMinimum } from './outcome';
 import { lifeOf, NO_END, spanAt, spansOver } from './periods';
-import { targetFor } from './targets';
+import { type Filter, filterFor, targetFor } from './terms';
 
 type Conversion = Pick<Total, 'approximate' | 'leftOut'>;
 
@@ -54,17 +54,15 @@ export type GoalPeriod = Conversion & {
 /** A whole period, and what the goal covers of it. */
 type Frame = Pick<GoalPeriod, 'range' | 'counted'> & { span: DayRange };
 
+type Counted = Pick<GoalPeriod, 'filter' | 'counted' | 'paused'>;
+
 const EXACT: Conversion = { approximate: false, leftOut: [] };
 
 /** Names the records behind a period's value. */
 export const periodQuery = (
   goal: Goal,
   viewer: Viewer,
-  {
-    filter,
-    counted,
-    paused,
-  }: Pick<GoalPeriod, 'filter' | 'counted' | 'paused'>,
+  { filter, counted, paused }: Counted,
 ): Query => ({
   ...queryOf({ ...goal, filter }, viewer, counted),
   ...(paused.length > 0 && { exceptDays: paused }),

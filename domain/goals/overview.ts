@@ -1,9 +1,10 @@
 import { alphabetically } from '../alphabet';
 import { addDays, type Day, isWithin } from '../dates/days';
 import { type Goal, GOAL_PERIODS } from '../entities/goal';
-import { allRecords, type Ledger, remember } from '../ledger/table';
+import { allRecords, findRecord, type Ledger, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { ALL_TIME } from '../reports/period';
+import { routinesOf } from '../tasks/routines';
 import { inCurrency } from './counting';
 import { withDatesOfRecords } from './dates';
 import { type GoalPeriod, periodsWithin } from './history';
@@ -108,4 +109,28 @@ export const onTrackOf = (
     each => each === 'over' || each === 'overLater' || each === 'offPace',
   );
   return { count: standings.length - behind.length, total: standings.length };
+};
+
+type LostLink = 'routineGone' | 'routineEnded' | 'eventGone' | 'projectGone';
+
+/** Why nothing new can count toward a goal, if that is so. */
+export const lostLinkOf = (
+  ledger: Ledger,
+  { filter }: Goal,
+): LostLink | null => {
+  const { seriesId, eventId, projectId } = filter;
+  if (seriesId) {
+    const routine = routinesOf(ledger.tasks).find(
+      each => each.seriesId === seriesId,
+    );
+    if (!routine || routine.ended) {
+      return routine ? 'routineEnded' : 'routineGone';
+    }
+  }
+  if (eventId && !findRecord(ledger.events, eventId)) {
+    return 'eventGone';
+  }
+  return projectId && !findRecord(ledger.projects, projectId)
+    ? 'projectGone'
+    : null;
 };

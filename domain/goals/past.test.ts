@@ -3,12 +3,12 @@ import { spendingOf } from '../reports/spending';
 import { aRecord, aViewer, ledgerOf, periodRow } from '../testing';
 import { archiveGoal, restoreGoal } from './archive';
 import { budgetFor } from './dates';
-import { pastFiltersNamed } from './filters';
 import { currentPeriod, periodQuery } from './history';
-import { lostLinkOf } from './lostLink';
+import { lostLinkOf } from './overview';
 import { goalPaceOf } from './pace';
 import { dateThatCutsThePast, reviseGoal } from './revise';
 import { streakLengths } from './streaks';
+import { pastFiltersNamed } from './terms';
 import { aGoal, costs, entries, events, history, outcomes } from './testing';
 
 const viewer = aViewer();

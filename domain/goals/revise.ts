@@ -4,10 +4,9 @@ import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { pausesOf } from './archive';
 import { withDatesOfRecords } from './dates';
-import { pastFiltersBefore } from './filters';
 import { periodsWithin } from './history';
 import { lifeOf } from './periods';
-import { withTarget } from './targets';
+import { pastFiltersBefore, withTarget } from './terms';
 
 /** The days between a goal's end and its being taken up again were no misses. */
 const pausesAfter = (

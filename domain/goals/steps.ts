@@ -3,13 +3,13 @@ import {
   type Day,
   type DayRange,
   lengthOf,
-  monthOf,
-  startOfWeek,
+  monthNumber,
   type Weekday,
 } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { groupBy } from '../group';
 import type { GoalPeriod } from './history';
+import { spanAt } from './periods';
 import { daysCounted } from './sum';
 
 const DAYS_IN = { day: 1, week: 7, month: 30.5, quarter: 91.5, year: 366 };
@@ -29,20 +29,10 @@ export const stepFor = (
     step => lengthOf(range) / DAYS_IN[step] <= most,
   ) ?? 'year';
 
-export const startOfStep = (step: Step, day: Day, weekStart: Weekday): Day => {
-  switch (step) {
-    case 'day':
-      return day;
-    case 'week':
-      return startOfWeek(day, weekStart);
-    case 'month':
-      return `${monthOf(day)}-01`;
-    case 'quarter':
-      return `${addMonths(day, -((Number(day.slice(5, 7)) - 1) % 3))}-01`;
-    case 'year':
-      return `${day.slice(0, 4)}-01-01`;
-  }
-};
+export const startOfStep = (step: Step, day: Day, weekStart: Weekday): Day =>
+  step === 'quarter'
+    ? `${addMonths(day, -(monthNumber(day) % 3))}-01`
+    : spanAt({ period: step, startsOn: day, endsOn: day }, day, weekStart).from;
 
 const MOST_BARS = 80;
 

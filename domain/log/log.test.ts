@@ -1,5 +1,6 @@
 import { addDays } from '../dates/days';
 import { generateLife } from '../demo/generate';
+import { eventsToRate } from '../events/list';
 import { budgetFor } from '../goals/dates';
 import { reportOf } from '../goals/overview';
 import { streakLengths } from '../goals/streaks';
@@ -15,7 +16,6 @@ import {
   periodRow,
 } from '../testing';
 import { finish } from '../work';
-import { eventsToRate } from './ratings';
 import { spendingNow, usualMonthNow } from './spending';
 import { streaksOf } from './streaks';
 import { usualCosts, usualCostToday } from './usualCosts';

@@ -10,7 +10,7 @@ import {
 import { tidy } from '../goals/counting';
 import { isBudget } from '../goals/dates';
 import { goalsOf } from '../goals/overview';
-import { targetFor } from '../goals/targets';
+import { targetFor } from '../goals/terms';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { sumBy } from '../lists';

@@ -36,11 +36,8 @@ const groupsOf = (events: readonly LifeEvent[]): Group[] => {
     }
     dimensions.forEach(({ key, value }, index) => {
       if (value) {
-        file(
-          `dimension ${key}\n${value}`,
-          { dimension: event.dimensions[index] },
-          event,
-        );
+        const dimension = event.dimensions[index];
+        file(`dimension ${key}\n${value}`, { dimension }, event);
       }
     });
   }
@@ -114,6 +111,7 @@ export const searchRatings = (ledger: Ledger, { today }: Viewer): Trials => {
         }
         told.push(group);
         const ids = [...group.events].map(event => event.id);
+        const rest = events.filter(event => !group.events.has(event));
         return {
           kind: 'rating',
           label: group.label,
@@ -121,13 +119,7 @@ export const searchRatings = (ledger: Ledger, { today }: Viewer): Trials => {
           count,
           others,
           otherCount,
-          otherQuery: {
-            of: 'events',
-            ids: events.flatMap(event =>
-              group.events.has(event) ? [] : event.id,
-            ),
-            range,
-          },
+          otherQuery: { of: 'events', ids: rest.map(({ id }) => id), range },
           query: { of: 'events', ids, range },
         };
       },

@@ -97,11 +97,9 @@ const trialsIn = (
   all: readonly number[],
 ): Trial[] => {
   const { category, counts, lines } = tally;
-  const [own, sums, weeks] = [
-    weekly(counts),
-    weekly(tally.sums),
-    loggedWeeks(all),
-  ];
+  const own = weekly(counts);
+  const sums = weekly(tally.sums);
+  const weeks = loggedWeeks(all);
   const ages = counts.map((_, age) => age).filter(age => counts[age] > 0);
   const dearness = dearnessOf(tally);
   const scores = winsorised(
@@ -119,12 +117,11 @@ const trialsIn = (
     );
     const direction = now > before ? 0 : 1;
     const since = everyday.days[beginning * 7 - 1];
+    const recentDays = ages.filter(age => age < beginning * 7).length;
     return {
       p: Math.min(
         frequencyTails({ recent, earlier }, own, all)[direction],
-        sizeTails(scores, ages.filter(age => age < beginning * 7).length)[
-          direction
-        ],
+        sizeTails(scores, recentDays)[direction],
       ),
       confirm: () =>
         Math.max(now, before) < LEAST_RATIO * Math.min(now, before)

@@ -1,6 +1,6 @@
 import { quantile, sum } from 'simple-statistics';
 
-import { weekdayOf } from '../dates/days';
+import { oneDay, weekdayOf } from '../dates/days';
 import { groupBy } from '../group';
 import {
   across,
@@ -61,7 +61,7 @@ export const searchWeekdays = (everyday: Everyday): Trials => {
       ({ cost }) => (ages.get(cost.date) as number) % 7,
     );
     const samples = OFFSETS.map(each => ({
-      days: { from: days[each], to: days[each] },
+      days: oneDay(days[each]),
       value: Math.round(totalOn(each) / weeks.length),
       isClaimed: each === offset,
       ...evidenceOf(everyday, lines.get(each) ?? []),

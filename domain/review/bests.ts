@@ -57,15 +57,11 @@ export const spendingBest = (
   }
   const { currency } = spent;
   let beaten = 0;
-  for (const earlier of rangesBefore(
-    period,
-    monthsWithRecords(ledger.costs)[0],
-  )) {
+  const [first] = monthsWithRecords(ledger.costs);
+  for (const earlier of rangesBefore(period, first)) {
     if (!doubtAbout(ledger, viewer, earlier)) {
-      if (
-        leastOf(spendingOf(ledger, viewer, { range: earlier, currency })) <=
-        spent.amount
-      ) {
+      const then = spendingOf(ledger, viewer, { range: earlier, currency });
+      if (leastOf(then) <= spent.amount) {
         return [];
       }
       beaten += 1;
@@ -82,10 +78,7 @@ export const eventBest = (
   count: number,
 ): Best[] => {
   const earlier = rangesBefore(period, monthsWithRecords(ledger.events)[0])
-    .map(range => ({
-      range,
-      count: eventsOf(ledger, { range }).length,
-    }))
+    .map(range => ({ range, count: eventsOf(ledger, { range }).length }))
     .filter(each => each.count > 0);
   const grounded = earlier.filter(
     ({ range }, index) =>

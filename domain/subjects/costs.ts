@@ -4,6 +4,8 @@ import {
   type Day,
   dayNumber,
   type DayRange,
+  daysBetween,
+  laterOf,
   type Month,
   monthOf,
   monthRange,
@@ -13,6 +15,7 @@ import {
 import { isOuting } from '../entities/event';
 import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import { sumBy } from '../lists';
 import { emptyTotal, hasMoney, sumTotals, type Total } from '../money/total';
 import type { Column } from '../reports/columns';
 import { type Doubt, doubtAbout, isWhole } from '../reports/grounds';
@@ -114,29 +117,19 @@ const timesOf = (
   range: DayRange,
 ): Times => {
   const soFar = upTo(ALL_TIME, viewer.today);
-  const paymentsIn = (some: DayRange | null) =>
-    (some
-      ? countedMonths(ledger, viewer, {
-          ...conditions,
-          onDate: true,
-          range: some,
-        })
-      : []
-    ).map(PAYMENTS[conditions.basis ?? 'mine']);
+  const paid = { ...conditions, onDate: true as const };
+  const paymentsOf = PAYMENTS[conditions.basis ?? 'mine'];
+  const paymentsIn = (some: DayRange) =>
+    countedMonths(ledger, viewer, { ...paid, range: some }).map(paymentsOf);
   let last: Day = '';
-  for (const month of monthsWithRecords(ledger.costs, {
-    range: soFar,
-  }).reverse()) {
-    last ||=
-      paymentsIn(upTo(monthRange(month), viewer.today))
-        .flatMap(each => [
-          ...each.days,
-          ...each.onOutings.map(([, day]) => day),
-        ])
-        .sort()
-        .pop() ?? '';
+  const months = monthsWithRecords(ledger.costs, { range: soFar });
+  for (const month of months.reverse()) {
+    last ||= paymentsIn(upTo(monthRange(month), viewer.today))
+      .flatMap(each => each.days.concat(each.onOutings.map(([, day]) => day)))
+      .reduce(laterOf, '');
   }
-  const within = paymentsIn(overlap(range, soFar));
+  const past = overlap(range, soFar);
+  const within = past ? paymentsIn(past) : [];
   const outings = new Map<string, Day>();
   for (const [id, day] of within.flatMap(each => each.onOutings)) {
     if (day <= (outings.get(id) ?? day)) {
@@ -156,7 +149,7 @@ const timesOf = (
             days.map(day => [day, day]),
             viewer,
           ),
-          daysSince: dayNumber(viewer.today) - dayNumber(last),
+          daysSince: daysBetween(last, viewer.today),
           last,
         }
       : null,
@@ -212,10 +205,7 @@ export const costHistoryOf = (
       trend.direction !== 'unclear' &&
       months[0] <= logged[logged.length - 1] &&
       months[months.length - 1] >= logged[0]
-      ? Math.max(
-          0,
-          months.reduce((sum, month) => sum + trend.valueAt(month), 0),
-        )
+      ? Math.max(0, sumBy(months, trend.valueAt))
       : null;
   };
 

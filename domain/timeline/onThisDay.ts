@@ -1,4 +1,4 @@
-import { type Day, daysInMonth, oneDay } from '../dates/days';
+import { type Day, daysInMonth, monthOf, oneDay } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { eventsOn } from '../events/list';
 import {
@@ -36,9 +36,7 @@ const anniversaries = (ledger: Ledger, today: Day): Day[] => {
   for (let year = Number(today.slice(0, 4)) - 1; year >= firstYear; year -= 1) {
     days.push(...dates.map(date => `${year}-${date}`));
   }
-  return days.filter(
-    day => Number(day.slice(8)) <= daysInMonth(day.slice(0, 7)),
-  );
+  return days.filter(day => Number(day.slice(8)) <= daysInMonth(monthOf(day)));
 };
 
 /** Remembered, since Log asks again after every save. */

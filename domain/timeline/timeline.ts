@@ -6,7 +6,7 @@ import type { Reached } from '../goals/history';
 import { groupBy } from '../group';
 import type { Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import { compare } from '../lists';
+import { compare, sumBy } from '../lists';
 import { emptyTotal, type Total } from '../money/total';
 import { addLines, type Line } from '../reports/lines';
 import { isNarrowed, type TimelineFilter } from './filter';
@@ -36,18 +36,8 @@ export type Timeline = {
   } | null;
 };
 
-const countOf = ({
-  events,
-  costs,
-  tasks,
-  checkIns,
-  reached,
-}: Matches): number =>
-  events.length +
-  costs.length +
-  tasks.length +
-  checkIns.length +
-  reached.length;
+const countOf = (matches: Matches): number =>
+  sumBy(Object.values<unknown[]>(matches), found => found.length);
 
 const latestFirst = <T>(items: T[], momentOf: (item: T) => string): T[] =>
   [...items].sort((a, b) => compare(momentOf(b), momentOf(a)));

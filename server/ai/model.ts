@@ -58,6 +58,9 @@ const messagesOf = ({
   },
 ];
 
+const timedOut = (): Refusal =>
+  new Refusal(424, 'aiTimeout', 'The AI endpoint took too long');
+
 const tooLong = (): Refusal =>
   new Refusal(424, 'aiTooLong', 'The AI model’s context is too short');
 
@@ -176,13 +179,7 @@ export const askModel = async (
   } catch (error) {
     if (error instanceof Refusal || signal.aborted) {
       await giveBackWasted(context, limit);
-      throw error instanceof Refusal
-        ? error
-        : new Refusal(
-            424,
-            'aiTimeout',
-            'The AI endpoint took too long',
-          ).because(error);
+      throw error instanceof Refusal ? error : timedOut().because(error);
     }
     await refund(context, limit);
     throw failureOf(error as EndpointError).because(error);

@@ -58,7 +58,7 @@ export const SettingsScreen = (): ReactNode => {
     askAndSignOut().catch(error => notify(failureText(error)));
 
   return (
-    <Screen title={t('account.settings.title')}>
+    <Screen title={t('common.tabs.Settings')}>
       <Card tone="feature">
         <Stack row>
           <Icon name="person-circle-outline" size={32} />
@@ -82,7 +82,7 @@ export const SettingsScreen = (): ReactNode => {
           flat
           chevron
           icon="sparkles-outline"
-          title={t('account.settings.subscription')}
+          title={t('receipts.paywall.title')}
           subtitle={t(
             user.subscriptionActive
               ? 'account.settings.subscribed'
@@ -117,7 +117,7 @@ export const SettingsScreen = (): ReactNode => {
             flat
             chevron
             icon="download-outline"
-            title={t('account.settings.export')}
+            title={t('dataExport.title')}
             onPress={() => navigation.navigate('Export')}
           />
           <Row

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { OptionSheet } from '@components';
 import { resolveCategory } from '@domain/costs/categories';
-import { rankCategories } from '@domain/costs/suggest';
+import { offeredCategories } from '@domain/costs/suggest';
 import { useCategories } from '@hooks/useCategories';
 import { useLedger } from '@hooks/useLedger';
 
@@ -25,8 +25,8 @@ export const CategorySheet = ({
   const categories = useCategories();
   const options = useMemo(
     () =>
-      rankCategories(ledger)
-        .filter(name => name !== except && !categories.isHidden(name))
+      offeredCategories(ledger)
+        .filter(name => name !== except)
         .map(categories.option),
     [ledger, categories, except],
   );

@@ -73,7 +73,7 @@ export const ProjectDetailScreen = ({
         />
         <Button
           icon="add"
-          label={t('events.addTask')}
+          label={t('tasks.add')}
           onPress={() => navigation.navigate('TaskEditor', linked)}
         />
       </Stack>

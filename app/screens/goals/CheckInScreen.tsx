@@ -106,7 +106,7 @@ const CheckInForm = ({
       )}
       <DateField
         {...field('date')}
-        label={t('goals.checkIn.date')}
+        label={t('costs.date')}
         hint={
           values.date < goal.startsOn
             ? t('goals.checkIn.movesStart')

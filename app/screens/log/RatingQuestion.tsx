@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Fade, IconButton, Stack, Text } from '@components';
-import { eventsToRate } from '@domain/log/ratings';
+import { eventsToRate } from '@domain/events/list';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';

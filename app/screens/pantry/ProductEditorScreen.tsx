@@ -93,10 +93,7 @@ export const ProductEditorScreen = ({
         label={t('pantry.products.brand')}
         {...editor.field('brand')}
       />
-      <TextField
-        label={t('pantry.products.category')}
-        {...editor.field('category')}
-      />
+      <TextField label={t('costs.category')} {...editor.field('category')} />
     </FormScreen>
   );
 };

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, Row } from '@components';
+import { Row } from '@components';
 import { joined } from '@components/reportWords';
 import { productsByName } from '@domain/pantry/products';
 import { useLedger } from '@hooks/useLedger';
 import type { ScreenProps } from '@routes/types';
 
-import { NothingYet } from '../NothingYet';
+import { RecordList } from '../RecordList';
 
 export const ProductsScreen = ({
   navigation,
@@ -17,12 +17,10 @@ export const ProductsScreen = ({
   const { products } = useLedger();
 
   return (
-    <ListScreen
-      title={t('pantry.products.title')}
-      add={{
-        label: t('pantry.products.add'),
-        onPress: () => navigation.navigate('ProductEditor'),
-      }}
+    <RecordList
+      strings="pantry.products"
+      icon="barcode-outline"
+      editor="ProductEditor"
       items={productsByName(products)}
       keyOf={product => product.id}
       renderItem={({ id, name, brand, category, code, shelfLifeDays }) => (
@@ -38,13 +36,6 @@ export const ProductsScreen = ({
           onPress={() => navigation.navigate('ProductEditor', { id })}
         />
       )}
-      empty={
-        <NothingYet
-          icon="barcode-outline"
-          title={t('pantry.products.empty')}
-          hint={t('pantry.products.emptyHint')}
-        />
-      }
     />
   );
 };

@@ -2,20 +2,17 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListScreen, Stack, Text } from '@components';
+import { Button, Stack, Text } from '@components';
 import type { ShoppingItem } from '@domain/entities/pantry';
 import { archiveBought, shoppingList } from '@domain/pantry/shopping';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
-import type { ScreenProps } from '@routes/types';
 
-import { NothingYet } from '../NothingYet';
+import { RecordList } from '../RecordList';
 import { ScanButton } from './ScanButton';
 import { ShoppingRow } from './ShoppingRow/ShoppingRow';
 
-export const ShoppingScreen = ({
-  navigation,
-}: ScreenProps<'Shopping'>): ReactNode => {
+export const ShoppingScreen = (): ReactNode => {
   const { t } = useTranslation();
   const { saveAll, offerUndo } = useRecordActions();
   const items = shoppingList(useLedger()['shopping-items']);
@@ -33,12 +30,10 @@ export const ShoppingScreen = ({
   };
 
   return (
-    <ListScreen
-      title={t('pantry.shopping.title')}
-      add={{
-        label: t('pantry.addItem'),
-        onPress: () => navigation.navigate('ShoppingEditor'),
-      }}
+    <RecordList
+      strings="pantry.shopping"
+      icon="cart-outline"
+      editor="ShoppingEditor"
       header={
         <Stack>
           <ScanButton target="shopping-items" />
@@ -62,13 +57,6 @@ export const ShoppingScreen = ({
       items={items}
       keyOf={item => item.id}
       renderItem={item => <ShoppingRow item={item} />}
-      empty={
-        <NothingYet
-          icon="cart-outline"
-          title={t('pantry.shopping.empty')}
-          hint={t('pantry.shopping.emptyHint')}
-        />
-      }
     />
   );
 };

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, Row, totalValue } from '@components';
+import { Row, totalValue } from '@components';
 import { alphabetically } from '@domain/alphabet';
 import { projectOf } from '@domain/ledger/links';
 import { allRecords } from '@domain/ledger/table';
@@ -11,7 +11,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
-import { NothingYet } from '../NothingYet';
+import { RecordList } from '../RecordList';
 
 export const ProjectsScreen = ({
   navigation,
@@ -37,12 +37,10 @@ export const ProjectsScreen = ({
   }, [ledger, viewer]);
 
   return (
-    <ListScreen
-      title={t('projects.title')}
-      add={{
-        label: t('projects.add'),
-        onPress: () => navigation.navigate('ProjectEditor'),
-      }}
+    <RecordList
+      strings="projects"
+      icon="folder-outline"
+      editor="ProjectEditor"
       items={items}
       keyOf={({ project }) => project.id}
       renderItem={({ project, total }) => (
@@ -57,13 +55,6 @@ export const ProjectsScreen = ({
           }
         />
       )}
-      empty={
-        <NothingYet
-          icon="folder-outline"
-          title={t('projects.empty')}
-          hint={t('projects.emptyHint')}
-        />
-      }
     />
   );
 };

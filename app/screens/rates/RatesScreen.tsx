@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, Row, Stack, Text } from '@components';
+import { Row, Stack, Text } from '@components';
 import { format } from '@config/format';
 import { costsConvertedBy } from '@domain/rates/changes';
 import { ownRates } from '@domain/rates/conversion';
@@ -11,7 +11,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
-import { NothingYet } from '../NothingYet';
+import { RecordList } from '../RecordList';
 import { RangeRateOffer } from './RateOffer';
 import { equationText } from './words';
 
@@ -23,12 +23,10 @@ export const RatesScreen = ({
   const viewer = useViewer();
 
   return (
-    <ListScreen
-      title={t('rates.title')}
-      add={{
-        label: t('rates.add'),
-        onPress: () => navigation.navigate('RateEditor'),
-      }}
+    <RecordList
+      strings="rates"
+      icon="swap-horizontal-outline"
+      editor="RateEditor"
       header={<RangeRateOffer />}
       items={[...ownRates(ledger.rates)].reverse()}
       keyOf={rate => rate.id}
@@ -46,13 +44,7 @@ export const RatesScreen = ({
           onPress={() => navigation.navigate('RateEditor', { id: rate.id })}
         />
       )}
-      empty={
-        <NothingYet
-          icon="swap-horizontal-outline"
-          title={t('rates.empty')}
-          hint={t('rates.emptyHint')}
-        />
-      }
+
       after={
         <Stack>
           <Text variant="caption" tone="muted">

@@ -78,20 +78,16 @@ export const PaywallScreen = ({
             {problem && (
               <Banner isError text={t(`receipts.paywall.${problem}`)} />
             )}
-            <Button
-              kind="main"
-              label={t('receipts.paywall.subscribe')}
-              busy={busy === 'purchase'}
-              disabled={Boolean(busy)}
-              onPress={handle('purchase')}
-            />
-            <Button
-              kind="plain"
-              label={t('receipts.paywall.restore')}
-              busy={busy === 'restore'}
-              disabled={Boolean(busy)}
-              onPress={handle('restore')}
-            />
+            {(['purchase', 'restore'] as const).map(action => (
+              <Button
+                key={action}
+                kind={action === 'purchase' ? 'main' : 'plain'}
+                label={t(`receipts.paywall.${action}`)}
+                busy={busy === action}
+                disabled={Boolean(busy)}
+                onPress={handle(action)}
+              />
+            ))}
           </>
         )
       }>

@@ -45,7 +45,7 @@ export const AchievementCards = ({
         <StoryCard
           icon="repeat-outline"
           title={t(
-            `review.routines.${routines.length > 0 ? 'title' : 'tasks'}`,
+            routines.length > 0 ? 'review.routines.title' : 'tasks.title',
           )}
           sentence={t('review.routines.done', { count: tasksDone })}>
           {routines.length > 0 && (

@@ -48,7 +48,7 @@ export const EventCards = ({ events, range }: EventCardsProps): ReactNode => {
       <StoryCard
         tone="group"
         icon="calendar-outline"
-        title={t('review.events.title')}
+        title={t('common.tabs.Events')}
         figure={t('review.events.count', { count })}
         sentence={sentences.join(t('review.between')) || undefined}>
         {highlightsOf(events).map(({ why, event, cost }) => (

@@ -15,7 +15,7 @@ import { useRecordWriter } from '@hooks/useRecordWriter';
 import { useViewer } from '@hooks/useViewer';
 import { tap } from '@libs/haptics';
 
-import { costName } from '../costs/costName';
+import { costName } from '../costs/words';
 
 /** Makes a charge of a fixed price a repeating cost, unless it is one. */
 export const RepeatOffer = ({ charge }: { charge: Charge }): ReactNode => {

@@ -31,7 +31,7 @@ export const SpendingCards = ({
           category: row.category,
           value: `${row.change.approximate ? '≈\u00a0' : ''}${format.signedMoney(row.change.difference, currency)}`,
           note: hasMoney(row)
-            ? t('review.spending.inAll', { amount: format.total(row) })
+            ? t('insights.events.inAll', { amount: format.total(row) })
             : t('review.spending.nothing'),
         }))
       : largest.map(row => ({

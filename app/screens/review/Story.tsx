@@ -9,10 +9,10 @@ import type { ReviewPeriod } from '@domain/review/periods';
 
 import { NothingYet } from '../NothingYet';
 import { RangeRateOffer } from '../rates/RateOffer';
-import { EventCards } from './EventCards';
 import { AchievementCards } from './AchievementCards';
-import { PictureCard } from './Sun/PictureCard';
+import { EventCards } from './EventCards';
 import { SpendingCards } from './SpendingCards';
+import { PictureCard } from './Sun/PictureCard';
 import { useReview } from './useReview';
 
 type StoryProps = { period: ReviewPeriod };
@@ -31,11 +31,11 @@ export const Story = ({ period }: StoryProps): ReactNode => {
         title={t('review.empty')}
         hint={t('review.emptyHint', { period: periodName(period) })}>
         <Button
-          label={t('review.addCost')}
+          label={t('insights.add.cost')}
           onPress={() => navigation.navigate('CostEditor')}
         />
         <Button
-          label={t('review.addEvent')}
+          label={t('insights.add.event')}
           onPress={() => navigation.navigate('EventEditor')}
         />
       </NothingYet>

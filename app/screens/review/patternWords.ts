@@ -8,7 +8,7 @@ import type { Viewer } from '@domain/ledger/viewer';
 import type { Charge, Label, Pattern } from '@domain/patterns/pattern';
 import type { Categories } from '@hooks/useCategories';
 
-import { costName } from '../costs/costName';
+import { costName } from '../costs/words';
 import { ratingText } from './storyWords';
 
 export type PatternWords = {

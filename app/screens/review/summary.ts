@@ -60,7 +60,7 @@ const spendingSections = (
         }),
     ]),
     figures(
-      t('review.spending.byCategory'),
+      t('insights.costs.byCategory'),
       ranked
         .filter(hasMoney)
         .map(row => `${categories.label(row.category)}: ${format.total(row)}`),
@@ -125,7 +125,7 @@ export const summaryOf = (
   const { range, goals, routines, tasksDone, bests } = review;
   const sections = [
     ...spendingSections(review, categories),
-    section(t('review.events.title'), eventLines(review)),
+    section(t('common.tabs.Events'), eventLines(review)),
     section(t('review.goals.title'), [
       goals.length > 0 && goalsText(goals),
       ...goals.map(({ goal, met, missed }) =>
@@ -135,7 +135,7 @@ export const summaryOf = (
         }),
       ),
     ]),
-    section(t('review.routines.tasks'), [
+    section(t('tasks.title'), [
       tasksDone > 0 && t('review.routines.done', { count: tasksDone }),
       ...routines.map(({ title, kept, due, skipped }) =>
         t(`review.routines.${routineLine(due, skipped)}`, {

@@ -9,7 +9,7 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, ListHeading, ListScreen, Stack, Text } from '@components';
+import { Card, Icon, ListHeading, Stack, Text } from '@components';
 import type { Task } from '@domain/entities/task';
 import { groupBy } from '@domain/group';
 import { findRecord } from '@domain/ledger/table';
@@ -21,9 +21,8 @@ import {
 } from '@domain/tasks/lists';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
-import type { ScreenProps } from '@routes/types';
 
-import { NothingYet } from '../NothingYet';
+import { RecordList } from '../RecordList';
 import { NotificationBanner } from './NotificationBanner';
 import { TaskRow } from './TaskRow/TaskRow';
 
@@ -88,16 +87,9 @@ const useTaskItems = (): { items: TaskItem[]; showMore: () => void } => {
   };
 };
 
-export const TasksScreen = ({
-  navigation,
-}: ScreenProps<'Tasks'>): ReactNode => {
+export const TasksScreen = (): ReactNode => {
   const { t } = useTranslation();
   const { items, showMore } = useTaskItems();
-
-  const add = {
-    label: t('tasks.add'),
-    onPress: () => navigation.navigate('TaskEditor'),
-  };
 
   const renderItem = (item: TaskItem): ReactElement => {
     switch (item.type) {
@@ -127,22 +119,16 @@ export const TasksScreen = ({
   };
 
   return (
-    <ListScreen
-      title={t('tasks.title')}
-      add={add}
+    <RecordList
+      strings="tasks"
+      icon="checkmark-done-outline"
+      editor="TaskEditor"
       header={<NotificationBanner />}
       items={items}
       keyOf={item => item.key}
       typeOf={item => item.type}
       renderItem={renderItem}
       onEndReached={showMore}
-      empty={
-        <NothingYet
-          icon="checkmark-done-outline"
-          title={t('tasks.empty')}
-          hint={t('tasks.emptyHint')}
-        />
-      }
     />
   );
 };

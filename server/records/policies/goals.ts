@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { dayOf } from '@domain/dates/days';
-import { pastFiltersBefore } from '@domain/goals/filters';
+import { pastFiltersBefore } from '@domain/goals/terms';
 
 import type { Policy } from './policy';
 

@@ -50,7 +50,6 @@ export const categories = {
     all: 'Select all that match',
     title: '{{number}} selected',
     recategorise: 'Recategorise',
-    link: 'Link',
     changed_one: '{{count}} cost changed.',
     changed_other: '{{count}} costs changed.',
     deleted_one: '{{count}} cost deleted.',

@@ -2,7 +2,6 @@ export const events = {
   add: 'Add event',
   new: 'New event',
   edit: 'Edit event',
-  addTask: 'Add task',
   underWay: 'Now',
   upcoming: 'Upcoming',
   search: 'Search events',

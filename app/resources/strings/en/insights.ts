@@ -204,7 +204,6 @@ export const insights = {
     since: 'Time since',
   },
   events: {
-    title: 'Events',
     monthly: 'Events per month',
     breakDown: 'Break down by',
     inAll: '{{amount}} in all',
@@ -276,7 +275,6 @@ export const insights = {
     place: {
       perDay: 'Cost a day',
       days: 'Length',
-      rating: 'Rating',
       others: 'others {{figure}}',
       unrated: 'Unrated',
       hint: 'Rating against cost. Top left is best.',
@@ -284,7 +282,6 @@ export const insights = {
     },
   },
   tasks: {
-    title: 'Tasks',
     completion: 'Task completion',
     routines: 'Routines',
     rate: '{{percent}} done',

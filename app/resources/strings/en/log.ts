@@ -13,7 +13,6 @@ export const log = {
     leftToday: 'Left for today',
     overToday: 'Over for today',
     tripDay: 'Day {{day}} of {{days}}',
-    budget: 'Budget {{amount}}',
     limit: 'Limit {{amount}}',
     usualMonth: 'Usual {{amount}}',
     above: '{{amount}} over usual so far',

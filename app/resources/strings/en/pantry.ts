@@ -45,6 +45,7 @@ export const pantry = {
     },
   },
   shopping: {
+    add: 'Add item',
     title: 'Shopping',
     new: 'To buy',
     edit: 'Edit {{name}}',
@@ -78,7 +79,6 @@ export const pantry = {
       other: 'Other',
     },
     brand: 'Brand',
-    category: 'Category',
     shelfLife: 'Shelf life in days',
     shelfLifeHint: 'Optional. A scan then fills in the expiry date.',
     days_one: '{{count}} day',

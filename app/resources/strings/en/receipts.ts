@@ -48,7 +48,7 @@ export const receipts = {
       },
     },
     rest: 'Everything else in the app works without a subscription.',
-    subscribe: 'Subscribe',
+    purchase: 'Subscribe',
     restore: 'Restore',
     subscribed: 'Your subscription is active',
     activeUntil: 'Active until {{date}}',

@@ -4,13 +4,10 @@ export const review = {
   empty: 'Nothing to review yet',
   emptyHint:
     'Log a cost, an event or a task in {{period}}, and its story appears here.',
-  addCost: 'Add a cost',
-  addEvent: 'Add an event',
   spending: {
     title: 'Spending',
     soFar: 'Spending so far',
     spent: 'You spent {{amount}}.',
-    inAll: '{{amount}} in all',
     spentAlso: 'You also spent {{amounts}}, not converted.',
     myShare: 'Shared costs count by your share.',
     more: '{{amount}} more than in {{period}}.',
@@ -24,11 +21,9 @@ export const review = {
     where: 'Where it went',
     largest: 'The largest part, {{percent}}, went on {{category}}.',
     all: 'All of it went on {{category}}.',
-    byCategory: 'By category',
     byMonth: 'By month',
   },
   events: {
-    title: 'Events',
     count_one: '{{count}} event',
     count_other: '{{count}} events',
     days_one: 'On {{count}} day.',
@@ -63,7 +58,6 @@ export const review = {
   },
   routines: {
     title: 'Routines',
-    tasks: 'Tasks',
     done_one: 'You finished {{count}} task.',
     done_other: 'You finished {{count}} tasks.',
     tally: '{{kept}} of {{due}}',

@@ -51,7 +51,6 @@ export const categories: typeof english = {
     all: '該当するものをすべて選択',
     title: '{{number}}件を選択',
     recategorise: 'カテゴリ変更',
-    link: 'リンク',
     changed_one: '{{count}}件の支出を変更しました。',
     changed_other: '{{count}}件の支出を変更しました。',
     deleted_one: '{{count}}件の支出を削除しました。',

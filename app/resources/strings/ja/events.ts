@@ -4,7 +4,6 @@ export const events: typeof english = {
   add: 'イベントを追加',
   new: '新しいイベント',
   edit: 'イベントを編集',
-  addTask: 'タスクを追加',
   underWay: 'いま',
   upcoming: 'これから',
   search: 'イベントを検索',

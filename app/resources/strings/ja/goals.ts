@@ -197,7 +197,6 @@ export const goals: typeof english = {
     direction: '入金か出金か',
     putIn: '貯める',
     takeOut: '引き出す',
-    date: '日付',
     zero: '0以外の数を入力してください',
     future: '今日以前の日付を選んでください',
     afterEnd:
@@ -212,7 +211,6 @@ export const goals: typeof english = {
     atMost: '上限',
     atLeast: '目標値',
     period: '頻度',
-    category: 'カテゴリ',
     anyCategory: 'すべての支出',
     eventKind: 'イベントの種類',
     any: 'すべて',

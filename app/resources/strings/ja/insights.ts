@@ -207,7 +207,6 @@ export const insights: typeof english = {
     since: '前回から',
   },
   events: {
-    title: 'イベント',
     monthly: 'イベント数',
     breakDown: '内訳を見る',
     inAll: '合計{{amount}}',
@@ -279,7 +278,6 @@ export const insights: typeof english = {
     place: {
       perDay: '1日あたり',
       days: '日数',
-      rating: '評価',
       others: 'ほかは{{figure}}',
       unrated: '未評価',
       hint: '評価と金額。左上ほどお得です。',
@@ -287,7 +285,6 @@ export const insights: typeof english = {
     },
   },
   tasks: {
-    title: 'タスク',
     completion: 'タスクの達成率',
     routines: 'ルーティン',
     rate: '達成率{{percent}}',

@@ -15,7 +15,6 @@ export const log: typeof english = {
     leftToday: '今日の残り',
     overToday: '今日の超過',
     tripDay: '{{day}}日目／{{days}}日間',
-    budget: '予算 {{amount}}',
     limit: '上限 {{amount}}',
     usualMonth: 'いつも {{amount}}',
     above: 'いつもより{{amount}}多め',

@@ -49,6 +49,7 @@ export const pantry: typeof english = {
     },
   },
   shopping: {
+    add: '品物を追加',
     title: '買い物',
     new: '買うもの',
     edit: '{{name}}を編集',
@@ -81,7 +82,6 @@ export const pantry: typeof english = {
       other: 'その他',
     },
     brand: 'ブランド',
-    category: 'カテゴリ',
     shelfLife: '日持ち（日数）',
     shelfLifeHint: '任意。入力しておくと、スキャン時に期限日が入ります。',
     days_one: '{{count}}日',

@@ -51,7 +51,7 @@ export const receipts: typeof english = {
       },
     },
     rest: 'ほかの機能はすべて、プランなしで使えます。',
-    subscribe: '登録する',
+    purchase: '登録する',
     restore: '復元する',
     subscribed: 'プランが有効になりました',
     activeUntil: '{{date}}まで有効',

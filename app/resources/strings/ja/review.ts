@@ -6,13 +6,10 @@ export const review: typeof english = {
   empty: '振り返る記録がまだありません',
   emptyHint:
     '{{period}}の支出、イベント、タスクを記録すると、ここにまとめが表示されます。',
-  addCost: '支出を追加',
-  addEvent: 'イベントを追加',
   spending: {
     title: '支出',
     soFar: '今日までの支出',
     spent: '支出は{{amount}}でした。',
-    inAll: '合計{{amount}}',
     spentAlso: 'ほかに{{amounts}}（未換算）の支出がありました。',
     myShare: '共有の支出は自分の負担分で数えています。',
     more: '{{period}}より{{amount}}増えました。',
@@ -26,11 +23,9 @@ export const review: typeof english = {
     where: '使いみち',
     largest: 'いちばん多いのは{{category}}で、全体の{{percent}}でした。',
     all: 'すべて{{category}}の支出でした。',
-    byCategory: 'カテゴリ別',
     byMonth: '月別',
   },
   events: {
-    title: 'イベント',
     count_one: '{{count}}件',
     count_other: '{{count}}件',
     days_one: '日数は{{count}}日でした。',
@@ -66,7 +61,6 @@ export const review: typeof english = {
   },
   routines: {
     title: 'ルーティン',
-    tasks: 'タスク',
     done_one: 'タスクを{{count}}件完了しました。',
     done_other: 'タスクを{{count}}件完了しました。',
     tally: '{{kept}}/{{due}}回',

@@ -10,7 +10,7 @@ import {
   categoryOfNote,
   lastCurrencyOf,
   notesLike,
-  rankCategories,
+  offeredCategories,
 } from '@domain/costs/suggest';
 import { type Day, monthOf } from '@domain/dates/days';
 import type { Draft } from '@domain/entities';
@@ -67,9 +67,7 @@ export const CostForm = ({ cost, draft, rhythm }: CostFormProps): ReactNode => {
   const followsTrip = given.eventId === undefined && !given.projectId;
   const tripIdOn = (day: Day): string | null =>
     tripOn(ledger.events, day)?.id ?? null;
-  const [ranked] = useState(() =>
-    rankCategories(ledger).filter(name => !categories.isHidden(name)),
-  );
+  const [ranked] = useState(() => offeredCategories(ledger));
   const [initial] = useState(() => {
     const eventId = followsTrip
       ? tripIdOn(given.date ?? viewer.today)

@@ -20,8 +20,7 @@ import type { Editor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
-import { costName } from '../costName';
-import { rhythmOptions, rhythmText } from '../repeating/words';
+import { costName, rhythmOptions, rhythmText } from '../words';
 import type { CostValues } from './values';
 
 type RepeatOrRefundProps = { editor: Editor<CostValues> };

@@ -9,33 +9,90 @@ import {
   IconButton,
   ListHeading,
   ListScreen,
+  SelectChip,
+  Stack,
   SwipeToDelete,
   Text,
 } from '@components';
+import { format } from '@config/format';
 import {
   type CostFilter,
   costsByDay,
   draftPassing,
   filterCosts,
 } from '@domain/costs/list';
+import { rankCategories } from '@domain/costs/suggest';
 import type { Day } from '@domain/dates/days';
 import type { Cost } from '@domain/entities/cost';
 import { lockOf } from '@domain/ledger/links';
+import { monthsWithRecords } from '@domain/ledger/table';
 import { emptyTotal, type Total } from '@domain/money/total';
 import { addLines, type Line } from '@domain/reports/lines';
+import { useCategories } from '@hooks/useCategories';
 import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { useRecordActions } from '@hooks/useRecordActions';
 import { useViewer } from '@hooks/useViewer';
 import type { ScreenProps } from '@routes/types';
 
+import { linkFromKey, linkKey, linkOptions } from '../../links/links';
 import { NothingYet } from '../../NothingYet';
 import { RateOffer } from '../../rates/RateOffer';
 import { CheckCircle } from '../../tasks/CheckCircle/CheckCircle';
 import { CostMenu } from '../CostMenu';
 import { CostRow } from '../CostRow';
-import { CostFilters } from './CostFilters';
 import { SelectionBar } from './SelectionBar';
+
+const monthOption = (value: string) => ({ value, label: format.month(value) });
+
+type CostFiltersProps = {
+  value: CostFilter;
+  onChange: (filter: CostFilter) => void;
+};
+
+const CostFilters = ({ value, onChange }: CostFiltersProps): ReactNode => {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const categories = useCategories();
+
+  const options = useMemo(() => {
+    const all = { value: null, label: t('common.all') };
+    // The chosen month stays, though its last cost is deleted.
+    const months = monthsWithRecords(ledger.costs).concat(value.month ?? []);
+    const newestFirst = [...new Set(months)].sort().reverse();
+    return {
+      months: [all, ...newestFirst.map(monthOption)],
+      categories: [all, ...rankCategories(ledger).map(categories.option)],
+      links: [all, ...linkOptions(ledger, { archivedToo: true })],
+    };
+  }, [t, ledger, categories, value.month]);
+
+  return (
+    <Stack row wrap>
+      <SelectChip
+        isFilter
+        label={t('costs.month')}
+        options={options.months}
+        value={value.month}
+        onChange={month => onChange({ ...value, month })}
+      />
+      <SelectChip
+        isFilter
+        label={t('costs.category')}
+        options={options.categories}
+        value={value.category}
+        onChange={category => onChange({ ...value, category })}
+      />
+      <SelectChip
+        isFilter
+        label={t('costs.link')}
+        options={options.links}
+        value={linkKey(ledger, value)}
+        onChange={key => onChange({ ...value, ...linkFromKey(key) })}
+      />
+    </Stack>
+  );
+};
 
 type Item =
   { type: 'day'; day: Day; lines: Line[] } | { type: 'cost'; cost: Cost };
@@ -52,9 +109,9 @@ export const CostsScreen = ({
   navigation,
 }: ScreenProps<'Costs'>): ReactNode => {
   const { t } = useTranslation();
+  const { day: dayName } = useFormat();
   const ledger = useLedger();
   const viewer = useViewer();
-  const format = useFormat();
   const { remove } = useRecordActions();
   const [filter, setFilter] = useState(NO_FILTER);
   const [count, setCount] = useState(PAGE);
@@ -103,7 +160,7 @@ export const CostsScreen = ({
     if (item.type === 'day') {
       return (
         <ListHeading
-          title={format.day(item.day)}
+          title={dayName(item.day)}
           value={format.total(totalOf(item.lines))}
         />
       );

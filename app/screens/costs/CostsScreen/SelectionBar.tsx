@@ -104,7 +104,7 @@ export const SelectionBar = ({
           onPress={() => setChoosing('category')}
         />
         <Button
-          label={t('categories.selection.link')}
+          label={t('costs.link')}
           disabled={disabled}
           onPress={() => setChoosing('link')}
         />

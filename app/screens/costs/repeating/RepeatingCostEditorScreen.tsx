@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import {
   amountFrom,
@@ -16,12 +16,17 @@ import { projectChoices } from '@components/choices';
 import { format } from '@config/format';
 import { distinctPeople, userWith } from '@domain/costs/people';
 import { unpausedPaymentDay } from '@domain/costs/planned';
+import { periodOf } from '@domain/costs/prorate';
 import { changedOn } from '@domain/costs/repeating';
-import { rankCategories } from '@domain/costs/suggest';
+import { type Rhythm, rhythmOf, ruleOn } from '@domain/costs/rhythms';
+import { offeredCategories } from '@domain/costs/suggest';
+import { addDays, type Day } from '@domain/dates/days';
+import type { Draft } from '@domain/entities';
 import type { RepeatingCost } from '@domain/entities/repeatingCost';
-import { findRecord } from '@domain/ledger/table';
-import { useCategories } from '@hooks/useCategories';
-import { useEditor } from '@hooks/useEditor';
+import { findRecord, type Ledger } from '@domain/ledger/table';
+import type { Viewer } from '@domain/ledger/viewer';
+import { ruleMovedTo } from '@domain/tasks/recurrence';
+import { type EditorValues, useEditor } from '@hooks/useEditor';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 import { useRecordWriter } from '@hooks/useRecordWriter';
@@ -32,8 +37,72 @@ import { AmountCard } from '../AmountCard/AmountCard';
 import { CategoryField } from '../CostEditorScreen/CategoryField';
 import { PayerField } from '../CostEditorScreen/PayerField';
 import { PeopleSplit } from '../CostEditorScreen/PeopleSplit';
-import { draftOf, scheduleOf, valuesOf } from './values';
-import { rhythmOptions } from './words';
+import {
+  type CostValues,
+  paidFrom,
+  valuesOf as costValuesOf,
+} from '../CostEditorScreen/values';
+import { rhythmOptions } from '../words';
+
+type OwnValues = Pick<CostValues, 'amount' | 'payer' | 'split'> & {
+  /** Null for a rule that the app does not offer. */
+  rhythm: Rhythm | null;
+  nextOn: Day;
+  isSpread: boolean;
+};
+
+type Values = EditorValues<'repeating-costs', OwnValues>;
+
+const valuesOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  record: RepeatingCost,
+): OwnValues => {
+  const { amount, payer, split } = costValuesOf(ledger, viewer, record, '');
+  return {
+    amount,
+    payer,
+    split,
+    rhythm: rhythmOf(record.recurrence) ?? null,
+    nextOn:
+      unpausedPaymentDay({ ...record, endsOn: null }, viewer.today) ??
+      addDays(viewer.today, 1),
+    isSpread: periodOf(record) !== null,
+  };
+};
+
+/** Nothing while the schedule is left alone, so that a 31st outlives a short month. */
+const scheduleOf = (
+  { rhythm, nextOn, recurrence }: Values,
+  initial: OwnValues,
+): Partial<RepeatingCost> =>
+  rhythm === initial.rhythm && nextOn === initial.nextOn
+    ? {}
+    : {
+        startsOn: nextOn,
+        recurrence: rhythm
+          ? ruleOn(nextOn, rhythm)
+          : ruleMovedTo(nextOn, recurrence),
+      };
+
+const draftOf = (
+  values: Values,
+  initial: OwnValues,
+  today: Day,
+):
+  | Partial<Draft<'repeating-costs'>>
+  | { errors: Partial<Record<keyof OwnValues, string>> } => {
+  const { nextOn, isSpread } = values;
+  const schedule = scheduleOf(values, initial);
+  if (schedule.startsOn && nextOn <= today) {
+    return { errors: { nextOn: t('repeating.nextDayPassed') } };
+  }
+  const period = isSpread
+    ? (periodOf(values) ?? { from: nextOn, to: nextOn })
+    : null;
+  const paid = paidFrom({ ...values, period });
+  return 'errors' in paid ? paid : { ...paid, ...schedule };
+};
 
 type RepeatingCostFormProps = {
   stored: RepeatingCost | undefined;
@@ -44,18 +113,14 @@ const RepeatingCostForm = ({
   stored,
   given,
 }: RepeatingCostFormProps): ReactNode => {
-  const { t } = useTranslation();
   const ledger = useLedger();
   const viewer = useViewer();
-  const categories = useCategories();
   const records = useRecordWriter();
   const { me, partnerId } = usePeople();
   const { today } = viewer;
   const [base] = useState(stored);
   const [initial] = useState(() => valuesOf(ledger, viewer, given));
-  const [ranked] = useState(() =>
-    rankCategories(ledger).filter(name => !categories.isHidden(name)),
-  );
+  const [ranked] = useState(() => offeredCategories(ledger));
   const editor = useEditor({
     entity: 'repeating-costs',
     existing: stored,

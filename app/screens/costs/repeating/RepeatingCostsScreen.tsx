@@ -28,8 +28,7 @@ import type { ScreenProps } from '@routes/types';
 
 import { NothingYet } from '../../NothingYet';
 import { RateOffer } from '../../rates/RateOffer';
-import { costName } from '../costName';
-import { rhythmText } from './words';
+import { costName, rhythmText } from '../words';
 
 const ICONS = {
   pause: 'pause-outline',

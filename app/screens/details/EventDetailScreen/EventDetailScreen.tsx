@@ -87,7 +87,7 @@ export const EventDetailScreen = ({
         {!event.household && (
           <Button
             icon="add"
-            label={t('events.addTask')}
+            label={t('tasks.add')}
             onPress={() =>
               navigation.navigate('TaskEditor', { draft: { eventId: id } })
             }

@@ -43,7 +43,7 @@ export const useToggles = (filter: EventFilter): ToggleGroup<EventFilter>[] => {
       toggles: oneOf(filter, 'projectId', projectChoices(projects)),
     },
     {
-      title: t('timeline.tag'),
+      title: t('insights.facets.tag'),
       toggles: oneOf(
         filter,
         'tag',

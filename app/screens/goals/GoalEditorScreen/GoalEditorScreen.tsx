@@ -20,7 +20,7 @@ import { dateThatCutsThePast, reviseGoal } from '@domain/goals/revise';
 import { trackRecordOf } from '@domain/goals/streaks';
 import { recentPeriodsAgainst, suggestionFor } from '@domain/goals/suggest';
 import { queriesOver } from '@domain/goals/sum';
-import { targetNow } from '@domain/goals/targets';
+import { targetNow } from '@domain/goals/terms';
 import { findRecord } from '@domain/ledger/table';
 import { routinesOf } from '@domain/tasks/routines';
 import { type Editor, useEditor } from '@hooks/useEditor';

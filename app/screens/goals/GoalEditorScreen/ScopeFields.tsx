@@ -51,7 +51,7 @@ export const ScopeFields = ({
       return (
         <SelectField
           {...field('category')}
-          label={t('goals.editor.category')}
+          label={t('costs.category')}
           options={[
             { value: null, label: t('goals.editor.anyCategory') },
             ...labelChoices(categories.all, values.category, categories.label),

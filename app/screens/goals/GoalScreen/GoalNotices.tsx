@@ -4,8 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@components';
-import { lostLinkOf } from '@domain/goals/lostLink';
-import type { GoalReport } from '@domain/goals/overview';
+import { type GoalReport, lostLinkOf } from '@domain/goals/overview';
 import { sumOf } from '@domain/goals/sum';
 import { useLedger } from '@hooks/useLedger';
 

@@ -21,7 +21,7 @@ import { archiveGoal, restoreGoal } from '@domain/goals/archive';
 import { type GoalPeriod, periodQuery } from '@domain/goals/history';
 import { reportOf } from '@domain/goals/overview';
 import { queriesOver } from '@domain/goals/sum';
-import { targetNow } from '@domain/goals/targets';
+import { targetNow } from '@domain/goals/terms';
 import { findRecord } from '@domain/ledger/table';
 import { entriesOf } from '@domain/reports/records';
 import { useLedger } from '@hooks/useLedger';

@@ -2,10 +2,9 @@ import { type ReactNode, useContext } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { SelectChip, Stack, Segmented } from '@components';
+import { Segmented, SelectChip, Stack } from '@components';
 import { spendingOf } from '@domain/reports/spending';
-import { ScopeContext } from '@hooks/ScopeProvider';
-import { type Report, useBasis } from '@hooks/useReport';
+import { type Report, ScopeContext, useBasis } from '@hooks/useReport';
 
 import { styles } from './styles';
 

@@ -42,7 +42,7 @@ const figuresOf = ({
     others: countText('days', typical.days),
   },
   {
-    name: t('insights.event.place.rating'),
+    name: t('events.rating'),
     own: event.rating === null ? '–' : starsText(event.rating),
     others: typical.rating !== null && starsText(typical.rating),
   },

@@ -71,7 +71,7 @@ const Charts = (): ReactNode => {
             label: t('insights.report'),
             onPress: () =>
               navigation.navigate('Subject', {
-                title: t('insights.events.title'),
+                title: t('common.tabs.Events'),
                 subject: { of: 'events' },
                 span: period.unit === 'month' ? undefined : period,
               }),

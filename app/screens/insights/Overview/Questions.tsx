@@ -38,7 +38,7 @@ export const Questions = ({
     value: (): void => navigation.navigate('ValueReport'),
     last: (): void =>
       navigation.navigate('Subject', {
-        title: t('insights.events.title'),
+        title: t('common.tabs.Events'),
         subject: { of: 'events' },
         eventsBy: { facet: { by: 'kind' }, order: 'since' },
       }),

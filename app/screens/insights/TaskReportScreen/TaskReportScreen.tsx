@@ -34,7 +34,7 @@ export const TaskReportScreen = (): ReactNode => {
 
   return (
     <ListScreen
-      title={t('insights.tasks.title')}
+      title={t('tasks.title')}
       header={
         <>
           <ReportHead report={report}>

@@ -45,7 +45,7 @@ export const notesOf = (
     const { goal, period } = limit;
     return {
       standing: [day, standingText(goal, period)].filter(Boolean).join(' · '),
-      against: t(trip ? 'log.spending.budget' : 'log.spending.limit', {
+      against: t(trip ? 'insights.event.budget.limit' : 'log.spending.limit', {
         amount: amountOf(period.target, goal.currency, false),
       }),
     };

@@ -37,7 +37,7 @@ export const SummaryCard = ({
           others > 0 && t('timeline.others', { count: others }),
         )
       : t('timeline.matches', { count });
-  const basis = t(spent.isShared ? 'timeline.myShare' : 'timeline.total');
+  const basis = t(spent.isShared ? 'insights.basis.mine' : 'timeline.total');
 
   return (
     <Card tone="feature" style={styles.summary(day !== null)}>

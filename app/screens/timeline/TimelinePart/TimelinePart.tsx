@@ -125,12 +125,12 @@ export const TimelinePart = ({
         title={t(day ? 'timeline.emptyDay' : 'timeline.emptyTitle')}
         hint={day ? undefined : t('timeline.emptyHint')}>
         <Button
-          label={t('timeline.addCost')}
+          label={t('insights.add.cost')}
           onPress={() => navigation.navigate('CostEditor', { draft })}
         />
         {!day && (
           <Button
-            label={t('timeline.addEvent')}
+            label={t('insights.add.event')}
             onPress={() => navigation.navigate('EventEditor')}
           />
         )}
@@ -184,7 +184,7 @@ export const TimelinePart = ({
               <Chip
                 role="checkbox"
                 icon="grid-outline"
-                label={t('timeline.calendar')}
+                label={t('goals.calendar')}
                 selected={showsYear}
                 onPress={() => {
                   setShowsYear(!showsYear);

@@ -93,7 +93,7 @@ export const YearCard = ({
             return { value, text: paid ? format.total(paid) : textOf(value) };
           }}
           open={{
-            label: t('timeline.open'),
+            label: t('insights.open'),
             onPress: ({ key }) => onOpen(key),
           }}
         />

@@ -32,7 +32,7 @@ export const useToggles = (search: Search): ToggleGroup<Search>[] => {
       toggles: oneOf(search, 'projectId', projectChoices(projects)),
     },
     {
-      title: t('timeline.category'),
+      title: t('costs.category'),
       toggles: oneOf(
         search,
         'category',
@@ -40,7 +40,7 @@ export const useToggles = (search: Search): ToggleGroup<Search>[] => {
       ),
     },
     {
-      title: t('timeline.tag'),
+      title: t('insights.facets.tag'),
       toggles: oneOf(
         search,
         'tag',

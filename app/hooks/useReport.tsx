@@ -1,4 +1,10 @@
-import { useContext } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
 
 import { monthOf } from '@domain/dates/days';
 import type { Ledger } from '@domain/ledger/table';
@@ -7,9 +13,35 @@ import type { Period } from '@domain/reports/period';
 import type { Basis, Counting } from '@domain/reports/query';
 import { leadingCurrency } from '@domain/reports/spending';
 
-import { type Choices, ScopeContext } from './ScopeProvider';
 import { useLedger } from './useLedger';
 import { useViewer } from './useViewer';
+
+/** What the user has chosen for the reports. Whatever is missing has its default. */
+type Choices = Counting & { period?: Period };
+
+type ScopeProviderProps = { children: ReactNode };
+
+export const ScopeContext = createContext<{
+  choices: Choices;
+  choose: (patch: Choices) => void;
+}>({
+  choices: {},
+  choose: () => {},
+});
+
+/** Keeps one range, basis and currency for every report. */
+export const ScopeProvider = ({ children }: ScopeProviderProps): ReactNode => {
+  const [choices, setChoices] = useState<Choices>({});
+  const value = useMemo(
+    () => ({
+      choices,
+      choose: (patch: Choices) =>
+        setChoices(before => ({ ...before, ...patch })),
+    }),
+    [choices],
+  );
+  return <ScopeContext value={value}>{children}</ScopeContext>;
+};
 
 export type Report = {
   ledger: Ledger;
