@@ -15,16 +15,18 @@ it('refills a server restored from a backup, and erases nothing', async () => {
   const a = await phoneOf(server, owner);
   const b = await phoneOf(server, partner);
   const old = await a.add('costs', { note: 'before the backup' });
-  await a.sync();
+  const wish = await a.add('wishes', { phase: 'proposed' });
+  await syncAll(a, b);
+  await b.edit('wishes', wish, { phase: 'approved', approvedBy: partner.id });
+  await syncAll(b, a);
   const backup = await server.backup();
 
   await a.edit('costs', old, { note: 'after the backup' });
   const event = await a.add('events', { sharedWith: [partner.id] });
   await a.add('costs', { eventId: event.id });
-  const wish = await a.add('wishes', { phase: 'proposed' });
+  await a.edit('wishes', a.rows('wishes')[0], { phase: 'done' });
   await syncAll(a, b);
   await b.add('costs', { eventId: event.id });
-  await b.edit('wishes', wish, { phase: 'approved', approvedBy: partner.id });
   await b.edit('events', event, { settled: true });
   await syncAll(b, a);
   await a.add('tasks', { title: 'Unsent at the restore' });

@@ -65,7 +65,8 @@ const unlinkingOf = (
   event: LifeEvent,
   { before, past, isResent }: Write<'events'>,
 ): Pick<LifeEvent, 'formerPartnerId' | 'copyOf'> => {
-  const { formerPartnerId = null, copyOf = null } = isResent ? event : past;
+  const wasLost = isResent && !past.formerPartnerId && !isShared(event);
+  const { formerPartnerId = null, copyOf = null } = wasLost ? event : past;
   const isFromFormerLink =
     event.household || event.formerPartnerId === DELETED_PARTNER;
   return !formerPartnerId && !before && isFromFormerLink && !isShared(event)
@@ -79,20 +80,21 @@ export const events: Policy<'events'> = {
   isShared,
   partnerFields: PARTNER_EVENT_FIELDS,
   refuse: ({ before, after, past, balances, isResent }, context) => {
-    if (isResent) {
-      return null;
-    }
-    const lock = before && sharingLockOf(before, after);
-    if (lock) {
+    // A restore may have lost the reopening, or the link, that allowed a change.
+    const lock =
+      before &&
+      sharingLockOf(isResent ? { ...before, settled: false } : before, after);
+    if (lock || !after) {
       return lock;
     }
-    if (after && partnersOn(after, context).length < after.sharedWith.length) {
+    const partners = partnersOn(after, context);
+    if (!isResent && partners.length < after.sharedWith.length) {
       return 'notPartner';
     }
-    if (after && past.formerPartnerId && isShared(after)) {
+    if (past.formerPartnerId && partners.length > 0) {
       return 'unlinked';
     }
-    const isSettling = after?.settled && !before?.settled;
+    const isSettling = after.settled && !before?.settled;
     return isSettling &&
       balances &&
       !sameBalances(

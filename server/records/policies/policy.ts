@@ -31,7 +31,7 @@ export type Write<E extends Entity> = {
   /** The fields that the caller says it changed. */
   listed?: readonly string[];
   balances?: Balance[];
-  /** The server had accepted it before a restore. */
+  /** Its writer says that the server had accepted it before a restore, which nothing can confirm. */
   isResent: boolean;
 };
 

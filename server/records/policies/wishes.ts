@@ -7,6 +7,7 @@ import {
   needsNewApproval,
   outgrowsApproval,
   PARTNER_WISH_FIELDS,
+  restoredWish,
 } from '@domain/sharing/wishes';
 
 import type { Policy, PolicyContext, Write } from './policy';
@@ -18,13 +19,28 @@ const startOf = (wish: Wish, past: Partial<Wish>): Wish => ({
   approvedBy: past.approvedBy ?? null,
 });
 
-/** It got to its phase elsewhere: on this server before a restore, or in the account that exported it. */
-const isTakenAsItIs = (
-  { before, after, isResent }: Write<'wishes'>,
+/** It got to its phase in the account that exported it. */
+const isImported = (
+  { before, after }: Write<'wishes'>,
   { partnerId }: PolicyContext,
 ): boolean =>
-  isResent ||
   Boolean(!before && after && keepsApproval(after, partnerId !== null));
+
+/** Only its owner says that a restore lost an approval, so the partner is asked again. */
+const takenBack = (
+  wish: Wish,
+  { past }: Write<'wishes'>,
+  { userId, partnerId }: PolicyContext,
+): Wish => {
+  if (!partnerId) {
+    return wish;
+  }
+  const start = startOf(wish, past);
+  return mayMoveWish(userId, start, wish.phase, true) &&
+    !outgrowsApproval({ ...start, ...past }, wish, partnerId)
+    ? moveWish(userId, start, wish.phase)
+    : { ...restoredWish(wish, true), approvedBy: null };
+};
 
 /** A partner approves the estimate that they saw, which an offline phone shows out of date. */
 const approvesLess = (
@@ -61,7 +77,7 @@ export const wishes: Policy<'wishes'> = {
   refuse: (write, context) => {
     const { after, past } = write;
     const { userId, partnerId } = context;
-    if (!after || isTakenAsItIs(write, context)) {
+    if (!after || write.isResent || isImported(write, context)) {
       return null;
     }
     if (approvesLess(write, context)) {
@@ -77,7 +93,9 @@ export const wishes: Policy<'wishes'> = {
       : 'partnerApproves';
   },
   adjust: (wish, write, context) =>
-    isTakenAsItIs(write, context) ? wish : movedBy(wish, write, context),
+    isImported(write, context)
+      ? wish
+      : (write.isResent ? takenBack : movedBy)(wish, write, context),
   remains: ({ phase, approvedBy, rejected, estCost, currency }) => ({
     phase,
     approvedBy,
