@@ -5,7 +5,7 @@ import { parse } from 'csv-parse/sync';
 
 import { localDay } from '@domain/dates/days';
 
-import { ANSWER_MS } from '../server/ai/model';
+import { ANSWER_MS } from '../server/aiModel';
 import { readWithOcr } from '../server/receipts/ocr';
 
 type Label = Record<'file' | 'date' | 'totalMinor' | 'currency', string>;

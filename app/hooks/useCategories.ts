@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import i18next from 'i18next';
+import { t } from 'i18next';
 import { useUnistyles } from 'react-native-unistyles';
 import { useSelector } from 'react-redux';
 
@@ -18,8 +18,7 @@ import type { State } from '@store/core';
 
 const ICONS = new Map<string, IconName>(Object.entries(CATEGORY_ICONS));
 
-const nameOf = (key: BuiltInCategory): string =>
-  i18next.t(`common.categories.${key}`);
+const nameOf = (key: BuiltInCategory): string => t(`common.categories.${key}`);
 
 /** Each function takes a category in any spelling, by its key, or by a name that it had. */
 export type Categories = {

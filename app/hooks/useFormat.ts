@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { format } from '@config/format';
 import { type Day, daysBetween } from '@domain/dates/days';
@@ -23,7 +23,7 @@ export const useFormat = (): Format => {
       day: day => {
         const near = NEAR_DAYS[daysBetween(today, day) + 1];
         if (near) {
-          return i18next.t(`common.${near}`);
+          return t(`common.${near}`);
         }
         return day.startsWith(today.slice(0, 4))
           ? format.weekdayDate(day)

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import type { Entity, RecordOf } from '@domain/entities';
 import type { LifeEvent } from '@domain/entities/event';
@@ -100,8 +100,8 @@ const wordsOf = (
   kind: NoticeKind,
   wishId: string,
 ): Words => ({
-  title: i18next.t(`wishes.notices.${kind}`, {
-    name: account.user?.partnerName || i18next.t('common.partner'),
+  title: t(`wishes.notices.${kind}`, {
+    name: account.user?.partnerName || t('common.partner'),
   }),
   body: findRecord(records.ledger.wishes, wishId)?.title ?? '',
 });

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { useFeedback } from '@components';
 import type { Draft, Entity, RecordOf } from '@domain/entities';
@@ -13,13 +13,13 @@ export const refusalText = ({
   failure,
 }: Unsaved): string =>
   failure === 'storage'
-    ? i18next.t('common.storageFailed')
-    : i18next.t(`problems.${problem?.code ?? failure}`, {
+    ? t('common.storageFailed')
+    : t(`problems.${problem?.code ?? failure}`, {
         limit: problem?.limit,
       });
 
 const deletedText = (count: number): string =>
-  i18next.t('common.deletedSeveral', { number: count });
+  t('common.deletedSeveral', { number: count });
 
 type RecordActions = {
   /** Whether a write went through; if not, a snackbar says why. */
@@ -54,12 +54,12 @@ export const useRecordActions = (): RecordActions => {
       save,
       saveAll: async savings => report(await records.saveAll(savings)),
       offerUndo: (text, onPress) =>
-        notify(text, { label: i18next.t('common.undo'), onPress }),
+        notify(text, { label: t('common.undo'), onPress }),
       remove: async (entity, record) => {
         const isRemoved = report(await records.remove(entity, record));
         if (isRemoved) {
-          notify(i18next.t('common.deleted'), {
-            label: i18next.t('common.undo'),
+          notify(t('common.deleted'), {
+            label: t('common.undo'),
             onPress: () => save(entity, record as Draft<typeof entity>),
             textForAll: deletedText,
           });

@@ -4,6 +4,7 @@ import type { Draft } from '../entities';
 import type { CategoryRecord } from '../entities/category';
 import { foldLabel } from '../fold';
 import { allRecords, type Ledger, remember } from '../ledger/table';
+import { rememberByText } from '../rememberEach';
 
 /** Stored in English and shown in the app's language. */
 export const BUILT_IN_CATEGORIES = [
@@ -36,17 +37,8 @@ export type Category = {
 
 type Tables = Pick<Ledger, 'categories' | 'preferences'>;
 
-const keys = new Map<string, string>();
-
 /** Every spelling of a name has one key, and no name is `other`. It knows no aliases: see `resolveCategory`. */
-export const categoryKey = (category: string): string => {
-  let key = keys.get(category);
-  if (key === undefined) {
-    key = foldLabel(category) || 'other';
-    keys.set(category, key);
-  }
-  return key;
-};
+export const categoryKey = rememberByText(name => foldLabel(name) || 'other');
 
 export const isBuiltIn = (key: string): key is BuiltInCategory =>
   (BUILT_IN_CATEGORIES as readonly string[]).includes(key);

@@ -100,12 +100,15 @@ export const overlap = (a: DayRange, b: DayRange): DayRange | null => {
   return from <= to ? { from, to } : null;
 };
 
+/** `+09:00`, from minutes ahead of UTC. */
+export const offsetText = (offset: number): string =>
+  `${offset < 0 ? '-' : '+'}${timeOf(new Date(Math.abs(offset) * MINUTE_MS).toISOString())}`;
+
 /** An instant as the device's clock shows it, with its offset. */
 export const localDateTime = (instant: Date | number): DateTime => {
   const offset = offsetAt(Number(instant));
   const clock = new Date(Number(instant) + offset * MINUTE_MS).toISOString();
-  const size = new Date(Math.abs(offset) * MINUTE_MS).toISOString();
-  return `${clock.slice(0, 19)}${offset < 0 ? '-' : '+'}${timeOf(size)}`;
+  return clock.slice(0, 19) + offsetText(offset);
 };
 
 /** The day that the device's calendar shows at an instant. */

@@ -7,13 +7,8 @@ export const readDay = (text: string): Day | null => {
   const parts =
     /^(\d{4})\D+(\d\d?)\D+(\d\d?)\D?$/.exec(plain) ??
     /^(\d{4})(\d\d)(\d\d)$/.exec(plain);
-  return (
-    (parts &&
-      daySchema.safeParse(
-        `${parts[1]}-${twoDigits(Number(parts[2]))}-${twoDigits(Number(parts[3]))}`,
-      ).data) ??
-    null
-  );
+  const day = parts?.slice(1).map(part => part.padStart(2, '0'));
+  return daySchema.safeParse(day?.join('-')).data ?? null;
 };
 
 export const timeAt = (hours: number, minutes: number): string =>

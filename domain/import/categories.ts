@@ -7,6 +7,7 @@ import {
 } from '../costs/categories';
 import { allRecords, type Ledger } from '../ledger/table';
 import { LIMITS } from '../limits';
+import { rememberByText } from '../rememberEach';
 import { wordOf, wordsIn } from './words';
 
 /** What other apps call the built-in categories. */
@@ -49,21 +50,9 @@ export const NOTE_JOINT = ' · ';
 const shopOf = (note: string): string =>
   wordOf(note.split(NOTE_JOINT)[0].replace(/\d+/g, ' '));
 
-const remembered = (
-  compute: (text: string) => string,
-): ((text: string) => string) => {
-  const results = new Map<string, string>();
-  return text => {
-    if (!results.has(text)) {
-      results.set(text, compute(text));
-    }
-    return results.get(text) as string;
-  };
-};
-
 /** Each shop's category, as its latest cost that has one says. */
 const categoriesByShop = (ledger: Ledger): Map<string, string> => {
-  const shop = remembered(shopOf);
+  const shop = rememberByText(shopOf);
   return new Map(
     allRecords(ledger.costs)
       .filter(({ note, category }) => note && categoryKey(category) !== 'other')
@@ -84,7 +73,7 @@ export const categorizer = (
   );
   let byShop: Map<string, string> | undefined;
 
-  const named = remembered(category => {
+  const named = rememberByText(category => {
     const name = category.slice(0, LIMITS.name).trim();
     const word = wordOf(name);
     return NONE.has(word) && !known.has(categoryKey(name))
@@ -93,7 +82,7 @@ export const categorizer = (
           (known.get(resolveCategory(ledger, name)) ??
             nameToday(ledger, BUILT_IN.get(word) ?? name));
   });
-  const ofShop = remembered(shop => {
+  const ofShop = rememberByText(shop => {
     byShop ??= categoriesByShop(ledger);
     const words = shopOf(shop).split(' ').filter(Boolean);
     for (; words.length > 0; words.pop()) {

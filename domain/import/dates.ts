@@ -1,4 +1,4 @@
-import { type Day, dayFromNumber, dayNumber } from '../dates/days';
+import { type Day, dayFromNumber, dayNumber, twoDigits } from '../dates/days';
 import { foldSearch } from '../fold';
 import { LIMITS } from '../limits';
 
@@ -37,11 +37,9 @@ const BEFORE_REIWA = 2018;
 /** Spreadsheets count days from here. */
 const SERIAL_START = dayNumber('1899-12-30');
 
-const pad = (value: number): string => String(value).padStart(2, '0');
-
 /** Null for a day that no calendar has, or that lies outside the app's years. */
 const dayAt = (year: number, { month, day }: Parts): Day | null => {
-  const text = `${year}-${pad(month)}-${pad(day)}`;
+  const text = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
   return year >= LIMITS.firstYear &&
     year <= LIMITS.lastYear &&
     dayFromNumber(dayNumber(text)) === text

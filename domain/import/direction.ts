@@ -1,3 +1,4 @@
+import { rememberByText } from '../rememberEach';
 import { figureIn } from './amounts';
 import { figuresAt, type Layout } from './layout';
 import { INCOME_TEXT, type Marker, MARKER_OF, wordOf } from './words';
@@ -6,15 +7,8 @@ import { INCOME_TEXT, type Marker, MARKER_OF, wordOf } from './words';
 export const markersOf = ({
   markers,
 }: Layout): ((cells: readonly string[]) => (Marker | undefined)[]) => {
-  const known = new Map<string, Marker | undefined>();
-  return cells =>
-    markers.map(at => {
-      const cell = cells[at] ?? '';
-      if (!known.has(cell)) {
-        known.set(cell, MARKER_OF.get(wordOf(cell)));
-      }
-      return known.get(cell);
-    });
+  const markerOf = rememberByText(cell => MARKER_OF.get(wordOf(cell)));
+  return cells => markers.map(at => markerOf(cells[at] ?? ''));
 };
 
 export const moneyColumnOf = ({ columns }: Layout): number =>

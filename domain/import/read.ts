@@ -1,3 +1,4 @@
+import { rememberByText } from '../rememberEach';
 import { between, forEachOf, type Work } from '../work';
 import { currencyNamed, figureIn } from './amounts';
 import {
@@ -88,16 +89,15 @@ const continuesDay = ({ rows, columns }: Layout, index: number): boolean => {
 };
 
 function* datesOf(layout: Layout): Work<(WrittenDate | null)[]> {
-  const known = new Map<string, WrittenDate | null>();
+  const dateOf = rememberByText(cell =>
+    dateIn(serialAsDay(cell), layout.isJapanese),
+  );
   const dates: (WrittenDate | null)[] = [];
   yield* forEachOf(layout.rows, ({ cells }, index) => {
     const cell = cellAt(cells, layout.columns.date).replace(/ \d\d:.*/, '');
-    if (!known.has(cell)) {
-      known.set(cell, dateIn(serialAsDay(cell), layout.isJapanese));
-    }
     const above = dates[index - 1];
     const isSameDay = above && DITTO.test(cell) && continuesDay(layout, index);
-    dates.push(isSameDay ? above : (known.get(cell) ?? null));
+    dates.push(isSameDay ? above : dateOf(cell));
   });
   return dates;
 }

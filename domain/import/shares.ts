@@ -1,5 +1,6 @@
 import { distinctLabels } from '../fold';
 import { LIMITS } from '../limits';
+import { sumBy } from '../lists';
 
 /** Who paid a group's cost and who bears it. A null name is the user. */
 export type Sharing = {
@@ -20,8 +21,7 @@ export const peopleNamed = (names: readonly string[]): string[] =>
 
 /** Each balance may have been rounded. */
 export const addsUpToNothing = (balances: readonly number[]): boolean =>
-  Math.abs(balances.reduce((sum, balance) => sum + balance, 0)) <=
-  balances.length;
+  Math.abs(sumBy(balances, balance => balance)) <= balances.length;
 
 /**
  * The shares of a cost from each person's balance, which is what they paid less their share.
@@ -37,7 +37,7 @@ export const sharingOf = (
   const owing = balances
     .filter(person => person.amount < 0)
     .map(person => ({ ...person, amount: -person.amount }));
-  const rest = owing.reduce((left, person) => left - person.amount, amount);
+  const rest = amount - sumBy(owing, person => person.amount);
   if (payers.length === 0 || rest < 0) {
     return null;
   }
@@ -54,8 +54,7 @@ export const sharingOf = (
   // Past the most rows that a split takes, the others are one guest with no name.
   const others = shares.splice(LIMITS.splitRows - 1);
   if (others.length > 0) {
-    const sum = others.reduce((total, share) => total + share.amount, 0);
-    shares.push({ name: '', amount: sum });
+    shares.push({ name: '', amount: sumBy(others, share => share.amount) });
   }
   return { payer: payers[0].name, shares };
 };

@@ -56,17 +56,12 @@ export const usualCosts = (
       groups.set(key, groups.get(key)?.concat(costs) ?? costs),
     );
   }
-  const repeated: { key: string; costs: Cost[] }[] = [];
-  groups.forEach((costs, key) => {
-    if (costs.length > 1) {
-      repeated.push({
-        key,
-        costs: costs.filter(isRepeatable).sort(newestFirst),
-      });
-    }
-  });
-
-  return repeated
+  return [...groups]
+    .filter(([, costs]) => costs.length > 1)
+    .map(([key, costs]) => ({
+      key,
+      costs: costs.filter(isRepeatable).sort(newestFirst),
+    }))
     .filter(({ costs }) => isHabit(costs))
     .map(({ key, costs }) => {
       const earlier = costs.filter(({ date }) => date < today);

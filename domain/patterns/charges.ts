@@ -136,9 +136,7 @@ export const chargesWithin = (
 ): Charge[] => {
   // Null marks a series that is too frequent to be a charge.
   const series = new Map<string, Cost[] | null>();
-  const found = seriesOf(ledger.costs, {
-    range,
-  })
+  const found = seriesOf(ledger.costs, { range })
     .flat()
     .filter(each => !each.eventId || eventOf(ledger, each)?.household);
   for (const { ownerId, category, name, costs } of found) {

@@ -3,6 +3,7 @@ import { quantileSorted, sum } from 'simple-statistics';
 
 import { newestFirst } from '../costs/recent';
 import { oneDay } from '../dates/days';
+import { sumBy } from '../lists';
 import type { Line } from '../reports/lines';
 import {
   type CategoryDays,
@@ -56,11 +57,8 @@ const trialsIn = (
   if (suspects.length === 0) {
     return [];
   }
-  let [logs, squares] = [0, 0];
-  for (const amount of amounts) {
-    logs += Math.log(amount);
-    squares += Math.log(amount) ** 2;
-  }
+  const logs = sumBy(amounts, Math.log);
+  const squares = sumBy(amounts, amount => Math.log(amount) ** 2);
 
   // Grubbs's test on logarithms: each suspect against what the other costs predict.
   return suspects.map((line: Line) => {

@@ -1,5 +1,7 @@
 import { combinationln, hypgeom, normal, stdev, sum } from 'jstat';
 
+import { sumBy } from '../lists';
+
 /** How far a group's scores sum above what chance gives, and the variance of that under shuffling. */
 export type Contrast = { excess: number; variance: number };
 
@@ -8,10 +10,7 @@ export const contrastOf = (
   all: readonly number[],
 ): Contrast => {
   const average = sum(all) / all.length;
-  let squares = 0;
-  for (const score of all) {
-    squares += (score - average) ** 2;
-  }
+  const squares = sumBy(all, score => (score - average) ** 2);
   const pairs = group.length * (all.length - group.length);
   return {
     excess: sum(group) - group.length * average,

@@ -5,6 +5,7 @@ import { paymentIdUnder } from '../costs/repeating';
 import { type AnyRecord, ENTITIES, type Entity } from '../entities';
 import { type Field, shapeOf, type Values } from '../entities/shape';
 import type { Task } from '../entities/task';
+import { rememberByText } from '../rememberEach';
 import { DELETED_PARTNER } from '../sharing/unlinking';
 import { dayAfter, occurrenceId, scheduledDay } from '../tasks/occurrence';
 import type { Lists } from './read';
@@ -68,17 +69,9 @@ export const idMapOf = (records: Lists, move: Move): IdMap => {
   const derivations = new Map<string, () => string | null | undefined>([
     [from, () => to],
   ]);
-  const known = new Map<string, string>();
-
-  const idOf: IdMap = id => {
-    if (from === to || held.has(id)) {
-      return id;
-    }
-    if (!known.has(id)) {
-      known.set(id, derivations.get(id)?.() ?? mask(id));
-    }
-    return known.get(id) as string;
-  };
+  const idOf: IdMap = rememberByText(id =>
+    from === to || held.has(id) ? id : (derivations.get(id)?.() ?? mask(id)),
+  );
 
   for (const task of records.tasks) {
     derivations.set(task.id, () => {

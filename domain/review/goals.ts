@@ -24,29 +24,22 @@ export type GoalTally = {
 const settledOn = ({ reachedOn, counted }: GoalPeriod): string =>
   reachedOn ?? counted.to;
 
-type History = { goal: Goal; periods: GoalPeriod[] };
-
-const knownHistories = remember((_: Ledger) => new Map<string, History[]>());
-
 /** Every review reads all of each goal's past, so stepping between them reads it once. */
-const historiesOf = (ledger: Ledger, viewer: Viewer): History[] => {
-  const key = JSON.stringify(viewer);
-  const histories =
-    knownHistories(ledger).get(key) ??
+const historiesOf = remember((ledger: Ledger) =>
+  remember((viewer: Viewer) =>
     goalsOf(ledger.goals).map(goal => ({
       goal,
       periods: periodsWithin(ledger, goal, viewer),
-    }));
-  knownHistories(ledger).set(key, histories);
-  return histories;
-};
+    })),
+  ),
+);
 
 export const goalPasts = (
   ledger: Ledger,
   viewer: Viewer,
   range: DayRange,
 ): GoalPast[] =>
-  historiesOf(ledger, viewer).map(({ goal, periods }) => ({
+  historiesOf(ledger)(viewer).map(({ goal, periods }) => ({
     goal,
     before: periods.filter(period => settledOn(period) < range.from),
     during: periods.filter(period => isWithin(settledOn(period), range)),

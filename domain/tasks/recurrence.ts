@@ -7,6 +7,7 @@ import {
   localInstant,
   type Month,
   monthOf,
+  offsetText,
   startOfWeek,
   twoDigits,
   weekdayOf,
@@ -88,13 +89,9 @@ export const firstDay = (day: Day, rule: Recurrence): Day => {
  * takes the offset from before the change, so the next occurrence returns to it.
  */
 export const dueAtOn = (day: Day, time: string): DateTime => {
-  const minutes = Math.round(
-    (Date.parse(`${day}T${time}:00Z`) - localInstant(day, time).getTime()) /
-      60_000,
-  );
-  const size = Math.abs(minutes);
-  const sign = minutes < 0 ? '-' : '+';
-  return `${day}T${time}:00${sign}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+  const clock = `${day}T${time}:00`;
+  const ahead = Date.parse(`${clock}Z`) - localInstant(day, time).getTime();
+  return clock + offsetText(Math.round(ahead / 60_000));
 };
 
 /** The `count` due days that follow another. */

@@ -87,6 +87,15 @@ export const findUserByEmail = (
     .where('email', '=', emailSchema.safeParse(email).data ?? '')
     .executeTakeFirst();
 
+/** For an operator's command. */
+export const requireUser = async (db: Db, email: string): Promise<UserRow> => {
+  const user = await findUserByEmail(db, email);
+  if (!user) {
+    throw new Error(`No account has the e-mail ${email}`);
+  }
+  return user;
+};
+
 type NewUser = {
   email: string;
   displayName?: string | null;

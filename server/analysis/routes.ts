@@ -6,7 +6,7 @@ import { ANALYSIS_MS, summarySchema } from '@domain/analysis';
 import { id } from '@domain/entities/fields';
 import { LIMITS } from '@domain/limits';
 
-import { askModel, hasModel, HEAD_START_MS, isBeyondModel } from '../ai/model';
+import { askModel, hasModel, HEAD_START_MS, isBeyondModel } from '../aiModel';
 import type { Context } from '../context';
 import { route } from '../http/route';
 import { keepsToFigures } from './figures';

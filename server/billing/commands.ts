@@ -2,7 +2,7 @@ import { type Command, InvalidArgumentError } from 'commander';
 
 import { PLAN_DAYS } from '@domain/receipts/subscription';
 
-import { findUserByEmail, readUser } from '../accounts/users';
+import { readUser, requireUser } from '../accounts/users';
 import { type Context, withContext } from '../context';
 import { endSubscription, subscribe } from './subscriptions';
 
@@ -22,10 +22,7 @@ const change = (
   work: (context: Context, userId: string) => Promise<void>,
 ): Promise<void> =>
   withContext(async context => {
-    const found = await findUserByEmail(context.db, email);
-    if (!found) {
-      throw new Error(`No account has the e-mail ${email}`);
-    }
+    const found = await requireUser(context.db, email);
     await work(context, found.id);
     const user = await readUser(context, found.id);
     console.log(

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { PLAN_DAYS } from '@domain/receipts/subscription';
 
 import { readUser, userSchema } from '../accounts/users';
-import { hasModel } from '../ai/model';
+import { hasModel } from '../aiModel';
 import type { Context } from '../context';
 import { Refusal } from '../http/errors';
 import { route } from '../http/route';

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import type { Command } from 'commander';
 
 import { setPassword } from '../accounts/setPassword';
-import { findUserByEmail } from '../accounts/users';
+import { requireUser } from '../accounts/users';
 import { withContext } from '../context';
 import type { Db } from '../database/tables';
 import { backUp, restore } from './backup';
@@ -49,10 +49,7 @@ export const operatorCommands = (program: Command): void => {
     .description('give an account a new password and sign out its devices')
     .action((email: string) =>
       withContext(async ({ db }) => {
-        const user = await findUserByEmail(db, email);
-        if (!user) {
-          throw new Error(`No account has the e-mail ${email}`);
-        }
+        const user = await requireUser(db, email);
         const password = randomBytes(12).toString('base64url');
         await setPassword(db, user.id, password);
         console.log(`New password for ${user.email}: ${password}`);

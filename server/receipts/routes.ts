@@ -6,7 +6,7 @@ import { currency } from '@domain/entities/fields';
 import { LIMITS } from '@domain/limits';
 import { type ReceiptDraft, receiptDraftSchema } from '@domain/receipts/draft';
 
-import { ANSWER_MS, hasModel, isBeyondModel } from '../ai/model';
+import { ANSWER_MS, hasModel, isBeyondModel } from '../aiModel';
 import { requireSubscription } from '../billing/subscriptions';
 import type { Context } from '../context';
 import { route } from '../http/route';

@@ -5,7 +5,7 @@ import { LIMITS } from '@domain/limits';
 import { draftFromAnswer } from '@domain/receipts/answer';
 import type { ReceiptDraft, ReceiptHints } from '@domain/receipts/draft';
 
-import { askModel } from '../ai/model';
+import { askModel } from '../aiModel';
 import type { Context } from '../context';
 import { Refusal } from '../http/errors';
 import { openImage } from '../media/images';

@@ -14,6 +14,7 @@ import {
 import { codeOf } from '@hooks/failures';
 import { useAccount } from '@hooks/useAccount';
 import { useForm } from '@hooks/useForm';
+import { usePeople } from '@hooks/usePeople';
 import { useSession } from '@hooks/useSession';
 import type { ScreenProps } from '@routes/types';
 
@@ -24,7 +25,8 @@ export const DeleteAccountScreen = ({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactNode => {
   const { t } = useTranslation();
-  const { email, hasPassword, partnerId, partnerName } = useAccount();
+  const { email, hasPassword } = useAccount();
+  const { partnerId, nameOf } = usePeople();
   const { deleteAccount } = useSession();
   const { confirm } = useFeedback();
   const unsettled = useDebtText().unsettledText();
@@ -63,11 +65,7 @@ export const DeleteAccountScreen = ({
       <Card>
         <Text>{t('account.deletion.what', { email })}</Text>
         {!!partnerId && (
-          <Text>
-            {t('partner.theyKeep', {
-              name: partnerName || t('common.partner'),
-            })}
-          </Text>
+          <Text>{t('partner.theyKeep', { name: nameOf(partnerId) })}</Text>
         )}
         {!!unsettled && <Text variant="strong">{unsettled}</Text>}
       </Card>

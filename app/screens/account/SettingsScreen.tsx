@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -20,13 +19,13 @@ import { usePhotos } from '@hooks/usePhotos';
 import { useSession } from '@hooks/useSession';
 import { useCountUnsent, useSyncSummary } from '@hooks/useSyncState';
 
+import { PageRow } from '../PageRow';
 import { InstallCard } from './InstallCard';
 import { PreferenceRows } from './PreferenceRows';
 import { syncText } from './syncText';
 
 export const SettingsScreen = (): ReactNode => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const user = useAccount();
   const { server, signOut } = useSession();
   const summary = useSyncSummary();
@@ -70,17 +69,14 @@ export const SettingsScreen = (): ReactNode => {
         </Stack>
       </Card>
       <Group>
-        <Row
-          flat
-          chevron
+        <PageRow
+          to="Partner"
           icon="people-outline"
           title={t('common.partner')}
           subtitle={user.partnerName ?? t('account.settings.notLinked')}
-          onPress={() => navigation.navigate('Partner')}
         />
-        <Row
-          flat
-          chevron
+        <PageRow
+          to="Paywall"
           icon="sparkles-outline"
           title={t('receipts.paywall.title')}
           subtitle={t(
@@ -88,7 +84,6 @@ export const SettingsScreen = (): ReactNode => {
               ? 'account.settings.subscribed'
               : 'account.settings.notSubscribed',
           )}
-          onPress={() => navigation.navigate('Paywall')}
         />
       </Group>
       <Section title={t('account.settings.preferences')}>
@@ -97,48 +92,38 @@ export const SettingsScreen = (): ReactNode => {
       <InstallCard />
       <Section title={t('account.settings.data')}>
         <Group>
-          <Row
-            flat
-            chevron
+          <PageRow
+            to="SyncState"
             icon="sync-outline"
             title={t('account.sync.title')}
             subtitle={syncText(summary)}
             subtitleTone={summary.rejected > 0 ? 'danger' : 'muted'}
-            onPress={() => navigation.navigate('SyncState')}
           />
-          <Row
-            flat
-            chevron
+          <PageRow
+            to="Import"
             icon="document-text-outline"
             title={t('dataImport.title')}
-            onPress={() => navigation.navigate('Import')}
           />
-          <Row
-            flat
-            chevron
+          <PageRow
+            to="Export"
             icon="download-outline"
             title={t('dataExport.title')}
-            onPress={() => navigation.navigate('Export')}
           />
-          <Row
-            flat
-            chevron
+          <PageRow
+            to="ExportEverything"
             icon="archive-outline"
             title={t('dataExport.everything.title')}
-            onPress={() => navigation.navigate('ExportEverything')}
           />
         </Group>
       </Section>
       <Section title={t('account.settings.account')}>
         <Group>
-          <Row
-            flat
-            chevron
+          <PageRow
+            to="Password"
             icon="key-outline"
             title={t(
               `account.newPassword.${user.hasPassword ? 'change' : 'set'}`,
             )}
-            onPress={() => navigation.navigate('Password')}
           />
           <Row
             flat
@@ -146,13 +131,11 @@ export const SettingsScreen = (): ReactNode => {
             title={t('account.settings.signOut')}
             onPress={handleSignOut}
           />
-          <Row
-            flat
-            chevron
+          <PageRow
+            to="DeleteAccount"
             tone="danger"
             icon="trash-outline"
             title={t('account.deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
           />
         </Group>
       </Section>

@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { format } from '@config/format';
 import { countedAmount } from '@domain/costs/shares';
@@ -42,8 +42,8 @@ export const describeEdit = (
   categories: Categories,
 ): Description => {
   const record = edit.change.record ?? edit.removed;
-  const entity = i18next.t(`account.sync.entities.${edit.change.entity}`);
-  const action = i18next.t(`account.sync.actions.${actionOf(edit)}`, {
+  const entity = t(`account.sync.entities.${edit.change.entity}`);
+  const action = t(`account.sync.actions.${actionOf(edit)}`, {
     entity,
   });
   const day = record && dayOfRecord(edit.change.entity, record);

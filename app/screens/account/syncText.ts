@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import type { SyncSummary } from '@hooks/useSyncState';
 
@@ -10,16 +10,16 @@ export const syncText = ({
   rejected,
 }: SyncSummary): string => {
   if (status !== 'storage' && rejected > 0) {
-    return i18next.t('account.sync.rejected', { count: rejected });
+    return t('account.sync.rejected', { count: rejected });
   }
   if ((status === 'offline' || status === 'server') && waiting > 0) {
-    return i18next.t('account.sync.waiting', { count: waiting });
+    return t('account.sync.waiting', { count: waiting });
   }
   if (
     status === 'photos' ||
     (waitingPhotos > 0 && ['offline', 'server', 'photosFull'].includes(status))
   ) {
-    return i18next.t('account.sync.photos', { count: waitingPhotos });
+    return t('account.sync.photos', { count: waitingPhotos });
   }
-  return i18next.t(`account.sync.${status}`);
+  return t(`account.sync.${status}`);
 };

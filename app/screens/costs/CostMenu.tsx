@@ -56,16 +56,13 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
     }
   };
 
-  const handleChoice = (choice: string): void => {
-    if (choice === 'again') {
+  const perform = {
+    again: () =>
       navigation.navigate('CostEditor', {
         draft: repeatOf(ledger, viewer, account, cost),
-      });
-    } else if (choice === 'refund') {
-      refund();
-    } else {
-      remove('costs', cost);
-    }
+      }),
+    refund,
+    delete: () => remove('costs', cost),
   };
 
   return (
@@ -86,7 +83,7 @@ export const CostMenu = ({ cost }: CostMenuProps): ReactNode => {
               label: t(ACTIONS[value].label),
               icon: ACTIONS[value].icon,
             }))}
-          onChange={handleChoice}
+          onChange={action => perform[action]()}
           onClose={() => setOpenFor(null)}
         />
       )}

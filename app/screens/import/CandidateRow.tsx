@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row } from '@components';
+import { joined } from '@components/reportWords';
 import { format } from '@config/format';
 import { type Candidate, canBeCost } from '@domain/import/match';
 import { canBeTaken } from '@domain/import/preview';
@@ -31,9 +32,7 @@ export const CandidateRow = ({
   if (!day || !canBeCost(entry)) {
     return (
       <Row
-        title={[fileName, t('dataImport.line', { line })]
-          .filter(Boolean)
-          .join(' · ')}
+        title={joined(fileName, t('dataImport.line', { line }))}
         subtitle={cells.filter(Boolean).join(' · ').slice(0, 200)}
       />
     );
@@ -59,7 +58,7 @@ export const CandidateRow = ({
       iconColor={categories.color(category)}
       title={title}
       tone={isTaken ? 'text' : 'muted'}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joined(...details)}
       value={format.money(isTaken ? amount : Math.abs(amount), currency)}
       trailing={
         canBeTaken(candidate) && (

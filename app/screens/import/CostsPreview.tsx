@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  Button,
   Chip,
   ListScreen,
   Section,
@@ -25,10 +24,9 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
 import { CandidateRow } from './CandidateRow';
-import { ColumnFields } from './ColumnFields';
 import { CloseButton } from './CloseButton';
-import { FlowFooter } from './FlowFooter';
-import { Progress } from './Progress/Progress';
+import { ColumnFields } from './ColumnFields';
+import { PreviewFooter } from './FlowFooter';
 import { Questions } from './Questions';
 import { MonthsChart, Summary } from './Summary';
 import type { ImportFlow } from './useImportFlow';
@@ -138,41 +136,20 @@ export const CostsPreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
     </>
   );
 
-  const mainButton =
-    files.length === 0 ? (
-      <Button
-        kind="main"
-        label={t('dataImport.chooseOther')}
-        onPress={flow.choose}
-      />
-    ) : (
-      <Button
-        kind="main"
-        label={
-          taken.length > 0
-            ? t('dataImport.importCosts', counted(taken.length))
-            : t('dataImport.import')
-        }
-        disabled={taken.length === 0}
-        onPress={handleImport}
-      />
-    );
+  const action = files.length > 0 && {
+    label:
+      taken.length > 0
+        ? t('dataImport.importCosts', counted(taken.length))
+        : t('dataImport.import'),
+    disabled: taken.length === 0,
+    onPress: handleImport,
+  };
 
   return (
     <ListScreen
       title={t('dataImport.title')}
       actions={<CloseButton flow={flow} />}
-      footer={
-        progress === null ? (
-          <FlowFooter flow={flow}>{mainButton}</FlowFooter>
-        ) : (
-          <Progress
-            label={t('dataImport.reading')}
-            share={progress}
-            onCancel={flow.close}
-          />
-        )
-      }
+      footer={<PreviewFooter flow={flow} progress={progress} action={action} />}
       header={header}
       items={preview?.groups.get(group) ?? []}
       keyOf={({ id }) => id}

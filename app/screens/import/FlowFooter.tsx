@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@components';
+import { Banner, Button } from '@components';
 
 import { Progress } from './Progress/Progress';
 import type { ImportFlow } from './useImportFlow';
@@ -26,5 +26,34 @@ export const FlowFooter = ({
       {!!error && <Banner isError text={error} />}
       {children}
     </>
+  );
+};
+
+type PreviewFooterProps = {
+  flow: ImportFlow;
+  /** Of reading the files. Null once they are read. */
+  progress: number | null;
+  /** Without it, the button chooses other files. */
+  action: false | { label: string; disabled?: boolean; onPress: () => void };
+};
+
+export const PreviewFooter = ({
+  flow,
+  progress,
+  action,
+}: PreviewFooterProps): ReactNode => {
+  const { t } = useTranslation();
+  const choose = { label: t('dataImport.chooseOther'), onPress: flow.choose };
+
+  return progress === null ? (
+    <FlowFooter flow={flow}>
+      <Button kind="main" {...(action || choose)} />
+    </FlowFooter>
+  ) : (
+    <Progress
+      label={t('dataImport.reading')}
+      share={progress}
+      onCancel={flow.close}
+    />
   );
 };

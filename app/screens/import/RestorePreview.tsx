@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  Button,
   Card,
   Group,
   Row,
@@ -16,7 +15,6 @@ import {
 import { format } from '@config/format';
 import type { Entity } from '@domain/entities';
 import { groupBy } from '@domain/group';
-import type { ExportRefusal } from '@domain/restore/read';
 import { type Restore, restoreOf } from '@domain/restore/restore';
 import { useAccount } from '@hooks/useAccount';
 import { itemsOf } from '@hooks/useImports';
@@ -25,28 +23,13 @@ import { refusalText } from '@hooks/useRecordActions';
 import { useWork } from '@hooks/useWork';
 
 import { CloseButton } from './CloseButton';
-import { FlowFooter } from './FlowFooter';
-import { Progress } from './Progress/Progress';
+import { PreviewFooter } from './FlowFooter';
 import type { ImportFlow } from './useImportFlow';
-import { counted, refusedText } from './words';
+import { counted, exportRefusalText } from './words';
 
 const REASONS = ['held', 'partners', 'settled', 'photos'] as const;
 
 const UNREADABLE_SHOWN = 20;
-
-const Refused = ({ refusal, file: name }: ExportRefusal): ReactNode => {
-  const { t } = useTranslation();
-  return (
-    <Banner
-      isError
-      text={
-        refusal === 'tooManyRows'
-          ? refusedText({ name, problem: refusal })
-          : t(`dataExport.restore.refusals.${refusal}`, { name })
-      }
-    />
-  );
-};
 
 const Contents = ({ records, leftOut, unreadable }: Restore): ReactNode => {
   const { t } = useTranslation();
@@ -138,41 +121,23 @@ export const RestorePreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
       [flow.files, ledger, user],
     ),
   );
-  const restore = result && 'records' in result ? result : undefined;
+  const restore = result !== undefined && 'records' in result && result;
+  const action = restore &&
+    restore.records.length > 0 && {
+      label: t('dataExport.restore.import', counted(restore.records.length)),
+      onPress: () => flow.store(itemsOf(restore)),
+    };
 
   return (
     <Screen
       title={t('dataImport.title')}
       actions={<CloseButton flow={flow} />}
       footer={
-        progress === null ? (
-          <FlowFooter flow={flow}>
-            {restore?.records.length ? (
-              <Button
-                kind="main"
-                label={t(
-                  'dataExport.restore.import',
-                  counted(restore.records.length),
-                )}
-                onPress={() => flow.store(itemsOf(restore))}
-              />
-            ) : (
-              <Button
-                kind="main"
-                label={t('dataImport.chooseOther')}
-                onPress={flow.choose}
-              />
-            )}
-          </FlowFooter>
-        ) : (
-          <Progress
-            label={t('dataImport.reading')}
-            share={progress}
-            onCancel={flow.close}
-          />
-        )
+        <PreviewFooter flow={flow} progress={progress} action={action} />
       }>
-      {result && 'refusal' in result && <Refused {...result} />}
+      {result && 'refusal' in result && (
+        <Banner isError text={exportRefusalText(result)} />
+      )}
       {restore && <Contents {...restore} />}
     </Screen>
   );

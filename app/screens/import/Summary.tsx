@@ -8,6 +8,7 @@ import { format } from '@config/format';
 import { type DayRange, monthsOf } from '@domain/dates/days';
 import { groupBy } from '@domain/group';
 import type { Preview } from '@domain/import/preview';
+import { sumBy } from '@domain/lists';
 
 import { counted } from './words';
 
@@ -19,7 +20,7 @@ const barsOf = ({ byMonth, total }: Preview, range: DayRange): Bar[] => {
   const isByYear = all.length > MOST_MONTHS;
   const periods = groupBy(all, month => (isByYear ? month.slice(0, 4) : month));
   return [...periods].map(([key, months]) => {
-    const value = months.reduce((sum, at) => sum + (byMonth.get(at) ?? 0), 0);
+    const value = sumBy(months, month => byMonth.get(month) ?? 0);
     return {
       key,
       text: format.money(value, total.currency),

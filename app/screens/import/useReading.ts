@@ -89,15 +89,12 @@ export const useReading = (texts: readonly TextFile[]): FileReading => {
     },
     takesRefunds,
     setTakesRefunds,
-    remember: () =>
-      device.set(KEY, {
-        ...chosen,
-        ...Object.fromEntries(
-          files.map(({ layout: { key } }) => [
-            key,
-            { ...chosen[key], takesRefunds },
-          ]),
-        ),
-      }),
+    remember: () => {
+      const kept = { ...chosen };
+      for (const { layout } of files) {
+        kept[layout.key] = { ...chosen[layout.key], takesRefunds };
+      }
+      return device.set(KEY, kept);
+    },
   };
 };

@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import type { Option } from '@components';
 import { eventTitle, KIND_ICONS } from '@components/eventKinds';
@@ -36,7 +36,7 @@ export const linkFromKey = (key: string | null): Link => {
 export const linkName = (ledger: Targets, link: Link): string | undefined => {
   const event = eventOf(ledger, link);
   if (event) {
-    return event.household ? i18next.t('partner.household.title') : event.title;
+    return event.household ? t('partner.household.title') : event.title;
   }
   return findRecord(ledger.projects, link.projectId)?.name;
 };
@@ -59,7 +59,7 @@ export const linkOptions = (
     .map(project => ({
       value: `project:${project.id}`,
       label: project.name,
-      hint: i18next.t('common.project'),
+      hint: t('common.project'),
       icon: 'folder-outline' as const,
     })),
   ...allRecords(ledger.events)

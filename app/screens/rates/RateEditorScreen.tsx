@@ -53,13 +53,8 @@ export const RateEditorScreen = ({
     if (rate === undefined) {
       return undefined;
     }
-    const days = costsChangedBy(ledger, viewer, {
-      id: stored?.id,
-      from,
-      to,
-      rate,
-      date,
-    })
+    const edited = { id: stored?.id, from, to, rate, date };
+    const days = costsChangedBy(ledger, viewer, edited)
       .map(cost => cost.date)
       .sort();
     if (days.length > 0) {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, Stack, Text } from '@components';
+import { joined } from '@components/reportWords';
 import { format } from '@config/format';
 import { costsConvertedBy } from '@domain/rates/changes';
 import { ownRates } from '@domain/rates/conversion';
@@ -35,12 +36,12 @@ export const RatesScreen = ({
           chevron
           icon="swap-horizontal-outline"
           title={equationText(rate)}
-          subtitle={[
+          subtitle={joined(
             t('rates.since', { date: format.date(rate.date) }),
             t('rates.converts', {
               count: costsConvertedBy(ledger, viewer, rate).length,
             }),
-          ].join(' · ')}
+          )}
           onPress={() => navigation.navigate('RateEditor', { id: rate.id })}
         />
       )}

@@ -1,6 +1,6 @@
-import type { account as english } from '../en/account';
+import type { Japanese } from './types';
 
-export const account: typeof english = {
+export const account: Japanese['account'] = {
   tagline: '毎日のことを、ひとつの記録に。',
   mode: 'アカウント',
   returning: '登録済みの方',
@@ -56,12 +56,8 @@ export const account: typeof english = {
     account: 'アカウント',
     signOut: 'ログアウト',
     signOutTitle: '未送信の変更があります',
-    signOutHint_one:
-      '{{count}}件の変更がサーバーに届いていません。この端末に残り、次にこの端末でログインしたときに送信されます。',
     signOutHint_other:
       '{{count}}件の変更がサーバーに届いていません。この端末に残り、次にこの端末でログインしたときに送信されます。',
-    signOutPhotosHint_one:
-      '{{count}}枚の写真がサーバーに届いていません。この端末に残り、次にこの端末でログインしたときに送信されます。',
     signOutPhotosHint_other:
       '{{count}}枚の写真がサーバーに届いていません。この端末に残り、次にこの端末でログインしたときに送信されます。',
     signOutAnyway: 'ログアウトする',
@@ -106,14 +102,11 @@ export const account: typeof english = {
     storage: 'この端末に変更を保存できません',
     storageHint: '空き容量を増やして、もう一度お試しください。',
     last: '最終同期：{{day}} {{time}}',
-    waiting_one: '{{count}}件の変更が同期待ちです',
     waiting_other: '{{count}}件の変更が同期待ちです',
-    photos_one: '{{count}}枚の写真が送信待ちです',
     photos_other: '{{count}}枚の写真が送信待ちです',
     photosFull: 'サーバーに写真の空き容量がありません',
     photosFullHint:
       '空きができるまで、写真はこの端末に残ります。管理者にご相談ください。',
-    rejected_one: '{{count}}件の変更が反映されませんでした',
     rejected_other: '{{count}}件の変更が反映されませんでした',
     review: '確認する',
     waitingHeading: '同期待ち',

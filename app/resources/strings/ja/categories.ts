@@ -1,6 +1,6 @@
-import type { categories as english } from '../en/categories';
+import type { Japanese } from './types';
 
-export const categories: typeof english = {
+export const categories: Japanese['categories'] = {
   title: 'カテゴリ',
   nameNeeded: 'カテゴリの名前を入力してください。',
   taken: 'この名前はすでに「{{name}}」として使われています。',
@@ -51,13 +51,9 @@ export const categories: typeof english = {
     all: '該当するものをすべて選択',
     title: '{{number}}件を選択',
     recategorise: 'カテゴリ変更',
-    changed_one: '{{count}}件の支出を変更しました。',
     changed_other: '{{count}}件の支出を変更しました。',
-    deleted_one: '{{count}}件の支出を削除しました。',
     deleted_other: '{{count}}件の支出を削除しました。',
-    settled_one: '精算済みの{{count}}件は対象外です。',
     settled_other: '精算済みの{{count}}件は対象外です。',
-    partners_one: 'パートナーの{{count}}件は対象外です。',
     partners_other: 'パートナーの{{count}}件は対象外です。',
   },
 };

@@ -1,6 +1,6 @@
-import type { common as english } from '../en/common';
+import type { Japanese } from './types';
 
-export const common: typeof english = {
+export const common: Japanese['common'] = {
   appName: 'Life Organizer',
   add: '追加',
   all: 'すべて',

@@ -1,6 +1,6 @@
-import type { costs as english } from '../en/costs';
+import type { Japanese } from './types';
 
-export const costs: typeof english = {
+export const costs: Japanese['costs'] = {
   title: '支出',
   one: '支出',
   add: '支出を追加',
@@ -12,7 +12,6 @@ export const costs: typeof english = {
   month: '月',
   category: 'カテゴリ',
   link: 'リンク',
-  matches_one: '{{count}}件の支出',
   matches_other: '{{count}}件の支出',
   actionsFor: '{{name}}の操作',
   logAgain: 'もう一度記録',
@@ -56,7 +55,6 @@ export const costs: typeof english = {
   spread: '期間で按分する',
   firstDay: '開始日',
   lastDay: '終了日',
-  moreMonths_one: 'ほか{{count}}か月',
   moreMonths_other: 'ほか{{count}}か月',
   shareOf: '負担：{{name}}',
   addAnother: '保存して続ける',

@@ -1,12 +1,11 @@
-import type { dataExport as english } from '../en/dataExport';
+import type { Japanese } from './types';
 
-export const dataExport: typeof english = {
+export const dataExport: Japanese['dataExport'] = {
   title: 'CSVで書き出す',
   entity: '記録の種類',
   from: '開始日',
   to: '終了日',
   open: { from: '指定なし', to: '指定なし' },
-  rows_one: '{{number}}件',
   rows_other: '{{number}}件',
   none: 'まだ記録がないため、見出しの行だけを書き出します。',
   noneInRange: 'この期間の記録はありません。期間を広げるか、外してください。',
@@ -18,7 +17,6 @@ export const dataExport: typeof english = {
     'この端末にはまだ届いていない記録があるため、ファイルの一部が欠けます。接続して残りを取得してください。',
   everything: {
     title: 'すべて書き出す',
-    records_one: '{{number}}件の記録',
     records_other: '{{number}}件の記録',
     what: 'すべての記録と設定を1つのファイルにまとめます。別のアカウントやサーバーに取り込むと、合計も目標も習慣も同じになります。',
     shared:
@@ -42,7 +40,6 @@ export const dataExport: typeof english = {
     name: '以前のアカウント',
   },
   restore: {
-    import_one: '{{number}}件の記録を取り込む',
     import_other: '{{number}}件の記録を取り込む',
     nothing: '追加する記録はありません。',
     own: 'このアプリで書き出したデータです。',
@@ -55,7 +52,6 @@ export const dataExport: typeof english = {
     settledHint: '精算を取り消してから、もう一度取り込んでください。',
     photos: '写真',
     photosHint: '書き出したファイルには入りません。記録は写真なしで入ります。',
-    unreadable_one: '読み取れない記録（{{number}}件）',
     unreadable_other: '読み取れない記録（{{number}}件）',
     added: '追加するもの',
     waits: '重複を防ぐため、すべて届いてから取り込めます。',

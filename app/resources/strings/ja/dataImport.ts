@@ -1,6 +1,6 @@
-import type { dataImport as english } from '../en/dataImport';
+import type { Japanese } from './types';
 
-export const dataImport: typeof english = {
+export const dataImport: Japanese['dataImport'] = {
   title: '取り込む',
   offer: '過去の支出を取り込む',
   intro: 'これまでの支出を取り込む',
@@ -12,11 +12,8 @@ export const dataImport: typeof english = {
   reading: '読み取り中…',
   storing: '取り込み中…',
   import: '取り込む',
-  importCosts_one: '{{number}}件を取り込む',
   importCosts_other: '{{number}}件を取り込む',
-  costs_one: '支出{{number}}件',
   costs_other: '支出{{number}}件',
-  records_one: '記録{{number}}件',
   records_other: '記録{{number}}件',
   nothing: 'すべての行が対象外です。理由は下で確認できます。',
   stored: '記録に追加しました。',
@@ -105,8 +102,6 @@ export const dataImport: typeof english = {
     message: '追加した{{added}}を、あとで編集したものも含めて削除します。',
     confirm: '取り消す',
     done: '取り込みを取り消しました。',
-    locked_one:
-      '取り消しました。精算済みイベントの支出{{number}}件は残ります。',
     locked_other:
       '取り消しました。精算済みイベントの支出{{number}}件は残ります。',
   },

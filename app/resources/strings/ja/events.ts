@@ -1,6 +1,6 @@
-import type { events as english } from '../en/events';
+import type { Japanese } from './types';
 
-export const events: typeof english = {
+export const events: Japanese['events'] = {
   add: 'イベントを追加',
   new: '新しいイベント',
   edit: 'イベントを編集',
@@ -19,7 +19,6 @@ export const events: typeof english = {
   place: '場所',
   photos: '写真',
   rating: '評価',
-  stars_one: '星{{count}}つ',
   stars_other: '星{{count}}つ',
   tags: 'タグ',
   tagsPlaceholder: 'タグを入力して改行',

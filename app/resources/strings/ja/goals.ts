@@ -1,6 +1,6 @@
-import type { goals as english } from '../en/goals';
+import type { Japanese } from './types';
 
-export const goals: typeof english = {
+export const goals: Japanese['goals'] = {
   add: '新しい目標',
   edit: '目標を編集',
   emptyTitle: '目標はまだありません',
@@ -47,25 +47,16 @@ export const goals: typeof english = {
     once: 'これまで',
   },
   spans: {
-    day_one: '{{count}}日',
     day_other: '{{count}}日',
-    week_one: '{{count}}週',
     week_other: '{{count}}週',
-    month_one: '{{count}}か月',
     month_other: '{{count}}か月',
-    year_one: '{{count}}年',
     year_other: '{{count}}年',
   },
   counts: {
-    date_one: 'デート{{value}}回',
     date_other: 'デート{{value}}回',
-    trip_one: '旅行{{value}}回',
     trip_other: '旅行{{value}}回',
-    event_one: 'イベント{{value}}件',
     event_other: 'イベント{{value}}件',
-    task_one: 'タスク{{value}}件',
     task_other: 'タスク{{value}}件',
-    time_one: '{{value}}回',
     time_other: '{{value}}回',
   },
   timesLeft: '{{value}}回',
@@ -74,7 +65,6 @@ export const goals: typeof english = {
     spend: '支出を{{per}}{{amount}}以内に抑える',
     spendOn: '{{name}}を{{per}}{{amount}}以内に抑える',
     atLeast: '{{per}}{{amount}}以上',
-    routine_one: '「{{name}}」を{{per}}{{amount}}',
     routine_other: '「{{name}}」を{{per}}{{amount}}',
     tasks: '{{per}}{{amount}}を完了する',
     save: '{{per}}{{amount}}貯める',
@@ -97,9 +87,7 @@ export const goals: typeof english = {
     overLater: '上限を超える見込みです',
     behind: 'ペースが遅れています',
     even: '均等なペース',
-    perDay_one: '最終日の今日は{{amount}}',
     perDay_other: '残り{{count}}日、1日あたり{{amount}}',
-    daysLeft_one: '今日が最終日です',
     daysLeft_other: '残り{{count}}日',
     ahead: 'この先、{{amount}}の支出予定があります',
     likely: 'このペースなら{{date}}に達成します',

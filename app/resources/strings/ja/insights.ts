@@ -1,6 +1,6 @@
-import type { insights as english } from '../en/insights';
+import type { Japanese } from './types';
 
-export const insights: typeof english = {
+export const insights: Japanese['insights'] = {
   report: 'レポート',
   open: '開く',
   and: 'と {{amount}}',
@@ -44,21 +44,13 @@ export const insights: typeof english = {
     total: '総額',
   },
   count: {
-    costs_one: '支出{{number}}件',
     costs_other: '支出{{number}}件',
-    events_one: 'イベント{{number}}件',
     events_other: 'イベント{{number}}件',
-    date_one: 'デート{{number}}件',
     date_other: 'デート{{number}}件',
-    trip_one: '旅行{{number}}件',
     trip_other: '旅行{{number}}件',
-    other_one: 'その他{{number}}件',
     other_other: 'その他{{number}}件',
-    tasks_one: 'タスク{{number}}件',
     tasks_other: 'タスク{{number}}件',
-    'goal-entries_one': 'チェックイン{{number}}件',
     'goal-entries_other': 'チェックイン{{number}}件',
-    days_one: '{{number}}日',
     days_other: '{{number}}日',
   },
   change: {
@@ -139,7 +131,6 @@ export const insights: typeof english = {
       running: '今のところ、例年どおりです',
       ended: '例年どおりの年でした',
       against: '例年',
-      median_one: '例年は、通して記録した1年分です。',
       median_other: '例年は、通して記録した直近{{count}}年の中央値です。',
     },
     byThen: '同じ時点：{{amounts}}',
@@ -167,7 +158,6 @@ export const insights: typeof english = {
     title: '月内の累計',
     projected: '見込み',
     about: '約{{amount}}',
-    median_one: 'いつもの月は、通して記録した1か月分です。',
     median_other: 'いつもの月は、通して記録した直近{{count}}か月の中央値です。',
     tooEarly: '見込みは3か月分を通して記録すると表示されます。',
     usual: {
@@ -232,8 +222,6 @@ export const insights: typeof english = {
     hint: '点はイベントです。左上ほどお得です。',
     top: 'お得だったイベント',
     nothing: '比較できる記録がまだありません',
-    unconverted_one:
-      '別の通貨で支払ったイベント{{count}}件は、レートを入力するまで含まれません。',
     unconverted_other:
       '別の通貨で支払ったイベント{{count}}件は、レートを入力するまで含まれません。',
     rule: '星4以上のイベントを、星1つあたりの金額が低い順に並べています。支出のないイベントは無料として数えます。',

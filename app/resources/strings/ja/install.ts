@@ -1,6 +1,6 @@
-import type { install as english } from '../en/install';
+import type { Japanese } from './types';
 
-export const install: typeof english = {
+export const install: Japanese['install'] = {
   title: 'アプリをインストール',
   steps: {
     offered: '専用のアイコンから、接続がなくても開けるようになります。',

@@ -1,6 +1,6 @@
-import type { log as english } from '../en/log';
+import type { Japanese } from './types';
 
-export const log: typeof english = {
+export const log: Japanese['log'] = {
   empty: 'まだ記録がありません',
   emptyHint: '今日の支出やできごと、やることから始めましょう。',
   coming: '記録がまもなく届きます',

@@ -1,7 +1,7 @@
-import type { pantry as english } from '../en/pantry';
 import { problems } from './problems';
+import type { Japanese } from './types';
 
-export const pantry: typeof english = {
+export const pantry: Japanese['pantry'] = {
   quantity: '数量',
   code: 'コード',
   addItem: '品物を追加',
@@ -12,7 +12,6 @@ export const pantry: typeof english = {
     title: '期限',
     soon: '期限が近いもの',
     seeAll: '期限をすべて見る',
-    more_one: 'ほか{{count}}件を見る',
     more_other: 'ほか{{count}}件を見る',
     date: '期限日',
     chooseDate: '日付を選ぶ',
@@ -22,9 +21,7 @@ export const pantry: typeof english = {
       today: '今日まで',
       tomorrow: '明日まで',
     },
-    left_one: 'あと{{count}}日',
     left_other: 'あと{{count}}日',
-    expired_one: '{{count}}日前に期限切れ',
     expired_other: '{{count}}日前に期限切れ',
     status: '状態',
     statuses: { active: '在庫あり', used: '使用済み', discarded: '廃棄済み' },
@@ -53,7 +50,6 @@ export const pantry: typeof english = {
     title: '買い物',
     new: '買うもの',
     edit: '{{name}}を編集',
-    left_one: '残り{{count}}件',
     left_other: '残り{{count}}件',
     bought: '{{name}}を購入しました',
     unbought: '{{name}}を未購入に戻しました',
@@ -61,7 +57,6 @@ export const pantry: typeof english = {
     addCostFor: '{{name}}の支出を記録',
     listed: 'すでにリストにあります。もっと必要なら数量を変えてください。',
     clear: '購入済みを片付ける',
-    cleared_one: '{{count}}件を片付けました',
     cleared_other: '{{count}}件を片付けました',
     empty: '買うものはありません',
     emptyHint: '＋から追加するか、なくなりそうな商品をスキャンしてください。',
@@ -84,7 +79,6 @@ export const pantry: typeof english = {
     brand: 'ブランド',
     shelfLife: '日持ち（日数）',
     shelfLifeHint: '任意。入力しておくと、スキャン時に期限日が入ります。',
-    days_one: '{{count}}日',
     days_other: '{{count}}日',
     empty: '商品はまだありません',
     emptyHint:

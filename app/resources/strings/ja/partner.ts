@@ -1,6 +1,6 @@
-import type { partner as english } from '../en/partner';
+import type { Japanese } from './types';
 
-export const partner: typeof english = {
+export const partner: Japanese['partner'] = {
   former: '以前のパートナー',
   intro:
     'パートナーとは、やりたいことと、共有を選んだイベントを見せ合えます。それ以外は非公開です。',

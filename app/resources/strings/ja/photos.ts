@@ -1,6 +1,6 @@
-import type { photos as english } from '../en/photos';
+import type { Japanese } from './types';
 
-export const photos: typeof english = {
+export const photos: Japanese['photos'] = {
   sources: { camera: '写真を撮る', library: '写真を選ぶ' },
   add: '写真を追加',
   numbered: '写真{{number}}',

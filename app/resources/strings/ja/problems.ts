@@ -1,9 +1,9 @@
 import { MIN_PASSWORD_LENGTH } from '@domain/accounts/credentials';
 import { LIMITS } from '@domain/limits';
 
-import type { problems as english } from '../en/problems';
+import type { Japanese } from './types';
 
-export const problems: typeof english = {
+export const problems: Japanese['problems'] = {
   required: '入力してください',
   invalid: 'この値は使えません',
   tooLong: '{{limit}}文字以内で入力してください',

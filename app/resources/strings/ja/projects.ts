@@ -1,6 +1,6 @@
-import type { projects as english } from '../en/projects';
+import type { Japanese } from './types';
 
-export const projects: typeof english = {
+export const projects: Japanese['projects'] = {
   title: 'プロジェクト',
   add: 'プロジェクトを追加',
   new: '新しいプロジェクト',

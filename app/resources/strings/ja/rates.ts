@@ -1,6 +1,6 @@
-import type { rates as english } from '../en/rates';
+import type { Japanese } from './types';
 
-export const rates: typeof english = {
+export const rates: Japanese['rates'] = {
   title: '為替レート',
   add: 'レートを追加',
   edit: 'レートを編集',
@@ -12,7 +12,6 @@ export const rates: typeof english = {
   credit:
     '参考レートは{{date}}時点のもので、Fawaz Ahmed氏のexchange-api（CC0）によります。',
   since: '{{date}}から',
-  converts_one: '支出{{count}}件',
   converts_other: '支出{{count}}件',
   from: '通貨',
   to: '換算先',
@@ -20,10 +19,7 @@ export const rates: typeof english = {
   field: '1 {{from}}あたりの{{to}}',
   hint: 'カードや両替で使われたレート',
   changesNone: '保存しても換算額が変わる支出はありません。',
-  changes_one: '保存すると支出{{count}}件（{{days}}）の換算額が変わります。',
   changes_other: '保存すると支出{{count}}件（{{days}}）の換算額が変わります。',
-  inUse_one:
-    'このレートで支出{{count}}件を換算しています。変更・削除すると換算額が変わります。',
   inUse_other:
     'このレートで支出{{count}}件を換算しています。変更・削除すると換算額が変わります。',
   source: {
@@ -36,11 +32,8 @@ export const rates: typeof english = {
   },
   offer: {
     title: '{{currencies}}も合計に含めますか？',
-    reference_one: '{{date}}の参考レート',
     reference_other: '{{date}}の参考レート',
-    event_one: 'イベントのレート',
     event_other: 'イベントのレート',
-    use_one: 'このレートを使う',
     use_other: 'このレートを使う',
     type: 'レートを入力',
     saved: '合計に反映しました。レートは設定で変更できます。',

@@ -1,6 +1,6 @@
-import type { receipts as english } from '../en/receipts';
+import type { Japanese } from './types';
 
-export const receipts: typeof english = {
+export const receipts: Japanese['receipts'] = {
   fromPhoto: '写真から入力',
   attach: '読み取らずに写真を添付',
   differs: '入力した内容はそのままです。写真では{{read}}です。',

@@ -1,6 +1,6 @@
-import type { repeating as english } from '../en/repeating';
+import type { Japanese } from './types';
 
-export const repeating: typeof english = {
+export const repeating: Japanese['repeating'] = {
   title: '定期支出',
   one: '定期支出',
   add: '定期支出を追加',
@@ -26,7 +26,6 @@ export const repeating: typeof english = {
     other: '独自の周期',
   },
   nextOn: '次回は{{date}}',
-  fillsIn_one: '{{date}}の支払いも記録します。',
   fillsIn_other: '{{date}}以降の{{count}}件の支払いも記録します。',
   nextDay: '次の支払日',
   nextDayPassed: '明日以降の日付を選んでください。',

@@ -1,6 +1,6 @@
-import type { review as english } from '../en/review';
+import type { Japanese } from './types';
 
-export const review: typeof english = {
+export const review: Japanese['review'] = {
   between: '',
   soFar: '{{period}}（今日まで）',
   empty: '振り返る記録がまだありません',
@@ -26,11 +26,8 @@ export const review: typeof english = {
     byMonth: '月別',
   },
   events: {
-    count_one: '{{count}}件',
     count_other: '{{count}}件',
-    days_one: '日数は{{count}}日でした。',
     days_other: '日数は{{count}}日でした。',
-    summary_one: 'イベントは{{count}}件でした。',
     summary_other: 'イベントは{{count}}件でした。',
     rating: '評価の平均は{{rating}}です。',
     bestRated: '最高評価',
@@ -47,7 +44,6 @@ export const review: typeof english = {
   },
   places: {
     title: '初めての場所',
-    count_one: '初めての場所に行きました。',
     count_other: '初めての場所に{{count}}か所行きました。',
     named: '初めて行った場所は{{places}}です。',
     more: 'ほか{{count}}か所',
@@ -61,7 +57,6 @@ export const review: typeof english = {
   },
   routines: {
     title: 'ルーティン',
-    done_one: 'タスクを{{count}}件完了しました。',
     done_other: 'タスクを{{count}}件完了しました。',
     tally: '{{kept}}/{{due}}回',
     onTime: '期日どおりにできた回数',
@@ -115,14 +110,11 @@ export const review: typeof english = {
     amountsHint: 'オフの間は、金額と目標の名前を画像に入れません。',
     send: '画像を共有',
     failed: '画像を共有できませんでした。もう一度お試しください。',
-    events_one: 'イベント',
     events_other: 'イベント',
     event: 'イベント',
     rating: '平均評価',
-    places_one: '初訪問',
     places_other: '初訪問',
     targets: '目標の達成',
-    tasks_one: '完了タスク',
     tasks_other: '完了タスク',
     spent: '支出',
     against: '{{period}}との支出比',

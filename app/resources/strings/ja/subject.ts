@@ -1,6 +1,6 @@
-import type { subject as english } from '../en/subject';
+import type { Japanese } from './types';
 
-export const subject: typeof english = {
+export const subject: Japanese['subject'] = {
   ask: 'お店、タグ、場所などを調べる',
   quoted: '「{{text}}」',
   subscriptions: 'サブスクリプション',
@@ -49,7 +49,6 @@ export const subject: typeof english = {
     gap: 'いつもの間隔',
     rating: '平均評価',
   },
-  times_one: '{{number}}回',
   times_other: '{{number}}回',
   ago: '{{days}}前',
   gap: {
@@ -105,7 +104,6 @@ export const subject: typeof english = {
     event: '支出をイベントに関連付けると、それぞれの合計がわかります。',
     project: '支出をプロジェクトに関連付けると、それぞれの合計がわかります。',
   },
-  rest_one: '残り（{{count}}件）',
   rest_other: '残り（{{count}}件）',
   theirCosts: 'かかった金額の推移',
   repeating: '繰り返しの支出（現在の金額）',

@@ -1,6 +1,6 @@
-import type { tasks as english } from '../en/tasks';
+import type { Japanese } from './types';
 
-export const tasks: typeof english = {
+export const tasks: Japanese['tasks'] = {
   title: 'タスク',
   add: 'タスクを追加',
   groups: {
@@ -13,13 +13,10 @@ export const tasks: typeof english = {
   empty: 'タスクはまだありません',
   emptyHint: '一度きりの用事も、くり返す家事も追加できます。',
   nothingDue: '今日の残りタスクはありません',
-  left_one: '残り{{count}}件',
   left_other: '残り{{count}}件',
-  more_one: 'ほか{{count}}件を見る',
   more_other: 'ほか{{count}}件を見る',
   overdue: '期限切れ',
   missed: '未実施',
-  behind_one: '{{count}}回未実施',
   behind_other: '{{count}}回未実施',
   noDay: '期日なし',
   savedUndated: 'タスクの「いつでも」に保存しました',

@@ -1,6 +1,6 @@
-import type { timeline as english } from '../en/timeline';
+import type { Japanese } from './types';
 
-export const timeline: typeof english = {
+export const timeline: Japanese['timeline'] = {
   search: '記録を検索',
   filters: '絞り込み',
   type: '表示する記録',
@@ -13,13 +13,10 @@ export const timeline: typeof english = {
   from: '開始日',
   to: '終了日',
   anyDay: '指定なし',
-  others_one: 'ほか{{count}}件',
   others_other: 'ほか{{count}}件',
   clear: '絞り込みを解除',
-  show_one: '{{count}}件を表示',
   show_other: '{{count}}件を表示',
   done: '完了',
-  matches_one: '{{count}}件',
   matches_other: '{{count}}件',
   total: '合計',
   goToDay: '日付へ移動',
@@ -28,9 +25,7 @@ export const timeline: typeof english = {
   allDays: 'すべての日',
   shade: '色分け',
   shades: { spending: '支出', events: 'イベント', activity: '記録の数' },
-  events_one: 'イベント{{count}}件',
   events_other: 'イベント{{count}}件',
-  activeDays_one: '記録のある日は{{count}}日',
   activeDays_other: '記録のある日は{{count}}日',
   reached: '目標達成',
   kept: '上限内で達成',
@@ -40,7 +35,6 @@ export const timeline: typeof english = {
   emptyDay: 'この日の記録はありません',
   onThisDay: '過去の今日',
   noMemories: '過去の同じ日の記録はありません',
-  yearsAgo_one: '{{count}}年前',
   yearsAgo_other: '{{count}}年前',
   youSpent: '{{amount}}使いました',
   seeWhatYouDid: 'この日の記録を見る',

@@ -1,6 +1,6 @@
-import type { wishes as english } from '../en/wishes';
+import type { Japanese } from './types';
 
-export const wishes: typeof english = {
+export const wishes: Japanese['wishes'] = {
   title: 'やりたいこと',
   one: 'やりたいこと',
   add: 'やりたいことを追加',
@@ -16,7 +16,6 @@ export const wishes: typeof english = {
   approve: '承認',
   reject: '却下',
   rejected: '却下済み',
-  toDecide_one: '承認待ち{{count}}件',
   toDecide_other: '承認待ち{{count}}件',
   needsNewApproval:
     '{{name}}が承認した見積もりと異なるため、「提案中」に戻ります。',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Card, Group, Row, Screen, Text } from '@components';
 import { eventTitle } from '@components/eventKinds';
+import { format } from '@config/format';
 import { payerOf } from '@domain/costs/people';
 import { periodOf } from '@domain/costs/prorate';
 import { countedAmount, sharesOf } from '@domain/costs/shares';
@@ -12,7 +13,6 @@ import type { Cost } from '@domain/entities/cost';
 import type { LifeEvent } from '@domain/entities/event';
 import { eventOf } from '@domain/ledger/links';
 import { useCategories } from '@hooks/useCategories';
-import { useFormat } from '@hooks/useFormat';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 
@@ -56,7 +56,6 @@ type LockedCostProps = { cost: Cost; lock: 'settled' | 'forbidden' };
 /** A cost that can be read but not changed, and why. */
 export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
   const { t } = useTranslation();
-  const format = useFormat();
   const categories = useCategories();
   const { nameOf, nameOfPerson } = usePeople();
   const event = eventOf(useLedger(), cost);

@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { amountFrom, amountText } from '@components';
 import { type Person, userWith } from '@domain/costs/people';
@@ -125,7 +125,7 @@ export const paidFrom = ({
     payer:
       payer.userId || payer.name?.trim()
         ? undefined
-        : i18next.t('costs.payerNameNeeded'),
+        : t('costs.payerNameNeeded'),
     split: unreadShare(split, currency),
   };
   return Object.values(errors).some(Boolean)

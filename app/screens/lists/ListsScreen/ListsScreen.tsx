@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Group, Icon, Row, Screen, Stack, Text } from '@components';
+import { Card, Group, Icon, Screen, Stack, Text } from '@components';
 import { allRecords } from '@domain/ledger/table';
 import { awaitsDecisionBy } from '@domain/sharing/wishes';
 import { useAccount } from '@hooks/useAccount';
 import { useLedger } from '@hooks/useLedger';
 
+import { PageRow } from '../../PageRow';
 import { styles } from './styles';
 
 const MAIN_LISTS = [
@@ -60,10 +61,9 @@ export const ListsScreen = (): ReactNode => {
           {lists.map(
             ({ route, icon }) =>
               (route !== 'Household' || hasHousehold) && (
-                <Row
+                <PageRow
                   key={route}
-                  flat
-                  chevron
+                  to={route}
                   icon={icon}
                   title={t(`log.lists.${route}`)}
                   value={
@@ -71,7 +71,6 @@ export const ListsScreen = (): ReactNode => {
                       ? t('wishes.toDecide', { count: toDecide })
                       : undefined
                   }
-                  onPress={() => navigation.navigate(route)}
                 />
               ),
           )}

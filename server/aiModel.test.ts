@@ -1,6 +1,6 @@
-import { startServer } from '../testing';
-import { askModel, hasModel } from './model';
-import { startModel } from '../testing/aiStandIn';
+import { startServer } from './testing';
+import { askModel, hasModel } from './aiModel';
+import { startModel } from './testing/aiStandIn';
 
 const QUESTION = { system: 'Be brief.', text: 'What stands out?' };
 

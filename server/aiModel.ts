@@ -6,9 +6,9 @@ import type {
 import { DAY_MS } from '@domain/dates/days';
 import { LIMITS } from '@domain/limits';
 
-import type { Context } from '../context';
-import { Refusal } from '../http/errors';
-import { type Limit, refund, spend } from '../limits';
+import type { Context } from './context';
+import { Refusal } from './http/errors';
+import { type Limit, refund, spend } from './limits';
 
 /** The server gives up this long before the app does, so that the app hears why. */
 export const HEAD_START_MS = 3_000;
