@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import {
   type Payment,
   paymentsToWrite,
-  type Written,
+  type PaymentsWritten,
 } from '@domain/costs/repeating';
 import { localDay } from '@domain/dates/days';
 import type { Cost } from '@domain/entities/cost';
@@ -56,7 +56,7 @@ export const createPaymentWriter = (
       : [];
     for (const record of records) {
       const key = `payments/${record.id}`;
-      const stored = device.get<Written>(key);
+      const stored = device.get<PaymentsWritten>(key);
       const written = stored && {
         ...stored,
         record: currentRecord(

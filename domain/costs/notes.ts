@@ -8,7 +8,7 @@ export const noteKey = remember(({ note }: Pick<Cost, 'note'>) =>
 );
 
 /** The costs' notes, folded for searching in one go and in their order. */
-export const notesOf = remember((costs: readonly Cost[]) =>
+export const searchableNotes = remember((costs: readonly Cost[]) =>
   foldSearch(
     costs.map(({ note }) => note.replace(/\n/g, ' ')).join('\n'),
   ).split('\n'),

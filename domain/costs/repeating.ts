@@ -182,13 +182,13 @@ export const changedOn = (
 };
 
 /** How far a device has written a repeating cost, and the record that it went by. */
-export type Written = { record: RepeatingCost; through: Day };
+export type PaymentsWritten = { record: RepeatingCost; through: Day };
 
 /** The payments that have come, less those that the device wrote before: it may have seen them deleted since. */
 export const paymentsToWrite = (
   record: RepeatingCost,
   today: Day,
-  written: Written | undefined,
+  written: PaymentsWritten | undefined,
 ): Payment[] => {
   if (!written || isEqual(written.record, record)) {
     return paymentsOf(record, today, written?.through);

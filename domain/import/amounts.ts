@@ -1,7 +1,7 @@
 import { digitsOf, isCurrency } from '../money/currency';
 
 /** A cell that holds an amount, before its currency and its file's decimal mark are known. */
-export type Figure = {
+export type WrittenAmount = {
   isNegative: boolean;
   /** Digits, with their points and commas. */
   digits: string;
@@ -21,7 +21,7 @@ const GROUPED = /^[1-9]\d{0,2}(?:(?:\D\d{3})+|(?:\D\d{2})+\D\d{3})$/;
 /** `1,234` and `1.234` are a thousand in one file and one and a bit in another. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-export const figureIn = (cell: string): Figure | null => {
+export const figureIn = (cell: string): WrittenAmount | null => {
   const plain = PLAIN.exec(
     EXPONENT.test(cell) ? Number(cell).toFixed(6) : cell,
   );
@@ -68,14 +68,16 @@ const ownMarkOf = (digits: string): string | null => {
 };
 
 /** The decimal mark of the first figure that shows one. */
-export const decimalMarkOf = (figures: readonly Figure[]): string | null => {
+export const decimalMarkOf = (
+  figures: readonly WrittenAmount[],
+): string | null => {
   const telling = figures.find(({ digits }) => ownMarkOf(digits));
   return telling ? ownMarkOf(telling.digits) : null;
 };
 
 /** A figure in minor units, rounded half up. Null when its marks make no number. */
 export const minorUnitsOf = (
-  { digits, isNegative }: Figure,
+  { digits, isNegative }: WrittenAmount,
   currency: string,
   decimalMark: string | null,
 ): number | null => {

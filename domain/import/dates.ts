@@ -130,7 +130,7 @@ export const orderOf = (dates: readonly WrittenDate[]): DateOrder | null => {
 const HALF_YEAR = 6;
 
 /** Each row's day. Those with no year end in `lastYear`, and may run over New Year in either direction. */
-export const daysOf = (
+export const daysOfRows = (
   dates: readonly (Parts | null | undefined)[],
   lastYear: number,
 ): (Day | null)[] => {

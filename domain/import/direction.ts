@@ -1,21 +1,21 @@
 import { rememberByText } from '../rememberEach';
 import { figureIn } from './amounts';
-import { figuresAt, type Layout } from './layout';
+import { figuresAt, type FileLayout } from './layout';
 import { INCOME_TEXT, type Marker, MARKER_OF, wordOf } from './words';
 
 /** Makes a reader of what a row's marker columns say. */
 export const markersOf = ({
   markers,
-}: Layout): ((cells: readonly string[]) => (Marker | undefined)[]) => {
+}: FileLayout): ((cells: readonly string[]) => (Marker | undefined)[]) => {
   const markerOf = rememberByText(cell => MARKER_OF.get(wordOf(cell)));
   return cells => markers.map(at => markerOf(cells[at] ?? ''));
 };
 
-export const moneyColumnOf = ({ columns }: Layout): number =>
+export const moneyColumnOf = ({ columns }: FileLayout): number =>
   columns.amount ?? columns.out ?? -1;
 
 /** Whether any amount has a minus. Without one, only markers tell money in from money out. */
-export const hasSigns = (layout: Layout): boolean => {
+export const hasSigns = (layout: FileLayout): boolean => {
   const at = moneyColumnOf(layout);
   return layout.rows.some(({ cells }) => {
     const cell = cells[at] ?? '';
@@ -27,13 +27,13 @@ export const hasSigns = (layout: Layout): boolean => {
 const VOTERS = 200;
 
 /** -1 if most of these rows are negative, 0 if there are none, and else 1. */
-const usualSign = (layout: Layout, rows: readonly string[][]): number => {
+const usualSign = (layout: FileLayout, rows: readonly string[][]): number => {
   const figures = figuresAt(rows, moneyColumnOf(layout));
   const negative = figures.filter(figure => figure.isNegative).length;
   return negative > figures.length / 2 ? -1 : Math.sign(figures.length);
 };
 
-const signOfMarked = (layout: Layout, marker: Marker): number => {
+const signOfMarked = (layout: FileLayout, marker: Marker): number => {
   const marked = markersOf(layout);
   const rows = layout.rows
     .filter(({ cells }) => marked(cells).includes(marker))
@@ -43,10 +43,10 @@ const signOfMarked = (layout: Layout, marker: Marker): number => {
 };
 
 /** Whether money in has the sign of money out, so that only its marker tells it. */
-export const isToldByMarkers = (layout: Layout): boolean =>
+export const isToldByMarkers = (layout: FileLayout): boolean =>
   signOfMarked(layout, 'in') === signOfMarked(layout, 'out');
 
-export type Direction = {
+export type MoneyDirection = {
   costsArePositive: boolean;
   /** Only their number speaks for the positive amounts, which may as well be income. */
   isDirectionGuessed: boolean;
@@ -56,7 +56,7 @@ export type Direction = {
  * Whether costs are the positive amounts, as on many cards. Markers tell best, then rows that are
  * plainly income, then the kind of file, and last that costs outnumber the rest.
  */
-export const directionOf = (layout: Layout): Direction => {
+export const directionOf = (layout: FileLayout): MoneyDirection => {
   const { columns, sample } = layout;
   const at = moneyColumnOf(layout);
   const figures = figuresAt(sample, at).filter(({ digits }) =>

@@ -14,7 +14,7 @@ import {
   markersOf,
   moneyColumnOf,
 } from './direction';
-import { figuresAt, type Layout } from './layout';
+import { figuresAt, type FileLayout } from './layout';
 import {
   addsUpToNothing,
   peopleNamed,
@@ -25,7 +25,7 @@ import {
   APP_WORD,
   BALANCE_TEXT,
   IS_NO,
-  type Role,
+  type ColumnRole,
   SETTLING_CATEGORY,
   TRANSFER_CATEGORY,
   TRANSFER_PAYEE,
@@ -83,8 +83,8 @@ const markPairs = (entries: readonly Entry[], account: number): void =>
     }
   });
 
-export function* entriesOf(
-  layout: Layout,
+export function* readEntries(
+  layout: FileLayout,
   days: readonly (Day | null)[],
   { currency: usual, me, costsArePositive }: Settings,
 ): Work<Entry[]> {
@@ -110,7 +110,7 @@ export function* entriesOf(
   const entries: Entry[] = [];
 
   yield* forEachOf(layout.rows, ({ line, cells }, index) => {
-    const text = (role: Role): string => cellAt(cells, columns[role]);
+    const text = (role: ColumnRole): string => cellAt(cells, columns[role]);
     const figure = figureIn(cellAt(cells, at));
     const currency =
       currencyNamed(text('currency') || (figure?.unit ?? '')) ?? usual;

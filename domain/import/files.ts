@@ -2,13 +2,13 @@ import type { Ledger } from '../ledger/table';
 import { LIMITS } from '../limits';
 import { between, type Work } from '../work';
 import type { ImportEntry } from './history';
-import { type Layout, openFile } from './layout';
+import { type FileLayout, openFile } from './layout';
 import { type Candidate, candidatesOf } from './match';
 import { type Answers, read, type Reading } from './read';
 import type { FileProblem } from './table';
 
 export type TextFile = { name: string; text: string };
-export type OpenFile = { name: string; layout: Layout };
+export type OpenFile = { name: string; layout: FileLayout };
 export type RefusedFile = { name: string; problem: FileProblem };
 
 export type Opened = { files: OpenFile[]; refused: RefusedFile[] };

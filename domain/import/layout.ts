@@ -1,9 +1,14 @@
 import type { Work } from '../work';
-import { currencyNamed, type Figure, figureIn, minorUnitsOf } from './amounts';
+import {
+  currencyNamed,
+  type WrittenAmount,
+  figureIn,
+  minorUnitsOf,
+} from './amounts';
 import { dateIn, serialAsDay } from './dates';
 import { HEAD_ROWS, headerAt, rowsUnder } from './header';
 import { addsUpToNothing } from './shares';
-import { type FileProblem, isEntry, type FileRow, rowsOf } from './table';
+import { type FileProblem, isEntry, type FileRow, splitRows } from './table';
 import {
   CARD_HEADERS,
   HEADER_PARTS,
@@ -11,15 +16,15 @@ import {
   KNOWN_HEADERS,
   MARKER_HEADERS,
   MARKER_OF,
-  type Role,
+  type ColumnRole,
   wordOf,
 } from './words';
 
 /** Each role's place in a row. */
-export type Columns = Partial<Record<Role, number>>;
+export type ColumnPlaces = Partial<Record<ColumnRole, number>>;
 
 /** A file, with what its columns hold. */
-export type Layout = {
+export type FileLayout = {
   /** The same for every export of one bank or app. */
   key: string;
   /** Empty when the file has none. */
@@ -28,7 +33,7 @@ export type Layout = {
   rows: FileRow[];
   /** The first of them that have a date and an amount. */
   sample: string[][];
-  columns: Columns;
+  columns: ColumnPlaces;
   markers: number[];
   /** The columns of the people in a group's export, with what each paid less their share. */
   people: number[];
@@ -41,7 +46,7 @@ export type Layout = {
 const SAMPLE_ROWS = 200;
 const MOST_COLUMNS = 100;
 const MONEY = ['amount', 'out', 'in'] as const;
-const ROLES = Object.keys(HEADERS) as Role[];
+const ROLES = Object.keys(HEADERS) as ColumnRole[];
 const JAPANESE = /[\u3040-\u30ff\u4e00-\u9fff]/;
 const CODE = /\b[A-Z]{3}\b|[€£円]|\b(?:euros?|EUROS?)\b/g;
 
@@ -51,8 +56,10 @@ const filled = (sample: readonly string[][], at: number): string[] =>
 const mostly = (cells: string[], test: (cell: string) => unknown): boolean =>
   cells.filter(test).length > cells.length / 2;
 
-export const figuresAt = (sample: readonly string[][], at = -1): Figure[] =>
-  filled(sample, at).flatMap(cell => figureIn(cell) ?? []);
+export const figuresAt = (
+  sample: readonly string[][],
+  at = -1,
+): WrittenAmount[] => filled(sample, at).flatMap(cell => figureIn(cell) ?? []);
 
 /** In a file with a currency column, the columns of amounts under names, if each row of them adds up to nothing. */
 const peopleIn = (words: string[], sample: string[][]): number[] => {
@@ -85,10 +92,10 @@ const peopleIn = (words: string[], sample: string[][]): number[] => {
     : [];
 };
 
-const byHeader = (words: string[], sample: string[][]): Columns => {
-  const columns: Columns = {};
+const byHeader = (words: string[], sample: string[][]): ColumnPlaces => {
+  const columns: ColumnPlaces = {};
   const isFree = (at: number): boolean => !Object.values(columns).includes(at);
-  const fits = (role: Role, at: number): boolean => {
+  const fits = (role: ColumnRole, at: number): boolean => {
     const cells = filled(sample, at);
     if (MONEY.some(money => money === role)) {
       return cells.length === 0 || mostly(cells, figureIn);
@@ -105,13 +112,13 @@ const byHeader = (words: string[], sample: string[][]): Columns => {
     }
     return true;
   };
-  const assign = (role: Role, places: number[]): void => {
+  const assign = (role: ColumnRole, places: number[]): void => {
     const place = places.find(at => at >= 0 && isFree(at) && fits(role, at));
     if (place !== undefined) {
       columns[role] ??= place;
     }
   };
-  const placesOf = (role: Role): number[] =>
+  const placesOf = (role: ColumnRole): number[] =>
     HEADERS[role].map(word => words.indexOf(word));
 
   ROLES.forEach(role => assign(role, placesOf(role)));
@@ -122,7 +129,7 @@ const byHeader = (words: string[], sample: string[][]): Columns => {
       (columns.amount ?? columns[role === 'in' ? 'in' : 'out']) === undefined;
     if (isNeeded) {
       assign(
-        role as Role,
+        role as ColumnRole,
         words.flatMap((word, at) => (part.test(word) ? at : [])),
       );
     }
@@ -133,7 +140,7 @@ const byHeader = (words: string[], sample: string[][]): Columns => {
 /** How much a column looks like amounts, as against account, cheque or row numbers. */
 const moneyScore = (sample: string[][], at: number): number => {
   const figures = figuresAt(sample, at);
-  const some = (test: (figure: Figure) => unknown): number =>
+  const some = (test: (figure: WrittenAmount) => unknown): number =>
     Number(figures.some(test));
   const values = figures.map(({ digits }) => Number(digits));
   const stepsBy = (step: number): number =>
@@ -152,7 +159,7 @@ const moneyScore = (sample: string[][], at: number): number => {
 };
 
 /** Fills the roles that the header leaves open by what the cells hold. */
-const byCells = (named: Columns, sample: string[][]): Columns => {
+const byCells = (named: ColumnPlaces, sample: string[][]): ColumnPlaces => {
   const columns = { ...named };
   const width = Math.max(0, ...sample.map(cells => cells.length));
   const places = Array.from(Array(Math.min(width, MOST_COLUMNS)).keys());
@@ -211,7 +218,7 @@ const markersIn = (words: string[], sample: string[][]): number[] =>
   });
 
 /** A currency that only some rows have, each just after a second amount, is that of a price abroad. */
-const isPriceAbroad = (columns: Columns, sample: string[][]): boolean => {
+const isPriceAbroad = (columns: ColumnPlaces, sample: string[][]): boolean => {
   const at = columns.currency ?? 0;
   const abroad = sample.filter(cells => currencyNamed(cells[at] ?? ''));
   return (
@@ -222,7 +229,10 @@ const isPriceAbroad = (columns: Columns, sample: string[][]): boolean => {
 };
 
 /** Some files give an amount twice: signed, and again under in or out. */
-const withOneAmount = (columns: Columns, sample: string[][]): Columns => {
+const withOneAmount = (
+  columns: ColumnPlaces,
+  sample: string[][],
+): ColumnPlaces => {
   const { amount, out, in: incoming, ...rest } = columns;
   const isSigned = figuresAt(sample, amount).some(figure => figure.isNegative);
   return amount === undefined ||
@@ -231,7 +241,7 @@ const withOneAmount = (columns: Columns, sample: string[][]): Columns => {
     : { ...rest, amount };
 };
 
-const layoutOf = (all: readonly FileRow[]): Layout => {
+const layoutOf = (all: readonly FileRow[]): FileLayout => {
   const at = headerAt(all);
   const header = all[at]?.cells ?? [];
   const words = header.map(wordOf);
@@ -270,8 +280,8 @@ const layoutOf = (all: readonly FileRow[]): Layout => {
 };
 
 /** Splits a file and finds its columns, or says why it holds no costs. */
-export function* openFile(text: string): Work<Layout | FileProblem> {
-  const rows = yield* rowsOf(text);
+export function* openFile(text: string): Work<FileLayout | FileProblem> {
+  const rows = yield* splitRows(text);
   if (typeof rows === 'string') {
     return rows;
   }

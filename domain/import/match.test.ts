@@ -58,13 +58,17 @@ test('a cost that was imported and deleted does not come back', () => {
   expect(readTexts(file(COFFEE), {}, { history }).rows).toEqual(['imported']);
 });
 
-test('a cost logged by hand is the twin of one row, the nearest', () => {
+test('a cost logged by hand is the duplicate of one row, the nearest', () => {
   const cost = typed({ amount: 300, date: '2026-03-02' });
   const ledger = ledgerOf({ costs: [cost] });
   const late = '2026-03-04,Coffee,-3.00,USD,';
   const { candidates } = readTexts(file(late, COFFEE, COFFEE), {}, { ledger });
-  expect(candidates.map(row => row.twin)).toEqual([undefined, cost, undefined]);
-  expect(readTexts(file(late), {}, { ledger }).rows).toEqual(['twin']);
+  expect(candidates.map(row => row.duplicate)).toEqual([
+    undefined,
+    cost,
+    undefined,
+  ]);
+  expect(readTexts(file(late), {}, { ledger }).rows).toEqual(['duplicate']);
   expect(
     readTexts(file('2026-03-09,Coffee,-3.00,USD,'), {}, { ledger }).taken,
   ).toHaveLength(1);
@@ -80,8 +84,8 @@ test("a purchase in both a bank's and an app's file is added once", () => {
   const after = first => ({
     ledger: ledgerOf({ costs: costsOf(readTexts(first)) }),
   });
-  expect(readTexts(app, {}, after(bank)).rows[0]).toBe('twin');
-  expect(readTexts(bank, {}, after(app)).rows[1]).toBe('twin');
+  expect(readTexts(app, {}, after(bank)).rows[0]).toBe('duplicate');
+  expect(readTexts(bank, {}, after(app)).rows[1]).toBe('duplicate');
   expect(readTexts([bank, app]).total.amount).toBe(1300);
 });
 

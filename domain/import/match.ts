@@ -2,12 +2,12 @@ import { allRecords, type Ledger } from '../ledger/table';
 import { LIMITS } from '../limits';
 import { between, forEachOf, type Work } from '../work';
 import { categorizer, NOTE_JOINT } from './categories';
+import { type Purchase, type Source, duplicatesOf } from './duplicates';
 import type { Entry, Reason } from './entries';
 import { idsIn, type ImportEntry } from './history';
 import { identifier } from './ids';
-import { type Purchase, type Source, twinsOf } from './twins';
 
-type LeftOut = Reason | 'imported' | 'twin';
+type LeftOut = Reason | 'imported' | 'duplicate';
 
 /** A row as it would be stored, set beside what the user already has. */
 export type Candidate = {
@@ -20,7 +20,7 @@ export type Candidate = {
   category: string;
   leftOut: LeftOut | null;
   /** The cost that it seems to be, logged by hand or from another source. */
-  twin?: Purchase;
+  duplicate?: Purchase;
 };
 
 export const canBeCost = ({ day, amount }: Entry): boolean =>
@@ -72,9 +72,11 @@ export function* candidatesOf(
       sources[file].fresh.push({ ...purchase, category: candidate.category });
     }
   });
-  const twins = yield* between(1, 1, twinsOf(sources, costs));
+  const duplicates = yield* between(1, 1, duplicatesOf(sources, costs));
   return [...candidates.values()].map(candidate => {
-    const twin = twins.get(candidate.id);
-    return twin ? { ...candidate, twin, leftOut: 'twin' } : candidate;
+    const duplicate = duplicates.get(candidate.id);
+    return duplicate
+      ? { ...candidate, duplicate, leftOut: 'duplicate' }
+      : candidate;
   });
 }

@@ -19,7 +19,7 @@ export type Choices = {
 /** The costs, and each reason for leaving a row out. */
 export const GROUPS = [
   'cost',
-  'twin',
+  'duplicate',
   'imported',
   'moneyIn',
   'transfer',

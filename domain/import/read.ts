@@ -4,16 +4,16 @@ import { currencyNamed, figureIn } from './amounts';
 import {
   dateIn,
   type DateOrder,
-  daysOf,
+  daysOfRows,
   orderOf,
   serialAsDay,
   type WrittenDate,
 } from './dates';
-import { type Direction, directionOf, moneyColumnOf } from './direction';
-import { cellAt, entriesOf, type Entry } from './entries';
-import { type Columns, figuresAt, type Layout } from './layout';
+import { type MoneyDirection, directionOf, moneyColumnOf } from './direction';
+import { cellAt, readEntries, type Entry } from './entries';
+import { type ColumnPlaces, figuresAt, type FileLayout } from './layout';
 import { peopleNamed } from './shares';
-import { DITTO, type Role, TOTAL_TEXT } from './words';
+import { DITTO, type ColumnRole, TOTAL_TEXT } from './words';
 
 /** What the user has said about a file. */
 export type Answers = {
@@ -23,16 +23,16 @@ export type Answers = {
   currency?: string;
   /** Their name among a group's people. */
   me?: string;
-  columns?: Columns;
+  columns?: ColumnPlaces;
   costsArePositive?: boolean;
 };
 
 /** What a file cannot tell. */
-export type Question = 'order' | 'year' | 'currency' | 'me';
+export type FileQuestion = 'order' | 'year' | 'currency' | 'me';
 
-export type Reading = Direction & {
+export type Reading = MoneyDirection & {
   /** The answered ones too. */
-  questions: Question[];
+  questions: FileQuestion[];
   people: string[];
   /** None until every question is answered. */
   entries: Entry[];
@@ -52,10 +52,10 @@ export const CHOSEN_ROLES = [
 
 /** A column has one role, and a file has either an amount or its money out and in. */
 export const withColumn = (
-  columns: Columns,
-  role: Role,
+  columns: ColumnPlaces,
+  role: ColumnRole,
   at: number | undefined,
-): Columns => {
+): ColumnPlaces => {
   const rivals =
     { amount: ['out', 'in'], out: ['amount'] }[role as string] ?? [];
   const kept = Object.entries(columns).filter(
@@ -72,7 +72,10 @@ const fullDateIn = (cell: string): WrittenDate | null =>
  * Whether a row with no date is one more purchase of the day above. A sum is not, nor what follows
  * a blank line, nor a planned payment, which has its date in another column.
  */
-const continuesDay = ({ rows, columns }: Layout, index: number): boolean => {
+const continuesDay = (
+  { rows, columns }: FileLayout,
+  index: number,
+): boolean => {
   const { line, cells } = rows[index];
   const above = rows[index - 1];
   return (
@@ -88,7 +91,7 @@ const continuesDay = ({ rows, columns }: Layout, index: number): boolean => {
   );
 };
 
-function* datesOf(layout: Layout): Work<(WrittenDate | null)[]> {
+function* datesOf(layout: FileLayout): Work<(WrittenDate | null)[]> {
   const dateOf = rememberByText(cell =>
     dateIn(serialAsDay(cell), layout.isJapanese),
   );
@@ -103,7 +106,7 @@ function* datesOf(layout: Layout): Work<(WrittenDate | null)[]> {
 }
 
 /** The first in the currency column. A column with gaps names only the exceptions. */
-const listedCurrency = (layout: Layout): string | null => {
+const listedCurrency = (layout: FileLayout): string | null => {
   const listed = layout.sample
     .filter(cells => /[1-9]/.test(cellAt(cells, moneyColumnOf(layout))))
     .map(cells => cellAt(cells, layout.columns.currency));
@@ -115,7 +118,7 @@ const listedCurrency = (layout: Layout): string | null => {
 };
 
 /** The currency that the signs beside a file's amounts agree on. */
-const signedCurrency = (layout: Layout): string | null => {
+const signedCurrency = (layout: FileLayout): string | null => {
   const { columns, sample, isJapanese } = layout;
   const [unit, other] = new Set(
     [moneyColumnOf(layout), columns.in, columns.balance]
@@ -130,7 +133,7 @@ const signedCurrency = (layout: Layout): string | null => {
 };
 
 /** Reads a file's rows, once the user has answered what it cannot tell. */
-export function* read(found: Layout, answers: Answers): Work<Reading> {
+export function* read(found: FileLayout, answers: Answers): Work<Reading> {
   const layout = { ...found, columns: answers.columns ?? found.columns };
   const { sample, header } = layout;
   const dates = yield* between(0, 0.2, datesOf(layout));
@@ -146,7 +149,7 @@ export function* read(found: Layout, answers: Answers): Work<Reading> {
       listedCurrency(layout) ?? layout.currency ?? signedCurrency(layout),
     me: layout.people.length > 0 ? null : '',
   };
-  const questions = (Object.keys(told) as Question[]).filter(
+  const questions = (Object.keys(told) as FileQuestion[]).filter(
     question => told[question] === null,
   );
   const people = peopleNamed(layout.people.map(at => header[at]));
@@ -158,20 +161,20 @@ export function* read(found: Layout, answers: Answers): Work<Reading> {
           isDirectionGuessed: false,
         };
   const reading = { questions, people, ...direction, entries: [] };
-  const isOpen = (question: Question): boolean =>
+  const isOpen = (question: FileQuestion): boolean =>
     question === 'me' ? !people.includes(answers.me ?? '') : !answers[question];
   if (questions.some(isOpen)) {
     return reading;
   }
   const order = told.order ?? (answers.order as DateOrder);
-  const days = daysOf(
+  const days = daysOfRows(
     dates.map(date => date?.[order]),
     answers.year ?? 0,
   );
   const entries = yield* between(
     0.2,
     1,
-    entriesOf(layout, days, {
+    readEntries(layout, days, {
       currency: told.currency ?? (answers.currency as string),
       me: answers.me,
       costsArePositive: direction.costsArePositive,

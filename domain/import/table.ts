@@ -64,7 +64,7 @@ const separatorOf = (text: string): string =>
   }).sort((a, b) => b.entries - a.entries || b.cells - a.cells)[0].delimiter;
 
 /** Splits a file into rows. A quote that is never closed spoils only its own line. */
-export function* rowsOf(file: string): Work<FileRow[] | FileProblem> {
+export function* splitRows(file: string): Work<FileRow[] | FileProblem> {
   if (NOT_CSV.test(file.slice(0, 1_000))) {
     return 'notCsv';
   }

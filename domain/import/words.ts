@@ -61,10 +61,10 @@ export const HEADERS = {
   counted: wordsIn('計算対象'),
 };
 
-export type Role = keyof typeof HEADERS;
+export type ColumnRole = keyof typeof HEADERS;
 
 /** Parts of a header, for the roles that no whole one has filled. */
-export const HEADER_PARTS: Partial<Record<Role, RegExp>> = {
+export const HEADER_PARTS: Partial<Record<ColumnRole, RegExp>> = {
   date: /\bdate\b|datum|日$/,
   out: /^(?:debit|withdrawal|expense)s? (?!card|credit)|出金|引出/,
   in: /^(?:credit|deposit|income)s? (?!card|debit)|^入金|預入/,

@@ -1,4 +1,4 @@
-import { notesOf } from '../costs/notes';
+import { searchableNotes } from '../costs/notes';
 import { monthRange } from '../dates/days';
 import { chargesWithin } from '../patterns/charges';
 import { fixedSplitOf } from '../reports/fixed';
@@ -44,7 +44,7 @@ export const warmUpSteps = (
         () => wasLogged(ledger, viewer.today, range),
         () =>
           linesByMonth(ledger, { ...viewer, onDate: true }, { month }).map(
-            ({ costs }) => notesOf(costs),
+            ({ costs }) => searchableNotes(costs),
           ),
       ];
     }),

@@ -1,5 +1,5 @@
 /** What a line's figure is. `due` is a total that says it is the last word. */
-export type Role =
+export type FigureRole =
   | 'due'
   | 'total'
   | 'subtotal'
@@ -20,10 +20,10 @@ const TAX = '(?:[g6][s5]t|vat|hst|pst|sst|tax)';
 const COUNT = '(?:q[tu]y|quantity|items?|units?)';
 const INCLUSIVE = '(?:\\b[il1]nc|with|after|w/)';
 
-const rule = (role: Role, ...patterns: string[]): [Role, RegExp] => [
-  role,
-  new RegExp(patterns.join('|'), 'i'),
-];
+const rule = (
+  role: FigureRole,
+  ...patterns: string[]
+): [FigureRole, RegExp] => [role, new RegExp(patterns.join('|'), 'i')];
 
 /** The first rule that fits decides. */
 const RULES = [
@@ -110,7 +110,7 @@ const RULES = [
   ),
 ];
 
-export const roleOf = (line: string): Role =>
+export const roleOf = (line: string): FigureRole =>
   RULES.find(([, pattern]) => pattern.test(line))?.[0] ?? 'item';
 
 export const namesTax = (line: string): boolean =>

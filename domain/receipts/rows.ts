@@ -1,7 +1,7 @@
 import { type Figure, figureOn } from './figures';
-import { namesTax, type Role, roleOf } from './roles';
+import { namesTax, type FigureRole, roleOf } from './roles';
 
-export type LabelledFigure = Figure & { role: Role };
+export type LabelledFigure = Figure & { role: FigureRole };
 
 /** Cash rounding moves a total by less than this many minor units. */
 export const ROUNDING = 10;
@@ -25,7 +25,7 @@ const roleInPlace = (
   line: string,
   row: LabelledFigure,
   above: LabelledFigure[],
-): Role => {
+): FigureRole => {
   const { role, value, isBlurred } = row;
   const firstSum = above.findIndex(isSum);
   if (role === 'rounding' && value >= 100 && !isBlurred) {

@@ -1,7 +1,7 @@
 import { sum } from 'simple-statistics';
 
 import { hasDecimals } from './figures';
-import type { Role } from './roles';
+import type { FigureRole } from './roles';
 import {
   isTotal,
   type LabelledFigure,
@@ -22,7 +22,7 @@ const WEIGHTS = {
   impossible: -3,
 };
 
-const valuesOf = (rows: LabelledFigure[], role: Role): number[] =>
+const valuesOf = (rows: LabelledFigure[], role: FigureRole): number[] =>
   rows.filter(row => row.role === role).map(row => row.value);
 
 /** The totals above the payment, and one that follows a tip. */

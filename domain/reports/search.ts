@@ -1,4 +1,4 @@
-import { notesOf } from '../costs/notes';
+import { searchableNotes } from '../costs/notes';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import { foldSearch } from '../fold';
@@ -107,6 +107,6 @@ export const linesFound = (
   search: Search,
   { costs, lines }: MonthLines,
 ): Line[] => {
-  const notes = lines[0]?.days ? [] : notesOf(costs);
+  const notes = lines[0]?.days ? [] : searchableNotes(costs);
   return lines.filter((line, index) => search.cost(line, notes[index]));
 };

@@ -14,10 +14,9 @@ import type { Problem } from '../entities/problems';
 import { type Field, shapeOf, type Values } from '../entities/shape';
 import { unguarded } from '../export/csv';
 import { EXPORT_FORMAT, EXPORT_VERSION } from '../export/everything';
+import type { TextFile } from '../import/files';
 import { LIMITS } from '../limits';
 import { forEachOf, type Work } from '../work';
-
-export type ExportFile = { name: string; text: string };
 
 export type Lists = { [E in Entity]: RecordOf<E>[] };
 
@@ -162,7 +161,7 @@ export const listsOf = (
 
 /** Reads files of one account as one export. Of a record that several hold, the last changed counts. */
 export function* readExports(
-  files: readonly ExportFile[],
+  files: readonly TextFile[],
 ): Work<Exported | ExportRefusal> {
   let origin: Exported['origin'];
   let rows: (FileContents['rows'][number] & { file: string })[] = [];

@@ -6,6 +6,7 @@ import { type AnyRecord, type Entity, ENTITY_PATHS } from '../entities';
 import type { Cost } from '../entities/cost';
 import type { RepeatingCost } from '../entities/repeatingCost';
 import type { Wish } from '../entities/wish';
+import type { TextFile } from '../import/files';
 import { isLocked } from '../ledger/links';
 import { type Ledger, recordsById, type Table } from '../ledger/table';
 import { photosOf } from '../photos';
@@ -17,7 +18,6 @@ import { idMapOf, type Move, movedRecord } from './ids';
 import { exporterOf, madePrivate } from './private';
 import {
   type Exported,
-  type ExportFile,
   type ExportRefusal,
   readExports,
   type Unreadable,
@@ -100,7 +100,7 @@ const deletedPayments = (
 
 /** Works out how this app's own export comes into an account, so that nothing is there twice. */
 export function* restoreOf(
-  files: readonly ExportFile[],
+  files: readonly TextFile[],
   ledger: Ledger,
   user: Couple,
 ): Work<Restore | ExportRefusal> {

@@ -2,7 +2,7 @@ import { cleanCode, codeTypeOf, keysOf } from '@domain/pantry/barcode';
 import type { CatalogueProduct } from '@domain/pantry/products';
 
 import type { Db } from '../database/tables';
-import type { Entry } from './entry';
+import type { CatalogueEntry } from './entry';
 
 /** Finds a code in any of its forms, and answers with the form that was asked for. */
 export const lookUp = async (
@@ -24,7 +24,10 @@ export const lookUp = async (
 };
 
 /** Adds or replaces entries, whose codes must differ, in one statement. */
-export const storeEntries = async (db: Db, entries: Entry[]): Promise<void> => {
+export const storeEntries = async (
+  db: Db,
+  entries: CatalogueEntry[],
+): Promise<void> => {
   await db
     .insertInto('catalogue')
     .values(entries)

@@ -4,7 +4,7 @@ import { cleanCode, codeKey } from '@domain/pantry/barcode';
 import type { Tables } from '../database/tables';
 import type { ExportRow } from './readExport';
 
-export type Entry = Tables['catalogue'];
+export type CatalogueEntry = Tables['catalogue'];
 
 export type SkipReason =
   | 'more cells than the header'
@@ -30,7 +30,7 @@ const narrowest = (categories: string): string =>
   (listOf(categories).at(-1) ?? '').replace(/^\s*[a-z]{2}:/, '');
 
 /** What the catalogue keeps of a row, or why it keeps nothing. */
-export const entryOf = (row: ExportRow): Entry | SkipReason => {
+export const entryOf = (row: ExportRow): CatalogueEntry | SkipReason => {
   if (row.isShifted) {
     return 'more cells than the header';
   }

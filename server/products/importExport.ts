@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 
 import type { Db } from '../database/tables';
 import { storeEntries } from './catalogue';
-import { type Entry, entryOf, type SkipReason } from './entry';
+import { type CatalogueEntry, entryOf, type SkipReason } from './entry';
 import { readExport } from './readExport';
 
 /** Each batch is a transaction of its own, so a running server waits for one at most. */
@@ -23,7 +23,7 @@ export const importExport = async (
   onProgress?: (report: ImportReport) => void,
 ): Promise<ImportReport> => {
   const report: ImportReport = { rows: 0, imported: 0, skipped: new Map() };
-  const batch = new Map<string, Entry>();
+  const batch = new Map<string, CatalogueEntry>();
 
   const flush = async (): Promise<void> => {
     if (batch.size > 0) {

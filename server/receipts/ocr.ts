@@ -4,7 +4,7 @@ import { parseReceipt } from '@domain/receipts/parse';
 
 import { openImage } from '../media/images';
 import { imageOf, type GreyImage, prepareImage } from './greyImage';
-import { resetLines } from './reset';
+import { resetLines } from './resetLines';
 import { withTesseract } from './tesseract';
 
 type Pass = {

@@ -26,7 +26,7 @@ export const CandidateRow = ({
 }: CandidateRowProps): ReactNode => {
   const { t } = useTranslation();
   const categories = useCategories();
-  const { entry, note, category, twin } = candidate;
+  const { entry, note, category, duplicate } = candidate;
   const { day, amount, currency, line, cells, sharing } = entry;
 
   if (!day || !canBeCost(entry)) {
@@ -45,10 +45,10 @@ export const CandidateRow = ({
     isTaken && amount < 0 && t('costs.refund'),
     sharing &&
       t('dataImport.myShare', { share: format.money(share, currency) }),
-    twin
-      ? t('dataImport.twinOf', {
-          name: twin.note || categories.label(twin.category),
-          day: format.monthDay(twin.date),
+    duplicate
+      ? t('dataImport.duplicateOf', {
+          name: duplicate.note || categories.label(duplicate.category),
+          day: format.monthDay(duplicate.date),
         })
       : note && category && categories.label(category),
   ];

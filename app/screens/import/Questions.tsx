@@ -10,14 +10,14 @@ import {
   Stack,
   Text,
 } from '@components';
-import type { Answers, Question } from '@domain/import/read';
+import type { Answers, FileQuestion } from '@domain/import/read';
 import { LIMITS } from '@domain/limits';
 import { useViewer } from '@hooks/useViewer';
 
 import type { FileReading } from './useReading';
 
 type QuestionFieldProps = {
-  question: Question;
+  question: FileQuestion;
   people: string[];
   /** A date as the file writes it. */
   example: string;
@@ -101,7 +101,7 @@ export const Questions = ({
 }): ReactNode =>
   readings.map(({ questions, people }, file) => {
     const { name, layout } = files[file];
-    const isFirstToAsk = (question: Question): boolean =>
+    const isFirstToAsk = (question: FileQuestion): boolean =>
       file ===
       readings.findIndex(
         (other, index) =>

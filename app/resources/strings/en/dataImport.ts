@@ -24,14 +24,14 @@ export const dataImport = {
   onlyIn: 'Only the costs in {{currency}}',
   rows: 'Rows',
   line: 'Line {{line}}',
-  twinOf: 'Like “{{name}}”, {{day}}',
+  duplicateOf: 'Like “{{name}}”, {{day}}',
   myShare: 'My share {{share}}',
   takeIn: 'Take in {{title}}',
   leaveOut: 'Leave out {{title}}',
   asRefunds: 'Take all as refunds',
   groups: {
     cost: 'Costs',
-    twin: 'Already logged',
+    duplicate: 'Already logged',
     imported: 'Imported before',
     moneyIn: 'Money in',
     transfer: 'Transfers',
@@ -42,7 +42,8 @@ export const dataImport = {
   },
   reasons: {
     cost: 'Untick a row to leave it out.',
-    twin: 'Left out: you logged the same amount at about that time, or another file has it. Tick a row that is another cost.',
+    duplicate:
+      'Left out: you logged the same amount at about that time, or another file has it. Tick a row that is another cost.',
     imported: 'Left out, so that nothing is added twice.',
     moneyIn: 'Left out. Tick a row to take it as a refund.',
     transfer:

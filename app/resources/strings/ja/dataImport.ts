@@ -23,14 +23,14 @@ export const dataImport: Japanese['dataImport'] = {
   onlyIn: '{{currency}}の支出のみ',
   rows: '明細',
   line: '{{line}}行目',
-  twinOf: '{{day}}の「{{name}}」と同額',
+  duplicateOf: '{{day}}の「{{name}}」と同額',
   myShare: '自分の分 {{share}}',
   takeIn: '{{title}}を取り込む',
   leaveOut: '{{title}}を除く',
   asRefunds: 'すべて返金として取り込む',
   groups: {
     cost: '支出',
-    twin: '記録済み',
+    duplicate: '記録済み',
     imported: '取り込み済み',
     moneyIn: '入金',
     transfer: '振替',
@@ -41,7 +41,8 @@ export const dataImport: Japanese['dataImport'] = {
   },
   reasons: {
     cost: 'チェックを外した行は取り込みません。',
-    twin: '同じころに同じ金額の記録や、別のファイルの行があるため、取り込みません。別の支出ならチェックしてください。',
+    duplicate:
+      '同じころに同じ金額の記録や、別のファイルの行があるため、取り込みません。別の支出ならチェックしてください。',
     imported: '二重にならないよう、取り込みません。',
     moneyIn: '取り込みません。チェックした行は返金として取り込みます。',
     transfer: '口座間の移動や精算と書かれているため、取り込みません。',

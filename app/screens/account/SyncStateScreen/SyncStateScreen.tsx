@@ -11,9 +11,9 @@ import { type Edit, type Rejection, useUnsentEdits } from '@hooks/useSyncState';
 import type { ScreenProps } from '@routes/types';
 
 import { describeEdit } from '../describeEdit';
-import { RejectedEdit } from '../RejectedEdit';
-import { SyncCard } from '../SyncCard';
+import { RejectedEdit } from './RejectedEdit';
 import { type Destination, destinationOf } from './reopen';
+import { SyncCard } from './SyncCard';
 
 type Item =
   | { type: 'heading'; key: 'rejected' | 'waiting' }

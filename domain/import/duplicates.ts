@@ -20,9 +20,9 @@ export type Source = {
 };
 
 /** By a row's id, the purchase that it seems to be. */
-type Twins = Map<string, Purchase>;
+type Duplicates = Map<string, Purchase>;
 
-/** How many days before a row its twin may be dated, nearest first. Banks book a purchase late. */
+/** How many days before a row its duplicate may be dated, nearest first. Banks book a purchase late. */
 const TYPED_GAPS = [0, 1, -1, 2, 3];
 
 /** Of two files, either may be the bank's. */
@@ -39,8 +39,8 @@ function* paired(
   rows: readonly Purchase[],
   known: readonly Purchase[],
   gaps: readonly number[],
-): Work<Twins> {
-  const twins: Twins = new Map();
+): Work<Duplicates> {
+  const duplicates: Duplicates = new Map();
   const byPrice = new Map(
     [...groupBy(known, priceOf)].map(([price, same]) => [
       price,
@@ -50,18 +50,18 @@ function* paired(
   const open = rows.filter(row => byPrice.has(priceOf(row)));
   for (const gap of gaps) {
     yield* forEachOf(open, row => {
-      const twin =
-        twins.get(row.id) ??
+      const duplicate =
+        duplicates.get(row.id) ??
         byPrice
           .get(priceOf(row))
           ?.get(dayNumber(row.date) - gap)
           ?.pop();
-      if (twin) {
-        twins.set(row.id, twin);
+      if (duplicate) {
+        duplicates.set(row.id, duplicate);
       }
     });
   }
-  return twins;
+  return duplicates;
 }
 
 /** Imported costs that fall in a file's days and are not in it came from another source. */
@@ -77,27 +77,27 @@ const fromElsewhere = (
 };
 
 /** The rows that seem to be a cost logged by hand, or one that another bank's or app's file has. */
-export function* twinsOf(
+export function* duplicatesOf(
   sources: readonly Source[],
   costs: readonly Cost[],
-): Work<Twins> {
+): Work<Duplicates> {
   const known = costs.map(cost => ({ ...cost, amount: countedAmount(cost) }));
-  const twins = yield* paired(
+  const duplicates = yield* paired(
     sources.flatMap(({ fresh }) => fresh),
     known.filter(({ id }) => !isImportedId(id)),
     TYPED_GAPS,
   );
   let imported: Purchase[] = known.filter(({ id }) => isImportedId(id));
   for (const source of sources) {
-    const rows = source.fresh.filter(({ id }) => !twins.has(id));
+    const rows = source.fresh.filter(({ id }) => !duplicates.has(id));
     const others = fromElsewhere(source, imported);
     const found = yield* paired(rows, others, IMPORTED_GAPS);
     if (found.size >= LEAST_ALIKE * Math.min(source.held.size, others.length)) {
-      found.forEach((twin, id) => twins.set(id, twin));
+      found.forEach((duplicate, id) => duplicates.set(id, duplicate));
     }
     imported = imported.concat(
-      rows.filter(({ id, amount }) => amount > 0 && !twins.has(id)),
+      rows.filter(({ id, amount }) => amount > 0 && !duplicates.has(id)),
     );
   }
-  return twins;
+  return duplicates;
 }

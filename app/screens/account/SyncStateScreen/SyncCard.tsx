@@ -9,7 +9,7 @@ import { useFormat } from '@hooks/useFormat';
 import { type SyncSummary, useSyncSummary } from '@hooks/useSyncState';
 import { logUnlessOffline } from '@services/api/errors';
 
-import { syncText } from './syncText';
+import { syncText } from '../syncText';
 
 type SyncCardProps = { syncedAt: number | null };
 

@@ -6,7 +6,7 @@ import { Button, Card, Row, Stack, Text } from '@components';
 import { useCategories } from '@hooks/useCategories';
 import type { Rejection } from '@hooks/useSyncState';
 
-import { describeEdit, reasonOf } from './describeEdit';
+import { describeEdit, reasonOf } from '../describeEdit';
 
 type RejectedEditProps = {
   rejection: Rejection;
