@@ -5,7 +5,7 @@ import type { Api } from '@services/api/transport';
 
 import { type Core, createCore } from './core';
 import { createDeviceStorage, type DeviceStorage } from './device';
-import { createPhotos, type Photos } from './photos';
+import { createPhotos, type Photos } from './photos/photos';
 import { createPreferenceKeeper, type PreferenceKeeper } from './preferences';
 import { createPaymentWriter } from './repeatingCosts';
 import { createRecordWriter } from './saving/records';

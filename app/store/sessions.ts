@@ -17,7 +17,7 @@ import {
   leftCopiesIn,
   readLedger,
 } from './leftCopies';
-import { photoCopiesOf, PHOTO_COPIES } from './photoCopies';
+import { photoCopiesOf, PHOTO_COPIES } from './photos/copies';
 import { opened } from './slices/opened';
 import type { SessionState } from './slices/session';
 

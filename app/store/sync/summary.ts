@@ -1,5 +1,5 @@
 import type { State } from '../core';
-import { selectWaitingPhotos } from '../photos';
+import { selectWaitingPhotos } from '../photos/local';
 import type { SyncTrouble } from '../slices/activity';
 
 export type SyncSummary = {

@@ -1,9 +1,9 @@
 import { DAY_MS, phoneOf } from '@store/testing';
 
-import { aBlankImage } from '../../server/media/testing';
-import { startServer } from '../../server/testing';
-import { OPEN_FORM } from './device';
-import { selectSyncSummary } from './sync/summary';
+import { aBlankImage } from '../../../server/media/testing';
+import { startServer } from '../../../server/testing';
+import { OPEN_FORM } from '../device';
+import { selectSyncSummary } from '../sync/summary';
 
 let server, me, phone, bytes;
 

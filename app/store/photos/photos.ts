@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 
 import { newId } from '@domain/ids';
 import { isPhotoHeld, photoPathOf, photosOf } from '@domain/photos';
-import { toDataUri } from '@libs/files/dataUri';
 import type { Files } from '@libs/files/types';
 import { logError } from '@libs/log';
 import type { Storage } from '@libs/storage/types';
@@ -13,32 +12,23 @@ import {
   needsConnection,
 } from '@services/api/errors';
 
-import type { Core, State } from './core';
-import { OPEN_FORM } from './device';
-import { KEYS, prefixOf } from './disk/format';
-import { createPhotoCopies } from './photoCopies';
-import { createSerial } from './serial';
-import { deviceValueSet } from './slices/account';
-import type { Edit } from './slices/records';
-import { PHOTOS_TO_RESEND } from './sync/restore';
-
-const PREFIX = 'photo/';
+import type { Core } from '../core';
+import { createDeviceStorage } from '../device';
+import { KEYS, prefixOf } from '../disk/format';
+import { createSerial } from '../serial';
+import type { Edit } from '../slices/records';
+import { createPhotoCopies, sendPhoto } from './copies';
+import {
+  isInOpenForm,
+  isWaiting,
+  LOCAL_PHOTO,
+  type LocalPhoto,
+  pathsIn,
+  photoAt,
+} from './local';
 
 /** How long a photo waits for a record or a form to hold it. */
 const WEEK_MS = 7 * 86_400_000;
-
-/** What the store knows of a photo on this device. Its bytes are a file named by its path. */
-type LocalPhoto = {
-  id: string;
-  keptAt: number;
-  state: 'unsaved' | 'saved' | 'discarded';
-  /** When it was uploaded, to be read, ahead of its record. */
-  sentAt?: number;
-  /** The server last refused it for want of room. */
-  hasNoRoom?: boolean;
-  /** The data URI that 1.1.0 stored here, until it has moved to a file. */
-  photo?: string;
-};
 
 /** Each photo stays on the device until a record holds it and the server has it. */
 export type Photos = {
@@ -75,45 +65,21 @@ export const isUnusable = (error: unknown): boolean =>
 const photosIn = ({ change }: Edit): string[] =>
   photosOf(change.entity, change.record);
 
-const pathsIn = ({ account }: State): string[] =>
-  Object.keys(account.device)
-    .filter(key => key.startsWith(PREFIX))
-    .map(key => key.slice(PREFIX.length));
-
-const photoAt = ({ account }: State, path: string): LocalPhoto | undefined =>
-  account.device[PREFIX + path] as LocalPhoto | undefined;
-
-const isInOpenForm = ({ account }: State, path: string): boolean =>
-  Object.entries(account.device).some(
-    ([key, form]) =>
-      key.startsWith(OPEN_FORM) && JSON.stringify(form).includes(path),
-  );
-
-const isWaiting = (photo: LocalPhoto): boolean =>
-  photo.state === 'saved' && !photo.sentAt;
-
-/** The photos of saved records that the server does not have. */
-export const selectWaitingPhotos = (state: State): LocalPhoto[] =>
-  pathsIn(state)
-    .map(path => photoAt(state, path) as LocalPhoto)
-    .filter(isWaiting);
-
 export const createPhotos = (
   core: Core,
   { call, files, storage, clock, onSaved, onSynced }: PhotosOptions,
 ): Photos => {
-  const { store, inTurn, flush } = core;
-  const copies = createPhotoCopies(core, files);
+  const { store, inTurn } = core;
+  const device = createDeviceStorage(core);
+  const copies = createPhotoCopies(core, files, call);
   /** One at a time, so that a removal never overtakes its upload. */
   const oneByOne = createSerial();
   const find = (path: string): LocalPhoto | undefined =>
     photoAt(store.getState(), path);
   const isOld = (time: number): boolean => time < clock() - WEEK_MS;
 
-  const set = (path: string, value?: LocalPhoto): Promise<boolean> => {
-    store.dispatch(deviceValueSet({ key: PREFIX + path, value }));
-    return inTurn(flush);
-  };
+  const set = (path: string, photo?: LocalPhoto): Promise<boolean> =>
+    device.set(LOCAL_PHOTO + path, photo);
 
   const update = async (
     path: string,
@@ -149,33 +115,6 @@ export const createPhotos = (
     }
   };
 
-  const send = (id: string, file: Blob): Promise<unknown> => {
-    const body = new FormData();
-    body.append('file', file);
-    return call({ method: 'POST', path: `/media?id=${id}`, body });
-  };
-
-  /** A restored server lacks the photos that came after its backup. It stores none twice. */
-  const resendCopies = async (): Promise<void> => {
-    const { session, account } = store.getState();
-    if (!account.device[PHOTOS_TO_RESEND]) {
-      return;
-    }
-    const own = photoPathOf(session.userId as string, '');
-    for (const path of copies.listed().filter(each => each.startsWith(own))) {
-      const file = await copies.read(path);
-      if (file) {
-        await send(path.slice(own.length), file);
-      }
-    }
-    if (store.getState().session === session) {
-      store.dispatch(
-        deviceValueSet({ key: PHOTOS_TO_RESEND, value: undefined }),
-      );
-      await inTurn(flush);
-    }
-  };
-
   const upload = async (path: string): Promise<void> => {
     await moveToFile(path);
     const file = await files.read(path);
@@ -185,7 +124,7 @@ export const createPhotos = (
       return;
     }
     try {
-      await send(photo.id, file);
+      await sendPhoto(call, photo.id, file);
     } catch (error) {
       await (isUnusable(error)
         ? forget(path)
@@ -193,22 +132,6 @@ export const createPhotos = (
       throw error;
     }
     await update(path, { sentAt: clock() });
-  };
-
-  const download = async (path: string): Promise<string> => {
-    const dataUri = await toDataUri(
-      await call<Blob>({
-        method: 'GET',
-        path: `/media/${encodeURIComponent(path)}`,
-        asBlob: true,
-      }),
-    );
-    if (copies.isWanted(path)) {
-      await copies
-        .add(path, dataUri)
-        .catch(error => logError('A photo could not be kept', error));
-    }
-    return dataUri;
   };
 
   const syncOne = async (path: string, mayUpload: boolean): Promise<void> => {
@@ -222,7 +145,7 @@ export const createPhotos = (
       if (mayUpload) {
         await upload(path);
         if (copies.isWanted(path)) {
-          await download(path).catch(logUnlessOffline);
+          await copies.download(path).catch(logUnlessOffline);
         }
         // Signed out meanwhile, it may not have gone.
         if (find(path)) {
@@ -256,7 +179,7 @@ export const createPhotos = (
         logUnlessOffline(error);
       });
     }
-    await copies.tidy().then(resendCopies).catch(logUnlessOffline);
+    await copies.tidy().then(copies.resend).catch(logUnlessOffline);
   };
 
   let syncing: Promise<void> | null = null;
@@ -288,7 +211,7 @@ export const createPhotos = (
     countWaiting: () =>
       inTurn(async () => {
         const prefix = prefixOf(store.getState().session) + KEYS.device;
-        const stored = await storage.list(prefix + PREFIX);
+        const stored = await storage.list(prefix + LOCAL_PHOTO);
         return [...stored.values()].filter(text => isWaiting(JSON.parse(text)))
           .length;
       }),
@@ -318,7 +241,6 @@ export const createPhotos = (
     load: async path =>
       find(path)?.photo ??
       (find(path) && (await files.uriOf(path))) ??
-      (await copies.uriOf(path)) ??
-      download(path),
+      copies.load(path),
   };
 };
