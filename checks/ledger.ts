@@ -7,7 +7,8 @@ import { parse } from 'csv-parse/sync';
 import { monthRange } from '../domain/dates/days';
 import { costSchema } from '../domain/entities/cost';
 import { ledgerOf } from '../domain/ledger/build';
-import { costPartsOf, spendingOf } from '../domain/reports/spending';
+import { costPartsOf } from '../domain/reports/records';
+import { spendingOf } from '../domain/reports/spending';
 
 type CsvRow = Record<string, string>;
 

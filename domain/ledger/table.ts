@@ -71,10 +71,11 @@ export const rememberBySources = <Result>(): ((
 const describeKeys = remember((table: Table<unknown>) =>
   Object.keys(table)
     .sort()
-    .map(key => {
-      const [month, kind = ''] = key.split(':');
-      return { month, kind, shelf: table[key] };
-    }),
+    .map(key => ({
+      month: monthOf(key),
+      kind: key.slice('2027-01:'.length),
+      shelf: table[key],
+    })),
 );
 
 /** A table's shelves, oldest month first. Listing them reads no rows. */

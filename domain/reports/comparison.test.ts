@@ -3,7 +3,7 @@ import { aRecord, anId, aViewer, ledgerOf } from '../testing';
 import { changesOf, comparisonOf } from './comparison';
 import { fixedSplitOf } from './fixed';
 import { daysOf } from './period';
-import { costPartsOf } from './spending';
+import { costPartsOf } from './records';
 import { runningYear, runningYears, stepOf } from './years';
 
 const aCost = (date, amount, category = 'food', fields = {}) =>

@@ -82,16 +82,18 @@ export const lineOf = (
   return line;
 };
 
+export const addLine = (total: Total, line: Sum, basis: Basis): void => {
+  total.isShared ||= line.mine !== line.total;
+  addToTotal(total, line[basis], line);
+};
+
 /** Adds each line or sum to a total: by the viewer's share, unless `basis` says otherwise. */
 export const addLines = (
   total: Total,
   lines: readonly Sum[],
   basis: Basis = 'mine',
 ): Total => {
-  for (const line of lines) {
-    total.isShared ||= line.mine !== line.total;
-    addToTotal(total, line[basis], line);
-  }
+  lines.forEach(line => addLine(total, line, basis));
   return total;
 };
 

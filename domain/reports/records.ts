@@ -1,11 +1,14 @@
 import { type Day, dayOf } from '../dates/days';
+import type { Cost } from '../entities/cost';
 import { isOuting, type LifeEvent } from '../entities/event';
 import type { GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { hasBegun } from '../events/list';
+import { groupBy } from '../group';
 import { eventOf } from '../ledger/links';
 import { type Ledger, recordsWithin } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
+import type { Money } from '../money/currency';
 import { tasksDueWithin } from '../tasks/lists';
 import { outcomeOf } from '../tasks/outcome';
 import { routineDays } from '../tasks/routines';
@@ -20,8 +23,11 @@ import {
 } from './match';
 import { ALL_TIME } from './period';
 import type { Conditions, Query } from './query';
+import { scanCosts } from './scan';
 import { searchOf } from './search';
-import { type CostPart, costPartsOf } from './spending';
+
+/** What of a cost a query counts, in the query's currency. */
+type CostPart = Money & { cost: Cost; approximate: boolean };
 
 export type Found =
   | { of: 'costs'; records: CostPart[] }
@@ -44,6 +50,34 @@ const newestFirst = <T extends { id: string }>(
   return (test ? records.filter(test) : [...records]).sort((a, b) =>
     momentOf(a) < momentOf(b) ? 1 : -Number(momentOf(a) > momentOf(b)),
   );
+};
+
+/** The costs behind a query's total, newest first. Their amounts add up to it. */
+export const costPartsOf = (
+  ledger: Ledger,
+  viewer: Viewer,
+  query: Conditions,
+): CostPart[] => {
+  const { currency = viewer.currency, basis = 'mine' } = query;
+  const parts: CostPart[] = [];
+  const spread = new Map<Cost, CostPart>();
+  scanCosts(ledger, viewer, query, line => {
+    const { cost, days, approximate } = line;
+    if (line[basis] !== 0 && line.currency === currency) {
+      const earlier = (days && spread.get(cost)?.amount) ?? 0;
+      const amount = earlier + line[basis];
+      const part = { cost, amount, currency, approximate };
+      days ? spread.set(cost, part) : parts.push(part);
+    }
+  });
+  const byDate = groupBy(
+    [...parts, ...spread.values()],
+    part => part.cost.date,
+  );
+  return [...byDate.keys()]
+    .sort()
+    .reverse()
+    .flatMap(date => byDate.get(date) ?? []);
 };
 
 /** An event counts on the day that it starts. Planned ones are among them, and no Household is. */

@@ -5,6 +5,7 @@ import { foldSearch } from '../fold';
 import { type Linked, projectOf } from '../ledger/links';
 import { allRecords, type Ledger, remember } from '../ledger/table';
 import { readAmount } from '../money/typed';
+import { rememberByText } from '../rememberEach';
 import type { Line, MonthLines } from './lines';
 import type { Conditions } from './query';
 
@@ -37,14 +38,6 @@ const eventText = remember((event: LifeEvent) =>
 
 const noteText = remember(({ note }: Cost) => foldSearch(note));
 
-const once = <Answer>(
-  ask: (key: string) => Answer,
-): ((key: string) => Answer) => {
-  const answers = new Map<string, Answer>();
-  return key =>
-    answers.get(key) ?? (answers.set(key, ask(key)).get(key) as Answer);
-};
-
 /** What a word reads as in a currency, with either decimal mark. A sum or a date is no amount. */
 const amountsIn = (word: string, currency: string): number[] =>
   ['.', ','].flatMap(mark => {
@@ -64,11 +57,11 @@ const wordSearch = (
     const project = record && projects.length > 0 && projectOf(ledger, record);
     return Boolean(project && projects.includes(project));
   };
-  const isCategory = once(key =>
+  const isCategory = rememberByText(key =>
     foldSearch(`${key}\n${shownAs?.[key] ?? ''}`).includes(word),
   );
   const amounts = /\p{Nd}/u.test(word)
-    ? once(currency => amountsIn(word, currency))
+    ? rememberByText(currency => amountsIn(word, currency))
     : null;
   return {
     event: event => eventText(event).includes(word) || isProject(event),

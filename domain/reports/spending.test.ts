@@ -11,9 +11,9 @@ import {
   periodRow,
 } from '../testing';
 import { upTo } from './period';
+import { costPartsOf } from './records';
 import { inPaidCurrency } from '../money/total';
 import {
-  costPartsOf,
   eventTotal,
   leadingCurrency,
   projectTotal,

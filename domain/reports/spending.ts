@@ -1,14 +1,11 @@
 import { noteKey } from '../costs/notes';
 import { type Day, type DayRange, type Month, monthRange } from '../dates/days';
-import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import { groupBy } from '../group';
 import { costsByEvent } from '../ledger/links';
 import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
-import type { Money } from '../money/currency';
 import {
-  addToTotal,
   emptyTotal,
   hasMoney,
   inPaidCurrency,
@@ -16,6 +13,7 @@ import {
   type Total,
 } from '../money/total';
 import {
+  addLine,
   addLines,
   type Line,
   lineOf,
@@ -32,13 +30,9 @@ import { countedMonths, dayPartsOf, scanCosts } from './scan';
 export type Spending = Total & {
   byMonth: Map<Month, number>;
   byCategory: Map<string, number>;
-  byMonthAndCategory: Map<Month, Map<string, number>>;
   /** Also the categories whose money is all left out. */
   totalByCategory: Map<string, Total>;
 };
-
-/** What of a cost a query counts, in the query's currency. */
-export type CostPart = Money & { cost: Cost; approximate: boolean };
 
 export const addTo = <Key>(
   sums: Map<Key, number>,
@@ -53,11 +47,17 @@ const countingOf = (query: Counting, viewer: Viewer): Required<Counting> => ({
   basis: query.basis ?? 'mine',
 });
 
-/** Adds to a total, and answers with what its amount grew by. */
-const count = (into: Total, sum: Sum, basis: Basis = 'mine'): number => {
-  into.isShared ||= sum.mine !== sum.total;
-  addToTotal(into, sum[basis], sum);
-  return sum.currency === into.currency ? sum[basis] : 0;
+const addToTotalOf = <Key>(
+  totals: Map<Key, Total>,
+  key: Key,
+  sum: Sum,
+  { currency, basis }: Required<Counting>,
+): void => {
+  let total = totals.get(key);
+  if (!total) {
+    totals.set(key, (total = emptyTotal(currency)));
+  }
+  addLine(total, sum, basis);
 };
 
 /** Visits the few sums of each month that a query counts. Queries for one category after another share them. */
@@ -84,55 +84,29 @@ export const spendingOf = (
   viewer: Viewer,
   query: Conditions,
 ): Spending => {
-  const currency = query.currency ?? viewer.currency;
+  const counting = countingOf(query, viewer);
+  const { currency, basis } = counting;
   const totals = new Map<string, Total>();
-  const byMonthAndCategory = new Map<Month, Map<string, number>>();
-  scanSums(ledger, viewer, query, (sum, month) => {
-    let ofCategory = totals.get(sum.category);
-    if (!ofCategory) {
-      ofCategory = emptyTotal(currency);
-      totals.set(sum.category, ofCategory);
-    }
-    const amount = count(ofCategory, sum, query.basis);
-    if (amount !== 0) {
-      let categories = byMonthAndCategory.get(month);
-      if (!categories) {
-        categories = new Map();
-        byMonthAndCategory.set(month, categories);
-      }
-      addTo(categories, sum.category, amount);
-    }
-  });
   const byMonth = new Map<Month, number>();
   const byCategory = new Map<string, number>();
-  byMonthAndCategory.forEach((categories, month) =>
-    categories.forEach((amount, category) => {
+  scanSums(ledger, viewer, query, (sum, month) => {
+    addToTotalOf(totals, sum.category, sum, counting);
+    const amount = sum[basis];
+    if (amount !== 0 && sum.currency === currency) {
       addTo(byMonth, month, amount);
-      addTo(byCategory, category, amount);
-    }),
-  );
+      addTo(byCategory, sum.category, amount);
+    }
+  });
   return {
     ...sumTotals([...totals.values()], currency),
     byMonth,
     byCategory,
-    byMonthAndCategory,
     totalByCategory: new Map(
       [...totals].filter(
         ([category, total]) => byCategory.has(category) || hasMoney(total),
       ),
     ),
   };
-};
-
-const addToTotalOf = <Key>(
-  totals: Map<Key, Total>,
-  key: Key,
-  sum: Sum,
-  { currency, basis }: Required<Counting>,
-): void => {
-  const into = totals.get(key) ?? emptyTotal(currency);
-  totals.set(key, into);
-  count(into, sum, basis);
 };
 
 /** A query's total for each key. A line with no key is left out. */
@@ -236,51 +210,6 @@ export const spendingByDay = (
     amounts.forEach((amount, day) => addTo(byDay, day, amount));
   }
   return byDay;
-};
-
-/** Visits each cost that adds to a query's total once, with all that it adds. */
-const forEachCost = (
-  ledger: Ledger,
-  viewer: Viewer,
-  query: Conditions,
-  visit: (line: Line, amount: number) => void,
-): void => {
-  const { currency, basis } = countingOf(query, viewer);
-  const spread = new Map<Cost, [Line, number]>();
-  scanCosts(ledger, viewer, query, line => {
-    const amount = line[basis];
-    if (amount === 0 || line.currency !== currency) {
-      return;
-    }
-    if (line.days) {
-      spread.set(line.cost, [line, amount + (spread.get(line.cost)?.[1] ?? 0)]);
-    } else {
-      visit(line, amount);
-    }
-  });
-  spread.forEach(([line, amount]) => visit(line, amount));
-};
-
-const costPartOf = (
-  { cost, currency, approximate }: Line,
-  amount: number,
-): CostPart => ({ cost, amount, currency, approximate });
-
-/** The costs behind a query's total, newest first. Their amounts add up to it. */
-export const costPartsOf = (
-  ledger: Ledger,
-  viewer: Viewer,
-  query: Conditions,
-): CostPart[] => {
-  const parts: CostPart[] = [];
-  forEachCost(ledger, viewer, query, (line, amount) =>
-    parts.push(costPartOf(line, amount)),
-  );
-  const byDate = groupBy(parts, ({ cost }) => cost.date);
-  return [...byDate.keys()]
-    .sort()
-    .reverse()
-    .flatMap(date => byDate.get(date) ?? []);
 };
 
 /** All of an event's costs, whenever they were paid. */

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { Entity } from '@domain/entities';
 import type { Cost } from '@domain/entities/cost';
 import type { RepeatingCost } from '@domain/entities/repeatingCost';
@@ -146,7 +148,7 @@ export class PendingWrites implements PolicyContext {
         deliveries.push({
           row,
           formerGuestId: before?.guest_id ?? null,
-          isKnown: JSON.stringify(entry.sent) === body,
+          isKnown: isEqual(stored.record, entry.sent),
           growth,
         });
       }

@@ -35,11 +35,13 @@ export const createOutbox = (call: Client): Outbox => {
     const edits: Edit[] = [];
     for (const edit of queue) {
       const { change } = edit;
-      if (serverStores === everyServerStores && !serverStores(change)) {
+      let isWhole = serverStores(change);
+      if (!isWhole && serverStores === everyServerStores) {
         serverStores = storesWhole(await askFields(call));
+        isWhole = serverStores(change);
       }
       const key = change.entity + change.id;
-      if (heldRecords.has(key) || !serverStores(change)) {
+      if (!isWhole || (heldRecords.size > 0 && heldRecords.has(key))) {
         heldRecords.add(key);
         heldEdits.add(edit);
       } else if (edits.push(edit) === LIMITS.syncChanges) {
