@@ -1,6 +1,10 @@
 export type Point = { x: number; y: number };
 export type Box = { left: number; top: number; width: number; height: number };
 
+/** A point to a hundredth. A path of full-length numbers is three times as long to write and read. */
+const xy = (x: number, y: number): string =>
+  `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
+
 /** A box with rounded corners: `upper` is the radius at the top, `lower` at the foot. */
 export const boxPath = (
   { left, top, width, height }: Box,
@@ -18,11 +22,13 @@ export const boxPath = (
   );
 };
 
-export const circlePath = ({ x, y }: Point, radius: number): string =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0Z`;
+export const circlePath = ({ x, y }: Point, radius: number): string => {
+  const r = Math.round(radius * 100) / 100;
+  return `M${xy(x - r, y)}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`;
+};
 
 export const linePath = (...points: Point[]): string =>
-  points.map(({ x, y }, index) => `${index ? 'L' : 'M'}${x} ${y}`).join('');
+  points.map(({ x, y }, index) => `${index ? 'L' : 'M'}${xy(x, y)}`).join('');
 
 /** A point on a circle, `turn` of the way clockwise from the top. */
 const pointAround = ({ x, y }: Point, radius: number, turn: number): Point => ({
@@ -40,7 +46,7 @@ export const slicePath = (
 ): string => {
   const at = (radius: number, turn: number): string => {
     const { x, y } = pointAround(centre, radius, turn);
-    return `${x.toFixed(2)} ${y.toFixed(2)}`;
+    return xy(x, y);
   };
   const edge = (radius: number, end: number, sweep: number): string =>
     [(from + to) / 2, end]

@@ -76,7 +76,7 @@ const thread = ({ pointOf, dot }: Dial, { days }: Trip): string =>
     .map((point, index, all) => {
       const last = all[index - 1] ?? point;
       const isNext = Math.hypot(point.x - last.x, point.y - last.y) < dot * 4;
-      return linePath(isNext ? last : point, { ...point, x: point.x + 0.01 });
+      return linePath(isNext ? last : point, { ...point, x: point.x + 0.05 });
     })
     .join('');
 
