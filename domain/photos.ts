@@ -4,7 +4,7 @@ import {
   type Entity,
   ENTITY_PATHS,
 } from './entities';
-import { allRecords, type Ledger } from './ledger/table';
+import { type Ledger, summarize } from './ledger/table';
 
 /** The phone picks a photo's id, so a record holds its final path before the upload. */
 export const photoPathOf = (ownerId: string, id: string): string =>
@@ -20,10 +20,15 @@ export const photosOf = (
   return held ? ([] as string[]).concat(held as string | string[]) : [];
 };
 
-/** Whether any record holds a photo. It reads all the records that can. */
-export const isPhotoHeld = (ledger: Ledger, path: string): boolean =>
-  ENTITY_PATHS.filter(entity => ENTITIES[entity].photoField).some(entity =>
-    allRecords<AnyRecord>(ledger[entity]).some(record =>
-      photosOf(entity, record).includes(path),
-    ),
+const PATH_READERS = ENTITY_PATHS.filter(
+  entity => ENTITIES[entity].photoField,
+).map(entity => {
+  const read = summarize((records: readonly AnyRecord[]) =>
+    records.flatMap(record => photosOf(entity, record)),
   );
+  return (ledger: Ledger) => read(ledger[entity]).flat();
+});
+
+/** The paths of all the photos that records hold. It reads every record that can hold one. */
+export const heldPhotos = (ledger: Ledger): Set<string> =>
+  new Set(PATH_READERS.flatMap(read => read(ledger)));

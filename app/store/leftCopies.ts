@@ -1,9 +1,6 @@
-import type { Ledger } from '@domain/ledger/table';
 import type { Storage } from '@libs/storage/types';
 
-import { KEYS, readAccount } from './disk/format';
-import { applyChanges } from './ledger/apply';
-import { withCurrentRecords } from './queue';
+import { KEYS } from './disk/format';
 
 /** An account's records, left on this device when the server ended its session. */
 export type LeftCopy = {
@@ -34,16 +31,4 @@ export const leftCopiesIn = async (storage: Storage): Promise<LeftCopy[]> => {
         }
       : [];
   });
-};
-
-/** The records under an account's prefix, with its unsent edits. */
-export const readLedger = async (
-  storage: Storage,
-  prefix: string,
-): Promise<Ledger> => {
-  const { records } = readAccount(await storage.list(prefix), prefix);
-  return applyChanges(
-    records.ledger,
-    records.queue.map(edit => withCurrentRecords(edit).change),
-  );
 };

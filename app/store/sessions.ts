@@ -9,14 +9,9 @@ import type { Files } from '@libs/files/types';
 import { logError } from '@libs/log';
 
 import type { Core } from './core';
-import { KEYS, prefixOf } from './disk/format';
+import { KEYS, prefixOf, readAccount, shownLedger } from './disk/format';
 import { createKeyring, type StoredKeyring } from './disk/keyring';
-import {
-  EARLIER_COPY,
-  type LeftCopy,
-  leftCopiesIn,
-  readLedger,
-} from './leftCopies';
+import { EARLIER_COPY, type LeftCopy, leftCopiesIn } from './leftCopies';
 import { photoCopiesOf, PHOTO_COPIES } from './photos/copies';
 import { opened } from './slices/opened';
 import type { SessionState } from './slices/session';
@@ -220,7 +215,8 @@ export const createSessions = (
     },
 
     leftCopies: () => leftCopiesIn(storage),
-    readCopy: copy => readLedger(storage, prefixOf(copy) as string),
+    readCopy: copy =>
+      readAccount(storage, prefixOf(copy) as string).then(shownLedger),
     removeCopy: forget,
 
     checkCopy: async copy => {

@@ -3,6 +3,7 @@ import {
   type DayRange,
   lengthOf,
   monthsOf,
+  oneDay,
   overlap,
 } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
@@ -39,11 +40,12 @@ type CostRank = {
   typical: number;
 };
 
-const sliceOf = (
-  ledger: Ledger,
-  viewer: Viewer,
-  query: Conditions & { range: DayRange },
-): EventSlice => ({ ...spendingOf(ledger, viewer, query), range: query.range });
+const slicerOf =
+  (ledger: Ledger, viewer: Viewer, query: Conditions) =>
+  (range: DayRange): EventSlice => ({
+    ...spendingOf(ledger, viewer, { ...query, range }),
+    range,
+  });
 
 /** What was paid before an event, during it and after it. They add up to its total. */
 export const phasesOf = (
@@ -53,8 +55,7 @@ export const phasesOf = (
   counting: Counting,
 ): Record<(typeof PHASES)[number], EventSlice> => {
   const days = daysOfEvent(event);
-  const slice = (range: DayRange): EventSlice =>
-    sliceOf(ledger, viewer, { ...counting, eventId: event.id, range });
+  const slice = slicerOf(ledger, viewer, { ...counting, eventId: event.id });
   return {
     before: slice({ from: ALL_TIME.from, to: addDays(days.from, -1) }),
     during: slice(days),
@@ -70,13 +71,9 @@ export const slicesOf = (
   counting: Counting,
 ): (EventSlice & { when: 'day' | 'month' | 'years' })[] => {
   const days = daysOfEvent(event);
-  const slice = (range: DayRange): EventSlice =>
-    sliceOf(ledger, viewer, { ...counting, eventId: event.id, range });
+  const slice = slicerOf(ledger, viewer, { ...counting, eventId: event.id });
   return lengthOf(days) <= MOST_DAYS
-    ? daysOf(days).map(day => ({
-        ...slice({ from: day, to: day }),
-        when: 'day',
-      }))
+    ? daysOf(days).map(day => ({ ...slice(oneDay(day)), when: 'day' }))
     : columnsOver(monthsOf(days)).map(({ months, range }) => ({
         ...slice(overlap(range, days) as DayRange),
         when: months.length > 1 ? 'years' : 'month',

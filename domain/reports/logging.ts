@@ -13,12 +13,8 @@ import {
   overlap,
 } from '../dates/days';
 import type { Cost } from '../entities/cost';
-import {
-  type Ledger,
-  remember,
-  rememberBySources,
-  summarize,
-} from '../ledger/table';
+import { type Ledger, rememberBySources, summarize } from '../ledger/table';
+import { rememberEach } from '../rememberEach';
 import { upTo } from './period';
 
 const FEW_DAYS = 7;
@@ -71,37 +67,23 @@ const findBreaks = (
   );
 };
 
-const knownBreaks = remember(
-  (_: Ledger['costs']) => new Map<string, DayRange[]>(),
-);
-
+/** A month's breaks are found again only once it or a month beside it has changed. */
 const lastFound = rememberBySources<DayRange[]>();
-
-/** Finds a month's breaks again only once it or a month beside it has changed. */
-const findChangedBreaks: typeof findBreaks = (costs, month, today) => {
-  const [own, before, after] = [0, -1, 1].map(step =>
-    datesOf(costs, { month: addMonths(month, step) }),
-  );
-  return lastFound(own[0] ?? own, [today, ...own, ...before, ...after], () =>
-    findBreaks(costs, month, today),
-  );
-};
 
 /**
  * The days of a month on which the user was not logging: all of an empty month or of one with a
  * stray cost, those before logging began or resumed, and any silence that is long for this user.
  */
-const breaksIn = (
-  costs: Ledger['costs'],
-  month: Month,
-  today: Day,
-): DayRange[] => {
-  const key = `${month} ${today}`;
-  const breaks =
-    knownBreaks(costs).get(key) ?? findChangedBreaks(costs, month, today);
-  knownBreaks(costs).set(key, breaks);
-  return breaks;
-};
+const breaksIn = rememberEach(
+  (costs: Ledger['costs'], month: Month, today: Day) => {
+    const [own, before, after] = [0, -1, 1].map(step =>
+      datesOf(costs, { month: addMonths(month, step) }),
+    );
+    return lastFound(own[0] ?? own, [today, ...own, ...before, ...after], () =>
+      findBreaks(costs, month, today),
+    );
+  },
+);
 
 /** Costs were being logged on all but a few days of a range: a week of a month, 18 days of a year. */
 export const wasLogged = (

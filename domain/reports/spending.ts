@@ -12,6 +12,7 @@ import {
   sumTotals,
   type Total,
 } from '../money/total';
+import { rememberEach } from '../rememberEach';
 import {
   addLine,
   addLines,
@@ -170,29 +171,23 @@ export const totalsByNote = (
   return { totals, spellings };
 };
 
-const amountsByDay = (
-  lines: readonly Line[],
-  { currency, basis }: Required<Counting>,
-): Map<Day, number> => {
-  const byDay = new Map<Day, number>();
-  for (const line of lines) {
-    if (line[basis] === 0 || line.currency !== currency) {
-      continue;
+const amountsByDay = rememberEach(
+  ({ lines }: MonthLines, currency: string, basis: Basis) => {
+    const byDay = new Map<Day, number>();
+    for (const line of lines) {
+      if (line[basis] === 0 || line.currency !== currency) {
+        continue;
+      }
+      if (line.days) {
+        dayPartsOf(line, basis).forEach(
+          ([day, part]) => part !== 0 && addTo(byDay, day, part),
+        );
+      } else {
+        addTo(byDay, line.cost.date, line[basis]);
+      }
     }
-    if (line.days) {
-      dayPartsOf(line, basis).forEach(
-        ([day, part]) => part !== 0 && addTo(byDay, day, part),
-      );
-    } else {
-      addTo(byDay, line.cost.date, line[basis]);
-    }
-  }
-  return byDay;
-};
-
-/** By basis. A month's lines are in one currency's count, so that needs no key. */
-const daysOfMonth = remember(
-  (_: MonthLines): { [B in Basis]?: Map<Day, number> } => ({}),
+    return byDay;
+  },
 );
 
 export const spendingByDay = (
@@ -201,13 +196,11 @@ export const spendingByDay = (
   query: Conditions,
 ): Map<Day, number> => {
   const byDay = new Map<Day, number>();
-  const counting = countingOf(query, viewer);
+  const { currency, basis } = countingOf(query, viewer);
   for (const month of countedMonths(ledger, viewer, query)) {
-    const amounts = (daysOfMonth(month)[counting.basis] ??= amountsByDay(
-      month.lines,
-      counting,
-    ));
-    amounts.forEach((amount, day) => addTo(byDay, day, amount));
+    amountsByDay(month, currency, basis).forEach((amount, day) =>
+      addTo(byDay, day, amount),
+    );
   }
   return byDay;
 };

@@ -9,7 +9,7 @@ import type { ChangeResult, RejectionReason } from '@domain/sync/wire';
 import type { PendingWrites } from './pendingWrites';
 import type { Edit } from './edit';
 import { checkSent, policyOf } from './policies';
-import type { Room } from './quota';
+import type { TakeRoom } from './quota';
 import {
   fieldStampOf,
   MAX_AHEAD_MS,
@@ -22,7 +22,7 @@ import { isSeenBy, type Stored } from './stored';
 
 export type Verdict = Omit<ChangeResult, 'entity' | 'id'>;
 
-type Moment = { now: number; restoredAt: number | null; room: Room };
+type Moment = { now: number; restoredAt: number | null; takeRoom: TakeRoom };
 
 const APPLIED: Verdict = { status: 'applied' };
 const SUPERSEDED: Verdict = { status: 'superseded' };
@@ -209,7 +209,7 @@ export const judge = (
   const history = historyAfter(edit, stored, claim);
   const fits = pending.put(
     { entity, id, ownerId, guestId, updatedAt, record, history },
-    ownerId === pending.userId ? moment.room : undefined,
+    ownerId === pending.userId ? moment.takeRoom : undefined,
   );
   // The deletion of what was never stored has nothing to do.
   return fits || !record ? APPLIED : rejected('recordsFull');

@@ -11,7 +11,7 @@ import type { Edit } from './edit';
 import type { Pair } from './pair';
 import { policyOf } from './policies';
 import type { PolicyContext } from './policies/policy';
-import { type Room, sizeOf } from './quota';
+import { type TakeRoom, sizeOf } from './quota';
 import { type Delivery, saveRows } from './saveRows';
 import {
   fromRow,
@@ -86,12 +86,12 @@ export class PendingWrites implements PolicyContext {
     return this.entryOf(entity, id)?.stored as Stored<E> | undefined;
   }
 
-  /** False, and nothing is changed, when the record does not fit in `room`. */
-  put(stored: Stored, room?: Room): boolean {
+  /** False, and nothing is changed, when there is no room for the record. */
+  put(stored: Stored, takeRoom?: TakeRoom): boolean {
     const known = this.entryOf(stored.entity, stored.id);
     const body = stored.record && JSON.stringify(stored.record);
     const growth = sizeOf(body) - (known ? sizeOf(known.body) : 0);
-    if (room && !room.take(growth)) {
+    if (takeRoom && !takeRoom(growth)) {
       return false;
     }
     const entry = known ?? this.enter(stored);

@@ -7,20 +7,15 @@ const ROW_BYTES = 100;
 export const sizeOf = (body: string | null): number =>
   ROW_BYTES + Buffer.byteLength(body ?? '');
 
-/** What is left of an account's quota during one transaction. */
-export type Room = {
-  /** False when the write does not fit. One that takes no more room than before always does. */
-  take(growth: number): boolean;
-};
+/** Takes bytes from an account's quota, or answers false. A write that needs no more than before always fits. */
+export type TakeRoom = (growth: number) => boolean;
 
 /** The user's row holds the count, so no write adds up their records. */
-export const roomOf = (user: UserRow, config: Config): Room => {
+export const roomOf = (user: UserRow, config: Config): TakeRoom => {
   let left = config.RECORD_QUOTA_MB * 2 ** 20 - user.record_bytes;
-  return {
-    take: growth => {
-      const fits = growth <= Math.max(left, 0);
-      left -= fits ? growth : 0;
-      return fits;
-    },
+  return growth => {
+    const fits = growth <= Math.max(left, 0);
+    left -= fits ? growth : 0;
+    return fits;
   };
 };

@@ -67,8 +67,8 @@ export const writeEdits = (
 ): Promise<Written> =>
   withPair(context, userId, async pair => {
     const { pending, edits: judged } = await loadPendingWrites(pair, edits);
-    const room = roomOf(pair.user, context.config);
-    const moment = { now: context.now(), restoredAt, room };
+    const takeRoom = roomOf(pair.user, context.config);
+    const moment = { now: context.now(), restoredAt, takeRoom };
     const verdicts = judged.map(edit => judge(pending, edit, moment));
     const upTo = await pending.save(edits);
     return { verdicts, pending, echo: { after: pair.user.seq, upTo } };

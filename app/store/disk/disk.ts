@@ -2,8 +2,7 @@ import { newId } from '@domain/ids';
 import { logError } from '@libs/log';
 import type { Storage } from '@libs/storage/types';
 
-import { applyChanges } from '../ledger/apply';
-import { storedKeyOf, withCurrentRecords } from '../queue';
+import { storedKeyOf } from '../queue';
 import { createSerial } from '../serial';
 import { NO_ACCOUNT } from '../slices/account';
 import type { PersistedState } from '../slices/opened';
@@ -12,7 +11,6 @@ import { NO_SESSION, type SessionState } from '../slices/session';
 import {
   diffAccount,
   diffEdits,
-  diffShelves,
   type Entries,
   FORMAT_VERSION,
   KEYS,
@@ -20,8 +18,10 @@ import {
   readAccount,
   readEdits,
   SESSION_KEY,
+  shownLedger,
   type Stored,
 } from './format';
+import { diffShelves } from './shelfEntries';
 
 export type Disk = {
   /** Reads the last session and its account. */
@@ -57,13 +57,10 @@ export const createDisk = (storage: Storage): Disk => {
       baseline = null;
       return { session, account: NO_ACCOUNT, records: NO_RECORDS };
     }
-    const entries = await storage.list(prefix);
-    const { account, records } = readAccount(entries, prefix);
-    const waiting = records.queue.map(edit => withCurrentRecords(edit).change);
-    const ledger = applyChanges(records.ledger, waiting);
-    const fence = entries.get(prefix + KEYS.checkpoint);
-    baseline = { account, records, prefix, fence };
-    return { session, account, records: { ...records, ledger } };
+    const stored = await readAccount(storage, prefix);
+    const records = { ...stored.records, ledger: shownLedger(stored) };
+    baseline = { ...stored, prefix };
+    return { session, account: stored.account, records };
   };
 
   const load = async (): Promise<PersistedState> => {
@@ -84,16 +81,17 @@ export const createDisk = (storage: Storage): Disk => {
     { ledger, queue, checkpoint }: PersistedState['records'],
   ): Promise<string> => {
     const key = prefix + KEYS.checkpoint;
+    const shelves = prefix + KEYS.shelves;
     const text = checkpointText(checkpoint);
     entries.set(key, text);
     const changed = new Map(entries);
-    diffShelves(changed, prefix, stored.ledger, ledger);
+    diffShelves(changed, shelves, stored.ledger, ledger);
     if (
       !(await storage.write({ entries: changed, fence: { key, value: fence } }))
     ) {
-      diffShelves(entries, prefix, NO_RECORDS.ledger, ledger);
+      diffShelves(entries, shelves, NO_RECORDS.ledger, ledger);
       diffEdits(entries, prefix + KEYS.queue, [], queue);
-      await storage.write({ entries, clear: [prefix + KEYS.shelves] });
+      await storage.write({ entries, clear: [shelves] });
     }
     return text;
   };
@@ -158,8 +156,9 @@ export const createDisk = (storage: Storage): Disk => {
     ]);
     const nothing = { account: NO_ACCOUNT, records: NO_RECORDS };
     diffAccount(entries, prefix, nothing, { account, records });
-    diffShelves(entries, prefix, NO_RECORDS.ledger, records.ledger);
-    await storage.write({ entries, clear: [prefix + KEYS.shelves] });
+    const shelves = prefix + KEYS.shelves;
+    diffShelves(entries, shelves, NO_RECORDS.ledger, records.ledger);
+    await storage.write({ entries, clear: [shelves] });
     return fence;
   };
 

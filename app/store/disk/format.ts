@@ -2,7 +2,9 @@ import { ENTITY_PATHS } from '@domain/entities';
 import { groupBy } from '@domain/group';
 import type { Ledger } from '@domain/ledger/table';
 import FIELDS_1_1 from '@domain/sync/fields-1.1.json';
+import type { Storage } from '@libs/storage/types';
 
+import { applyChanges } from '../ledger/apply';
 import { inQueueOrder, storedKeyOf, withCurrentRecords } from '../queue';
 import type { AccountState } from '../slices/account';
 import {
@@ -13,7 +15,7 @@ import {
   type Rejection,
 } from '../slices/records';
 import type { SessionState } from '../slices/session';
-import { readShelves, writeShelves } from './shelfEntries';
+import { readShelves } from './shelfEntries';
 
 /** Raise this, and convert what older versions stored, when the format changes. Format 2 only adds to 1. */
 export const FORMAT_VERSION = 2;
@@ -79,10 +81,13 @@ const readCheckpoint = (text: string | undefined): Checkpoint => {
   };
 };
 
-export const readAccount = (
-  entries: Map<string, string>,
+/** `fence` is the text of the account's checkpoint. */
+export const readAccount = async (
+  storage: Storage,
   prefix: string,
-): Stored => {
+): Promise<Stored & { fence: string | undefined }> => {
+  const entries = await storage.list(prefix);
+  const fence = entries.get(prefix + KEYS.checkpoint);
   const { user = null, clockOffset = 0 } = JSON.parse(
     entries.get(prefix + KEYS.account) ?? '{}',
   );
@@ -100,10 +105,18 @@ export const readAccount = (
       rejected: readEdits<Rejection>(entries, prefix + KEYS.rejected).map(
         withCurrentRecords,
       ),
-      checkpoint: readCheckpoint(entries.get(prefix + KEYS.checkpoint)),
+      checkpoint: readCheckpoint(fence),
     },
+    fence,
   };
 };
+
+/** The stored records, with the unsent edits laid over them. */
+export const shownLedger = ({ records }: Stored): Ledger =>
+  applyChanges(
+    records.ledger,
+    records.queue.map(edit => withCurrentRecords(edit).change),
+  );
 
 /** Notes the values that are not the very ones stored, and the keys that are gone. */
 const diffValues = <T>(
@@ -159,18 +172,6 @@ export const diffEdits = (
     );
   });
 };
-
-export const diffShelves = (
-  entries: Entries,
-  prefix: string,
-  before: Ledger,
-  after: Ledger,
-): void =>
-  writeShelves(
-    (path, text) => entries.set(prefix + KEYS.shelves + path, text),
-    before,
-    after,
-  );
 
 /** Everything that changed in an account, but for its shelves and checkpoint. */
 export const diffAccount = (

@@ -17,8 +17,6 @@ const MOST_PATCHED = 1 / 4;
 /** For a shelf that is stored as a patch: the shelf whose text lies under it. */
 const bases = new WeakMap<Shelf<Identified>, Shelf<Identified>>();
 
-type Write = (path: string, text: string | null) => void;
-
 /** Takes texts by their paths, `<entity>/<shelf>`, and parses none. */
 export const readShelves = (texts: ReadonlyMap<string, string>): Ledger => {
   const tables: Record<
@@ -39,8 +37,8 @@ export const readShelves = (texts: ReadonlyMap<string, string>): Ledger => {
   return tables as unknown as Ledger;
 };
 
-const writeShelf = (
-  write: Write,
+const diffShelf = (
+  entries: Map<string, string | null>,
   path: string,
   stored: Shelf<Identified> | undefined,
   shelf: Shelf<Identified> | undefined,
@@ -50,23 +48,24 @@ const writeShelf = (
     const patch = patchBetween(base.rows, shelf.rows);
     const size = Math.max(patch.gone.length, patch.added.length);
     if (size <= MOST_PATCHED * base.rows.length) {
-      write(path + PATCH, JSON.stringify(patch));
+      entries.set(path + PATCH, JSON.stringify(patch));
       bases.set(shelf, base);
       return;
     }
   }
-  write(path, shelf ? textOf(shelf) : null);
+  entries.set(path, shelf ? textOf(shelf) : null);
   if (base !== stored) {
-    write(path + PATCH, null);
+    entries.set(path + PATCH, null);
   }
   if (shelf) {
     bases.delete(shelf);
   }
 };
 
-/** Writes the shelves that are not the very ones stored: a small change as a patch, a large one whole. */
-export const writeShelves = (
-  write: Write,
+/** Notes the shelves that are not the very ones stored: a small change as a patch, a large one whole. */
+export const diffShelves = (
+  entries: Map<string, string | null>,
+  prefix: string,
   stored: Ledger,
   ledger: Ledger,
 ): void => {
@@ -79,7 +78,12 @@ export const writeShelves = (
       ? []
       : Object.keys({ ...before, ...after })) {
       if (before[key] !== after[key]) {
-        writeShelf(write, `${entity}/${key}`, before[key], after[key]);
+        diffShelf(
+          entries,
+          `${prefix}${entity}/${key}`,
+          before[key],
+          after[key],
+        );
       }
     }
   }

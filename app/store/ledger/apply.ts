@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { AnyRecord, Entity } from '@domain/entities';
+import { groupBy } from '@domain/group';
 import type { Ledger, Shelf, Table } from '@domain/ledger/table';
 
 import { destinationOf, type Put, shelfOf } from './puts';
@@ -62,14 +63,7 @@ const applyToTable = (
   puts: Map<string, Put>,
   { areNew, onChange }: ApplyOptions,
 ): Table<AnyRecord> => {
-  const arriving = new Map<string, Put[]>();
-  puts.forEach(put => {
-    const key = destinationOf(put);
-    if (key) {
-      const others = arriving.get(key);
-      others ? others.push(put) : arriving.set(key, [put]);
-    }
-  });
+  const arriving = groupBy(puts.values(), destinationOf);
   const places =
     areNew || Object.keys(table).length === 0
       ? new Map<string, Place>()

@@ -1,6 +1,4 @@
-import { type AnyRecord, ENTITIES, ENTITY_PATHS } from '@domain/entities';
-import { summarize, type Table } from '@domain/ledger/table';
-import { photoPathOf, photosOf } from '@domain/photos';
+import { heldPhotos, photoPathOf } from '@domain/photos';
 import { toDataUri } from '@libs/files/dataUri';
 import type { Files } from '@libs/files/types';
 import { logError } from '@libs/log';
@@ -15,15 +13,6 @@ export const PHOTO_COPIES = 'photoCopies';
 /** How the copies' file names start: as the user's own, so that they go with the rest of their data. */
 export const photoCopiesOf = (userId: string): string =>
   photoPathOf(userId, 'copy_');
-
-const HELD_PATHS = ENTITY_PATHS.filter(
-  entity => ENTITIES[entity].photoField,
-).map(entity => ({
-  entity,
-  read: summarize((records: readonly AnyRecord[]) =>
-    records.flatMap(record => photosOf(entity, record)),
-  ),
-}));
 
 /** Each is under a megabyte. Past this many, the one fetched longest ago goes. */
 const MOST = 200;
@@ -63,14 +52,7 @@ export const createPhotoCopies = (
   const nameOf = (path: string): string =>
     photoCopiesOf(store.getState().session.userId as string) + path;
 
-  const wanted = (): Set<string> => {
-    const { ledger } = store.getState().records;
-    return new Set(
-      HELD_PATHS.flatMap(({ entity, read }) =>
-        read(ledger[entity] as Table<AnyRecord>).flat(),
-      ),
-    );
-  };
+  const wanted = (): Set<string> => heldPhotos(store.getState().records.ledger);
 
   const keepOnly = async (paths: string[]): Promise<void> => {
     const dropped = listed().filter(path => !paths.includes(path));

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { newId } from '@domain/ids';
-import { isPhotoHeld, photoPathOf, photosOf } from '@domain/photos';
+import { heldPhotos, photoPathOf, photosOf } from '@domain/photos';
 import type { Files } from '@libs/files/types';
 import { logError } from '@libs/log';
 import type { Storage } from '@libs/storage/types';
@@ -102,7 +102,7 @@ export const createPhotos = (
       const { ledger, rejected } = store.getState().records;
       return (
         rejected.some(edit => photosIn(edit).includes(path)) ||
-        isPhotoHeld(ledger, path)
+        heldPhotos(ledger).has(path)
       );
     });
 
