@@ -1,3 +1,4 @@
+import { Hint } from './Text/Hint';
 import type { ReactNode } from 'react';
 
 import { IconButton } from './IconButton/IconButton';
@@ -28,11 +29,7 @@ export const Stepper = ({
       <Text variant="strong" align="center">
         {title}
       </Text>
-      {!!note && (
-        <Text variant="caption" tone="muted" align="center">
-          {note}
-        </Text>
-      )}
+      <Hint align="center">{note}</Hint>
     </Stack>
     <IconButton icon="chevron-forward" {...forward} onPress={() => onStep(1)} />
   </Stack>

@@ -40,6 +40,8 @@ export { SelectChip } from './SelectChip';
 export { Sheet } from './Sheet/Sheet';
 export { Stack } from './Stack/Stack';
 export { Strip } from './Strip/Strip';
+export { Hint } from './Text/Hint';
+export { letterCount } from './Text/letterCount';
 export { Text, type Tone } from './Text/Text';
 export { shieldLastTap } from './Touch/DoubleTapShield';
 export { Touch } from './Touch/Touch';

@@ -13,7 +13,10 @@ export type Option<Value> = {
 };
 
 /** Choices named by a group of strings. The compiler asks for a string for each. */
-export const optionsOf = <Value extends string, Group extends string>(
+export const optionsOf = <
+  const Value extends string,
+  const Group extends string,
+>(
   values: readonly Value[],
   group: Group & (`${Group}.${Value}` extends ParseKeys ? unknown : never),
 ): Option<Value>[] =>

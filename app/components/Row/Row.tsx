@@ -1,3 +1,4 @@
+import { Hint } from '../Text/Hint';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -75,11 +76,7 @@ export const Row = ({
           <Text variant="strong" align="right">
             {value}
           </Text>
-          {!!valueNote && (
-            <Text variant="caption" tone="muted" align="right">
-              {valueNote}
-            </Text>
-          )}
+          <Hint align="right">{valueNote}</Hint>
         </View>
       )}
       {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}

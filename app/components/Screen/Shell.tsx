@@ -1,3 +1,4 @@
+import { letterCount } from '../Text/letterCount';
 import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 
@@ -23,9 +24,8 @@ export type ShellProps = {
   footer?: ReactNode;
 };
 
-/** About how wide a title is at full size. A full-width character counts as two. */
-const widthOf = (title: string): number =>
-  title.replace(/[\u3000-\uffff]/g, '..').length * 17;
+/** About how wide a letter of a title is at full size. */
+const LETTER = 17;
 
 /** What every screen sits in: safe areas, the title with its way back, "+" and the keyboard. */
 export const Shell = ({
@@ -60,7 +60,7 @@ export const Shell = ({
                 variant="title"
                 role="heading"
                 numberOfLines={2}
-                style={widthOf(title) > room && styles.longTitle}>
+                style={letterCount(title) * LETTER > room && styles.longTitle}>
                 {title}
               </Text>
             </Stack>

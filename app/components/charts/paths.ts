@@ -30,12 +30,6 @@ export const circlePath = ({ x, y }: Point, radius: number): string => {
 export const linePath = (...points: Point[]): string =>
   points.map(({ x, y }, index) => `${index ? 'L' : 'M'}${xy(x, y)}`).join('');
 
-/** A point on a circle, `turn` of the way clockwise from the top. */
-const pointAround = ({ x, y }: Point, radius: number, turn: number): Point => ({
-  x: x + radius * Math.sin(turn * 2 * Math.PI),
-  y: y - radius * Math.cos(turn * 2 * Math.PI),
-});
-
 /** A slice of a ring. Each edge is two arcs, as one cannot close a whole circle. */
 export const slicePath = (
   centre: Point,
@@ -44,10 +38,12 @@ export const slicePath = (
   from: number,
   to: number,
 ): string => {
-  const at = (radius: number, turn: number): string => {
-    const { x, y } = pointAround(centre, radius, turn);
-    return xy(x, y);
-  };
+  // `turn` of the way clockwise from the top.
+  const at = (radius: number, turn: number): string =>
+    xy(
+      centre.x + radius * Math.sin(turn * 2 * Math.PI),
+      centre.y - radius * Math.cos(turn * 2 * Math.PI),
+    );
   const edge = (radius: number, end: number, sweep: number): string =>
     [(from + to) / 2, end]
       .map(turn => `A${radius} ${radius} 0 0 ${sweep} ${at(radius, turn)}`)

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Icon, Stack, Text } from '@components';
+import { Hint, Banner, Icon, Stack } from '@components';
 import { useSyncSummary } from '@hooks/useSyncState';
 
 import { syncText } from './syncText';
@@ -40,11 +40,11 @@ export const SyncBanner = (): ReactNode => {
         size={18}
         tone="muted"
       />
-      <Text variant="caption" tone="muted">
+      <Hint>
         {status === 'offline' && !isDownloaded
           ? t('account.sync.notDownloaded')
           : syncText(summary)}
-      </Text>
+      </Hint>
     </Stack>
   );
 };

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Hint,
   Banner,
   Chip,
   ListScreen,
@@ -120,9 +121,7 @@ export const CostsPreview = ({ flow }: { flow: ImportFlow }): ReactNode => {
                 />
               ))}
             </Stack>
-            <Text variant="caption" tone="muted">
-              {t(`dataImport.reasons.${group}`)}
-            </Text>
+            <Hint>{t(`dataImport.reasons.${group}`)}</Hint>
             {group === 'moneyIn' && (
               <SwitchField
                 label={t('dataImport.asRefunds')}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  optionsOf,
   Chip,
   ChipsField,
   currencyOptions,
@@ -43,10 +44,7 @@ const QuestionField = ({
       return (
         <ChipsField
           label={label}
-          options={(['dmy', 'mdy'] as const).map(value => ({
-            value,
-            label: t(`dataImport.questions.${value}`),
-          }))}
+          options={optionsOf(['dmy', 'mdy'], 'dataImport.questions')}
           value={answers.order}
           onChange={order => onAnswer({ order })}
         />

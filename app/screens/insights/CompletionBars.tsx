@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Text } from '@components';
+import { Hint } from '@components';
 import { type Bar, BarChart } from '@components/charts';
 import { doneText, joined, layersText } from '@components/reportWords';
 import { format } from '@config/format';
@@ -84,11 +84,7 @@ export const CompletionBars = ({ report }: CompletionBarsProps): ReactNode => {
         }))}
         initialKey={focusOf(columns, report)}
       />
-      {counted === 1 && (
-        <Text variant="caption" tone="muted">
-          {t('insights.sparse.tasks')}
-        </Text>
-      )}
+      {counted === 1 && <Hint>{t('insights.sparse.tasks')}</Hint>}
     </>
   );
 };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@components';
+import { Hint } from '@components';
 import { type Bar, BarChart } from '@components/charts';
 import { countText, layersText } from '@components/reportWords';
 import { EVENT_KINDS } from '@domain/entities/event';
@@ -73,11 +73,7 @@ export const EventBars = ({ report }: EventBarsProps): ReactNode => {
         }))}
         initialKey={focusOf(columns, report)}
       />
-      {events.length === 1 && (
-        <Text variant="caption" tone="muted">
-          {t('insights.sparse.events')}
-        </Text>
-      )}
+      {events.length === 1 && <Hint>{t('insights.sparse.events')}</Hint>}
     </>
   );
 };

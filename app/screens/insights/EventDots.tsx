@@ -1,6 +1,6 @@
+import { usePush } from '@hooks/usePush';
 import type { ReactNode } from 'react';
 
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
@@ -31,7 +31,7 @@ export const EventDots = ({
   perDay = false,
 }: EventDotsProps): ReactNode => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const push = usePush();
   const { theme } = useUnistyles();
 
   const given = new Set(events.map(({ event }) => event.rating));
@@ -90,8 +90,7 @@ export const EventDots = ({
       initialKey={dots[0].key}
       open={{
         label: t('insights.open'),
-        onPress: ({ key }) =>
-          navigation.dispatch(StackActions.push('EventDetail', { id: key })),
+        onPress: ({ key }) => push('EventDetail', { id: key }),
       }}
     />
   );

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { Segmented, Stack, Text } from '@components';
+import { optionsOf, Segmented, Stack, Text } from '@components';
 import type { InsightsPart, TabParams } from '@routes/types';
 
 import { GoalsPart } from '../goals/GoalsPart/GoalsPart';
@@ -39,10 +39,10 @@ export const InsightsScreen = ({
           </Text>
           <Segmented
             label={t('common.tabs.Insights')}
-            options={(Object.keys(PARTS) as InsightsPart[]).map(value => ({
-              value,
-              label: t(`insights.parts.${value}`),
-            }))}
+            options={optionsOf(
+              Object.keys(PARTS) as InsightsPart[],
+              'insights.parts',
+            )}
             value={name}
             onChange={part => navigation.setParams({ part })}
           />

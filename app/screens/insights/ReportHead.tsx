@@ -12,7 +12,7 @@ type ReportHeadProps = {
   report: Report;
   /** Offers "My share" and the currency too. */
   hasMoney?: boolean;
-  /** The Lead. */
+  /** The headline. */
   children?: ReactNode;
 };
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Text } from '@components';
+import { Hint } from '@components';
 import {
   type Bar,
   BarChart,
@@ -110,9 +110,7 @@ export const SpendingBars = ({
         initialKey={focusOf(columns, report)}
       />
       {byMonth.size === 1 && isWhole(reached) && (
-        <Text variant="caption" tone="muted">
-          {t('insights.sparse.costs')}
-        </Text>
+        <Hint>{t('insights.sparse.costs')}</Hint>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row, Screen, Section, Strip, Text } from '@components';
+import { Hint, Chip, Row, Screen, Section, Strip } from '@components';
 import { ChartCard } from '@components/charts';
 import { KIND_ICONS } from '@components/eventKinds';
 import { joined, starsText } from '@components/reportWords';
@@ -101,9 +101,7 @@ export const ValueReportScreen = ({
                 onPress={() => openEvent(event.id)}
               />
             ))}
-            <Text variant="caption" tone="muted">
-              {t('insights.value.rule')}
-            </Text>
+            <Hint>{t('insights.value.rule')}</Hint>
           </Section>
         </>
       ) : (
@@ -114,9 +112,7 @@ export const ValueReportScreen = ({
         />
       )}
       {unconverted > 0 && (
-        <Text variant="caption" tone="muted">
-          {t('insights.value.unconverted', { count: unconverted })}
-        </Text>
+        <Hint>{t('insights.value.unconverted', { count: unconverted })}</Hint>
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Stack, Text, useFeedback } from '@components';
+import { Hint, Button, Card, Stack, Text, useFeedback } from '@components';
 import { format } from '@config/format';
 import type { DayRange } from '@domain/dates/days';
 import type { LifeEvent } from '@domain/entities/event';
@@ -72,12 +72,12 @@ export const RateOffer = ({
           <Text key={rate.from + rate.to}>{equationText(rate)}</Text>
         ))}
         {[...groupBy(proposed, rate => rate.source)].map(([source, rates]) => (
-          <Text key={source} variant="caption" tone="muted">
+          <Hint key={source}>
             {t(`rates.offer.${source}`, {
               count: rates.length,
               date: format.date(rates[0].date),
             })}
-          </Text>
+          </Hint>
         ))}
       </Stack>
       <Stack row wrap>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Row, Stack, Text } from '@components';
+import { Hint, Row, Stack } from '@components';
 import { joined } from '@components/reportWords';
 import { format } from '@config/format';
 import { costsConvertedBy } from '@domain/rates/changes';
@@ -48,12 +48,10 @@ export const RatesScreen = ({
 
       after={
         <Stack>
-          <Text variant="caption" tone="muted">
-            {t('rates.order')}
-          </Text>
-          <Text variant="caption" tone="muted">
+          <Hint>{t('rates.order')}</Hint>
+          <Hint>
             {t('rates.credit', { date: format.date(REFERENCE_DATE) })}
-          </Text>
+          </Hint>
         </Stack>
       }
     />

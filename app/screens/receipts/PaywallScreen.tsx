@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Hint,
   Banner,
   Button,
   Card,
@@ -122,9 +123,7 @@ export const PaywallScreen = ({
           />
         ))}
       </Stack>
-      <Text variant="caption" tone="muted">
-        {t('receipts.paywall.rest')}
-      </Text>
+      <Hint>{t('receipts.paywall.rest')}</Hint>
     </Screen>
   );
 };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconButton, Stack, Text } from '@components';
+import { Hint, Card, IconButton, Stack, Text } from '@components';
 import { format } from '@config/format';
 import { type DateTime, dayOf, timeOf } from '@domain/dates/days';
 import type { Insight } from '@domain/entities/insight';
@@ -37,9 +37,7 @@ export const InsightCard = ({
           <Text variant="strong">
             {format.range({ from: insight.rangeStart, to: insight.rangeEnd })}
           </Text>
-          <Text variant="caption" tone="muted">
-            {writtenText(insight.createdAt)}
-          </Text>
+          <Hint>{writtenText(insight.createdAt)}</Hint>
         </Stack>
         <IconButton
           icon="trash-outline"

@@ -3,7 +3,17 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Fade, Icon, Row, Stack, Text, Touch } from '@components';
+import {
+  Hint,
+  Badge,
+  Card,
+  Fade,
+  Icon,
+  Row,
+  Stack,
+  Text,
+  Touch,
+} from '@components';
 import type { Pattern } from '@domain/patterns/pattern';
 import { useCategories } from '@hooks/useCategories';
 import { useViewer } from '@hooks/useViewer';
@@ -60,9 +70,7 @@ export const PatternCard = ({ pattern }: PatternCardProps): ReactNode => {
               </Stack>
               <Icon name="chevron-forward" size={18} tone="muted" />
             </Stack>
-            <Text variant="caption" tone="muted">
-              {evidence}
-            </Text>
+            <Hint>{evidence}</Hint>
           </Stack>
         </Touch>
         <PatternChart pattern={pattern} name={name} />

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Below, Screen, Section, Stack, Text } from '@components';
+import { Hint, Below, Screen, Section, Stack } from '@components';
 import { findPatterns } from '@domain/patterns/find';
 import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
@@ -56,11 +56,7 @@ export const PatternsScreen = (): ReactNode => {
             ))}
           </Section>
         )}
-        {patterns.length > 0 && (
-          <Text variant="caption" tone="muted">
-            {t('review.patterns.footnote')}
-          </Text>
-        )}
+        {patterns.length > 0 && <Hint>{t('review.patterns.footnote')}</Hint>}
       </Below>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { letterCount } from '../../Text/letterCount';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
@@ -15,13 +16,7 @@ type AxisLabelProps = {
 
 /** Room enough for the longest of some labels. */
 export const widthOfLabels = (labels: readonly string[]): number =>
-  labels.reduce(
-    (most, label) =>
-      Math.max(most, label.replace(/[\u2e80-\uffff]/g, 'xx').length),
-    0,
-  ) *
-    7 +
-  6;
+  Math.max(0, ...labels.map(letterCount)) * 7 + 6;
 
 /** Marks carry their own labels, so screen readers pass over the axes. */
 export const AxisLabel = ({

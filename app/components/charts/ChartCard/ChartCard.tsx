@@ -1,3 +1,4 @@
+import { Hint } from '../../Text/Hint';
 import type { ReactNode } from 'react';
 
 import { Card } from '../../Card/Card';
@@ -39,11 +40,7 @@ export const ChartCard = ({
           </Touch>
         )}
       </Stack>
-      {!!hint && (
-        <Text variant="caption" tone="muted">
-          {hint}
-        </Text>
-      )}
+      <Hint>{hint}</Hint>
     </Stack>
     {children}
   </Card>

@@ -1,3 +1,4 @@
+import { Hint } from '../../Text/Hint';
 import { Fragment, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -41,16 +42,10 @@ export const DivergingBars = ({
   return (
     <Stack gap={0}>
       <View aria-hidden style={styles.ends}>
-        <Text
-          variant="caption"
-          tone="muted"
-          align="right"
-          style={styles.end(below)}>
+        <Hint align="right" style={styles.end(below)}>
           ← {ends.below}
-        </Text>
-        <Text variant="caption" tone="muted" style={styles.end(1 - below)}>
-          {ends.above} →
-        </Text>
+        </Hint>
+        <Hint style={styles.end(1 - below)}>{ends.above} →</Hint>
       </View>
       {bars.map(bar => {
         const { key, title, text, value, sides } = bar;

@@ -1,3 +1,4 @@
+import { Hint } from '../../Text/Hint';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -67,15 +68,13 @@ export const Donut = ({
             <Text variant="heading" allowFontScaling={false}>
               {shareText(picked)}
             </Text>
-            <Text
-              variant="caption"
-              tone="muted"
+            <Hint
               align="center"
               numberOfLines={2}
               allowFontScaling={false}
               style={styles.name}>
               {picked.title}
-            </Text>
+            </Hint>
           </View>
           <NearestTarget onPress={pickAt} />
         </>
@@ -100,9 +99,7 @@ export const Donut = ({
               style={styles.keyName}>
               {slice.title}
             </Text>
-            <Text variant="caption" tone="muted" style={styles.share}>
-              {shareText(slice)}
-            </Text>
+            <Hint style={styles.share}>{shareText(slice)}</Hint>
           </Touch>
         ))}
       </View>

@@ -1,8 +1,8 @@
+import { Hint } from '../../Text/Hint';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Stack } from '../../Stack/Stack';
-import { Text } from '../../Text/Text';
 import { styles } from './styles';
 
 export type LegendItem = {
@@ -35,9 +35,7 @@ export const Legend = ({ items }: LegendProps): ReactNode =>
               ))}
             </Stack>
           )}
-          <Text variant="caption" tone="muted">
-            {label}
-          </Text>
+          <Hint>{label}</Hint>
         </Stack>
       ))}
     </View>

@@ -1,9 +1,9 @@
+import { Hint } from '../../Text/Hint';
 import type { ReactNode } from 'react';
 
 import { useUnistyles } from 'react-native-unistyles';
 
 import { Stack } from '../../Stack/Stack';
-import { Text } from '../../Text/Text';
 import { Surface } from '../Surface/Surface';
 import { type Sign, SIGN_RADIUS, signShapes } from './signs';
 
@@ -32,9 +32,7 @@ export const SignLegend = ({ items }: SignLegendProps): ReactNode => {
       <Stack row gap={0} align="flex-start">
         {items.map(({ sign, label }) => (
           <Stack key={sign} grow>
-            <Text variant="caption" tone="muted" align="center">
-              {label}
-            </Text>
+            <Hint align="center">{label}</Hint>
           </Stack>
         ))}
       </Stack>

@@ -1,3 +1,4 @@
+import { optionsOf } from '../../option';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -79,10 +80,7 @@ export const RangeControl = ({
       <Segmented<Unit | null>
         quiet
         label={t('insights.range.label')}
-        options={offered.map(value => ({
-          value,
-          label: t(`insights.range.${value}`),
-        }))}
+        options={optionsOf(offered, 'insights.range')}
         value={span.unit === 'days' ? null : span.unit}
         onChange={next =>
           next === 'pastYear'

@@ -1,3 +1,4 @@
+import { Hint } from '../../Text/Hint';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,12 +18,10 @@ type RankedRowProps = {
   /** Under the bar, at its left and right. */
   note?: string;
   sideNote?: string;
-  /** With a white ground of its own, for a list outside a Card. */
-  isRaised?: boolean;
   onPress: () => void;
 };
 
-/** One row of a ranking. Its bar is a plain view, so that a long ranking needs no canvases. */
+/** One row of a ranking. Its bar is a plain view, which is lighter than a drawing. */
 export const RankedRow = ({
   title,
   text,
@@ -30,7 +29,6 @@ export const RankedRow = ({
   color,
   note,
   sideNote,
-  isRaised = false,
   onPress,
 }: RankedRowProps): ReactNode => (
   <Touch
@@ -38,7 +36,7 @@ export const RankedRow = ({
       .filter(Boolean)
       .join(', ')}
     onPress={onPress}
-    style={[styles.row, isRaised && styles.raised]}>
+    style={styles.row}>
     <Stack grow gap={5}>
       <Stack row justify="space-between" align="flex-start">
         <Text numberOfLines={2}>{title}</Text>
@@ -61,11 +59,7 @@ export const RankedRow = ({
           <Text variant="caption" tone="muted">
             {note}
           </Text>
-          {!!sideNote && (
-            <Text variant="caption" tone="muted" align="right">
-              {sideNote}
-            </Text>
-          )}
+          <Hint align="right">{sideNote}</Hint>
         </Stack>
       )}
     </Stack>

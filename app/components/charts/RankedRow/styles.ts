@@ -8,14 +8,6 @@ export const styles = StyleSheet.create(theme => ({
     minHeight: theme.touch,
     paddingVertical: 6,
   },
-  raised: {
-    paddingVertical: 12,
-    paddingLeft: 14,
-    paddingRight: 10,
-    borderRadius: theme.radius.row,
-    backgroundColor: theme.colors.surface,
-    boxShadow: theme.shadow,
-  },
   value: { flexShrink: 0, maxWidth: '60%' },
   track: { height: 8, borderRadius: 4, backgroundColor: theme.colors.well },
   bar: (share: number, color: string | undefined) => ({

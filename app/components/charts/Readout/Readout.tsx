@@ -1,3 +1,4 @@
+import { Hint } from '../../Text/Hint';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -55,9 +56,7 @@ export const Readout = <M extends Mark>({
   };
   const value = (
     <Stack grow gap={0} aria-live="polite">
-      <Text variant="caption" tone="muted">
-        {title}
-      </Text>
+      <Hint>{title}</Hint>
       <Text variant="strong">{text}</Text>
     </Stack>
   );
@@ -84,14 +83,7 @@ export const Readout = <M extends Mark>({
         )}
         {stepper(1)}
       </Stack>
-      {!!detail && (
-        <Text
-          variant="caption"
-          tone="muted"
-          style={styles.detail(Boolean(steps))}>
-          {detail}
-        </Text>
-      )}
+      <Hint style={styles.detail(Boolean(steps))}>{detail}</Hint>
     </View>
   );
 };

@@ -1,3 +1,4 @@
+import { Hint } from '../../Text/Hint';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -100,11 +101,7 @@ export const SplitBar = ({ parts, limit }: SplitBarProps): ReactNode => {
             <View style={styles.swatch(color)} />
             <Stack grow gap={0}>
               <Text>{title}</Text>
-              {!!detail && (
-                <Text variant="caption" tone="muted">
-                  {detail}
-                </Text>
-              )}
+              <Hint>{detail}</Hint>
             </Stack>
             <Text variant="strong" align="right" style={styles.value}>
               {text}

@@ -1,3 +1,4 @@
+import { Hint } from '../../Text/Hint';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -86,9 +87,9 @@ export const Calendar = ({
       <Stack row gap={0} aria-hidden>
         {days.slice(0, 7).map(day => (
           <View key={day} style={styles.cell}>
-            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+            <Hint maxFontSizeMultiplier={1.3}>
               {format.weekday(weekdayOf(day), 'narrow')}
-            </Text>
+            </Hint>
           </View>
         ))}
       </Stack>

@@ -1,3 +1,4 @@
+import { Hint } from '../../Text/Hint';
 import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -38,11 +39,7 @@ export const Field = ({
           {error}
         </Text>
       ) : (
-        !!hint && (
-          <Text variant="caption" tone="muted">
-            {hint}
-          </Text>
-        )
+        <Hint>{hint}</Hint>
       )}
     </View>
   );

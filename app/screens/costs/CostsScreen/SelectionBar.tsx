@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Button, OptionSheet, Stack, Text } from '@components';
+import { Hint, Button, OptionSheet, Stack } from '@components';
 import {
   type BulkChange,
   linkChange,
@@ -93,9 +93,7 @@ export const SelectionBar = ({
   return (
     <>
       {leftOut.length > 0 && (
-        <Text role="status" variant="caption" tone="muted">
-          {leftOut.join(t('review.between'))}
-        </Text>
+        <Hint role="status">{leftOut.join(t('review.between'))}</Hint>
       )}
       <Stack row wrap justify="space-between">
         <Button

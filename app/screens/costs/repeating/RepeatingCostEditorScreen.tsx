@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { t } from 'i18next';
 
 import {
+  Hint,
   amountFrom,
   DateField,
   FormScreen,
   Gone,
   SelectField,
   SwitchField,
-  Text,
   TextField,
 } from '@components';
 import { projectChoices } from '@components/choices';
@@ -159,9 +159,7 @@ const RepeatingCostForm = ({
         autoFocus={false}
         onSubmit={editor.submit}
       />
-      <Text variant="caption" tone="muted">
-        {t('repeating.onlyAhead')}
-      </Text>
+      <Hint>{t('repeating.onlyAhead')}</Hint>
       <SelectField
         {...field('rhythm')}
         label={t('repeating.repeat')}

@@ -3,7 +3,14 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListHeading, ListScreen, Row, Text } from '@components';
+import {
+  letterCount,
+  Button,
+  ListHeading,
+  ListScreen,
+  Row,
+  Text,
+} from '@components';
 import type { Ref } from '@domain/entities/wish';
 import { type Contents, contentsOf } from '@domain/ledger/contents';
 import { useFormat } from '@hooks/useFormat';
@@ -17,9 +24,8 @@ import { TaskRow } from '../../tasks/TaskRow/TaskRow';
 import { WishRow } from '../../wishes/WishRow';
 import { type Item, itemsOf } from './items';
 
-/** Longer than the two lines of a screen's title, a full-width character counting as two. */
-const isCutOff = (title: string): boolean =>
-  title.replace(/[\u3000-\uffff]/g, '..').length > 36;
+/** So many fill the two lines of a screen's title. */
+const TITLE_LETTERS = 36;
 
 type ContentsScreenProps = {
   target: Ref;
@@ -105,7 +111,7 @@ export const ContentsScreen = ({
       renderItem={renderItem}
       header={
         <>
-          {isCutOff(shell.title) && (
+          {letterCount(shell.title) > TITLE_LETTERS && (
             <Text variant="heading" selectable>
               {shell.title}
             </Text>

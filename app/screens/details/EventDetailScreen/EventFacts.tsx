@@ -1,6 +1,6 @@
+import { usePush } from '@hooks/usePush';
 import type { ReactNode } from 'react';
 
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Chip, Icon, type IconName, Stack, Text } from '@components';
@@ -13,7 +13,6 @@ import { projectOf } from '@domain/ledger/links';
 import { useLedger } from '@hooks/useLedger';
 import { usePeople } from '@hooks/usePeople';
 import { useRecordActions } from '@hooks/useRecordActions';
-import type { StackParams } from '@routes/types';
 
 import { Stars } from '../../events/Stars/Stars';
 
@@ -25,7 +24,7 @@ const momentText = (moment: DateTime): string =>
 /** When, where and how it was. Its owner can rate it in place. */
 export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const push = usePush();
   const { me, nameOf } = usePeople();
   const { save } = useRecordActions();
   const project = projectOf(useLedger(), event);
@@ -88,12 +87,10 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
               label={title}
               accessibilityLabel={`${t('subject.open')}: ${title}`}
               onPress={() =>
-                navigation.dispatch(
-                  StackActions.push('Subject', {
-                    title,
-                    subject,
-                  } satisfies StackParams['Subject']),
-                )
+                push('Subject', {
+                  title,
+                  subject,
+                })
               }
             />
           ))}

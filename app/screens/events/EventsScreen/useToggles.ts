@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { oneOf, type ToggleGroup } from '@components';
+import { optionsOf, oneOf, type ToggleGroup } from '@components';
 import { labelChoices, projectChoices } from '@components/choices';
 import { EVENT_KINDS } from '@domain/entities/event';
 import { type EventFilter, GOOD_RATING } from '@domain/events/sections';
@@ -13,10 +13,7 @@ export const useToggles = (filter: EventFilter): ToggleGroup<EventFilter>[] => {
   const { t } = useTranslation();
   const { events, projects } = useLedger();
   const { partnerId } = usePeople();
-  const kinds = EVENT_KINDS.map(value => ({
-    value,
-    label: t(`common.eventKinds.${value}`),
-  }));
+  const kinds = optionsOf(EVENT_KINDS, 'common.eventKinds');
   const ratings = (['best', 'unrated'] as const).map(value => ({
     value,
     label: t(`events.filters.${value}`, { rating: GOOD_RATING }),

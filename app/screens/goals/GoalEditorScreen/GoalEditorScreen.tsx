@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  optionsOf,
   Card,
   ChipsField,
   DateField,
@@ -191,10 +192,7 @@ export const GoalEditorScreen = ({
           <Segmented
             {...field('period')}
             label={t('goals.editor.period')}
-            options={GOAL_PERIODS.map(value => ({
-              value,
-              label: t(`goals.periods.${value}`),
-            }))}
+            options={optionsOf(GOAL_PERIODS, 'goals.periods')}
           />
         </Field>
       )}

@@ -4,6 +4,7 @@ import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import {
+  optionsOf,
   ChipsField,
   type Option,
   SelectField,
@@ -65,10 +66,7 @@ export const ScopeFields = ({
           label={t('goals.editor.eventKind')}
           options={[
             { value: null, label: t('goals.editor.any') },
-            ...EVENT_KINDS.map(value => ({
-              value,
-              label: t(`common.eventKinds.${value}`),
-            })),
+            ...optionsOf(EVENT_KINDS, 'common.eventKinds'),
           ]}
         />
       );

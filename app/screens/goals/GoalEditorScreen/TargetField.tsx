@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, Button, Stack, Text, TextField } from '@components';
+import { Hint, AmountField, Button, Stack, TextField } from '@components';
 import type { Goal } from '@domain/entities/goal';
 import type { Suggestion } from '@domain/goals/suggest';
 import type { Editor } from '@hooks/useEditor';
@@ -47,19 +47,17 @@ export const TargetField = ({
         />
       )}
       {!isNew && goal.period !== 'once' && (
-        <Text variant="caption" tone="muted">
-          {t('goals.editor.keepsPast')}
-        </Text>
+        <Hint>{t('goals.editor.keepsPast')}</Hint>
       )}
       {suggestion && (
         <Stack row>
           <Stack grow>
-            <Text variant="caption" tone="muted">
+            <Hint>
               {t('goals.editor.usual', {
                 amount: goalAmount(goal, suggestion.usual),
                 per: perText(goal),
               })}
-            </Text>
+            </Hint>
           </Stack>
           {suggestion.target !== targetFrom(values).value && (
             <Button

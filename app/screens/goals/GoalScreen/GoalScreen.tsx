@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  optionsOf,
   Banner,
   Button,
   EmptyState,
@@ -209,10 +210,7 @@ const GoalDetails = ({ stored }: GoalPageProps): ReactNode => {
               label={goal.title}
               value={part}
               onChange={setChosen}
-              options={PARTS.map(value => ({
-                value,
-                label: t(`goals.${value}`),
-              }))}
+              options={optionsOf(PARTS, 'goals')}
             />
           )}
           {latest && isBlank && (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, type IconName, Stack, Text } from '@components';
+import { Hint, Card, Icon, type IconName, Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { GoalReport } from '@domain/goals/overview';
 import { streakLengths, trackRecordOf } from '@domain/goals/streaks';
@@ -48,9 +48,7 @@ export const StreakFigures = ({
             <Text variant="strong" align="center">
               {figure}
             </Text>
-            <Text variant="caption" tone="muted" align="center">
-              {label}
-            </Text>
+            <Hint align="center">{label}</Hint>
           </Stack>
         ))}
       </Stack>

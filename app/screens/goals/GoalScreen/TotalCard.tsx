@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Card, Icon, Stack, Text } from '@components';
+import { Hint, Card, Icon, Stack, Text } from '@components';
 import { type Line, LineChart } from '@components/charts';
 import { joined } from '@components/reportWords';
 import { format } from '@config/format';
@@ -103,7 +103,7 @@ export const TotalCard = memo(
           </Text>
           {!isOnce && <Text variant="figure">{countedText(goal, sum)}</Text>}
           {margin && (
-            <Text variant="caption" tone="muted">
+            <Hint>
               {t(`goals.total.${margin.value < 0 ? 'above' : 'below'}`, {
                 amount: countedText(goal, {
                   ...margin,
@@ -111,7 +111,7 @@ export const TotalCard = memo(
                 }),
                 span: spanText(goal, margin.count),
               })}
-            </Text>
+            </Hint>
           )}
         </Stack>
         <LineChart

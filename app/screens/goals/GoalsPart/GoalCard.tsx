@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Badge, Card, Icon, Stack, Text, Touch } from '@components';
+import { Hint, Badge, Card, Icon, Stack, Text, Touch } from '@components';
 import { OutcomeStrip } from '@components/charts';
 import { format } from '@config/format';
 import type { GoalReport } from '@domain/goals/overview';
@@ -66,9 +66,7 @@ export const GoalCard = ({
             <Text variant="strong" numberOfLines={2}>
               {goal.title}
             </Text>
-            <Text variant="caption" tone="muted">
-              {status()}
-            </Text>
+            <Hint>{status()}</Hint>
           </Stack>
           {pace && !isOnce && streak.count > 0 && (
             <Stack

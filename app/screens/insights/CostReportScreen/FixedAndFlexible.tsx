@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Text } from '@components';
+import { Hint, Text } from '@components';
 import { ChartCard, SplitBar, type SplitPart } from '@components/charts';
 import { countedName } from '@components/reportWords';
 import { format } from '@config/format';
@@ -68,11 +68,11 @@ export const FixedAndFlexible = ({
             )}
             <SplitBar parts={parts} />
             {leftOut.length > 0 && (
-              <Text variant="caption" tone="muted">
+              <Hint>
                 {t('insights.costs.notDrawn', {
                   amount: format.moneys(leftOut),
                 })}
-              </Text>
+              </Hint>
             )}
           </>
         ) : (

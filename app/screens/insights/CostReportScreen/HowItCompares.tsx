@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { t } from 'i18next';
 
-import { Segmented } from '@components';
+import { optionsOf, Segmented } from '@components';
 import { format } from '@config/format';
 import { isWithin } from '@domain/dates/days';
 import {
@@ -63,10 +63,7 @@ export const HowItCompares = ({
         {baselines.length > 0 && (
           <Segmented
             label={t('insights.compare.label')}
-            options={baselines.map(value => ({
-              value,
-              label: t(`insights.compare.${when}.${value}`),
-            }))}
+            options={optionsOf(baselines, `insights.compare.${when}`)}
             value={baseline}
             onChange={setChosen}
           />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@components';
+import { Hint, Text } from '@components';
 import {
   ChartCard,
   type DivergingBar,
@@ -106,11 +106,11 @@ export const WhatChanged = ({
         <Text>{t('insights.change.none')}</Text>
       )}
       {unknown.length > 0 && (
-        <Text variant="caption" tone="muted" numberOfLines={3}>
+        <Hint numberOfLines={3}>
           {t('insights.compare.unknown', {
             categories: joined(...unknown.map(categories.label)),
           })}
-        </Text>
+        </Hint>
       )}
     </ChartCard>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Text } from '@components';
+import { Hint } from '@components';
 import {
   ChartCard,
   type ColumnMark,
@@ -171,9 +171,7 @@ export const YearsChart = ({
         initialKey={monthOf(own.range.to)}
       />
       {others.length > 0 && [own, ...others].some(each => each.isPartial) && (
-        <Text variant="caption" tone="muted">
-          {t('insights.compare.partial')}
-        </Text>
+        <Hint>{t('insights.compare.partial')}</Hint>
       )}
     </ChartCard>
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useContext } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Segmented, SelectChip, Stack } from '@components';
+import { optionsOf, Segmented, SelectChip, Stack } from '@components';
 import { spendingOf } from '@domain/reports/spending';
 import { type Report, ScopeContext, useBasis } from '@hooks/useReport';
 
@@ -18,10 +18,7 @@ export const BasisSwitch = (): ReactNode => {
     <Segmented
       quiet
       label={t('insights.basis.label')}
-      options={(['mine', 'total'] as const).map(value => ({
-        value,
-        label: t(`insights.basis.${value}`),
-      }))}
+      options={optionsOf(['mine', 'total'], 'insights.basis')}
       value={chosen}
       onChange={basis => choose({ basis })}
     />

@@ -1,9 +1,9 @@
+import { usePush } from '@hooks/usePush';
 import type { ReactNode } from 'react';
 
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 
-import { Stack, Text } from '@components';
+import { Hint, Stack, Text } from '@components';
 import { ChartCard } from '@components/charts';
 import {
   amountText,
@@ -56,7 +56,7 @@ export const AmongItsKind = ({
   total,
   counting,
 }: EventMoney): ReactNode => {
-  const navigation = useNavigation();
+  const push = usePush();
   const place = peerComparisonOf(ledger, viewer, event, counting);
   if (!place) {
     return null;
@@ -70,12 +70,10 @@ export const AmongItsKind = ({
       link={{
         label: t('insights.event.compare'),
         onPress: () =>
-          navigation.dispatch(
-            StackActions.push('Subject', {
-              title: t(`insights.kinds.${event.kind}`),
-              subject: { eventKind: event.kind },
-            }),
-          ),
+          push('Subject', {
+            title: t(`insights.kinds.${event.kind}`),
+            subject: { eventKind: event.kind },
+          }),
       }}>
       {standing && (
         <Stack gap={0}>
@@ -89,7 +87,7 @@ export const AmongItsKind = ({
               t(`insights.event.typical.${event.kind}`),
             )}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Hint>
             {t('insights.event.rank', {
               rank: format.number(standing.rank),
               number: format.number(standing.count),
@@ -98,21 +96,19 @@ export const AmongItsKind = ({
                 ...place.typical,
               }),
             })}
-          </Text>
+          </Hint>
         </Stack>
       )}
       {perDay && (
         <Stack row wrap justify="space-between" align="flex-start">
           {figuresOf(place).map(({ name, own, others }) => (
             <Stack key={name} accessible gap={0}>
-              <Text variant="caption" tone="muted">
-                {name}
-              </Text>
+              <Hint>{name}</Hint>
               <Text variant="heading">{own}</Text>
               {!!others && (
-                <Text variant="caption" tone="muted">
+                <Hint>
                   {t('insights.event.place.others', { figure: others })}
-                </Text>
+                </Hint>
               )}
             </Stack>
           ))}
@@ -124,11 +120,11 @@ export const AmongItsKind = ({
         counting={counting}
         perDay={perDay}
       />
-      <Text variant="caption" tone="muted">
+      <Hint>
         {t(`insights.event.place.${perDay ? 'hintPerDay' : 'hint'}`)}
         {place.unconverted > 0 &&
           ` ${t('insights.value.unconverted', { count: place.unconverted })}`}
-      </Text>
+      </Hint>
     </ChartCard>
   );
 };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Text } from '@components';
+import { Hint } from '@components';
 import { Donut, type Slice } from '@components/charts';
 import { format } from '@config/format';
 import { sumTotals } from '@domain/money/total';
@@ -74,20 +74,20 @@ export const CategoryDonut = ({
     <>
       {slices.length > 0 && <Donut slices={slices} />}
       {whole.leftOut.length > 0 && (
-        <Text variant="caption" tone="muted">
+        <Hint>
           {t('insights.costs.notDrawn', {
             amount: format.moneys(whole.leftOut),
           })}
-        </Text>
+        </Hint>
       )}
       {slices.length < 2 && whole.leftOut.length === 0 && (
-        <Text variant="caption" tone="muted">
+        <Hint>
           {t(
             slices.length > 0
               ? 'insights.sparse.categories'
               : 'insights.empty.categories',
           )}
-        </Text>
+        </Hint>
       )}
     </>
   );

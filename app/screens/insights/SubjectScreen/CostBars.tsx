@@ -12,15 +12,15 @@ import type { CostHistory } from '@domain/subjects/costs';
 import { useCategories } from '@hooks/useCategories';
 
 import { moneyAxis, namesOf } from '../columnMarks';
-import type { View } from './view';
+import type { SubjectView } from './view';
 import { halvesText } from './words';
 
-type CostBarsProps = { view: View; record: CostHistory };
+type CostBarsProps = { view: SubjectView; history: CostHistory };
 
 /** Bars over time with their trend, and last year behind them. */
 export const CostBars = ({
   view: { conditions, span },
-  record: { columns, monthly, spent },
+  history: { columns, monthly, spent },
 }: CostBarsProps): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;

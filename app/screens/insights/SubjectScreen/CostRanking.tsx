@@ -1,9 +1,10 @@
+import { usePush } from '@hooks/usePush';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SelectChip, Stack, Text } from '@components';
+import { optionsOf, SelectChip, Stack, Text } from '@components';
 import { ChartCard, RankedRow } from '@components/charts';
 import { joined } from '@components/reportWords';
 import { format } from '@config/format';
@@ -18,18 +19,18 @@ import {
   spendingParts,
 } from '@domain/subjects/parts';
 import { useCategories } from '@hooks/useCategories';
-import type { StackParams } from '@routes/types';
 
 import { Ranking } from '../Ranking';
-import type { View } from './view';
+import type { SubjectView } from './view';
 import { partTitle } from './words';
 
-type CostRankingProps = { view: View; range: DayRange };
+type CostRankingProps = { view: SubjectView; range: DayRange };
 
 /** Where the money went. A shop, category or project leads to its own page. */
 export const CostRanking = ({ view, range }: CostRankingProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const push = usePush();
   const categories = useCategories();
   const { subject, span, conditions, report } = view;
   const { ledger, viewer } = report;
@@ -68,13 +69,11 @@ export const CostRanking = ({ view, range }: CostRankingProps): ReactNode => {
       });
       return;
     }
-    navigation.dispatch(
-      StackActions.push('Subject', {
-        title: partTitle(view, nameOf(part)),
-        subject: { ...subject, ...part.conditions, of: 'costs' },
-        span,
-      } satisfies StackParams['Subject']),
-    );
+    push('Subject', {
+      title: partTitle(view, nameOf(part)),
+      subject: { ...subject, ...part.conditions, of: 'costs' },
+      span,
+    });
   };
 
   return (
@@ -96,10 +95,7 @@ export const CostRanking = ({ view, range }: CostRankingProps): ReactNode => {
       <Stack row>
         <SelectChip
           label={t('insights.events.breakDown')}
-          options={COST_FACETS.map(value => ({
-            value,
-            label: t(`insights.ranking.${value}`),
-          }))}
+          options={optionsOf(COST_FACETS, 'insights.ranking')}
           value={by}
           onChange={setBy}
         />

@@ -12,23 +12,23 @@ import { RangeRateOffer, RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Nudge } from '../Nudge';
 import { CostBars } from './CostBars';
-import { CostLead } from './CostLead';
+import { CostHeadline } from './CostHeadline';
 import { CostRanking } from './CostRanking';
-import type { View } from './view';
+import type { SubjectView } from './view';
 
 /** A subject told by its costs. The ranking comes first where the user asked for one, and for what repeats. */
-export const CostSide = ({ view }: { view: View }): ReactNode => {
+export const CostSide = ({ view }: { view: SubjectView }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { report, conditions, span, title, costsBy } = view;
   const { ledger, viewer } = report;
-  const record = useMemo(
+  const history = useMemo(
     () => costHistoryOf(ledger, viewer, conditions, span),
     [ledger, viewer, conditions, span],
   );
-  const { spent, range, columns, rhythm, doubt } = record;
+  const { spent, range, columns, rhythm, doubt } = history;
   const hasBars = columns.some(column => hasMoney(column.spent));
-  const isOneCost = record.count === 1 && view.subject.note !== undefined;
+  const isOneCost = history.count === 1 && view.subject.note !== undefined;
   const ranking = hasMoney(spent) && !isOneCost && (
     <CostRanking view={view} range={range} />
   );
@@ -50,18 +50,18 @@ export const CostSide = ({ view }: { view: View }): ReactNode => {
   }
   return (
     <>
-      <CostLead view={view} record={record} />
+      <CostHeadline view={view} history={history} />
       {isWhole(spent) && doubt?.reason === 'noRate' ? (
         <RangeRateOffer range={doubt.range} />
       ) : (
         <RateOffer total={spent} />
       )}
       {rankingLeads && ranking}
-      {hasBars && <CostBars view={view} record={record} />}
+      {hasBars && <CostBars view={view} history={history} />}
       <Below>
         <CountingSwitch report={report} />
         {!rankingLeads && ranking}
-        {(hasMoney(spent) || record.count > 0) && (
+        {(hasMoney(spent) || history.count > 0) && (
           <Group>
             {view.subject.regular && (
               <Row

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Text } from '@components';
+import { Hint } from '@components';
 import { ChartCard, LineChart, TimeDots } from '@components/charts';
 import {
   countText,
@@ -23,9 +23,9 @@ import {
   ratingsOverTime,
 } from '@domain/subjects/events';
 
-import type { View } from './view';
+import type { SubjectView } from './view';
 
-type EventChartProps = { view: View; record: EventHistory };
+type EventChartProps = { view: SubjectView; history: EventHistory };
 
 const MOST_POINTS = 13;
 const STARS_AXIS = {
@@ -34,11 +34,11 @@ const STARS_AXIS = {
 };
 
 /** A dot for each event, sized by its cost and coloured by its rating. */
-export const EachTime = ({ view, record }: EventChartProps): ReactNode => {
+export const EachTime = ({ view, history }: EventChartProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { events, recency, total } = record;
-  const { typical } = figureTexts(record);
+  const { events, recency, total } = history;
+  const { typical } = figureTexts(history);
   const dots = useMemo(
     () =>
       events
@@ -79,7 +79,7 @@ export const EachTime = ({ view, record }: EventChartProps): ReactNode => {
             )
       }>
       <TimeDots
-        range={drawnDays(record)}
+        range={drawnDays(history)}
         dots={dots}
         open={{
           label: t('insights.open'),
@@ -87,24 +87,24 @@ export const EachTime = ({ view, record }: EventChartProps): ReactNode => {
         }}
       />
       {events.length > 1 && hasMoney(total) && (
-        <Text variant="caption" tone="muted">
+        <Hint>
           {joined(
             total.isShared && t(`insights.basis.${view.report.counting.basis}`),
             t('insights.events.inAll', { amount: totalText(total) }),
             typical,
           )}
-        </Text>
+        </Hint>
       )}
     </ChartCard>
   );
 };
 
 /** The average rating over time, once there is more than one point. */
-export const RatingLine = ({ record }: EventChartProps): ReactNode => {
+export const RatingLine = ({ history }: EventChartProps): ReactNode => {
   const { t } = useTranslation();
   const { colors } = useUnistyles().theme;
-  const { months, columns } = ratingsOverTime(record, MOST_POINTS);
-  const { liking } = record;
+  const { months, columns } = ratingsOverTime(history, MOST_POINTS);
+  const { liking } = history;
   if (columns.length < 2) {
     return null;
   }

@@ -1,9 +1,9 @@
+import { usePush } from '@hooks/usePush';
 import { type ReactNode, useState } from 'react';
 
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SelectChip, Stack } from '@components';
+import { optionsOf, SelectChip, Stack } from '@components';
 import { ChartCard, RankedRow } from '@components/charts';
 import {
   amountText,
@@ -29,12 +29,12 @@ import { Ranking } from '../Ranking';
 
 /** A subject's events side by side. */
 export const EventRanking = ({
-  record: { events, total },
+  history: { events, total },
 }: {
-  record: EventHistory;
+  history: EventHistory;
 }): ReactNode => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const push = usePush();
   const [order, setOrder] = useState<EventOrder>('cost');
   const lengthBy = (row: CostedEvent): number =>
     EVENT_ORDERS[order === 'perDay' ? order : 'cost'](row) ?? 0;
@@ -64,11 +64,7 @@ export const EventRanking = ({
               })
             : undefined
         }
-        onPress={() =>
-          navigation.dispatch(
-            StackActions.push('EventDetail', { id: event.id }),
-          )
-        }
+        onPress={() => push('EventDetail', { id: event.id })}
       />
     );
   };
@@ -78,10 +74,10 @@ export const EventRanking = ({
       <Stack row>
         <SelectChip
           label={t('insights.group.order')}
-          options={(Object.keys(EVENT_ORDERS) as EventOrder[]).map(value => ({
-            value,
-            label: t(`insights.group.orders.${value}`),
-          }))}
+          options={optionsOf(
+            Object.keys(EVENT_ORDERS) as EventOrder[],
+            'insights.group.orders',
+          )}
           value={order}
           onChange={setOrder}
         />

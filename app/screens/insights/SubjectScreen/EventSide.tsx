@@ -1,35 +1,36 @@
+import { usePush } from '@hooks/usePush';
 import { type ReactNode, useMemo } from 'react';
 
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Below, Group, Row } from '@components';
 import { hasMoney } from '@domain/money/total';
 import { measureSums } from '@domain/reports/dimensions';
 import { eventHistoryOf } from '@domain/subjects/events';
-import type { StackParams } from '@routes/types';
 
 import { RateOffer } from '../../rates/RateOffer';
 import { CountingSwitch } from '../CountingSwitch/CountingSwitch';
 import { Nudge } from '../Nudge';
 import { EachTime, RatingLine } from './EventCharts';
-import { EventLead } from './EventLead';
+import { EventHeadline } from './EventHeadline';
 import { EventRanking } from './EventRanking';
 import { GroupRanking } from './GroupRanking';
 import { MeasureBars, MeasureRows } from './Measures';
-import type { View } from './view';
+import type { SubjectView } from './view';
 
 /** A subject told by its events. The ranking comes first where the user asked for one. */
-export const EventSide = ({ view }: { view: View }): ReactNode => {
+export const EventSide = ({ view }: { view: SubjectView }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const push = usePush();
   const { report, conditions, span, title, subject, eventsBy } = view;
   const { ledger, viewer } = report;
-  const record = useMemo(
+  const history = useMemo(
     () => eventHistoryOf(ledger, viewer, conditions, span),
     [ledger, viewer, conditions, span],
   );
-  const { count, range, total, recency } = record;
+  const { count, range, total, recency } = history;
   if (!recency) {
     return (
       <Nudge
@@ -40,10 +41,10 @@ export const EventSide = ({ view }: { view: View }): ReactNode => {
     );
   }
 
-  const events = record.events.map(({ event }) => event);
+  const events = history.events.map(({ event }) => event);
   const { key = '', value } = subject.dimension ?? {};
   const sums = key && !value ? measureSums(events, key) : [];
-  const parts = { view, record };
+  const parts = { view, history };
   const ranking = <GroupRanking {...parts} />;
   const charts = (
     <>
@@ -55,7 +56,7 @@ export const EventSide = ({ view }: { view: View }): ReactNode => {
   );
   return (
     <>
-      <EventLead {...parts} sums={sums} />
+      <EventHeadline {...parts} sums={sums} />
       <RateOffer total={total} />
       {count > 0 && (
         <>
@@ -75,13 +76,11 @@ export const EventSide = ({ view }: { view: View }): ReactNode => {
                   icon="wallet-outline"
                   title={t('subject.theirCosts')}
                   onPress={() =>
-                    navigation.dispatch(
-                      StackActions.push('Subject', {
-                        title,
-                        subject: { ...subject, of: 'costs', anyEvent: true },
-                        span,
-                      } satisfies StackParams['Subject']),
-                    )
+                    push('Subject', {
+                      title,
+                      subject: { ...subject, of: 'costs', anyEvent: true },
+                      span,
+                    })
                   }
                 />
               )}

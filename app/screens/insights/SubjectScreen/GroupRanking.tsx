@@ -1,9 +1,9 @@
+import { usePush } from '@hooks/usePush';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SelectChip, Stack, Text } from '@components';
+import { optionsOf, SelectChip, Stack, Text } from '@components';
 import { ChartCard, RankedRow } from '@components/charts';
 import {
   countText,
@@ -25,14 +25,13 @@ import {
   rankedBy,
 } from '@domain/subjects/events';
 import { narrowed } from '@domain/subjects/subject';
-import type { StackParams } from '@routes/types';
 
 import { Ranking } from '../Ranking';
 import { useKindColors } from '../useKindColors';
-import type { View } from './view';
+import type { SubjectView } from './view';
 import { gapText, partTitle, sinceText } from './words';
 
-type GroupRankingProps = { view: View; record: EventHistory };
+type GroupRankingProps = { view: SubjectView; history: EventHistory };
 
 const keyOf = (facet: Facet): string =>
   facet.by === 'dimension' ? `:${facet.key}` : facet.by;
@@ -43,7 +42,10 @@ const facetOf = (key: string): Facet =>
     : { by: key as 'place' };
 
 /** A detail is broken down by its values, a place by its tags, and anything else by place. */
-const firstKeyOf = ({ eventsBy, subject }: View, isSum: boolean): string => {
+const firstKeyOf = (
+  { eventsBy, subject }: SubjectView,
+  isSum: boolean,
+): string => {
   const { dimension, place } = subject;
   if (eventsBy) {
     return keyOf(eventsBy.facet);
@@ -57,16 +59,16 @@ const firstKeyOf = ({ eventsBy, subject }: View, isSum: boolean): string => {
 /** A subject's places, kinds, tags or details, ranked by any of their figures. */
 export const GroupRanking = ({
   view,
-  record,
+  history,
 }: GroupRankingProps): ReactNode => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const push = usePush();
   const kindColors = useKindColors();
   const { subject, span, eventsBy } = view;
   const { viewer } = view.report;
   const details = useMemo(
-    () => dimensionsOf(record.events.map(({ event }) => event)),
-    [record],
+    () => dimensionsOf(history.events.map(({ event }) => event)),
+    [history],
   );
   const [by, setBy] = useState(
     firstKeyOf(
@@ -77,19 +79,16 @@ export const GroupRanking = ({
     ),
   );
   const [order, setOrder] = useState<GroupOrder>(
-    eventsBy?.order ?? (record.rating === null ? 'count' : 'rating'),
+    eventsBy?.order ?? (history.rating === null ? 'count' : 'rating'),
   );
   const groups = useMemo(
-    () => groupsOf(record, viewer, facetOf(by)),
-    [record, viewer, by],
+    () => groupsOf(history, viewer, facetOf(by)),
+    [history, viewer, by],
   );
 
   const facet = facetOf(by);
   const facets = [
-    ...(['place', 'tag', 'kind'] as const).map(value => ({
-      value,
-      label: t(`insights.facets.${value}`),
-    })),
+    ...optionsOf(['place', 'tag', 'kind'], 'insights.facets'),
     ...details.map(({ key, label }) => ({
       value: keyOf({ by: 'dimension', key }),
       label,
@@ -126,17 +125,15 @@ export const GroupRanking = ({
     };
   };
   const open = (group: EventGroup): void =>
-    navigation.dispatch(
-      StackActions.push('Subject', {
-        title: partTitle(view, valueName(facet, group)),
-        subject: narrowed(
-          subject,
-          group.conditions,
-          group.members.map(({ event }) => event),
-        ),
-        span,
-      } satisfies StackParams['Subject']),
-    );
+    push('Subject', {
+      title: partTitle(view, valueName(facet, group)),
+      subject: narrowed(
+        subject,
+        group.conditions,
+        group.members.map(({ event }) => event),
+      ),
+      span,
+    });
 
   return (
     <ChartCard
@@ -155,10 +152,10 @@ export const GroupRanking = ({
         />
         <SelectChip
           label={t('subject.rankBy')}
-          options={(Object.keys(GROUP_ORDERS) as GroupOrder[]).map(value => ({
-            value,
-            label: t(`insights.measures.${value}`),
-          }))}
+          options={optionsOf(
+            Object.keys(GROUP_ORDERS) as GroupOrder[],
+            'insights.measures',
+          )}
           value={order}
           onChange={setOrder}
         />

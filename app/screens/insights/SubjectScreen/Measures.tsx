@@ -1,6 +1,6 @@
+import { usePush } from '@hooks/usePush';
 import type { ReactNode } from 'react';
 
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Group, Row } from '@components';
@@ -18,15 +18,14 @@ import { ALL_TIME } from '@domain/reports/period';
 import { pastEvents } from '@domain/reports/records';
 import { columnsOfSpan } from '@domain/subjects/span';
 import { narrowed } from '@domain/subjects/subject';
-import type { StackParams } from '@routes/types';
 
 import { namesOf } from '../columnMarks';
 import { Ranking } from '../Ranking';
-import type { View } from './view';
+import type { SubjectView } from './view';
 import { partTitle } from './words';
 
-type MeasureBarsProps = { view: View; sum: MeasureSum };
-type MeasureRowsProps = { view: View; events: LifeEvent[] };
+type MeasureBarsProps = { view: SubjectView; sum: MeasureSum };
+type MeasureRowsProps = { view: SubjectView; events: LifeEvent[] };
 
 const MEASURE_AXIS = { format: format.compact, leastStep: 0.1 };
 
@@ -71,19 +70,17 @@ export const MeasureBars = ({
 
 /** The sums of the events' numeric details, such as the distance of all hikes. */
 export const MeasureRows = ({ view, events }: MeasureRowsProps): ReactNode => {
-  const navigation = useNavigation();
+  const push = usePush();
   const { subject, span } = view;
   const measures = dimensionsOf(events).filter(
     ({ key, isNumeric }) => isNumeric && key !== subject.dimension?.key,
   );
   const open = (key: string, label: string): void =>
-    navigation.dispatch(
-      StackActions.push('Subject', {
-        title: partTitle(view, label),
-        subject: narrowed(subject, { dimension: { key } }, events),
-        span,
-      } satisfies StackParams['Subject']),
-    );
+    push('Subject', {
+      title: partTitle(view, label),
+      subject: narrowed(subject, { dimension: { key } }, events),
+      span,
+    });
 
   return (
     measures.length > 0 && (

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Segmented } from '@components';
+import { optionsOf, Screen, Segmented } from '@components';
 import { RangeControl } from '@components/charts';
 import { firstSpanOf, type Span } from '@domain/subjects/span';
 import { conditionsOf, type Side, sidesOf } from '@domain/subjects/subject';
@@ -40,10 +40,7 @@ export const SubjectScreen = ({ route }: ScreenProps<'Subject'>): ReactNode => {
       {sides.length > 1 && (
         <Segmented
           label={t('timeline.type')}
-          options={sides.map(value => ({
-            value,
-            label: t(`timeline.types.${value}`),
-          }))}
+          options={optionsOf(sides, 'timeline.types')}
           value={side}
           onChange={setChosen}
         />

@@ -13,7 +13,7 @@ import type { Span } from '@domain/subjects/span';
 import type { Monthly } from '@domain/subjects/trend';
 
 import type { Fact } from './Facts';
-import type { View } from './view';
+import type { SubjectView } from './view';
 
 export const spanName = (span: Span, today: Day): string => {
   if (span.unit === 'days') {
@@ -66,7 +66,10 @@ export const halvesText = (
   });
 
 /** The title of a part's page names the whole too, unless that is all costs or all events. */
-export const partTitle = ({ title, subject }: View, name: string): string =>
+export const partTitle = (
+  { title, subject }: SubjectView,
+  name: string,
+): string =>
   Object.keys(subject).some(key => key !== 'of') && name !== title
     ? joined(title, name)
     : name;

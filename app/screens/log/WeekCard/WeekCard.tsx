@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Stack, Text } from '@components';
+import { Hint, Button, Card, Stack, Text } from '@components';
 import { format } from '@config/format';
 import { type Day, weekdayOf } from '@domain/dates/days';
 import { isOpen } from '@domain/entities/task';
@@ -108,9 +108,7 @@ export const WeekCard = (): ReactNode => {
           {tasks.length > 0 && <View style={styles.rule} />}
           <View style={styles.head}>
             <Stack grow>
-              <Text variant="caption" tone="muted" role="heading">
-                {t('log.week.title')}
-              </Text>
+              <Hint role="heading">{t('log.week.title')}</Hint>
             </Stack>
             {habits[0].cells.map(({ day }) => (
               <View key={day} aria-hidden style={styles.column(day === today)}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, Stack, Text } from '@components';
+import { Hint, Banner, Button, Card, Stack, Text } from '@components';
 import type { Scan } from '@domain/pantry/scan';
 import { CameraView, openCameraSettings } from '@libs/scanner';
 import type { CameraFailure } from '@libs/scanner/types';
@@ -55,9 +55,7 @@ export const Viewfinder = ({ onScan }: ViewfinderProps): ReactNode => {
         {isFocused && <CameraView onScan={onScan} onFailure={setFailure} />}
         <View style={styles.aim} />
       </View>
-      <Text variant="caption" tone="muted" align="center">
-        {t('pantry.scan.aim')}
-      </Text>
+      <Hint align="center">{t('pantry.scan.aim')}</Hint>
     </Stack>
   );
 };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Stack, Text } from '@components';
+import { Hint, Button, Card, Stack, Text } from '@components';
 import { format } from '@config/format';
 import { personKey } from '@domain/costs/people';
 import type { LifeEvent } from '@domain/entities/event';
@@ -55,12 +55,12 @@ const Standings = ({
           <Stack key={personKey(person)} row>
             <Stack grow gap={0}>
               <Text>{nameOfPerson(person)}</Text>
-              <Text variant="caption" tone="muted">
+              <Hint>
                 {t('partner.paidAndOwed', {
                   paid: format.money(paid, currency),
                   owed: format.money(owed, currency),
                 })}
-              </Text>
+              </Hint>
             </Stack>
             <Text variant="strong" align="right" tone={toneOf(net)}>
               {format.signedMoney(net, currency)}
@@ -124,9 +124,9 @@ export const SettlementPanel = ({ event }: SettlementPanelProps): ReactNode => {
             </Text>
           </Card>
         )}
-        <Text variant="caption" tone="muted">
+        <Hint>
           {t(event.settled ? 'partner.settledHint' : 'partner.settleHint')}
-        </Text>
+        </Hint>
         <Button
           icon={event.settled ? 'lock-open-outline' : 'lock-closed-outline'}
           label={t(event.settled ? 'partner.unsettle' : 'partner.settle')}

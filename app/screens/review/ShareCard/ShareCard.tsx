@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { Stack, Text } from '@components';
+import { Hint, Stack, Text } from '@components';
 import { periodName } from '@components/charts';
 import type { Review } from '@domain/review/review';
 import { useCategories } from '@hooks/useCategories';
@@ -62,9 +62,7 @@ export const ShareCard = ({
           <Stack gap={4}>
             {lines.map(({ label, value }) => (
               <Stack key={label} row align="flex-start">
-                <Text variant="caption" tone="muted" style={styles.label}>
-                  {label}
-                </Text>
+                <Hint style={styles.label}>{label}</Hint>
                 <Stack grow>
                   <Text variant="label">{value}</Text>
                 </Stack>

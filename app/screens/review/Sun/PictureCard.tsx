@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Stack, Text } from '@components';
+import { Hint, Button, Stack } from '@components';
 import {
   markTargets,
   NearestTarget,
@@ -68,9 +68,7 @@ export const PictureCard = ({ review }: PictureCardProps): ReactNode => {
         </View>
       ) : (
         (!drawn || marks.length > 0) && (
-          <Text variant="caption" tone="muted" align="center">
-            {t('review.picture.hint')}
-          </Text>
+          <Hint align="center">{t('review.picture.hint')}</Hint>
         )
       )}
       <Button

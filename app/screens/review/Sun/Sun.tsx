@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Text } from '@components';
+import { Hint, Text } from '@components';
 import { AxisLabel, type Drawing, Surface } from '@components/charts';
 import { format } from '@config/format';
 import { monthRange, monthsOf } from '@domain/dates/days';
@@ -95,11 +95,7 @@ export const Sun = ({ review, picture, overlay }: SunProps): ReactNode => {
               style={styles.name(size * (unit === 'year' ? 0.072 : 0.056))}>
               {unit === 'year' ? year : format.monthName(anchor)}
             </Text>
-            {!!note && (
-              <Text allowFontScaling={false} variant="caption" tone="muted">
-                {note}
-              </Text>
-            )}
+            <Hint allowFontScaling={false}>{note}</Hint>
           </View>
           {overlay?.(drawing.dial)}
         </>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Stack, Text } from '@components';
+import { Hint, Stack } from '@components';
 import { ratingColor } from '@components/charts';
 import type { ReviewPicture } from '@domain/review/picture';
 
@@ -58,9 +58,7 @@ export const SunKey = ({ picture }: SunKeyProps): ReactNode => {
             <Stack row gap={2}>
               {entries[name]}
             </Stack>
-            <Text variant="caption" tone="muted">
-              {t(`review.picture.key.${name}`)}
-            </Text>
+            <Hint>{t(`review.picture.key.${name}`)}</Hint>
           </Stack>
         ))}
     </View>

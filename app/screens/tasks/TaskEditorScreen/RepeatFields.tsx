@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Hint,
   ChipsField,
   type ControlProps,
   Field,
@@ -178,11 +179,11 @@ export const RepeatFields = ({
         />
       )}
       {rule && (
-        <Text variant="caption" tone="muted">
+        <Hint>
           {t('tasks.editor.then', {
             days: nextDays(from, rule, 3).map(format.day).join(' · '),
           })}
-        </Text>
+        </Hint>
       )}
       {!existing && rule && aimOf(rule) && (
         <SwitchField {...field('hasGoal')} label={t('tasks.editor.hasGoal')} />

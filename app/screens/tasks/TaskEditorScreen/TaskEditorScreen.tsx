@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Hint,
   Banner,
   Button,
   Chip,
@@ -12,7 +13,6 @@ import {
   IconButton,
   Stack,
   SwitchField,
-  Text,
   TextField,
   TimeField,
 } from '@components';
@@ -195,9 +195,7 @@ export const TaskEditorScreen = ({
             label={t('tasks.editor.end')}
             onPress={editor.end}
           />
-          <Text variant="caption" tone="muted" align="center">
-            {t('tasks.editor.endHint')}
-          </Text>
+          <Hint align="center">{t('tasks.editor.endHint')}</Hint>
         </Stack>
       )}
     </FormScreen>

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, Segmented, Stepper } from '@components';
+import { optionsOf, Card, Segmented, Stepper } from '@components';
 import { DayCalendar, periodName } from '@components/charts';
 import { format } from '@config/format';
 import { type Day, yearRange } from '@domain/dates/days';
@@ -59,10 +59,7 @@ export const YearCard = ({
         {shades.length > 1 && (
           <Segmented
             label={t('timeline.shade')}
-            options={shades.map(value => ({
-              value,
-              label: t(`timeline.shades.${value}`),
-            }))}
+            options={optionsOf(shades, 'timeline.shades')}
             value={shade}
             onChange={next => onChange({ year, shade: next })}
           />

@@ -18,16 +18,16 @@ import { useCategories } from '@hooks/useCategories';
 
 import { Headline } from '../Headline';
 import { Facts } from './Facts';
-import type { View } from './view';
+import type { SubjectView } from './view';
 import { rhythmFacts, spanName } from './words';
 
-type CostLeadProps = { view: View; record: CostHistory };
+type CostHeadlineProps = { view: SubjectView; history: CostHistory };
 
 /** How much a month, rising or falling, how often, and when last. What is seldom paid for leads with its total. */
-export const CostLead = ({
+export const CostHeadline = ({
   view: { span, conditions, subject, report },
-  record: { spent, monthly, sinceFirst, previous, doubt, count, rhythm },
-}: CostLeadProps): ReactNode => {
+  history: { spent, monthly, sinceFirst, previous, doubt, count, rhythm },
+}: CostHeadlineProps): ReactNode => {
   const { t } = useTranslation();
   const categories = useCategories();
   const { ledger, viewer, counting } = report;

@@ -13,25 +13,29 @@ import { type EventHistory, favouritesOf } from '@domain/subjects/events';
 
 import { Headline } from '../Headline';
 import { Facts } from './Facts';
-import type { View } from './view';
+import type { SubjectView } from './view';
 import { oftenText, rhythmFacts, spanName } from './words';
 
-type EventLeadProps = { view: View; record: EventHistory; sums: MeasureSum[] };
+type EventHeadlineProps = {
+  view: SubjectView;
+  history: EventHistory;
+  sums: MeasureSum[];
+};
 
 /** How many, how often, how well liked and when last. A numeric detail leads with its sum. */
-export const EventLead = ({
+export const EventHeadline = ({
   view: { span, subject, report },
-  record,
+  history,
   sums,
-}: EventLeadProps): ReactNode => {
+}: EventHeadlineProps): ReactNode => {
   const { t } = useTranslation();
-  const { count, days, rating, monthly, liking } = record;
+  const { count, days, rating, monthly, liking } = history;
   const events = countText(subject.eventKind ?? 'events', count);
-  const [first, ...others] = sums.map(sum => sumWithin(sum, record.range));
+  const [first, ...others] = sums.map(sum => sumWithin(sum, history.range));
   const favourites = useMemo(
     () =>
-      subject.tag || subject.text ? favouritesOf(record, report.viewer) : [],
-    [subject, record, report.viewer],
+      subject.tag || subject.text ? favouritesOf(history, report.viewer) : [],
+    [subject, history, report.viewer],
   );
   const direction = monthly?.trend?.direction;
   const often = monthly && count > 2 && oftenText(monthly.average);
@@ -70,7 +74,7 @@ export const EventLead = ({
       ]}>
       <Facts
         facts={[
-          ...rhythmFacts(record.recency),
+          ...rhythmFacts(history.recency),
           {
             label: t('subject.facts.rating'),
             value: rating !== null && starsText(rating),
