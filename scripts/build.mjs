@@ -1,4 +1,4 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -9,6 +9,9 @@ const TARGETS = {
   async server() {
     const { build } = await import('esbuild');
     const outdir = path.join(root, 'dist/server');
+    const { dependencies } = JSON.parse(
+      await readFile(path.join(root, 'package.json')),
+    );
     await rm(outdir, { recursive: true, force: true });
     await build({
       absWorkingDir: root,
@@ -20,7 +23,8 @@ const TARGETS = {
       outdir,
       bundle: true,
       splitting: true,
-      packages: 'external',
+      // An installed server has only these, so any other package is built in.
+      external: Object.keys(dependencies),
       platform: 'node',
       format: 'esm',
       target: 'node20',
