@@ -81,6 +81,8 @@ test('a cost can be logged by keyboard alone', async ({ open, owner }) => {
   await press(button(page, 'More categories'));
   await press(button(page, 'New category'));
   await expect(page.getByRole('dialog').getByRole('textbox')).toBeFocused();
+  // A sheet heeds Escape only once it has faded in.
+  await whenStill(page, 100);
   await page.keyboard.press('Escape');
   await expect(button(page, 'New category')).toBeFocused();
   await press(button(page, 'Other day'));

@@ -69,11 +69,12 @@ export const pickDay = async (page, control, day) => {
   await expect(button(page, 'OK')).toBeHidden();
 };
 
-/** Waits until the first chart holds the accent colour. */
+/** Waits until the first chart in view holds the accent colour. */
 export const expectPainted = page =>
   expect(
     page
       .getByTestId('chart')
+      .filter({ visible: true })
       .first()
       .locator('path[fill="#EF7E06"], path[stroke="#EF7E06"]')
       .filter({ visible: true })

@@ -4,7 +4,8 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import { Camera, useCameraPermission } from 'react-native-vision-camera';
 
 import { CameraView } from '.';
-import { useCodeOutput as androidOutput } from './useCodeOutput';
+// Without its ending, Jest would take the iOS file.
+import { useCodeOutput as androidOutput } from './useCodeOutput.ts';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
