@@ -55,8 +55,14 @@
       /* The navigators hide a screen with `display: none`. A list there would measure its rows as empty and draw them all. */
       #root [style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        clip-path: inset(50%);
         content-visibility: hidden;
+      }
+      /* Slower, since every element of the screen inherits it. */
+      @supports not (content-visibility: hidden) {
+        #root [style*='display: none'] {
+          visibility: hidden;
+        }
       }
     </style>
   </head>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Gone, IconButton, Stack } from '@components';
+import { Below, Button, Card, Gone, IconButton, Stack } from '@components';
 import { eventTitle } from '@components/eventKinds';
 import { closestDayOf } from '@domain/events/list';
 import { findRecord } from '@domain/ledger/table';
@@ -44,10 +44,10 @@ export const EventDetailScreen = ({
       target={{ type: 'event', id }}
       title={eventTitle(event)}
       after={
-        <>
+        <Below>
           {!event.household && <SettlementPanel event={event} />}
           <EventCostReport event={event} />
-        </>
+        </Below>
       }
       actions={
         event.ownerId === viewer.userId &&
