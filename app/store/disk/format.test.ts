@@ -3,8 +3,24 @@ import { shelfKeyOf } from '@domain/ledger/table';
 
 import { memoryKeys, openPhone } from '../testing';
 import STORED from '../testing/storedPhone.v1.json';
+import STORED_2 from '../testing/storedPhone.v2.json';
 
-/** The fixture is what installed apps hold. If this fails, convert the data on load; never edit it. */
+// The fixtures are what installed apps hold. If one fails, convert the data on load; never edit it.
+
+const expectValidRecords = (phone, entityCount) => {
+  const { ledger } = phone.state().records;
+  const entities = ENTITY_PATHS.filter(entity => phone.rows(entity).length > 0);
+  expect(entities).toHaveLength(entityCount);
+  for (const entity of entities) {
+    for (const [key, { rows }] of Object.entries(ledger[entity])) {
+      for (const record of rows) {
+        expect(checkRecord(entity, record)).toEqual({ ok: true, record });
+        expect(shelfKeyOf(entity, record)).toBe(key);
+      }
+    }
+  }
+};
+
 it('opens a phone stored in format 1, whole', async () => {
   const keys = memoryKeys(Object.entries(STORED));
   const phone = await openPhone({ now: Date.now }, { keys });
@@ -28,16 +44,7 @@ it('opens a phone stored in format 1, whole', async () => {
     ],
     checkpoint: { cursor: expect.any(String), isDownloaded: true },
   });
-  const entities = ENTITY_PATHS.filter(entity => phone.rows(entity).length > 0);
-  expect(entities).toHaveLength(12);
-  for (const entity of entities) {
-    for (const [key, { rows }] of Object.entries(records.ledger[entity])) {
-      for (const record of rows) {
-        expect(checkRecord(entity, record)).toEqual({ ok: true, record });
-        expect(shelfKeyOf(entity, record)).toBe(key);
-      }
-    }
-  }
+  expectValidRecords(phone, 12);
   expect(keys.writes).toEqual([]);
 });
 
@@ -62,4 +69,18 @@ it('marks it as format 2 with its first save, also offline, so that an older app
   const reopened = await phone.restart();
   expect(notesOf(reopened)).toEqual([...before, 'Z']);
   expect(reopened.state().records.queue).toHaveLength(4);
+});
+
+it('opens a phone stored in format 2, whole', async () => {
+  const keys = memoryKeys(Object.entries(STORED_2));
+  const phone = await openPhone({ now: Date.now }, { keys });
+
+  expect(phone.rows('costs')).toMatchObject([
+    { note: 'Synced' },
+    { note: 'Refund', refund: true },
+    { note: 'Moved offline', date: '2026-03-04' },
+    { note: 'Added offline' },
+  ]);
+  expect(phone.state().records.queue).toHaveLength(3);
+  expectValidRecords(phone, 15);
 });
