@@ -76,9 +76,7 @@ const watchStops = rowStops => {
       ].filter(
         node =>
           isShown(node) &&
-          !node.matches(
-            '[aria-disabled=true], [data-testid=mark], [data-testid=past-day]',
-          ) &&
+          !node.matches('[aria-disabled=true], [data-testid=mark]') &&
           !stops.includes(node) &&
           !isFurtherDown(node),
       );

@@ -28,7 +28,7 @@ export const log = {
     saved: '{{title}}: ★ {{count}}',
   },
   week: {
-    title: 'Last 7 days',
+    title: 'Last {{days}} days',
     more: 'Show {{count}} more',
     fewer: 'Show fewer',
     skip: 'Skip',

@@ -30,7 +30,7 @@ export const log: Japanese['log'] = {
     saved: '{{title}}：★ {{count}}',
   },
   week: {
-    title: 'この7日間',
+    title: 'この{{days}}日間',
     more: 'さらに{{count}}件を表示',
     fewer: '折りたたむ',
     skip: 'スキップ',
@@ -41,7 +41,7 @@ export const log: Japanese['log'] = {
       week: '{{count}}週',
       month: '{{count}}か月',
       year: '{{count}}年',
-      routine: '{{count}}回連続',
+      routine: '連続{{count}}回',
     },
     states: {
       done: '完了',
@@ -71,9 +71,9 @@ export const log: Japanese['log'] = {
     Household: 'ふたりの家計',
     RepeatingCosts: '定期支出',
     Projects: 'プロジェクト',
-    Wishes: 'やりたいことリスト',
+    Wishes: 'やりたいこと',
     Shopping: '買い物リスト',
     Expiry: '賞味期限',
-    Products: '商品マスタ',
+    Products: '商品',
   },
 };

@@ -16,9 +16,14 @@ import { Standing } from './Standing';
 import { styles } from './styles';
 import { cellName, checkedOf, offerText, summaryOf } from './words';
 
+/** Yesterday and today have room for a thumb. A tap on the earlier days opens them at full size. */
+export const TAPPED_DAYS = 2;
+
 type HabitRowProps = {
   habit: Habit;
   streak: StreakLength | undefined;
+  /** How many of its last days are drawn. */
+  days: number;
   today: Day;
   weekStart: Weekday;
   /** Both keep their identity, so that a tick draws only its own row again. */
@@ -29,6 +34,7 @@ type HabitRowProps = {
 const Row = ({
   habit,
   streak,
+  days,
   today,
   weekStart,
   onOpen,
@@ -52,40 +58,44 @@ const Row = ({
           .filter(Boolean)
           .join(', ')}
         onPress={() => onOpen(id)}
-        style={styles.name}>
-        <Text variant="label" numberOfLines={1}>
-          {title}
-        </Text>
-        {isOverdue ? (
-          <Text variant="caption" tone="danger">
-            {t('tasks.overdue')}
+        style={[styles.row, styles.grow]}>
+        <View style={styles.name}>
+          <Text variant="label" numberOfLines={2}>
+            {title}
           </Text>
-        ) : (
-          <Standing
-            progress={progress}
-            streak={streak}
-            otherwise={rule ?? ''}
-          />
-        )}
+          {isOverdue ? (
+            <Text variant="caption" tone="danger">
+              {t('tasks.overdue')}
+            </Text>
+          ) : (
+            <Standing
+              progress={progress}
+              streak={streak}
+              otherwise={rule ?? ''}
+            />
+          )}
+        </View>
+        {habit.cells.slice(-days, -TAPPED_DAYS).map(({ day, state }) => (
+          <View key={day} style={styles.column(false)}>
+            <DayDot state={state} size={14} />
+          </View>
+        ))}
       </Touch>
-      {habit.cells.map(cell => {
+      {habit.cells.slice(-TAPPED_DAYS).map(cell => {
         const { day, state } = cell;
-        const isToday = day === today;
-        const mark = (
-          <DayDot
-            state={state}
-            isToday={isToday}
-            offer={isToday ? offerText(habit) : undefined}
-          />
-        );
+        const mark =
+          day === today ? (
+            <DayDot state={state} offer={offerText(habit)} />
+          ) : (
+            <DayDot state={state} size={24} />
+          );
         if (state === 'off') {
           return (
-            <View key={day} style={styles.column(isToday)}>
+            <View key={day} style={styles.column(true)}>
               {mark}
             </View>
           );
         }
-        // The name opens the same days at full size, so Tab passes over the narrow ones.
         return (
           <Touch
             key={day}
@@ -93,10 +103,9 @@ const Row = ({
               role: 'checkbox',
               'aria-checked': checkedOf(cell),
             })}
-            {...(!isToday && { testID: 'past-day', tabIndex: -1 })}
             aria-label={cellName(habit, cell, today)}
             onPress={() => onTick(id, day)}
-            style={styles.column(isToday)}>
+            style={styles.column(true)}>
             {mark}
           </Touch>
         );

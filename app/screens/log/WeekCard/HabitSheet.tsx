@@ -81,7 +81,7 @@ export const HabitSheet = ({
               aria-label={cellName(habit, cell, today)}
               onPress={() => actions.tick(habit, day)}
               style={styles.column(true)}>
-              <DayDot isToday state={state} offer={offerText(habit)} />
+              <DayDot state={state} offer={offerText(habit)} />
             </Touch>
           </>
         }

@@ -25,7 +25,7 @@ export const Standing = ({
   const { t } = useTranslation();
   const unit = progress?.goal.period ?? 'once';
   return (
-    <Stack row gap={2}>
+    <Stack row wrap gap={0}>
       {!!streak?.count && (
         <>
           <Icon name="flame" size={13} tone="accent" />

@@ -30,6 +30,7 @@ export const TaskLine = ({ task }: TaskLineProps): ReactNode => {
   const actions = useTaskActions();
   const { id, title } = task;
   const isDone = !isOpen(task);
+  const isOverdue = outcomeOf(task, today) === 'overdue';
   const details = [
     ...statusWords(task, today, format.day),
     linkName(ledger, task),
@@ -50,8 +51,8 @@ export const TaskLine = ({ task }: TaskLineProps): ReactNode => {
         </Text>
         <Text
           variant="caption"
-          tone={outcomeOf(task, today) === 'overdue' ? 'danger' : 'muted'}
-          numberOfLines={1}>
+          tone={isOverdue ? 'danger' : 'muted'}
+          numberOfLines={isOverdue ? 2 : 1}>
           {details.filter(Boolean).join(' · ')}
         </Text>
       </Touch>
@@ -69,7 +70,7 @@ export const TaskLine = ({ task }: TaskLineProps): ReactNode => {
         aria-label={title}
         onPress={() => actions.toggle(task)}
         style={styles.column(true)}>
-        <DayDot isToday state={isDone ? 'done' : 'due'} />
+        <DayDot state={isDone ? 'done' : 'due'} />
       </Touch>
     </View>
   );

@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ import { useLedger } from '@hooks/useLedger';
 import { useViewer } from '@hooks/useViewer';
 
 import { GoalTile } from './GoalTile';
-import { HabitRow } from './HabitRow';
+import { HabitRow, TAPPED_DAYS } from './HabitRow';
 import { HabitSheet } from './HabitSheet';
 import { styles } from './styles';
 import { TaskLine } from './TaskLine';
@@ -41,6 +41,8 @@ export const WeekCard = (): ReactNode => {
   const ledger = useLedger();
   const viewer = useViewer();
   const { today, weekStart } = viewer;
+  // A narrow phone gives the room to the habits' names.
+  const days = useWindowDimensions().width < 360 ? 4 : 7;
   const storage = useDeviceStorage();
   const wantsAll = useDeviceValue<boolean>(SHOWS_ALL) ?? false;
   const showsAll = useDeferredValue(wantsAll, false);
@@ -108,10 +110,13 @@ export const WeekCard = (): ReactNode => {
           {tasks.length > 0 && <View style={styles.rule} />}
           <View style={styles.head}>
             <Stack grow>
-              <Hint role="heading">{t('log.week.title')}</Hint>
+              <Hint role="heading">{t('log.week.title', { days })}</Hint>
             </Stack>
-            {habits[0].cells.map(({ day }) => (
-              <View key={day} aria-hidden style={styles.column(day === today)}>
+            {habits[0].cells.slice(-days).map(({ day }, index) => (
+              <View
+                key={day}
+                aria-hidden
+                style={styles.column(index >= days - TAPPED_DAYS)}>
                 <Text
                   variant={day === today ? 'label' : 'caption'}
                   tone={day === today ? 'accentText' : 'muted'}
@@ -126,6 +131,7 @@ export const WeekCard = (): ReactNode => {
               key={habit.id}
               habit={habit}
               streak={streaks?.get(habit.id)}
+              days={days}
               today={today}
               weekStart={weekStart}
               onOpen={setOpenId}

@@ -5,11 +5,13 @@ import type { HabitDayState } from '@domain/log/week';
 export const styles = StyleSheet.create(theme => ({
   card: { gap: 0, paddingVertical: 4, paddingLeft: 16, paddingRight: 6 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1, minWidth: 0 },
   name: {
     flex: 1,
     minWidth: 0,
     minHeight: theme.touch,
     justifyContent: 'center',
+    paddingVertical: 3,
     paddingRight: 4,
   },
   struck: { textDecorationLine: 'line-through' },
@@ -19,20 +21,19 @@ export const styles = StyleSheet.create(theme => ({
     backgroundColor: theme.colors.divider,
   },
   head: { flexDirection: 'row', alignItems: 'center', paddingTop: 5 },
-  column: (isToday: boolean) => ({
-    width: isToday ? theme.touch : '7.4%',
+  column: (isTarget: boolean) => ({
+    width: isTarget ? theme.touch : 18,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
   }),
-  mark: (state: HabitDayState, isToday: boolean) => {
-    const size = isToday ? 30 : 18;
+  mark: (state: HabitDayState, size: number, hasOffer: boolean) => {
     const { accent, gold, line, placeholder, well } = theme.colors;
     const fills: Partial<Record<HabitDayState, string>> = {
       done: accent,
       partly: gold,
       skipped: line,
-      free: isToday ? undefined : well,
+      free: hasOffer ? undefined : well,
     };
     const isRing = state === 'due' || state === 'missed';
     return state === 'off'
@@ -43,13 +44,13 @@ export const styles = StyleSheet.create(theme => ({
           alignItems: 'center',
           justifyContent: 'center',
           borderRadius: theme.radius.pill,
-          borderWidth: isRing || (state === 'free' && isToday) ? 1.5 : 0,
+          borderWidth: isRing || (state === 'free' && hasOffer) ? 1.5 : 0,
           borderColor: placeholder,
           backgroundColor: fills[state] ?? 'transparent',
         };
   },
   offer: { fontSize: 11, lineHeight: 14, paddingHorizontal: 2 },
-  streak: { flexShrink: 0 },
+  streak: { flexShrink: 0, marginHorizontal: 2 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: 2 },
   tile: {
     width: '50%',
