@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { expect, test } from './fixtures';
+import { button, expect, input, startNew, test } from './fixtures';
 import { enlargeText, findLayoutFaults, goTo } from './inspect';
 import { aDemo, tour } from './tour';
 
@@ -61,3 +61,20 @@ for (const [name, { width, textScale, ...options }] of Object.entries(
     expect(faults).toEqual([]);
   });
 }
+
+test('a long amount stays whole on a narrow phone, and so do the names beside it', async ({
+  open,
+  owner,
+}) => {
+  const page = await open(owner, { viewport: { width: 320, height: 844 } });
+  await startNew(page, 'Cost');
+  await input(page, 'Amount').fill('98765432');
+  await button(page, 'Payer, link and splits').click();
+  await page.getByRole('radio', { name: 'Percent' }).click();
+  await input(page, 'Person 2').fill('Kentaro');
+  expect.soft(await findLayoutFaults(page)).toEqual([]);
+
+  await button(page, 'Save').click();
+  await expect(button(page, 'Today ¥49,382,716')).toBeVisible();
+  expect(await findLayoutFaults(page)).toEqual([]);
+});

@@ -74,7 +74,7 @@ export const enlargeText = async (page, scale) => {
   await whenStill(page);
 };
 
-/** Text that leaves the page or its own box, and controls too small for a thumb. */
+/** Text that leaves the page or its own box, numbers broken over lines, and controls too small for a thumb. */
 export const findLayoutFaults = page =>
   page.evaluate(() => {
     const shown = selector =>
@@ -99,14 +99,19 @@ export const findLayoutFaults = page =>
         leavesPage || (!mayShorten && node.scrollWidth > node.clientWidth + 1)
       );
     });
+    const broken = shown('[dir=auto]').filter(({ firstChild: words }) =>
+      [...(words?.data ?? '').matchAll(/\d[\d,.]*\d/g)].some(found => {
+        const range = new Range();
+        range.setStart(words, found.index);
+        range.setEnd(words, found.index + found[0].length);
+        return new Set([...range.getClientRects()].map(({ y }) => y)).size > 1;
+      }),
+    );
     // A mark is as narrow as its data. It is excused where the readout's arrows, which are
     // measured here, step to it, or where a tap anywhere on the drawing brings those arrows.
     const hasLargerWay = node => {
       const drawing = node.parentElement;
-      // A habit's name opens its days at full size.
-      if (node.dataset.testid === 'past-day') {
-        return drawing.firstElementChild.offsetHeight >= 44;
-      }
+
       return (
         node.dataset.testid === 'mark' &&
         (drawing.parentElement.querySelector('[data-testid=steps]') ||
@@ -122,6 +127,7 @@ export const findLayoutFaults = page =>
     });
     return [
       ...cutOff.slice(0, 3).map(node => `cut off: ${nameOf(node)}`),
+      ...broken.map(node => `broken: ${nameOf(node)}`),
       ...small
         .slice(0, 3)
         .map(

@@ -40,6 +40,7 @@ export { SelectChip } from './SelectChip';
 export { Sheet } from './Sheet/Sheet';
 export { Stack } from './Stack/Stack';
 export { Strip } from './Strip/Strip';
+export { Figure, useFittedSize } from './Text/Figure';
 export { Hint } from './Text/Hint';
 export { letterCount } from './Text/letterCount';
 export { Text, type Tone } from './Text/Text';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Stack, Text } from '@components';
+import { Figure, Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { Basis } from '@domain/reports/query';
 import type { Total } from '@domain/money/total';
@@ -15,9 +15,7 @@ export const TotalFigure = ({ totalBy }: TotalFigureProps): ReactNode => {
   const total = totalBy('total');
   return (
     <Stack gap={0}>
-      <Text variant={total.leftOut.length > 1 ? 'heading' : 'figure'}>
-        {format.total(total)}
-      </Text>
+      <Figure>{format.total(total)}</Figure>
       <Text variant="label">
         {total.isShared
           ? t('projects.totalWithShare', {

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Screen, Stack, Text } from '@components';
+import { Banner, Card, Figure, Screen, Stack, Text } from '@components';
 import { format } from '@config/format';
 import { ENTITY_PATHS } from '@domain/entities';
 import {
@@ -41,12 +41,12 @@ export const ExportEverythingScreen = (): ReactNode => {
       }>
       <Card tone="feature">
         <Stack gap={4} role="status">
-          <Text variant="figure">
+          <Figure>
             {t('dataExport.everything.records', {
               count,
               number: format.number(count),
             })}
-          </Text>
+          </Figure>
           <Text>{everythingFileName(today)}</Text>
         </Stack>
       </Card>

@@ -2,7 +2,15 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, DateField, Screen, SelectField, Stack, Text } from '@components';
+import {
+  Card,
+  DateField,
+  Figure,
+  Screen,
+  SelectField,
+  Stack,
+  Text,
+} from '@components';
 import { format } from '@config/format';
 import type { Entity } from '@domain/entities';
 import {
@@ -52,9 +60,9 @@ export const ExportScreen = (): ReactNode => {
       }>
       <Card tone="feature">
         <Stack gap={4} role="status">
-          <Text variant="figure">
+          <Figure>
             {t('dataExport.rows', { count, number: format.number(count) })}
-          </Text>
+          </Figure>
           <Text>
             {count > 0 || !isDownloaded ? name : t(`dataExport.${emptyHint}`)}
           </Text>

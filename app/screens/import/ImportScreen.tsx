@@ -8,6 +8,7 @@ import {
   Card,
   ChipsField,
   EmptyState,
+  Figure,
   Screen,
   Stack,
   Text,
@@ -85,7 +86,7 @@ export const ImportScreen = ({ route }: ScreenProps<'Import'>): ReactNode => {
         <>
           <Card tone="feature">
             <Stack gap={4} role="status">
-              <Text variant="figure">{addedText(stored)}</Text>
+              <Figure>{addedText(stored)}</Figure>
               <Text>{t('dataImport.stored')}</Text>
             </Stack>
             <Stack row>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Card,
+  Figure,
   Group,
   Row,
   Screen,
@@ -46,9 +47,7 @@ const Contents = ({ records, leftOut, unreadable }: Restore): ReactNode => {
     <>
       <Card tone="feature">
         <Stack gap={4} role="status">
-          <Text variant="figure">
-            {t('dataImport.records', counted(records.length))}
-          </Text>
+          <Figure>{t('dataImport.records', counted(records.length))}</Figure>
           <Text>
             {t(`dataExport.restore.${records.length > 0 ? 'own' : 'nothing'}`)}
           </Text>

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card, Stack, Text } from '@components';
+import { Card, Figure, Stack, Text } from '@components';
 import { type Bar, BarChart, ChartCard } from '@components/charts';
 import { format } from '@config/format';
 import { type DayRange, monthsOf } from '@domain/dates/days';
@@ -46,9 +46,7 @@ export const Summary = ({
   return (
     <Card tone="feature">
       <Stack gap={4} role="status">
-        <Text variant="figure">
-          {t('dataImport.costs', counted(taken.length))}
-        </Text>
+        <Figure>{t('dataImport.costs', counted(taken.length))}</Figure>
         {range ? (
           <>
             <Text variant="heading">{format.total(total)}</Text>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, Fade, Stack, Text } from '@components';
+import { Card, Fade, Figure, Stack, Text } from '@components';
 
 type HeadlineProps = {
   /** What the figure is of. */
@@ -27,9 +27,7 @@ export const Headline = ({
         {!!caption && <Text variant="label">{caption}</Text>}
         {!!figure && (
           <Stack row wrap gap={6} align="baseline">
-            <Text variant={figure.length > 13 ? 'heading' : 'figure'}>
-              {figure}
-            </Text>
+            <Figure>{figure}</Figure>
             {!!aside && <Text variant="strong">{aside}</Text>}
           </Stack>
         )}

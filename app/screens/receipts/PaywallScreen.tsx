@@ -3,10 +3,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Hint,
   Banner,
   Button,
   Card,
+  Figure,
+  Hint,
   Row,
   Screen,
   Stack,
@@ -97,9 +98,7 @@ export const PaywallScreen = ({
           <Text variant="strong">{t('receipts.paywall.plan')}</Text>
           {plan && (
             <>
-              <Text variant="figure">
-                {t('receipts.paywall.days', { days: plan.days })}
-              </Text>
+              <Figure>{t('receipts.paywall.days', { days: plan.days })}</Figure>
               <Text>{plan.price ?? t('receipts.paywall.noPayment')}</Text>
             </>
           )}

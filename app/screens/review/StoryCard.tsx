@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Card, Fade, Icon, type IconName, Stack, Text } from '@components';
-
-/** More characters than this do not fit a narrow phone at full size. */
-const LONG_FIGURE = 13;
+import {
+  Card,
+  Fade,
+  Figure,
+  Icon,
+  type IconName,
+  Stack,
+  Text,
+} from '@components';
 
 type StoryCardProps = {
   icon: IconName;
@@ -38,11 +43,7 @@ export const StoryCard = ({
           </Stack>
           {onPress && <Icon name="chevron-forward" size={18} tone={ink} />}
         </Stack>
-        {!!figure && (
-          <Text variant={figure.length > LONG_FIGURE ? 'heading' : 'figure'}>
-            {figure}
-          </Text>
-        )}
+        {!!figure && <Figure>{figure}</Figure>}
         {!!sentence && (
           <Text variant={figure ? 'strong' : 'heading'}>{sentence}</Text>
         )}

@@ -14,6 +14,7 @@ import {
   SelectChip,
   Stack,
   Text,
+  useFittedSize,
 } from '@components';
 import { format } from '@config/format';
 import { useViewer } from '@hooks/useViewer';
@@ -56,6 +57,7 @@ export const AmountCard = ({
     [currency, viewer.currency],
   );
   const { value: amount, error: fault } = amountFrom(value, currency);
+  const size = useFittedSize(value, { margins: 180 });
   // An amount that is only offered is typed over, not added to.
   const [isOffered, setIsOffered] = useState(autoFocus && value !== '');
   const [pausedAt, setPausedAt] = useState(value);
@@ -88,7 +90,7 @@ export const AmountCard = ({
               value={value}
               onChangeText={onChange}
               onSubmitEditing={onSubmit}
-              style={styles.amount(value.length > 9)}
+              style={styles.amount(size)}
             />
           </Stack>
           <SelectChip

@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native-unistyles';
 
 export const styles = StyleSheet.create({
   card: { gap: 2, padding: 14, paddingBottom: 4 },
-  amount: (isLong: boolean) => ({
+  amount: (fontSize: number) => ({
     minHeight: 64,
     paddingVertical: 0,
     borderRadius: 18,
-    fontSize: isLong ? 22 : 38,
+    fontSize,
     fontWeight: 'bold',
   }),
-  reading: { paddingLeft: 12 },
+  reading: { paddingLeft: 12, marginRight: -10 },
 });

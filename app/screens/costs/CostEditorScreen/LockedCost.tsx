@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Group, Row, Screen, Text } from '@components';
+import { Banner, Card, Figure, Group, Row, Screen, Text } from '@components';
 import { eventTitle } from '@components/eventKinds';
 import { format } from '@config/format';
 import { payerOf } from '@domain/costs/people';
@@ -68,9 +68,7 @@ export const LockedCost = ({ cost, lock }: LockedCostProps): ReactNode => {
       actions={<CostMenu cost={cost} />}>
       <LockBanner lock={lock} event={event} ownerName={nameOf(cost.ownerId)} />
       <Card tone="feature">
-        <Text variant="figure">
-          {format.money(countedAmount(cost), cost.currency)}
-        </Text>
+        <Figure>{format.money(countedAmount(cost), cost.currency)}</Figure>
         {!!converted && <Text variant="strong">{converted}</Text>}
         {!!cost.note && <Text selectable>{cost.note}</Text>}
       </Card>

@@ -6,6 +6,7 @@ import {
   Chip,
   type ControlProps,
   Field,
+  Hint,
   IconButton,
   Input,
   Segmented,
@@ -58,50 +59,57 @@ const PersonRow = ({
   const person = t('costs.person', { number });
 
   return (
-    <Stack row gap={6}>
-      <Stack grow>
-        {row.userId ? (
-          <Text numberOfLines={1} style={styles.name}>
-            {nameOf(row.userId)}
+    <Stack gap={2}>
+      <Stack row gap={6}>
+        <Stack grow>
+          {row.userId ? (
+            <Text numberOfLines={1} style={styles.name}>
+              {nameOf(row.userId)}
+            </Text>
+          ) : (
+            <Input
+              aria-label={person}
+              placeholder={t('costs.friendName')}
+              autoCapitalize="words"
+              autoFocus={row.name === ''}
+              value={row.name ?? ''}
+              onChangeText={name => onChange({ ...row, name })}
+            />
+          )}
+        </Stack>
+        {mode === 'equal' && (
+          <Text variant="label" style={styles.sign}>
+            {share}
           </Text>
-        ) : (
+        )}
+        {(mode === 'percent' || mode === 'exact') && (
           <Input
-            aria-label={person}
-            placeholder={t('costs.friendName')}
-            autoCapitalize="words"
-            autoFocus={row.name === ''}
-            value={row.name ?? ''}
-            onChangeText={name => onChange({ ...row, name })}
+            aria-label={t(`costs.${mode}`, { number })}
+            inputMode="decimal"
+            selectTextOnFocus
+            invalid={invalid}
+            value={row.typed}
+            onChangeText={typed => onChange({ ...row, typed })}
+            style={styles[mode]}
           />
         )}
-      </Stack>
-      {!!share && (
-        <Text variant="label" style={styles.sign}>
-          {share}
-        </Text>
-      )}
-      {(mode === 'percent' || mode === 'exact') && (
-        <Input
-          aria-label={t(`costs.${mode}`, { number })}
-          inputMode="decimal"
-          selectTextOnFocus
-          invalid={invalid}
-          value={row.typed}
-          onChangeText={typed => onChange({ ...row, typed })}
-          style={styles[mode]}
+        {mode === 'percent' && (
+          <Text aria-hidden style={styles.sign}>
+            %
+          </Text>
+        )}
+        <IconButton
+          icon="remove-circle-outline"
+          tone="muted"
+          label={t('common.removeNamed', { name: person })}
+          onPress={onRemove}
         />
-      )}
+      </Stack>
       {mode === 'percent' && (
-        <Text aria-hidden style={styles.sign}>
-          %
-        </Text>
+        <Hint align="right" style={styles.underPercent}>
+          {share}
+        </Hint>
       )}
-      <IconButton
-        icon="remove-circle-outline"
-        tone="muted"
-        label={t('common.removeNamed', { name: person })}
-        onPress={onRemove}
-      />
     </Stack>
   );
 };

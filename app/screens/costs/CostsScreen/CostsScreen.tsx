@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   EmptyState,
+  Figure,
   IconButton,
   ListHeading,
   ListScreen,
@@ -228,7 +229,7 @@ export const CostsScreen = ({
               <Text variant="label">
                 {t('costs.matches', { count: matches.length })}
               </Text>
-              <Text variant="figure">{format.total(totalOf(matches))}</Text>
+              <Figure>{format.total(totalOf(matches))}</Figure>
             </Card>
           )}
           {ids && selected.length < matches.length && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  Figure,
   IconButton,
   OptionSheet,
   Row,
@@ -156,7 +157,7 @@ export const RepeatingCostsScreen = ({
                 aMonth.isShared ? 'repeating.shareAMonth' : 'repeating.aMonth',
               )}
             </Text>
-            <Text variant="figure">{format.total(aMonth)}</Text>
+            <Figure>{format.total(aMonth)}</Figure>
             <Text variant="strong">
               {t('repeating.aYear', { amount: format.total(aYear) })}
             </Text>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 
-import { Card, Icon, Stack, Text } from '@components';
+import { Card, Figure, Icon, Stack, Text } from '@components';
 import { format } from '@config/format';
 import type { Goal } from '@domain/entities/goal';
 import type { GoalPeriod } from '@domain/goals/history';
@@ -92,9 +92,9 @@ export const ProgressCard = ({
           </Text>
           <Icon name="chevron-forward" size={18} />
         </Stack>
-        <Text variant="title">
+        <Figure>
           {pace ? standingText(goal, period) : outcomeText(goal, period)}
-        </Text>
+        </Figure>
       </Stack>
       <Meter isFeature period={period} pace={pace?.evenShare} />
       <Stack row wrap justify="space-between" gap={4}>

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Hint, Card, Icon, Stack, Text } from '@components';
+import { Card, Figure, Hint, Icon, Stack, Text } from '@components';
 import { type Line, LineChart } from '@components/charts';
 import { joined } from '@components/reportWords';
 import { format } from '@config/format';
@@ -101,7 +101,7 @@ export const TotalCard = memo(
                   date: format.date(from),
                 })}
           </Text>
-          {!isOnce && <Text variant="figure">{countedText(goal, sum)}</Text>}
+          {!isOnce && <Figure>{countedText(goal, sum)}</Figure>}
           {margin && (
             <Hint>
               {t(`goals.total.${margin.value < 0 ? 'above' : 'below'}`, {

@@ -3,7 +3,14 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListHeading, ListScreen, Text } from '@components';
+import {
+  Button,
+  Card,
+  Figure,
+  ListHeading,
+  ListScreen,
+  Text,
+} from '@components';
 import { SignLegend } from '@components/charts';
 import {
   type GoalReport,
@@ -109,7 +116,7 @@ export const GoalsPart = ({ header }: GoalsPartProps): ReactNode => {
           {header}
           {onTrack.total > 0 && (
             <Card tone="feature">
-              <Text variant="title">{t('goals.onTrack', onTrack)}</Text>
+              <Figure>{t('goals.onTrack', onTrack)}</Figure>
               {leader && (
                 <Text>
                   {leader.streak.count > 1

@@ -3,7 +3,7 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Stack, Text, Touch } from '@components';
+import { Button, Card, Stack, Text, Touch, useFittedSize } from '@components';
 import { format } from '@config/format';
 import { budgetFor } from '@domain/goals/dates';
 import { goalPaceOf } from '@domain/goals/pace';
@@ -22,9 +22,6 @@ import { RateOffer } from '../../rates/RateOffer';
 import { Gauge } from './Gauge';
 import { styles } from './styles';
 import { leadOf, notesOf } from './words';
-
-/** A figure longer than this is set smaller, such as one in two currencies. */
-const LONGEST_FIGURE = 12;
 
 /** What today has cost, beside the month or the trip under way. */
 export const SpendingCard = (): ReactNode => {
@@ -46,7 +43,7 @@ export const SpendingCard = (): ReactNode => {
   const lead = leadOf(now);
   const name = trip ? trip.event.title : format.monthName(viewer.today);
   const total = format.total(whole);
-  const isLong = Math.max(lead.figure.length, total.length) > LONGEST_FIGURE;
+  const size = useFittedSize(lead.figure + total, { least: 16, most: 30 });
 
   const openToday = (): void =>
     navigation.navigate('Records', {
@@ -96,9 +93,7 @@ export const SpendingCard = (): ReactNode => {
         <Stack row gap={12} align="flex-start">
           <Touch onPress={openToday} style={styles.side}>
             <Text variant="label">{lead.label}</Text>
-            <Text
-              variant={isLong ? 'heading' : 'figure'}
-              style={!isLong && styles.today}>
+            <Text variant="figure" style={styles.figure(size)}>
               {lead.figure}
             </Text>
           </Touch>
@@ -107,9 +102,9 @@ export const SpendingCard = (): ReactNode => {
               {name}
             </Text>
             <Text
-              variant={isLong ? 'strong' : 'heading'}
+              variant="figure"
               align="right"
-              style={styles.whole(isLong)}>
+              style={[styles.figure(Math.min(size, 20)), styles.whole(size)]}>
               {total}
             </Text>
           </Touch>

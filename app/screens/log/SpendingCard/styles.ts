@@ -6,8 +6,8 @@ export const styles = StyleSheet.create(theme => ({
   card: { gap: 2, paddingTop: 12, paddingBottom: 12, paddingHorizontal: 20 },
   side: { maxWidth: '60%', minWidth: theme.touch, minHeight: theme.touch },
   right: { flex: 1, maxWidth: '100%' },
-  today: { fontSize: 30, lineHeight: 35 },
-  whole: (isLong: boolean) => ({ paddingTop: isLong ? 2 : 7 }),
+  figure: (fontSize: number) => ({ fontSize, lineHeight: fontSize + 5 }),
+  whole: (beside: number) => ({ paddingTop: Math.max(0, beside - 22) }),
   gauge: { paddingVertical: 3 },
   track: {
     flexDirection: 'row',
