@@ -115,7 +115,7 @@ test('a review names an event once, and no change of 0%', async ({
     text(page, '¥10 more than in the same days of February.'),
   ).toBeVisible();
   await expect(card(page, /^Picnic/)).toHaveText([
-    /Best rated and costliest · ★ 5 · ¥10,010/,
+    /Best rated and costliest · ★\s5 · ¥10,010/,
   ]);
   await button(page, 'Share as an image').click();
   await expect(page.getByTestId('share-card')).toContainText('Picnic');

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { format } from '@config/format';
 import { type Day, type DayRange, monthOf } from '@domain/dates/days';
-import type { EventKind } from '@domain/entities/event';
+import type { EventKind, LifeEvent } from '@domain/entities/event';
 import type { Measure } from '@domain/reports/dimensions';
 import type { EventFigures, Facet, FacetValue } from '@domain/reports/events';
 import type { Doubt } from '@domain/reports/grounds';
@@ -106,7 +106,11 @@ export const countText = (
   t(`insights.count.${noun}`, { count, number: format.number(count) });
 
 export const starsText = (rating: number): string =>
-  `★ ${format.number(rating, 1)}`;
+  `★\u00a0${format.number(rating, 1)}`;
+
+/** An event's place, unless its title names it already. */
+export const placeBeside = ({ title, place }: LifeEvent): string =>
+  title.includes(place.trim()) ? '' : place;
 
 export const measureText = ({ value, unit }: Measure): string =>
   `${format.number(value)} ${unit}`.trim();

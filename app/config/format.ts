@@ -123,6 +123,9 @@ export const format = {
     `${amount < 0 ? '−' : ''}${symbol(currency)}${compact(Math.abs(amount) / 10 ** digitsOf(currency))}`,
   /** `Jan 6, 2027` */
   date,
+  /** For a field: `Jan 6, 2027`, or `2027/01/06` in Japanese. */
+  shortDate: (day: Day): string =>
+    language() === 'ja' ? day.replace(/-/g, '/') : date(day),
   /** `Jan 6` */
   monthDay,
   /** `Wed, Jan 6` */

@@ -66,7 +66,7 @@ export const Row = ({
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" tone={subtitleTone} numberOfLines={2}>
+          <Text variant="caption" tone={subtitleTone} numberOfLines={3}>
             {subtitle}
           </Text>
         )}

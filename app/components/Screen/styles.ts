@@ -14,6 +14,7 @@ export const styles = StyleSheet.create((theme, runtime) => ({
   }),
   head: (canLeave: boolean) => ({
     minHeight: 56,
+    paddingVertical: 4,
     paddingLeft: canLeave ? 8 : theme.gutter,
     paddingRight: 10,
   }),

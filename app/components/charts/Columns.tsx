@@ -5,7 +5,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import type { Shape } from '@libs/drawing';
 
 import { Stack } from '../Stack/Stack';
-import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
+import { AxisLabel, centredOn, widthOfLabels } from './AxisLabel/AxisLabel';
 import { Legend, type LegendItem } from './Legend/Legend';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';
@@ -98,9 +98,8 @@ export const Columns = <M extends ColumnMark>({
       (index - anchor) % stride === 0 ? [{ mark, index }] : [],
     );
     const under = (index: number, row: number) => ({
-      left: grid.x(index) - 28,
+      ...centredOn(grid.x(index), marks[index].tick, width),
       top: foot + 6 + row * LINE,
-      width: 56,
     });
 
     return {

@@ -10,7 +10,7 @@ import {
 } from '@domain/dates/days';
 
 import { Stack } from '../Stack/Stack';
-import { AxisLabel, widthOfLabels } from './AxisLabel/AxisLabel';
+import { AxisLabel, centredOn, widthOfLabels } from './AxisLabel/AxisLabel';
 import { type Mark, type Picking, usePicked } from './mark';
 import { markTargets } from './MarkTarget/MarkTarget';
 import { boxPath, linePath } from './paths';
@@ -107,7 +107,7 @@ export const SpanChart = ({
             key={day}
             text={text}
             isBold={isYear}
-            box={{ left: x(day) - 28, top: foot + 6, width: 56 }}
+            box={{ ...centredOn(x(day), text, width), top: foot + 6 }}
           />
         )),
         rows.map(({ label }) => label),

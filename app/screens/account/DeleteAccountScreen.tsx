@@ -67,7 +67,7 @@ export const DeleteAccountScreen = ({
         {!!partnerId && (
           <Text>{t('partner.theyKeep', { name: nameOf(partnerId) })}</Text>
         )}
-        {!!unsettled && <Text variant="strong">{unsettled}</Text>}
+        {!!unsettled && <Text>{unsettled}</Text>}
       </Card>
       <Button
         icon="download-outline"

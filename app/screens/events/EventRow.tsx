@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, totalValue } from '@components';
 import { KIND_ICONS } from '@components/eventKinds';
+import { joined, placeBeside, starsText } from '@components/reportWords';
 import { format } from '@config/format';
 import type { LifeEvent } from '@domain/entities/event';
 import { daysOfEvent } from '@domain/events/list';
@@ -22,6 +23,8 @@ type EventRowProps = {
   event: LifeEvent;
   /** In place of the user's share of its costs. */
   value?: string;
+  /** A heading above it names the day. */
+  isUnderDay?: boolean;
 };
 
 /** The user's share, with the whole under it where no other currency needs that line. */
@@ -41,7 +44,11 @@ const shareValue = (
     : totalValue(share);
 };
 
-export const EventRow = ({ event, value }: EventRowProps): ReactNode => {
+export const EventRow = ({
+  event,
+  value,
+  isUnderDay,
+}: EventRowProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { day: dayText } = useFormat();
@@ -49,20 +56,22 @@ export const EventRow = ({ event, value }: EventRowProps): ReactNode => {
   const viewer = useViewer();
   const days = daysOfEvent(event);
   const [photo] = event.imagePaths;
-  const details = [
-    days.from === days.to ? dayText(days.from) : format.range(days),
-    event.rating && `★\u00a0${event.rating}`,
-    event.place,
+  const details = joined(
+    days.from === days.to
+      ? !isUnderDay && dayText(days.from)
+      : format.range(days),
+    event.rating !== null && starsText(event.rating),
+    placeBeside(event),
     (event.settled || event.sharedWith.length > 0) &&
       t(event.settled ? 'events.settled' : 'events.shared'),
-  ];
+  );
 
   return (
     <Row
       icon={KIND_ICONS[event.kind]}
       cover={photo && <Thumbnail key={photo} path={photo} />}
       title={event.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details}
       {...(value ? { value } : shareValue(ledger, viewer, event))}
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}
     />

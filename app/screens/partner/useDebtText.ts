@@ -54,7 +54,7 @@ export const useDebtText = (): DebtText => {
     unsettledText: () => {
       const lines = unsettledEvents(ledger).map(lineOf);
       return lines.length > 0
-        ? [t('partner.unsettled'), ...lines].join('\n')
+        ? [t('partner.unsettled'), ...lines].join('\n• ')
         : '';
     },
   };

@@ -47,7 +47,9 @@ export const AchievementCards = ({
           title={t(
             routines.length > 0 ? 'review.routines.title' : 'tasks.title',
           )}
-          sentence={t('review.routines.done', { count: tasksDone })}>
+          sentence={
+            tasksDone > 0 ? t('review.routines.done', { count: tasksDone }) : ''
+          }>
           {routines.length > 0 && (
             <Text tone="muted">{t('review.routines.onTime')}</Text>
           )}

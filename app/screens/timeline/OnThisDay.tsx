@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, Stack, Text } from '@components';
+import { joined, placeBeside } from '@components/reportWords';
 import { format } from '@config/format';
 import { leadingMemory } from '@domain/timeline/onThisDay';
 import { useLedger } from '@hooks/useLedger';
@@ -21,9 +22,7 @@ export const OnThisDay = (): ReactNode => {
 
   const headline = (): string => {
     if (memory.event) {
-      return [memory.event.title, memory.event.place.trim()]
-        .filter(Boolean)
-        .join(' · ');
+      return joined(memory.event.title, placeBeside(memory.event));
     }
     return memory.spent.amount !== 0
       ? t('timeline.youSpent', { amount: format.total(memory.spent) })

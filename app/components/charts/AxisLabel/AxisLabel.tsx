@@ -18,6 +18,17 @@ type AxisLabelProps = {
 export const widthOfLabels = (labels: readonly string[]): number =>
   Math.max(0, ...labels.map(letterCount)) * 7 + 6;
 
+/** The box of a label centred on `x`, moved in where it would reach the edge of the chart's card. */
+export const centredOn = (
+  x: number,
+  text: string,
+  chartWidth: number,
+): Pick<Box, 'left' | 'width'> => {
+  const inset = widthOfLabels([text]) / 2 - 14;
+  const middle = Math.max(inset, Math.min(x, chartWidth - inset));
+  return { left: middle - 28, width: 56 };
+};
+
 /** Marks carry their own labels, so screen readers pass over the axes. */
 export const AxisLabel = ({
   text,

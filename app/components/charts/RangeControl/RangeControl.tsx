@@ -62,21 +62,23 @@ export const RangeControl = ({
 
   return (
     <View style={styles.control}>
-      <View style={styles.steps(unit !== 'all')}>
-        {stepper(-1)}
-        <Text
-          variant="strong"
-          align="center"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}>
-          {t(`insights.range.shown.${span.unit}`, {
-            year: anchor.slice(0, 4),
-            month: format.monthShort(anchor),
-          })}
-        </Text>
-        {stepper(1)}
-      </View>
+      {unit !== 'all' && (
+        <View style={styles.steps}>
+          {stepper(-1)}
+          <Text
+            variant="strong"
+            align="center"
+            aria-live="polite"
+            maxFontSizeMultiplier={1.3}
+            style={styles.name}>
+            {t(`insights.range.shown.${unit}`, {
+              year: anchor.slice(0, 4),
+              month: format.monthShort(anchor),
+            })}
+          </Text>
+          {stepper(1)}
+        </View>
+      )}
       <Segmented<Unit | null>
         quiet
         label={t('insights.range.label')}

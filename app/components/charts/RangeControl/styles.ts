@@ -1,19 +1,19 @@
 import { StyleSheet } from 'react-native-unistyles';
 
-export const styles = StyleSheet.create(theme => ({
+export const styles = StyleSheet.create({
   control: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     marginVertical: -6,
+    marginRight: -2,
   },
-  steps: (hasArrows: boolean) => ({
+  steps: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: theme.touch,
-    marginLeft: hasArrows ? -14 : 10,
-    marginRight: hasArrows ? -2 : 0,
-  }),
+    marginLeft: -14,
+    marginRight: 'auto',
+  },
   name: { minWidth: 72, marginHorizontal: -8, pointerEvents: 'none' },
-}));
+});

@@ -56,10 +56,10 @@ export const RankedRow = ({
       </View>
       {!!(note || sideNote) && (
         <Stack row justify="space-between" align="flex-start">
-          <Text variant="caption" tone="muted">
-            {note}
-          </Text>
-          <Hint align="right">{sideNote}</Hint>
+          <Hint>{note}</Hint>
+          <Hint align="right" style={styles.value}>
+            {sideNote}
+          </Hint>
         </Stack>
       )}
     </Stack>

@@ -57,7 +57,19 @@ export const Readout = <M extends Mark>({
   const value = (
     <Stack grow gap={0} aria-live="polite">
       <Hint>{title}</Hint>
-      <Text variant="strong">{text}</Text>
+      <Stack row wrap gap={0}>
+        <Text variant="strong" style={styles.figure}>
+          {text}
+        </Text>
+        {action && (
+          <Text variant="label" tone="accentText">
+            {action.label}
+          </Text>
+        )}
+        {action && !steps && (
+          <Icon name="chevron-forward" size={16} tone="accentText" />
+        )}
+      </Stack>
     </Stack>
   );
 
@@ -71,12 +83,6 @@ export const Readout = <M extends Mark>({
             onPress={() => action.onPress(mark)}
             style={styles.body(Boolean(steps))}>
             {value}
-            <Text variant="label" tone="accentText" style={styles.action}>
-              {action.label}
-            </Text>
-            {!steps && (
-              <Icon name="chevron-forward" size={16} tone="accentText" />
-            )}
           </Touch>
         ) : (
           <View style={styles.body(Boolean(steps))}>{value}</View>

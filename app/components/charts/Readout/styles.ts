@@ -19,5 +19,5 @@ export const styles = StyleSheet.create(theme => ({
     paddingRight: 12,
     paddingBottom: 10,
   }),
-  action: { flexShrink: 0, marginLeft: 6 },
+  figure: { flexGrow: 1, marginRight: 6 },
 }));

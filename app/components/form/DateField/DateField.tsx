@@ -26,7 +26,7 @@ export const DateField = ({
     <PickerField
       {...field}
       icon="calendar-outline"
-      text={value ? format.date(value) : null}
+      text={value ? format.shortDate(value) : null}
       onPress={() => setIsOpen(true)}>
       {isOpen && (
         <DayPicker

@@ -19,7 +19,7 @@ export const styles = StyleSheet.create(theme => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    paddingRight: 8,
     paddingVertical: 6,
   },
 }));

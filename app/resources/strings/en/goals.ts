@@ -2,8 +2,7 @@ export const goals = {
   add: 'New goal',
   edit: 'Edit goal',
   emptyTitle: 'No goals yet',
-  emptyHint:
-    'Set one and see at once how you have been doing: your log already holds the evidence.',
+  emptyHint: 'Set one, and what you log shows how you are doing.',
   kinds: {
     spend: 'Limit spending',
     events: 'Go out more',
@@ -73,8 +72,8 @@ export const goals = {
     spend: 'Spend at most {{amount}} {{per}}',
     spendOn: 'Spend at most {{amount}} {{per}} on {{name}}',
     atLeast: 'At least {{amount}} {{per}}',
-    routine_one: 'Do “{{name}}” once {{per}}',
-    routine_other: 'Do “{{name}}” {{amount}} {{per}}',
+    routine_one: '“{{name}}” once {{per}}',
+    routine_other: '“{{name}}” {{amount}} {{per}}',
     tasks: 'Finish {{amount}} {{per}}',
     save: 'Put aside {{amount}} {{per}}',
   },

@@ -24,8 +24,6 @@ export const insights = {
       month: '{{month}} {{year}}',
       year: '{{year}}',
       all: 'All time',
-      pastYear: 'Past 12 months',
-      days: 'Chosen days',
     },
     back: {
       month: 'Previous month',
@@ -305,8 +303,7 @@ export const insights = {
   },
   records: {
     empty: 'No records here',
-    emptyHint:
-      'They were moved or deleted. Go back to see the chart as it is now.',
+    emptyHint: 'Whatever counts towards this figure will be listed here.',
     inCurrency: 'Show in {{currency}}',
     leftOut: '{{amount}} has no rate, so it is counted apart',
   },

@@ -27,7 +27,7 @@ export const subject = {
   aMonth: 'a month',
   aMonthSince: 'a month since {{month}}',
   favourites: 'Worth going back: {{places}}',
-  overDays: 'over {{days}}',
+  overDays: '{{days}} in all',
   noAverage:
     'No average month yet: some of the money in {{period}} has no rate.',
   onAverage: '{{amount}} a month on average',

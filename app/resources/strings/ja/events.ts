@@ -4,7 +4,7 @@ export const events: Japanese['events'] = {
   add: 'イベントを追加',
   new: '新しいイベント',
   edit: 'イベントを編集',
-  underWay: 'いま',
+  underWay: '進行中',
   upcoming: 'これから',
   search: 'イベントを検索',
   filters: { best: '★ {{rating}}以上', unrated: '未評価', unsettled: '未精算' },

@@ -9,7 +9,7 @@ export const pantry: Japanese['pantry'] = {
   editItem: '品物を編集',
   foundHint: 'Open Food Facts の情報です。保存すると商品にも登録されます。',
   expiry: {
-    title: '期限',
+    title: '賞味期限',
     soon: '期限が近いもの',
     seeAll: '期限をすべて見る',
     more_other: 'ほか{{count}}件を見る',
@@ -47,7 +47,7 @@ export const pantry: Japanese['pantry'] = {
   },
   shopping: {
     add: '品物を追加',
-    title: '買い物',
+    title: '買い物リスト',
     new: '買うもの',
     edit: '{{name}}を編集',
     left_other: '残り{{count}}件',

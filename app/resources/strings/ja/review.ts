@@ -18,8 +18,8 @@ export const review: Japanese['review'] = {
     same: '{{period}}と同じでした。',
     sameDays: '{{period}}の同じ期間',
     moved: '増減の内訳',
-    rose: 'いちばん増えたのは{{category}}で、{{amount}}でした。',
-    fell: 'いちばん減ったのは{{category}}で、{{amount}}でした。',
+    rose: 'いちばん増えたのは{{category}}で、{{amount}}の増加でした。',
+    fell: 'いちばん減ったのは{{category}}で、{{amount}}の減少でした。',
     where: '使いみち',
     largest: 'いちばん多いのは{{category}}で、全体の{{percent}}でした。',
     all: 'すべて{{category}}の支出でした。',
@@ -27,7 +27,7 @@ export const review: Japanese['review'] = {
   },
   events: {
     count_other: '{{count}}件',
-    days_other: '日数は{{count}}日でした。',
+    days_other: 'イベントのあった日は{{count}}日です。',
     summary_other: 'イベントは{{count}}件でした。',
     rating: '評価の平均は{{rating}}です。',
     bestRated: '最高評価',
@@ -44,13 +44,13 @@ export const review: Japanese['review'] = {
   },
   places: {
     title: '初めての場所',
-    count_other: '初めての場所に{{count}}か所行きました。',
+    count_other: '{{count}}か所を初めて訪れました。',
     named: '初めて行った場所は{{places}}です。',
     more: 'ほか{{count}}か所',
   },
   goals: {
     title: '目標',
-    allMet: 'すべての目標を達成しました。',
+    allMet: '結果の出た目標は、すべて達成しました。',
     met: '{{total}}回のうち{{met}}回、目標を達成しました。',
     tally: '達成{{met}}・未達{{missed}}',
     line: '「{{title}}」は{{tally}}でした。',
@@ -69,8 +69,8 @@ export const review: Japanese['review'] = {
   bests: {
     title: '自己ベスト',
     leastSpent: {
-      month: '通して記録した中で、いちばん支出の少ない月でした。',
-      year: '通して記録した中で、いちばん支出の少ない年でした。',
+      month: '記録のそろった中で、いちばん支出の少ない月でした。',
+      year: '記録のそろった中で、いちばん支出の少ない年でした。',
     },
     mostEvents: {
       month: '月間のイベント数が最多の{{value}}件でした。',
@@ -118,7 +118,7 @@ export const review: Japanese['review'] = {
     tasks_other: '完了タスク',
     spent: '支出',
     against: '{{period}}との支出比',
-    largest: '最多の支出',
+    largest: '主な支出',
   },
   patterns: {
     title: '傾向',
@@ -150,8 +150,8 @@ export const review: Japanese['review'] = {
     routine: '「{{title}}」が滞りがちです。',
     routineEvidence:
       '期日どおりにできたのは直近{{due}}回中{{kept}}回で、以前は{{dueBefore}}回中{{keptBefore}}回でした。',
-    priceUp: '「{{name}}」が値上がりしました。',
-    priceDown: '「{{name}}」が値下がりしました。',
+    priceUp: '「{{name}}」の金額が上がりました。',
+    priceDown: '「{{name}}」の金額が下がりました。',
     priceEvidence:
       '{{date}}に{{was}}から{{amount}}になり、年間では{{yearly}}です。',
     charges: '定期的な支払い',

@@ -7,8 +7,8 @@ export const subject: Japanese['subject'] = {
   regular: '定期の支払いとサブスク',
   without: '{{categories}}は除く',
   types: {
-    subscriptions: '家賃や光熱費以外の繰り返す支出',
-    regular: '繰り返す支出すべて',
+    subscriptions: '家賃や光熱費以外の定期支出',
+    regular: 'すべての定期支出',
     goal: '目標',
     trip: '旅行',
     category: 'カテゴリ',
@@ -71,7 +71,7 @@ export const subject: Japanese['subject'] = {
     halves:
       '評価した最初の{{number}}件は{{earlier}}、最近の{{number}}件は{{later}}',
   },
-  unrated: '評価なし',
+  unrated: '未評価',
   dots: {
     title: 'これまでの足あと',
     size: '点が大きいほど高額',
@@ -86,7 +86,7 @@ export const subject: Japanese['subject'] = {
     count: '回数の多い順',
     days: '日数の多い順',
     total: '支出の多い順',
-    typical: '1回が高い順',
+    typical: '1回の金額順',
     since: '最後はいつ？',
     hints: {
       rating: '評価と回数で並べています。何度も良かったものが上にきます。',
@@ -101,16 +101,16 @@ export const subject: Japanese['subject'] = {
   },
   noNote: 'メモなし',
   unlinked: {
-    event: '支出をイベントに関連付けると、それぞれの合計がわかります。',
-    project: '支出をプロジェクトに関連付けると、それぞれの合計がわかります。',
+    event: '支出をイベントにリンクすると、それぞれの合計がわかります。',
+    project: '支出をプロジェクトにリンクすると、それぞれの合計がわかります。',
   },
-  rest_other: '残り（{{count}}件）',
+  rest_other: 'ほか{{count}}件',
   theirCosts: 'かかった金額の推移',
-  repeating: '繰り返しの支出（現在の金額）',
+  repeating: '定期支出（現在の金額）',
   allCosts: '支出を一覧で見る',
   allEvents: 'イベントを一覧で見る',
   empty: {
-    title: 'まだ描ける記録がありません',
+    title: '表示できる記録がありません',
     costs:
       '当てはまる支出がありません。別の言葉で探すか、支出を記録してください。',
     events: 'デートや旅行を記録すると、頻度や満足度がわかります。',

@@ -6,7 +6,7 @@ export const wishes: Japanese['wishes'] = {
   add: 'やりたいことを追加',
   new: 'やりたいことを追加',
   edit: 'やりたいことを編集',
-  empty: 'まだありません',
+  empty: 'やりたいことはまだありません',
   emptyHint: '＋をタップして、いつかやりたいことを書き留めましょう。',
   phase: '段階',
   estimate: '見積もり',

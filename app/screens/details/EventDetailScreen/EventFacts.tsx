@@ -40,7 +40,7 @@ export const EventFacts = ({ event }: EventFactsProps): ReactNode => {
       'calendar-outline',
       days.from === days.to
         ? `${format.fullDate(days.from)} · ${times}`
-        : [event.startAt, event.endAt].map(momentText).join(' –\n'),
+        : [event.startAt, event.endAt].map(momentText).join('\n– '),
     ],
     ['document-text-outline', event.note.trim()],
     ...event.dimensions.map(({ key, value }): [IconName, string] => [

@@ -133,7 +133,7 @@ export const PaceChart = (props: PaceChartProps): ReactNode => {
   ];
 
   const hintOf = (): string | undefined => {
-    if (baseline !== 'usual') {
+    if (baseline !== 'usual' || comparison.doubt?.reason === 'noRate') {
       return undefined;
     }
     if (months < MONTHS_TO_PROJECT && running.length < days.length) {

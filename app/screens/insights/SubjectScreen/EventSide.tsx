@@ -67,7 +67,7 @@ export const EventSide = ({ view }: { view: SubjectView }): ReactNode => {
             <MeasureRows view={view} events={events} />
             {!eventsBy && count > 1 && ranking}
             {hasMoney(total) && <CountingSwitch report={report} />}
-            {count > 1 && <EventRanking {...parts} />}
+            {count > 1 && hasMoney(total) && <EventRanking {...parts} />}
             <Group>
               {hasMoney(total) && (
                 <Row

@@ -22,7 +22,7 @@ export const TodaysEvents = (): ReactNode => {
     events.length > 0 && (
       <Section title={t('log.underWay')}>
         {events.map(event => (
-          <EventRow key={event.id} event={event} />
+          <EventRow key={event.id} event={event} isUnderDay />
         ))}
       </Section>
     )

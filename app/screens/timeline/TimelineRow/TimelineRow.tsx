@@ -33,7 +33,7 @@ export const TimelineRow = ({ row }: TimelineRowProps): ReactNode => {
       );
     }
     case 'event':
-      return <EventRow event={row.event} />;
+      return <EventRow event={row.event} isUnderDay />;
     case 'cost': {
       const { cost, mine: amount, currency, approximate } = row.line;
       return <CostRow cost={cost} part={{ amount, currency, approximate }} />;
