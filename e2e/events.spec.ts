@@ -181,7 +181,7 @@ test('an event takes a note and photos offline, and the partner sees them', asyn
   const page = await open(owner);
   await openTab(page, 'Events');
   await text(page, 'Hakone').click();
-  await expect(page.getByText(/2:00.PM –\s.*11:00.AM/)).toBeVisible();
+  await expect(page.getByText(/2:00.PM\s– .*11:00.AM/)).toBeVisible();
   await page.context().setOffline(true);
   await button(page, 'Edit event').click();
   await input(page, 'Note').fill('Snow on the bath');

@@ -141,3 +141,12 @@ test('Log asks once how an event was', async ({ open, owner }) => {
   await expect(text(page, 'Latest costs')).toBeVisible();
   await expect(page.getByText(/^How was/)).toBeHidden();
 });
+
+test('an event’s row repeats neither its heading’s day nor its title’s place', async ({
+  open,
+  owner,
+}) => {
+  const picnic = { title: 'Picnic in Ueno', place: 'Ueno' };
+  await owner.put('events', { ...picnic, startAt: at(0, '15:00') });
+  await expect(button(await open(owner), 'Picnic in Ueno')).toBeVisible();
+});

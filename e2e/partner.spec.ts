@@ -72,7 +72,7 @@ test('two people link by a code in any case, and either can unlink', async ({
   await button(other, 'Unlink').click();
   await expect(
     other.getByText('Each of you keeps a private copy'),
-  ).toContainText('Not settled yet: “Onsen”: You pay Owner ¥500.');
+  ).toContainText('Not settled yet: • “Onsen”: You pay Owner ¥500.');
   await other
     .getByRole('dialog')
     .getByRole('button', { name: 'Unlink' })
