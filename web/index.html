@@ -29,6 +29,11 @@
         overscroll-behavior: none;
         background: #fff2d9;
       }
+      /* Japanese would break within words. */
+      html:lang(ja) {
+        word-break: auto-phrase;
+        line-break: strict;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #1b140d;
