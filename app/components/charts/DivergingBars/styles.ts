@@ -31,8 +31,8 @@ export const styles = StyleSheet.create(theme => ({
     borderBottomRightRadius: isBelow ? 0 : 7,
     backgroundColor: isBelow ? theme.colors.goodFill : theme.colors.accent,
   }),
-  figure: (width: number) => ({
-    width,
+  figure: (minWidth: number) => ({
+    minWidth,
     flexShrink: 0,
     paddingHorizontal: 5,
     fontSize: 13,
