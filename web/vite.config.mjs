@@ -41,9 +41,17 @@ const ownClassNames = {
 
 const LIBRARY_SCRIPTS = [
   { name: 'react', test: /node_modules\/(react|react-dom|scheduler)\// },
-  { name: 'helpers', test: /node_modules\/(zod|i18next|date-fns)\// },
+  { name: 'native', test: /node_modules\/react-native-web\// },
+  {
+    name: 'helpers',
+    test: /node_modules\/(zod|i18next|date-fns|immer|react-hook-form)\//,
+  },
 ];
-const AT_LAUNCH = ['index', 'SignedIn', 'react', 'helpers'];
+const AT_LAUNCH = [
+  'index',
+  'SignedIn',
+  ...LIBRARY_SCRIPTS.map(({ name }) => name),
+];
 
 export default defineConfig({
   root: import.meta.dirname,

@@ -38,6 +38,8 @@ const DRAW_DISTANCE = 250;
 const DRAW_AHEAD_AFTER_MS = 100;
 /** FlashList lays the page out anew after each batch of the first rows, and its own is two. */
 const FIRST_ROWS = { initialDrawBatchSize: 8 };
+/** More than any screen shows. FlashList works out a place for every row that it is given. */
+const ROWS_AT_FIRST = 60;
 const FROM_THE_TOP = { disabled: true };
 /** A browser takes any scroll for a drag, also the one that brings a focused field into view. */
 const DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -52,7 +54,12 @@ const Rows = <Item,>(
     return () => clearTimeout(timer);
   }, []);
   return (
-    <FlashList {...props} drawDistance={distance} overrideProps={FIRST_ROWS} />
+    <FlashList
+      {...props}
+      data={distance > 0 ? props.data : props.data?.slice(0, ROWS_AT_FIRST)}
+      drawDistance={distance}
+      overrideProps={FIRST_ROWS}
+    />
   );
 };
 
