@@ -144,6 +144,7 @@ test('the shared image holds amounts only when they are added', async ({
   // Only the drawing has the colour of a day rated 5 in the image's upper half.
   const file = sharp(await download.path());
   const { width, height } = await file.metadata();
+  expect(width).toBeGreaterThan(1000);
   const pixels = await file
     .extract({ left: 0, top: 0, width, height: Math.floor(height / 2) })
     .raw()
