@@ -3,8 +3,8 @@ import { v5 as uuidFrom } from 'uuid';
 import type { Draft } from '../entities';
 import type { CategoryRecord } from '../entities/category';
 import { foldLabel } from '../fold';
-import { allRecords, type Ledger, remember } from '../ledger/table';
-import { rememberByText } from '../rememberEach';
+import { allRecords, type Ledger } from '../ledger/table';
+import { remember, rememberByText } from '../remember';
 
 /** Stored in English and shown in the app's language. */
 export const BUILT_IN_CATEGORIES = [

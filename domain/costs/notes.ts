@@ -1,7 +1,6 @@
 import type { Cost } from '../entities/cost';
 import { foldLabel, foldSearch } from '../fold';
-import { remember } from '../ledger/table';
-import { rememberByText } from '../rememberEach';
+import { remember, rememberByText } from '../remember';
 
 const keyOf = rememberByText(foldLabel);
 

@@ -6,7 +6,7 @@ import { ledgerOf } from '../ledger/build';
 import { allRecords, type Ledger, recordsIn } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { addToTotal, emptyTotal, type Total } from '../money/total';
-import { rememberEach } from '../rememberEach';
+import { rememberEach } from '../remember';
 import { lineOf } from '../reports/lines';
 import { isShared } from '../sharing/events';
 import {

@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { addDays, type Day } from '../dates/days';
 import type { Draft } from '../entities';
 import type { Cost } from '../entities/cost';
@@ -9,7 +10,6 @@ import {
   findRecord,
   type Ledger,
   recordsIn,
-  remember,
 } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { ALL_TIME } from '../reports/period';

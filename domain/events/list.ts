@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import {
   addDays,
   type DateTime,
@@ -9,7 +10,7 @@ import {
   laterOf,
 } from '../dates/days';
 import { isOuting, type LifeEvent } from '../entities/event';
-import { allRecords, type Ledger, remember } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 
 export const daysOfEvent = (event: LifeEvent): DayRange => {

@@ -1,6 +1,7 @@
+import { remember } from '../remember';
 import { foldLabel, foldSearch } from '../fold';
 import { groupBy } from '../group';
-import { type Ledger, remember } from '../ledger/table';
+import { type Ledger } from '../ledger/table';
 import { latestEvents } from './list';
 
 const SHOWN = 8;

@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { periodOf } from '../costs/prorate';
 import {
   type Day,
@@ -9,7 +10,7 @@ import {
 import type { Cost } from '../entities/cost';
 import type { Goal } from '../entities/goal';
 import { groupBy } from '../group';
-import { type Ledger, remember, summarize } from '../ledger/table';
+import { type Ledger, summarize } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { compare } from '../lists';
 import type { MonthLines } from '../reports/lines';

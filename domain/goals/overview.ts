@@ -1,7 +1,8 @@
+import { remember } from '../remember';
 import { alphabetically } from '../alphabet';
 import { addDays, type Day, isWithin } from '../dates/days';
 import { type Goal, GOAL_PERIODS } from '../entities/goal';
-import { allRecords, findRecord, type Ledger, remember } from '../ledger/table';
+import { allRecords, findRecord, type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { ALL_TIME } from '../reports/period';
 import { routinesOf } from '../tasks/routines';

@@ -7,7 +7,7 @@ import {
 } from '../costs/categories';
 import { allRecords, type Ledger } from '../ledger/table';
 import { LIMITS } from '../limits';
-import { rememberByText } from '../rememberEach';
+import { rememberByText } from '../remember';
 import { wordOf, wordsIn } from './words';
 
 /** What other apps call the built-in categories. */

@@ -1,4 +1,4 @@
-import { rememberByText } from '../rememberEach';
+import { rememberByText } from '../remember';
 import { figureIn } from './amounts';
 import { figuresAt, type FileLayout } from './layout';
 import { INCOME_TEXT, type Marker, MARKER_OF, wordOf } from './words';

@@ -1,4 +1,4 @@
-import { rememberByText } from '../rememberEach';
+import { rememberByText } from '../remember';
 import { between, forEachOf, type Work } from '../work';
 import { currencyNamed, figureIn } from './amounts';
 import {

@@ -1,14 +1,9 @@
+import { rememberBySources, remember } from '../remember';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Project } from '../entities/project';
 import { groupBy } from '../group';
-import {
-  type Ledger,
-  recordsById,
-  remember,
-  rememberBySources,
-  summarize,
-} from './table';
+import { type Ledger, recordsById, summarize } from './table';
 
 export type Linked = { eventId?: string | null; projectId: string | null };
 

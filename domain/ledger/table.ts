@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { type DayRange, isWithin, type Month, monthOf } from '../dates/days';
 import {
   dayOfRecord,
@@ -30,42 +31,6 @@ export const shelfKeyOf = <E extends Entity>(
   const day = dayOfRecord(entity, record);
   const kind = ENTITIES[entity].shelfKindOf?.(record as never);
   return `${day ? monthOf(day) : 'undated'}${kind ? `:${kind}` : ''}`;
-};
-
-/** Remembers a result for as long as the shelf, table or record it came from lives. */
-export const remember = <Source extends object, Result>(
-  compute: (source: Source) => Result,
-): ((source: Source) => Result) => {
-  const results = new WeakMap<Source, Result>();
-  return source => {
-    let result = results.get(source);
-    if (result === undefined && !results.has(source)) {
-      result = compute(source);
-      results.set(source, result);
-    }
-    return result as Result;
-  };
-};
-
-/** Makes a memory of one result for each key, which holds while its sources are the very same. */
-export const rememberBySources = <Result>(): ((
-  key: object,
-  sources: readonly unknown[],
-  compute: () => Result,
-) => Result) => {
-  const results = new WeakMap<object, [readonly unknown[], Result]>();
-  return (key, sources, compute) => {
-    const known = results.get(key);
-    if (
-      known?.[0].length === sources.length &&
-      known[0].every((source, index) => source === sources[index])
-    ) {
-      return known[1];
-    }
-    const result = compute();
-    results.set(key, [sources, result]);
-    return result;
-  };
 };
 
 const describeKeys = remember((table: Table<unknown>) =>

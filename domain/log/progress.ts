@@ -1,7 +1,8 @@
+import { rememberBySources } from '../remember';
 import type { Goal } from '../entities/goal';
 import { inCurrency } from '../goals/counting';
 import { currentPeriod, type GoalPeriod } from '../goals/history';
-import { type Ledger, rememberBySources } from '../ledger/table';
+import { type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 
 /** A goal as it is shown, with today's period. */

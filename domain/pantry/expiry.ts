@@ -1,7 +1,8 @@
+import { remember } from '../remember';
 import { alphabetically } from '../alphabet';
 import { addDays, type Day, daysBetween } from '../dates/days';
 import type { ExpiryItem } from '../entities/pantry';
-import { type Ledger, recordsIn, remember } from '../ledger/table';
+import { type Ledger, recordsIn } from '../ledger/table';
 import { ALL_TIME } from '../reports/period';
 
 const SOON_DAYS = 3;

@@ -1,6 +1,7 @@
+import { remember } from '../remember';
 import { alphabetically } from '../alphabet';
 import type { Product } from '../entities/pantry';
-import { allRecords, type Ledger, remember } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import { codeKey, keysOf } from './barcode';
 
 /** What the catalogue knows of a product. */

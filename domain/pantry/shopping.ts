@@ -1,8 +1,9 @@
+import { remember } from '../remember';
 import { alphabetically } from '../alphabet';
 import type { DateTime } from '../dates/days';
 import type { ShoppingItem } from '../entities/pantry';
 import { foldLabel } from '../fold';
-import { type Ledger, recordsIn, remember } from '../ledger/table';
+import { type Ledger, recordsIn } from '../ledger/table';
 
 /** Open and bought items by name, so that a tap never moves one from under the finger. */
 export const shoppingList = remember(

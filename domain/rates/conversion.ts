@@ -1,7 +1,8 @@
+import { remember } from '../remember';
 import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import type { Exchange, Rate } from '../entities/rate';
-import { allRecords, type Ledger, remember } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import { isBetween } from '../money/rates';
 
 /** What of a cost decides its rate. */

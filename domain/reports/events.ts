@@ -1,10 +1,11 @@
+import { remember } from '../remember';
 import { mean } from 'simple-statistics';
 
 import { dayNumber, type DayRange, type Month, monthOf } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { daysOfEvent, hasEnded } from '../events/list';
 import { groupBy } from '../group';
-import { type Ledger, remember } from '../ledger/table';
+import { type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { isWhole, typicalTotal } from './grounds';
 import { labelsOf } from './match';

@@ -1,3 +1,4 @@
+import { rememberBySources, remember } from '../remember';
 import { aliasesOf, resolveCategory } from '../costs/categories';
 import { monthParts, periodOf } from '../costs/prorate';
 import { countedAmount, owedBy } from '../costs/shares';
@@ -8,8 +9,6 @@ import { groupBy } from '../group';
 import {
   type Ledger,
   recordsById,
-  remember,
-  rememberBySources,
   type Selection,
   summarize,
 } from '../ledger/table';

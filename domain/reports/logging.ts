@@ -13,8 +13,8 @@ import {
   overlap,
 } from '../dates/days';
 import type { Cost } from '../entities/cost';
-import { type Ledger, rememberBySources, summarize } from '../ledger/table';
-import { rememberEach } from '../rememberEach';
+import { type Ledger, summarize } from '../ledger/table';
+import { rememberBySources, rememberEach } from '../remember';
 import { upTo } from './period';
 
 const FEW_DAYS = 7;

@@ -1,10 +1,11 @@
+import { remember } from '../remember';
 import { categoryKey, resolveCategory } from '../costs/categories';
 import { noteKey } from '../costs/notes';
 import { isRepeating } from '../costs/startRepeating';
 import { type Day, isWithin, weekdayOf } from '../dates/days';
 import { isOuting, type LifeEvent } from '../entities/event';
 import { type Linked, projectOf } from '../ledger/links';
-import { type Ledger, remember } from '../ledger/table';
+import { type Ledger } from '../ledger/table';
 import { foldLabel } from '../fold';
 import type { Line } from './lines';
 import type { Conditions } from './query';

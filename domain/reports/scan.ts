@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { LruMap } from 'toad-cache';
 
 import { partWithin } from '../costs/prorate';
@@ -10,7 +11,7 @@ import {
   overlap,
 } from '../dates/days';
 import type { ShelfKind } from '../entities';
-import { type Ledger, remember } from '../ledger/table';
+import { type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import {
   type Line,

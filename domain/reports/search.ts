@@ -3,9 +3,9 @@ import type { Cost } from '../entities/cost';
 import type { LifeEvent } from '../entities/event';
 import { foldSearch } from '../fold';
 import { type Linked, projectOf } from '../ledger/links';
-import { allRecords, type Ledger, remember } from '../ledger/table';
+import { allRecords, type Ledger } from '../ledger/table';
 import { readAmount } from '../money/typed';
-import { rememberByText } from '../rememberEach';
+import { remember, rememberByText } from '../remember';
 import type { Line, MonthLines } from './lines';
 import type { Conditions } from './query';
 

@@ -3,7 +3,7 @@ import { type Day, type DayRange, type Month, monthRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import { groupBy } from '../group';
 import { costsByEvent } from '../ledger/links';
-import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import {
   emptyTotal,
@@ -12,7 +12,7 @@ import {
   sumTotals,
   type Total,
 } from '../money/total';
-import { rememberEach } from '../rememberEach';
+import { remember, rememberEach } from '../remember';
 import {
   addLine,
   addLines,

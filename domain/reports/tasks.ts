@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import {
   type Day,
   dayOf,
@@ -6,7 +7,7 @@ import {
   monthOf,
 } from '../dates/days';
 import type { Task } from '../entities/task';
-import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { outcomeOf, type TaskOutcome } from '../tasks/outcome';
 import {

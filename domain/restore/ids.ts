@@ -5,7 +5,7 @@ import { paymentIdUnder } from '../costs/repeating';
 import { type AnyRecord, ENTITIES, type Entity } from '../entities';
 import { type Field, shapeOf, type Values } from '../entities/shape';
 import type { Task } from '../entities/task';
-import { rememberByText } from '../rememberEach';
+import { rememberByText } from '../remember';
 import { DELETED_PARTNER } from '../sharing/unlinking';
 import { dayAfter, occurrenceId, scheduledDay } from '../tasks/occurrence';
 import type { Lists } from './read';

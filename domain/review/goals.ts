@@ -1,9 +1,10 @@
+import { remember } from '../remember';
 import { type DayRange, isWithin } from '../dates/days';
 import type { Goal } from '../entities/goal';
 import { type GoalPeriod, periodsWithin } from '../goals/history';
 import { goalsOf } from '../goals/overview';
 import { trackRecordOf } from '../goals/streaks';
-import { type Ledger, remember } from '../ledger/table';
+import { type Ledger } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 
 /** A goal's periods up to the end of a range. */

@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import {
   addDays,
   addMonths,
@@ -13,7 +14,7 @@ import {
   overlap,
 } from '../dates/days';
 import { isOuting } from '../entities/event';
-import { type Ledger, monthsWithRecords, remember } from '../ledger/table';
+import { type Ledger, monthsWithRecords } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { sumBy } from '../lists';
 import { emptyTotal, hasMoney, sumTotals, type Total } from '../money/total';

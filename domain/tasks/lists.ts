@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import {
   addMonths,
   type Day,
@@ -7,7 +8,7 @@ import {
   monthOf,
 } from '../dates/days';
 import { isFinished, type Task } from '../entities/task';
-import { findRecord, remember } from '../ledger/table';
+import { findRecord } from '../ledger/table';
 import { compare } from '../lists';
 import { scheduledDay, seriesOf } from './occurrence';
 import { byDue } from './outcome';

@@ -8,9 +8,8 @@ import {
   laterOf,
 } from '../dates/days';
 import { isOpen, type Task } from '../entities/task';
-import { remember } from '../ledger/table';
 import { compare } from '../lists';
-import { rememberEach } from '../rememberEach';
+import { remember, rememberEach } from '../remember';
 import { dayAfter, occurrenceOn, scheduledDay } from './occurrence';
 import { outcomeOf, type TaskOutcome } from './outcome';
 import { daysThrough } from './recurrence';

@@ -12,11 +12,10 @@ import {
   type Ledger,
   monthsWithRecords,
   recordsIn,
-  remember,
   summarize,
 } from '../ledger/table';
 import { compare } from '../lists';
-import { rememberEach } from '../rememberEach';
+import { remember, rememberEach } from '../remember';
 import { ALL_TIME } from '../reports/period';
 import { bySchedule, isUntouched, scheduledDay, seriesOf } from './occurrence';
 

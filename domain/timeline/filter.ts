@@ -1,10 +1,11 @@
+import { remember } from '../remember';
 import { resolveCategory } from '../costs/categories';
 import type { Day, DayRange } from '../dates/days';
 import type { LifeEvent } from '../entities/event';
 import type { Goal, GoalEntry } from '../entities/goal';
 import type { Task } from '../entities/task';
 import { eventOf } from '../ledger/links';
-import { type Ledger, remember } from '../ledger/table';
+import { type Ledger } from '../ledger/table';
 import type { Line, MonthLines } from '../reports/lines';
 import { categoryOf, costTest, eventTest, projectTest } from '../reports/match';
 import { ALL_TIME } from '../reports/period';

@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import {
   dayOf,
   type DayRange,
@@ -19,7 +20,6 @@ import {
   monthsWithRecords,
   recordsById,
   recordsIn,
-  remember,
   summarize,
   type Table,
 } from '../ledger/table';

@@ -9,7 +9,7 @@ import {
 } from '../ledger/table';
 import type { Viewer } from '../ledger/viewer';
 import { inPaidCurrency, type Total } from '../money/total';
-import { rememberEach } from '../rememberEach';
+import { rememberEach } from '../remember';
 import { entriesOf, tasksOf } from '../reports/records';
 import { spendingOf } from '../reports/spending';
 import { type TimelineDay, timelineOf } from './timeline';

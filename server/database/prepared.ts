@@ -1,7 +1,6 @@
+import { remember } from '@domain/remember';
 import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
 import { LruMap } from 'toad-cache';
-
-import { remember } from '@domain/ledger/table';
 
 import type { Db } from './tables';
 

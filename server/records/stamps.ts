@@ -1,8 +1,8 @@
+import { remember } from '@domain/remember';
 import type { z } from 'zod';
 
 import { ENTITIES } from '@domain/entities';
 import { recordFields } from '@domain/entities/fields';
-import { remember } from '@domain/ledger/table';
 import { LIMITS } from '@domain/limits';
 
 import type { Edit } from './edit';

@@ -1,6 +1,5 @@
+import { remember } from '@domain/remember';
 import { type RawBuilder, sql } from 'kysely';
-
-import { remember } from '@domain/ledger/table';
 
 import { prepared } from '../database/prepared';
 import type { Db } from '../database/tables';

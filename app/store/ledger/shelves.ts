@@ -1,6 +1,7 @@
+import { remember } from '@domain/remember';
 import type { Entity } from '@domain/entities';
 import { currentRecord } from '@domain/entities/stored';
-import { remember, type Shelf } from '@domain/ledger/table';
+import { type Shelf } from '@domain/ledger/table';
 
 export type Identified = { id: string };
 

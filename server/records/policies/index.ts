@@ -1,3 +1,4 @@
+import { remember } from '@domain/remember';
 import { z } from 'zod';
 
 import {
@@ -7,7 +8,6 @@ import {
   type Entity,
   type RecordOf,
 } from '@domain/entities';
-import { remember } from '@domain/ledger/table';
 
 import { costs } from './costs';
 import { events } from './events';
