@@ -84,7 +84,7 @@ export const EventDots = ({
         rating === null ? t('insights.event.place.unrated') : starsText(rating),
       )}
       colorOf={row =>
-        rows[row] === null ? theme.colors.line : ratingColor(theme, rows[row])
+        rows[row] === null ? theme.colors.muted : ratingColor(theme, rows[row])
       }
       formatValue={amount => format.compactMoney(amount, counting.currency)}
       initialKey={dots[0].key}
